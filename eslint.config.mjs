@@ -1,0 +1,120 @@
+import { configs, plugins } from 'eslint-config-airbnb-extended';
+import prettier from 'eslint-config-prettier';
+import globals from 'globals';
+
+const TESTS = ['**/*.test.{ts,tsx}', 'tests/**'];
+
+/** The folders that each folder may import from, beside itself. */
+const MAY_IMPORT = {
+  core: [],
+  server: ['core'],
+  styles: ['core'],
+  clients: ['core'],
+  storage: ['core'],
+  utils: ['core'],
+  store: ['core', 'clients', 'storage'],
+  boot: ['core', 'clients', 'storage', 'store'],
+  components: ['core', 'styles', 'utils'],
+  context: ['core', 'styles', 'utils', 'components', 'store'],
+  screens: ['core', 'styles', 'utils', 'components', 'store', 'context'],
+};
+
+const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+  target: `./${folder}`,
+  from: [...Object.keys(MAY_IMPORT), 'tests', 'bench', 'scripts']
+    .filter(other => other !== folder && !allowed.includes(other))
+    .map(other => `./${other}`),
+}));
+
+const banned = group => ({
+  'no-restricted-imports': ['error', { patterns: [{ regex: group }] }],
+});
+
+export default [
+  {
+    ignores: [
+      'dist',
+      '.expo',
+      'android',
+      'ios',
+      'coverage',
+      'test-results',
+      '**/node_modules',
+    ],
+  },
+  plugins.stylistic,
+  plugins.importX,
+  plugins.react,
+  plugins.reactHooks,
+  plugins.reactA11y,
+  plugins.typescriptEslint,
+  ...configs.base.recommended,
+  ...configs.react.recommended,
+  ...configs.base.typescript,
+  ...configs.react.typescript,
+  prettier,
+  {
+    settings: { 'import-x/ignore': ['node_modules'] },
+    rules: {
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': ['error', { zones }],
+      // Everything but the server's native modules is bundled, so it is a development dependency.
+      'import-x/no-extraneous-dependencies': [
+        'error',
+        { devDependencies: true },
+      ],
+      'import-x/prefer-default-export': 'off',
+      'react/react-in-jsx-scope': 'off',
+      'react/require-default-props': 'off',
+      'react/jsx-props-no-spreading': 'off',
+      // Storage writes and network pages are ordered on purpose.
+      'no-await-in-loop': 'off',
+      'no-restricted-syntax': [
+        'error',
+        'ForInStatement',
+        'LabeledStatement',
+        'WithStatement',
+      ],
+      // Reducers edit an Immer draft.
+      'no-param-reassign': [
+        'error',
+        { props: true, ignorePropertyModificationsFor: ['state'] },
+      ],
+      'no-void': ['error', { allowAsStatement: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    // Types are the compiler's job, so the lint needs no type information.
+    languageOptions: { parserOptions: { projectService: false } },
+    rules: {
+      ...plugins.typescriptEslint.plugins['@typescript-eslint'].configs[
+        'disable-type-checked'
+      ].rules,
+      '@typescript-eslint/consistent-type-definitions': ['error', 'type'],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
+  { files: ['core/**'], rules: banned('^(react|expo|@expo|@react|node:)') },
+  {
+    files: ['store/**'],
+    rules: banned(
+      '^(react-native|expo|@expo|@react)|/(clients|storage)/.*[dD]evice',
+    ),
+  },
+  { files: ['components/**'], rules: banned('^react-redux') },
+  {
+    files: ['scripts/**', 'bench/**', 'server/cli/**'],
+    rules: { 'no-console': 'off' },
+  },
+  {
+    files: TESTS,
+    rules: {
+      'import-x/no-restricted-paths': 'off',
+      'no-restricted-imports': 'off',
+      '@typescript-eslint/explicit-module-boundary-types': 'off',
+    },
+  },
+];

@@ -1,0 +1,63 @@
+/** Packages that ship only as ES modules or as source, which Jest must transform. */
+const throughBabel = names => [`/node_modules/(?!(${names.join('|')}))`];
+
+const plainNode = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: ['@babel/preset-typescript'],
+        plugins: ['@babel/plugin-transform-modules-commonjs'],
+      },
+    ],
+  },
+  transformIgnorePatterns: throughBabel(['cookie', 'env-paths']),
+};
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      ...plainNode,
+      displayName: 'logic',
+      testMatch: [
+        '<rootDir>/{core,storage,store,clients,utils,scripts,bench}/**/*.test.ts',
+        '<rootDir>/tests/{sync,formats}/**/*.test.ts',
+      ],
+    },
+    {
+      ...plainNode,
+      displayName: 'server',
+      testMatch: [
+        '<rootDir>/server/**/*.test.ts',
+        '<rootDir>/tests/{contract,server}/**/*.test.ts',
+      ],
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/**/*.test.tsx'],
+      testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      setupFilesAfterEnv: [
+        '@shopify/react-native-skia/jestSetup.js',
+        '<rootDir>/tests/support/appSetup.ts',
+      ],
+      transformIgnorePatterns: throughBabel([
+        'react-native',
+        '@react-native',
+        'expo',
+        '@expo',
+        '@react-navigation',
+        'standard-navigation',
+        '@shopify',
+        'react-redux',
+        '@reduxjs',
+        'immer',
+      ]),
+    },
+  ],
+};
