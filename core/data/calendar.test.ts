@@ -1,0 +1,31 @@
+import {
+  instantOf,
+  localDate,
+  localTime,
+  shiftDate,
+  weekdayOf,
+} from './calendar';
+
+test.each([
+  ['2026-03-08', '02:30', 'America/Los_Angeles', '2026-03-08T10:30:00Z'],
+  ['2026-11-01', '01:30', 'America/Los_Angeles', '2026-11-01T08:30:00Z'],
+  ['2026-11-01', '12:00', 'America/Los_Angeles', '2026-11-01T20:00:00Z'],
+  ['2027-03-28', '02:30', 'Europe/Berlin', '2027-03-28T01:30:00Z'],
+  ['2026-10-25', '02:30', 'Europe/Berlin', '2026-10-25T00:30:00Z'],
+  ['2026-03-02', '00:00', 'Asia/Kathmandu', '2026-03-01T18:15:00Z'],
+])('%s %s in %s is %s', (date, time, zone, instant) => {
+  expect(instantOf(date, time, zone)).toBe(Date.parse(instant));
+});
+
+test('23:30 in Los Angeles is still that day', () => {
+  const ms = Date.parse('2026-03-03T07:30:00Z');
+  expect([
+    localDate(ms, 'America/Los_Angeles'),
+    localTime(ms, 'America/Los_Angeles'),
+  ]).toEqual(['2026-03-02', '23:30']);
+});
+
+test('dates shift across months, and weekday 0 is Sunday', () => {
+  expect(shiftDate('2026-03-01', -1)).toBe('2026-02-28');
+  expect(weekdayOf('2026-03-01')).toBe(0);
+});

@@ -1,0 +1,53 @@
+import { tzOffset } from '@date-fns/tz';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+function offsetMs(ms: number, zone: string): number {
+  return Math.round(tzOffset(zone, new Date(ms)) * MINUTE_MS);
+}
+
+function wallClock(ms: number, zone: string): string {
+  return new Date(ms + offsetMs(ms, zone)).toISOString();
+}
+
+/** The calendar date of an instant in a zone, YYYY-MM-DD. */
+export function localDate(ms: number, zone: string): string {
+  return wallClock(ms, zone).slice(0, 10);
+}
+
+/** The clock time of an instant in a zone, HH:mm. */
+export function localTime(ms: number, zone: string): string {
+  return wallClock(ms, zone).slice(11, 16);
+}
+
+/**
+ * The instant at which a zone's clocks show a time. A time that a clock change skips moves forward
+ * by the gap, and one that happens twice is the first.
+ */
+export function instantOf(date: string, time: string, zone: string): number {
+  const wall = Date.parse(`${date}T${time}:00Z`);
+  const [before = wall, after = wall] = [wall - DAY_MS, wall + DAY_MS].map(
+    near => wall - offsetMs(near, zone),
+  );
+  return [before, after].find(ms => ms + offsetMs(ms, zone) === wall) ?? before;
+}
+
+/** Days since 1970-01-01. Arithmetic on these needs no zone. */
+export function dayNumber(date: string): number {
+  return Date.parse(date) / DAY_MS;
+}
+
+export function dateOfDay(day: number): string {
+  return new Date(day * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function shiftDate(date: string, days: number): string {
+  return dateOfDay(dayNumber(date) + days);
+}
+
+/** 0 is Sunday. */
+export function weekdayOf(date: string): number {
+  return new Date(date).getUTCDay();
+}

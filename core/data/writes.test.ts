@@ -1,0 +1,75 @@
+import { checkWrite, settleWrite } from './writes';
+
+const NOW = Date.parse('2026-03-02T10:00:00Z');
+const weighIn = (fields = {}) => ({
+  id: '2026-03-02',
+  date: '2026-03-02',
+  weightKg: 82.4,
+  note: '',
+  createdAt: '2026-03-02T07:00:00.000Z',
+  updatedAt: '2026-03-02T07:00:00.000Z',
+  ...fields,
+});
+
+test.each([
+  [{ weightKg: 19.9 }, 'weightKg: Enter 20 to 400 kg.'],
+  [{ id: '2026-03-01' }, "id: A weighIn's id is its date."],
+  [
+    { id: '2026-02-30', date: '2026-02-30' },
+    'date: Use a real date, as YYYY-MM-DD.',
+  ],
+  [
+    { id: '2026-03-04', date: '2026-03-04' },
+    'date: That day has not come yet.',
+  ],
+  [{ updatedAt: 'noon' }, 'updatedAt: Use an ISO date and time.'],
+])('a weigh-in with %j is refused', (fields, fault) => {
+  expect(checkWrite('weighIn', weighIn(fields), NOW)).toEqual({ fault });
+});
+
+test('a date that has begun in any zone is accepted, and stamps become UTC', () => {
+  const sent = weighIn({
+    id: '2026-03-03',
+    date: '2026-03-03',
+    updatedAt: '2026-03-03T00:00:00+14:00',
+  });
+  expect(checkWrite('weighIn', sent, NOW).record.updatedAt).toBe(
+    '2026-03-02T10:00:00.000Z',
+  );
+});
+
+test('a fault inside a size names that field', () => {
+  const { updatedAt } = weighIn();
+  const sizes = [{ id: 'a', updatedAt, label: 'Cup', volumeMl: 5 }];
+  expect(checkWrite('drinkIcon', { id: 'tea', updatedAt, sizes }, NOW)).toEqual(
+    {
+      fault: 'sizes.0.volumeMl: Enter 10 to 2000 ml.',
+    },
+  );
+});
+
+test('a tombstone keeps no weight or note', () => {
+  const { id, date, updatedAt } = weighIn();
+  const { record } = checkWrite(
+    'weighIn',
+    weighIn({ deletedAt: updatedAt, note: 'private' }),
+    NOW,
+  );
+  expect(record).toEqual({ id, date, updatedAt, deletedAt: updatedAt });
+});
+
+test('after a write from a year ahead, an edit a minute later wins', () => {
+  const ahead = weighIn({ updatedAt: '2027-03-02T10:00:00.000Z' });
+  const { record: stored } = settleWrite(
+    undefined,
+    { type: 'weighIn', record: ahead },
+    NOW,
+  );
+  const record = weighIn({
+    weightKg: 83,
+    updatedAt: '2026-03-02T10:01:00.000Z',
+  });
+  expect(
+    settleWrite(stored, { type: 'weighIn', record }, NOW + 60_000),
+  ).toEqual({ record });
+});

@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import { idSchema, stampSchema, timeZoneSchema } from './fields';
+import LIMITS from './limits';
+import { preferencesSchema } from './settings';
+
+const { min, max } = LIMITS.passwordLength;
+
+export const emailSchema = z
+  .string('Enter your email address.')
+  .trim()
+  .toLowerCase()
+  .max(254, 'Use at most 254 characters.')
+  .check(
+    z.email({
+      pattern: z.regexes.html5Email,
+      error: 'Enter an email address, such as name@example.com.',
+    }),
+  );
+
+/** The server also refuses passwords on its list of common ones. */
+export const newPasswordSchema = z
+  .string('Choose a password.')
+  .refine(text => [...text].length >= min, `Use at least ${min} characters.`)
+  .refine(text => [...text].length <= max, `Use at most ${max} characters.`);
+
+const currentPasswordSchema = z
+  .string('Enter your password.')
+  .min(1, 'Enter your password.')
+  .max(max * 2, `A password has at most ${max} characters.`);
+
+export const RESET_CODE_DIGITS = 8;
+
+/** Shown in the list of signed-in devices. */
+const deviceNameSchema = z.string().trim().max(60).optional();
+
+export const signUpSchema = z.object({
+  email: emailSchema,
+  password: newPasswordSchema,
+  timezone: timeZoneSchema.optional(),
+  deviceName: deviceNameSchema,
+});
+
+export const signInSchema = z.object({
+  email: emailSchema,
+  password: currentPasswordSchema,
+  deviceName: deviceNameSchema,
+});
+
+export const resetRequestSchema = z.object({ email: emailSchema });
+
+export const resetConfirmSchema = z.object({
+  email: emailSchema,
+  code: z
+    .string('Enter the code.')
+    .overwrite(text => text.replace(/[\s-]/g, ''))
+    .regex(
+      new RegExp(`^\\d{${RESET_CODE_DIGITS}}$`),
+      `The code has ${RESET_CODE_DIGITS} digits.`,
+    ),
+  password: newPasswordSchema,
+  deviceName: deviceNameSchema,
+});
+
+export const changePasswordSchema = z.object({
+  password: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+
+export const changeEmailSchema = z.object({
+  email: emailSchema,
+  password: currentPasswordSchema,
+});
+
+export const deleteAccountSchema = z.object({
+  password: currentPasswordSchema,
+});
+
+export const userSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  createdAt: stampSchema,
+  ...preferencesSchema.shape,
+  isPremium: z.boolean(),
+  /** Null when there is no premium, or when it does not end. */
+  premiumExpiresAt: stampSchema.nullable(),
+});
+
+export const signedInSchema = z.object({ token: z.string(), user: userSchema });
+
+export const deviceSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  createdAt: stampSchema,
+  lastUsedAt: stampSchema,
+  /** Whether this is the device that asked. */
+  current: z.boolean(),
+});
+
+export type SignUp = z.infer<typeof signUpSchema>;
+export type SignIn = z.infer<typeof signInSchema>;
+export type ResetConfirm = z.infer<typeof resetConfirmSchema>;
+export type ChangePassword = z.infer<typeof changePasswordSchema>;
+export type ChangeEmail = z.infer<typeof changeEmailSchema>;
+export type User = z.infer<typeof userSchema>;
+export type SignedIn = z.infer<typeof signedInSchema>;
+export type SignedInDevice = z.infer<typeof deviceSchema>;

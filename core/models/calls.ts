@@ -1,0 +1,243 @@
+import { z } from 'zod';
+import {
+  changeEmailSchema,
+  changePasswordSchema,
+  deleteAccountSchema,
+  deviceSchema,
+  resetConfirmSchema,
+  resetRequestSchema,
+  signInSchema,
+  signUpSchema,
+  signedInSchema,
+  userSchema,
+} from './account';
+import { feedbackSchema } from './feedback';
+import { idSchema, stampSchema } from './fields';
+import LIMITS from './limits';
+
+export type ErrorCode =
+  | 'invalid' // 400. The message starts with the field at fault: "password: …"
+  | 'wrong_code' // 400
+  | 'wrong_credentials' // 401 at sign-in
+  | 'unauthorized' // 401: no token, or one that is unknown or expired
+  | 'account_deleted' // 401: the token belonged to a deleted account
+  | 'wrong_password' // 403
+  | 'purchases_off' // 403
+  | 'not_found' // 404
+  | 'email_in_use' // 409
+  | 'too_large' // 413
+  | 'account_full' // 413
+  | 'too_many' // 429, with Retry-After
+  | 'internal' // 500
+  | 'unavailable'; // 503
+
+const faultSchema = z.object({ code: z.string(), message: z.string() });
+export const errorReplySchema = z.object({ error: faultSchema });
+
+/** Each record is checked by itself afterwards, so that a bad one stops no other. */
+export const batchSchema = z.object({
+  records: z.array(z.unknown()).max(LIMITS.recordsPerBatch),
+});
+
+export const batchReplySchema = z.object({
+  results: z.array(
+    z.object({
+      status: z.int(),
+      /** What stands, if it differs from what was sent. */
+      record: z.unknown().optional(),
+      error: faultSchema.optional(),
+    }),
+  ),
+});
+
+export const syncQuerySchema = z.object({ since: stampSchema.optional() });
+
+export const syncPageSchema = z.object({
+  records: z.array(z.object({ type: z.string(), record: z.unknown() })),
+  cursor: stampSchema,
+  more: z.boolean(),
+  /** The server's time, by which a device corrects the stamps of its edits. */
+  now: stampSchema,
+  /** Names this database. A restore changes it, and devices then sync everything afresh. */
+  generation: z.string(),
+});
+
+export const healthSchema = z.object({
+  ok: z.literal(true),
+  /** Whether reset codes go out by mail. */
+  mail: z.boolean(),
+  testPurchases: z.boolean(),
+});
+
+const accountSchema = z.object({ user: userSchema });
+
+export type Call = {
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  path: string;
+  summary: string;
+  /** Set where the call needs no token. */
+  open?: true;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  status: number;
+  reply?: z.ZodType;
+};
+
+/** The whole HTTP interface. The app, the server, the fake server and the OpenAPI file all read it. */
+export const CALLS = {
+  health: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Whether the database answers, and what this server offers',
+    open: true,
+    status: 200,
+    reply: healthSchema,
+  },
+  signUp: {
+    method: 'POST',
+    path: '/auth/signup',
+    summary: 'Make an account',
+    open: true,
+    body: signUpSchema,
+    status: 201,
+    reply: signedInSchema,
+  },
+  signIn: {
+    method: 'POST',
+    path: '/auth/login',
+    summary: 'Sign in',
+    open: true,
+    body: signInSchema,
+    status: 200,
+    reply: signedInSchema,
+  },
+  requestReset: {
+    method: 'POST',
+    path: '/auth/reset',
+    summary: 'Mail a reset code',
+    open: true,
+    body: resetRequestSchema,
+    status: 202,
+    reply: healthSchema.pick({ mail: true }),
+  },
+  confirmReset: {
+    method: 'POST',
+    path: '/auth/reset/confirm',
+    summary:
+      'Set a new password with a reset code, and sign out every other device',
+    open: true,
+    body: resetConfirmSchema,
+    status: 200,
+    reply: signedInSchema,
+  },
+  signOut: {
+    method: 'POST',
+    path: '/auth/logout',
+    summary: 'End this token',
+    status: 204,
+  },
+  account: {
+    method: 'GET',
+    path: '/account',
+    summary: 'The user, with premium as it stands now',
+    status: 200,
+    reply: accountSchema,
+  },
+  testPurchase: {
+    method: 'POST',
+    path: '/account/test-purchase',
+    summary: 'Take premium without payment, if test purchases are on',
+    status: 200,
+    reply: accountSchema,
+  },
+  changePassword: {
+    method: 'POST',
+    path: '/account/password',
+    summary: 'Change the password, and sign out every other device',
+    body: changePasswordSchema,
+    status: 204,
+  },
+  changeEmail: {
+    method: 'POST',
+    path: '/account/email',
+    summary: 'Change the email, with a notice to the old address',
+    body: changeEmailSchema,
+    status: 200,
+    reply: accountSchema,
+  },
+  devices: {
+    method: 'GET',
+    path: '/account/devices',
+    summary: 'The signed-in devices',
+    status: 200,
+    reply: z.object({ devices: z.array(deviceSchema) }),
+  },
+  signOutDevice: {
+    method: 'DELETE',
+    path: '/account/devices/:id',
+    summary: 'Sign one device out',
+    status: 204,
+  },
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/account',
+    summary: 'Delete the account and all that it stored',
+    body: deleteAccountSchema,
+    status: 204,
+  },
+  putRecord: {
+    method: 'PUT',
+    path: '/records/:type/:id',
+    summary: 'Store one record, and get the one that now stands',
+    body: z.unknown(),
+    status: 200,
+    reply: z.object({ record: z.unknown() }),
+  },
+  putRecords: {
+    method: 'POST',
+    path: '/records',
+    summary: 'Store a batch of records',
+    body: batchSchema,
+    status: 200,
+    reply: batchReplySchema,
+  },
+  sync: {
+    method: 'GET',
+    path: '/sync',
+    summary: 'The records received after `since`, a page at a time',
+    query: syncQuerySchema,
+    status: 200,
+    reply: syncPageSchema,
+  },
+  sendFeedback: {
+    method: 'POST',
+    path: '/feedback',
+    summary: 'Send feedback',
+    body: feedbackSchema,
+    status: 201,
+    reply: z.object({ id: idSchema }),
+  },
+  listFeedback: {
+    method: 'GET',
+    path: '/feedback',
+    summary: 'The feedback that this account sent',
+    status: 200,
+    reply: z.object({
+      feedback: z.array(feedbackSchema.extend({ createdAt: stampSchema })),
+    }),
+  },
+} as const satisfies Record<string, Call>;
+
+export type CallName = keyof typeof CALLS;
+export type CallBody<Name extends CallName> = (typeof CALLS)[Name] extends {
+  body: infer Body;
+}
+  ? z.infer<Body>
+  : undefined;
+export type CallReply<Name extends CallName> = (typeof CALLS)[Name] extends {
+  reply: infer Reply;
+}
+  ? z.infer<Reply>
+  : undefined;
+export type SyncPage = z.infer<typeof syncPageSchema>;
+export type BatchResult = z.infer<typeof batchReplySchema>['results'][number];

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { idSchema } from './fields';
+import LIMITS from './limits';
+
+export const FEEDBACK_CATEGORIES = ['idea', 'bug', 'other'] as const;
+
+export const feedbackSchema = z.object({
+  /** With an id, a repeated send makes one row. */
+  id: idSchema.optional(),
+  category: z.enum(FEEDBACK_CATEGORIES),
+  message: z
+    .string()
+    .trim()
+    .min(1, 'Write a message.')
+    .max(
+      LIMITS.feedbackLength,
+      `Use at most ${LIMITS.feedbackLength} characters.`,
+    ),
+  appVersion: z.string().min(1).max(40),
+});
+
+export type Feedback = z.infer<typeof feedbackSchema>;

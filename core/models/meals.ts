@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import {
+  clockTimeSchema,
+  dateSchema,
+  idSchema,
+  labelSchema,
+  partsSchema,
+  rangeSchema,
+  stampSchema,
+  versionFields,
+} from './fields';
+import LIMITS from './limits';
+
+const reminderSchema = z.object({
+  direction: z.enum(['before', 'after']),
+  minutes: rangeSchema(LIMITS.reminderMinutes, 'minutes').int(),
+});
+
+export const remindersSchema = z
+  .array(reminderSchema)
+  .refine(
+    reminders =>
+      reminderSchema.shape.direction.options.every(
+        side =>
+          reminders.filter(({ direction }) => direction === side).length <=
+          LIMITS.remindersPerDirection,
+      ),
+    `Use at most ${LIMITS.remindersPerDirection} reminders before a meal and as many after it.`,
+  );
+
+export const scheduleSchema = z.object({
+  ...versionFields,
+  name: labelSchema(LIMITS.scheduleNameLength),
+  type: z.enum(['weekly', 'date', 'hourly']),
+  /** 0 is Sunday. */
+  weekdays: z.array(z.int().min(0).max(6)).max(7),
+  date: dateSchema.nullable(),
+  enabled: z.boolean(),
+  firstMealReminder: z.object({ enabled: z.boolean(), time: clockTimeSchema }),
+});
+
+export const mealTemplateSchema = z.object({
+  ...versionFields,
+  scheduleId: idSchema,
+  label: labelSchema(LIMITS.mealLabelLength),
+  time: clockTimeSchema.nullable(),
+  offsetMin: rangeSchema(LIMITS.offsetMinutes, 'minutes').int().nullable(),
+  order: z.int().min(0),
+  reminders: remindersSchema,
+});
+
+export const dayMealSchema = z.object({
+  ...versionFields,
+  label: labelSchema(LIMITS.mealLabelLength),
+  time: stampSchema,
+  source: z.enum(['template', 'extra']),
+  templateId: idSchema.nullable(),
+  status: z.enum(['upcoming', 'eaten', 'skipped', 'missed']),
+  reminders: remindersSchema,
+  edited: z.boolean(),
+  /** When a snoozed reminder comes back. */
+  snoozedUntil: stampSchema.optional(),
+});
+
+export const dayPlanSchema = z.object({
+  ...versionFields,
+  date: dateSchema,
+  scheduleId: idSchema.nullable(),
+  startedAt: stampSchema.nullable(),
+  /** When `startedAt` was last set, so that an edit to a meal cannot undo another device's start. */
+  startUpdatedAt: stampSchema.optional(),
+  meals: partsSchema(dayMealSchema, LIMITS.partsPerRecord),
+});
+
+export type Reminder = z.infer<typeof reminderSchema>;
+export type Schedule = z.infer<typeof scheduleSchema>;
+export type MealTemplate = z.infer<typeof mealTemplateSchema>;
+export type DayMeal = z.infer<typeof dayMealSchema>;
+export type DayPlan = z.infer<typeof dayPlanSchema>;
