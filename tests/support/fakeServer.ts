@@ -1,0 +1,210 @@
+import type { z } from 'zod';
+import { toStamp } from '../../core/data/stamps';
+import { emailSchema } from '../../core/models/account';
+import { CALLS, type Call, type CallName } from '../../core/models/calls';
+import { describeFault } from '../../core/models/fields';
+import type { AnyRecord, RecordType } from '../../core/models/records';
+import { handlersFor, storeRecord } from './fakeServerCalls';
+import {
+  accountWith,
+  addAccount,
+  endSessions,
+  Refusal,
+  userOf,
+  type FakeState,
+} from './fakeServerState';
+
+type Options = {
+  now?: () => number;
+  /** The timer behind `slowMs`. */
+  after?: (ms: number, fn: () => void) => unknown;
+};
+
+const ROUTES = Object.entries<Call>(CALLS).map(([name, call]) => ({
+  name: name as CallName,
+  call,
+  pattern: new RegExp(`^${call.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`),
+}));
+
+function parsed(schema: z.ZodType | undefined, input: unknown) {
+  const result = schema?.safeParse(input);
+  if (result?.error)
+    throw new Refusal(400, 'invalid', describeFault(result.error));
+  return result?.data;
+}
+
+function readBody(text: RequestInit['body']) {
+  try {
+    return text ? JSON.parse(text as string) : undefined;
+  } catch {
+    throw new Refusal(400, 'invalid', 'body: Send JSON.');
+  }
+}
+
+function jsonResponse(status: number, reply: unknown) {
+  return reply === undefined
+    ? new Response(null, { status })
+    : new Response(JSON.stringify(reply), {
+        status,
+        headers: { 'content-type': 'application/json' },
+      });
+}
+
+/** The whole API in memory, behind a `fetch`. Accounts are named by their email. */
+export function createFakeServer({
+  now = () => Date.now(),
+  after = (ms, fn) => setTimeout(fn, ms),
+}: Options = {}) {
+  let count = 0;
+  const state: FakeState = {
+    now,
+    serial() {
+      count += 1;
+      return count;
+    },
+    switches: {
+      offline: false,
+      slowMs: 0,
+      unauthorized: false,
+      testPurchases: true,
+      mail: true,
+    },
+    generation: 'first',
+    accounts: new Set(),
+    sessions: new Map(),
+  };
+  const { switches } = state;
+  const handlers = handlersFor(state);
+  /** The name of every call that arrived, oldest first. */
+  const calls: CallName[] = [];
+
+  function sessionOf(headers: RequestInit['headers']) {
+    const bearer = new Headers(headers).get('authorization') ?? '';
+    const session = state.sessions.get(/^Bearer (.+)/.exec(bearer)?.[1]);
+    if (!session || switches.unauthorized)
+      throw new Refusal(401, 'unauthorized', 'Sign in again.');
+    if (!state.accounts.has(session.account))
+      throw new Refusal(401, 'account_deleted', 'This account was deleted.');
+    session.lastUsedAt = toStamp(now());
+    return session;
+  }
+
+  function serve(url: URL, { method = 'GET', headers, body }: RequestInit) {
+    const route = ROUTES.find(
+      ({ call, pattern }) =>
+        call.method === method && pattern.test(url.pathname),
+    );
+    if (!route) throw new Refusal(404, 'not_found', 'There is no such call.');
+    const { name, call, pattern } = route;
+    calls.push(name);
+    const session = call.open ? undefined : sessionOf(headers);
+    const params = Object.entries(pattern.exec(url.pathname).groups ?? {});
+    const reply = handlers[name]({
+      session,
+      account: session?.account,
+      body: parsed(call.body, readBody(body)),
+      query: parsed(call.query, Object.fromEntries(url.searchParams)),
+      params: Object.fromEntries(
+        params.map(([key, value]) => [key, decodeURIComponent(value)]),
+      ),
+    });
+    return jsonResponse(call.status, reply);
+  }
+
+  function answer(url: URL, init: RequestInit) {
+    try {
+      return serve(url, init);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      const { status, code, message } = error;
+      return jsonResponse(status, { error: { code, message } });
+    }
+  }
+
+  function accountOf(email: string) {
+    const account = accountWith(state, emailSchema.parse(email));
+    if (!account) throw new Error(`The fake server has no account ${email}.`);
+    return account;
+  }
+
+  return {
+    switches,
+    calls,
+
+    fetch: (url: string | URL, init: RequestInit = {}) =>
+      new Promise<Response>((resolve, reject) => {
+        const abort = () =>
+          reject(Object.assign(new Error('Aborted'), { name: 'AbortError' }));
+        if (init.signal?.aborted) abort();
+        else if (switches.offline)
+          reject(new TypeError('Network request failed'));
+        else {
+          const response = answer(new URL(url), init);
+          init.signal?.addEventListener('abort', abort, { once: true });
+          if (switches.slowMs) after(switches.slowMs, () => resolve(response));
+          else resolve(response);
+        }
+      }),
+
+    /** Makes an account that no device is signed in to. */
+    addUser: (email: string, password: string) =>
+      userOf(state, addAccount(state, { email, password })),
+
+    user(email: string) {
+      const account = accountWith(state, email);
+      return account && userOf(state, account);
+    },
+
+    /** What stands of one type, tombstones included, by id. */
+    records: <Type extends RecordType>(email: string, type: Type) =>
+      [...accountOf(email).records.values()]
+        .filter(stored => stored.type === type)
+        .map(({ record }) => record as AnyRecord<Type>)
+        .sort((a, b) => (a.id < b.id ? -1 : 1)),
+
+    /** Writes a record as another device would. */
+    put(email: string, type: RecordType, record: unknown) {
+      const result = storeRecord(state, accountOf(email), type, record);
+      if ('fault' in result) throw new Error(result.fault);
+    },
+
+    feedback: (email: string) => [...accountOf(email).feedback.values()],
+
+    /** The code that was last mailed to an account, until it is used. */
+    resetCode: (email: string) => accountOf(email).resetCode,
+
+    /** Ends one account's tokens, or everyone's. */
+    expireTokens(email?: string) {
+      const account = email && accountOf(email);
+      endSessions(state, session => !account || session.account === account);
+    },
+
+    setPremium(email: string, on = true, expiresAt: string | null = null) {
+      accountOf(email).premium = on ? { expiresAt } : null;
+    },
+
+    changeGeneration() {
+      state.generation = `restored-${state.serial()}`;
+    },
+
+    /** Takes a backup. The function that it returns restores it, which ends every token. */
+    backup() {
+      const copyOf = account => ({
+        ...account,
+        records: new Map(account.records),
+        feedback: new Map(account.feedback),
+      });
+      const saved = [...state.accounts].map(copyOf);
+      return () => {
+        const alive = new Set([...state.accounts].map(({ id }) => id));
+        endSessions(state, ({ account }) => alive.has(account.id));
+        state.accounts = new Set(
+          saved.filter(({ id }) => alive.has(id)).map(copyOf),
+        );
+        state.generation = `restored-${state.serial()}`;
+      };
+    },
+  };
+}
+
+export type FakeServer = ReturnType<typeof createFakeServer>;

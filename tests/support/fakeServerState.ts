@@ -1,0 +1,109 @@
+import { NEVER, toStamp } from '../../core/data/stamps';
+import type { SignedInDevice, User } from '../../core/models/account';
+import type { ErrorCode } from '../../core/models/calls';
+import type { Feedback } from '../../core/models/feedback';
+import { isLive } from '../../core/models/fields';
+import type { Envelope } from '../../core/models/records';
+import {
+  DEFAULT_PREFERENCES,
+  preferencesSchema,
+  SETTINGS_ID,
+} from '../../core/models/settings';
+
+export type Switches = {
+  /** Every request fails as `fetch` does without a network. */
+  offline: boolean;
+  /** A request is served at once, and its reply takes this long. */
+  slowMs: number;
+  /** Every call that needs a token answers 401. */
+  unauthorized: boolean;
+  testPurchases: boolean;
+  mail: boolean;
+};
+
+export type Account = {
+  id: string;
+  email: string;
+  password: string;
+  createdAt: string;
+  timezone: string;
+  premium: { expiresAt: string | null } | null;
+  resetCode?: string;
+  lastReceivedAt: string;
+  /** By "type/id", in the order received. */
+  records: Map<string, Envelope & { receivedAt: string }>;
+  feedback: Map<string, Feedback & { createdAt: string }>;
+};
+
+export type Session = Omit<SignedInDevice, 'current'> & { account: Account };
+
+export type FakeState = {
+  now: () => number;
+  /** Counts up, so that ids and codes are the same in every run. */
+  serial: () => number;
+  switches: Switches;
+  generation: string;
+  accounts: Set<Account>;
+  /** By token. */
+  sessions: Map<string, Session>;
+};
+
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: ErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export function accountWith(state: FakeState, email: string) {
+  return [...state.accounts].find(account => account.email === email);
+}
+
+export function addAccount(
+  state: FakeState,
+  { email, password, timezone = DEFAULT_PREFERENCES.timezone },
+) {
+  const account: Account = {
+    id: `user-${state.serial()}`,
+    email,
+    password,
+    timezone,
+    createdAt: toStamp(state.now()),
+    premium: null,
+    lastReceivedAt: NEVER,
+    records: new Map(),
+    feedback: new Map(),
+  };
+  state.accounts.add(account);
+  return account;
+}
+
+export function endSessions(
+  state: FakeState,
+  ends: (session: Session) => boolean,
+) {
+  state.sessions.forEach((session, token) => {
+    if (ends(session)) state.sessions.delete(token);
+  });
+}
+
+export function userOf(state: FakeState, account: Account): User {
+  const { id, email, createdAt, timezone, premium } = account;
+  const settings = account.records.get(`settings/${SETTINGS_ID}`)?.record;
+  const expiresAt = premium?.expiresAt ?? null;
+  const isPremium =
+    premium !== null && (!expiresAt || expiresAt > toStamp(state.now()));
+  return {
+    id,
+    email,
+    createdAt,
+    ...(isLive(settings)
+      ? preferencesSchema.parse(settings)
+      : { ...DEFAULT_PREFERENCES, timezone }),
+    isPremium,
+    premiumExpiresAt: isPremium ? expiresAt : null,
+  };
+}
