@@ -97,6 +97,11 @@ export default [
     },
   },
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
+  // Node runs these as they are, and needs the extension.
+  {
+    files: ['scripts/**/*.mjs'],
+    rules: { 'import-x/extensions': ['error', 'ignorePackages'] },
+  },
   { files: ['core/**'], rules: banned('^(react|expo|@expo|@react|node:)') },
   {
     files: ['store/**'],

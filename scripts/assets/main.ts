@@ -1,0 +1,5 @@
+import { writeChime } from './chime';
+import { writeIcons } from './icons';
+
+writeChime();
+void writeIcons();

@@ -1,0 +1,44 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import { getManifest } from 'workbox-build';
+import { fingerprint } from './fingerprint';
+
+/** A file of its own, as the server's content policy allows no inline script. */
+const REGISTRATION = `addEventListener('load', () => navigator.serviceWorker?.register('/sw.js'));\n`;
+
+/** Makes an exported web app open offline once it has been visited. */
+export async function addServiceWorker(webDir: string): Promise<void> {
+  const page = join(webDir, 'index.html');
+  writeFileSync(join(webDir, 'offline.js'), REGISTRATION);
+  writeFileSync(
+    page,
+    readFileSync(page, 'utf8').replace(
+      '</body>',
+      '<script src="/offline.js" defer></script></body>',
+    ),
+  );
+
+  const { manifestEntries, warnings } = await getManifest({
+    globDirectory: webDir,
+    globPatterns: ['**/*'],
+    // This replaces the default, which leaves out the fonts under assets/node_modules.
+    globIgnores: ['canvaskit.wasm'],
+    dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
+    maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+
+  await build({
+    entryPoints: ['scripts/build/serviceWorker.js'],
+    outfile: join(webDir, 'sw.js'),
+    bundle: true,
+    minify: true,
+    define: {
+      'process.env.APP_FILES': JSON.stringify(manifestEntries),
+      'process.env.SKIA_BUILD': JSON.stringify(
+        fingerprint([join(webDir, 'canvaskit.wasm')]),
+      ),
+    },
+  });
+}

@@ -1,0 +1,17 @@
+import { build } from 'esbuild';
+import { dependencies } from '../../package.json';
+
+export const PROGRAM = 'dist/server/main.js';
+
+/** Bundles the `meal-reminder` program. Only native modules stay outside, as `dependencies`. */
+export async function buildServer(outfile = PROGRAM): Promise<void> {
+  await build({
+    entryPoints: ['server/cli/main.ts'],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    external: [...Object.keys(dependencies), 'pg-native'],
+    logLevel: 'warning',
+  });
+}
