@@ -1,0 +1,101 @@
+// Checks all that can be checked of the phone builds without Xcode or Android's SDK.
+import assert from 'node:assert/strict';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { AndroidConfig } from 'expo/config-plugins';
+import { version } from '../../package.json';
+import { filesUnder } from '../build/fingerprint';
+import { runExpo, runScript } from '../tools';
+
+const CONFIG_FILES = [
+  'package.json',
+  'app.json',
+  'app.config.js',
+  'assets',
+  'plugins',
+];
+
+function checkBundles(folder: string): void {
+  ['ios', 'android'].forEach(platform => {
+    const output = join(folder, `${platform}-bundle`);
+    // Hermes's compiler ships for Linux only as x64.
+    const plain = process.platform === 'linux' && process.arch !== 'x64';
+    runExpo([
+      'export',
+      ...['--platform', platform, '--output-dir', output],
+      ...(plain ? ['--no-bytecode'] : []),
+    ]);
+    assert(filesUnder(output).some(file => /\.(hbc|js)$/.test(file)));
+  });
+}
+
+async function checkAndroid(project: string): Promise<void> {
+  const main = join(project, 'app/src/main');
+  const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
+    join(main, 'AndroidManifest.xml'),
+  );
+  const permissions = (removal?: 'remove'): string[] =>
+    (manifest['uses-permission'] ?? [])
+      .filter(({ $ }) => $['tools:node'] === removal)
+      .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
+      .sort();
+  assert.deepEqual(permissions(), [
+    'INTERNET',
+    'SCHEDULE_EXACT_ALARM',
+    'VIBRATE',
+  ]);
+  assert.deepEqual(permissions('remove'), [
+    'READ_EXTERNAL_STORAGE',
+    'SYSTEM_ALERT_WINDOW',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+  assert.equal(manifest.application?.[0]?.$['android:allowBackup'], 'false');
+  assert.match(
+    readFileSync(join(project, 'gradle.properties'), 'utf8'),
+    /^AsyncStorage_db_size_in_MB=200$/m,
+  );
+  assert(existsSync(join(main, 'res/raw/chime.wav')), 'Android has no chime.');
+}
+
+function checkIos(target: string): void {
+  const info = readFileSync(join(target, 'Info.plist'), 'utf8');
+  assert.doesNotMatch(info, /UsageDescription/);
+  [version, 'processing', 'Light'].forEach(value => {
+    assert(info.includes(`<string>${value}<`), `Info.plist lacks ${value}.`);
+  });
+  assert.doesNotMatch(
+    readFileSync(join(target, 'MealReminder.entitlements'), 'utf8'),
+    /<key>/,
+  );
+  assert(existsSync(join(target, 'chime.wav')), 'iOS has no chime.');
+}
+
+runScript(async () => {
+  // Prebuild rewrites package.json, so it runs in a copy.
+  const copy = mkdtempSync(join(tmpdir(), 'meal-reminder-'));
+  try {
+    CONFIG_FILES.forEach(file => {
+      cpSync(file, join(copy, file), { recursive: true });
+    });
+    symlinkSync(
+      resolve('node_modules'),
+      join(copy, 'node_modules'),
+      'junction',
+    );
+    runExpo(['prebuild', '--no-install'], { cwd: copy });
+    await checkAndroid(join(copy, 'android'));
+    checkIos(join(copy, 'ios/MealReminder'));
+    checkBundles(copy);
+    console.log('The phone bundles build, and the permissions are as stated.');
+  } finally {
+    rmSync(copy, { recursive: true, force: true });
+  }
+});
