@@ -1,0 +1,77 @@
+import { dayNumber } from '../calendar';
+import type { WrittenDate } from './moments';
+import type { DateOrder, Questions } from './types';
+
+const ORDERS: DateOrder[] = ['dmy', 'mdy', 'ymd'];
+
+type Span = { count: number; first: string; last: string };
+
+export type OrderEvidence = {
+  note: (date: WrittenDate, cell: string) => void;
+  /** The order that the dates themselves settle, or the question to ask. */
+  verdict: () => DateOrder | NonNullable<Questions['dateOrder']>;
+};
+
+/** Gathers what a file's dates show about the order of day, month and year. */
+export function createOrderEvidence(): OrderEvidence {
+  const spans: Partial<Record<DateOrder, Span>> = {};
+  /** For each set of orders that a date can be read in differently, the first such date. */
+  const examples = new Map<
+    string,
+    { cell: string; date: Exclude<WrittenDate, string> }
+  >();
+  let total = 0;
+
+  const daysIn = (order: DateOrder): number => {
+    const span = spans[order];
+    return span ? dayNumber(span.last) - dayNumber(span.first) : Infinity;
+  };
+
+  function possibleOrders(): DateOrder[] {
+    const fitsAll = (order: DateOrder): boolean =>
+      spans[order]?.count === total;
+    const usual = ORDERS.filter(order => order !== 'ymd' && fitsAll(order));
+    // Nearly any two-digit year can be read as a day, so year-first is in the running only when it
+    // draws the dates much closer together.
+    const yearFirst =
+      fitsAll('ymd') &&
+      2 * daysIn('ymd') < Math.min(daysIn('dmy'), daysIn('mdy'));
+    const fitting = yearFirst ? [...usual, 'ymd' as const] : usual;
+    return fitting.length > 0 ? fitting : ORDERS.filter(order => spans[order]);
+  }
+
+  return {
+    note(date, cell) {
+      if (typeof date === 'string') return;
+      total += 1;
+      ORDERS.forEach(order => {
+        const read = date[order];
+        if (!read) return;
+        const span = spans[order] ?? { count: 0, first: read, last: read };
+        span.count += 1;
+        if (read < span.first) span.first = read;
+        if (read > span.last) span.last = read;
+        spans[order] = span;
+      });
+      const kind = ORDERS.map(order =>
+        date[order] ? ORDERS.findIndex(same => date[same] === date[order]) : '',
+      ).join();
+      if (!examples.has(kind)) examples.set(kind, { cell: cell.trim(), date });
+    },
+
+    verdict() {
+      const orders = possibleOrders();
+      const telling = [...examples.values()].filter(
+        ({ date }) => new Set(orders.map(order => date[order])).size > 1,
+      );
+      const example =
+        telling.find(({ date }) => orders.every(order => date[order])) ??
+        telling[0];
+      if (!example) return orders[0] ?? 'dmy';
+      return {
+        example: example.cell,
+        readings: orders.map(order => ({ order, date: example.date[order] })),
+      };
+    },
+  };
+}

@@ -1,0 +1,128 @@
+import LIMITS from '../../models/limits';
+import { localDate, localTime, MINUTE_MS } from '../calendar';
+import { isInRange, toKg } from './masses';
+import { fitNote } from './notes';
+import { aside, fault, type Draft } from './rows';
+import { forEachSliced, type Sliced } from './slices';
+import { fold, quoted } from './text';
+import type { Answers, FileContent, Here, Skipped } from './types';
+
+type Dated = {
+  line: number;
+  date: string;
+  timeMs?: number;
+  weightKg: number;
+  note: string;
+};
+
+function inZone(
+  date: string,
+  timeMs: number,
+  zone: string,
+): Pick<Dated, 'date' | 'timeMs'> {
+  const instant = Date.parse(date) + timeMs;
+  return {
+    date: localDate(instant, zone),
+    timeMs:
+      Date.parse(`1970-01-01T${localTime(instant, zone)}:00Z`) +
+      (timeMs % MINUTE_MS),
+  };
+}
+
+function settle(
+  draft: Draft,
+  answers: Answers,
+  { zone, today }: Here,
+): Dated | Skipped {
+  const { line, note, timeMs } = draft;
+  if (
+    answers.person !== undefined &&
+    fold(draft.person) !== fold(answers.person)
+  )
+    return { line, ...aside('The row is another person’s.') };
+  const written =
+    typeof draft.date === 'string'
+      ? draft.date
+      : answers.dateOrder && draft.date[answers.dateOrder];
+  if (!written)
+    return {
+      line,
+      ...fault(
+        'The date has its day and month in another order than the rest.',
+      ),
+    };
+  const when =
+    draft.utc && timeMs !== undefined
+      ? inZone(written, timeMs, zone)
+      : { date: written, timeMs };
+  if (when.date > today)
+    return { line, ...fault(`The date ${when.date} is in the future.`) };
+  const unit = draft.unit ?? answers.unit;
+  const weightKg = unit ? toKg(draft.amount, unit) : NaN;
+  const { min, max } = LIMITS.weightKg;
+  return isInRange(weightKg)
+    ? { line, ...when, weightKg, note }
+    : {
+        line,
+        ...fault(
+          `The weight ${quoted(draft.written)} is outside ${min} to ${max} kg.`,
+        ),
+      };
+}
+
+function cautionsFor(kept: readonly Dated[]): string[] {
+  const caution = (
+    about: (note: string) => boolean,
+    text: string,
+  ): string[] => {
+    const [first, ...more] = kept.filter(({ note }) => about(note));
+    const others = more.length > 0 ? ` and ${more.length} more` : '';
+    return first ? [`Line ${first.line}${others}: ${text}`] : [];
+  };
+  return [
+    ...caution(
+      note => note !== fitNote(note),
+      `the note is cut to ${LIMITS.noteLength} characters.`,
+    ),
+    ...caution(
+      note => note.includes('\ufffd'),
+      'the note has letters that are not UTF-8. Save the file as “CSV UTF-8” to keep them.',
+    ),
+  ];
+}
+
+/** One entry for each date: its earliest reading, else its first row. */
+export function* settleEntries(
+  drafts: readonly Draft[],
+  answers: Answers,
+  here: Here,
+): Sliced<FileContent> {
+  const byDate = new Map<string, Dated>();
+  const skipped: Skipped[] = [];
+  yield* forEachSliced(drafts, draft => {
+    const next = settle(draft, answers, here);
+    if ('reason' in next) {
+      skipped.push(next);
+      return;
+    }
+    const held = byDate.get(next.date);
+    const earlier = (next.timeMs ?? Infinity) < (held?.timeMs ?? -Infinity);
+    if (!held || earlier) byDate.set(next.date, next);
+    if (held)
+      skipped.push({
+        line: earlier ? held.line : next.line,
+        ...aside('The date has an earlier weigh-in in this file.'),
+      });
+  });
+  const kept = [...byDate.values()].sort((a, b) => (a.date < b.date ? -1 : 1));
+  yield;
+  return {
+    entries: kept.map(({ date, weightKg, note }) => ({
+      date,
+      weightKg,
+      note: fitNote(note),
+    })),
+    skipped,
+    cautions: cautionsFor(kept),
+  };
+}

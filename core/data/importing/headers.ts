@@ -1,0 +1,141 @@
+import { fold } from './text';
+import type { DateOrder, FileUnit } from './types';
+import {
+  BIRTH_DATE,
+  DATES,
+  NOT_A_READING,
+  OTHER_DATE,
+  ROLES,
+  TIME,
+  UNITS,
+  WEIGHT,
+  WEIGHT_ALONE,
+  WEIGHT_FILLER,
+  WEIGHT_VARIANT,
+} from './vocabulary';
+
+export type Role = keyof typeof ROLES;
+
+/** Longer text is prose, not a name. */
+const LONGEST_NAME = 100;
+const PUNCTUATION = /[\s!-$&-/:-@[-`{-~]+/g;
+const BRACKETS = /[([].*[)\]]/;
+/** As in "com.samsung.health.weight.start_time" and "HKQuantityTypeIdentifierBodyMass". */
+const NAMESPACE = /^(\w+\.){3,}|^hkquantitytypeidentifier/;
+
+const UNIT_OF_WORD = new Map(
+  Object.entries(UNITS).flatMap(([unit, words]) =>
+    words.map(word => [word, unit as FileUnit] as const),
+  ),
+);
+
+const anyOf = (...lists: string[][]): string => `(?:${lists.flat().join('|')})`;
+
+function weightPattern(nouns: string[], ...extras: string[][]): RegExp {
+  const extra = `${anyOf(WEIGHT_FILLER, ...extras)}*`;
+  const unit = anyOf([...UNIT_OF_WORD.keys()]);
+  return new RegExp(`^${extra}${anyOf(nouns)}${extra}(${unit})?$`);
+}
+
+/** The plainest name first. The last is a unit alone, as in a column called "kg". */
+const WEIGHT_PATTERNS = [
+  weightPattern(WEIGHT),
+  weightPattern([...WEIGHT, ...WEIGHT_ALONE], WEIGHT_VARIANT),
+  new RegExp(`^(${anyOf([...UNIT_OF_WORD.keys()])})$`),
+];
+const VALUE_PATTERN = weightPattern(ROLES.value);
+
+/** A name without case, spaces or punctuation: "Weight (kg)", "weight_kg" and "WeightKg" are one. */
+function squeeze(name: string): string {
+  if (name.length > LONGEST_NAME) return '';
+  return fold(name).replace(NAMESPACE, '').replace(PUNCTUATION, '');
+}
+
+function withoutBrackets(name: string): string {
+  return squeeze(fold(name.slice(0, LONGEST_NAME)).replace(BRACKETS, ''));
+}
+
+export function unitNamed(text: string): FileUnit | undefined {
+  return UNIT_OF_WORD.get(squeeze(text));
+}
+
+export function hasRole(name: string, role: Role): boolean {
+  return ROLES[role].includes(withoutBrackets(name));
+}
+
+export function namesTime(name: string): boolean {
+  return TIME.includes(withoutBrackets(name));
+}
+
+export type WeightName = { rank: number; unit?: FileUnit };
+
+function matchName(name: string, patterns: RegExp[]): WeightName | undefined {
+  const squeezed = squeeze(name);
+  for (const [rank, pattern] of patterns.entries()) {
+    const match = pattern.exec(squeezed);
+    if (match) return { rank, unit: UNIT_OF_WORD.get(match[1] ?? '') };
+  }
+  return undefined;
+}
+
+/** Whether a name means the body's weight. A lower rank is a plainer name. */
+export function readWeightName(name: string): WeightName | undefined {
+  return matchName(name, WEIGHT_PATTERNS);
+}
+
+export function readValueName(name: string): WeightName | undefined {
+  return matchName(name, [VALUE_PATTERN]);
+}
+
+/** In a file with a row for each metric. Brackets may name the source: "Weight (Google Fit)". */
+export function readWeightMetric(metric: string): WeightName | undefined {
+  return (
+    readWeightName(metric) ??
+    (NOT_A_READING.test(fold(metric))
+      ? undefined
+      : readWeightName(withoutBrackets(metric)))
+  );
+}
+
+/** The unit that a name or a sentence mentions, if it mentions just one. */
+export function unitMentioned(text: string): FileUnit | undefined {
+  const units = new Set(
+    fold(text)
+      .split(PUNCTUATION)
+      .map(word => UNIT_OF_WORD.get(word)),
+  );
+  units.delete(undefined);
+  return units.size === 1 ? [...units][0] : undefined;
+}
+
+/** The unit set by a line above the table, such as "#Units: kg", but not by "Goal: 70 kg". */
+export function unitDeclared(line: string): FileUnit | undefined {
+  const onTopic = fold(line)
+    .split(PUNCTUATION)
+    .some(word => ROLES.unit.includes(word) || WEIGHT.includes(word));
+  return onTopic && !/\d/.test(line) ? unitMentioned(line) : undefined;
+}
+
+export const UNNAMED_DATE_RANK = DATES.length + 1;
+
+/** How likely a column of dates is to be the weighing's. A lower rank is likelier. */
+export function dateRank(name: string): number {
+  const bare = withoutBrackets(name).replace(/(utc|gmt|local|ms)$/, '');
+  const rank = DATES.findIndex(words => words.includes(bare));
+  if (rank >= 0) return rank;
+  if (TIME.includes(bare)) return DATES.length;
+  if (BIRTH_DATE.test(bare)) return Infinity;
+  return UNNAMED_DATE_RANK + Number(OTHER_DATE.test(bare));
+}
+
+export function namesUtc(name: string): boolean {
+  return /(utc|gmt)\W*$/i.test(name);
+}
+
+/** The order spelled out in a name such as "Date (dd/mm/yyyy)" or "Datum (TT.MM.JJ)". */
+export function orderNamed(name: string): DateOrder | undefined {
+  const text = fold(name);
+  if (/(yy|aa)\Wmm\W(dd|jj)/.test(text)) return 'ymd';
+  if (/(dd|tt|jj|gg)\Wmm\W(yy|jj|aa)/.test(text)) return 'dmy';
+  return /mm\Wdd\Wyy/.test(text) ? 'mdy' : undefined;
+}

@@ -1,0 +1,162 @@
+import { isValue } from './cells';
+import { createOrderEvidence } from './dateOrder';
+import { settleEntries } from './entries';
+import { columnChoices, layoutOf, type Layout } from './layout';
+import { plausibleUnits } from './masses';
+import { createRowReader, NOT_ABOUT_WEIGHT, type Draft } from './rows';
+import { splitSections, type Section } from './sections';
+import { forEachSliced, type Sliced } from './slices';
+import { readTable } from './table';
+import { fold, quoted } from './text';
+import type {
+  Answers,
+  FileUnit,
+  Here,
+  Outcome,
+  Questions,
+  Refusal,
+  Skipped,
+  Table,
+} from './types';
+
+/** More names than a household has are labels of some other kind. */
+const MOST_PEOPLE = 50;
+
+function askColumns(section: Section): Outcome {
+  const columns = columnChoices(section);
+  if (section.rows.length === 0)
+    return { error: 'The file has a header but no rows under it.' };
+  if (columns.dates.length === 0)
+    return {
+      error:
+        'No column holds dates. Each row needs a date, such as 2025-01-31, and a weight.',
+    };
+  return columns.weights.length > 0
+    ? { ask: { columns } }
+    : {
+        error:
+          'No column holds body weights. Each row needs a date and a weight.',
+      };
+}
+
+function* askPerson(drafts: readonly Draft[]): Sliced<Questions['person']> {
+  const people = new Map<string, { name: string; count: number }>();
+  yield* forEachSliced(drafts, ({ person }) => {
+    const { name, count } = people.get(fold(person)) ?? {
+      name: person,
+      count: 0,
+    };
+    people.set(fold(person), { name, count: count + 1 });
+  });
+  return people.size > 1 ? [...people.values()] : undefined;
+}
+
+function* askUnit(drafts: readonly Draft[]): Sliced<Questions['unit']> {
+  const units = new Set<FileUnit>();
+  let example: string | undefined;
+  yield* forEachSliced(drafts, draft => {
+    const plausible = draft.unit ? [] : plausibleUnits(draft);
+    plausible.forEach(unit => units.add(unit));
+    if (plausible.length > 0) example ??= String(draft.amount);
+  });
+  const rare = (['st', 'g'] as const).filter(unit => units.has(unit));
+  return example ? { example, units: ['kg', 'lb', ...rare] } : undefined;
+}
+
+function nothingUsable(skipped: readonly Skipped[]): Refusal {
+  const first = skipped.find(({ fault }) => fault) ?? skipped[0];
+  return {
+    error: first
+      ? `No row is a usable weigh-in. Line ${first.line}: ${first.reason}`
+      : 'The file has a header but no weigh-ins under it.',
+  };
+}
+
+/** Reads a table's weigh-ins. An answer counts only for what the file itself leaves open. */
+export function* readWeights(
+  { rows, delimiter }: Table,
+  answers: Answers,
+  here: Here,
+): Sliced<Outcome> {
+  const sections = yield* splitSections(rows);
+  const layouts = new Map<Section, Layout | undefined>();
+  for (const section of sections) {
+    layouts.set(
+      section,
+      section.rows.length > 0 ? layoutOf(section) : undefined,
+    );
+    yield;
+  }
+  if (![...layouts.values()].some(Boolean)) {
+    const largest = sections.reduce((a, b) =>
+      b.rows.length > a.rows.length ? b : a,
+    );
+    const chosen = answers.columns && layoutOf(largest, answers.columns);
+    if (!chosen) return askColumns(largest);
+    layouts.set(largest, chosen);
+  }
+
+  const drafts: Draft[] = [];
+  const skipped: Skipped[] = [];
+  const evidence = createOrderEvidence();
+  for (const [section, layout] of layouts) {
+    const read =
+      layout &&
+      createRowReader({ section, layout, delimiter, onDate: evidence.note });
+    yield* forEachSliced(section.rows, row => {
+      const result = read?.(row);
+      if (result && 'reason' in result) skipped.push(result);
+      else if (result) drafts.push(result);
+      else if (!read && row.cells.some(isValue))
+        skipped.push({ line: row.line, ...NOT_ABOUT_WEIGHT });
+    });
+  }
+
+  const people = yield* askPerson(drafts);
+  const person = people && answers.person;
+  if (people && people.length > MOST_PEOPLE)
+    return {
+      error: `The file names more than ${MOST_PEOPLE} people. Keep one person’s rows, or remove the column of names.`,
+    };
+  if (
+    person !== undefined &&
+    !people?.some(({ name }) => fold(name) === fold(person))
+  )
+    return {
+      error: `No row is for ${quoted(person)}. The file has ${people?.map(({ name }) => quoted(name)).join(', ')}.`,
+    };
+
+  const unit = answers.unit ? undefined : yield* askUnit(drafts);
+  const order = evidence.verdict();
+  const dateOrder = typeof order === 'string' ? order : answers.dateOrder;
+  const needsOrder = drafts.some(({ date }) => typeof date !== 'string');
+  const ask: Questions = {
+    ...(people && person === undefined && { person: people }),
+    ...(unit && { unit }),
+    ...(needsOrder &&
+      !dateOrder &&
+      typeof order !== 'string' && { dateOrder: order }),
+  };
+  if (Object.keys(ask).length > 0) return { ask };
+
+  const content = yield* settleEntries(
+    drafts,
+    { unit: answers.unit, person, dateOrder },
+    here,
+  );
+  const allSkipped = skipped
+    .concat(content.skipped)
+    .sort((a, b) => a.line - b.line);
+  return content.entries.length > 0
+    ? { ...content, skipped: allSkipped }
+    : nothingUsable(allSkipped);
+}
+
+export function* readWeightFile(
+  bytes: Uint8Array,
+  answers: Answers,
+  here: Here,
+): Sliced<Outcome> {
+  const table = yield* readTable(bytes);
+  return 'error' in table ? table : yield* readWeights(table, answers, here);
+}

@@ -1,0 +1,179 @@
+import { filledCount, isValue } from './cells';
+import { readWeightMetric, unitNamed } from './headers';
+import type { Layout } from './layout';
+import { POUNDS_PER_STONE, readMass, type Mass } from './masses';
+import { readMoment, type Moment, type WrittenDate } from './moments';
+import { readNote } from './notes';
+import type { Section } from './sections';
+import { fold, isBlank, quoted } from './text';
+import type { Row, Skipped } from './types';
+import { NO } from './vocabulary';
+
+/** A weigh-in as its row gives it. Its unit and date order may still be open. */
+export type Draft = Mass &
+  Moment & {
+    line: number;
+    date: WrittenDate;
+    /** The weight's cell, for messages. */
+    written: string;
+    note: string;
+    person: string;
+  };
+
+type Why = Omit<Skipped, 'line'>;
+
+export const fault = (reason: string): Why => ({ reason, fault: true });
+export const aside = (reason: string): Why => ({ reason, fault: false });
+
+export const NOT_ABOUT_WEIGHT = aside(
+  'The row is about something other than weight.',
+);
+const NO_WEIGHT = aside('The row has no weight.');
+
+function cellAt({ cells }: Row, index: number | undefined): string {
+  return index === undefined ? '' : (cells[index] ?? '');
+}
+
+function isMarked(cell: string): boolean {
+  return !isBlank(cell) && !NO.includes(fold(cell));
+}
+
+function dateCell(row: Row, { date, month, year }: Layout): string {
+  return year === undefined || month === undefined
+    ? cellAt(row, date)
+    : [year, month, date].map(index => cellAt(row, index)).join('-');
+}
+
+type Context = {
+  section: Section;
+  layout: Layout;
+  delimiter: string;
+  /** Told of every date, since rows with no weight also show the order of day and month. */
+  onDate: (date: WrittenDate, cell: string) => void;
+};
+
+/** A separator inside an unquoted cell moves the cells after it into the wrong columns. */
+function shiftIn(
+  row: Row,
+  weightAt: number,
+  { section, layout, delimiter }: Context,
+): Why | undefined {
+  const { names } = section;
+  const extra = names.length > 0 ? row.cells.slice(names.length) : [];
+  const [whole, next] = [cellAt(row, weightAt), cellAt(row, weightAt + 1)];
+  const looksSplit =
+    delimiter === ',' && /^\d+,\d\d?\s*$/.test(`${whole.trim()},${next}`);
+  const noteTakesExtra = layout.note === names.length - 1;
+  const overflows = noteTakesExtra ? extra.length > 0 : filledCount(extra) > 0;
+  if (looksSplit && (overflows || !names[weightAt + 1]?.trim()))
+    return fault(
+      `${quoted(`${whole},${next}`)} may be one weight or two cells. Write it with a point.`,
+    );
+  return !noteTakesExtra && extra.some(isValue)
+    ? fault('The row has more cells than the header has names.')
+    : undefined;
+}
+
+function weightIn(
+  row: Row,
+  context: Context,
+): (Mass & { written: string }) | Why {
+  const { layout, section } = context;
+  const metric = readWeightMetric(cellAt(row, layout.metric));
+  if (layout.metric !== undefined && !metric) return NOT_ABOUT_WEIGHT;
+  if (isMarked(cellAt(row, layout.deleted)))
+    return aside('The row is marked as deleted.');
+  if (isMarked(cellAt(row, layout.estimated)))
+    return aside('The weight was estimated by the other app, not measured.');
+  const column = layout.weights.find(
+    ({ index }) => !isBlank(cellAt(row, index)),
+  );
+  if (!column) return NO_WEIGHT;
+
+  const unitCell = cellAt(row, layout.unit);
+  const stated = column.unit ?? metric?.unit ?? unitNamed(unitCell);
+  const unit = stated ?? section.declaredUnit;
+  const written = cellAt(row, column.index);
+  const mass = readMass(written, unit);
+  if (!mass) return fault(`The weight ${quoted(written)} is not a number.`);
+  if (mass.amount === 0) return NO_WEIGHT;
+  if (!mass.unit && !stated && !isBlank(unitCell))
+    return fault(`${quoted(unitCell)} is not a unit of weight.`);
+  const pounds = cellAt(row, layout.extraPounds);
+  if (unit === 'st' && !isBlank(pounds)) {
+    const left = readMass(pounds)?.amount ?? Infinity;
+    return left < POUNDS_PER_STONE
+      ? { amount: mass.amount * POUNDS_PER_STONE + left, unit: 'lb', written }
+      : fault(`The pounds ${quoted(pounds)} are not a number below 14.`);
+  }
+  return (
+    shiftIn(row, column.index, context) ?? {
+      amount: mass.amount,
+      unit: mass.unit ?? unit,
+      written,
+    }
+  );
+}
+
+function noteIn(row: Row, { section, layout, delimiter }: Context): string {
+  if (layout.note !== section.names.length - 1)
+    return readNote(cellAt(row, layout.note));
+  const parts = row.cells.slice(layout.note);
+  while (parts.length > 1 && !parts.at(-1)?.trim()) parts.pop();
+  return readNote(parts.join(delimiter));
+}
+
+/** Reads a section's rows in order. It returns nothing for a title or a date that heads a group. */
+export function createRowReader(
+  context: Context,
+): (row: Row) => Draft | Skipped | undefined {
+  const { layout, onDate } = context;
+  /** A date on a line of its own stands for the rows of times below it. */
+  let heading: WrittenDate | undefined;
+
+  return row => {
+    const { line } = row;
+    const cell = dateCell(row, layout);
+    const moment = readMoment(cell);
+    const alone = filledCount(row.cells) === 1;
+    if (moment?.date) onDate(moment.date, cell);
+    if (!moment || moment.date) heading = alone ? moment?.date : undefined;
+    if (alone && (heading || !/\d/.test(row.cells.join('')))) return undefined;
+    if (alone && !moment && row.cells.length === 1)
+      return {
+        line,
+        ...fault(
+          `${quoted(row.cells.join(''))} is not a date and a weight in separate cells.`,
+        ),
+      };
+
+    const weight = weightIn(row, context);
+    if ('reason' in weight) return { line, ...weight };
+    const date = moment?.date ?? heading;
+    if (!moment || !date)
+      return {
+        line,
+        ...fault(
+          isBlank(cell)
+            ? 'The row has no date.'
+            : `${quoted(cell)} is not a date with a day, a month and a year.`,
+        ),
+      };
+    const clock = readMoment(cellAt(row, layout.time));
+    // A time column that holds a whole stamp may be of another day, so its zone does not carry over.
+    const clockIsUtc = clock?.utc === true && !clock.date;
+    const timeMs = moment.timeMs || (clock?.timeMs ?? moment.timeMs);
+    return {
+      ...weight,
+      line,
+      date:
+        typeof date === 'string'
+          ? date
+          : ((layout.order && date[layout.order]) ?? date),
+      timeMs,
+      utc: moment.utc || layout.utc || clockIsUtc,
+      note: noteIn(row, context),
+      person: cellAt(row, layout.person).trim(),
+    };
+  };
+}

@@ -1,0 +1,75 @@
+import { filledCount, isDate, isHeader, isValue } from './cells';
+import { readWeightName, unitDeclared, unitNamed } from './headers';
+import { forEachSliced, type Sliced } from './slices';
+import type { FileUnit, Row } from './types';
+
+/** A header and the rows under it. A file may hold several, or one with no names. */
+export type Section = {
+  names: string[];
+  /** A row of units under the names, if there is one. */
+  units: string[];
+  /** The unit that a line above the header declares. */
+  declaredUnit?: FileUnit;
+  rows: Row[];
+};
+
+/** How far down a file its titles and export details may reach. */
+const PREAMBLE_ROWS = 50;
+
+function isUnitRow(cells: readonly string[]): boolean {
+  return !cells.some(isValue) && cells.some(unitNamed);
+}
+
+function isReading({ cells }: Row): boolean {
+  return cells.some(isDate) && cells.filter(isValue).length > 1;
+}
+
+/** A header with no date word that we know is found by its place above the first reading. */
+function unknownHeader(rows: readonly Row[]): Row | undefined {
+  const top = rows.slice(0, PREAMBLE_ROWS);
+  const first = top.findIndex(isReading);
+  const width = top[first]?.cells.length ?? 0;
+  const above = top.slice(0, Math.max(0, first));
+  if (above.some(({ cells }) => isHeader(cells))) return undefined;
+  const candidates = above
+    .filter(({ cells }) => cells.length > 1 && !cells.some(isValue))
+    .reverse();
+  return (
+    candidates.find(
+      ({ cells }) => !isUnitRow(cells) && cells.some(readWeightName),
+    ) ??
+    candidates.find(
+      ({ cells }) =>
+        cells.length >= width &&
+        filledCount(cells) >= width - 1 &&
+        (filledCount(cells) > 1 || !cells[0]),
+    )
+  );
+}
+
+export function* splitSections(rows: readonly Row[]): Sliced<Section[]> {
+  const header = unknownHeader(rows);
+  let section: Section = { names: [], units: [], rows: [] };
+  const sections = [section];
+  let declaredUnit: FileUnit | undefined;
+  yield* forEachSliced(rows, row => {
+    const { cells } = row;
+    const opening = section.rows.length === 0;
+    if (row === header || isHeader(cells)) {
+      section = { names: cells, units: [], declaredUnit, rows: [] };
+      sections.push(section);
+    } else if (opening && section.names.length > 0 && isUnitRow(cells)) {
+      section.units = cells;
+    } else if (!cells.some(isValue) && unitDeclared(cells.join(' '))) {
+      declaredUnit = unitDeclared(cells.join(' '));
+      if (section.names.length === 0) section.declaredUnit = declaredUnit;
+    } else section.rows.push(row);
+  });
+  // What stands above the first header is a title or export details, unless it holds readings.
+  return sections.filter(
+    ({ names, rows: own }) =>
+      names.length > 0 ||
+      sections.length === 1 ||
+      own.slice(0, PREAMBLE_ROWS).some(isReading),
+  );
+}

@@ -1,0 +1,25 @@
+/** Lower case, without accents or full-width forms, so that spellings compare. */
+export function fold(text: string): string {
+  const plain = /^[ -~]*$/.test(text)
+    ? text
+    : text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
+  return plain.trim().toLowerCase();
+}
+
+/** A vocabulary, written with spaces between its words. */
+export function wordsOf(list: string): string[] {
+  return fold(list).split(/\s+/);
+}
+
+/** What apps write for "nothing here". */
+export function isBlank(cell: string): boolean {
+  return /^([-–—]*|null|nil|nan|n\/a|undefined)$/i.test(cell.trim());
+}
+
+const QUOTED_LENGTH = 40;
+
+/** A cell as a message cites it. */
+export function quoted(cell: string): string {
+  const text = cell.trim();
+  return `“${text.slice(0, QUOTED_LENGTH)}${text.length > QUOTED_LENGTH ? '…' : ''}”`;
+}

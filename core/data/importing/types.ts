@@ -1,0 +1,45 @@
+export type FileUnit = 'kg' | 'lb' | 'st' | 'g' | 'jin';
+export type DateOrder = 'dmy' | 'mdy' | 'ymd';
+
+export type Row = { line: number; cells: string[] };
+export type Table = { rows: Row[]; delimiter: string };
+
+export type FileEntry = { date: string; weightKg: number; note: string };
+
+/** `fault` is true for a row that could not be read, and false for one that is no weigh-in. */
+export type Skipped = { line: number; reason: string; fault: boolean };
+
+/** What the person says where the file does not. Columns count from 0. */
+export type Answers = {
+  columns?: { date: number; weight: number };
+  person?: string;
+  unit?: FileUnit;
+  dateOrder?: DateOrder;
+};
+
+export type ColumnChoice = { index: number; name: string; example: string };
+
+/** What the file leaves open, with what the person needs in order to answer. */
+export type Questions = {
+  columns?: { dates: ColumnChoice[]; weights: ColumnChoice[] };
+  person?: { name: string; count: number }[];
+  unit?: { example: string; units: FileUnit[] };
+  dateOrder?: {
+    example: string;
+    readings: { order: DateOrder; date?: string }[];
+  };
+};
+
+export type FileContent = {
+  /** Oldest first, one to a date. */
+  entries: FileEntry[];
+  skipped: Skipped[];
+  /** Changes made to notes that are imported all the same. */
+  cautions: string[];
+};
+
+export type Refusal = { error: string };
+export type Outcome = FileContent | { ask: Questions } | Refusal;
+
+/** The phone's zone, and the date there. */
+export type Here = { zone: string; today: string };

@@ -1,0 +1,32 @@
+import Papa from 'papaparse';
+import type { WeightUnit } from '../../models/settings';
+import { toShown } from '../units';
+import { needsApostrophe } from './notes';
+import type { FileEntry } from './types';
+
+/** Without it, Excel reads the file in the system's legacy encoding. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+/**
+ * Kilograms are always written, unrounded, since not every stored weight has an exact value in
+ * pounds. They come first, which makes them the column that an import reads.
+ */
+export function writeCsv(
+  entries: readonly FileEntry[],
+  unit: WeightUnit,
+): string {
+  const inPounds = unit === 'lb';
+  const csv = Papa.unparse(
+    [
+      ['Date', 'Weight (kg)', ...(inPounds ? ['Weight (lb)'] : []), 'Note'],
+      ...entries.map(({ date, weightKg, note }) => [
+        date,
+        weightKg,
+        ...(inPounds ? [toShown(weightKg, 'lb')] : []),
+        needsApostrophe(note) ? `'${note}` : note,
+      ]),
+    ],
+    { quotes: (cell: unknown) => /[;\t']/.test(String(cell)) },
+  );
+  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+}
