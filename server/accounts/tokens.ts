@@ -1,0 +1,128 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { compileOnce } from '../db/compiled';
+import type { Database } from '../db/database';
+import { grouped } from '../db/grouped';
+import type { Db } from '../db/tables';
+import { SERVER_LIMITS } from '../limits';
+import { Refusal, accountDeleted } from '../refusal';
+import { fingerprint } from './hashing';
+
+export type Session = {
+  hash: string;
+  userId: string;
+  lastUsedAt: number;
+  /** These two come with the token, so an empty poll needs no query of its own. */
+  lastStamp: number;
+  generation: string;
+};
+
+const BEARER = /^Bearer +([\w-]{43})$/i;
+
+function unauthorized(): Refusal {
+  return new Refusal('unauthorized', 'Sign in again.');
+}
+
+/** Past the limit on devices, the one that was unused for longest is signed out. */
+export async function issueToken(
+  trx: Db,
+  userId: string,
+  now: number,
+  deviceName = '',
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  const kept = trx
+    .selectFrom('tokens')
+    .select('hash')
+    .where('userId', '=', userId)
+    .orderBy('lastUsedAt', 'desc')
+    .limit(SERVER_LIMITS.devicesPerAccount - 1);
+  await trx
+    .deleteFrom('tokens')
+    .where('userId', '=', userId)
+    .where('hash', 'not in', kept)
+    .execute();
+  await trx
+    .insertInto('tokens')
+    .values({
+      hash: fingerprint(token),
+      id: randomUUID(),
+      userId,
+      nameJson: JSON.stringify(deviceName),
+      createdAt: now,
+      lastUsedAt: now,
+    })
+    .execute();
+  return token;
+}
+
+export async function endTokens(
+  trx: Db,
+  userId: string,
+  exceptHash = '',
+): Promise<void> {
+  await trx
+    .deleteFrom('tokens')
+    .where('userId', '=', userId)
+    .where('hash', '!=', exceptHash)
+    .execute();
+}
+
+/** Nothing is cached, so a sign-out or a restore holds at once in every process. */
+export function createAuthenticator(
+  { db, engine }: Database,
+  now: () => number,
+): (authorization?: string) => Promise<Session> {
+  const findSessions = compileOnce(
+    db,
+    ['hashes'],
+    ({ hashes }) => sql<Session>`
+      select t.hash, t."userId", t."lastUsedAt", u."lastStamp",
+        (select value from meta where name = 'generation') as generation
+      from ${engine.elementsOf(hashes)} as given
+      join tokens as t on t.hash = given.value ->> 0
+      join users as u on u.id = t."userId"`,
+  );
+
+  const lookUp = grouped<string, Session | undefined>(
+    async hashes => {
+      const rows = await findSessions(db, {
+        hashes: JSON.stringify(hashes.map(hash => [hash])),
+      });
+      const byHash = new Map(rows.map(row => [row.hash, row]));
+      return hashes.map(hash => byHash.get(hash));
+    },
+    { lanes: 2 },
+  );
+
+  async function refusalFor(hash: string): Promise<Refusal> {
+    const deleted = await db
+      .selectFrom('deletedTokens')
+      .select('hash')
+      .where('hash', '=', hash)
+      .executeTakeFirst();
+    return deleted ? accountDeleted() : unauthorized();
+  }
+
+  return async (authorization = '') => {
+    const token = BEARER.exec(authorization)?.[1];
+    if (!token) throw unauthorized();
+    const hash = fingerprint(token);
+    const session = await lookUp(hash);
+    if (!session) throw await refusalFor(hash);
+    const idleMs = now() - session.lastUsedAt;
+    if (idleMs >= SERVER_LIMITS.tokenIdleMs) throw unauthorized();
+    if (idleMs >= SERVER_LIMITS.tokenTouchMs) {
+      await db
+        .updateTable('tokens')
+        .set({ lastUsedAt: now() })
+        .where('hash', '=', hash)
+        .execute()
+        .catch(error => {
+          // Reads go on while the disk is full.
+          if (!(error instanceof Refusal)) throw error;
+        });
+    }
+    return session;
+  };
+}

@@ -1,0 +1,156 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { toStamp } from '../../core/data/stamps';
+import type { User } from '../../core/models/account';
+import {
+  DEFAULT_PREFERENCES,
+  SETTINGS_ID,
+  preferencesSchema,
+} from '../../core/models/settings';
+import type { Database } from '../db/database';
+import { PREMIUM_FOREVER, type Db, type UserRow } from '../db/tables';
+import { markScrubDue } from '../db/upkeep';
+import { Refusal, accountDeleted } from '../refusal';
+import { fingerprint } from './hashing';
+import { endResetCodes } from './resetCodes';
+
+export function emailInUse(): Refusal {
+  return new Refusal('email_in_use', 'email: That email has an account.');
+}
+
+export async function addUser(
+  db: Db,
+  {
+    email,
+    passwordHash,
+    timezone = DEFAULT_PREFERENCES.timezone,
+  }: {
+    email: string;
+    passwordHash: string;
+    timezone?: string;
+  },
+  now: number,
+): Promise<UserRow> {
+  const user = await db
+    .insertInto('users')
+    .values({
+      id: randomUUID(),
+      email,
+      passwordHash,
+      timezone,
+      createdAt: now,
+      premiumUntil: 0,
+      lastStamp: 0,
+      recordCount: 0,
+      recordBytes: 0,
+    })
+    .onConflict(conflict => conflict.column('email').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!user) throw emailInUse();
+  return user;
+}
+
+export function findUser(db: Db, email: string): Promise<UserRow | undefined> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+}
+
+/** The user of a token that was good a moment ago. */
+export async function userById(db: Db, id: string): Promise<UserRow> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(accountDeleted);
+}
+
+/** Runs `work` in a transaction during which nothing else changes or deletes this user. */
+export function withUserLocked<Result>(
+  { db, engine }: Database,
+  id: string,
+  work: (trx: Db, user: UserRow) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async trx => {
+    const {
+      rows: [user],
+    } =
+      await sql<UserRow>`select * from users where id = ${id} ${engine.rowLock}`.execute(
+        trx,
+      );
+    if (!user) throw accountDeleted();
+    return work(trx, user);
+  });
+}
+
+export function updateUser(
+  db: Db,
+  id: string,
+  change: Partial<UserRow>,
+): Promise<UserRow> {
+  return db
+    .updateTable('users')
+    .set(change)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow(accountDeleted);
+}
+
+/** Drops the reset codes and counters that are filed under an email. */
+export async function forgetEmail(trx: Db, email: string): Promise<void> {
+  await endResetCodes(trx, email);
+  await trx
+    .deleteFrom('counters')
+    .where('emailHash', '=', fingerprint(email))
+    .execute();
+}
+
+/** Leaves only the account's random id, for a restore, and its tokens' hashes, for its devices. */
+export async function eraseUser(
+  trx: Db,
+  { id, email }: UserRow,
+): Promise<void> {
+  await trx.insertInto('deletedAccounts').values({ id }).execute();
+  await trx
+    .insertInto('deletedTokens')
+    .columns(['hash'])
+    .expression(
+      trx.selectFrom('tokens').select('hash').where('userId', '=', id),
+    )
+    .execute();
+  await trx.deleteFrom('records').where('userId', '=', id).execute();
+  await trx.deleteFrom('users').where('id', '=', id).execute();
+  await forgetEmail(trx, email);
+  await markScrubDue(trx);
+}
+
+export async function describeUser(
+  db: Db,
+  { id, email, createdAt, timezone, premiumUntil }: UserRow,
+  now: number,
+): Promise<User> {
+  const settings = await db
+    .selectFrom('records')
+    .select('body')
+    .where('userId', '=', id)
+    .where('type', '=', 'settings')
+    .where('id', '=', SETTINGS_ID)
+    .executeTakeFirst();
+  const chosen =
+    settings && preferencesSchema.safeParse(JSON.parse(settings.body)).data;
+  const isPremium = premiumUntil > now;
+  return {
+    id,
+    email,
+    createdAt: toStamp(createdAt),
+    ...(chosen ?? { ...DEFAULT_PREFERENCES, timezone }),
+    isPremium,
+    premiumExpiresAt:
+      isPremium && premiumUntil !== PREMIUM_FOREVER
+        ? toStamp(premiumUntil)
+        : null,
+  };
+}

@@ -1,0 +1,69 @@
+import fastify, { type FastifyInstance } from 'fastify';
+import { MINUTE_MS } from '../core/data/calendar';
+import { createGuards } from './accounts/guards';
+import { openDatabase, type Database } from './db/database';
+import { dropExpired, scrubIfDue } from './db/upkeep';
+import { sendError, traceOf } from './http/errors';
+import webApp from './http/webApp';
+import { SERVER_LIMITS } from './limits';
+import { createMailer } from './mail';
+import { Refusal } from './refusal';
+import api from './routes/api';
+import type { ServerSettings } from './settings';
+
+export type ServerOptions = {
+  now?: () => number;
+  /** Where faults are logged, a JSON line each. Requests are not logged. */
+  logTo?: { write(line: string): unknown };
+};
+
+export type Server = Database & { app: FastifyInstance };
+
+/** Under the app's own 15 seconds, so that it hears the 503. */
+const QUERY_TIMEOUT_MS = 10_000;
+const UPKEEP_MS = 10 * MINUTE_MS;
+
+/** Opens the database and builds the server, not yet listening. `app.close()` closes both. */
+export async function buildServer(
+  settings: ServerSettings,
+  { now = Date.now, logTo = process.stderr }: ServerOptions = {},
+): Promise<Server> {
+  const database = await openDatabase(settings, QUERY_TIMEOUT_MS);
+  const app = fastify({
+    logger: { level: 'warn', stream: logTo },
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    bodyLimit: SERVER_LIMITS.bodyBytes,
+    requestTimeout: 2 * MINUTE_MS,
+    // While it closes, a request on an open connection is served, and the connection then ends.
+    return503OnClosing: false,
+    frameworkErrors: sendError,
+  });
+  const { log } = app;
+  const mailer = createMailer(settings, log);
+  const guards = createGuards(database.db, now, settings.rateLimits);
+
+  const upkeep = () =>
+    dropExpired(database.db, now())
+      .then(() => scrubIfDue(database))
+      .catch(error => log.error(traceOf(error), 'Upkeep failed.'));
+  let lastUpkeep = upkeep();
+  const timer = setInterval(() => {
+    lastUpkeep = upkeep();
+  }, UPKEEP_MS);
+  app.addHook('onClose', async () => {
+    clearInterval(timer);
+    await Promise.all([lastUpkeep, mailer.drain()]);
+    await database.db.destroy();
+  });
+
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'There is nothing at this address.');
+  });
+  app.register(api, {
+    services: { ...database, settings, now, guards, mailer, log },
+  });
+  if (settings.webDir) app.register(webApp, { root: settings.webDir });
+  await Promise.all([app.ready(), lastUpkeep]);
+  return { ...database, app };
+}

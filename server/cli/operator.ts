@@ -1,0 +1,58 @@
+import { DAY_MS, MINUTE_MS } from '../../core/data/calendar';
+import { toStamp } from '../../core/data/stamps';
+import { emailSchema } from '../../core/models/account';
+import { issueResetCode } from '../accounts/resetCodes';
+import { findUser, updateUser } from '../accounts/users';
+import { PREMIUM_FOREVER, type Db, type UserRow } from '../db/tables';
+import { SERVER_LIMITS } from '../limits';
+import { describeFeedback } from '../routes/feedback';
+
+/** JSON escapes the first block of control characters, but not these, which terminals also obey. */
+const TERMINAL_CONTROLS = /[\u007f-\u009f\u202a-\u202e\u2066-\u2069]/g;
+
+async function accountOf(db: Db, typed: string): Promise<UserRow> {
+  const email = emailSchema.safeParse(typed).data;
+  const user = email && (await findUser(db, email));
+  if (!user) throw new Error(`No account has the email ${typed}.`);
+  return user;
+}
+
+export async function printFeedback(db: Db): Promise<void> {
+  const rows = await db
+    .selectFrom('feedback')
+    .innerJoin('users', 'users.id', 'feedback.userId')
+    .select(['feedback.id', 'feedback.createdAt', 'body', 'email'])
+    .orderBy('feedback.createdAt')
+    .execute();
+  if (rows.length === 0) console.error('No feedback yet.');
+  rows.forEach(row => {
+    const line = JSON.stringify({ email: row.email, ...describeFeedback(row) });
+    console.log(
+      line.replace(
+        TERMINAL_CONTROLS,
+        mark => `\\u${mark.charCodeAt(0).toString(16).padStart(4, '0')}`,
+      ),
+    );
+  });
+}
+
+export async function setPremium(
+  db: Db,
+  email: string,
+  { days, end }: { days?: number; end?: boolean },
+): Promise<void> {
+  const user = await accountOf(db, email);
+  const until = days ? Date.now() + days * DAY_MS : PREMIUM_FOREVER;
+  await updateUser(db, user.id, { premiumUntil: end ? 0 : until });
+  const term = days ? `until ${toStamp(until)}` : 'with no end';
+  console.log(`${user.email} has ${end ? 'no premium' : `premium ${term}`}.`);
+}
+
+/** The code alone goes to standard output. */
+export async function printResetCode(db: Db, typed: string): Promise<void> {
+  const { email } = await accountOf(db, typed);
+  console.log(await issueResetCode(db, { email, address: '' }, Date.now()));
+  console.error(
+    `${email} can use this code once, within ${SERVER_LIMITS.resetCodeMs / MINUTE_MS} minutes.`,
+  );
+}

@@ -1,0 +1,34 @@
+import type { Dialect, RawBuilder } from 'kysely';
+import type { Db } from './tables';
+
+/** All that differs between SQLite and PostgreSQL. */
+export type Engine = {
+  kind: 'sqlite' | 'postgres';
+  dialect: Dialect;
+  /** A table with a row for each element of a JSON array, in a column named `value`. */
+  elementsOf(json: unknown): RawBuilder<unknown>;
+  /** Ends a select so that no other transaction can change its rows before this one ends. */
+  rowLock: RawBuilder<unknown>;
+  /** The type of a text column that compares byte by byte. */
+  keyType: RawBuilder<unknown>;
+  /** Sets the database up for writing, once its version is known to fit. */
+  tune(db: Db): Promise<void>;
+  /** Erases what deleted rows left in the files, and tells whether it could. */
+  scrub(db: Db): Promise<boolean>;
+};
+
+const MAX_STATEMENTS = 200;
+const MAX_STATEMENT_LENGTH = 2000;
+
+/** Remembers what `make` gave for each SQL text, within a bound. Past it the result is undefined. */
+export function statementCache<Statement>(
+  make: (text: string, serial: number) => Statement,
+): (text: string) => Statement | undefined {
+  const cache = new Map<string, Statement>();
+  return text => {
+    const fits =
+      cache.size < MAX_STATEMENTS && text.length <= MAX_STATEMENT_LENGTH;
+    if (fits && !cache.has(text)) cache.set(text, make(text, cache.size));
+    return cache.get(text);
+  };
+}

@@ -1,0 +1,125 @@
+import { randomUUID } from 'node:crypto';
+import { Migrator, sql, type CreateTableBuilder } from 'kysely';
+import type { Engine } from './engine';
+import type { Db } from './tables';
+
+type Column = 'key' | 'text' | 'number' | 'owner';
+
+async function firstTables(db: Db, { keyType }: Engine): Promise<void> {
+  const types = {
+    key: keyType,
+    owner: keyType,
+    text: sql`text`,
+    number: sql`bigint`,
+  };
+  const table = (
+    name: string,
+    key: string[],
+    columns: Record<string, Column>,
+  ) =>
+    Object.entries(columns)
+      .reduce<CreateTableBuilder<string, string>>(
+        (builder, [column, kind]) =>
+          builder.addColumn(column, types[kind], definition =>
+            kind === 'owner'
+              ? definition.notNull().references('users.id').onDelete('cascade')
+              : definition.notNull(),
+          ),
+        db.schema.createTable(name),
+      )
+      .addPrimaryKeyConstraint(`${name}Key`, key)
+      .execute();
+  const index = (name: string, on: string, columns: string[]) =>
+    db.schema.createIndex(name).on(on).columns(columns);
+
+  await table('meta', ['name'], { name: 'key', value: 'text' });
+  await table('users', ['id'], {
+    id: 'key',
+    email: 'key',
+    passwordHash: 'text',
+    createdAt: 'number',
+    timezone: 'text',
+    premiumUntil: 'number',
+    lastStamp: 'number',
+    recordCount: 'number',
+    recordBytes: 'number',
+  });
+  await index('usersByEmail', 'users', ['email']).unique().execute();
+  // No foreign key, which would cost a look-up a row. Every write holds the user's lock instead.
+  await table('records', ['userId', 'type', 'id'], {
+    userId: 'key',
+    type: 'key',
+    id: 'key',
+    stamp: 'number',
+    body: 'text',
+  });
+  await index('recordsByStamp', 'records', ['userId', 'stamp']).execute();
+  await table('feedback', ['userId', 'id'], {
+    userId: 'owner',
+    id: 'key',
+    createdAt: 'number',
+    body: 'text',
+  });
+  await table('tokens', ['hash'], {
+    hash: 'key',
+    id: 'key',
+    userId: 'owner',
+    nameJson: 'text',
+    createdAt: 'number',
+    lastUsedAt: 'number',
+  });
+  await index('tokensByUser', 'tokens', ['userId']).execute();
+  await table('resetCodes', ['emailHash', 'hash'], {
+    emailHash: 'key',
+    hash: 'key',
+    askedFrom: 'text',
+    expiresAt: 'number',
+    tries: 'number',
+    ownTries: 'number',
+  });
+  await table('counters', ['emailHash', 'key'], {
+    emailHash: 'key',
+    key: 'key',
+    count: 'number',
+    expiresAt: 'number',
+  });
+  await table('deletedAccounts', ['id'], { id: 'key' });
+  await table('deletedTokens', ['hash'], { hash: 'key' });
+  await db
+    .insertInto('meta')
+    .values({ name: 'generation', value: randomUUID() })
+    .execute();
+}
+
+/** A released step never changes. Add the next one to the end. */
+const STEPS = [firstTables];
+
+export const DATABASE_VERSION = STEPS.length;
+
+/** Brings a database up to this release. One from a later release is refused before any write. */
+export async function migrate(db: Db, engine: Engine): Promise<void> {
+  const migrations = Object.fromEntries(
+    STEPS.map((step, index) => [
+      `${index + 1}`.padStart(4, '0'),
+      { up: (trx: Db) => step(trx, engine) },
+    ]),
+  );
+  const tables = await db.introspection.getTables({
+    withInternalKyselyTables: true,
+  });
+  const { rows: applied } = tables.some(
+    ({ name }) => name === 'kysely_migration',
+  )
+    ? await sql`select name from kysely_migration`.execute(db)
+    : { rows: [] };
+  if (applied.length > DATABASE_VERSION) {
+    throw new Error(
+      `This database is version ${applied.length}, from a newer release. This one reads up to version ${DATABASE_VERSION}, and has changed nothing.`,
+    );
+  }
+  await engine.tune(db);
+  if (applied.length === DATABASE_VERSION) return;
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error as Error;
+}

@@ -1,0 +1,62 @@
+import type { Kysely } from 'kysely';
+import type { RecordType } from '../../core/models/records';
+
+/** Times are milliseconds since 1970. Free text is stored as JSON, since PostgreSQL's text cannot hold a NUL. */
+export type Tables = {
+  meta: { name: 'generation' | 'scrubDue'; value: string };
+  users: {
+    id: string;
+    email: string;
+    passwordHash: string;
+    createdAt: number;
+    /** From the sign-up. It stands until there is a settings record. */
+    timezone: string;
+    /** 0 without premium, and `PREMIUM_FOREVER` when it does not end. */
+    premiumUntil: number;
+    /** The highest `stamp` among the user's records. */
+    lastStamp: number;
+    recordCount: number;
+    recordBytes: number;
+  };
+  records: {
+    userId: string;
+    type: RecordType;
+    id: string;
+    /** When the server received this version. It rises strictly within an account. */
+    stamp: number;
+    body: string;
+  };
+  feedback: { userId: string; id: string; createdAt: number; body: string };
+  tokens: {
+    hash: string;
+    id: string;
+    userId: string;
+    nameJson: string;
+    createdAt: number;
+    lastUsedAt: number;
+  };
+  resetCodes: {
+    emailHash: string;
+    hash: string;
+    /** The hashed network address that asked for it, or '' for an operator's code. */
+    askedFrom: string;
+    expiresAt: number;
+    tries: number;
+    ownTries: number;
+  };
+  counters: {
+    key: string;
+    /** '' where the counter is about a network address alone. */
+    emailHash: string;
+    count: number;
+    expiresAt: number;
+  };
+  deletedAccounts: { id: string };
+  deletedTokens: { hash: string };
+};
+
+export const PREMIUM_FOREVER = Number.MAX_SAFE_INTEGER;
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;
+export type UserRow = Tables['users'];

@@ -1,0 +1,33 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../core/data/calendar';
+
+const KB = 1024;
+const MB = 1024 * KB;
+
+/** The bounds that only a server enforces. Those on a record's fields are in core. */
+export const SERVER_LIMITS = {
+  bodyBytes: 16 * KB,
+  recordBodyBytes: 512 * KB,
+  batchBodyBytes: 8 * MB,
+  jsonDepth: 16,
+  /** Entries in one array or object. */
+  jsonWidth: 5000,
+  /** Arrays and objects in one body. */
+  jsonContainers: 120_000,
+  jsonValues: 500_000,
+  recordsPerAccount: 250_000,
+  bytesPerAccount: 100 * MB,
+  pageBytes: 2 * MB,
+  /** A stored record above this size is read by itself, and counts against the next limit. */
+  largeRecordBytes: 8 * KB,
+  largeRecordBytesPerBatch: 4 * MB,
+  requestsPerMinute: 3000,
+  devicesPerAccount: 100,
+  hashesAtOnce: 2,
+  hashesWaiting: 200,
+  tokenIdleMs: 90 * DAY_MS,
+  /** How stale a token's last use may get, so that a poll is not a write. */
+  tokenTouchMs: HOUR_MS,
+  resetCodeMs: 15 * MINUTE_MS,
+  resetCodeTries: 5,
+  testPremiumMs: 30 * DAY_MS,
+} as const;

@@ -1,0 +1,163 @@
+import { settleWrite } from '../../core/data/writes';
+import LIMITS from '../../core/models/limits';
+import type { AnyRecord, Envelope } from '../../core/models/records';
+import type { Database } from '../db/database';
+import { grouped } from '../db/grouped';
+import type { Db } from '../db/tables';
+import { SERVER_LIMITS } from '../limits';
+import { Refusal, accountDeleted, type Fault } from '../refusal';
+import {
+  writeQueries,
+  type RecordKey,
+  type RecordRow,
+  type Usage,
+} from './queries';
+
+export type WriteJob = { userId: string; writes: Envelope[] };
+/** The record that stands after a write, with its JSON. */
+export type Standing = { record: AnyRecord; json: string };
+export type Outcome = Standing | Fault;
+
+type Stored = { bytes: number; body: string | null };
+/** What one transaction knows, by `nameOf` a record's key. */
+type Ledger = { stored: Map<string, Stored>; changed: Map<string, RecordRow> };
+
+const ACCOUNT_FULL: Fault = {
+  code: 'account_full',
+  message: 'This account holds as many records as the server allows.',
+};
+const TOO_HEAVY: Fault = {
+  code: 'too_large',
+  message: 'records: Send fewer large records at once.',
+};
+
+const nameOf = (userId: string, type: string, id: string) =>
+  `${userId} ${type} ${id}`;
+
+async function readLarge(trx: Db, userId: string, { type, record }: Envelope) {
+  const { body } = await trx
+    .selectFrom('records')
+    .select('body')
+    .where(row => row.and({ userId, type, id: record.id }))
+    .executeTakeFirstOrThrow();
+  return body;
+}
+
+/** A deletion always fits, and so does an edit that makes nothing larger. */
+function fits(user: Usage, addedRecords: number, addedBytes: number): boolean {
+  return (
+    (addedRecords === 0 ||
+      user.recordCount < SERVER_LIMITS.recordsPerAccount) &&
+    (addedBytes <= 0 ||
+      user.recordBytes + addedBytes <= SERVER_LIMITS.bytesPerAccount)
+  );
+}
+
+/** Settles a job's writes in order, and notes what they change in `ledger` and `owner`. */
+async function settleJob(
+  trx: Db,
+  { stored, changed }: Ledger,
+  owner: Usage,
+  writes: Envelope[],
+  now: number,
+): Promise<Outcome[]> {
+  const user = owner;
+  let largeBytes = 0;
+
+  function settle(name: string, write: Envelope, body?: string): Outcome {
+    const before = body ? (JSON.parse(body) as AnyRecord) : undefined;
+    const settled = settleWrite(before, write, now);
+    if ('fault' in settled) return { code: 'invalid', message: settled.fault };
+    const { record } = settled;
+    if (body && record === before) return { record, json: body };
+    const json = JSON.stringify(record);
+    const bytes = Buffer.byteLength(json);
+    const addedRecords = before ? 0 : 1;
+    const addedBytes = bytes - (stored.get(name)?.bytes ?? 0);
+    if (!fits(user, addedRecords, addedBytes)) return ACCOUNT_FULL;
+    user.recordCount += addedRecords;
+    user.recordBytes += addedBytes;
+    user.lastStamp = Math.max(now, user.lastStamp + 1);
+    stored.set(name, { bytes, body: json });
+    changed.set(name, [user.id, write.type, record.id, user.lastStamp, json]);
+    return { record, json };
+  }
+
+  const outcomes: Outcome[] = [];
+  for (const write of writes) {
+    const name = nameOf(user.id, write.type, write.record.id);
+    const found = stored.get(name);
+    const large = found && found.bytes > SERVER_LIMITS.largeRecordBytes;
+    if (large) largeBytes += found.bytes;
+    if (large && largeBytes > SERVER_LIMITS.largeRecordBytesPerBatch) {
+      outcomes.push(TOO_HEAVY);
+    } else {
+      const body =
+        found && (found.body ?? (await readLarge(trx, user.id, write)));
+      outcomes.push(settle(name, write, body));
+    }
+  }
+  return outcomes;
+}
+
+/**
+ * Stores checked records, and resolves once they are on disk. Requests that arrive together share
+ * one commit. Stamps are given under the user's lock, so they become visible in order, and a
+ * reader that has seen one has seen every earlier one.
+ */
+export function createWriter(
+  database: Database,
+  now: () => number,
+): (job: WriteJob) => Promise<Outcome[]> {
+  const queries = writeQueries(database);
+
+  async function store(trx: Db, jobs: WriteJob[]) {
+    const users = await queries.lockUsers(
+      trx,
+      jobs.map(({ userId }) => userId),
+    );
+    const found = await queries.findRecords(
+      trx,
+      jobs.flatMap(({ userId, writes }) =>
+        writes.map(({ type, record }): RecordKey => [userId, type, record.id]),
+      ),
+    );
+    const ledger: Ledger = {
+      stored: new Map(
+        found.map(row => [nameOf(row.userId, row.type, row.id), row]),
+      ),
+      changed: new Map(),
+    };
+    const usersById = new Map(users.map(user => [user.id, user]));
+    const results: (Outcome[] | Error)[] = [];
+    for (const { userId, writes } of jobs) {
+      const user = usersById.get(userId);
+      results.push(
+        user
+          ? await settleJob(trx, ledger, user, writes, now())
+          : accountDeleted(),
+      );
+    }
+    if (ledger.changed.size > 0) {
+      await queries.saveRecords(trx, [...ledger.changed.values()]);
+      await queries.saveUsage(trx, users);
+    }
+    return results;
+  }
+
+  async function commit(jobs: WriteJob[]): Promise<(Outcome[] | Error)[]> {
+    try {
+      return await database.db.transaction().execute(trx => store(trx, jobs));
+    } catch (error) {
+      if (error instanceof Refusal || jobs.length === 1)
+        return jobs.map(() => error as Error);
+      // One job may be at fault, and must not fail the others.
+      return (await Promise.all(jobs.map(job => commit([job])))).flat();
+    }
+  }
+
+  return grouped(commit, {
+    maxWeight: LIMITS.recordsPerBatch,
+    weigh: ({ writes }) => writes.length,
+  });
+}

@@ -1,0 +1,159 @@
+import { toStamp } from '../../core/data/stamps';
+import { idSchema } from '../../core/models/fields';
+import { refuseCommonPassword } from '../accounts/commonPasswords';
+import { markFamiliar } from '../accounts/guards';
+import { hashPassword, passwordMatches } from '../accounts/hashing';
+import { endResetCodes } from '../accounts/resetCodes';
+import { endTokens } from '../accounts/tokens';
+import {
+  describeUser,
+  emailInUse,
+  eraseUser,
+  forgetEmail,
+  updateUser,
+  userById,
+  withUserLocked,
+} from '../accounts/users';
+import type { Db, UserRow } from '../db/tables';
+import { scrubIfDue } from '../db/upkeep';
+import { traceOf } from '../http/errors';
+import { SERVER_LIMITS } from '../limits';
+import { emailChangedLetter } from '../mail';
+import { Refusal } from '../refusal';
+import type { CallInput, Handlers, Services } from './handlers';
+
+const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
+
+const wrongPassword = () =>
+  new Refusal('wrong_password', 'password: That is not your password.');
+
+export function accountRoutes(
+  services: Services,
+): Handlers<
+  | 'account'
+  | 'testPurchase'
+  | 'changePassword'
+  | 'changeEmail'
+  | 'devices'
+  | 'signOutDevice'
+  | 'deleteAccount'
+> {
+  const { db, guards, mailer, settings, now, log } = services;
+
+  const replyWith = async (user: UserRow) => ({
+    user: await describeUser(db, user, now()),
+  });
+
+  async function checkPassword({
+    body,
+    session,
+    address,
+  }: CallInput<'deleteAccount' | 'changePassword' | 'changeEmail'>) {
+    const user = await userById(db, session.userId);
+    const asker = { email: user.email, address: address() };
+    await guards.spend('password', asker);
+    if (!(await passwordMatches(user.passwordHash, body.password)))
+      throw wrongPassword();
+    await guards.refund('password', asker);
+    return user;
+  }
+
+  /** Acts only if the password that was checked is still the account's. */
+  function change<Result>(
+    checked: UserRow,
+    work: (trx: Db, user: UserRow) => Promise<Result>,
+  ) {
+    return withUserLocked(services, checked.id, (trx, user) => {
+      if (user.passwordHash !== checked.passwordHash) throw wrongPassword();
+      return work(trx, user);
+    });
+  }
+
+  return {
+    account: async ({ session }) =>
+      replyWith(await userById(db, session.userId)),
+
+    async testPurchase({ session }) {
+      if (!settings.testPurchases) {
+        throw new Refusal('purchases_off', 'This server sells nothing.');
+      }
+      const until = now() + SERVER_LIMITS.testPremiumMs;
+      return replyWith(
+        await withUserLocked(services, session.userId, (trx, user) =>
+          updateUser(trx, user.id, {
+            premiumUntil: Math.max(until, user.premiumUntil),
+          }),
+        ),
+      );
+    },
+
+    async changePassword(input) {
+      refuseCommonPassword('newPassword', input.body.newPassword);
+      const checked = await checkPassword(input);
+      const passwordHash = await hashPassword(input.body.newPassword);
+      await change(checked, async (trx, { id, email }) => {
+        await updateUser(trx, id, { passwordHash });
+        await endResetCodes(trx, email);
+        await endTokens(trx, id, input.session.hash);
+      });
+    },
+
+    async changeEmail(input) {
+      const { email } = input.body;
+      const address = input.address();
+      const checked = await checkPassword(input);
+      if (email === checked.email) return replyWith(checked);
+      await guards.spend('emailChange', { email: checked.email, address });
+      const changed = await change(checked, async (trx, user) => {
+        await forgetEmail(trx, user.email);
+        await markFamiliar(trx, { email, address }, now());
+        return updateUser(trx, user.id, { email });
+      }).catch(error => {
+        throw UNIQUE_VIOLATIONS.includes(error.code) ? emailInUse() : error;
+      });
+      mailer.post(checked.email, emailChangedLetter(email));
+      return replyWith(changed);
+    },
+
+    async devices({ session }) {
+      const tokens = await db
+        .selectFrom('tokens')
+        .selectAll()
+        .where('userId', '=', session.userId)
+        .where('lastUsedAt', '>', now() - SERVER_LIMITS.tokenIdleMs)
+        .orderBy('createdAt')
+        .execute();
+      return {
+        devices: tokens.map(
+          ({ id, nameJson, createdAt, lastUsedAt, hash }) => ({
+            id,
+            name: JSON.parse(nameJson) as string,
+            createdAt: toStamp(createdAt),
+            lastUsedAt: toStamp(lastUsedAt),
+            current: hash === session.hash,
+          }),
+        ),
+      };
+    },
+
+    async signOutDevice({ params, session: { userId } }) {
+      const id = idSchema.safeParse(params.id).data;
+      if (!id) throw new Refusal('invalid', "id: Use a device's id.");
+      await db
+        .deleteFrom('tokens')
+        .where(row => row.and({ userId, id }))
+        .execute();
+    },
+
+    async deleteAccount(input) {
+      await change(await checkPassword(input), eraseUser);
+      // The account is gone either way. Upkeep tries a failed scrub again.
+      await scrubIfDue(services).catch(error =>
+        log.error(
+          traceOf(error),
+          'A deletion is not yet erased from the files.',
+        ),
+      );
+    },
+  };
+}

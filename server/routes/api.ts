@@ -1,0 +1,122 @@
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+import { MINUTE_MS } from '../../core/data/calendar';
+import { CALLS, type Call, type CallName } from '../../core/models/calls';
+import { describeFault } from '../../core/models/fields';
+import { tooMany } from '../accounts/guards';
+import { createAuthenticator, type Session } from '../accounts/tokens';
+import { addressOf } from '../http/address';
+import { WORTH_COMPRESSING_BYTES, compressFor } from '../http/compress';
+import { parseJson } from '../http/json';
+import { SERVER_LIMITS } from '../limits';
+import { Refusal } from '../refusal';
+import { accountRoutes } from './account';
+import { authRoutes } from './auth';
+import { feedbackRoutes } from './feedback';
+import type { Handlers, Services } from './handlers';
+import { recordRoutes } from './records';
+
+type SignedRequest = FastifyRequest & { session?: Session };
+
+const BODY_LIMITS: Partial<Record<CallName, number>> = {
+  putRecord: SERVER_LIMITS.recordBodyBytes,
+  putRecords: SERVER_LIMITS.batchBodyBytes,
+};
+
+/** JSON is never a page, so it needs few of the web app's headers. */
+const API_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
+
+function parsed(schema: z.ZodType | undefined, input: unknown): unknown {
+  if (!schema) return undefined;
+  const { data, error } = schema.safeParse(input);
+  if (!error) return data;
+  const [issue] = error.issues;
+  const tooLong = issue?.code === 'too_big' && issue.origin === 'array';
+  const fault = `${issue?.path.length ? '' : 'body: '}${describeFault(error)}`;
+  throw new Refusal(tooLong ? 'too_large' : 'invalid', fault);
+}
+
+function allHandlers(services: Services): Handlers {
+  const { db, mailer, settings } = services;
+  return {
+    async health() {
+      await db.selectFrom('meta').select('name').execute();
+      return {
+        ok: true,
+        mail: mailer.enabled,
+        testPurchases: settings.testPurchases,
+      };
+    },
+    ...authRoutes(services),
+    ...accountRoutes(services),
+    ...recordRoutes(services),
+    ...feedbackRoutes(services),
+  };
+}
+
+/** Mounts every call in `CALLS`, with its token check, its schemas and its limits. */
+export default async function api(
+  app: FastifyInstance,
+  { services }: { services: Services },
+): Promise<void> {
+  const handlers = allHandlers(services);
+  const authenticate = createAuthenticator(services, services.now);
+
+  app.decorateRequest('session');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'buffer' },
+    async (_: FastifyRequest, bytes: Buffer) => parseJson(bytes),
+  );
+  app.addHook('onRequest', (_, reply, done) => {
+    reply.headers(API_HEADERS);
+    done();
+  });
+  if (services.settings.rateLimits) {
+    await app.register(rateLimit, {
+      max: SERVER_LIMITS.requestsPerMinute,
+      timeWindow: MINUTE_MS,
+      keyGenerator: addressOf,
+      errorResponseBuilder: (_, { ttl }) => tooMany(ttl),
+    });
+  }
+
+  // It runs after the rate limit and before the body is read.
+  async function requireToken(request: SignedRequest) {
+    const session = await authenticate(request.headers.authorization);
+    Object.assign(request, { session });
+  }
+
+  (Object.entries(CALLS) as [CallName, Call][]).forEach(([name, call]) => {
+    const handle = handlers[name] as (input: object) => Promise<unknown>;
+    app.route({
+      method: call.method,
+      url: call.path,
+      bodyLimit: BODY_LIMITS[name] ?? SERVER_LIMITS.bodyBytes,
+      preParsing: call.open ? undefined : requireToken,
+      async handler(request: SignedRequest, reply) {
+        const answer = await handle({
+          body: parsed(call.body, request.body),
+          query: parsed(call.query, request.query),
+          params: request.params,
+          session: request.session,
+          address: () => addressOf(request),
+        });
+        reply.code(call.status);
+        if (!call.reply) return reply.send();
+        const json =
+          typeof answer === 'string' ? answer : JSON.stringify(answer);
+        reply.type('application/json; charset=utf-8');
+        return json.length < WORTH_COMPRESSING_BYTES
+          ? json
+          : compressFor(reply, json);
+      },
+    });
+  });
+}

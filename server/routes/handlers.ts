@@ -1,0 +1,37 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type {
+  CALLS,
+  CallBody,
+  CallName,
+  CallReply,
+} from '../../core/models/calls';
+import type { Guards } from '../accounts/guards';
+import type { Session } from '../accounts/tokens';
+import type { Database } from '../db/database';
+import type { Mailer } from '../mail';
+import type { ServerSettings } from '../settings';
+
+export type Services = Database & {
+  settings: ServerSettings;
+  now: () => number;
+  guards: Guards;
+  mailer: Mailer;
+  log: FastifyBaseLogger;
+};
+
+export type CallInput<Name extends CallName> = {
+  body: CallBody<Name>;
+  query: { since?: string };
+  params: { type?: string; id?: string };
+  session: (typeof CALLS)[Name] extends { open: true } ? undefined : Session;
+  address: () => string;
+};
+
+/** A handler answers with its reply, or with the reply's JSON. */
+export type Handlers<Names extends CallName = CallName> = {
+  [Name in Names]: (
+    input: CallInput<Name>,
+  ) => Promise<
+    CallReply<Name> extends undefined ? void : CallReply<Name> | string
+  >;
+};

@@ -1,0 +1,69 @@
+import { sameContent } from '../../core/data/merge';
+import { NEVER, toStamp } from '../../core/data/stamps';
+import { checkWrite } from '../../core/data/writes';
+import type { Envelope } from '../../core/models/records';
+import { createReader, type Page } from '../records/reader';
+import { createWriter, type Outcome } from '../records/writer';
+import { Refusal, STATUS_OF } from '../refusal';
+import type { Handlers, Services } from './handlers';
+
+function resultJson(outcome: Outcome, sent: unknown): string {
+  if ('code' in outcome) {
+    return JSON.stringify({ status: STATUS_OF[outcome.code], error: outcome });
+  }
+  return sameContent(outcome.record, sent)
+    ? '{"status":200}'
+    : `{"status":200,"record":${outcome.json}}`;
+}
+
+export function recordRoutes(
+  services: Services,
+): Handlers<'putRecord' | 'putRecords' | 'sync'> {
+  const { db, now } = services;
+  const write = createWriter(services, now);
+  const readPage = createReader(db);
+
+  return {
+    async putRecord({ body, params, session: { userId } }) {
+      const checked = checkWrite(params.type, body, now());
+      if ('fault' in checked) throw new Refusal('invalid', checked.fault);
+      if (checked.record.id !== params.id) {
+        throw new Refusal('invalid', 'id: Use the id that is in the path.');
+      }
+      const [outcome] = (await write({ userId, writes: [checked] })) as [
+        Outcome,
+      ];
+      if ('code' in outcome) throw new Refusal(outcome.code, outcome.message);
+      return `{"record":${outcome.json}}`;
+    },
+
+    async putRecords({ body, session: { userId } }) {
+      const items = body.records.map(item => Object(item) as Partial<Envelope>);
+      const checks = items.map(({ type, record }) =>
+        checkWrite(type, record, now()),
+      );
+      const writes = checks.filter(check => 'record' in check);
+      const outcomes = (await write({ userId, writes })).values();
+      const results = checks.map((check, index) =>
+        resultJson(
+          'fault' in check
+            ? { code: 'invalid', message: check.fault }
+            : (outcomes.next().value as Outcome),
+          items[index]?.record,
+        ),
+      );
+      return `{"results":[${results.join(',')}]}`;
+    },
+
+    async sync({ query: { since = NEVER }, session }) {
+      const after = Date.parse(since);
+      const { items, last, more }: Page =
+        session.lastStamp > after
+          ? await readPage(session.userId, after)
+          : { items: '', last: after, more: false };
+      const cursor = last === after ? since : toStamp(last);
+      const generation = JSON.stringify(session.generation);
+      return `{"records":[${items}],"cursor":"${cursor}","more":${more},"now":"${toStamp(now())}","generation":${generation}}`;
+    },
+  };
+}
