@@ -44,6 +44,10 @@ export function outage(cause: unknown): Refusal {
   );
 }
 
+export function unauthorized(): Refusal {
+  return new Refusal('unauthorized', 'Sign in again.');
+}
+
 export function accountDeleted(): Refusal {
   return new Refusal('account_deleted', 'This account was deleted.');
 }

@@ -5,7 +5,7 @@ import type { Database } from '../db/database';
 import { grouped } from '../db/grouped';
 import type { Db } from '../db/tables';
 import { SERVER_LIMITS } from '../limits';
-import { Refusal, accountDeleted } from '../refusal';
+import { Refusal, accountDeleted, unauthorized } from '../refusal';
 import { fingerprint } from './hashing';
 
 export type Session = {
@@ -18,10 +18,6 @@ export type Session = {
 };
 
 const BEARER = /^Bearer +([\w-]{43})$/i;
-
-function unauthorized(): Refusal {
-  return new Refusal('unauthorized', 'Sign in again.');
-}
 
 /** Past the limit on devices, the one that was unused for longest is signed out. */
 export async function issueToken(

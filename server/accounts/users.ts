@@ -10,7 +10,7 @@ import {
 import type { Database } from '../db/database';
 import { PREMIUM_FOREVER, type Db, type UserRow } from '../db/tables';
 import { markScrubDue } from '../db/upkeep';
-import { Refusal, accountDeleted } from '../refusal';
+import { Refusal, accountDeleted, unauthorized } from '../refusal';
 import { fingerprint } from './hashing';
 import { endResetCodes } from './resetCodes';
 
@@ -59,13 +59,27 @@ export function findUser(db: Db, email: string): Promise<UserRow | undefined> {
     .executeTakeFirst();
 }
 
-/** The user of a token that was good a moment ago. */
+/**
+ * Why the user of a token that was good a moment ago is gone. A device wipes itself when it hears
+ * of a deletion, so it must not hear that of an account that a restore dropped.
+ */
+export async function refusalForMissing(db: Db, id: string): Promise<Refusal> {
+  const deleted = await db
+    .selectFrom('deletedAccounts')
+    .select('id')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return deleted ? accountDeleted() : unauthorized();
+}
+
 export async function userById(db: Db, id: string): Promise<UserRow> {
-  return db
+  const user = await db
     .selectFrom('users')
     .selectAll()
     .where('id', '=', id)
-    .executeTakeFirstOrThrow(accountDeleted);
+    .executeTakeFirst();
+  if (!user) throw await refusalForMissing(db, id);
+  return user;
 }
 
 /** Runs `work` in a transaction during which nothing else changes or deletes this user. */
@@ -81,7 +95,7 @@ export function withUserLocked<Result>(
       await sql<UserRow>`select * from users where id = ${id} ${engine.rowLock}`.execute(
         trx,
       );
-    if (!user) throw accountDeleted();
+    if (!user) throw await refusalForMissing(trx, id);
     return work(trx, user);
   });
 }
@@ -96,7 +110,7 @@ export function updateUser(
     .set(change)
     .where('id', '=', id)
     .returningAll()
-    .executeTakeFirstOrThrow(accountDeleted);
+    .executeTakeFirstOrThrow();
 }
 
 /** Drops the reset codes and counters that are filed under an email. */

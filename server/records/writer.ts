@@ -1,11 +1,12 @@
 import { settleWrite } from '../../core/data/writes';
 import LIMITS from '../../core/models/limits';
 import type { AnyRecord, Envelope } from '../../core/models/records';
+import { refusalForMissing } from '../accounts/users';
 import type { Database } from '../db/database';
 import { grouped } from '../db/grouped';
 import type { Db } from '../db/tables';
 import { SERVER_LIMITS } from '../limits';
-import { Refusal, accountDeleted, type Fault } from '../refusal';
+import { Refusal, type Fault } from '../refusal';
 import {
   writeQueries,
   type RecordKey,
@@ -135,7 +136,7 @@ export function createWriter(
       results.push(
         user
           ? await settleJob(trx, ledger, user, writes, now())
-          : accountDeleted(),
+          : await refusalForMissing(trx, userId),
       );
     }
     if (ledger.changed.size > 0) {
