@@ -1,8 +1,6 @@
 import { z } from 'zod';
+import type { Separators } from '../models/locale';
 import { shownRange, toShown, toStored, type Unit } from './units';
-
-/** How the phone writes numbers. */
-export type Separators = { decimal: string; group: string };
 
 /**
  * Reads a typed number with a point or a comma as its decimal mark. The phone's own group mark,

@@ -1,6 +1,7 @@
 import canonical from 'fast-json-stable-stringify';
 import type { DayPlan } from '../models/meals';
 import type { AnyRecord } from '../models/records';
+import { byText } from './lists';
 import { NEVER, laterStamp } from './stamps';
 
 type Version = { updatedAt: string };
@@ -24,7 +25,7 @@ function mergeParts<Part extends Version & { id: string }>(
   [...a, ...b].forEach(part => {
     byId.set(part.id, later(byId.get(part.id) ?? part, part));
   });
-  return [...byId.values()].sort((x, y) => (x.id < y.id ? -1 : 1));
+  return [...byId.values()].sort(byText(part => part.id));
 }
 
 /** A plan without `startUpdatedAt` set its start when it was last written, or never. */

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { feedbackSchema } from './feedback';
+import { idSchema } from './fields';
+import {
+  checkRecord,
+  recordTypeSchema,
+  type AnyRecord,
+  type RecordType,
+} from './records';
+import { weighInSchema, type WeighIn } from './weighIn';
+
+type Unsent = {
+  /** The server's version as last seen. Discarding the change goes back to it. */
+  base?: AnyRecord;
+  /** Why the server refused it. It is not sent again until the person retries or edits it. */
+  failure?: string;
+};
+
+/** A record as a device keeps it. Its unsent mark is part of it, so one write saves both. */
+export type RecordEntry = {
+  type: RecordType;
+  record: AnyRecord;
+  unsent?: Unsent;
+  /** Set on a weigh-in whose value was entered on this device. */
+  own?: true;
+  /** This device's weigh-in that lost to another device's, until the person has seen the notice. */
+  lost?: WeighIn;
+};
+
+const feedbackEntrySchema = z.object({
+  type: z.literal('feedback'),
+  record: feedbackSchema.extend({ id: idSchema }),
+  unsent: z.object({ failure: z.string().optional() }),
+});
+
+/** Feedback is kept only until the server has it. */
+export type FeedbackEntry = z.infer<typeof feedbackEntrySchema>;
+export type Entry = RecordEntry | FeedbackEntry;
+
+const marksSchema = z.object({
+  type: recordTypeSchema,
+  record: z.unknown(),
+  unsent: z
+    .object({ base: z.unknown().optional(), failure: z.string().optional() })
+    .optional(),
+  own: z.literal(true).optional(),
+  lost: weighInSchema.optional(),
+});
+
+export function isEntry(stored: unknown): stored is Entry {
+  const { data } = marksSchema.safeParse(stored);
+  if (!data) return feedbackEntrySchema.safeParse(stored).success;
+  const base = data.unsent?.base;
+  return (base ? [data.record, base] : [data.record]).every(
+    record => 'record' in checkRecord(data.type, record),
+  );
+}
+
+/** Whether an entry waits for the server or for the person. */
+export function isMarked(entry: Entry): boolean {
+  return Boolean(entry.unsent ?? ('lost' in entry && entry.lost));
+}

@@ -1,0 +1,4 @@
+import deviceKeyValue from './deviceKeyValue';
+import { vaultIn } from './token';
+
+export default vaultIn(deviceKeyValue);

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { stampSchema } from '../core/models/fields';
+import type { KeyValue } from './keyValue';
+import { readValue, writeValue } from './values';
+
+const progressSchema = z.object({
+  /** Everything that the server received up to here is on the device. */
+  cursor: stampSchema.optional(),
+  /** Counts the times that the cursor was dropped. A pull begun before a drop must not save its own. */
+  restarts: z.int(),
+  /** The server database that the cursor belongs to. */
+  generation: z.string().optional(),
+  firstSyncDone: z.boolean(),
+  lastSyncAt: stampSchema.optional(),
+  /** The server's clock minus this device's. */
+  clockOffsetMs: z.number(),
+  /** How many unreadable shards were set aside. */
+  setAside: z.int(),
+});
+
+/** How far one account's sync has come on this device. */
+export type Progress = z.infer<typeof progressSchema>;
+
+export const NO_PROGRESS: Progress = {
+  restarts: 0,
+  firstSyncDone: false,
+  clockOffsetMs: 0,
+  setAside: 0,
+};
+
+export const PROGRESS_NAME = 'progress';
+
+export async function readProgress(
+  store: KeyValue,
+  prefix: string,
+): Promise<Progress> {
+  return (
+    (await readValue(store, prefix + PROGRESS_NAME, progressSchema)) ??
+    NO_PROGRESS
+  );
+}
+
+export function writeProgress(
+  store: KeyValue,
+  prefix: string,
+  progress: Progress,
+): Promise<void> {
+  return writeValue(store, prefix + PROGRESS_NAME, progress);
+}
+
+/** Makes the next pull fetch everything. */
+export function withoutCursor(progress: Progress): Progress {
+  return { ...progress, cursor: undefined, restarts: progress.restarts + 1 };
+}

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { userSchema } from '../core/models/account';
+import type { KeyValue } from './keyValue';
+import { readValue, writeValue } from './values';
+
+export const SESSION_KEY = 'session';
+
+const ownerSchema = z.object({
+  server: z.string(),
+  id: z.string(),
+  email: z.string(),
+});
+
+const sessionSchema = z.object({
+  /** Who is signed in, and where. */
+  account: z.object({ server: z.string(), user: userSchema }).optional(),
+  /** The server that the person chose in place of the default. */
+  chosenServer: z.string().optional(),
+  /** Why the last session ended, if the person did not just sign out. */
+  ended: z
+    .discriminatedUnion('reason', [
+      z.object({ reason: z.literal('expired'), email: z.string() }),
+      z.object({ reason: z.literal('deleted') }),
+    ])
+    .optional(),
+  /** Accounts that are signed out but still have entries on this device. */
+  dormant: z.array(ownerSchema),
+});
+
+export type Session = z.infer<typeof sessionSchema>;
+export type Account = NonNullable<Session['account']>;
+export type Owner = z.infer<typeof ownerSchema>;
+
+export function ownerOf({ server, user }: Account): Owner {
+  return { server, id: user.id, email: user.email };
+}
+
+/** Local data belongs to one user id on one server. */
+export function keyOf({ server, id }: Owner): string {
+  return `${encodeURIComponent(server)}/${id}`;
+}
+
+export function accountKeyOf({ account }: Session): string | undefined {
+  return account && keyOf(ownerOf(account));
+}
+
+export async function readSession(store: KeyValue): Promise<Session> {
+  return (
+    (await readValue(store, SESSION_KEY, sessionSchema)) ?? { dormant: [] }
+  );
+}
+
+export function writeSession(store: KeyValue, session: Session): Promise<void> {
+  return writeValue(store, SESSION_KEY, session);
+}

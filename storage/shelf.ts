@@ -1,0 +1,140 @@
+import { z } from 'zod';
+import type { Shards } from '../core/data/shards';
+import { isEntry, isMarked, type Entry } from '../core/models/entries';
+import type { KeyValue } from './keyValue';
+import {
+  readProgress,
+  withoutCursor,
+  writeProgress,
+  type Progress,
+} from './progress';
+import { isAside, parseJson, readValue, setAside, writeValue } from './values';
+
+/** One account's stored values. The caller holds the storage lock. */
+export default class Shelf {
+  readonly prefix: string;
+
+  private readonly shardPrefix: string;
+
+  constructor(
+    private readonly store: KeyValue,
+    accountKey: string,
+  ) {
+    this.prefix = `account/${accountKey}/`;
+    this.shardPrefix = `${this.prefix}shard/`;
+  }
+
+  progress(): Promise<Progress> {
+    return readProgress(this.store, this.prefix);
+  }
+
+  saveProgress(progress: Progress): Promise<void> {
+    return writeProgress(this.store, this.prefix, progress);
+  }
+
+  shardsAmong(keys: readonly string[]): string[] {
+    return keys
+      .filter(key => key.startsWith(this.shardPrefix) && !isAside(key))
+      .map(key => key.slice(this.shardPrefix.length));
+  }
+
+  async shardNames(): Promise<string[]> {
+    return this.shardsAmong(await this.store.keys()).sort();
+  }
+
+  async read(names: string[]): Promise<Shards> {
+    const texts = await this.store.read(
+      names.map(name => this.shardPrefix + name),
+    );
+    const shards: Shards = {};
+    for (const [index, name] of names.entries()) {
+      const text = texts[index] ?? '[]';
+      const stored = parseJson(text);
+      const entries = Array.isArray(stored) ? stored.filter(isEntry) : [];
+      if (!Array.isArray(stored) || entries.length < stored.length)
+        await this.salvage(name, text, entries);
+      shards[name] = entries;
+    }
+    return shards;
+  }
+
+  /** The shards that may hold marked entries, so that finding the outbox reads no history. */
+  async markedNames(): Promise<string[]> {
+    const listed = await readValue(
+      this.store,
+      `${this.prefix}marked`,
+      z.array(z.string()),
+    );
+    if (listed) return listed;
+    const all = await this.read(await this.shardNames());
+    const marked = Object.keys(all).filter(name => all[name]?.some(isMarked));
+    await this.saveMarkedNames(marked);
+    return marked;
+  }
+
+  /** A shard is listed before its mark is written and unlisted after, so a crash hides no mark. */
+  async write(shards: Shards): Promise<void> {
+    const names = Object.keys(shards);
+    const before = await this.markedNames();
+    const marked = names.filter(name => shards[name]?.some(isMarked));
+    const during = [...new Set([...before, ...marked])];
+    const after = during.filter(
+      name => !(name in shards) || marked.includes(name),
+    );
+    if (during.length > before.length) await this.saveMarkedNames(during);
+    await this.store.write(
+      names.map(name => [
+        this.shardPrefix + name,
+        JSON.stringify(shards[name]),
+      ]),
+    );
+    if (after.length < during.length) await this.saveMarkedNames(after);
+  }
+
+  /** Removes what the server has. Returns whether anything is left. */
+  async keepOnlyUnsent(): Promise<boolean> {
+    await this.saveProgress({
+      ...withoutCursor(await this.progress()),
+      firstSyncDone: false,
+      lastSyncAt: undefined,
+    });
+    const kept = Object.entries(await this.read(await this.markedNames()))
+      .map(
+        ([name, entries]) =>
+          [name, entries.filter(entry => entry.unsent)] as const,
+      )
+      .filter(([, entries]) => entries.length > 0);
+    const shards = Object.fromEntries(kept);
+    await this.write(shards);
+    const others = (await this.shardNames()).filter(name => !(name in shards));
+    await this.store.remove(others.map(name => this.shardPrefix + name));
+    return kept.length > 0 || (await this.progress()).setAside > 0;
+  }
+
+  async wipe(): Promise<void> {
+    // The cursor goes first: half a wipe must not look like a whole sync.
+    await this.store.remove([`${this.prefix}progress`]);
+    await this.store.remove(
+      (await this.store.keys()).filter(key => key.startsWith(this.prefix)),
+    );
+  }
+
+  private saveMarkedNames(names: string[]): Promise<void> {
+    return writeValue(this.store, `${this.prefix}marked`, names);
+  }
+
+  /** Keeps a copy of a damaged shard and its readable entries, and has the rest fetched again. */
+  private async salvage(
+    name: string,
+    text: string,
+    readable: Entry[],
+  ): Promise<void> {
+    const progress = await this.progress();
+    await setAside(this.store, this.shardPrefix + name, text);
+    await this.saveProgress({
+      ...withoutCursor(progress),
+      setAside: progress.setAside + 1,
+    });
+    await writeValue(this.store, this.shardPrefix + name, readable);
+  }
+}

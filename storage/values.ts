@@ -1,0 +1,50 @@
+import type { z } from 'zod';
+import type { KeyValue } from './keyValue';
+
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Copies an unreadable value to a key of its own, so that nothing overwrites it. */
+export async function setAside(
+  store: KeyValue,
+  key: string,
+  text: string,
+): Promise<void> {
+  const copies = (await store.keys()).filter(other =>
+    other.startsWith(`${key}#aside`),
+  );
+  await store.write([[`${key}#aside${copies.length}`, text]]);
+}
+
+export function isAside(key: string): boolean {
+  return key.includes('#aside');
+}
+
+/** Reads one small value. An unreadable one is set aside and counts as absent. */
+export async function readValue<Value>(
+  store: KeyValue,
+  key: string,
+  schema: z.ZodType<Value>,
+): Promise<Value | undefined> {
+  const [text = null] = await store.read([key]);
+  if (text === null) return undefined;
+  const { data, success } = schema.safeParse(parseJson(text));
+  if (!success) {
+    await setAside(store, key, text);
+    await store.remove([key]);
+  }
+  return data;
+}
+
+export function writeValue(
+  store: KeyValue,
+  key: string,
+  value: unknown,
+): Promise<void> {
+  return store.write([[key, JSON.stringify(value)]]);
+}
