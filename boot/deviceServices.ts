@@ -1,0 +1,34 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import * as Device from 'expo-device';
+import { Platform } from 'react-native';
+import deviceClock from '../clients/deviceClock';
+import readDeviceLocale from '../clients/deviceLocale';
+import { onForeground, onReconnect } from '../clients/deviceSignals';
+import deviceKeyValue from '../storage/deviceKeyValue';
+import deviceVault from '../storage/deviceVault';
+import { withPlainFailures } from '../storage/keyValue';
+import type { Services } from '../store/services';
+
+const inBrowser = Platform.OS === 'web';
+
+const deviceServices: Services = {
+  clock: deviceClock,
+  fetch: (url, init) => fetch(url, init),
+  keyValue: withPlainFailures(deviceKeyValue),
+  vault: deviceVault,
+  onForeground,
+  onReconnect,
+  newId: randomUUID,
+  readLocale: readDeviceLocale,
+  defaultServer: inBrowser
+    ? window.location.origin
+    : (process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
+  deviceName: (inBrowser
+    ? `Browser on ${Device.osName ?? 'a computer'}`
+    : (Device.modelName ?? 'Phone')
+  ).slice(0, 60),
+  appVersion: Constants.expoConfig?.version ?? 'unknown',
+};
+
+export default deviceServices;

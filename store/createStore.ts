@@ -1,0 +1,32 @@
+import { configureStore, type Store } from '@reduxjs/toolkit';
+import createSagaMiddleware, { type Task } from 'redux-saga';
+import rootReducer from './rootReducer';
+import rootSaga from './sagas/root';
+import { readTime } from './sagas/time';
+import type { Services } from './services';
+import type { AppDispatch, RootState } from './types';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+/** Makes the store and starts its sagas, which open the stored session and keep it synced. */
+export default function createStore(services: Services): {
+  store: AppStore;
+  sagas: Task;
+} {
+  const sagaMiddleware = createSagaMiddleware();
+  const store = configureStore({
+    reducer: rootReducer,
+    preloadedState: {
+      device: { ...readTime(services.clock), locale: services.readLocale() },
+    },
+    middleware: defaults =>
+      // The two development checks would walk years of entries at every action.
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(sagaMiddleware),
+    devTools: false,
+  });
+  return { store, sagas: sagaMiddleware.run(rootSaga, services) };
+}

@@ -1,0 +1,46 @@
+import { all, call, fork, put, race, take } from 'typed-redux-saga';
+import { SESSION_KEY } from '../../storage/session';
+import {
+  accountClosed,
+  accountOpened,
+  foregrounded,
+  reconnected,
+} from '../events';
+import { openLedger } from '../ledger';
+import type { Services } from '../services';
+import { openSession } from '../session';
+import { keepDaysLoaded, keepUserFresh } from './account';
+import { attempt, follow, run } from './effects';
+import keepSynced from './sync';
+import keepTime from './time';
+
+/** These run while an account is open, and are cancelled when it closes. */
+const ACCOUNT_SAGAS: ((services: Services) => Generator)[] = [
+  keepSynced,
+  keepUserFresh,
+  keepDaysLoaded,
+];
+
+function* serveAccounts(services: Services): Generator {
+  while (true) {
+    yield* take(accountOpened);
+    yield* race([
+      take(accountClosed),
+      all(ACCOUNT_SAGAS.map(saga => call(saga, services))),
+    ]);
+  }
+}
+
+function followOtherTab(keys: string[]): Generator {
+  if (keys.includes(SESSION_KEY)) return run(openSession());
+  return attempt(async dispatch => dispatch(openLedger()).reread(keys));
+}
+
+export default function* rootSaga(services: Services): Generator {
+  yield* fork(serveAccounts, services);
+  yield* fork(keepTime, services);
+  yield* fork(() => follow(services.onForeground, () => put(foregrounded())));
+  yield* fork(() => follow(services.onReconnect, () => put(reconnected())));
+  yield* fork(() => follow(services.keyValue.onForeignChange, followOtherTab));
+  yield* run(openSession());
+}

@@ -1,0 +1,22 @@
+import type { Fetch } from '../clients/api';
+import type { Clock } from '../clients/clock';
+import type { Signal } from '../clients/signal';
+import type { Locale } from '../core/models/locale';
+import type { KeyValue } from '../storage/keyValue';
+import type { Vault } from '../storage/token';
+
+/** All that the store uses of the outside world. `boot/` hands it the device's versions, and tests local ones. */
+export type Services = {
+  clock: Clock;
+  fetch: Fetch;
+  keyValue: KeyValue;
+  vault: Vault;
+  onForeground: Signal;
+  onReconnect: Signal;
+  newId: () => string;
+  readLocale: () => Locale;
+  /** The server to use unless the person chooses another. Empty in a build that names none. */
+  defaultServer: string;
+  deviceName: string;
+  appVersion: string;
+};

@@ -1,0 +1,130 @@
+import type { Clock } from '../../clients/clock';
+import { byText, inSlices } from '../../core/data/lists';
+import { receive, resend } from '../../core/data/reconcile';
+import { addressOf, shardOf } from '../../core/data/shards';
+import { toStamp } from '../../core/data/stamps';
+import type { SyncPage } from '../../core/models/calls';
+import type { Entry, RecordEntry } from '../../core/models/entries';
+import { checkRecord, recordTypeSchema } from '../../core/models/records';
+import type Ledger from '../../storage/ledger';
+import type { Change } from '../../storage/ledger';
+import { withoutCursor } from '../../storage/progress';
+import type { Connection } from '../server';
+
+/** Records checked or saved between two frames. */
+const RECORDS_PER_SLICE = 250;
+
+/** A clock this close to the server's is taken as right. */
+const CLOCK_SLACK_MS = 2000;
+
+export type Link = { ledger: Ledger; call: Connection; clock: Clock };
+
+type PullListener = {
+  serverTime: (ms: number) => void;
+  received: (count: number) => void;
+};
+
+/** The server read its clock at some moment between the asking and the answer. */
+function clockOffset(
+  serverMs: number,
+  askedMs: number,
+  answeredMs: number,
+): number {
+  const agrees =
+    serverMs > askedMs - CLOCK_SLACK_MS &&
+    serverMs < answeredMs + CLOCK_SLACK_MS;
+  return agrees ? 0 : Math.round(serverMs - (askedMs + answeredMs) / 2);
+}
+
+function toChanges({
+  type: typeName,
+  record: input,
+}: SyncPage['records'][number]): Change<RecordEntry>[] {
+  // What this version cannot read came from a later one, and stays on the server.
+  const type = recordTypeSchema.safeParse(typeName).data;
+  const checked = type && checkRecord(type, input);
+  if (!type || !checked || 'fault' in checked) return [];
+  const envelope = { type, record: checked.record };
+  return [
+    { address: addressOf(envelope), apply: entry => receive(entry, envelope) },
+  ];
+}
+
+async function savePage(
+  { ledger, clock }: Link,
+  page: SyncPage,
+  listener: PullListener,
+): Promise<void> {
+  const changes: (Change<RecordEntry> & { shard: string })[] = [];
+  for (const slice of inSlices(page.records, RECORDS_PER_SLICE)) {
+    if (changes.length > 0) await clock.breathe();
+    changes.push(
+      ...slice
+        .flatMap(toChanges)
+        .map(change => ({ ...change, shard: shardOf(change.address) })),
+    );
+  }
+  // In shard order, so that a slice rewrites few shards.
+  for (const slice of inSlices(
+    changes.sort(byText(({ shard }) => shard)),
+    RECORDS_PER_SLICE,
+  )) {
+    await ledger.update(slice);
+    listener.received(slice.length);
+  }
+}
+
+/** The server went back to a backup. Everything here is offered again, and the merge keeps the latest. */
+async function markAllUnsent({ ledger }: Link): Promise<void> {
+  for (const name of await ledger.shardNames()) {
+    const entries = (await ledger.read([name]))[name] ?? [];
+    await ledger.update(
+      entries.map(known => ({
+        address: addressOf(known),
+        apply: (entry?: Entry) => entry && resend(entry),
+      })),
+    );
+  }
+}
+
+/** Fetches what the server has received since the cursor. Records are saved before the cursor is. */
+export default async function pull(
+  link: Link,
+  listener: PullListener,
+): Promise<void> {
+  const { ledger, call, clock } = link;
+  for (let more = true; more;) {
+    const { cursor, generation, restarts } = await ledger.progress();
+    const askedMs = clock.now();
+    const page = await call('sync', { query: cursor ? { since: cursor } : {} });
+    const clockOffsetMs = clockOffset(
+      Date.parse(page.now),
+      askedMs,
+      clock.now(),
+    );
+    listener.serverTime(Date.parse(page.now));
+
+    if (generation !== page.generation) {
+      if (generation) await markAllUnsent(link);
+      await ledger.progress(progress => ({
+        ...(cursor ? withoutCursor(progress) : progress),
+        generation: page.generation,
+      }));
+    }
+    await savePage(link, page, listener);
+    const saved = await ledger.progress(progress =>
+      progress.restarts !== restarts
+        ? progress
+        : {
+            ...progress,
+            cursor: page.cursor,
+            clockOffsetMs,
+            ...(!page.more && {
+              firstSyncDone: true,
+              lastSyncAt: toStamp(clock.now()),
+            }),
+          },
+    );
+    more = page.more || saved.restarts !== restarts;
+  }
+}

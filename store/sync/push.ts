@@ -1,0 +1,129 @@
+import { inSlices } from '../../core/data/lists';
+import { acknowledge, refuse, restamp } from '../../core/data/reconcile';
+import { addressOf } from '../../core/data/shards';
+import type { BatchResult } from '../../core/models/calls';
+import type {
+  Entry,
+  FeedbackEntry,
+  RecordEntry,
+} from '../../core/models/entries';
+import {
+  messageOf,
+  ServerRefusal,
+  ServerUnreachable,
+} from '../../core/models/errors';
+import { checkRecord } from '../../core/models/records';
+import type { Change } from '../../storage/ledger';
+import type { Link } from './pull';
+
+/** Small enough to cross a slow connection within the timeout. */
+const BATCH_SIZE = 250;
+
+/** 401 waits for a sign-in, and 408 and 429 for a better moment. Any other 4xx is the last word. */
+function isFinal(status: number): boolean {
+  return status >= 400 && status < 500 && ![401, 408, 429].includes(status);
+}
+
+/** A proxy's 413 counts too, since the same body would meet it again. */
+function refusesForGood(error: unknown): boolean {
+  if (error instanceof ServerUnreachable) return error.status === 413;
+  return error instanceof ServerRefusal && isFinal(error.status);
+}
+
+function refusal(sent: Entry, message: string): Change {
+  return {
+    address: addressOf(sent),
+    apply: entry => refuse(entry, sent, message),
+  };
+}
+
+function outcome(
+  sent: RecordEntry,
+  result: BatchResult | undefined,
+): (Change | Change<RecordEntry>)[] {
+  if (result && isFinal(result.status))
+    return [refusal(sent, result.error?.message ?? 'The server refused it.')];
+  if (result?.status !== 200) return [];
+  const standing = result.record ? checkRecord(sent.type, result.record) : sent;
+  if ('fault' in standing) return [];
+  return [
+    {
+      address: addressOf(sent),
+      apply: (entry?: RecordEntry) => acknowledge(entry, sent, standing.record),
+    },
+  ];
+}
+
+async function sendBatch(link: Link, batch: RecordEntry[]): Promise<void> {
+  let results: BatchResult[];
+  try {
+    ({ results } = await link.call('putRecords', {
+      body: { records: batch.map(({ type, record }) => ({ type, record })) },
+    }));
+  } catch (error) {
+    if (!refusesForGood(error)) throw error;
+    // Halving finds the record at fault, so that it holds no other back.
+    if (batch.length === 1)
+      await link.ledger.update(
+        batch.map(sent => refusal(sent, messageOf(error))),
+      );
+    else
+      for (const half of inSlices(batch, Math.ceil(batch.length / 2)))
+        await sendBatch(link, half);
+    return;
+  }
+  const changes = batch.flatMap((sent, index) => outcome(sent, results[index]));
+  await link.ledger.update(changes);
+  if (changes.length < batch.length) throw new ServerUnreachable();
+}
+
+async function sendFeedback(
+  { ledger, call }: Link,
+  sent: FeedbackEntry,
+): Promise<void> {
+  try {
+    await call('sendFeedback', { body: sent.record });
+    await ledger.update([{ address: addressOf(sent), apply: () => undefined }]);
+  } catch (error) {
+    if (!refusesForGood(error)) throw error;
+    await ledger.update([refusal(sent, messageOf(error))]);
+  }
+}
+
+async function readWaiting({ ledger }: Link): Promise<Entry[]> {
+  return Object.values(await ledger.readMarked())
+    .flat()
+    .filter(({ unsent }) => unsent && !unsent.failure);
+}
+
+/** Sends the waiting records. One stamped ahead of the server's time is corrected on the device first. */
+export async function pushRecords(
+  link: Link,
+  serverNowMs: number,
+): Promise<void> {
+  const waiting = (await readWaiting(link)).filter(
+    entry => entry.type !== 'feedback',
+  );
+  for (const slice of inSlices(waiting, BATCH_SIZE)) {
+    const batch: RecordEntry[] = [];
+    await link.ledger.update(
+      slice.map(known => ({
+        address: addressOf(known),
+        apply: (stored?: RecordEntry) => {
+          const entry = stored && restamp(stored, serverNowMs);
+          if (entry?.unsent) batch.push(entry);
+          return entry;
+        },
+      })),
+    );
+    if (batch.length > 0) await sendBatch(link, batch);
+  }
+}
+
+export async function pushFeedback(
+  link: Link,
+  waiting: Entry[],
+): Promise<void> {
+  for (const entry of waiting)
+    if (entry.type === 'feedback') await sendFeedback(link, entry);
+}
