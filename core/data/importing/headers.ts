@@ -34,7 +34,7 @@ const anyOf = (...lists: string[][]): string => `(?:${lists.flat().join('|')})`;
 function weightPattern(nouns: string[], ...extras: string[][]): RegExp {
   const extra = `${anyOf(WEIGHT_FILLER, ...extras)}*`;
   const unit = anyOf([...UNIT_OF_WORD.keys()]);
-  return new RegExp(`^${extra}${anyOf(nouns)}${extra}(${unit})?$`);
+  return new RegExp(`^${extra}(?:${anyOf(nouns)}${extra}){1,2}(${unit})?$`);
 }
 
 /** The plainest name first. The last is a unit alone, as in a column called "kg". */

@@ -19,7 +19,7 @@ const STONES_AND_POUNDS = new RegExp(
 /** "12:4" and "12 4" are read only where the unit is known to be stones. */
 const BARE_STONES = new RegExp(String.raw`^(\d+)[:\s]+${POUNDS}`);
 /** Some exports keep a reading as JSON inside one cell. */
-const IN_JSON = /^\s*\{.*?"weight"\s*:\s*"?([\d.]+)/;
+const IN_JSON = /^\s*\{.*?"weight"\s*:\s*"?([\d.]+)/i;
 
 const toNumber = (text = ''): number => Number(text.replace(',', '.'));
 

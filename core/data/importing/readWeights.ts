@@ -56,7 +56,8 @@ function* askUnit(drafts: readonly Draft[]): Sliced<Questions['unit']> {
   let example: string | undefined;
   yield* forEachSliced(drafts, draft => {
     const plausible = draft.unit ? [] : plausibleUnits(draft);
-    plausible.forEach(unit => units.add(unit));
+    // Stones and grams are offered only for numbers that pounds can't explain.
+    if (!plausible.includes('lb')) plausible.forEach(unit => units.add(unit));
     if (plausible.length > 0) example ??= String(draft.amount);
   });
   const rare = (['st', 'g'] as const).filter(unit => units.has(unit));

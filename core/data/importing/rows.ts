@@ -64,8 +64,7 @@ function shiftIn(
   const looksSplit =
     delimiter === ',' && /^\d+,\d\d?\s*$/.test(`${whole.trim()},${next}`);
   const noteTakesExtra = layout.note === names.length - 1;
-  const overflows = noteTakesExtra ? extra.length > 0 : filledCount(extra) > 0;
-  if (looksSplit && (overflows || !names[weightAt + 1]?.trim()))
+  if (looksSplit && (extra.length > 0 || !names[weightAt + 1]?.trim()))
     return fault(
       `${quoted(`${whole},${next}`)} may be one weight or two cells. Write it with a point.`,
     );
@@ -128,7 +127,7 @@ export function createRowReader(
   context: Context,
 ): (row: Row) => Draft | Skipped | undefined {
   const { layout, onDate } = context;
-  /** A date on a line of its own stands for the rows of times below it. */
+  /** A date with no weight beside it stands for the rows of times below it. */
   let heading: WrittenDate | undefined;
 
   return row => {
@@ -137,7 +136,10 @@ export function createRowReader(
     const moment = readMoment(cell);
     const alone = filledCount(row.cells) === 1;
     if (moment?.date) onDate(moment.date, cell);
-    if (!moment || moment.date) heading = alone ? moment?.date : undefined;
+    const weighed = layout.weights.some(
+      ({ index }) => !isBlank(cellAt(row, index)),
+    );
+    if (!moment || moment.date) heading = weighed ? undefined : moment?.date;
     if (alone && (heading || !/\d/.test(row.cells.join('')))) return undefined;
     if (alone && !moment && row.cells.length === 1)
       return {

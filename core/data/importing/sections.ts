@@ -47,6 +47,13 @@ function unknownHeader(rows: readonly Row[]): Row | undefined {
   );
 }
 
+/** A later header may be in words that we don't know. It then has a title, or names the weight. */
+function isLaterHeader({ cells }: Row, above: Row | undefined): boolean {
+  if (!above || filledCount(cells) < 2) return false;
+  const titled = filledCount(above.cells) === 1 && !above.cells.some(isValue);
+  return titled || (!isUnitRow(cells) && cells.some(readWeightName));
+}
+
 export function* splitSections(rows: readonly Row[]): Sliced<Section[]> {
   const header = unknownHeader(rows);
   let section: Section = { names: [], units: [], rows: [] };
@@ -55,12 +62,17 @@ export function* splitSections(rows: readonly Row[]): Sliced<Section[]> {
   yield* forEachSliced(rows, row => {
     const { cells } = row;
     const opening = section.rows.length === 0;
-    if (row === header || isHeader(cells)) {
+    if (cells.some(isValue)) section.rows.push(row);
+    else if (
+      row === header ||
+      isHeader(cells) ||
+      (section.names.length > 0 && isLaterHeader(row, section.rows.at(-1)))
+    ) {
       section = { names: cells, units: [], declaredUnit, rows: [] };
       sections.push(section);
     } else if (opening && section.names.length > 0 && isUnitRow(cells)) {
       section.units = cells;
-    } else if (!cells.some(isValue) && unitDeclared(cells.join(' '))) {
+    } else if (unitDeclared(cells.join(' '))) {
       declaredUnit = unitDeclared(cells.join(' '));
       if (section.names.length === 0) section.declaredUnit = declaredUnit;
     } else section.rows.push(row);
