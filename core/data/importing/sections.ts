@@ -56,8 +56,9 @@ function isLaterHeader({ cells }: Row, above: Row | undefined): boolean {
 
 export function* splitSections(rows: readonly Row[]): Sliced<Section[]> {
   const header = unknownHeader(rows);
-  let section: Section = { names: [], units: [], rows: [] };
-  const sections = [section];
+  const top: Section = { names: [], units: [], rows: [] };
+  const sections = [top];
+  let section = top;
   let declaredUnit: FileUnit | undefined;
   yield* forEachSliced(rows, row => {
     const { cells } = row;
@@ -77,11 +78,11 @@ export function* splitSections(rows: readonly Row[]): Sliced<Section[]> {
       if (section.names.length === 0) section.declaredUnit = declaredUnit;
     } else section.rows.push(row);
   });
-  // What stands above the first header is a title or export details, unless it holds readings.
-  return sections.filter(
-    ({ names, rows: own }) =>
-      names.length > 0 ||
-      sections.length === 1 ||
-      own.slice(0, PREAMBLE_ROWS).some(isReading),
+  // What stands above the first header or reading is a title or export details.
+  const first = top.rows.slice(0, PREAMBLE_ROWS).findIndex(isReading);
+  if (first < 0 && sections.length > 1) return sections.slice(1);
+  top.rows = top.rows.filter(
+    ({ cells }, at) => at >= first || cells.some(isValue),
   );
+  return sections;
 }
