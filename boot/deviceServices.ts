@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import deviceClock from '../clients/deviceClock';
 import readDeviceLocale from '../clients/deviceLocale';
 import { onForeground, onReconnect } from '../clients/deviceSignals';
+import deviceFiles from '../clients/filesDevice';
 import deviceKeyValue from '../storage/deviceKeyValue';
 import deviceVault from '../storage/deviceVault';
 import { withPlainFailures } from '../storage/keyValue';
@@ -17,6 +18,7 @@ const deviceServices: Services = {
   fetch: (url, init) => fetch(url, init),
   keyValue: withPlainFailures(deviceKeyValue),
   vault: deviceVault,
+  files: deviceFiles,
   onForeground,
   onReconnect,
   newId: randomUUID,

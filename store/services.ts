@@ -1,5 +1,6 @@
 import type { Fetch } from '../clients/api';
 import type { Clock } from '../clients/clock';
+import type { Files } from '../clients/files';
 import type { Signal } from '../clients/signal';
 import type { Locale } from '../core/models/locale';
 import type { KeyValue } from '../storage/keyValue';
@@ -11,6 +12,7 @@ export type Services = {
   fetch: Fetch;
   keyValue: KeyValue;
   vault: Vault;
+  files: Files;
   onForeground: Signal;
   onReconnect: Signal;
   newId: () => string;

@@ -1,5 +1,6 @@
 import LIMITS from '../../models/limits';
 import { localDate, localTime, MINUTE_MS } from '../calendar';
+import { byText } from '../lists';
 import { isInRange, toKg } from './masses';
 import { fitNote } from './notes';
 import { aside, fault, type Draft } from './rows';
@@ -114,7 +115,7 @@ export function* settleEntries(
         ...aside('The date has an earlier weigh-in in this file.'),
       });
   });
-  const kept = [...byDate.values()].sort((a, b) => (a.date < b.date ? -1 : 1));
+  const kept = [...byDate.values()].sort(byText(({ date }) => date));
   yield;
   return {
     entries: kept.map(({ date, weightKg, note }) => ({

@@ -1,3 +1,5 @@
+import { inSlices } from '../lists';
+
 /** Work that yields wherever it can pause, so that a screen can draw in between. */
 export type Sliced<Result> = Generator<void, Result, void>;
 
@@ -7,8 +9,8 @@ export function* forEachSliced<Item>(
   items: readonly Item[],
   visit: (item: Item) => void,
 ): Sliced<void> {
-  for (let from = 0; from < items.length; from += ITEMS_PER_SLICE) {
-    items.slice(from, from + ITEMS_PER_SLICE).forEach(item => visit(item));
+  for (const slice of inSlices(items, ITEMS_PER_SLICE)) {
+    slice.forEach(item => visit(item));
     yield;
   }
 }
