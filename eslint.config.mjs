@@ -111,7 +111,7 @@ export default [
   },
   { files: ['components/**'], rules: banned('^react-redux') },
   {
-    files: ['scripts/**', 'bench/**', 'server/cli/**'],
+    files: ['scripts/**', 'bench/**', 'server/cli/**', 'tests/server/runDrill.ts', 'tests/package/**'],
     rules: { 'no-console': 'off' },
   },
   {

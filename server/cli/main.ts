@@ -1,5 +1,10 @@
 import { Command, InvalidArgumentError, Option } from 'commander';
 import manifest from '../../package.json';
+import {
+  backupCommand,
+  requireDatabase,
+  restoreCommand,
+} from '../backup/commands';
 import { openDatabase, type Database } from '../db/database';
 import { readSettings } from '../settings';
 import { printFeedback, printResetCode, setPremium } from './operator';
@@ -42,6 +47,29 @@ program
   .description('serve the API and the web app')
   .addHelpText('after', SETTINGS_HELP)
   .action(() => serve(readSettings(process.env)));
+
+program
+  .command('backup')
+  .description('save the database to a file, also while serving')
+  .argument('<file>')
+  .option('--replace', 'overwrite the file if it exists')
+  .action(async (file, options) => {
+    requireDatabase(readSettings(process.env));
+    await withDatabase(async database =>
+      console.log(await backupCommand(database, file, options)),
+    );
+  });
+
+program
+  .command('restore')
+  .description('load a backup into the database, and sign everyone out')
+  .argument('<file>')
+  .option('--replace', 'discard the accounts that the database holds')
+  .action((file, options) =>
+    withDatabase(async database =>
+      console.log(await restoreCommand(database, file, options)),
+    ),
+  );
 
 program
   .command('feedback')

@@ -1,7 +1,12 @@
 import type { z } from 'zod';
 import { toStamp } from '../../core/data/stamps';
 import { emailSchema } from '../../core/models/account';
-import { CALLS, type Call, type CallName } from '../../core/models/calls';
+import {
+  batchSchema,
+  CALLS,
+  type Call,
+  type CallName,
+} from '../../core/models/calls';
 import { describeFault } from '../../core/models/fields';
 import type { AnyRecord, RecordType } from '../../core/models/records';
 import { handlersFor, storeRecord } from './fakeServerCalls';
@@ -28,9 +33,11 @@ const ROUTES = Object.entries<Call>(CALLS).map(([name, call]) => ({
 
 function parsed(schema: z.ZodType | undefined, input: unknown) {
   const result = schema?.safeParse(input);
-  if (result?.error)
-    throw new Refusal(400, 'invalid', describeFault(result.error));
-  return result?.data;
+  if (!result?.error) return result?.data;
+  const fault = describeFault(result.error);
+  throw schema === batchSchema && result.error.issues[0].code === 'too_big'
+    ? new Refusal(413, 'too_large', fault)
+    : new Refusal(400, 'invalid', fault);
 }
 
 function readBody(text: RequestInit['body']) {

@@ -4,8 +4,10 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-const ROOT = join(__dirname, '../..');
-const FROM_SOURCE = ['--import', 'tsx', 'server/cli/main.ts'];
+const FROM_SOURCE = {
+  cwd: join(__dirname, '../..'),
+  program: ['--import', 'tsx', 'server/cli/main.ts'],
+};
 
 /** The developer's own settings must not reach a test's server, least of all their database. */
 const OWN_SETTINGS =
@@ -14,7 +16,7 @@ const OWN_SETTINGS =
 /** The real program as a process of its own, on loopback, with a data folder of its own. */
 export function createServerProcess(
   settings: Record<string, string> = {},
-  program = FROM_SOURCE,
+  { cwd, program } = FROM_SOURCE,
 ) {
   const dataDir = mkdtempSync(join(tmpdir(), 'meal-reminder-'));
   const env = {
@@ -29,7 +31,6 @@ export function createServerProcess(
   let child: ChildProcess | undefined;
 
   const server = {
-    dataDir,
     /** Known once it has started, and the same after a restart. */
     url: '',
     output: '',
@@ -38,7 +39,7 @@ export function createServerProcess(
     async start(changes: Record<string, string> = {}) {
       Object.assign(env, changes);
       child = spawn(process.execPath, [...program, 'serve'], {
-        cwd: ROOT,
+        cwd,
         env,
       });
       server.output = '';
@@ -74,7 +75,7 @@ export function createServerProcess(
           execFile(
             process.execPath,
             [...program, ...args],
-            { cwd: ROOT, env },
+            { cwd, env },
             (error, stdout, stderr) =>
               resolve({ code: error ? error.code : 0, stdout, stderr }),
           );

@@ -1,0 +1,53 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import type { Database } from '../db/database';
+import { SQLITE_FILE } from '../db/sqlite';
+import { scrubIfDue } from '../db/upkeep';
+import type { ServerSettings } from '../settings';
+import { backUp } from './backup';
+import type { Tally } from './format';
+import { restore } from './restore';
+
+type Options = { replace?: boolean };
+
+const counted = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+const describe = ({ users, records }: Tally): string =>
+  `${counted(users, 'account')} and ${counted(records, 'record')}`;
+
+/** A scheduled job that runs as another user would otherwise back up a new, empty database. */
+export function requireDatabase({
+  databaseUrl,
+  dataDir,
+}: ServerSettings): void {
+  if (!databaseUrl && !existsSync(path.join(dataDir, SQLITE_FILE))) {
+    throw new Error(
+      `DATA_DIR: There is no database in ${dataDir}. Use the server's settings.`,
+    );
+  }
+}
+
+/** These two resolve to what the operator is told. */
+export async function backupCommand(
+  { db }: Database,
+  file: string,
+  options: Options,
+): Promise<string> {
+  return `Saved ${describe(await backUp(db, file, options))} to ${file}.`;
+}
+
+export async function restoreCommand(
+  database: Database,
+  file: string,
+  options: Options,
+): Promise<string> {
+  const restored = await restore(database, file, options);
+  // The restore stands either way, and the server's upkeep tries a failed scrub again.
+  await scrubIfDue(database).catch(() => undefined);
+  const { keptDeleted } = restored;
+  const leftOut = keptDeleted
+    ? `, without ${counted(keptDeleted, 'account')} deleted since`
+    : '';
+  return `Restored ${describe(restored)}${leftOut}. Everyone signs in again, with the email and password that they had at the backup.`;
+}

@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { recordTypeSchema } from '../../core/models/records';
+import type { Tables } from '../db/tables';
+
+/** A backup is gzipped JSON lines: this header, then `[table, row]` for each row. */
+export const HEADER = { format: 'meal-reminder backup', version: 1 } as const;
+
+export const headerSchema = z.object({
+  format: z.literal(HEADER.format),
+  version: z.int().min(1),
+});
+
+/** Tokens, reset codes and rate counters are left out, as is what names the database itself. */
+export type Kept = Exclude<
+  keyof Tables,
+  'meta' | 'tokens' | 'resetCodes' | 'counters'
+>;
+
+const text = z.string();
+const whole = z.int();
+
+/**
+ * Owners come before what they own. A new table or column fails to compile here, and calls for a
+ * new version that still reads the old one.
+ */
+export const KEPT: {
+  [Table in Kept]: {
+    key: (keyof Tables[Table] & string)[];
+    row: z.ZodType<Tables[Table]>;
+  };
+} = {
+  deletedAccounts: { key: ['id'], row: z.strictObject({ id: text }) },
+  deletedTokens: { key: ['hash'], row: z.strictObject({ hash: text }) },
+  users: {
+    key: ['id'],
+    row: z.strictObject({
+      id: text,
+      email: text,
+      passwordHash: text,
+      createdAt: whole,
+      timezone: text,
+      premiumUntil: whole,
+      lastStamp: whole,
+      recordCount: whole,
+      recordBytes: whole,
+    }),
+  },
+  records: {
+    key: ['userId', 'type', 'id'],
+    row: z.strictObject({
+      userId: text,
+      type: recordTypeSchema,
+      id: text,
+      stamp: whole,
+      body: text,
+    }),
+  },
+  feedback: {
+    key: ['userId', 'id'],
+    row: z.strictObject({
+      userId: text,
+      id: text,
+      createdAt: whole,
+      body: text,
+    }),
+  },
+};
+
+export const KEPT_TABLES = Object.keys(KEPT) as Kept[];
+
+export type Row = Tables[Kept];
+
+/** Few enough that the largest records still fit in memory together. */
+export const ROWS_AT_ONCE = 200;
+
+export type Tally = Record<Kept, number>;
+
+export function emptyTally(): Tally {
+  return Object.fromEntries(KEPT_TABLES.map(table => [table, 0])) as Tally;
+}

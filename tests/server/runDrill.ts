@@ -1,0 +1,26 @@
+import { Argument, Command } from 'commander';
+import { runScript } from '../../scripts/tools';
+import { startPostgresCluster } from '../support/postgresCluster';
+import { killDrill, postgresDrill, termDrill } from './drills';
+
+const DRILLS = {
+  kill: settings => killDrill(settings, 50),
+  term: settings => termDrill(settings, 20),
+  restart: () => postgresDrill(10),
+};
+
+const program = new Command('npm run drill --')
+  .description('Causes faults under load, and checks that no write is lost.')
+  .addArgument(new Argument('<drill>').choices(Object.keys(DRILLS)))
+  .option('--postgres', 'run kill or term on PostgreSQL')
+  .parse();
+
+runScript(async () => {
+  const cluster = program.opts().postgres && (await startPostgresCluster());
+  try {
+    const settings = cluster ? { DATABASE_URL: cluster.url } : {};
+    console.table(await DRILLS[program.args[0]](settings));
+  } finally {
+    await cluster?.dispose();
+  }
+});
