@@ -111,7 +111,13 @@ export default [
   },
   { files: ['components/**'], rules: banned('^react-redux') },
   {
-    files: ['scripts/**', 'bench/**', 'server/cli/**', 'tests/server/runDrill.ts', 'tests/package/**'],
+    files: [
+      'scripts/**',
+      'bench/**',
+      'server/cli/**',
+      'tests/server/runDrill.ts',
+      'tests/package/**',
+    ],
     rules: { 'no-console': 'off' },
   },
   {
