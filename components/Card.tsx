@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { layout, space, text } from '../styles/theme';
+
+type Props = {
+  title?: string;
+  /** Stands to the right of the title. */
+  action?: ReactNode;
+  /** For list rows, which reach the card's edges and bring their own padding. */
+  flush?: boolean;
+  children: ReactNode;
+};
+
+const styles = StyleSheet.create({
+  card: { ...layout.card, padding: 0, overflow: 'hidden' },
+  head: {
+    ...layout.wrap,
+    justifyContent: 'space-between',
+    minHeight: 52,
+    paddingHorizontal: space.l,
+    paddingVertical: space.xs,
+  },
+  title: { ...text.title, flexShrink: 1 },
+  body: { ...layout.stack, padding: space.l },
+  underTitle: { paddingTop: 0 },
+  // Hides the hairline above a first row that has no title over it.
+  rows: { marginTop: -1 },
+});
+
+export default function Card({
+  title,
+  action,
+  flush,
+  children,
+}: Props): ReactNode {
+  const titled = title !== undefined;
+  return (
+    <View style={styles.card}>
+      {titled && (
+        <View style={styles.head}>
+          <Text role="heading" aria-level={2} style={styles.title}>
+            {title}
+          </Text>
+          {action}
+        </View>
+      )}
+      <View
+        style={
+          flush
+            ? !titled && styles.rows
+            : [styles.body, titled && styles.underTitle]
+        }
+      >
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, layout, space } from '../styles/theme';
+
+type Props = {
+  children: ReactNode;
+  refresh?: { refreshing: boolean; onRefresh: () => void };
+  /** For a screen with no header: it keeps clear of the status bar, and is centred. */
+  bare?: boolean;
+};
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  centred: { flexGrow: 1, justifyContent: 'center' },
+  content: { ...layout.page, ...layout.stack, paddingTop: space.s },
+});
+
+/** A scrolling screen that keeps the focused field above the keyboard. */
+export default function Page({ children, refresh, bare }: Props): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAwareScrollView
+      style={styles.page}
+      contentContainerStyle={[
+        { paddingBottom: bottom },
+        bare && [styles.centred, { paddingTop: top + space.l }],
+      ]}
+      bottomOffset={space.xxl * 2}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refresh && <RefreshControl {...refresh} />}
+    >
+      <View style={styles.content}>{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, radius, space, text } from '../styles/theme';
+import Tappable from './Tappable';
+
+type Props<Value extends string> = {
+  /** Names the group for a screen reader. */
+  name: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    backgroundColor: colors.fill.blue,
+    borderRadius: radius.m,
+    padding: 3,
+  },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    borderRadius: radius.m - 3,
+    paddingHorizontal: space.s,
+  },
+  active: { backgroundColor: colors.fill.darkBlue },
+  label: { ...text.label, color: colors.onColor },
+  activeLabel: { fontWeight: '700' },
+});
+
+export default function Segments<Value extends string>({
+  name,
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={name} style={styles.bar}>
+      {options.map(option => {
+        const active = option.value === value;
+        return (
+          <Tappable
+            key={option.value}
+            role="radio"
+            aria-checked={active}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, active && styles.active]}
+          >
+            <Text style={[styles.label, active && styles.activeLabel]}>
+              {option.label}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+import {
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  Text,
+  View,
+} from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  colors,
+  layout,
+  PAGE_WIDTH,
+  radius,
+  space,
+  text,
+} from '../styles/theme';
+import GlyphButton from './GlyphButton';
+
+type Props = {
+  title: string;
+  /** Stands before the title. */
+  icon?: ReactNode;
+  /** Stands beside the close button. */
+  action?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+const styles = StyleSheet.create({
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: PAGE_WIDTH,
+    flexShrink: 1,
+    zIndex: 1,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  head: {
+    ...layout.row,
+    gap: space.s,
+    padding: space.s,
+    paddingLeft: space.l,
+    paddingTop: space.m,
+  },
+  title: { ...text.heading, flex: 1 },
+  body: { ...layout.stack, padding: space.l, paddingTop: space.s },
+});
+
+/** A panel over the screen's foot, open while it is mounted. Toasts show only after it closes. */
+export default function Sheet({
+  title,
+  icon,
+  action,
+  onClose,
+  children,
+}: Props): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <View
+          style={[
+            styles.sheet,
+            { marginTop: top + space.xl, paddingBottom: bottom },
+          ]}
+        >
+          <View style={styles.head}>
+            {icon}
+            <Text role="heading" aria-level={2} style={styles.title}>
+              {title}
+            </Text>
+            {action}
+            <GlyphButton
+              name="Close"
+              glyph="close"
+              color={colors.text.secondary}
+              onPress={onClose}
+            />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+        </View>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={styles.scrim}
+          onPress={onClose}
+        />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

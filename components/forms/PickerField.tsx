@@ -1,0 +1,86 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, Platform, StyleSheet, Text } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { instantOf, localDate, localTime } from '../../core/data/calendar';
+import { colors, layout, space, text } from '../../styles/theme';
+import type { Formats } from '../../utils/formats';
+import Tappable from '../Tappable';
+import Field, { type FieldWords } from './Field';
+
+export type PickerFieldProps = FieldWords & {
+  mode: 'date' | 'time';
+  /** YYYY-MM-DD or HH:mm. A browser gives '' while its field is half typed, so validate it. */
+  value: string;
+  onChange: (value: string) => void;
+  /** The last date on offer. */
+  maxDate?: string;
+  formats: Formats;
+};
+
+const styles = StyleSheet.create({
+  box: { ...layout.input, paddingHorizontal: space.m },
+  value: { ...text.body, color: colors.text.primary },
+});
+
+// The picker works in UTC, where every date and clock time exists once, whatever the phone's zone.
+const ZONE = 'UTC';
+const ANY_DATE = '2026-01-15';
+
+export default function PickerField({
+  mode,
+  value,
+  onChange,
+  maxDate,
+  formats,
+  ...words
+}: PickerFieldProps): ReactNode {
+  const [open, setOpen] = useState(false);
+  const isDate = mode === 'date';
+  const shown = isDate ? formats.longDate(value) : formats.time(value);
+  // Android reopens its dialog whenever a callback changes, so these two never do.
+  const close = useLatestCallback(() => setOpen(false));
+  const pick = useLatestCallback((_: unknown, picked: Date) => {
+    // Android's dialog has now closed. The wheel on iOS stays.
+    setOpen(Platform.OS === 'ios');
+    onChange((isDate ? localDate : localTime)(picked.getTime(), ZONE));
+  });
+  return (
+    <Field {...words}>
+      <Tappable
+        aria-label={words.label}
+        aria-valuetext={shown}
+        aria-expanded={open}
+        style={styles.box}
+        onPress={() => {
+          Keyboard.dismiss();
+          setOpen(!open);
+        }}
+      >
+        <Text style={styles.value}>{shown}</Text>
+      </Tappable>
+      {open && (
+        <DateTimePicker
+          testID="picker"
+          mode={mode}
+          display={Platform.OS === 'ios' ? 'spinner' : 'default'}
+          themeVariant="light"
+          is24Hour={formats.locale.uses24Hours}
+          timeZoneName={ZONE}
+          value={
+            new Date(
+              isDate
+                ? instantOf(value, '12:00', ZONE)
+                : instantOf(ANY_DATE, value, ZONE),
+            )
+          }
+          maximumDate={
+            maxDate ? new Date(instantOf(maxDate, '12:00', ZONE)) : undefined
+          }
+          onDismiss={close}
+          onValueChange={pick}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,41 @@
+import type { CSSProperties, ReactNode } from 'react';
+import { colors, layout, space, text } from '../../styles/theme';
+import Field from './Field';
+import type { PickerFieldProps } from './PickerField';
+
+const style: CSSProperties = {
+  minHeight: layout.input.minHeight,
+  width: '100%',
+  boxSizing: 'border-box',
+  padding: `0 ${space.m}px`,
+  border: `1px solid ${colors.outline}`,
+  borderRadius: layout.input.borderRadius,
+  background: colors.card,
+  color: colors.text.primary,
+  font: `${text.body.fontSize}px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
+};
+
+export default function PickerField({
+  mode,
+  value,
+  onChange,
+  maxDate,
+  label,
+  hint,
+  error,
+}: PickerFieldProps): ReactNode {
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <input
+        type={mode}
+        required
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        value={value}
+        max={maxDate}
+        onChange={event => onChange(event.target.value)}
+        style={style}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,105 @@
+import { useState, type ReactNode } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import {
+  StyleSheet,
+  Text,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
+import { colors, layout, radius, space, text } from '../../styles/theme';
+import Field from './Field';
+
+export type TextFieldProps<Values extends FieldValues> = Omit<
+  TextInputProps,
+  'value' | 'onChangeText' | 'onBlur' | 'onFocus'
+> & {
+  control: Control<Values, unknown, FieldValues>;
+  name: FieldPath<Values>;
+  label: string;
+  hint?: string;
+  /** Shown after the text, and read as part of the label. */
+  unit?: string;
+  /** Controls inside the box, before and after the text. */
+  before?: ReactNode;
+  after?: ReactNode;
+};
+
+const styles = StyleSheet.create({
+  box: { ...layout.input, flexDirection: 'row', alignItems: 'center' },
+  focused: {
+    borderColor: colors.fill.blue,
+    outlineColor: colors.fill.blue,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+  },
+  refused: { borderColor: colors.fill.red, outlineColor: colors.fill.red },
+  // The box shows the focus, so the browser's own ring is turned off.
+  input: {
+    ...text.body,
+    color: colors.text.primary,
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    padding: space.m,
+    borderRadius: radius.m,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  unit: { ...text.body, color: colors.text.muted, paddingRight: space.m },
+});
+
+/** A text input bound to one field of a form. What was typed stays as typed. */
+export default function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  unit,
+  before,
+  after,
+  style,
+  ...input
+}: TextFieldProps<Values>): ReactNode {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error?.message}>
+      <View
+        style={[styles.box, focused && styles.focused, error && styles.refused]}
+      >
+        {before}
+        <TextInput
+          ref={ref}
+          aria-label={unit ? `${label} (${unit})` : label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error?.message ?? hint}
+          placeholderTextColor={colors.text.muted}
+          value={value}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur();
+          }}
+          style={[styles.input, style]}
+          {...input}
+        />
+        {unit !== undefined && (
+          <Text aria-hidden style={styles.unit}>
+            {unit}
+          </Text>
+        )}
+        {after}
+      </View>
+    </Field>
+  );
+}

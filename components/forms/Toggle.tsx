@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
+import { colors, space } from '../../styles/theme';
+import Tappable from '../Tappable';
+
+type Props = {
+  name: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+};
+
+const styles = StyleSheet.create({
+  target: { alignItems: 'center', paddingHorizontal: space.s },
+  track: {
+    width: 48,
+    borderRadius: 14,
+    padding: 3,
+    backgroundColor: colors.outline,
+  },
+  trackOn: { backgroundColor: colors.fill.blue, alignItems: 'flex-end' },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    backgroundColor: colors.card,
+  },
+});
+
+/** The system's switch inside a thumb-sized target. A browser has none, so it is drawn there. */
+export default function Toggle({ name, value, onChange }: Props): ReactNode {
+  return (
+    <Tappable
+      role="switch"
+      aria-label={name}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.target}
+    >
+      {Platform.OS === 'web' ? (
+        <View style={[styles.track, value && styles.trackOn]}>
+          <View style={styles.thumb} />
+        </View>
+      ) : (
+        <View aria-hidden pointerEvents="none">
+          <Switch
+            value={value}
+            thumbColor={colors.card}
+            trackColor={{ true: colors.fill.blue, false: colors.outline }}
+          />
+        </View>
+      )}
+    </Tappable>
+  );
+}

@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { messageOf } from '../../core/models/errors';
+
+type Options<Typed extends FieldValues, Valid> = {
+  schema: z.ZodType<Valid, Typed>;
+  initial: DefaultValues<Typed>;
+  /** If it throws "name: message" and the form has a field of that name, the message shows there. */
+  save: (values: Valid) => Promise<unknown>;
+};
+
+export type SavingForm<Typed extends FieldValues, Valid> = UseFormReturn<
+  Typed,
+  unknown,
+  Valid
+> & {
+  submit: () => void;
+  busy: boolean;
+  /** Why the save failed, where no field is at fault. Show it in a Notice. */
+  problem: string | undefined;
+};
+
+/** A form that validates with a schema, saves once at a time, and keeps what was typed on failure. */
+export default function useSavingForm<
+  Typed extends FieldValues,
+  Valid extends FieldValues,
+>({ schema, initial, save }: Options<Typed, Valid>): SavingForm<Typed, Valid> {
+  const form = useForm<Typed, unknown, Valid>({
+    resolver: zodResolver(schema),
+    defaultValues: initial,
+  });
+  const saving = useRef(false);
+
+  const trySave = async (values: Valid): Promise<void> => {
+    try {
+      await save(values);
+    } catch (error) {
+      const [, name = '', message] =
+        /^(\w+): (.+)$/s.exec(messageOf(error)) ?? [];
+      if (name in initial)
+        form.setError(
+          name as FieldPath<Typed>,
+          { message },
+          { shouldFocus: true },
+        );
+      else form.setError('root', { message: messageOf(error) });
+    }
+  };
+
+  const submit = (): void => {
+    if (saving.current) return;
+    saving.current = true;
+    void form
+      .handleSubmit(trySave)()
+      .finally(() => {
+        saving.current = false;
+      });
+  };
+
+  const { isSubmitting, errors } = form.formState;
+  return { ...form, submit, busy: isSubmitting, problem: errors.root?.message };
+}

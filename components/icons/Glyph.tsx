@@ -1,0 +1,13 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ComponentProps, ReactNode } from 'react';
+
+export type GlyphName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+
+type Props = { name: GlyphName; color: string; size?: number };
+
+/** Decoration only: whatever holds it carries the name. */
+export default function Glyph({ name, color, size = 22 }: Props): ReactNode {
+  return (
+    <MaterialCommunityIcons name={name} color={color} size={size} aria-hidden />
+  );
+}

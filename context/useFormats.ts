@@ -1,0 +1,21 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { useAppSelector } from '../store/hooks';
+import { selectLocale, selectZone } from '../store/selectors/device';
+import { selectSettings } from '../store/selectors/settings';
+import type { RootState } from '../store/types';
+import createFormats, { type Formats } from '../utils/formats';
+
+const selectFormats = createSelector(
+  [
+    selectLocale,
+    selectZone,
+    (state: RootState) => selectSettings(state).weightUnit,
+    (state: RootState) => selectSettings(state).volumeUnit,
+  ],
+  (locale, zone, weightUnit, volumeUnit) =>
+    createFormats({ locale, zone, weightUnit, volumeUnit }),
+);
+
+export default function useFormats(): Formats {
+  return useAppSelector(selectFormats);
+}

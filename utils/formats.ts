@@ -1,0 +1,90 @@
+import { localTime } from '../core/data/calendar';
+import { DECIMALS, toShown, type Unit } from '../core/data/units';
+import type { Locale } from '../core/models/locale';
+import type { VolumeUnit, WeightUnit } from '../core/models/settings';
+
+type Basis = {
+  locale: Locale;
+  zone: string;
+  weightUnit: WeightUnit;
+  volumeUnit: VolumeUnit;
+};
+
+/** Stored values as the person reads them. Dates are YYYY-MM-DD, weights kg and volumes ml. */
+export type Formats = Basis & {
+  /** 82.4, with the phone's decimal mark. */
+  number: (value: number, decimals: number) => string;
+  /** 82.4 kg */
+  weight: (kg: number) => string;
+  /** −0.4 kg, +0.4 kg or 0.0 kg */
+  weightChange: (kg: number) => string;
+  /** 330, 8 or 16.9 */
+  volumeNumber: (ml: number) => string;
+  /** 330 ml */
+  volume: (ml: number) => string;
+  /** 2 Mar */
+  day: (date: string) => string;
+  /** Mon 2 Mar */
+  weekdayAndDay: (date: string) => string;
+  /** 2 March 2026 */
+  longDate: (date: string) => string;
+  /** March 2026 */
+  month: (date: string) => string;
+  /** Any other spelling of a date. Keep the function: making one is slow. */
+  dateAs: (options: Intl.DateTimeFormatOptions) => (date: string) => string;
+  /** HH:mm as 19:15 or 7:15 PM */
+  time: (clockTime: string) => string;
+  /** The clock time of an instant, in the device's zone. */
+  timeAt: (instant: string | number) => string;
+};
+
+export default function createFormats(basis: Basis): Formats {
+  const { locale, zone, weightUnit, volumeUnit } = basis;
+  const number: Formats['number'] = (value, decimals) =>
+    value.toFixed(decimals).replace('.', locale.separators.decimal);
+  const amount = (stored: number, unit: Unit): string =>
+    number(toShown(stored, unit), DECIMALS[unit]);
+  const weight: Formats['weight'] = kg =>
+    `${amount(kg, weightUnit)} ${weightUnit}`;
+  const volumeNumber: Formats['volumeNumber'] = ml =>
+    amount(ml, volumeUnit).replace(/\D0$/, '');
+
+  const dateAs: Formats['dateAs'] = options => {
+    let format: Intl.DateTimeFormat | undefined;
+    return date => {
+      format ??= new Intl.DateTimeFormat(locale.tag, {
+        ...options,
+        timeZone: 'UTC',
+      });
+      return format.format(new Date(date));
+    };
+  };
+
+  const time: Formats['time'] = clockTime => {
+    if (locale.uses24Hours) return clockTime;
+    const hour = Number(clockTime.slice(0, 2));
+    return `${hour % 12 || 12}${clockTime.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+  };
+
+  return {
+    ...basis,
+    number,
+    weight,
+    weightChange: kg =>
+      `${['−', '', '+'][Math.sign(toShown(kg, weightUnit)) + 1]}${weight(Math.abs(kg))}`,
+    volumeNumber,
+    volume: ml => `${volumeNumber(ml)} ${volumeUnit}`,
+    day: dateAs({ day: 'numeric', month: 'short' }),
+    weekdayAndDay: dateAs({ weekday: 'short', day: 'numeric', month: 'short' }),
+    longDate: dateAs({ day: 'numeric', month: 'long', year: 'numeric' }),
+    month: dateAs({ month: 'long', year: 'numeric' }),
+    dateAs,
+    time,
+    timeAt: instant => time(localTime(new Date(instant).getTime(), zone)),
+  };
+}
+
+/** "1 drink", "3 drinks" */
+export function counted(count: number, one: string, many = `${one}s`): string {
+  return `${count} ${count === 1 ? one : many}`;
+}
