@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import GlyphButton from '../components/GlyphButton';
+import { colors, space } from '../styles/theme';
+import useAppNavigation from './useAppNavigation';
+
+const styles = StyleSheet.create({ back: { marginLeft: space.xs } });
+
+/** For a browser, where the navigator's own is smaller than a thumb. */
+export default function BackButton(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <View style={styles.back}>
+      <GlyphButton
+        name="Back"
+        glyph="arrow-left"
+        color={colors.text.primary}
+        onPress={navigation.goBack}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import Button from '../components/Button';
+import EmptyState from '../components/EmptyState';
+import Page from '../components/Page';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { openSession } from '../store/session';
+import { colors } from '../styles/theme';
+
+export default function Blocked(): ReactNode {
+  const dispatch = useAppDispatch();
+  const problem = useAppSelector(state => state.session.problem);
+  return (
+    <Page bare>
+      <EmptyState
+        glyph="database-alert-outline"
+        color={colors.fill.orange}
+        title="Your entries cannot be opened"
+        message={problem}
+      >
+        <Button label="Try again" onPress={() => dispatch(openSession())} />
+      </EmptyState>
+    </Page>
+  );
+}

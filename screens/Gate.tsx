@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Spinner from '../components/Spinner';
+import { ToastHost } from '../components/toast';
+import { useAppSelector } from '../store/hooks';
+import {
+  selectAccountKey,
+  selectPhase,
+  type Phase,
+} from '../store/selectors/session';
+import { colors } from '../styles/theme';
+import Welcome from './account/Welcome';
+import Blocked from './Blocked';
+import RootNavigator from './RootNavigator';
+import FirstSync from './sync/FirstSync';
+
+const SCREENS: Record<Phase, ReactNode> = {
+  opening: <Spinner name="Opening" />,
+  blocked: <Blocked />,
+  signedOut: <Welcome />,
+  firstSync: <FirstSync />,
+  ready: <RootNavigator />,
+};
+
+const styles = StyleSheet.create({
+  gate: { flex: 1, backgroundColor: colors.page },
+});
+
+/** Shows the screens that the session allows. Nothing on screen outlives a change of account. */
+export default function Gate(): ReactNode {
+  const phase = useAppSelector(selectPhase);
+  const accountKey = useAppSelector(selectAccountKey);
+  return (
+    <View key={accountKey} role="main" style={styles.gate}>
+      {SCREENS[phase]}
+      <ToastHost />
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type Theme,
+} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { colors, SYSTEM_FONT, text } from '../styles/theme';
+import BackButton from './BackButton';
+import type { StackRoutes } from './routes';
+import Cloud from './sync/Cloud';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const THEME: Theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.text.blue,
+    background: colors.page,
+    text: colors.text.primary,
+    border: colors.line,
+  },
+};
+
+/** A browser's Back button steps through the screens, while the address stays the same. */
+const LINKING: LinkingOptions<StackRoutes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: () => '/',
+  getStateFromPath: () => undefined,
+};
+
+const OPTIONS: NativeStackNavigationOptions = {
+  headerShadowVisible: false,
+  headerBackButtonDisplayMode: 'minimal',
+  headerStyle: { backgroundColor: colors.page },
+  headerTitleStyle: { ...text.heading, fontFamily: SYSTEM_FONT },
+  headerLeft: Platform.OS === 'web' ? () => <BackButton /> : undefined,
+};
+
+export default function RootNavigator(): ReactNode {
+  return (
+    <NavigationContainer
+      theme={THEME}
+      linking={LINKING}
+      documentTitle={{
+        formatter: options => `${options?.title} · Meal Reminder`,
+      }}
+    >
+      <Stack.Navigator screenOptions={OPTIONS}>
+        <Stack.Screen
+          name="Tabs"
+          component={TabNavigator}
+          options={{ headerShown: false }}
+        />
+
+        <Stack.Screen
+          name="Cloud"
+          component={Cloud}
+          options={{ title: 'Cloud sync' }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

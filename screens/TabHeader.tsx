@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, space, text } from '../styles/theme';
+import CloudBadge from './sync/CloudBadge';
+
+type Props = { title: string };
+
+const styles = StyleSheet.create({
+  header: {
+    ...layout.page,
+    ...layout.wrap,
+    rowGap: 0,
+    justifyContent: 'space-between',
+    paddingBottom: space.xs,
+  },
+});
+
+export default function TabHeader({ title }: Props): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: top + space.m }]}>
+      <Text role="heading" aria-level={1} style={text.header}>
+        {title}
+      </Text>
+      <CloudBadge />
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Glyph, { type GlyphName } from '../components/icons/Glyph';
+import { colors, SYSTEM_FONT, text } from '../styles/theme';
+import type { TabRoutes } from './routes';
+import Settings from './settings/Settings';
+import TabHeader from './TabHeader';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const BAR_HEIGHT = 58;
+
+const TABS: Record<keyof TabRoutes, { title: string; glyph: GlyphName }> = {
+  Today: { title: 'Today', glyph: 'silverware-fork-knife' },
+  Schedules: { title: 'Schedules', glyph: 'calendar-clock' },
+  WeighIns: { title: 'Weigh-ins', glyph: 'scale-bathroom' },
+  Water: { title: 'Water', glyph: 'water' },
+  Settings: { title: 'Settings', glyph: 'cog' },
+};
+
+function optionsOf(
+  tab: keyof TabRoutes,
+  bottomInset: number,
+): BottomTabNavigationOptions {
+  const { title, glyph } = TABS[tab];
+  return {
+    title,
+    header: () => <TabHeader title={title} />,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ color }) => <Glyph name={glyph} color={color} size={24} />,
+    tabBarInactiveTintColor: colors.text.muted,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: {
+      fontFamily: SYSTEM_FONT,
+      fontSize: text.small.fontSize,
+      marginHorizontal: -5,
+    },
+    // Five labels cannot grow in a phone's width. The header shows the title at full size.
+    tabBarAllowFontScaling: false,
+    tabBarStyle: { height: BAR_HEIGHT + bottomInset },
+  };
+}
+
+export default function TabNavigator(): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name, bottom)}>
+      {/* Today */}
+
+      {/* Schedules */}
+
+      {/* WeighIns */}
+
+      {/* Water */}
+
+      <Tab.Screen name="Settings" component={Settings} />
+    </Tab.Navigator>
+  );
+}

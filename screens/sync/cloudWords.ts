@@ -1,0 +1,40 @@
+import type { GlyphName } from '../../components/icons/Glyph';
+import type { CloudState } from '../../store/selectors/sync';
+import { colors } from '../../styles/theme';
+
+type Words = { short: string; long: string; glyph: GlyphName; color: string };
+
+const CLOUD_WORDS: Record<CloudState, Words> = {
+  saved: {
+    short: 'Saved',
+    long: 'All saved to the cloud',
+    glyph: 'cloud-check-outline',
+    color: colors.text.green,
+  },
+  saving: {
+    short: 'Saving',
+    long: 'Saving to the cloud',
+    glyph: 'cloud-upload-outline',
+    color: colors.text.blue,
+  },
+  waiting: {
+    short: 'Waiting',
+    long: 'Changes are waiting for the cloud',
+    glyph: 'cloud-clock-outline',
+    color: colors.text.orange,
+  },
+  offline: {
+    short: 'Offline',
+    long: 'Offline, with nothing waiting',
+    glyph: 'cloud-off-outline',
+    color: colors.text.muted,
+  },
+  failed: {
+    short: 'Failed',
+    long: 'Something could not be synced',
+    glyph: 'cloud-alert-outline',
+    color: colors.text.red,
+  },
+};
+
+export default CLOUD_WORDS;
