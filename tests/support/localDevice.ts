@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createLocalFiles } from '../../clients/localFiles';
+import { setImmediate } from 'node:timers/promises';
+import { createLocalFiles } from '../../clients/filesLocal';
 import createLocalClock from '../../clients/localClock';
 import { createSignal } from '../../clients/signal';
 import { withPlainFailures } from '../../storage/keyValue';
@@ -26,9 +27,7 @@ export const LOCALE = {
 /** Lets pending work on the local services run out. None of it waits for real time. */
 export async function settle(turns = 6) {
   for (let turn = 0; turn < turns; turn += 1) {
-    await new Promise(resolve => {
-      jest.requireActual('node:timers').setImmediate(resolve);
-    });
+    await setImmediate();
   }
 }
 
