@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import deviceClock from '../clients/deviceClock';
 import readDeviceLocale from '../clients/deviceLocale';
 import { onForeground, onReconnect } from '../clients/deviceSignals';
-import deviceFiles from '../clients/filesDevice';
+import deviceFiles from '../clients/deviceFiles';
 import deviceKeyValue from '../storage/deviceKeyValue';
 import deviceVault from '../storage/deviceVault';
 import { withPlainFailures } from '../storage/keyValue';

@@ -12,6 +12,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { colors, SYSTEM_FONT, text } from '../styles/theme';
 import BackButton from './BackButton';
+import Import from './importing/Import';
 import type { StackRoutes } from './routes';
 import Cloud from './sync/Cloud';
 import TabNavigator from './TabNavigator';
@@ -65,6 +66,12 @@ export default function RootNavigator(): ReactNode {
           name="Cloud"
           component={Cloud}
           options={{ title: 'Cloud sync' }}
+        />
+
+        <Stack.Screen
+          name="Import"
+          component={Import}
+          options={{ title: 'Import weigh-ins' }}
         />
       </Stack.Navigator>
     </NavigationContainer>

@@ -26,7 +26,9 @@ import type {
 } from './types';
 
 /** Where a section keeps each thing, as column indexes. */
-export type Layout = Partial<Record<Role | 'time' | 'extraPounds', number>> & {
+export type Layout = Partial<
+  Record<Role | 'time' | 'kind' | 'extraPounds', number>
+> & {
   date: number;
   /** The same weight in one or more units. A row's first filled one counts. */
   weights: { index: number; unit?: FileUnit }[];
@@ -183,6 +185,7 @@ export function layoutOf(
     extraPounds: pounds,
     time: time?.index,
     metric: metric?.index,
+    kind: indexOf(others, 'metric'),
     year: inParts ? indexOf(others, 'year') : undefined,
     month: inParts ? indexOf(others, 'month') : undefined,
     note: indexOf(others, 'note'),

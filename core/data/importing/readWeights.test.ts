@@ -13,7 +13,7 @@ describe('questions', () => {
         { name: 'Ana', count: 2 },
         { name: 'Bo', count: 1 },
       ],
-      unit: { example: '60', units: ['kg', 'lb'] },
+      unit: { example: 60, units: ['kg', 'lb'] },
       dateOrder: {
         example: '01/02/2025',
         readings: [
@@ -186,6 +186,18 @@ describe('rows that are not taken', () => {
         'Date,kg\n2025-01-01,80\n\nRuoka\nMilloin,Kalorit\n2025-01-02,185',
       ),
     ).toEqual(['2025-01-01 80']);
+  });
+
+  test('a goal is no weigh-in, by its row’s type or its section’s title', () => {
+    const text =
+      'Goal tracker\nDate,Type,kg\n2025-01-01,Goal,70\n2025-01-01,Scale,80\nGoals\nDate,kg\n2025-02-01,70';
+    expect(linesOf(text)).toEqual(['2025-01-01 80']);
+  });
+
+  test('12.10 under "st lb" is not taken for decimal stones', () => {
+    expect(readText('Date,Weight (st lb)\n2025-01-01,12.10').error).toMatch(
+      /may be stones and pounds/,
+    );
   });
 
   test('a stray quotation mark loses no row', () => {

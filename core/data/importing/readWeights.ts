@@ -53,12 +53,12 @@ function* askPerson(drafts: readonly Draft[]): Sliced<Questions['person']> {
 
 function* askUnit(drafts: readonly Draft[]): Sliced<Questions['unit']> {
   const units = new Set<FileUnit>();
-  let example: string | undefined;
+  let example: number | undefined;
   yield* forEachSliced(drafts, draft => {
     const plausible = draft.unit ? [] : plausibleUnits(draft);
     // Stones and grams are offered only for numbers that pounds can't explain.
     if (!plausible.includes('lb')) plausible.forEach(unit => units.add(unit));
-    if (plausible.length > 0) example ??= String(draft.amount);
+    if (plausible.length > 0) example ??= draft.amount;
   });
   const rare = (['st', 'g'] as const).filter(unit => units.has(unit));
   return example ? { example, units: ['kg', 'lb', ...rare] } : undefined;

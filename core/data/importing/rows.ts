@@ -7,7 +7,7 @@ import { readNote } from './notes';
 import type { Section } from './sections';
 import { fold, isBlank, quoted } from './text';
 import type { Row, Skipped } from './types';
-import { NO } from './vocabulary';
+import { NO, PLANNED } from './vocabulary';
 
 /** A weigh-in as its row gives it. Its unit and date order may still be open. */
 export type Draft = Mass &
@@ -80,6 +80,8 @@ function weightIn(
   const { layout, section } = context;
   const metric = readWeightMetric(cellAt(row, layout.metric));
   if (layout.metric !== undefined && !metric) return NOT_ABOUT_WEIGHT;
+  if (section.planned || PLANNED.test(cellAt(row, layout.kind)))
+    return aside('The row is a goal or a trend, not a reading.');
   if (isMarked(cellAt(row, layout.deleted)))
     return aside('The row is marked as deleted.');
   if (isMarked(cellAt(row, layout.estimated)))
@@ -98,6 +100,12 @@ function weightIn(
   if (mass.amount === 0) return NO_WEIGHT;
   if (!mass.unit && !stated && !isBlank(unitCell))
     return fault(`${quoted(unitCell)} is not a unit of weight.`);
+  const inTwoParts =
+    unit === 'st' && /lb/i.test(section.names[column.index] ?? '');
+  if (inTwoParts && !mass.unit && /[.,]/.test(written))
+    return fault(
+      `${quoted(written)} may be stones and pounds, or decimal stones. Write it as 12 st 10 lb.`,
+    );
   const pounds = cellAt(row, layout.extraPounds);
   if (unit === 'st' && !isBlank(pounds)) {
     const left = readMass(pounds)?.amount ?? Infinity;

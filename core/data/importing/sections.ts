@@ -2,6 +2,7 @@ import { filledCount, isDate, isHeader, isValue } from './cells';
 import { readWeightName, unitDeclared, unitNamed } from './headers';
 import { forEachSliced, type Sliced } from './slices';
 import type { FileUnit, Row } from './types';
+import { PLANNED } from './vocabulary';
 
 /** A header and the rows under it. A file may hold several, or one with no names. */
 export type Section = {
@@ -10,6 +11,8 @@ export type Section = {
   units: string[];
   /** The unit that a line above the header declares. */
   declaredUnit?: FileUnit;
+  /** A later section whose title says that its weights are goals. */
+  planned?: boolean;
   rows: Row[];
 };
 
@@ -18,6 +21,10 @@ const PREAMBLE_ROWS = 50;
 
 function isUnitRow(cells: readonly string[]): boolean {
   return !cells.some(isValue) && cells.some(unitNamed);
+}
+
+function isTitle({ cells }: Row): boolean {
+  return filledCount(cells) === 1 && !cells.some(isValue);
 }
 
 function isReading({ cells }: Row): boolean {
@@ -50,8 +57,7 @@ function unknownHeader(rows: readonly Row[]): Row | undefined {
 /** A later header may be in words that we don't know. It then has a title, or names the weight. */
 function isLaterHeader({ cells }: Row, above: Row | undefined): boolean {
   if (!above || filledCount(cells) < 2) return false;
-  const titled = filledCount(above.cells) === 1 && !above.cells.some(isValue);
-  return titled || (!isUnitRow(cells) && cells.some(readWeightName));
+  return isTitle(above) || (!isUnitRow(cells) && cells.some(readWeightName));
 }
 
 export function* splitSections(rows: readonly Row[]): Sliced<Section[]> {
@@ -69,7 +75,10 @@ export function* splitSections(rows: readonly Row[]): Sliced<Section[]> {
       isHeader(cells) ||
       (section.names.length > 0 && isLaterHeader(row, section.rows.at(-1)))
     ) {
-      section = { names: cells, units: [], declaredUnit, rows: [] };
+      const above = section === top ? undefined : section.rows.at(-1);
+      const planned =
+        above && isTitle(above) && PLANNED.test(above.cells.join(''));
+      section = { names: cells, units: [], declaredUnit, planned, rows: [] };
       sections.push(section);
     } else if (opening && section.names.length > 0 && isUnitRow(cells)) {
       section.units = cells;

@@ -10,6 +10,8 @@ const WINDOW = 32_768;
 const MOST_COLUMNS = 1000;
 /** Each one costs a window's parsing. */
 const MOST_STRAY_QUOTES = 200;
+/** Empty rows are not counted, but no spreadsheet has this many. */
+const MOST_LINES = 1_100_000;
 const SAMPLE_ROWS = 40;
 /** The likeliest first. Papa sees a quoted cell after ", " only if that is the delimiter. */
 const DELIMITERS = [',', ';', '\t', '|', ', ', '; ', ' '];
@@ -147,7 +149,7 @@ export function* readTable(bytes: Uint8Array): Sliced<Table | Refusal> {
         error: `Many rows, such as line ${line - 1}, have a quotation mark that is never closed.`,
       };
     // One more is allowed for the header.
-    if (rows.length > IMPORT_LIMITS.rows + 1)
+    if (rows.length > IMPORT_LIMITS.rows + 1 || line > MOST_LINES)
       return {
         error: `The file has more than ${IMPORT_LIMITS.rows.toLocaleString('en')} rows. Export only the weights, or a shorter period.`,
       };

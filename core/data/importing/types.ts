@@ -23,7 +23,7 @@ export type ColumnChoice = { index: number; name: string; example: string };
 export type Questions = {
   columns?: { dates: ColumnChoice[]; weights: ColumnChoice[] };
   person?: { name: string; count: number }[];
-  unit?: { example: string; units: FileUnit[] };
+  unit?: { example: number; units: FileUnit[] };
   dateOrder?: {
     example: string;
     readings: { order: DateOrder; date?: string }[];

@@ -82,6 +82,9 @@ export const ROLES = {
 
 export const NO = wordsOf('false no n f 0 nein falsch non faux falso não nee');
 
+/** What marks a row's type, or a section's title, as being about a plan. */
+export const PLANNED = /goal|target|trend|ziel|objectif|objetivo/i;
+
 /** What marks a metric such as "Weight (goal)" as something other than a reading. */
 export const NOT_A_READING =
   /goal|target|trend|ideal|change|fat|lean|muscle|bone|%/;

@@ -1,0 +1,66 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import Page from '../../components/Page';
+import { showToast } from '../../components/toast';
+import PickStep from './PickStep';
+import PreviewStep from './PreviewStep';
+import ProgressStep from './ProgressStep';
+import QuestionStep from './QuestionStep';
+import ResultStep from './ResultStep';
+import useImportFlow from './useImportFlow';
+
+export default function Import(): ReactNode {
+  const navigation = useNavigation();
+  const { step, pick, answer, back, save, undo } = useImportFlow();
+  const leave = (): void => navigation.goBack();
+  // Leaving would hide a failure, and the way to undo.
+  usePreventRemove(step.kind === 'saving', () =>
+    showToast('Still saving. This takes a moment.'),
+  );
+
+  // The key starts each step at the top of the page.
+  return (
+    <Page key={step.kind}>
+      {step.kind === 'pick' && (
+        <PickStep refusal={step.refusal} onPick={pick} />
+      )}
+      {step.kind === 'reading' && (
+        <ProgressStep title="Reading the file" message={step.name} />
+      )}
+      {step.kind === 'question' && (
+        <QuestionStep
+          fileName={step.source.name}
+          questions={step.questions}
+          refusal={step.refusal}
+          onAnswer={answer}
+          onBack={back}
+        />
+      )}
+      {step.kind === 'preview' && (
+        <PreviewStep
+          fileName={step.source.name}
+          preview={step.preview}
+          onSave={save}
+          onBack={back}
+          onLeave={leave}
+        />
+      )}
+      {step.kind === 'saving' && (
+        <ProgressStep
+          title={step.undoing ? 'Undoing the import' : 'Importing'}
+          message={`${step.done} of ${step.total}`}
+          share={step.done / step.total}
+        />
+      )}
+      {step.kind === 'saved' && (
+        <ResultStep
+          receipt={step.receipt}
+          undoing={step.undoing}
+          onUndo={undo}
+          onRestart={back}
+          onLeave={leave}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,104 @@
+import { useState, type ReactNode } from 'react';
+import { Text } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import LeadCard from '../../components/LeadCard';
+import Notice from '../../components/Notice';
+import Segments from '../../components/Segments';
+import SummaryCards from '../../components/SummaryCards';
+import useFormats from '../../context/useFormats';
+import type { Preview } from '../../store/importing';
+import { text } from '../../styles/theme';
+import { counted } from '../../utils/formats';
+import PreviewLists from './PreviewLists';
+
+type Props = {
+  fileName: string;
+  preview: Preview;
+  onSave: (replace: boolean) => void;
+  onBack: () => void;
+  onLeave: () => void;
+};
+
+const ON_CONFLICT = [
+  { value: 'keep', label: 'Keep mine' },
+  { value: 'replace', label: 'Replace mine' },
+] as const;
+
+export default function PreviewStep({
+  fileName,
+  preview,
+  onSave,
+  onBack,
+  onLeave,
+}: Props): ReactNode {
+  const { longDate } = useFormats();
+  const [choice, setChoice] = useState<'keep' | 'replace'>('keep');
+  const { entries, fresh, identical, conflicts, skipped, cautions } = preview;
+  const ends = new Set(
+    [entries[0], entries.at(-1)].map(entry => entry && longDate(entry.date)),
+  );
+  const toSave = fresh.length + (choice === 'replace' ? conflicts.length : 0);
+  const unread = skipped.filter(({ fault }) => fault).length;
+  return (
+    <>
+      <LeadCard
+        title={fileName}
+        figure={counted(entries.length, 'weigh-in')}
+        line={[...ends].join(' to ')}
+      />
+      <SummaryCards
+        cards={[
+          { label: 'New', figure: String(fresh.length) },
+          { label: 'Identical', figure: String(identical.length) },
+          { label: 'Conflicting', figure: String(conflicts.length) },
+          { label: 'Skipped', figure: String(skipped.length) },
+        ]}
+      />
+      <Notice
+        tone="warning"
+        message={[
+          ...(unread > 0
+            ? [
+                `${counted(unread, 'row')} could not be read. The reasons are below.`,
+              ]
+            : []),
+          ...cautions,
+        ].join('\n')}
+      />
+      {conflicts.length > 0 && (
+        <Card>
+          <Text
+            style={text.body}
+          >{`Your log has a different entry on ${counted(conflicts.length, 'date')}.`}</Text>
+          <Segments
+            name="Conflicting dates"
+            options={ON_CONFLICT}
+            value={choice}
+            onChange={setChoice}
+          />
+        </Card>
+      )}
+      {identical.length === entries.length && (
+        <Notice
+          tone="good"
+          message="Your log already has every weigh-in in this file."
+        />
+      )}
+      {toSave > 0 ? (
+        <Button
+          label={`Import ${counted(toSave, 'weigh-in')}`}
+          onPress={() => onSave(choice === 'replace')}
+        />
+      ) : (
+        <Button
+          kind="secondary"
+          label="Close without changes"
+          onPress={onLeave}
+        />
+      )}
+      <Button kind="link" label="Previous step" onPress={onBack} />
+      <PreviewLists preview={preview} />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Notice from '../../components/Notice';
+import type { Receipt } from '../../store/importing';
+import { colors } from '../../styles/theme';
+import { counted } from '../../utils/formats';
+
+type Props = {
+  receipt: Receipt;
+  undoing: boolean;
+  onUndo: () => void;
+  onRestart: () => void;
+  onLeave: () => void;
+};
+
+function summaryOf({ swapped, failure }: Receipt, undoing: boolean): string {
+  if (failure)
+    return undoing
+      ? 'Some imported weigh-ins may still be in your log.'
+      : 'Some weigh-ins may already be in your log. Import the file again to add the rest.';
+  const replaced = swapped.filter(({ from, to }) => from && to).length;
+  const [whole, part] = undoing
+    ? ['removed', 'put back']
+    : ['added', 'replaced'];
+  const first = `${counted(swapped.length - replaced, 'weigh-in')} ${whole}`;
+  return replaced > 0 ? `${first}, ${replaced} ${part}.` : `${first}.`;
+}
+
+export default function ResultStep({
+  receipt,
+  undoing,
+  onUndo,
+  onRestart,
+  onLeave,
+}: Props): ReactNode {
+  const { swapped, changedMeanwhile, failure } = receipt;
+  const [done, stopped] = undoing
+    ? ['Import undone', 'Undo stopped']
+    : ['Import finished', 'Import stopped'];
+  const canUndo = undoing ? failure !== undefined : swapped.length > 0;
+  return (
+    <>
+      <Notice tone="error" message={failure} />
+      <Notice
+        message={
+          changedMeanwhile > 0
+            ? `${counted(changedMeanwhile, 'date')} changed in the meantime and kept the newer entry.`
+            : undefined
+        }
+      />
+      <EmptyState
+        glyph={failure ? 'alert-outline' : 'check'}
+        color={failure ? colors.fill.orange : colors.fill.green}
+        title={failure ? stopped : done}
+        message={summaryOf(receipt, undoing)}
+      >
+        <Button label="Done" onPress={onLeave} />
+        {canUndo && (
+          <Button
+            kind="secondary"
+            glyph="undo"
+            label="Undo import"
+            onPress={onUndo}
+          />
+        )}
+        <Button kind="link" label="Choose another file" onPress={onRestart} />
+      </EmptyState>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import { layout } from '../../styles/theme';
+
+type Props<Item> = {
+  title: string;
+  items: readonly Item[];
+  /** Returns a list row with its key. */
+  renderRow: (item: Item) => ReactNode;
+};
+
+const FIRST_ROWS = 3;
+const MORE_ROWS = 50;
+
+/** The first few of a list that may be thousands long. Nothing shows for an empty one. */
+export default function RowsCard<Item>({
+  title,
+  items,
+  renderRow,
+}: Props<Item>): ReactNode {
+  const [shown, setShown] = useState(FIRST_ROWS);
+  const more = Math.min(MORE_ROWS, items.length - shown);
+  if (items.length === 0) return null;
+  return (
+    <Card title={title} flush>
+      {items.slice(0, shown).map(renderRow)}
+      {more > 0 && (
+        <View style={layout.hairline}>
+          <Button
+            kind="link"
+            label={`Show ${more} more`}
+            name={`Show ${more} more: ${title}`}
+            onPress={() => setShown(shown + more)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}

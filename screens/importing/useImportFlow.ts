@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import type {
+  Answers,
+  Questions,
+  Table,
+} from '../../core/data/importing/types';
+import { messageOf } from '../../core/models/errors';
+import { useAppDispatch } from '../../store/hooks';
+import {
+  openTable,
+  pickFile,
+  previewImport,
+  swapsBack,
+  swapsFor,
+  swapWeighIns,
+  type Preview,
+  type Receipt,
+  type Swap,
+} from '../../store/importing';
+
+/** The open file, and the answers given so far, one for each question. */
+type Source = { name: string; table: Table; answers: Answers[] };
+
+export type Step =
+  | { kind: 'pick'; refusal?: string }
+  | { kind: 'reading'; name: string }
+  | { kind: 'question'; source: Source; questions: Questions; refusal?: string }
+  | { kind: 'preview'; source: Source; preview: Preview }
+  | { kind: 'saving'; undoing: boolean; done: number; total: number }
+  | { kind: 'saved'; undoing: boolean; swaps: Swap[]; receipt: Receipt };
+
+type Flow = {
+  step: Step;
+  pick: () => Promise<void>;
+  answer: (answer: Answers) => Promise<void>;
+  /** To the question before, or to the start. */
+  back: () => Promise<void>;
+  save: (replace: boolean) => Promise<void>;
+  undo: () => Promise<void>;
+};
+
+export default function useImportFlow(): Flow {
+  const dispatch = useAppDispatch();
+  const [step, setStep] = useState<Step>({ kind: 'pick' });
+
+  async function read(source: Source): Promise<void> {
+    setStep({ kind: 'reading', name: source.name });
+    const answers: Answers = Object.assign({}, ...source.answers);
+    const result = await dispatch(previewImport(source.table, answers));
+    setStep(
+      'ask' in result
+        ? { kind: 'question', source, questions: result.ask }
+        : { kind: 'preview', source, preview: result },
+    );
+  }
+
+  async function swap(swaps: Swap[], undoing: boolean): Promise<void> {
+    const show = (done: number): void =>
+      setStep({ kind: 'saving', undoing, done, total: swaps.length });
+    show(0);
+    const receipt = await dispatch(swapWeighIns(swaps, show));
+    setStep({ kind: 'saved', undoing, swaps, receipt });
+  }
+
+  const refuse = (error: unknown): void =>
+    setStep({ kind: 'pick', refusal: messageOf(error) });
+
+  return {
+    step,
+    async pick() {
+      try {
+        const file = await dispatch(pickFile());
+        if (!file) return;
+        setStep({ kind: 'reading', name: file.name });
+        const table = await dispatch(openTable(file));
+        await read({ name: file.name, table, answers: [] });
+      } catch (error) {
+        refuse(error);
+      }
+    },
+    async answer(answer) {
+      if (step.kind !== 'question') return;
+      const { source } = step;
+      // A wrong answer can leave no usable row, so the question stays for another try.
+      await read({ ...source, answers: [...source.answers, answer] }).catch(
+        error => setStep({ ...step, refusal: messageOf(error) }),
+      );
+    },
+    async back() {
+      if ('source' in step && step.source.answers.length > 0)
+        await read({
+          ...step.source,
+          answers: step.source.answers.slice(0, -1),
+        }).catch(refuse);
+      else setStep({ kind: 'pick' });
+    },
+    async save(replace) {
+      if (step.kind === 'preview')
+        await swap(swapsFor(step.preview, replace), false);
+    },
+    async undo() {
+      if (step.kind === 'saved')
+        await swap(step.undoing ? step.swaps : swapsBack(step.receipt), true);
+    },
+  };
+}
