@@ -1,0 +1,104 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, space, text } from '../../styles/theme';
+import Drawing from './Drawing';
+import FootAxis, { type FootLabel } from './FootAxis';
+import type { Frame, Mark } from './marks';
+
+export type Scene = {
+  marks: Mark[];
+  footLabels: FootLabel[];
+  /** Fills the plot's area over the drawing, for a cursor or tap targets. */
+  overlay?: ReactNode;
+};
+
+type Props = {
+  /** The side axis, lowest first. The plot spans from the first to the last. */
+  ticks: { value: number; label: string }[];
+  /** Lays the chart out once the plot is measured. Memoise it and `ticks`. */
+  sceneOf: (frame: Frame) => Scene;
+  height?: number;
+};
+
+/** Room above the top grid line and below the bottom one. */
+const INSET = 8;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.xs },
+  plot: { flex: 1 },
+  sizer: { ...text.small, opacity: 0 },
+  side: { ...text.small, position: 'absolute', right: 0 },
+});
+
+function gridOf(frame: Frame, ticks: Props['ticks']): Mark {
+  const runs = ticks.map(({ value }) =>
+    [0, frame.width].map(x => ({ x, y: frame.y(value) })),
+  );
+  return { kind: 'line', runs, color: colors.line, width: 1, dash: [4, 4] };
+}
+
+/** The base of every chart: dashed grid lines and marks in Skia, and axis labels as text. */
+export default function Plot({
+  ticks,
+  sceneOf,
+  height = 200,
+}: Props): ReactNode {
+  const [width, setWidth] = useState(0);
+  const [textHeight, setTextHeight] = useState(14);
+  const laidOut = useMemo(() => {
+    if (width === 0) return undefined;
+    const [low, high] = [ticks[0]?.value ?? 0, ticks.at(-1)?.value ?? 1];
+    const y = (value: number): number =>
+      INSET + ((high - value) / (high - low)) * (height - 2 * INSET);
+    const frame = { width, height, y, textHeight };
+    const { marks, ...rest } = sceneOf(frame);
+    return { ...rest, frame, marks: [gridOf(frame, ticks), ...marks] };
+  }, [width, height, textHeight, ticks, sceneOf]);
+  const longest = Math.max(...ticks.map(({ label }) => label.length));
+
+  return (
+    <View>
+      <View style={[styles.row, { height }]}>
+        <View
+          testID="plot"
+          style={styles.plot}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+          {laidOut && (
+            <View style={StyleSheet.absoluteFill}>
+              <Drawing marks={laidOut.marks} width={width} height={height} />
+            </View>
+          )}
+          {laidOut?.overlay}
+        </View>
+        <View aria-hidden>
+          <Text
+            style={styles.sizer}
+            onLayout={({ nativeEvent }) =>
+              setTextHeight(known => nativeEvent.layout.height || known)
+            }
+          >
+            {'0'.repeat(longest + 1)}
+          </Text>
+          {laidOut &&
+            ticks.map(({ value, label }) => (
+              <Text
+                key={value}
+                style={[
+                  styles.side,
+                  { top: laidOut.frame.y(value) - textHeight / 2 },
+                ]}
+              >
+                {label}
+              </Text>
+            ))}
+        </View>
+      </View>
+      <View style={{ height: textHeight }}>
+        {laidOut && (
+          <FootAxis labels={laidOut.footLabels} frame={laidOut.frame} />
+        )}
+      </View>
+    </View>
+  );
+}
