@@ -6,6 +6,7 @@ import deviceClock from '../clients/deviceClock';
 import readDeviceLocale from '../clients/deviceLocale';
 import { onForeground, onReconnect } from '../clients/deviceSignals';
 import deviceFiles from '../clients/deviceFiles';
+import createLocalBilling from '../clients/localBilling';
 import deviceKeyValue from '../storage/deviceKeyValue';
 import deviceVault from '../storage/deviceVault';
 import { withPlainFailures } from '../storage/keyValue';
@@ -18,6 +19,8 @@ const deviceServices: Services = {
   fetch: (url, init) => fetch(url, init),
   keyValue: withPlainFailures(deviceKeyValue),
   vault: deviceVault,
+  // The stores' billing is not connected, so the only purchase is the server's test purchase.
+  billing: createLocalBilling(deviceClock),
   files: deviceFiles,
   onForeground,
   onReconnect,

@@ -14,6 +14,7 @@ import { colors, SYSTEM_FONT, text } from '../styles/theme';
 import BackButton from './BackButton';
 import Import from './importing/Import';
 import type { StackRoutes } from './routes';
+import Paywall from './settings/Paywall';
 import Cloud from './sync/Cloud';
 import TabNavigator from './TabNavigator';
 
@@ -66,6 +67,12 @@ export default function RootNavigator(): ReactNode {
           name="Cloud"
           component={Cloud}
           options={{ title: 'Cloud sync' }}
+        />
+
+        <Stack.Screen
+          name="Paywall"
+          component={Paywall}
+          options={{ title: 'Premium' }}
         />
 
         <Stack.Screen

@@ -1,4 +1,5 @@
 import type { Fetch } from '../clients/api';
+import type { Billing } from '../clients/billing';
 import type { Clock } from '../clients/clock';
 import type { Files } from '../clients/files';
 import type { Signal } from '../clients/signal';
@@ -12,6 +13,7 @@ export type Services = {
   fetch: Fetch;
   keyValue: KeyValue;
   vault: Vault;
+  billing: Billing;
   files: Files;
   onForeground: Signal;
   onReconnect: Signal;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { createLocalFiles } from '../../clients/filesLocal';
+import createLocalBilling from '../../clients/localBilling';
 import createLocalClock from '../../clients/localClock';
 import { createSignal } from '../../clients/signal';
 import { withPlainFailures } from '../../storage/keyValue';
@@ -61,6 +62,7 @@ export function createDevice(
         : world.server.fetch(url, init),
     keyValue: withPlainFailures(keyValue),
     vault: vaultIn(createLocalKeyValue()),
+    billing: createLocalBilling(world.clock),
     onForeground: foreground.subscribe,
     onReconnect: reconnect.subscribe,
     newId: randomUUID,

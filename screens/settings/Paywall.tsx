@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import GlyphCircle from '../../components/icons/GlyphCircle';
+import LeadCard from '../../components/LeadCard';
+import ListRow from '../../components/ListRow';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import Spinner from '../../components/Spinner';
+import { showToast } from '../../components/toast';
+import LIMITS from '../../core/models/limits';
+import { purchasePremium } from '../../store/billing';
+import { useAppDispatch } from '../../store/hooks';
+import { colors, text } from '../../styles/theme';
+import ServerProblem from '../account/ServerProblem';
+import useServerReply from '../account/useServerReply';
+import useTask from '../account/useTask';
+import type { ScreenProps } from '../routes';
+import usePlan from './usePlan';
+
+const styles = StyleSheet.create({
+  footnote: { ...text.muted, textAlign: 'center' },
+});
+
+export default function Paywall({
+  navigation,
+}: ScreenProps<'Paywall'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const { reply: offer, problem, askAgain } = useServerReply('health');
+  // The person may have gone back while the answer was on its way.
+  const leave = (): void => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+  const { isPremium, name, terms, restoring } = usePlan(leave);
+  const buying = useTask(async () => {
+    if (!(await dispatch(purchasePremium()))) return;
+    showToast('Premium is on.');
+    leave();
+  });
+
+  return (
+    <Page>
+      <LeadCard
+        title="Premium"
+        figure="No limit"
+        line={`A free account has ${LIMITS.freeEnabledSchedules} schedules on at once. Premium has as many as you like.`}
+        aside={
+          <GlyphCircle name="crown" color={colors.fill.darkBlue} size={64} />
+        }
+      />
+      <Card flush title="What it unlocks">
+        <ListRow
+          glyph="calendar-multiple"
+          color={colors.fill.purple}
+          title="Any number of schedules"
+          detail="Work days, weekends, shifts and holidays, all on together"
+        />
+      </Card>
+      {isPremium ? (
+        <Notice tone="good" message={`${name}. ${terms}.`} />
+      ) : (
+        <>
+          <ServerProblem problem={problem} onRetry={askAgain} />
+          {!offer && !problem && <Spinner name="Asking the server" />}
+          {offer && (
+            <Notice
+              message={
+                offer.testPurchases
+                  ? 'This is a test purchase: no money is taken.'
+                  : 'This server sells nothing. Whoever runs it can give you premium.'
+              }
+            />
+          )}
+          <Notice tone="error" message={buying.problem ?? restoring.problem} />
+          {offer?.testPurchases && (
+            <Button
+              label="Purchase"
+              busy={buying.busy}
+              disabled={restoring.busy}
+              onPress={buying.start}
+            />
+          )}
+          <Button
+            kind="link"
+            label="Restore"
+            busy={restoring.busy}
+            disabled={buying.busy}
+            onPress={restoring.start}
+          />
+        </>
+      )}
+      <Text style={styles.footnote}>
+        Reminders, weigh-ins, water tracking and all fourteen drinks are always
+        free. If premium ends, you keep every schedule.
+      </Text>
+    </Page>
+  );
+}
