@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { parseArgs } from 'node:util';
 import { lanNetwork } from 'lan-network';
 import { buildServer, PROGRAM } from './build/server';
 import { runScript, startExpo } from './tools';
@@ -18,9 +19,16 @@ async function addressForPhones(): Promise<string> {
 }
 
 runScript(async () => {
+  const { iphone } = parseArgs({
+    options: { iphone: { type: 'boolean' } },
+  }).values;
   const address = await addressForPhones();
   const { HOST = address, PORT = '3000' } = process.env;
   await buildServer();
+  if (!iphone)
+    console.log(
+      'Scan the code with Expo Go on Android. For an iPhone, see docs/phones.md.',
+    );
 
   const server = spawn(
     process.execPath,
@@ -28,9 +36,10 @@ runScript(async () => {
     { stdio: ['ignore', 'inherit', 'inherit'], env: { ...process.env, HOST } },
   );
   const reach = address === '127.0.0.1' ? ['--localhost'] : [];
-  const expo = startExpo(['start', ...reach, ...process.argv.slice(2)], {
+  const expo = startExpo(['start', ...reach], {
     env: {
-      ...process.env,
+      // Expo Go on iOS opens only a project whose tools are signed in, which they are not offline.
+      ...(iphone && { EXPO_OFFLINE: '0' }),
       EXPO_PUBLIC_SERVER_URL: `http://${address}:${PORT}`,
       REACT_NATIVE_PACKAGER_HOSTNAME: address,
     },

@@ -5,10 +5,12 @@ import {
   type SpawnOptions,
 } from 'node:child_process';
 
+type ExpoOptions = { cwd?: string; env?: Record<string, string> };
+
 const EXPO_CLI = require.resolve('expo/bin/cli');
 
 /** Expo's tools need none of Expo's services here. */
-function withoutServices(options: SpawnOptions): SpawnOptions {
+function withoutServices(options: ExpoOptions): SpawnOptions {
   const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   return {
     stdio: 'inherit',
@@ -17,11 +19,11 @@ function withoutServices(options: SpawnOptions): SpawnOptions {
   };
 }
 
-export function startExpo(args: string[], options: SpawnOptions): ChildProcess {
+export function startExpo(args: string[], options: ExpoOptions): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI, ...args], withoutServices(options));
 }
 
-export function runExpo(args: string[], options: SpawnOptions = {}): void {
+export function runExpo(args: string[], options: ExpoOptions = {}): void {
   const { status } = spawnSync(
     process.execPath,
     [EXPO_CLI, ...args],
