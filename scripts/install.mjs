@@ -9,8 +9,9 @@ const INSTALLED = 'node_modules/.package-lock.json';
 const packagesIn = file => JSON.parse(readFileSync(file, 'utf8')).packages;
 
 function npm(command) {
+  // The npm that runs this script hands its own settings down, such as --silent.
   const { status } = spawnSync(
-    `npm ${command} --global=false --dry-run=false`,
+    `npm ${command} --global=false --dry-run=false --loglevel=error`,
     {
       // On Windows npm is a batch file.
       shell: true,
@@ -20,7 +21,7 @@ function npm(command) {
     },
   );
   if (status === 0) return;
-  console.error(`"npm ${command}" failed. Run it by itself to see why.`);
+  console.error(`"npm ${command}" failed.`);
   process.exit(1);
 }
 

@@ -12,6 +12,8 @@ import {
   type ServerProcess,
 } from '../../support/serverProcess';
 
+export const WEB_DIR = join(__dirname, '../../../dist/web');
+
 type Fixtures = {
   /** More server settings: `test.use({ serverEnv: { TEST_PURCHASES: 'off' } })`. */
   serverEnv: Record<string, string>;
@@ -40,7 +42,7 @@ export const test = base.extend<Fixtures>({
   async server({ serverEnv }, provide, testInfo) {
     const server = createServerProcess({
       TEST_PURCHASES: 'on',
-      WEB_DIR: join(__dirname, '../../../dist/web'),
+      WEB_DIR,
       ...serverEnv,
     });
     await provide(await server.start());
