@@ -9,6 +9,7 @@ import { colors, SYSTEM_FONT, text } from '../styles/theme';
 import type { TabRoutes } from './routes';
 import Settings from './settings/Settings';
 import TabHeader from './TabHeader';
+import WeighIns from './weighIns/WeighIns';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -53,7 +54,7 @@ export default function TabNavigator(): ReactNode {
 
       {/* Schedules */}
 
-      {/* WeighIns */}
+      <Tab.Screen name="WeighIns" component={WeighIns} />
 
       {/* Water */}
 

@@ -1,5 +1,6 @@
 import {
   Canvas,
+  CornerPathEffect,
   DashPathEffect,
   LinearGradient,
   Path,
@@ -8,6 +9,8 @@ import {
 } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import type { DrawingProps, Mark, Spot } from './marks';
+
+const CORNER = 6;
 
 const trace = (run: Spot[]): string =>
   `M${run.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
@@ -46,7 +49,11 @@ function draw(mark: Mark, key: number, foot: number): ReactNode {
   const line = { path: runs.map(trace).join(''), strokeWidth: mark.width };
   return (
     <Path key={key} color={color} strokeJoin="round" {...stroke} {...line}>
-      {mark.dash && <DashPathEffect intervals={mark.dash} />}
+      {mark.dash ? (
+        <DashPathEffect intervals={mark.dash} />
+      ) : (
+        <CornerPathEffect r={CORNER} />
+      )}
     </Path>
   );
 }

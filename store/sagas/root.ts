@@ -13,12 +13,14 @@ import { keepDaysLoaded, keepUserFresh } from './account';
 import { attempt, follow, run } from './effects';
 import keepSynced from './sync';
 import keepTime from './time';
+import preloadWeighIns from './weighIns';
 
 /** These run while an account is open, and are cancelled when it closes. */
 const ACCOUNT_SAGAS: ((services: Services) => Generator)[] = [
   keepSynced,
   keepUserFresh,
   keepDaysLoaded,
+  preloadWeighIns,
 ];
 
 function* serveAccounts(services: Services): Generator {

@@ -1,0 +1,160 @@
+import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
+import { nearestTo, type Stretch } from '../../core/data/weightChart';
+import { colors, space, text } from '../../styles/theme';
+import { counted, type Formats } from '../../utils/formats';
+import { hapticTick } from '../../utils/haptics';
+import Legend from './Legend';
+import LiveText, { type ShowText } from './LiveText';
+import type { Frame } from './marks';
+import Plot from './Plot';
+import Scrubber, { type Cursor } from './Scrubber';
+import Stepping from './Stepping';
+import {
+  dateLabels,
+  INK,
+  shareOf,
+  trendMarks,
+  weightAxis,
+  type WeightAxis,
+} from './trendScene';
+
+type Props = {
+  /** With one entry at least. */
+  stretch: Stretch;
+  /** Names the period: "in the last month". */
+  during: string;
+  /** Memoise it. Unless `always`, a far goal is named in the legend and not drawn. */
+  goal?: { kg: number; always: boolean };
+  formats: Formats;
+  /** The index of the entry that the cursor rests on. */
+  chosen: number | undefined;
+  onChoose: (index: number | undefined) => void;
+};
+
+/** Over years of entries a finger passes several in each frame, which would be a buzz. */
+const TICK_MS = 50;
+
+const styles = StyleSheet.create({
+  chart: { gap: space.m },
+  readout: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
+});
+
+function legendOf({ goal }: WeightAxis, formats: Formats): ReactNode {
+  const where = goal?.lies === 'within' ? '' : `, ${goal?.lies} the chart`;
+  const label = goal && `Goal ${formats.weight(goal.kg)}${where}`;
+  return (
+    <Legend
+      items={[
+        { label: 'Weigh-ins', color: INK.reading, sample: 'dot' },
+        { label: 'Trend', color: INK.trend, sample: 'line' },
+        ...(label
+          ? [{ label, color: INK.goal, sample: 'dashes' as const }]
+          : []),
+      ]}
+    />
+  );
+}
+
+/** Readings as dots, the trend as a line and the goal as a dashed line, with a cursor to read them. */
+export default function TrendChart({
+  stretch,
+  during,
+  goal,
+  formats,
+  chosen,
+  onChoose,
+}: Props): ReactNode {
+  const { points, from, to } = stretch;
+  const { weight, weightChange, longDate } = formats;
+  const monthName = useMemo(
+    () => formats.dateAs({ month: 'short' }),
+    [formats],
+  );
+  const cursor = useSharedValue<Cursor>(null);
+  const [figure, line] = [useRef<ShowText>(null), useRef<ShowText>(null)];
+  const finger = useRef<{ index?: number; tickedAt: number }>({ tickedAt: 0 });
+
+  // Goes round React, so that a drag renders nothing until the finger lifts.
+  const show = useLatestCallback((index: number | undefined) => {
+    finger.current.index = index;
+    const point = points[index ?? -1];
+    cursor.set(
+      point
+        ? { share: shareOf(stretch, point.day), value: point.weightKg }
+        : null,
+    );
+    figure.current?.(point ? weight(point.weightKg) : '');
+    line.current?.(
+      point ? `${longDate(point.date)} · trend ${weight(point.trendKg)}` : '',
+    );
+  });
+  useEffect(() => show(chosen), [show, chosen, stretch, formats]);
+  const onMove = useLatestCallback((share: number) => {
+    const index = nearestTo(points, from + share * (to - from));
+    if (index === finger.current.index) return;
+    show(index);
+    if (performance.now() - finger.current.tickedAt < TICK_MS) return;
+    finger.current.tickedAt = performance.now();
+    hapticTick();
+  });
+  const onLift = useLatestCallback(() => onChoose(finger.current.index));
+  const shown = useAnimatedStyle(() => ({ opacity: cursor.get() ? 1 : 0 }));
+
+  const axis = useMemo(
+    () => weightAxis(stretch, formats, goal),
+    [stretch, formats, goal],
+  );
+  const sceneOf = useCallback(
+    (frame: Frame) => ({
+      marks: trendMarks(stretch, axis, frame),
+      footLabels: dateLabels(stretch, frame, formats, monthName),
+      overlay: <Scrubber {...{ frame, cursor, onMove, onLift }} />,
+    }),
+    [stretch, axis, formats, monthName, cursor, onMove, onLift],
+  );
+
+  const [first, last] = [points[0], points.at(-1)];
+  if (!first || !last) return null;
+  const point = points[chosen ?? -1] ?? last;
+  const count = `${counted(points.length, 'weigh-in')} ${during}`;
+  const change = weightChange(last.weightKg - first.weightKg);
+  const summary =
+    first === last
+      ? `${count}.`
+      : `${count}, from ${weight(first.weightKg)} on ${longDate(first.date)} to ${weight(last.weightKg)} on ${longDate(last.date)}. Lowest ${weight(stretch.lowKg)}, highest ${weight(stretch.highKg)}.`;
+
+  return (
+    <View style={styles.chart}>
+      <View>
+        <Text style={text.heading}>
+          {first === last ? weight(last.weightKg) : change}
+        </Text>
+        <Text style={text.muted}>{count}</Text>
+        <Animated.View aria-hidden style={[styles.readout, shown]}>
+          <LiveText ref={figure} style={text.heading} />
+          <LiveText ref={line} style={text.muted} />
+        </Animated.View>
+      </View>
+      <Stepping
+        name={`Weight chart. ${summary}`}
+        count={points.length}
+        chosen={chosen}
+        valueText={`${weight(point.weightKg)} on ${longDate(point.date)}, trend ${weight(point.trendKg)}`}
+        onChoose={onChoose}
+      >
+        <Plot ticks={axis.ticks} sceneOf={sceneOf} />
+      </Stepping>
+      {legendOf(axis, formats)}
+    </View>
+  );
+}

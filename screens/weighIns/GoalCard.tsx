@@ -1,0 +1,129 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import ListRow from '../../components/ListRow';
+import useFormats from '../../context/useFormats';
+import type { Series } from '../../core/data/weightChart';
+import { goalProgress, type Outlook } from '../../core/data/weightGoal';
+import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors/device';
+import { selectSettings } from '../../store/selectors/settings';
+import { colors, layout, radius, space, text } from '../../styles/theme';
+import GoalForm from './GoalForm';
+
+type Props = { series: Series };
+
+const UNDATED: Record<Exclude<Outlook['kind'], 'dated'>, string> = {
+  reached: 'Keep it as a line to stay near, or set a new one.',
+  early: 'An estimated date shows after a week of weigh-ins.',
+  stale: 'An estimated date shows after your next weigh-ins.',
+  flat: 'Your trend is holding steady, so there is no date for now.',
+  away: 'A date shows when your trend moves toward the goal.',
+  far: 'At this pace it is too far ahead to name a date.',
+};
+
+const styles = StyleSheet.create({
+  body: { gap: space.s },
+  track: {
+    height: 10,
+    borderRadius: radius.round,
+    backgroundColor: colors.line,
+  },
+  done: {
+    height: 10,
+    minWidth: 10,
+    borderRadius: radius.round,
+    backgroundColor: colors.fill.green,
+  },
+  ends: { ...layout.wrap, justifyContent: 'space-between' },
+});
+
+export default function GoalCard({ series }: Props): ReactNode {
+  const formats = useFormats();
+  const today = useAppSelector(selectToday);
+  const { goalWeightKg: goalKg, goalStartKg } = useAppSelector(selectSettings);
+  const [editing, setEditing] = useState(false);
+  const [first, latest] = [series.points[0], series.points.at(-1)];
+  if (!first || !latest) return null;
+
+  const renderProgress = (kg: number): ReactNode => {
+    const startKg = goalStartKg ?? first.weightKg;
+    const { aim, remainingKg, share, outlook } = goalProgress({
+      goalKg: kg,
+      startKg,
+      latest,
+      trendKg: latest.trendKg,
+      weeklyRateKg: series.weeklyRateKg,
+      today,
+      unit: formats.weightUnit,
+    });
+    const percent = Math.floor(share * 100 + 1e-9);
+    return (
+      <Card
+        title="Goal"
+        action={
+          <Button
+            kind="link"
+            label="Edit"
+            name="Edit goal"
+            onPress={() => setEditing(true)}
+          />
+        }
+      >
+        <View style={styles.body}>
+          <Text style={text.heading}>
+            {outlook.kind === 'reached'
+              ? 'You reached your goal'
+              : `${formats.weight(remainingKg)} to ${aim}`}
+          </Text>
+          <View
+            accessible
+            role="progressbar"
+            aria-label="Progress toward the goal"
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={percent}
+            style={styles.track}
+          >
+            <View style={[styles.done, { width: `${percent}%` }]} />
+          </View>
+          <View style={styles.ends}>
+            <Text style={text.muted}>From {formats.weight(startKg)}</Text>
+            <Text style={text.muted}>To {formats.weight(kg)}</Text>
+          </View>
+          <Text style={text.body}>
+            {outlook.kind === 'dated'
+              ? `At this pace, around ${formats.longDate(outlook.date)}.`
+              : UNDATED[outlook.kind]}
+          </Text>
+        </View>
+      </Card>
+    );
+  };
+
+  return (
+    <>
+      {goalKg ? (
+        renderProgress(goalKg)
+      ) : (
+        <Card flush>
+          <ListRow
+            chevron
+            glyph="flag-checkered"
+            color={colors.fill.green}
+            title="Set a goal weight"
+            name="Set a goal weight"
+            onPress={() => setEditing(true)}
+          />
+        </Card>
+      )}
+      {editing && (
+        <GoalForm
+          latestKg={latest.weightKg}
+          onClose={() => setEditing(false)}
+        />
+      )}
+    </>
+  );
+}

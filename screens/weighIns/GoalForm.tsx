@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+import Button from '../../components/Button';
+import { mayDiscard } from '../../components/forms/discarding';
+import useSavingForm from '../../components/forms/useSavingForm';
+import Notice from '../../components/Notice';
+import Sheet from '../../components/Sheet';
+import { showToast } from '../../components/toast';
+import { weightSchema, weightText } from '../../core/data/weighIns';
+import { messageOf } from '../../core/models/errors';
+import { editSettings } from '../../store/editing';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/selectors/settings';
+import { setGoalWeight } from '../../store/weighIns';
+import useSpelling from './useSpelling';
+import WeightField from './WeightField';
+
+type Props = { latestKg: number; onClose: () => void };
+
+export default function GoalForm({ latestKg, onClose }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const spelling = useSpelling();
+  const [{ goalWeightKg, goalStartKg }] = useState(
+    useAppSelector(selectSettings),
+  );
+  const form = useSavingForm({
+    schema: z.object({
+      goal: weightSchema(spelling, goalWeightKg ?? undefined),
+    }),
+    initial: { goal: weightText(goalWeightKg ?? latestKg, spelling) },
+    save: ({ goal }) => dispatch(setGoalWeight(goal)).then(onClose),
+  });
+  const { isDirty } = form.formState;
+
+  const remove = async (): Promise<void> => {
+    await dispatch(setGoalWeight(null));
+    onClose();
+    showToast('Goal removed', () =>
+      dispatch(editSettings(() => ({ goalWeightKg, goalStartKg }))),
+    );
+  };
+
+  return (
+    <Sheet
+      title="Goal"
+      onClose={async () => (await mayDiscard(isDirty)) && onClose()}
+    >
+      <WeightField
+        control={form.control}
+        name="goal"
+        label="Goal weight"
+        hint="Lower or higher than now. Progress counts from your latest weigh-in."
+        spelling={spelling}
+        onSubmitEditing={form.submit}
+      />
+      <Notice tone="error" message={form.problem} />
+      <Button label="Save" busy={form.busy} onPress={form.submit} />
+      {Boolean(goalWeightKg) && (
+        <Button
+          kind="dangerLink"
+          label="Remove goal"
+          onPress={() =>
+            remove().catch(error =>
+              form.setError('root', { message: messageOf(error) }),
+            )
+          }
+        />
+      )}
+    </Sheet>
+  );
+}

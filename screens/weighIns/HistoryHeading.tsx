@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Button from '../../components/Button';
+import { showFailure } from '../../components/toast';
+import { useAppDispatch } from '../../store/hooks';
+import { exportWeighIns } from '../../store/importing';
+import { layout, space, text } from '../../styles/theme';
+import useAppNavigation from '../useAppNavigation';
+
+const styles = StyleSheet.create({
+  heading: {
+    ...layout.wrap,
+    gap: 0,
+    marginTop: -space.s,
+    paddingBottom: space.xs,
+  },
+  title: { ...text.title, flexGrow: 1 },
+});
+
+export default function HistoryHeading(): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const [exporting, setExporting] = useState(false);
+  const exportAll = async (): Promise<void> => {
+    setExporting(true);
+    await dispatch(exportWeighIns()).catch(showFailure);
+    setExporting(false);
+  };
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" aria-level={2} style={styles.title}>
+        History
+      </Text>
+      <Button
+        kind="link"
+        glyph="tray-arrow-down"
+        label="Import"
+        onPress={() => navigation.navigate('Import')}
+      />
+      <Button
+        kind="link"
+        glyph="tray-arrow-up"
+        label="Export"
+        busy={exporting}
+        onPress={exportAll}
+      />
+    </View>
+  );
+}

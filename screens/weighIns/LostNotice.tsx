@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import { showFailure } from '../../components/toast';
+import useFormats from '../../context/useFormats';
+import type { WeighIn } from '../../core/models/weighIn';
+import { dismissLostWeighIns } from '../../store/editing';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectLostWeighIns } from '../../store/selectors/sync';
+import { putBack } from '../../store/weighIns';
+import { counted } from '../../utils/formats';
+import { withNote } from './words';
+
+/** Says that another device's weigh-in beat this one's: the newest case first, and the rest in bulk. */
+export default function LostNotice(): ReactNode {
+  const dispatch = useAppDispatch();
+  const formats = useFormats();
+  const cases = useAppSelector(selectLostWeighIns);
+  if (cases.length === 0) return null;
+
+  const { lost, record } = cases.reduce((a, b) =>
+    a.lost.date > b.lost.date ? a : b,
+  );
+  const fate =
+    'weightKg' in record
+      ? `replaced by ${withNote(record, formats)} from another device`
+      : 'deleted on another device';
+  const choices = (mine: WeighIn[], no: string, yes: string): ReactNode => (
+    <>
+      <Button
+        kind="link"
+        label={no}
+        onPress={() =>
+          dispatch(dismissLostWeighIns(mine.map(({ id }) => id))).catch(
+            showFailure,
+          )
+        }
+      />
+      <Button
+        kind="link"
+        label={yes}
+        onPress={() => dispatch(putBack(mine)).catch(showFailure)}
+      />
+    </>
+  );
+  return (
+    <>
+      <Notice
+        tone="warning"
+        message={`Your ${withNote(lost, formats)} for ${formats.longDate(lost.date)} was ${fate}.`}
+      >
+        {choices([lost], 'Dismiss', 'Put mine back')}
+      </Notice>
+      {cases.length > 1 && (
+        <Notice
+          tone="warning"
+          message={`The same happened to ${counted(cases.length - 1, 'earlier weigh-in')}.`}
+        >
+          {choices(
+            cases.map(each => each.lost),
+            'Dismiss all',
+            'Put all mine back',
+          )}
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import type { MonthLine } from '../../store/selectors/weighIns';
+import { layout, space, text } from '../../styles/theme';
+import type { Formats } from '../../utils/formats';
+
+type Props = { line: MonthLine; formats: Formats };
+
+const styles = StyleSheet.create({
+  heading: {
+    ...layout.card,
+    ...layout.wrap,
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    rowGap: 0,
+    paddingBottom: space.m,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  words: { flexShrink: 1 },
+});
+
+export default function MonthHeading({ line, formats }: Props): ReactNode {
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" aria-level={3} style={[text.strong, styles.words]}>
+        {formats.month(line.date)}
+      </Text>
+      <Text style={[text.muted, styles.words]}>
+        Average {formats.weight(line.averageKg)}
+      </Text>
+    </View>
+  );
+}

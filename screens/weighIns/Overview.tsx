@@ -1,0 +1,73 @@
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Glyph from '../../components/icons/Glyph';
+import LeadCard from '../../components/LeadCard';
+import Tappable from '../../components/Tappable';
+import useFormats from '../../context/useFormats';
+import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors/device';
+import { selectReadings } from '../../store/selectors/weighIns';
+import { colors, layout, radius, space, text } from '../../styles/theme';
+import HistoryHeading from './HistoryHeading';
+import LostNotice from './LostNotice';
+import Progress from './Progress';
+import { briefDate } from './words';
+
+type Props = { onAdd: () => void; onEdit: (date: string) => void };
+
+const styles = StyleSheet.create({
+  add: {
+    ...layout.row,
+    gap: space.xs,
+    paddingLeft: space.m,
+    paddingRight: space.l,
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+  },
+  addLabel: { ...text.strong, color: colors.text.blue },
+});
+
+/** All that stands above the list. */
+export default function Overview({ onAdd, onEdit }: Props): ReactNode {
+  const formats = useFormats();
+  const today = useAppSelector(selectToday);
+  const readings = useAppSelector(selectReadings);
+  // The trend and the chart follow once the figure and the list show a save.
+  const settled = useDeferredValue(readings);
+  const progress = useMemo(
+    () => <Progress readings={settled} onEdit={onEdit} />,
+    [settled, onEdit],
+  );
+
+  const [first, latest] = [readings[0], readings.at(-1)];
+  if (!first || !latest) return null;
+  const brief = (date: string): string => briefDate(date, today, formats);
+  return (
+    <View style={layout.stack}>
+      <LostNotice />
+      <LeadCard
+        title={
+          latest.date === today ? 'Today' : `Latest, ${brief(latest.date)}`
+        }
+        figure={formats.weight(latest.weightKg)}
+        line={
+          first === latest
+            ? 'Your first weigh-in'
+            : `${formats.weightChange(latest.weightKg - first.weightKg)} since ${brief(first.date)}`
+        }
+        aside={
+          <Tappable
+            aria-label="Add weigh-in"
+            onPress={onAdd}
+            style={styles.add}
+          >
+            <Glyph name="plus" color={colors.text.blue} size={20} />
+            <Text style={styles.addLabel}>Weigh-in</Text>
+          </Tappable>
+        }
+      />
+      {progress}
+      <HistoryHeading />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import SummaryCards from '../../components/SummaryCards';
+import useFormats from '../../context/useFormats';
+import { dayNumber } from '../../core/data/calendar';
+import type { Reading } from '../../core/data/trend';
+import { STALE_DAYS } from '../../core/data/weightGoal';
+import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors/device';
+import { seriesFor } from '../../store/selectors/weighIns';
+import ChartCard from './ChartCard';
+import GoalCard from './GoalCard';
+import { briefDate } from './words';
+
+type Props = { readings: Reading[]; onEdit: (date: string) => void };
+
+/** All that rests on the trend. */
+export default function Progress({ readings, onEdit }: Props): ReactNode {
+  const formats = useFormats();
+  const today = useAppSelector(selectToday);
+  const series = seriesFor(readings);
+  const { points, weeklyRateKg } = series;
+  const latest = points.at(-1);
+  if (!latest) return null;
+  const asOf =
+    dayNumber(today) - latest.day > STALE_DAYS
+      ? `As of ${briefDate(latest.date, today, formats)}`
+      : undefined;
+  return (
+    <>
+      <SummaryCards
+        cards={[
+          {
+            label: 'Trend weight',
+            figure: formats.weight(latest.trendKg),
+            line: asOf,
+          },
+          weeklyRateKg === null
+            ? { label: 'Per week', figure: '–', line: 'Shows after a week' }
+            : {
+                label: 'Per week',
+                figure: formats.weightChange(weeklyRateKg),
+                line: asOf,
+              },
+        ]}
+      />
+      <ChartCard points={points} onEdit={onEdit} />
+      <GoalCard series={series} />
+    </>
+  );
+}

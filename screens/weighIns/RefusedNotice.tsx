@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ask } from '../../components/ask';
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import { showFailure } from '../../components/toast';
+import { discardFailed, retryFailed } from '../../store/editing';
+import { useAppDispatch } from '../../store/hooks';
+import { colors, space } from '../../styles/theme';
+
+type Props = { date: string; why: string };
+
+const styles = StyleSheet.create({
+  box: { backgroundColor: colors.card, padding: space.l, paddingTop: 0 },
+});
+
+/** Stands under a weigh-in that the server refused. */
+export default function RefusedNotice({ date, why }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const addresses = [{ type: 'weighIn' as const, id: date }];
+  const discard = async (): Promise<void> => {
+    const sure = await ask({
+      title: 'Discard this change?',
+      message: 'This day goes back to what the cloud has for it.',
+      yes: 'Discard',
+      destructive: true,
+    });
+    if (sure) await dispatch(discardFailed(addresses));
+  };
+  return (
+    <View style={styles.box}>
+      <Notice tone="error" message={why}>
+        <Button
+          kind="dangerLink"
+          label="Discard"
+          onPress={() => discard().catch(showFailure)}
+        />
+        <Button
+          kind="link"
+          label="Retry"
+          onPress={() => dispatch(retryFailed(addresses)).catch(showFailure)}
+        />
+      </Notice>
+    </View>
+  );
+}

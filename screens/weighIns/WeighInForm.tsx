@@ -1,0 +1,153 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { ask } from '../../components/ask';
+import Button from '../../components/Button';
+import { mayDiscard } from '../../components/forms/discarding';
+import PickerField from '../../components/forms/PickerField';
+import TextField from '../../components/forms/TextField';
+import useSavingForm from '../../components/forms/useSavingForm';
+import GlyphButton from '../../components/GlyphButton';
+import Notice from '../../components/Notice';
+import Sheet from '../../components/Sheet';
+import { showToast } from '../../components/toast';
+import useFormats from '../../context/useFormats';
+import {
+  slipAgainst,
+  weighInFormSchema,
+  weightText,
+  type NotedReading,
+} from '../../core/data/weighIns';
+import { messageOf } from '../../core/models/errors';
+import type { WeighIn } from '../../core/models/weighIn';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors/device';
+import { selectRecord } from '../../store/selectors/records';
+import { selectReadings } from '../../store/selectors/weighIns';
+import {
+  deleteWeighIn,
+  saveWeighIn,
+  undoSteps,
+  type Step,
+} from '../../store/weighIns';
+import { colors } from '../../styles/theme';
+import { hapticSaved } from '../../utils/haptics';
+import useSpelling from './useSpelling';
+import WeightField from './WeightField';
+import { withNote } from './words';
+
+type Props = {
+  /** The entry to edit. Without it the form adds one. */
+  date?: string;
+  onClose: () => void;
+};
+
+export default function WeighInForm({ date, onClose }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const formats = useFormats();
+  const spelling = useSpelling();
+  const today = useAppSelector(selectToday);
+  const readings = useAppSelector(selectReadings);
+  const loggedOn = (id: string): WeighIn | undefined =>
+    dispatch((_, getState) =>
+      selectRecord(getState(), { type: 'weighIn', id }),
+    );
+  const [editing] = useState(() => (date ? loggedOn(date) : undefined));
+  const vouchedKg = useRef<number>(undefined);
+
+  const isMeant = async (reading: NotedReading): Promise<boolean> => {
+    const near = slipAgainst(readings, reading, editing);
+    if (!near || reading.weightKg === vouchedKg.current) return true;
+    const meant = await ask({
+      title: `Is ${formats.weight(reading.weightKg)} right?`,
+      message: `You logged ${formats.weight(near.weightKg)} on ${formats.longDate(near.date)}.`,
+      yes: 'Yes, save it',
+      no: 'Change it',
+    });
+    if (meant) vouchedKg.current = reading.weightKg;
+    return meant;
+  };
+
+  const mayTakeDate = async (reading: NotedReading): Promise<boolean> => {
+    const logged = loggedOn(reading.date);
+    if (!logged || logged.date === editing?.date) return true;
+    return ask({
+      title: `Replace the weigh-in for ${formats.longDate(logged.date)}?`,
+      message: `${withNote(logged, formats)} will become ${withNote(reading, formats)}.`,
+      yes: 'Replace',
+    });
+  };
+
+  const finish = (message: string, steps: Step[]): void => {
+    onClose();
+    showToast(message, () => dispatch(undoSteps(steps)));
+  };
+
+  const form = useSavingForm({
+    schema: weighInFormSchema(spelling, today, editing),
+    initial: {
+      weightKg: weightText((editing ?? readings.at(-1))?.weightKg, spelling),
+      date: editing?.date ?? today,
+      note: editing?.note ?? '',
+    },
+    async save(reading) {
+      if (!(await isMeant(reading)) || !(await mayTakeDate(reading))) return;
+      const steps = await dispatch(saveWeighIn(reading, editing));
+      hapticSaved();
+      finish('Weigh-in saved', steps);
+    },
+  });
+  const { control, submit } = form;
+  const { isDirty } = form.formState;
+  const day = useController({ control, name: 'date' });
+
+  const remove = (id: string): Promise<void> =>
+    dispatch(deleteWeighIn(id)).then(
+      steps => finish('Weigh-in deleted', steps),
+      error => form.setError('root', { message: messageOf(error) }),
+    );
+
+  return (
+    <Sheet
+      title={editing ? 'Edit weigh-in' : 'New weigh-in'}
+      onClose={async () => (await mayDiscard(isDirty)) && onClose()}
+      action={
+        editing && (
+          <GlyphButton
+            name="Delete weigh-in"
+            glyph="trash-can-outline"
+            color={colors.text.red}
+            onPress={() => remove(editing.date)}
+          />
+        )
+      }
+    >
+      <WeightField
+        control={control}
+        name="weightKg"
+        label="Weight"
+        spelling={spelling}
+        onSubmitEditing={submit}
+      />
+      <PickerField
+        mode="date"
+        label="Date"
+        value={day.field.value}
+        onChange={day.field.onChange}
+        error={day.fieldState.error?.message}
+        maxDate={editing && editing.date > today ? editing.date : today}
+        formats={formats}
+      />
+      <TextField
+        control={control}
+        name="note"
+        label="Note"
+        placeholder="Optional"
+        // An imported note may have line breaks, which a one-line field would drop.
+        multiline={editing?.note.includes('\n')}
+        onSubmitEditing={submit}
+      />
+      <Notice tone="error" message={form.problem} />
+      <Button label="Save" busy={form.busy} onPress={submit} />
+    </Sheet>
+  );
+}

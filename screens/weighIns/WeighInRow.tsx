@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ListRow from '../../components/ListRow';
+import Tag from '../../components/Tag';
+import { toShown } from '../../core/data/units';
+import type { WeighInLine } from '../../store/selectors/weighIns';
+import { radius, space } from '../../styles/theme';
+import type { Formats } from '../../utils/formats';
+import RefusedNotice from './RefusedNotice';
+
+type Props = {
+  line: WeighInLine;
+  formats: Formats;
+  onEdit: (date: string) => void;
+};
+
+const ARROWS = [
+  'arrow-bottom-right',
+  'arrow-right',
+  'arrow-top-right',
+] as const;
+
+const styles = StyleSheet.create({
+  monthEnd: {
+    borderBottomLeftRadius: radius.m,
+    borderBottomRightRadius: radius.m,
+    overflow: 'hidden',
+    marginBottom: space.l,
+  },
+});
+
+export default function WeighInRow({
+  line: { weighIn, changeKg, unsent, endsMonth },
+  formats,
+  onEdit,
+}: Props): ReactNode {
+  const { date, weightKg, note } = weighIn;
+  const [day, weight] = [formats.weekdayAndDay(date), formats.weight(weightKg)];
+  const first = changeKg === undefined;
+  const change = first ? 'First entry' : formats.weightChange(changeKg);
+  const state = unsent && (unsent.failure ? 'Not synced' : 'Waiting to sync');
+  return (
+    <View style={endsMonth && styles.monthEnd}>
+      <ListRow
+        glyph={
+          first
+            ? 'flag-variant'
+            : ARROWS[Math.sign(toShown(changeKg, formats.weightUnit)) + 1]
+        }
+        title={day}
+        detail={note}
+        figure={weight}
+        figureDetail={change}
+        name={[day, weight, change, note, state].filter(Boolean).join(', ')}
+        onPress={() => onEdit(date)}
+      >
+        {state && <Tag label={state} tone={unsent.failure ? 'red' : 'grey'} />}
+      </ListRow>
+      {unsent?.failure && <RefusedNotice date={date} why={unsent.failure} />}
+    </View>
+  );
+}

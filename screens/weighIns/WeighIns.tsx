@@ -1,0 +1,33 @@
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import Spinner from '../../components/Spinner';
+import { useAppSelector, useWeighInsLoaded } from '../../store/hooks';
+import { selectReadings } from '../../store/selectors/weighIns';
+import FirstWeighIn from './FirstWeighIn';
+import Log from './Log';
+import Overview from './Overview';
+import WeighInForm from './WeighInForm';
+
+export default function WeighIns(): ReactNode {
+  const loaded = useWeighInsLoaded();
+  const empty = useAppSelector(
+    state => loaded && selectReadings(state).length === 0,
+  );
+  const [form, setForm] = useState<{ date?: string }>();
+  const add = useCallback(() => setForm({}), []);
+  const edit = useCallback((date: string) => setForm({ date }), []);
+  // Kept, so that opening and closing the form renders nothing behind it.
+  const log = useMemo(
+    () => <Log header={<Overview onAdd={add} onEdit={edit} />} onEdit={edit} />,
+    [add, edit],
+  );
+
+  if (!loaded) return <Spinner name="Loading your weigh-ins" />;
+  return (
+    <>
+      {empty ? <FirstWeighIn onAdd={add} /> : log}
+      {form && (
+        <WeighInForm date={form.date} onClose={() => setForm(undefined)} />
+      )}
+    </>
+  );
+}

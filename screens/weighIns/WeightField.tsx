@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import TextField, {
+  type TextFieldProps,
+} from '../../components/forms/TextField';
+import GlyphButton from '../../components/GlyphButton';
+import { stepWeight, type Spelling } from '../../core/data/weighIns';
+import { colors, radius, space, text } from '../../styles/theme';
+import { hapticTick } from '../../utils/haptics';
+
+type Props<Values extends FieldValues> = Pick<
+  TextFieldProps<Values>,
+  'control' | 'name' | 'label' | 'hint' | 'onSubmitEditing'
+> & { spelling: Spelling };
+
+const styles = StyleSheet.create({
+  figure: { ...text.figure, textAlign: 'center', paddingHorizontal: 0 },
+  stepper: {
+    margin: space.s,
+    borderRadius: radius.round,
+    backgroundColor: colors.tint.blue,
+  },
+});
+
+/** A large figure, selected for typing over, between steppers of a tenth. */
+export default function WeightField<Values extends FieldValues>({
+  spelling,
+  ...input
+}: Props<Values>): ReactNode {
+  const { field } = useController({ control: input.control, name: input.name });
+  const stepper = (direction: 1 | -1): ReactNode => (
+    <View style={styles.stepper}>
+      <GlyphButton
+        name={`0.1 ${spelling.unit} ${direction > 0 ? 'more' : 'less'}`}
+        glyph={direction > 0 ? 'plus' : 'minus'}
+        onPress={() => {
+          hapticTick();
+          field.onChange(stepWeight(field.value, direction, spelling));
+        }}
+      />
+    </View>
+  );
+  return (
+    <TextField
+      {...input}
+      label={`${input.label} (${spelling.unit})`}
+      autoFocus
+      selectTextOnFocus
+      inputMode="decimal"
+      autoComplete="off"
+      maxFontSizeMultiplier={1.5}
+      style={styles.figure}
+      before={stepper(-1)}
+      after={stepper(1)}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import { useState } from 'react';
+import useFormats from '../../context/useFormats';
+import type { Spelling } from '../../core/data/weighIns';
+
+/** The unit as the form opened. A change from another device must not turn typed kg into lb. */
+export default function useSpelling(): Spelling {
+  const { weightUnit, locale } = useFormats();
+  return useState({ unit: weightUnit, separators: locale.separators })[0];
+}

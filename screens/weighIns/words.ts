@@ -1,0 +1,21 @@
+import type { NotedReading } from '../../core/data/weighIns';
+import type { Formats } from '../../utils/formats';
+
+/** 82.4 kg (“after a run”) */
+export function withNote(
+  { weightKg, note }: NotedReading,
+  formats: Formats,
+): string {
+  return `${formats.weight(weightKg)}${note && ` (“${note}”)`}`;
+}
+
+/** A date, without its year if that is this year. */
+export function briefDate(
+  date: string,
+  today: string,
+  formats: Formats,
+): string {
+  return (date.startsWith(today.slice(0, 4)) ? formats.day : formats.longDate)(
+    date,
+  );
+}
