@@ -11,9 +11,12 @@ import {
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { colors, SYSTEM_FONT, text } from '../styles/theme';
+import Account from './account/Account';
+import DeleteAccount from './account/DeleteAccount';
 import BackButton from './BackButton';
 import Import from './importing/Import';
 import type { StackRoutes } from './routes';
+import Feedback from './settings/Feedback';
 import Paywall from './settings/Paywall';
 import Cloud from './sync/Cloud';
 import TabNavigator from './TabNavigator';
@@ -69,6 +72,21 @@ export default function RootNavigator(): ReactNode {
           options={{ title: 'Cloud sync' }}
         />
 
+        <Stack.Screen
+          name="Account"
+          component={Account}
+          options={{ title: 'Account' }}
+        />
+        <Stack.Screen
+          name="DeleteAccount"
+          component={DeleteAccount}
+          options={{ title: 'Delete account' }}
+        />
+        <Stack.Screen
+          name="Feedback"
+          component={Feedback}
+          options={{ title: 'Feedback' }}
+        />
         <Stack.Screen
           name="Paywall"
           component={Paywall}

@@ -15,6 +15,8 @@ export type StackRoutes = {
   Cloud: undefined;
 
   Account: undefined;
+  DeleteAccount: undefined;
+  Feedback: undefined;
   Paywall: undefined;
 
   Import: undefined;

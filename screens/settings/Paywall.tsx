@@ -42,7 +42,7 @@ export default function Paywall({
   return (
     <Page>
       <LeadCard
-        title="Premium"
+        title="Schedules"
         figure="No limit"
         line={`A free account has ${LIMITS.freeEnabledSchedules} schedules on at once. Premium has as many as you like.`}
         aside={

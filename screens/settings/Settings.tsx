@@ -1,48 +1,61 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import Card from '../../components/Card';
-import Field from '../../components/forms/Field';
 import Toggle from '../../components/forms/Toggle';
 import ListRow from '../../components/ListRow';
 import Page from '../../components/Page';
-import Segments from '../../components/Segments';
 import { showFailure } from '../../components/toast';
-import type { Draft } from '../../core/data/edits';
+import { readAppVersion } from '../../store/account';
 import { editSettings } from '../../store/editing';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useRefresh } from '../../store/hooks';
+import { selectUser } from '../../store/selectors/session';
 import { selectSettings } from '../../store/selectors/settings';
+import { colors, text } from '../../styles/theme';
+import LeaveCard from '../account/LeaveCard';
+import useAppNavigation from '../useAppNavigation';
+import Choice from './Choice';
+import PremiumCard from './PremiumCard';
+
+const styles = StyleSheet.create({
+  version: { ...text.muted, textAlign: 'center' },
+});
 
 export default function Settings(): ReactNode {
   const dispatch = useAppDispatch();
-  const { weightUnit, volumeUnit, waterEnabled } =
-    useAppSelector(selectSettings);
-  const set = (fields: Partial<Draft<'settings'>>): void => {
-    dispatch(editSettings(() => fields)).catch(showFailure);
-  };
+  const navigation = useAppNavigation();
+  const email = useAppSelector(selectUser)?.email;
+  const settings = useAppSelector(selectSettings);
   return (
-    <Page>
+    <Page refresh={useRefresh()}>
+      <Card flush>
+        <ListRow
+          chevron
+          glyph="account"
+          title="Account"
+          detail={email}
+          name={`Account, ${email}`}
+          onPress={() => navigation.navigate('Account')}
+        />
+      </Card>
       <Card title="Units">
-        <Field label="Weight">
-          <Segments
-            name="Weight unit"
-            value={weightUnit}
-            onChange={unit => set({ weightUnit: unit })}
-            options={[
-              { value: 'kg', label: 'kg' },
-              { value: 'lb', label: 'lb' },
-            ]}
-          />
-        </Field>
-        <Field label="Drinks">
-          <Segments
-            name="Drink unit"
-            value={volumeUnit}
-            onChange={unit => set({ volumeUnit: unit })}
-            options={[
-              { value: 'ml', label: 'ml' },
-              { value: 'oz', label: 'oz' },
-            ]}
-          />
-        </Field>
+        <Choice
+          setting="weightUnit"
+          label="Weight unit"
+          value={settings.weightUnit}
+          options={[
+            { value: 'kg', label: 'kg' },
+            { value: 'lb', label: 'lb' },
+          ]}
+        />
+        <Choice
+          setting="volumeUnit"
+          label="Drink unit"
+          value={settings.volumeUnit}
+          options={[
+            { value: 'ml', label: 'ml' },
+            { value: 'oz', label: 'oz' },
+          ]}
+        />
       </Card>
       <Card flush>
         <ListRow
@@ -51,12 +64,42 @@ export default function Settings(): ReactNode {
           controls={
             <Toggle
               name="Water tracking"
-              value={waterEnabled}
-              onChange={on => set({ waterEnabled: on })}
+              value={settings.waterEnabled}
+              onChange={on =>
+                dispatch(editSettings(() => ({ waterEnabled: on }))).catch(
+                  showFailure,
+                )
+              }
             />
           }
         />
       </Card>
+      <Card title="Reminders">
+        <Choice
+          setting="reminderSound"
+          label="Reminder sound"
+          value={settings.reminderSound ?? 'default'}
+          options={[
+            { value: 'default', label: 'Default' },
+            { value: 'chime', label: 'Chime' },
+            { value: 'silent', label: 'Silent' },
+          ]}
+        />
+      </Card>
+      <PremiumCard />
+      <Card flush>
+        <ListRow
+          chevron
+          glyph="message-text-outline"
+          color={colors.fill.orange}
+          title="Send feedback"
+          onPress={() => navigation.navigate('Feedback')}
+        />
+      </Card>
+      <LeaveCard />
+      <Text style={styles.version}>
+        Meal Reminder {dispatch(readAppVersion())}
+      </Text>
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { createLocalFiles } from '../../clients/filesLocal';
+import { createLocalFiles } from '../../clients/localFiles';
 import createLocalBilling from '../../clients/localBilling';
 import createLocalClock from '../../clients/localClock';
 import { createSignal } from '../../clients/signal';

@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Card from '../../components/Card';
+import GlyphCircle from '../../components/icons/GlyphCircle';
+import ListRow from '../../components/ListRow';
+import Page from '../../components/Page';
+import { useAppSelector, useRefresh } from '../../store/hooks';
+import { selectServer, selectUser } from '../../store/selectors/session';
+import { colors, layout, space, text } from '../../styles/theme';
+import SyncCards from '../sync/SyncCards';
+import ChangeEmail from './ChangeEmail';
+import ChangePassword from './ChangePassword';
+import Devices from './Devices';
+import ExportButton from './ExportButton';
+import LeaveCard from './LeaveCard';
+import useDateOf from './useDateOf';
+
+const styles = StyleSheet.create({
+  who: { ...layout.card, ...layout.row, backgroundColor: colors.fill.blue },
+  words: { flex: 1, gap: space.xs },
+  email: { ...text.title, color: colors.onColor },
+  line: { ...text.muted, color: colors.onColor },
+});
+
+export default function Account(): ReactNode {
+  const user = useAppSelector(selectUser);
+  const server = useAppSelector(selectServer);
+  const dateOf = useDateOf();
+  const refresh = useRefresh();
+  const [changing, setChanging] = useState<'email' | 'password'>();
+  // A new password signs the other devices out, so their list starts afresh.
+  const [passwordChanges, setPasswordChanges] = useState(0);
+  if (!user) return null;
+
+  const close = (): void => setChanging(undefined);
+  return (
+    <Page refresh={refresh}>
+      <View accessible style={styles.who}>
+        <GlyphCircle name="account" color={colors.fill.darkBlue} size={56} />
+        <View style={styles.words}>
+          <Text style={styles.email}>{user.email}</Text>
+          <Text style={styles.line}>Since {dateOf(user.createdAt)}</Text>
+          <Text style={styles.line}>On {new URL(server).host}</Text>
+        </View>
+      </View>
+      <SyncCards />
+      <Card flush title="Signing in">
+        <ListRow
+          chevron
+          glyph="email-outline"
+          title="Change email"
+          onPress={() => setChanging('email')}
+        />
+        <ListRow
+          chevron
+          glyph="key-variant"
+          color={colors.fill.purple}
+          title="Change password"
+          onPress={() => setChanging('password')}
+        />
+      </Card>
+      <Devices key={passwordChanges} />
+      <Card title="Your data">
+        <Text style={text.body}>
+          One JSON file with your weigh-ins, drinks, schedules, meals, settings
+          and feedback.
+        </Text>
+        <ExportButton />
+      </Card>
+      <LeaveCard />
+      {changing === 'email' && (
+        <ChangeEmail email={user.email} onClose={close} />
+      )}
+      {changing === 'password' && (
+        <ChangePassword
+          email={user.email}
+          onChanged={() => setPasswordChanges(count => count + 1)}
+          onClose={close}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import useSavingForm from '../../components/forms/useSavingForm';
+import { showToast } from '../../components/toast';
+import { changeEmailSchema } from '../../core/models/account';
+import { changeEmail } from '../../store/account';
+import { useAppDispatch } from '../../store/hooks';
+import ChangeSheet from './ChangeSheet';
+import EmailField from './EmailField';
+import PasswordField from './PasswordField';
+import returnKey from './returnKey';
+import useServerReply from './useServerReply';
+
+type Props = { email: string; onClose: () => void };
+
+export default function ChangeEmail({ email, onClose }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const sendsMail = useServerReply('health').reply?.mail;
+  const form = useSavingForm({
+    schema: changeEmailSchema.refine(typed => typed.email !== email, {
+      path: ['email'],
+      error: 'That is your email already.',
+    }),
+    initial: { email: '', password: '' },
+    save: async typed => {
+      await dispatch(changeEmail(typed));
+      onClose();
+      showToast(`You now sign in as ${typed.email}.`);
+    },
+  });
+  return (
+    <ChangeSheet
+      title="Change email"
+      effect={`You sign in as ${email}.${sendsMail ? ' That address gets a notice of the change.' : ''}`}
+      form={form}
+      onClose={onClose}
+    >
+      <EmailField
+        control={form.control}
+        name="email"
+        label="New email"
+        autoComplete="email"
+        {...returnKey('next', () => form.setFocus('password'))}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        {...returnKey('go', form.submit)}
+      />
+    </ChangeSheet>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { ask } from '../../components/ask';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import useSavingForm from '../../components/forms/useSavingForm';
+import Glyph, { type GlyphName } from '../../components/icons/Glyph';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import { deleteAccountSchema } from '../../core/models/account';
+import { deleteAccount } from '../../store/account';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectUser } from '../../store/selectors/session';
+import { colors, layout, space, text } from '../../styles/theme';
+import CredentialsForm from './CredentialsForm';
+import ExportButton from './ExportButton';
+import PasswordField from './PasswordField';
+import returnKey from './returnKey';
+
+const WHAT_GOES: [GlyphName, string][] = [
+  ['scale-bathroom', 'Every weigh-in, with its note'],
+  ['water', 'Your drinks and their sizes'],
+  ['calendar-clock', 'Schedules, meals and reminders'],
+  ['account', 'Your email, settings, premium and feedback'],
+];
+
+const styles = StyleSheet.create({
+  list: { gap: space.m },
+  item: { ...text.body, flex: 1 },
+});
+
+export default function DeleteAccount(): ReactNode {
+  const dispatch = useAppDispatch();
+  const email = useAppSelector(selectUser)?.email;
+  const { control, submit, busy, problem } = useSavingForm({
+    schema: deleteAccountSchema,
+    initial: { password: '' },
+    // A password manager may fill the field unasked, so the password alone does not show intent.
+    save: async ({ password }) => {
+      const sure = await ask({
+        title: 'Delete this account for good?',
+        message: `${email} and all its entries cannot be brought back.`,
+        yes: 'Delete',
+        destructive: true,
+      });
+      if (sure) await dispatch(deleteAccount(password));
+    },
+  });
+  return (
+    <Page>
+      <Card title="What goes">
+        <View style={styles.list}>
+          {WHAT_GOES.map(([glyph, words]) => (
+            <View key={glyph} style={layout.row}>
+              <Glyph name={glyph} color={colors.text.muted} />
+              <Text style={styles.item}>{words}</Text>
+            </View>
+          ))}
+        </View>
+        <Text style={text.muted}>
+          They go from the cloud and this device at once, and from your other
+          signed-in devices when those next connect. You can keep a copy first.
+        </Text>
+        <ExportButton />
+      </Card>
+      <Card title="Confirm it is you">
+        <CredentialsForm username={email} onSubmit={submit}>
+          <PasswordField
+            control={control}
+            name="password"
+            label="Password"
+            {...returnKey('go', submit)}
+          />
+          <Notice tone="error" message={problem} />
+          <Button
+            kind="danger"
+            label="Delete my account"
+            busy={busy}
+            onPress={submit}
+          />
+        </CredentialsForm>
+      </Card>
+    </Page>
+  );
+}

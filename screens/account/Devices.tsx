@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ask } from '../../components/ask';
+import Card from '../../components/Card';
+import GlyphButton from '../../components/GlyphButton';
+import ListRow from '../../components/ListRow';
+import Spinner from '../../components/Spinner';
+import Tag from '../../components/Tag';
+import { showFailure, showToast } from '../../components/toast';
+import { byText } from '../../core/data/lists';
+import type { SignedInDevice } from '../../core/models/account';
+import { useAppDispatch } from '../../store/hooks';
+import { callServer } from '../../store/server';
+import { colors, space } from '../../styles/theme';
+import ServerProblem from './ServerProblem';
+import useDateOf from './useDateOf';
+import useServerReply from './useServerReply';
+
+const styles = StyleSheet.create({
+  problem: { padding: space.l, paddingTop: 0 },
+});
+
+const nameOf = ({ name }: SignedInDevice): string => name || 'Unnamed device';
+
+/** This device comes first, then the one that was used last. */
+const inOrder = (devices: SignedInDevice[]): SignedInDevice[] =>
+  [...devices]
+    .sort(byText(({ current, lastUsedAt }) => `${+current} ${lastUsedAt}`))
+    .reverse();
+
+export default function Devices(): ReactNode {
+  const dispatch = useAppDispatch();
+  const dateOf = useDateOf();
+  const { reply, problem, askAgain } = useServerReply('devices');
+
+  const end = async (device: SignedInDevice): Promise<void> => {
+    const sure = await ask({
+      title: `Sign out ${nameOf(device)}?`,
+      message: `It signed in on ${dateOf(device.createdAt)}. It will need your password to open the account again.`,
+      yes: 'Sign out',
+      destructive: true,
+    });
+    if (!sure) return;
+    await dispatch(callServer('signOutDevice', { params: { id: device.id } }));
+    askAgain();
+    showToast(`${nameOf(device)} is signed out.`);
+  };
+
+  return (
+    <Card flush title="Signed-in devices">
+      {!reply && !problem && <Spinner name="Loading devices" />}
+      {problem !== undefined && (
+        <View style={styles.problem}>
+          <ServerProblem problem={problem} onRetry={askAgain} />
+        </View>
+      )}
+      {inOrder(reply?.devices ?? []).map(device => (
+        <ListRow
+          key={device.id}
+          glyph={device.name.startsWith('Browser') ? 'web' : 'cellphone'}
+          color={device.current ? colors.fill.blue : colors.fill.grey}
+          title={nameOf(device)}
+          detail={
+            device.current
+              ? undefined
+              : `Last used ${dateOf(device.lastUsedAt)}`
+          }
+          controls={
+            !device.current && (
+              <GlyphButton
+                name={`Sign out ${nameOf(device)}`}
+                glyph="logout"
+                color={colors.text.red}
+                onPress={() => end(device).catch(showFailure)}
+              />
+            )
+          }
+        >
+          {device.current && <Tag tone="blue" label="This device" />}
+        </ListRow>
+      ))}
+    </Card>
+  );
+}

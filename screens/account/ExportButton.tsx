@@ -1,0 +1,33 @@
+import { useState, type ReactNode } from 'react';
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import exportAccount from '../../store/accountExport';
+import { useAppDispatch } from '../../store/hooks';
+import useTask from './useTask';
+
+export default function ExportButton(): ReactNode {
+  const dispatch = useAppDispatch();
+  const [partial, setPartial] = useState(false);
+  const { start, busy, problem } = useTask(async () => {
+    setPartial(false);
+    setPartial(!(await dispatch(exportAccount())));
+  });
+  return (
+    <>
+      <Button
+        kind="secondary"
+        glyph="tray-arrow-down"
+        label="Export everything"
+        busy={busy}
+        onPress={start}
+      />
+      <Notice tone="error" message={problem} />
+      {partial && (
+        <Notice
+          tone="warning"
+          message="The export holds all that is on this device. It could not sync, so it lacks feedback that you sent and the latest from your other devices."
+        />
+      )}
+    </>
+  );
+}

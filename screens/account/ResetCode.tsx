@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import TextField from '../../components/forms/TextField';
+import useSavingForm from '../../components/forms/useSavingForm';
+import Notice from '../../components/Notice';
+import {
+  RESET_CODE_DIGITS,
+  resetConfirmSchema,
+} from '../../core/models/account';
+import { resetPassword } from '../../store/account';
+import { useAppDispatch } from '../../store/hooks';
+import { text } from '../../styles/theme';
+import CredentialsForm from './CredentialsForm';
+import PasswordField from './PasswordField';
+import returnKey from './returnKey';
+
+export type CodeSource = {
+  email: string;
+  from: 'mail' | 'operator' | 'earlier';
+};
+
+type Props = CodeSource & { onAskAgain: () => void };
+
+const schema = resetConfirmSchema.pick({ code: true, password: true });
+
+export default function ResetCode({
+  email,
+  from,
+  onAskAgain,
+}: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const { control, submit, busy, problem, setFocus } = useSavingForm({
+    schema,
+    initial: { code: '', password: '' },
+    save: typed => dispatch(resetPassword({ ...typed, email })),
+  });
+  const whereFrom = {
+    mail: `If ${email} has an account, a code is on its way there.`,
+    operator: `This server sends no mail. Ask its operator for a reset code for ${email}.`,
+    earlier: `Enter the code that you got for ${email}.`,
+  };
+  return (
+    <Card title="Choose a new password">
+      <Notice message={whereFrom[from]} />
+      <CredentialsForm username={email} onSubmit={submit}>
+        <TextField
+          control={control}
+          name="code"
+          label="Code"
+          hint={`${RESET_CODE_DIGITS} digits`}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          {...returnKey('next', () => setFocus('password'))}
+        />
+        <PasswordField
+          control={control}
+          name="password"
+          label="New password"
+          isNew
+          {...returnKey('go', submit)}
+        />
+        <Notice tone="error" message={problem} />
+        <Button label="Save and sign in" busy={busy} onPress={submit} />
+      </CredentialsForm>
+      <Text style={text.muted}>This signs out your other devices.</Text>
+      <Button kind="link" label="Get a new code" onPress={onAskAgain} />
+    </Card>
+  );
+}

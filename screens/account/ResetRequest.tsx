@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from 'react';
+import { Text } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import useSavingForm from '../../components/forms/useSavingForm';
+import Notice from '../../components/Notice';
+import { resetRequestSchema } from '../../core/models/account';
+import { useAppDispatch } from '../../store/hooks';
+import { callServer } from '../../store/server';
+import { text } from '../../styles/theme';
+import CredentialsForm from './CredentialsForm';
+import EmailField from './EmailField';
+import ResetCode, { type CodeSource } from './ResetCode';
+import returnKey from './returnKey';
+import type { StepProps } from './welcomeSteps';
+
+export default function ResetRequest({ email, onStep }: StepProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const [source, setSource] = useState<CodeSource>();
+  const { control, submit, busy, problem, getValues, handleSubmit } =
+    useSavingForm({
+      schema: resetRequestSchema,
+      initial: { email },
+      save: async body => {
+        const { mail } = await dispatch(callServer('requestReset', { body }));
+        setSource({ email: body.email, from: mail ? 'mail' : 'operator' });
+      },
+    });
+  return (
+    <>
+      {source ? (
+        <ResetCode {...source} onAskAgain={() => setSource(undefined)} />
+      ) : (
+        <Card title="Reset your password">
+          <Text style={text.body}>
+            Enter your account&rsquo;s email to get a code.
+          </Text>
+          <CredentialsForm onSubmit={submit}>
+            <EmailField
+              control={control}
+              name="email"
+              label="Email"
+              {...returnKey('go', submit)}
+            />
+            <Notice tone="error" message={problem} />
+            <Button label="Send a code" busy={busy} onPress={submit} />
+            {/* Asking again would end the code that the person holds. */}
+            <Button
+              kind="secondary"
+              label="I have a code"
+              onPress={handleSubmit(typed =>
+                setSource({ email: typed.email, from: 'earlier' }),
+              )}
+            />
+          </CredentialsForm>
+        </Card>
+      )}
+      <Button
+        kind="link"
+        label="Back to sign in"
+        onPress={() => onStep('signIn', getValues('email'))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+import { z } from 'zod';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import TextField from '../../components/forms/TextField';
+import useSavingForm from '../../components/forms/useSavingForm';
+import Notice from '../../components/Notice';
+import { showFailure } from '../../components/toast';
+import { tryServer } from '../../store/account';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectServer } from '../../store/selectors/session';
+import { chooseServer } from '../../store/session';
+import { text } from '../../styles/theme';
+import returnKey from './returnKey';
+import serverAddressSchema from './serverAddress';
+
+type Props = { onDone: () => void };
+
+export default function ServerForm({ onDone }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const server = useAppSelector(selectServer);
+  const builtIn = useAppSelector(({ session }) => session.defaultServer);
+  const { control, submit, busy, problem } = useSavingForm({
+    schema: z.object({ address: serverAddressSchema({ allowHttp: __DEV__ }) }),
+    initial: { address: server },
+    save: async ({ address }) => {
+      if (!(await dispatch(tryServer(address)))) {
+        throw new Error(
+          'address: No Meal Reminder server answers there. Check the address and your connection.',
+        );
+      }
+      onDone();
+    },
+  });
+  return (
+    <>
+      <Card title="Your server">
+        <Text style={text.body}>
+          Your account and its entries are kept on a Meal Reminder server.
+          Whoever runs it can tell you its address.
+        </Text>
+        <TextField
+          control={control}
+          name="address"
+          label="Server address"
+          placeholder="https://meals.example.com"
+          inputMode="url"
+          autoComplete="off"
+          autoCapitalize="none"
+          autoCorrect={false}
+          {...returnKey('go', submit)}
+        />
+        <Notice tone="error" message={problem} />
+        <Button label="Connect" busy={busy} onPress={submit} />
+        {builtIn !== '' && builtIn !== server && (
+          <Button
+            kind="secondary"
+            label="Use the standard server"
+            onPress={() =>
+              dispatch(chooseServer(undefined)).then(onDone, showFailure)
+            }
+          />
+        )}
+      </Card>
+      {server !== '' && (
+        <Button kind="link" label="Back to sign in" onPress={onDone} />
+      )}
+    </>
+  );
+}

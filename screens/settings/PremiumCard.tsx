@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import ListRow from '../../components/ListRow';
+import Notice from '../../components/Notice';
+import { colors, layout, space } from '../../styles/theme';
+import useAppNavigation from '../useAppNavigation';
+import usePlan from './usePlan';
+
+const styles = StyleSheet.create({
+  foot: { gap: space.m, padding: space.l, paddingTop: space.xs },
+  button: { flexGrow: 1 },
+});
+
+export default function PremiumCard(): ReactNode {
+  const navigation = useAppNavigation();
+  const { isPremium, name, terms, restoring } = usePlan();
+  return (
+    <Card flush title="Premium">
+      <ListRow
+        glyph={isPremium ? 'crown' : 'crown-outline'}
+        color={isPremium ? colors.fill.green : colors.fill.purple}
+        title={name}
+        detail={terms}
+      />
+      {!isPremium && (
+        <View style={styles.foot}>
+          <Notice tone="error" message={restoring.problem} />
+          <View style={layout.wrap}>
+            <View style={styles.button}>
+              <Button
+                label="Purchase"
+                onPress={() => navigation.navigate('Paywall')}
+              />
+            </View>
+            <View style={styles.button}>
+              <Button
+                kind="secondary"
+                label="Restore"
+                busy={restoring.busy}
+                onPress={restoring.start}
+              />
+            </View>
+          </View>
+        </View>
+      )}
+    </Card>
+  );
+}

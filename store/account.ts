@@ -1,0 +1,90 @@
+import { request } from '../clients/api';
+import type {
+  ChangeEmail,
+  ResetConfirm,
+  SignIn,
+  SignUp,
+} from '../core/models/account';
+import { keyOf } from '../storage/session';
+import Shelf from '../storage/shelf';
+import { selectAccountKey } from './selectors/session';
+import { callServer } from './server';
+import {
+  changeSession,
+  chooseServer,
+  enterAccount,
+  leaveAccount,
+  rememberUser,
+} from './session';
+import type { Command } from './types';
+
+export function signIn(typed: SignIn): Command {
+  return async (dispatch, _, { deviceName }) => {
+    const body = { ...typed, deviceName };
+    await dispatch(
+      enterAccount(await dispatch(callServer('signIn', { body }))),
+    );
+  };
+}
+
+export function signUp(typed: SignUp): Command {
+  return async (dispatch, getState, { deviceName }) => {
+    const body = { ...typed, deviceName, timezone: getState().device.zone };
+    const signedIn = await dispatch(callServer('signUp', { body }));
+    await dispatch(enterAccount(signedIn, { isNew: true }));
+  };
+}
+
+export function resetPassword(typed: ResetConfirm): Command {
+  return async (dispatch, _, { deviceName }) => {
+    const body = { ...typed, deviceName };
+    await dispatch(
+      enterAccount(await dispatch(callServer('confirmReset', { body }))),
+    );
+  };
+}
+
+export function changeEmail(body: ChangeEmail): Command {
+  return async dispatch => {
+    const { user } = await dispatch(callServer('changeEmail', { body }));
+    await dispatch(rememberUser(user));
+  };
+}
+
+/** The device is wiped only once the server has deleted the account. */
+export function deleteAccount(password: string): Command {
+  return async (dispatch, getState) => {
+    const accountKey = selectAccountKey(getState());
+    await dispatch(callServer('deleteAccount', { body: { password } }));
+    // A sync may have heard of the deletion first, and another tab signed in since.
+    if (selectAccountKey(getState()) === accountKey)
+      await dispatch(leaveAccount('deleted'));
+  };
+}
+
+/** Keeps an address only if a Meal Reminder server answers there. Resolves to whether one did. */
+export function tryServer(server: string): Command<Promise<boolean>> {
+  return async (dispatch, _, { fetch, clock }) => {
+    const health = await request({ fetch, clock, server }, 'health').catch(
+      () => undefined,
+    );
+    if (health) await dispatch(chooseServer(server));
+    return Boolean(health);
+  };
+}
+
+/** Removes all that signed-out accounts left on this device, which may be their only copy. */
+export function forgetDormantAccounts(): Command {
+  return (dispatch, _, { keyValue }) =>
+    dispatch(
+      changeSession(async session => {
+        for (const owner of session.dormant)
+          await new Shelf(keyValue, keyOf(owner)).wipe();
+        return { ...session, dormant: [], ended: undefined };
+      }),
+    );
+}
+
+export function readAppVersion(): Command<string> {
+  return (_dispatch, _getState, { appVersion }) => appVersion;
+}
