@@ -1,0 +1,112 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import {
+  distinctServings,
+  newestFirst,
+  totalOf,
+} from '../../core/data/drinkLog';
+import { shardOf, shardsBetween } from '../../core/data/shards';
+import type { SizeSource } from '../../core/data/sizes';
+import { progressOn, type GoalSettings } from '../../core/data/waterGoal';
+import {
+  metDaysOf,
+  streaksOf,
+  type DateRange,
+} from '../../core/data/waterHistory';
+import type { DrinkKey } from '../../core/models/drinks';
+import type { Entry } from '../../core/models/entries';
+import type { RootState } from '../types';
+import { RECENT_SERVINGS, RECENT_SHARDS, type Digest } from '../waterSlice';
+import { selectToday } from './device';
+import { liveIn, selectAll, selectShard } from './records';
+import { selectSettings } from './settings';
+
+export const selectWaterEnabled = (state: RootState): boolean =>
+  selectSettings(state).waterEnabled;
+
+/** The earlier day that the Water tab shows, if it does not show today. */
+export function selectEarlierDay(state: RootState): string | undefined {
+  const { picked } = state.water;
+  return picked?.on === selectToday(state) ? picked.date : undefined;
+}
+
+const dateGiven = (_: RootState, date: string): string => date;
+
+/** Newest first. */
+export const selectDrinksOn = createSelector(
+  [
+    (state: RootState, date: string) =>
+      selectShard(state, shardOf({ type: 'drinkLog', id: date })),
+    dateGiven,
+  ],
+  (entries, date) =>
+    newestFirst(liveIn(entries, 'drinkLog').filter(log => log.date === date)),
+);
+
+export const selectProgressOn = createSelector(
+  [selectSettings, dateGiven, selectDrinksOn],
+  (settings, date, logs) => progressOn(settings, date, totalOf(logs)),
+);
+
+/** The shards that cover a range. Compare the result shallowly. */
+export function selectDrinkShards(
+  state: RootState,
+  { from, to }: DateRange,
+): Entry[][] {
+  return shardsBetween('drinkLog', from, to).map(name =>
+    selectShard(state, name),
+  );
+}
+
+/** A lookup of what each drink's sizes are made from. */
+export const selectSizeSources = createSelector(
+  [
+    (state: RootState) => selectAll(state, 'drinkIcon'),
+    (state: RootState) => selectSettings(state).volumeUnit,
+  ],
+  (icons, unit) =>
+    (drink: DrinkKey): SizeSource => ({
+      drink,
+      unit,
+      stored: icons.find(({ id }) => id === drink)?.sizes ?? [],
+    }),
+);
+
+const servingsIn = weakMapMemoize((...digests: Digest[]) =>
+  distinctServings(
+    digests.flatMap(({ recent }) => recent),
+    RECENT_SERVINGS,
+  ),
+);
+
+/** The last few drink-and-size pairs, newest first. */
+export const selectRecentServings = createSelector(
+  [(state: RootState) => state.water.digests],
+  digests =>
+    servingsIn(
+      ...Object.keys(digests)
+        .sort()
+        .reverse()
+        .flatMap(name => (digests[name]?.recent.length ? [digests[name]] : []))
+        .slice(0, RECENT_SHARDS),
+    ),
+);
+
+const metDaysIn = weakMapMemoize((digest: Digest, settings: GoalSettings) =>
+  metDaysOf(digest.totals, settings),
+);
+
+/** Undefined until every day's total is known. */
+export const selectStreaks = createSelector(
+  [
+    ({ water }: RootState) =>
+      water.scan === 'done' ? water.digests : undefined,
+    selectSettings,
+    selectToday,
+  ],
+  (digests, settings, today) =>
+    digests &&
+    streaksOf(
+      Object.values(digests).flatMap(digest => metDaysIn(digest, settings)),
+      today,
+    ),
+);

@@ -1,0 +1,57 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  distinctServings,
+  newestFirst,
+  totalsByDate,
+  type Serving,
+} from '../core/data/drinkLog';
+import { isShardOf } from '../core/data/shards';
+import type { Entry } from '../core/models/entries';
+import { accountClosed } from './events';
+import { shardsSeen } from './recordsSlice';
+import { liveIn } from './selectors/records';
+
+export const RECENT_SERVINGS = 4;
+
+/** Recent servings come from this many of the newest shards, however long ago those were filled. */
+export const RECENT_SHARDS = 3;
+
+/** What stays in memory of a shard of drinks that no screen shows. */
+export type Digest = { totals: Record<string, number>; recent: Serving[] };
+
+type WaterState = {
+  digests: Record<string, Digest>;
+  /** Once done, every stored shard has a digest. */
+  scan: 'due' | 'running' | 'done';
+  /** An earlier day on the Water tab. The choice lapses with the day on which it was made. */
+  picked?: { date: string; on: string };
+};
+
+export const drinksScanned = createAction<WaterState['scan']>('water/scanned');
+export const dayPicked = createAction<WaterState['picked']>('water/dayPicked');
+
+const initialState: WaterState = { digests: {}, scan: 'due' };
+
+function digestOf(entries: Entry[]): Digest {
+  const logs = liveIn(entries, 'drinkLog');
+  return {
+    totals: totalsByDate(logs),
+    recent: distinctServings(newestFirst(logs), RECENT_SERVINGS),
+  };
+}
+
+export default function water(
+  state: WaterState | undefined,
+  action: UnknownAction,
+): WaterState {
+  if (!state || accountClosed.match(action)) return initialState;
+  if (drinksScanned.match(action)) return { ...state, scan: action.payload };
+  if (dayPicked.match(action)) return { ...state, picked: action.payload };
+  if (!shardsSeen.match(action)) return state;
+  const seen = Object.entries(action.payload)
+    .filter(([name]) => isShardOf('drinkLog', name))
+    .map(([name, entries]) => [name, digestOf(entries)] as const);
+  return seen.length > 0
+    ? { ...state, digests: { ...state.digests, ...Object.fromEntries(seen) } }
+    : state;
+}
