@@ -1,0 +1,42 @@
+import { memo, type ReactNode } from 'react';
+import type { DrinkLog } from '../../core/models/drinks';
+import { colors } from '../../styles/theme';
+import type { Formats } from '../../utils/formats';
+import GlyphButton from '../GlyphButton';
+import ListRow from '../ListRow';
+import DRINKS from './drinks';
+import { servingWords } from './words';
+
+/** The drink comes as flat fields: a save reads its whole shard anew, and only changed rows should draw. */
+type Props = DrinkLog & {
+  formats: Formats;
+  onEdit: (log: DrinkLog) => void;
+  onDelete: (log: DrinkLog) => void;
+};
+
+function DrinkRow({ formats, onEdit, onDelete, ...log }: Props): ReactNode {
+  const { name, glyph, color } = DRINKS[log.iconId];
+  const time = formats.timeAt(log.at);
+  const words = `${servingWords(log, formats)}, ${time}`;
+  return (
+    <ListRow
+      glyph={glyph}
+      color={color}
+      title={name}
+      detail={time}
+      figure={formats.volume(log.volumeMl)}
+      name={`Edit ${words}`}
+      onPress={() => onEdit(log)}
+      controls={
+        <GlyphButton
+          name={`Delete ${words}`}
+          glyph="trash-can-outline"
+          color={colors.text.muted}
+          onPress={() => onDelete(log)}
+        />
+      }
+    />
+  );
+}
+
+export default memo(DrinkRow);

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, radius, space, text } from '../../styles/theme';
+import Glyph, { type GlyphName } from '../icons/Glyph';
+import Tappable from '../Tappable';
+
+type Props = {
+  label: string;
+  /** A fuller name for a screen reader. */
+  name?: string;
+  glyph: GlyphName;
+  onPress: () => void;
+};
+
+const styles = StyleSheet.create({
+  target: { maxWidth: '100%' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    borderRadius: radius.round,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    backgroundColor: colors.fill.darkBlue,
+  },
+  label: { ...text.label, flexShrink: 1, color: colors.onColor },
+});
+
+/** A small button on a blue card. */
+export default function Pill({
+  label,
+  name = label,
+  glyph,
+  onPress,
+}: Props): ReactNode {
+  return (
+    <Tappable aria-label={name} onPress={() => onPress()} style={styles.target}>
+      <View style={styles.pill}>
+        <Glyph name={glyph} color={colors.onColor} size={16} />
+        <Text style={styles.label}>{label}</Text>
+      </View>
+    </Tappable>
+  );
+}

@@ -1,0 +1,109 @@
+import { useEffect, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
+import { colors, radius } from '../../styles/theme';
+import RingLap, { RING, RING_BOX } from './RingLap';
+
+const TONES = {
+  onBlue: {
+    track: 'rgba(255, 255, 255, 0.25)',
+    lap: colors.onColor,
+    secondLap: '#69F0AE',
+    liquid: colors.fill.darkBlue,
+    figure: colors.onColor,
+  },
+  onWhite: {
+    track: colors.tint.blue,
+    lap: colors.fill.blue,
+    secondLap: '#00C853',
+    liquid: '#D2E3FC',
+    figure: colors.fill.darkBlue,
+  },
+};
+
+type Props = {
+  /** Past 100 a second lap runs over the first. */
+  percent: number;
+  size: number;
+  tone: keyof typeof TONES;
+};
+
+const MOTION = {
+  duration: 700,
+  easing: Easing.out(Easing.cubic),
+  reduceMotion: ReduceMotion.System,
+};
+
+/** The share of the ring's width that the liquid inside it takes. */
+const BOWL = 0.72;
+/** The height of the wave, as a share of the bowl. */
+const CREST = 0.1;
+/** Two waves, each a bowl wide, over a body a bowl deep. */
+const LIQUID = 'M0 5Q25 -5 50 5T100 5T150 5T200 5V110H0Z';
+
+// SVG text in a browser would otherwise be set in a serif.
+const FONT = Platform.select({ web: 'system-ui, sans-serif' });
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', justifyContent: 'center' },
+  bowl: { borderRadius: radius.round, overflow: 'hidden' },
+});
+
+/** A ring around a bowl that fills with it. */
+export default function Ring({ percent, size, tone }: Props): ReactNode {
+  const paint = TONES[tone];
+  const bowl = size * BOWL;
+  const laps = useSharedValue(percent / 100);
+  useEffect(() => {
+    laps.set(withTiming(percent / 100, MOTION));
+  }, [laps, percent]);
+  // The wave slides sideways as it rises, so the liquid sloshes only while the total changes.
+  const level = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: -((laps.get() * 4) % 1) * bowl },
+      { translateY: (1 - Math.min(laps.get(), 1) * (1 + CREST)) * bowl },
+    ],
+  }));
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${percent}% of the water goal`}
+      style={[styles.ring, { width: size, height: size }]}
+    >
+      <View style={[styles.bowl, { width: bowl, height: bowl }]}>
+        <Animated.View style={level}>
+          <Svg width={bowl * 2} height={bowl * (1 + CREST)} viewBox="0 0 200 110">
+            <Path d={LIQUID} fill={paint.liquid} />
+          </Svg>
+        </Animated.View>
+      </View>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width={size} height={size} viewBox={`0 0 ${RING_BOX} ${RING_BOX}`}>
+          <Circle {...RING} stroke={paint.track} />
+          <RingLap laps={laps} lap={0} color={paint.lap} />
+          <RingLap laps={laps} lap={1} color={paint.secondLap} />
+          <SvgText
+            x={RING.cx}
+            y={RING.cy + 7}
+            textAnchor="middle"
+            fontFamily={FONT}
+            fontSize={percent < 1000 ? 21 : 17}
+            fontWeight="700"
+            fill={paint.figure}
+          >
+            {`${percent}%`}
+          </SvgText>
+        </Svg>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import type { Serving } from '../../core/data/drinkLog';
+import { colors, layout, radius, space, text } from '../../styles/theme';
+import type { Formats } from '../../utils/formats';
+import Glyph from '../icons/Glyph';
+import Tappable from '../Tappable';
+import DrinkCircle from './DrinkCircle';
+import DRINKS from './drinks';
+import { servingWords } from './words';
+
+type Props = { serving: Serving; formats: Formats; onPress: () => void };
+
+const styles = StyleSheet.create({
+  button: {
+    ...layout.row,
+    flexGrow: 1,
+    minWidth: '45%',
+    maxWidth: '100%',
+    gap: space.s,
+    padding: space.s,
+    borderRadius: radius.m,
+    backgroundColor: colors.tint.blue,
+  },
+  words: { flexGrow: 1, flexShrink: 1 },
+  amount: { ...text.label, fontWeight: '600', color: colors.text.primary },
+  name: { ...text.small, color: colors.text.secondary },
+});
+
+/** Logs a drink of one size in one tap. Two share a row where they fit. */
+export default function ServingButton({
+  serving,
+  formats,
+  onPress,
+}: Props): ReactNode {
+  return (
+    <Tappable
+      aria-label={`Log ${servingWords(serving, formats)}`}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      <DrinkCircle drink={serving.iconId} size={28} />
+      <View style={styles.words}>
+        <Text style={styles.name}>{DRINKS[serving.iconId].name}</Text>
+        <Text style={styles.amount}>{formats.volume(serving.volumeMl)}</Text>
+      </View>
+      <Glyph name="plus" color={colors.text.blue} size={18} />
+    </Tappable>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { DrinkShare } from '../../core/data/waterHistory';
+import { radius, space } from '../../styles/theme';
+import type { Formats } from '../../utils/formats';
+import Card from '../Card';
+import ListRow from '../ListRow';
+import DRINKS from './drinks';
+
+type Props = { shares: DrinkShare[]; formats: Formats };
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    gap: 2,
+    height: 14,
+    margin: space.l,
+    marginTop: 0,
+    borderRadius: radius.round,
+    overflow: 'hidden',
+  },
+});
+
+export default function Shares({ shares, formats }: Props): ReactNode {
+  return (
+    <Card title="What you drank" flush>
+      <View style={styles.bar}>
+        {shares.map(({ drink, totalMl }) => (
+          <View
+            key={drink}
+            style={{ flex: totalMl, backgroundColor: DRINKS[drink].color }}
+          />
+        ))}
+      </View>
+      {shares.map(({ drink, totalMl, percent }) => (
+        <ListRow
+          key={drink}
+          glyph={DRINKS[drink].glyph}
+          color={DRINKS[drink].color}
+          title={DRINKS[drink].name}
+          detail={formats.volume(totalMl)}
+          figure={percent > 0 ? `${percent}%` : '<1%'}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import type { DrinkKey, DrinkSize } from '../../core/models/drinks';
+import { colors, radius, space, text } from '../../styles/theme';
+import type { Formats } from '../../utils/formats';
+import Glyph from '../icons/Glyph';
+import Tappable from '../Tappable';
+import DRINKS from './drinks';
+
+type Props = {
+  drink: DrinkKey;
+  /** Smallest first. */
+  sizes: DrinkSize[];
+  formats: Formats;
+  onPress: (size: DrinkSize) => void;
+};
+
+const GLYPH = { least: 22, most: 44 };
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 2,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.m,
+    borderRadius: radius.m,
+  },
+  // Two rows of two look better than three and one.
+  ofFour: { minWidth: '45%' },
+  shelf: { height: GLYPH.most, justifyContent: 'flex-end' },
+  amount: { ...text.strong, textAlign: 'center' },
+  label: { ...text.label, maxWidth: '100%', textAlign: 'center', color: colors.text.secondary },
+});
+
+/** A drink's sizes, each drawn to scale. */
+export default function SizeTiles({
+  drink,
+  sizes,
+  formats,
+  onPress,
+}: Props): ReactNode {
+  const { glyph, color } = DRINKS[drink];
+  const largest = Math.max(...sizes.map(({ volumeMl }) => volumeMl));
+  const ground = { backgroundColor: `${color}14` };
+  return (
+    <View style={styles.tiles}>
+      {sizes.map(size => {
+        const amount = formats.volume(size.volumeMl);
+        const scaled = GLYPH.most * Math.sqrt(size.volumeMl / largest);
+        return (
+          <Tappable
+            key={size.id}
+            aria-label={`${size.label}, ${amount}`}
+            onPress={() => onPress(size)}
+            style={[styles.tile, ground, sizes.length === 4 && styles.ofFour]}
+          >
+            <View style={styles.shelf}>
+              <Glyph
+                name={glyph}
+                color={color}
+                size={Math.max(GLYPH.least, Math.round(scaled))}
+              />
+            </View>
+            <Text style={styles.amount}>{amount}</Text>
+            <Text style={styles.label}>{size.label}</Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState, type ReactNode } from 'react';
+import Card from '../../components/Card';
+import DrinkGrid from '../../components/water/DrinkGrid';
+import useFormats from '../../context/useFormats';
+import type { DrinkKey } from '../../core/models/drinks';
+import { hapticTick } from '../../utils/haptics';
+import useAppNavigation from '../useAppNavigation';
+import RecentServings from './RecentServings';
+import SizesSheet from './SizesSheet';
+
+type Props = { earlierDay: string | undefined };
+
+export default function AddDrink({ earlierDay }: Props): ReactNode {
+  const navigation = useAppNavigation();
+  const formats = useFormats();
+  // The sheet keeps the day for which it was opened, though midnight moves the tab on.
+  const [opened, setOpened] = useState<Props & { drink: DrinkKey }>();
+  const editSizes = (drink: DrinkKey): void => {
+    setOpened(undefined);
+    navigation.navigate('DrinkSizes', { drink });
+  };
+  return (
+    <Card
+      title={earlierDay ? `Add to ${formats.day(earlierDay)}` : 'Add a drink'}
+    >
+      <RecentServings earlierDay={earlierDay} />
+      <DrinkGrid
+        onPress={drink => setOpened({ drink, earlierDay })}
+        onLongPress={drink => {
+          hapticTick();
+          editSizes(drink);
+        }}
+      />
+      {opened && (
+        <SizesSheet
+          {...opened}
+          onEdit={() => editSizes(opened.drink)}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,101 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import Card from '../../components/Card';
+import GoalBars from '../../components/charts/GoalBars';
+import GlyphButton from '../../components/GlyphButton';
+import ListRow from '../../components/ListRow';
+import { dayWords, totalWords } from '../../components/water/words';
+import useFormats from '../../context/useFormats';
+import { shiftDate } from '../../core/data/calendar';
+import { fromStored } from '../../core/data/units';
+import type { DayProgress } from '../../core/data/waterGoal';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors/device';
+import { showWaterDay } from '../../store/water';
+import { space } from '../../styles/theme';
+import useAppNavigation from '../useAppNavigation';
+
+type Props = {
+  days: DayProgress[];
+  chosen: string;
+  onChoose: (date: string) => void;
+  summary: string;
+};
+
+const WEEK = 7;
+
+const styles = StyleSheet.create({
+  chart: { padding: space.l, paddingTop: 0 },
+});
+
+/** A bar for each day, over a row that reads out the chosen one and opens its log. */
+export default function DayBars({
+  days,
+  chosen,
+  onChoose,
+  summary,
+}: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const formats = useFormats();
+  const today = useAppSelector(selectToday);
+  const weekday = useMemo(() => formats.dateAs({ weekday: 'short' }), [formats]);
+  const bars = useMemo(() => {
+    const labelOf = (date: string, index: number): string | undefined => {
+      if (days.length === WEEK) return weekday(date);
+      return index % WEEK === 0 ? String(index + 1) : undefined;
+    };
+    return days.map(({ date, totalMl, goalMl, met }, index) => ({
+      value: fromStored(totalMl, formats.volumeUnit),
+      goal: fromStored(goalMl, formats.volumeUnit),
+      met,
+      label: labelOf(date, index),
+    }));
+  }, [days, formats, weekday]);
+  const chooseBar = useLatestCallback((index: number) =>
+    onChoose(days[index]?.date ?? chosen),
+  );
+  const index = days.findIndex(({ date }) => date === chosen);
+  const day = days[index];
+  const title = dayWords(chosen, today, formats);
+
+  return (
+    <Card flush title={`Each day, in ${formats.volumeUnit}`}>
+      <View style={styles.chart}>
+        <GoalBars
+          bars={bars}
+          chosen={index}
+          onChoose={chooseBar}
+          summary={summary}
+        />
+      </View>
+      {day && (
+        <ListRow
+          title={title}
+          detail={`${totalWords(day, formats)} · Open the log`}
+          name={`${title}, ${totalWords(day, formats)}. Open the log`}
+          onPress={() => {
+            dispatch(showWaterDay(chosen));
+            navigation.goBack();
+          }}
+          controls={
+            <>
+              <GlyphButton
+                name="Previous day"
+                glyph="chevron-left"
+                onPress={() => onChoose(shiftDate(chosen, -1))}
+              />
+              <GlyphButton
+                name="Next day"
+                glyph="chevron-right"
+                disabled={chosen === today}
+                onPress={() => onChoose(shiftDate(chosen, 1))}
+              />
+            </>
+          }
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import BlueCard from '../../components/water/BlueCard';
+import Pill from '../../components/water/Pill';
+import Ring from '../../components/water/Ring';
+import Stepper from '../../components/water/Stepper';
+import Total from '../../components/water/Total';
+import { dayWords, standingWords } from '../../components/water/words';
+import useFormats from '../../context/useFormats';
+import { shiftDate } from '../../core/data/calendar';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors/device';
+import { selectProgressOn } from '../../store/selectors/water';
+import { showWaterDay } from '../../store/water';
+import { layout, space } from '../../styles/theme';
+import useAppNavigation from '../useAppNavigation';
+import GoalSheet from './GoalSheet';
+
+type Props = { date: string };
+
+const styles = StyleSheet.create({
+  pills: { ...layout.wrap, rowGap: 0, marginTop: space.xs },
+});
+
+/** One day's total against its goal. */
+export default function DayCard({ date }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const formats = useFormats();
+  const today = useAppSelector(selectToday);
+  const day = useAppSelector(state => selectProgressOn(state, date));
+  const [settingGoal, setSettingGoal] = useState(false);
+  return (
+    <BlueCard
+      head={
+        <Stepper
+          label={dayWords(date, today, formats)}
+          step="day"
+          atEnd={date === today}
+          onStep={days => dispatch(showWaterDay(shiftDate(date, days)))}
+        />
+      }
+      ring={<Ring percent={day.percent} size={116} tone="onBlue" />}
+      figure={<Total onBlue day={day} formats={formats} />}
+      line={standingWords(day, today, formats)}
+    >
+      <View style={styles.pills}>
+        <Pill
+          label="History"
+          glyph="chart-bar"
+          onPress={() => navigation.navigate('WaterHistory')}
+        />
+        {date === today ? (
+          <Pill
+            label="Goal"
+            name="Change the goal"
+            glyph="flag-variant"
+            onPress={() => setSettingGoal(true)}
+          />
+        ) : (
+          <Pill
+            label="Today"
+            name="Back to today"
+            glyph="calendar-today"
+            onPress={() => dispatch(showWaterDay())}
+          />
+        )}
+      </View>
+      {settingGoal && <GoalSheet onClose={() => setSettingGoal(false)} />}
+    </BlueCard>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import Card from '../../components/Card';
+import { showFailure, showToast } from '../../components/toast';
+import DrinkRow from '../../components/water/DrinkRow';
+import { servingWords } from '../../components/water/words';
+import useFormats from '../../context/useFormats';
+import type { DrinkLog } from '../../core/models/drinks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectDrinksOn } from '../../store/selectors/water';
+import { deleteDrink, restoreDrink } from '../../store/water';
+import { space, text } from '../../styles/theme';
+import { counted } from '../../utils/formats';
+import DrinkSheet from './DrinkSheet';
+
+type Props = { date: string; isToday: boolean };
+
+const styles = StyleSheet.create({
+  empty: { ...text.muted, padding: space.l, paddingTop: 0 },
+});
+
+export default function DayLog({ date, isToday }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const formats = useFormats();
+  const logs = useAppSelector(state => selectDrinksOn(state, date));
+  const [editing, setEditing] = useState<DrinkLog>();
+  const remove = useLatestCallback((log: DrinkLog) => {
+    setEditing(undefined);
+    dispatch(deleteDrink(log))
+      .then(() =>
+        showToast(`Deleted ${servingWords(log, formats)}`, () =>
+          dispatch(restoreDrink(log)),
+        ),
+      )
+      .catch(showFailure);
+  });
+
+  return (
+    <Card
+      flush
+      title={isToday ? 'Today’s log' : `Log of ${formats.day(date)}`}
+      action={
+        logs.length > 0 && (
+          <Text style={text.muted}>{counted(logs.length, 'drink')}</Text>
+        )
+      }
+    >
+      {logs.map(log => (
+        <DrinkRow
+          key={log.id}
+          {...log}
+          formats={formats}
+          onEdit={setEditing}
+          onDelete={remove}
+        />
+      ))}
+      {logs.length === 0 && (
+        <Text style={styles.empty}>
+          {isToday
+            ? 'No drinks yet. Tap one above to log it, or hold it to edit its sizes.'
+            : 'No drinks on this day. Tap one above to add what you forgot.'}
+        </Text>
+      )}
+      {editing && (
+        <DrinkSheet
+          log={editing}
+          onDelete={() => remove(editing)}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </Card>
+  );
+}

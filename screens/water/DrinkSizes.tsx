@@ -1,0 +1,108 @@
+import { useState, type ReactNode } from 'react';
+import { Text } from 'react-native';
+import { ask } from '../../components/ask';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import GlyphButton from '../../components/GlyphButton';
+import ListRow from '../../components/ListRow';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import { showFailure, showToast } from '../../components/toast';
+import DRINKS from '../../components/water/drinks';
+import useFormats from '../../context/useFormats';
+import {
+  hasOnlyDefaults,
+  LAST_SIZE,
+  SIZES_FULL,
+  sizesOf,
+} from '../../core/data/sizes';
+import type { DrinkSize } from '../../core/models/drinks';
+import LIMITS from '../../core/models/limits';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSizeSources } from '../../store/selectors/water';
+import { deleteSize, restoreDefaultSizes, saveSize } from '../../store/water';
+import { colors, text } from '../../styles/theme';
+import type { ScreenProps } from '../routes';
+import SizeFormSheet from './SizeFormSheet';
+
+export default function DrinkSizes({
+  route,
+}: ScreenProps<'DrinkSizes'>): ReactNode {
+  const { drink } = route.params;
+  const { name, glyph, color } = DRINKS[drink];
+  const dispatch = useAppDispatch();
+  const formats = useFormats();
+  const source = useAppSelector(selectSizeSources)(drink);
+  const sizes = sizesOf(source);
+  const full = sizes.length >= LIMITS.sizesPerDrink;
+  const [form, setForm] = useState<{ size?: DrinkSize }>();
+
+  const remove = async (size: DrinkSize): Promise<void> => {
+    await dispatch(deleteSize(drink, size.id));
+    showToast(`Deleted ${size.label}`, () => dispatch(saveSize(drink, size)));
+  };
+  const restore = async (): Promise<void> => {
+    const agreed = await ask({
+      title: 'Restore the default sizes?',
+      message: `Your own sizes for ${name} will go. Drinks already logged stay as they are.`,
+      yes: 'Restore',
+      destructive: true,
+    });
+    if (agreed) await dispatch(restoreDefaultSizes(drink));
+  };
+
+  return (
+    <Page>
+      <Card flush>
+        {sizes.map(size => {
+          const volume = formats.volume(size.volumeMl);
+          return (
+            <ListRow
+              key={size.id}
+              glyph={glyph}
+              color={color}
+              title={size.label}
+              figure={volume}
+              name={`Edit ${size.label}, ${volume}`}
+              onPress={() => setForm({ size })}
+              controls={
+                <GlyphButton
+                  name={`Delete ${size.label}, ${volume}`}
+                  glyph="trash-can-outline"
+                  color={colors.text.muted}
+                  disabled={sizes.length === 1}
+                  onPress={() => remove(size).catch(showFailure)}
+                />
+              }
+            />
+          );
+        })}
+      </Card>
+      <Text style={text.muted}>
+        Tap a size to change it. Drinks already logged never change.
+      </Text>
+      {sizes.length === 1 && <Notice message={LAST_SIZE} />}
+      {full && <Notice message={SIZES_FULL} />}
+      <Button
+        label="Add size"
+        glyph="plus"
+        disabled={full}
+        onPress={() => setForm({})}
+      />
+      {!hasOnlyDefaults(source) && (
+        <Button
+          kind="link"
+          label="Restore the defaults"
+          onPress={() => restore().catch(showFailure)}
+        />
+      )}
+      {form && (
+        <SizeFormSheet
+          drink={drink}
+          size={form.size}
+          onClose={() => setForm(undefined)}
+        />
+      )}
+    </Page>
+  );
+}

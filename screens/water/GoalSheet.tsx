@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Text } from 'react-native';
+import { z } from 'zod';
+import Button from '../../components/Button';
+import TextField from '../../components/forms/TextField';
+import useSavingForm from '../../components/forms/useSavingForm';
+import Notice from '../../components/Notice';
+import Segments from '../../components/Segments';
+import LIMITS from '../../core/models/limits';
+import type { VolumeUnit } from '../../core/models/settings';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/selectors/settings';
+import { setWaterGoal } from '../../store/water';
+import { text } from '../../styles/theme';
+import FormSheet from './FormSheet';
+import useVolumeField from './useVolumeField';
+
+type Props = { onClose: () => void };
+
+const COMMON_GOALS: Record<VolumeUnit, string[]> = {
+  ml: ['1500', '2000', '2500', '3000'],
+  oz: ['48', '64', '80', '96'],
+};
+
+export default function GoalSheet({ onClose }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const { waterGoalMl } = useAppSelector(selectSettings);
+  const goal = useVolumeField(LIMITS.waterGoalMl, waterGoalMl);
+  const form = useSavingForm({
+    schema: z.object({ goalMl: goal.schema }),
+    initial: { goalMl: goal.initial },
+    save: async ({ goalMl }) => {
+      if (goalMl !== waterGoalMl) await dispatch(setWaterGoal(goalMl));
+      onClose();
+    },
+  });
+  const typed = useWatch({ control: form.control, name: 'goalMl' });
+
+  return (
+    <FormSheet
+      title="Daily water goal"
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <Segments
+        name="Common goals"
+        options={COMMON_GOALS[goal.props.unit].map(value => ({
+          value,
+          label: `${value} ${goal.props.unit}`,
+        }))}
+        value={typed}
+        onChange={value =>
+          form.setValue('goalMl', value, {
+            shouldDirty: true,
+            shouldValidate: true,
+          })
+        }
+      />
+      <TextField
+        {...goal.props}
+        control={form.control}
+        name="goalMl"
+        label="Goal"
+        onSubmitEditing={form.submit}
+      />
+      <Text style={text.muted}>
+        It counts from today. Earlier days keep the goal that they had.
+      </Text>
+      <Notice tone="error" message={form.problem} />
+      <Button label="Save" busy={form.busy} onPress={form.submit} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { showFailure } from '../../components/toast';
+import ServingButton from '../../components/water/ServingButton';
+import useFormats from '../../context/useFormats';
+import { servingKey } from '../../core/data/drinkLog';
+import { DRINK_KEYS } from '../../core/models/drinks';
+import { space } from '../../styles/theme';
+import useDrinkLogger from './useDrinkLogger';
+import useRecentServings from './useRecentServings';
+
+type Props = { earlierDay: string | undefined };
+
+const styles = StyleSheet.create({
+  servings: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+});
+
+export default function RecentServings({ earlierDay }: Props): ReactNode {
+  const formats = useFormats();
+  const log = useDrinkLogger();
+  // In the grid's order, not by time, so that a button stays under the finger for a second tap.
+  const servings = [...useRecentServings()].sort(
+    (a, b) =>
+      DRINK_KEYS.indexOf(a.iconId) - DRINK_KEYS.indexOf(b.iconId) ||
+      a.volumeMl - b.volumeMl,
+  );
+  if (servings.length === 0) return null;
+  return (
+    <View role="group" aria-label="Recent drinks" style={styles.servings}>
+      {servings.map(serving => (
+        <ServingButton
+          key={servingKey(serving)}
+          serving={serving}
+          formats={formats}
+          onPress={() => log(serving, earlierDay).catch(showFailure)}
+        />
+      ))}
+    </View>
+  );
+}

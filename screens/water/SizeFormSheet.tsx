@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import Button from '../../components/Button';
+import TextField from '../../components/forms/TextField';
+import useSavingForm from '../../components/forms/useSavingForm';
+import Notice from '../../components/Notice';
+import DrinkCircle from '../../components/water/DrinkCircle';
+import {
+  drinkSizeSchema,
+  type DrinkKey,
+  type DrinkSize,
+} from '../../core/models/drinks';
+import LIMITS from '../../core/models/limits';
+import { useAppDispatch } from '../../store/hooks';
+import { saveSize } from '../../store/water';
+import FormSheet from './FormSheet';
+import useVolumeField from './useVolumeField';
+
+type Props = {
+  drink: DrinkKey;
+  /** Without one, the form adds a size. */
+  size?: DrinkSize;
+  onClose: () => void;
+};
+
+export default function SizeFormSheet({
+  drink,
+  size,
+  onClose,
+}: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const volume = useVolumeField(LIMITS.drinkMl, size?.volumeMl);
+  const form = useSavingForm({
+    schema: z.object({
+      label: drinkSizeSchema.shape.label,
+      volumeMl: volume.schema,
+    }),
+    initial: { label: size?.label ?? '', volumeMl: volume.initial },
+    save: fields =>
+      dispatch(saveSize(drink, { ...fields, id: size?.id })).then(onClose),
+  });
+  return (
+    <FormSheet
+      title={size ? 'Edit size' : 'New size'}
+      icon={<DrinkCircle drink={drink} />}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="label"
+        label="Name"
+        hint={`Up to ${LIMITS.sizeLabelLength} characters, such as “Desk mug”`}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('volumeMl')}
+      />
+      <TextField
+        {...volume.props}
+        control={form.control}
+        name="volumeMl"
+        label="Volume"
+        onSubmitEditing={form.submit}
+      />
+      <Notice tone="error" message={form.problem} />
+      <Button label="Save" busy={form.busy} onPress={form.submit} />
+    </FormSheet>
+  );
+}

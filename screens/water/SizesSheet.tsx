@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import Button from '../../components/Button';
+import { mayDiscard } from '../../components/forms/discarding';
+import TextField from '../../components/forms/TextField';
+import useSavingForm from '../../components/forms/useSavingForm';
+import Notice from '../../components/Notice';
+import { showFailure } from '../../components/toast';
+import DrinkCircle from '../../components/water/DrinkCircle';
+import DRINKS from '../../components/water/drinks';
+import SizeTiles from '../../components/water/SizeTiles';
+import { dayWords } from '../../components/water/words';
+import useFormats from '../../context/useFormats';
+import { sizesOf } from '../../core/data/sizes';
+import type { DrinkKey } from '../../core/models/drinks';
+import LIMITS from '../../core/models/limits';
+import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors/device';
+import { selectSizeSources } from '../../store/selectors/water';
+import FormSheet from './FormSheet';
+import useDrinkLogger from './useDrinkLogger';
+import useVolumeField from './useVolumeField';
+
+type Props = {
+  drink: DrinkKey;
+  earlierDay: string | undefined;
+  onEdit: () => void;
+  onClose: () => void;
+};
+
+/** Logs one of a drink's sizes, or an amount that is not kept as a size. */
+export default function SizesSheet({
+  drink,
+  earlierDay,
+  onEdit,
+  onClose,
+}: Props): ReactNode {
+  const formats = useFormats();
+  const today = useAppSelector(selectToday);
+  const sizes = sizesOf(useAppSelector(selectSizeSources)(drink));
+  const logServing = useDrinkLogger();
+  const log = (volumeMl: number): Promise<void> =>
+    logServing({ iconId: drink, volumeMl }, earlierDay);
+  const amount = useVolumeField(LIMITS.drinkMl);
+  const form = useSavingForm({
+    schema: z.object({ volumeMl: amount.schema }),
+    initial: { volumeMl: amount.initial },
+    save: ({ volumeMl }) => log(volumeMl).then(onClose),
+  });
+  const { isDirty } = form.formState;
+
+  return (
+    <FormSheet
+      title={DRINKS[drink].name}
+      icon={<DrinkCircle drink={drink} />}
+      action={
+        <Button
+          kind="link"
+          label="Edit"
+          name="Edit sizes"
+          onPress={async () => (await mayDiscard(isDirty)) && onEdit()}
+        />
+      }
+      dirty={isDirty}
+      onClose={onClose}
+    >
+      <Notice
+        message={
+          earlierDay && `Adding to: ${dayWords(earlierDay, today, formats)}`
+        }
+      />
+      <SizeTiles
+        drink={drink}
+        sizes={sizes}
+        formats={formats}
+        onPress={({ volumeMl }) => {
+          // Closing first leaves nothing for a second tap to hit.
+          onClose();
+          log(volumeMl).catch(showFailure);
+        }}
+      />
+      <TextField
+        {...amount.props}
+        control={form.control}
+        name="volumeMl"
+        label="Other amount"
+        onSubmitEditing={form.submit}
+      />
+      <Notice tone="error" message={form.problem} />
+      <Button
+        kind="secondary"
+        label="Log this amount"
+        busy={form.busy}
+        onPress={form.submit}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Glyph from '../../components/icons/Glyph';
+import Tappable from '../../components/Tappable';
+import { showFailure } from '../../components/toast';
+import Ring from '../../components/water/Ring';
+import ServingButton from '../../components/water/ServingButton';
+import Total from '../../components/water/Total';
+import { standingWords, totalWords } from '../../components/water/words';
+import useFormats from '../../context/useFormats';
+import { sizesOf } from '../../core/data/sizes';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors/device';
+import {
+  selectProgressOn,
+  selectSizeSources,
+} from '../../store/selectors/water';
+import { showWaterDay } from '../../store/water';
+import { colors, layout, space, text } from '../../styles/theme';
+import useAppNavigation from '../useAppNavigation';
+import useDrinkLogger from './useDrinkLogger';
+import useRecentServings from './useRecentServings';
+
+const styles = StyleSheet.create({
+  card: { ...layout.card, gap: space.m },
+  summary: { ...layout.wrap, flex: 1, columnGap: space.l },
+  words: { flexShrink: 1 },
+});
+
+export default function TodayRing(): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const formats = useFormats();
+  const log = useDrinkLogger();
+  const today = useAppSelector(selectToday);
+  const day = useAppSelector(state => selectProgressOn(state, today));
+  const [glass] = sizesOf(useAppSelector(selectSizeSources)('water'));
+  const serving =
+    useRecentServings()[0] ??
+    (glass && { iconId: 'water' as const, volumeMl: glass.volumeMl });
+  const standing = standingWords(day, today, formats);
+
+  return (
+    <View style={styles.card}>
+      <Tappable
+        aria-label={`Water today: ${totalWords(day, formats)}, ${standing}`}
+        style={layout.row}
+        onPress={() => {
+          dispatch(showWaterDay());
+          navigation.navigate('Tabs', { screen: 'Water' });
+        }}
+      >
+        <View style={styles.summary}>
+          <Ring percent={day.percent} size={80} tone="onWhite" />
+          <View style={styles.words}>
+            <Text style={text.label}>Water</Text>
+            <Total day={day} formats={formats} />
+            <Text style={text.muted}>{standing}</Text>
+          </View>
+        </View>
+        <Glyph name="chevron-right" color={colors.text.muted} />
+      </Tappable>
+      {serving && (
+        <ServingButton
+          serving={serving}
+          formats={formats}
+          onPress={() => log(serving).catch(showFailure)}
+        />
+      )}
+    </View>
+  );
+}

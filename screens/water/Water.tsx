@@ -1,0 +1,41 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useEffect, type ReactNode } from 'react';
+import Page from '../../components/Page';
+import { shiftDate } from '../../core/data/calendar';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useDays,
+  useRefresh,
+} from '../../store/hooks';
+import { selectToday } from '../../store/selectors/device';
+import { selectEarlierDay } from '../../store/selectors/water';
+import { showWaterDay } from '../../store/water';
+import type { TabRoutes } from '../routes';
+import AddDrink from './AddDrink';
+import DayCard from './DayCard';
+import DayLog from './DayLog';
+
+type Props = BottomTabScreenProps<TabRoutes, 'Water'>;
+
+export default function Water({ navigation }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const refresh = useRefresh();
+  const today = useAppSelector(selectToday);
+  const earlierDay = useAppSelector(selectEarlierDay);
+  const date = earlierDay ?? today;
+  // The day before is read ahead, so that a step back never shows as empty first.
+  useDays('drinkLog', shiftDate(date, -1), date);
+  // Whoever comes back to the tab expects today, and would log on the wrong day.
+  useEffect(
+    () => navigation.addListener('tabPress', () => dispatch(showWaterDay())),
+    [dispatch, navigation],
+  );
+  return (
+    <Page refresh={refresh}>
+      <DayCard date={date} />
+      <AddDrink earlierDay={earlierDay} />
+      <DayLog date={date} isToday={date === today} />
+    </Page>
+  );
+}

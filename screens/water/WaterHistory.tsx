@@ -1,0 +1,101 @@
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import Page from '../../components/Page';
+import Segments from '../../components/Segments';
+import BlueCard from '../../components/water/BlueCard';
+import Shares from '../../components/water/Shares';
+import Stepper from '../../components/water/Stepper';
+import { rangeWords } from '../../components/water/words';
+import useFormats from '../../context/useFormats';
+import { shiftDate } from '../../core/data/calendar';
+import {
+  rangeAround,
+  summarise,
+  type DrinkShare,
+  type Span,
+} from '../../core/data/waterHistory';
+import { useAppSelector, useDays } from '../../store/hooks';
+import { selectToday } from '../../store/selectors/device';
+import { liveIn } from '../../store/selectors/records';
+import { selectSettings } from '../../store/selectors/settings';
+import { selectDrinkShards } from '../../store/selectors/water';
+import { colors, text } from '../../styles/theme';
+import { counted } from '../../utils/formats';
+import DayBars from './DayBars';
+import StreakCards from './StreakCards';
+
+const SPANS = [
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+] as const;
+
+const NO_SHARES: DrinkShare[] = [];
+
+const styles = StyleSheet.create({
+  figure: { ...text.figure, color: colors.onColor },
+});
+
+export default function WaterHistory(): ReactNode {
+  const formats = useFormats();
+  const settings = useAppSelector(selectSettings);
+  const today = useAppSelector(selectToday);
+  const [span, setSpan] = useState<Span>('week');
+  const [picked, setPicked] = useState<string>();
+  const chosen = picked && picked < today ? picked : today;
+  const { from, to } = rangeAround(chosen, span, formats.locale.firstWeekday);
+
+  const loaded = useDays('drinkLog', from, to);
+  const shards = useAppSelector(
+    state => selectDrinkShards(state, { from, to }),
+    shallowEqual,
+  );
+  const summary = useMemo(
+    () =>
+      summarise(
+        shards.flatMap(entries => liveIn(entries, 'drinkLog')),
+        { from, to },
+        settings,
+      ),
+    [shards, from, to, settings],
+  );
+  // The list starts below the screen's edge, so it can follow the rest.
+  const shares = useDeferredValue(summary.shares, NO_SHARES);
+  const { loggedDays, metDays, averageMl, days } = summary;
+  const label = rangeWords({ from, to }, span, today, formats);
+  const standing =
+    loggedDays > 0
+      ? `Goal met on ${metDays} of ${counted(loggedDays, 'logged day')}`
+      : `No drinks logged in this ${span}`;
+
+  return (
+    <Page>
+      <Segments name="Period" options={SPANS} value={span} onChange={setSpan} />
+      <BlueCard
+        head={
+          <Stepper
+            label={label}
+            step={span}
+            atEnd={to >= today}
+            onStep={way => setPicked(shiftDate(way < 0 ? from : to, way))}
+          />
+        }
+        title="Daily average"
+        figure={
+          <Text style={styles.figure}>
+            {loaded && loggedDays > 0 ? formats.volume(averageMl) : '–'}
+          </Text>
+        }
+        line={loaded ? standing : 'Loading…'}
+      />
+      <StreakCards />
+      <DayBars
+        days={days}
+        chosen={chosen}
+        onChoose={setPicked}
+        summary={`Bar chart of daily totals, ${label}. ${standing}.`}
+      />
+      {shares.length > 0 && <Shares shares={shares} formats={formats} />}
+    </Page>
+  );
+}

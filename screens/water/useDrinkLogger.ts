@@ -1,0 +1,25 @@
+import { showToast } from '../../components/toast';
+import { dayWords, servingWords } from '../../components/water/words';
+import useFormats from '../../context/useFormats';
+import type { Serving } from '../../core/data/drinkLog';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors/device';
+import { deleteDrink, logDrink } from '../../store/water';
+import { hapticSaved } from '../../utils/haptics';
+
+type Logger = (serving: Serving, earlierDay?: string) => Promise<void>;
+
+/** Logs a drink and, once it is saved, confirms with a haptic and an Undo. It rejects if it was not. */
+export default function useDrinkLogger(): Logger {
+  const dispatch = useAppDispatch();
+  const formats = useFormats();
+  const today = useAppSelector(selectToday);
+  return async (serving, earlierDay) => {
+    const logged = await dispatch(logDrink(serving, earlierDay));
+    const day = earlierDay ? ` · ${dayWords(earlierDay, today, formats)}` : '';
+    hapticSaved();
+    showToast(`Logged ${servingWords(serving, formats)}${day}`, () =>
+      dispatch(deleteDrink(logged)),
+    );
+  };
+}

@@ -1,0 +1,10 @@
+import type { Serving } from '../../core/data/drinkLog';
+import { useAppSelector, useLoad } from '../../store/hooks';
+import { selectRecentServings } from '../../store/selectors/water';
+import { loadRecentDrinks } from '../../store/water';
+
+/** The last few drink-and-size pairs, newest first. */
+export default function useRecentServings(): Serving[] {
+  useLoad(loadRecentDrinks, '');
+  return useAppSelector(selectRecentServings);
+}

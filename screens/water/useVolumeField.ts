@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import type { z } from 'zod';
+import useFormats from '../../context/useFormats';
+import { amountSchema, toFieldText } from '../../core/data/amounts';
+import { shownRange } from '../../core/data/units';
+import type { VolumeUnit } from '../../core/models/settings';
+
+type VolumeField = {
+  schema: z.ZodType<number, string>;
+  initial: string;
+  props: { unit: VolumeUnit; hint: string; inputMode: 'decimal'; selectTextOnFocus: true };
+};
+
+/** A field for millilitres in the person's unit. It keeps that unit, should a sync change the setting. */
+export default function useVolumeField(
+  range: { min: number; max: number },
+  original?: number,
+): VolumeField {
+  const formats = useFormats();
+  const [field] = useState((): VolumeField => {
+    const { volumeUnit: unit, locale } = formats;
+    const { separators } = locale;
+    const { min, max } = shownRange(range, unit);
+    const [least, most] = [min, max].map(bound =>
+      formats.number(bound, Number(bound % 1 > 0)),
+    );
+    return {
+      schema: amountSchema({ unit, range, separators, original }),
+      initial:
+        original === undefined ? '' : toFieldText(original, unit, separators),
+      props: {
+        unit,
+        hint: `${least} to ${most} ${unit}`,
+        inputMode: 'decimal',
+        selectTextOnFocus: true,
+      },
+    };
+  });
+  return field;
+}
