@@ -10,6 +10,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
+import DRINKS from '../components/water/drinks';
 import { colors, SYSTEM_FONT, text } from '../styles/theme';
 import Account from './account/Account';
 import DeleteAccount from './account/DeleteAccount';
@@ -20,6 +21,8 @@ import Feedback from './settings/Feedback';
 import Paywall from './settings/Paywall';
 import Cloud from './sync/Cloud';
 import TabNavigator from './TabNavigator';
+import DrinkSizes from './water/DrinkSizes';
+import WaterHistory from './water/WaterHistory';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -70,6 +73,19 @@ export default function RootNavigator(): ReactNode {
           name="Cloud"
           component={Cloud}
           options={{ title: 'Cloud sync' }}
+        />
+
+        <Stack.Screen
+          name="DrinkSizes"
+          component={DrinkSizes}
+          options={({ route }) => ({
+            title: `${DRINKS[route.params.drink].name} sizes`,
+          })}
+        />
+        <Stack.Screen
+          name="WaterHistory"
+          component={WaterHistory}
+          options={{ title: 'Water history' }}
         />
 
         <Stack.Screen

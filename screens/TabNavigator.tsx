@@ -5,10 +5,13 @@ import {
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Glyph, { type GlyphName } from '../components/icons/Glyph';
+import { useAppSelector } from '../store/hooks';
+import { selectWaterEnabled } from '../store/selectors/water';
 import { colors, SYSTEM_FONT, text } from '../styles/theme';
 import type { TabRoutes } from './routes';
 import Settings from './settings/Settings';
 import TabHeader from './TabHeader';
+import Water from './water/Water';
 import WeighIns from './weighIns/WeighIns';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -48,6 +51,7 @@ function optionsOf(
 
 export default function TabNavigator(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const waterEnabled = useAppSelector(selectWaterEnabled);
   return (
     <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name, bottom)}>
       {/* Today */}
@@ -56,7 +60,7 @@ export default function TabNavigator(): ReactNode {
 
       <Tab.Screen name="WeighIns" component={WeighIns} />
 
-      {/* Water */}
+      {waterEnabled && <Tab.Screen name="Water" component={Water} />}
 
       <Tab.Screen name="Settings" component={Settings} />
     </Tab.Navigator>

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DrinkKey } from '../core/models/drinks';
 
 export type TabRoutes = {
   Today: undefined;
@@ -13,6 +14,9 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   Cloud: undefined;
+
+  DrinkSizes: { drink: DrinkKey };
+  WaterHistory: undefined;
 
   Account: undefined;
   DeleteAccount: undefined;

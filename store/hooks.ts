@@ -9,7 +9,7 @@ export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
 
 /** A screen cannot show data that it cannot read, so a failed load goes to the error boundary. */
-function useLoad(load: (key: string) => Command, key: string): void {
+export function useLoad(load: (key: string) => Command, key: string): void {
   const dispatch = useAppDispatch();
   const [failure, setFailure] = useState<Error>();
   useEffect(() => {

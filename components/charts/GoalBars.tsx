@@ -54,7 +54,9 @@ export default function GoalBars({
       }));
       return {
         marks: barMarks(bars, chosen, frame),
-        footLabels: slots.flatMap(({ x, label }) => (label ? { x, label } : [])),
+        footLabels: slots.flatMap(({ x, label }) =>
+          label ? { x, label } : [],
+        ),
         overlay: (
           <View aria-hidden style={styles.slots}>
             {slots.map(({ index }) => (

@@ -47,6 +47,12 @@ export function barMarks(bars: Bar[], chosen: number, frame: Frame): Mark[] {
   return [
     band,
     ...boxes,
-    { kind: 'line', runs: [steps], color: BAR_COLORS.goal, width: 1.5, dash: [6, 6] },
+    {
+      kind: 'line',
+      runs: [steps],
+      color: BAR_COLORS.goal,
+      width: 1.5,
+      dash: [6, 6],
+    },
   ];
 }

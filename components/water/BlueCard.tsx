@@ -34,7 +34,7 @@ export default function BlueCard({
       <View style={styles.body}>
         {ring}
         <View style={[styles.words, !ring && styles.alone]}>
-{title !== undefined && <Text style={styles.line}>{title}</Text>}
+          {title !== undefined && <Text style={styles.line}>{title}</Text>}
           {figure}
           <Text style={styles.line}>{line}</Text>
           {children}

@@ -81,7 +81,11 @@ export default function Ring({ percent, size, tone }: Props): ReactNode {
     >
       <View style={[styles.bowl, { width: bowl, height: bowl }]}>
         <Animated.View style={level}>
-          <Svg width={bowl * 2} height={bowl * (1 + CREST)} viewBox="0 0 200 110">
+          <Svg
+            width={bowl * 2}
+            height={bowl * (1 + CREST)}
+            viewBox="0 0 200 110"
+          >
             <Path d={LIQUID} fill={paint.liquid} />
           </Svg>
         </Animated.View>

@@ -34,7 +34,12 @@ const styles = StyleSheet.create({
   ofFour: { minWidth: '45%' },
   shelf: { height: GLYPH.most, justifyContent: 'flex-end' },
   amount: { ...text.strong, textAlign: 'center' },
-  label: { ...text.label, maxWidth: '100%', textAlign: 'center', color: colors.text.secondary },
+  label: {
+    ...text.label,
+    maxWidth: '100%',
+    textAlign: 'center',
+    color: colors.text.secondary,
+  },
 });
 
 /** A drink's sizes, each drawn to scale. */

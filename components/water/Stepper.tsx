@@ -14,7 +14,12 @@ type Props = {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', margin: -space.s },
-  label: { ...text.strong, flex: 1, textAlign: 'center', color: colors.onColor },
+  label: {
+    ...text.strong,
+    flex: 1,
+    textAlign: 'center',
+    color: colors.onColor,
+  },
 });
 
 /** The head of a blue card that steps through days, weeks or months. */
@@ -32,7 +37,12 @@ export default function Stepper({
         color={colors.onColor}
         onPress={() => onStep(-1)}
       />
-      <Text role="heading" aria-level={2} aria-live="polite" style={styles.label}>
+      <Text
+        role="heading"
+        aria-level={2}
+        aria-live="polite"
+        style={styles.label}
+      >
         {label}
       </Text>
       <GlyphButton

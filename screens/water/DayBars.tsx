@@ -40,7 +40,10 @@ export default function DayBars({
   const navigation = useAppNavigation();
   const formats = useFormats();
   const today = useAppSelector(selectToday);
-  const weekday = useMemo(() => formats.dateAs({ weekday: 'short' }), [formats]);
+  const weekday = useMemo(
+    () => formats.dateAs({ weekday: 'short' }),
+    [formats],
+  );
   const bars = useMemo(() => {
     const labelOf = (date: string, index: number): string | undefined => {
       if (days.length === WEEK) return weekday(date);

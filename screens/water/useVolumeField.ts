@@ -8,7 +8,12 @@ import type { VolumeUnit } from '../../core/models/settings';
 type VolumeField = {
   schema: z.ZodType<number, string>;
   initial: string;
-  props: { unit: VolumeUnit; hint: string; inputMode: 'decimal'; selectTextOnFocus: true };
+  props: {
+    unit: VolumeUnit;
+    hint: string;
+    inputMode: 'decimal';
+    selectTextOnFocus: true;
+  };
 };
 
 /** A field for millilitres in the person's unit. It keeps that unit, should a sync change the setting. */

@@ -62,18 +62,26 @@ export function findClippedText(page: Page): Promise<string[]> {
         if (!freeX && pastX && overflowX !== 'visible') return true;
         if (!freeY && pastY && overflowY !== 'visible') return true;
       }
-      return !freeX && (text.left < -SLACK || text.right > window.innerWidth + SLACK);
+      return (
+        !freeX && (text.left < -SLACK || text.right > window.innerWidth + SLACK)
+      );
     };
 
     const clipped: string[] = [];
-    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    const texts = document.createTreeWalker(
+      document.body,
+      NodeFilter.SHOW_TEXT,
+    );
     while (texts.nextNode()) {
       const { parentElement: owner, textContent } = texts.currentNode;
       const range = document.createRange();
       range.selectNode(texts.currentNode);
       if (
         textContent?.trim() &&
-        owner?.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
+        owner?.checkVisibility({
+          opacityProperty: true,
+          visibilityProperty: true,
+        }) &&
         isCut(range.getBoundingClientRect(), owner)
       )
         clipped.push(textContent);
@@ -93,7 +101,9 @@ export async function expectNothingClipped(page: Page, name: string) {
       .poll(() => findClippedText(page), { message: label })
       .toEqual([]);
     if (process.env.SCREENSHOTS)
-      await page.screenshot({ path: `${process.env.SCREENSHOTS}/${label}.png` });
+      await page.screenshot({
+        path: `${process.env.SCREENSHOTS}/${label}.png`,
+      });
   };
   for (const width of WIDTHS) {
     await page.setViewportSize({ width, height: before.height });
