@@ -13,7 +13,7 @@ export type Bar = {
 export const BAR_COLORS = {
   met: colors.fill.blue,
   unmet: '#8AB4F8',
-  goal: colors.fill.green,
+  goal: colors.fill.black,
 };
 
 const WIDEST = 28;

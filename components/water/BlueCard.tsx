@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { colors, layout, space, text } from '../../styles/theme';
 
 type Props = {
@@ -11,10 +11,13 @@ type Props = {
   children?: ReactNode;
 };
 
+const WORDS_WIDTH = 160;
+
 const styles = StyleSheet.create({
   card: { ...layout.card, gap: space.m, backgroundColor: colors.fill.blue },
-  body: { ...layout.wrap, justifyContent: 'center', columnGap: space.l },
-  words: { flexGrow: 1, flexShrink: 1, maxWidth: 280, gap: 2 },
+  body: { ...layout.wrap, justifyContent: 'center', columnGap: space.m },
+  words: { flexGrow: 1, flexShrink: 1, minWidth: 'auto', gap: 2 },
+  beside: { maxWidth: 280, paddingLeft: space.xs },
   alone: { alignItems: 'center' },
   line: { ...text.label, color: colors.onColor },
 });
@@ -28,12 +31,14 @@ export default function BlueCard({
   line,
   children,
 }: Props): ReactNode {
+  // Only the text size moves the words under the ring, so no drink shifts the page.
+  const basis = { flexBasis: WORDS_WIDTH * useWindowDimensions().fontScale };
   return (
     <View style={styles.card}>
       {head}
       <View style={styles.body}>
         {ring}
-        <View style={[styles.words, !ring && styles.alone]}>
+        <View style={[styles.words, ring ? [styles.beside, basis] : styles.alone]}>
           {title !== undefined && <Text style={styles.line}>{title}</Text>}
           {figure}
           <Text style={styles.line}>{line}</Text>

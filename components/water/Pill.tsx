@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     borderRadius: radius.round,
-    paddingHorizontal: space.m,
+    paddingHorizontal: 10,
     paddingVertical: space.s,
     backgroundColor: colors.fill.darkBlue,
   },

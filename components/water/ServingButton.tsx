@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
   button: {
     ...layout.row,
     flexGrow: 1,
-    minWidth: '45%',
+    minWidth: '48%',
     maxWidth: '100%',
     gap: space.s,
     padding: space.s,

@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: '31.4%',
     maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'flex-start',
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.m,
   },
   // Two rows of two look better than three and one.
-  ofFour: { minWidth: '45%' },
+  ofFour: { minWidth: '48%' },
   shelf: { height: GLYPH.most, justifyContent: 'flex-end' },
   amount: { ...text.strong, textAlign: 'center' },
   label: {

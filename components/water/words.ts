@@ -22,8 +22,8 @@ export function standingWords(
   formats: Formats,
 ): string {
   const gap = formats.volume(Math.abs(leftMl));
-  if (met) return leftMl < 0 ? `Goal met, and ${gap} more` : 'Goal met';
-  return date === today ? `${gap} to go` : `${gap} under the goal`;
+  if (met) return leftMl < 0 ? `Goal met, +${gap}` : 'Goal met';
+  return date === today ? `${gap} to go` : `${gap} under goal`;
 }
 
 /** "Today", "Yesterday" or "Mon 2 Mar". A day of another year gets its year. */

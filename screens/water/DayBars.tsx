@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import Card from '../../components/Card';
 import GoalBars from '../../components/charts/GoalBars';
@@ -13,7 +13,7 @@ import type { DayProgress } from '../../core/data/waterGoal';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors/device';
 import { showWaterDay } from '../../store/water';
-import { space } from '../../styles/theme';
+import { colors, space, text } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
 
 type Props = {
@@ -27,6 +27,7 @@ const WEEK = 7;
 
 const styles = StyleSheet.create({
   chart: { padding: space.l, paddingTop: 0 },
+  link: { ...text.label, color: colors.text.blue },
 });
 
 /** A bar for each day, over a row that reads out the chosen one and opens its log. */
@@ -76,7 +77,7 @@ export default function DayBars({
       {day && (
         <ListRow
           title={title}
-          detail={`${totalWords(day, formats)} · Open the log`}
+          detail={totalWords(day, formats)}
           name={`${title}, ${totalWords(day, formats)}. Open the log`}
           onPress={() => {
             dispatch(showWaterDay(chosen));
@@ -97,7 +98,9 @@ export default function DayBars({
               />
             </>
           }
-        />
+        >
+          <Text style={styles.link}>Open the log</Text>
+        </ListRow>
       )}
     </Card>
   );

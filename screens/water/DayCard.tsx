@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import BlueCard from '../../components/water/BlueCard';
 import Pill from '../../components/water/Pill';
 import Ring from '../../components/water/Ring';
@@ -18,8 +18,11 @@ import GoalSheet from './GoalSheet';
 
 type Props = { date: string };
 
+/** The margins, the padding and the words. */
+const BESIDE_RING = 244;
+
 const styles = StyleSheet.create({
-  pills: { ...layout.wrap, rowGap: 0, marginTop: space.xs },
+  pills: { ...layout.wrap, rowGap: 0, columnGap: 6, marginTop: space.xs },
 });
 
 /** One day's total against its goal. */
@@ -29,6 +32,8 @@ export default function DayCard({ date }: Props): ReactNode {
   const formats = useFormats();
   const today = useAppSelector(selectToday);
   const day = useAppSelector(state => selectProgressOn(state, date));
+  const { width } = useWindowDimensions();
+  const ringSize = Math.min(Math.max(width - BESIDE_RING, 72), 116);
   const [settingGoal, setSettingGoal] = useState(false);
   return (
     <BlueCard
@@ -40,7 +45,7 @@ export default function DayCard({ date }: Props): ReactNode {
           onStep={days => dispatch(showWaterDay(shiftDate(date, days)))}
         />
       }
-      ring={<Ring percent={day.percent} size={116} tone="onBlue" />}
+      ring={<Ring percent={day.percent} size={ringSize} tone="onBlue" />}
       figure={<Total onBlue day={day} formats={formats} />}
       line={standingWords(day, today, formats)}
     >
