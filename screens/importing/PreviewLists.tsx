@@ -31,7 +31,7 @@ export default function PreviewLists({ preview }: Props): ReactNode {
           <ListRow
             key={logged.date}
             title={longDate(logged.date)}
-            detail={`Yours: ${withNote(logged)}\nFile: ${withNote(incoming)}`}
+            detail={`Yours: ${withNote(logged)}\nFile: ${incoming.note === logged.note ? weight(incoming.weightKg) : withNote(incoming)}`}
           />
         )}
       />

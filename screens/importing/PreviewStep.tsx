@@ -60,7 +60,7 @@ export default function PreviewStep({
         message={[
           ...(unread > 0
             ? [
-                `${counted(unread, 'row')} could not be read. The reasons are below.`,
+                `${counted(unread, 'row')} could not be read. See “Skipped rows” below.`,
               ]
             : []),
           ...cautions,

@@ -3,6 +3,7 @@ import { shiftDate } from '../../core/data/calendar';
 import { weighIn } from '../support/weighInLog';
 import { openTab, signIn, tap } from './support/app';
 import { expect, test } from './support/fixtures';
+import { expectNothingClipped } from './support/largeText';
 
 const TEN_YEARS = [
   'Date,Weight (lb)',
@@ -75,6 +76,7 @@ test('Undo removes what was added and puts back what was replaced', async ({
   await choose(page, 'data;peso\n01/01/2025;81,5\n13/01/2025;82');
   await page.getByRole('button', { name: /^Kilograms/ }).click();
   await tap(page, 'Replace mine', 'radio');
+  await expectNothingClipped(page, 'import-preview');
   await tap(page, 'Import 2 weigh-ins');
   await expect
     .poll(async () =>

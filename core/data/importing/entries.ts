@@ -1,6 +1,7 @@
 import LIMITS from '../../models/limits';
 import { localDate, localTime, MINUTE_MS } from '../calendar';
 import { byText } from '../lists';
+import { shownRange } from '../units';
 import { isInRange, toKg } from './masses';
 import { fitNote } from './notes';
 import { aside, fault, type Draft } from './rows';
@@ -60,13 +61,14 @@ function settle(
     return { line, ...fault(`The date ${when.date} is in the future.`) };
   const unit = draft.unit ?? answers.unit;
   const weightKg = unit ? toKg(draft.amount, unit) : NaN;
-  const { min, max } = LIMITS.weightKg;
+  const shown = unit === 'lb' || unit === 'st' ? 'lb' : 'kg';
+  const { min, max } = shownRange(LIMITS.weightKg, shown);
   return isInRange(weightKg)
     ? { line, ...when, weightKg, note }
     : {
         line,
         ...fault(
-          `The weight ${quoted(draft.written)} is outside ${min} to ${max} kg.`,
+          `The weight ${quoted(draft.written)} is outside ${min} to ${max} ${shown}.`,
         ),
       };
 }

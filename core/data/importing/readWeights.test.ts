@@ -145,6 +145,7 @@ describe('rows that are not taken', () => {
         '2099-01-01,80,,',
         '2025-01-07,80,5,,',
         '2025-01-08;80',
+        '2025-01-09,,,',
       ].join('\n'),
     );
     expect(outcome.entries).toHaveLength(1);
@@ -159,6 +160,7 @@ describe('rows that are not taken', () => {
       '12 The date 2099-01-01 is in the future.',
       '13 “80,5” may be one weight or two cells. Write it with a point.',
       '14 “2025-01-08;80” is not a date and a weight in separate cells.',
+      '15 The row has no weight.',
     ]);
   });
 
@@ -186,6 +188,12 @@ describe('rows that are not taken', () => {
         'Date,kg\n2025-01-01,80\n\nRuoka\nMilloin,Kalorit\n2025-01-02,185',
       ),
     ).toEqual(['2025-01-01 80']);
+  });
+
+  test('a date that heads a group is no skipped row, and a range is in the file’s unit', () => {
+    expect(reasons(readText('Time,lb\n2025-01-02\n7:00,180\n8:00,44'))).toEqual(
+      ['4 The weight “44” is outside 44.1 to 881.8 lb.'],
+    );
   });
 
   test('a goal is no weigh-in, by its row’s type or its section’s title', () => {

@@ -44,6 +44,11 @@ function dateCell(row: Row, { date, month, year }: Layout): string {
     : [year, month, date].map(index => cellAt(row, index)).join('-');
 }
 
+function hasOnlyTime(row: Row | undefined, layout: Layout): boolean {
+  const moment = row && readMoment(dateCell(row, layout));
+  return moment !== undefined && !moment.date;
+}
+
 type Context = {
   section: Section;
   layout: Layout;
@@ -134,11 +139,14 @@ function noteIn(row: Row, { section, layout, delimiter }: Context): string {
 export function createRowReader(
   context: Context,
 ): (row: Row) => Draft | Skipped | undefined {
-  const { layout, onDate } = context;
+  const { section, layout, onDate } = context;
   /** A date with no weight beside it stands for the rows of times below it. */
   let heading: WrittenDate | undefined;
 
+  let at = 0;
+
   return row => {
+    at += 1;
     const { line } = row;
     const cell = dateCell(row, layout);
     const moment = readMoment(cell);
@@ -148,7 +156,9 @@ export function createRowReader(
       ({ index }) => !isBlank(cellAt(row, index)),
     );
     if (!moment || moment.date) heading = weighed ? undefined : moment?.date;
-    if (alone && (heading || !/\d/.test(row.cells.join('')))) return undefined;
+    if (alone && !/\d/.test(row.cells.join(''))) return undefined;
+    if (heading && moment?.date && hasOnlyTime(section.rows[at], layout))
+      return undefined;
     if (alone && !moment && row.cells.length === 1)
       return {
         line,
