@@ -33,7 +33,7 @@ function checkBundles(folder: string): void {
       ...['--platform', platform, '--output-dir', output],
       ...(plain ? ['--no-bytecode'] : []),
     ]);
-    assert(filesUnder(output).some(file => /\.(hbc|js)$/.test(file)));
+    assert.match(filesUnder(output).join('\n'), /\.(hbc|js)$/m);
   });
 }
 

@@ -40,8 +40,8 @@ async function checkWebApp(origin: string) {
   };
   assert.match((await get('')).text, /<title>Meal Reminder</);
   const worker = (await get('sw.js')).text;
-  const files = [...worker.matchAll(/"url":"([^"]+)"/g)].map(([, url]) => url);
-  assert(files.some(file => file.endsWith('.ttf')));
+  const files = [...worker.matchAll(/\burl:"([^"]+)"/g)].map(([, url]) => url);
+  assert.match(files.join('\n'), /\.ttf$/m);
   for (const file of [...files, 'canvaskit.wasm']) {
     const { headers } = await get(file);
     if (/\.(js|wasm|ttf)$/.test(file))
