@@ -13,6 +13,10 @@ test.each([
   ['2027-03-28', '02:30', 'Europe/Berlin', '2027-03-28T01:30:00Z'],
   ['2026-10-25', '02:30', 'Europe/Berlin', '2026-10-25T00:30:00Z'],
   ['2026-03-02', '00:00', 'Asia/Kathmandu', '2026-03-01T18:15:00Z'],
+  ['2026-03-02', '00:30', 'UTC', '2026-03-02T00:30:00Z'],
+  ['2026-12-31', '23:59', 'America/St_Johns', '2027-01-01T03:29:00Z'],
+  ['2026-10-04', '02:15', 'Australia/Lord_Howe', '2026-10-03T15:45:00Z'],
+  ['2026-09-06', '00:00', 'America/Santiago', '2026-09-06T04:00:00Z'],
 ])('%s %s in %s is %s', (date, time, zone, instant) => {
   expect(instantOf(date, time, zone)).toBe(Date.parse(instant));
 });

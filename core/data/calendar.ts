@@ -1,11 +1,33 @@
-import { tzOffset } from '@date-fns/tz';
-
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+function clockIn(timeZone: string): Intl.DateTimeFormat {
+  const clock =
+    clocks.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  clocks.set(timeZone, clock);
+  return clock;
+}
+
+// Hermes is unreliable with `timeZoneName` and `formatToParts`, on which the date libraries' zone
+// support rests. So the offset comes from the digits of a plainly formatted time.
 function offsetMs(ms: number, zone: string): number {
-  return Math.round(tzOffset(zone, new Date(ms)) * MINUTE_MS);
+  const minuteMs = Math.floor(ms / MINUTE_MS) * MINUTE_MS;
+  const [month = NaN, day, year = NaN, hour = NaN, minute] =
+    clockIn(zone).format(minuteMs).match(/\d+/g)?.map(Number) ?? [];
+  // Some engines write midnight as 24:00.
+  return Date.UTC(year, month - 1, day, hour % 24, minute) - minuteMs;
 }
 
 function wallClock(ms: number, zone: string): string {
