@@ -11,7 +11,7 @@ import {
 } from './fields';
 import LIMITS from './limits';
 
-const reminderSchema = z.object({
+export const reminderSchema = z.object({
   direction: z.enum(['before', 'after']),
   minutes: rangeSchema(LIMITS.reminderMinutes, 'minutes').int(),
 });
@@ -58,6 +58,8 @@ export const dayMealSchema = z.object({
   status: z.enum(['upcoming', 'eaten', 'skipped', 'missed']),
   reminders: remindersSchema,
   edited: z.boolean(),
+  /** The schedule that it came from. A moved meal lasts only while that one applies. */
+  scheduleId: idSchema.optional(),
   /** When a snoozed reminder comes back. */
   snoozedUntil: stampSchema.optional(),
 });

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { dateSchema, idSchema } from './fields';
+import { REMINDER_SOUNDS } from './settings';
+
+/** One notification. The system hands it back, so it carries all that an action on it needs. */
+export const alertSchema = z.object({
+  id: z.string(),
+  /** When it fires, in milliseconds. */
+  at: z.number(),
+  title: z.string(),
+  body: z.string(),
+  sound: z.enum(REMINDER_SOUNDS),
+  /** The account that it belongs to. */
+  owner: z.string(),
+  about: z.discriminatedUnion('kind', [
+    z.object({ kind: z.literal('meal'), date: dateSchema, mealId: idSchema }),
+    z.object({ kind: z.literal('start'), date: dateSchema }),
+    z.object({ kind: z.literal('refill') }),
+  ]),
+});
+
+export type Alert = z.infer<typeof alertSchema>;
+
+export const ACTION_LABELS = {
+  eaten: 'Eaten',
+  skip: 'Skip',
+  snooze: 'Snooze',
+  start: 'Start my day',
+} as const;
+
+export type AlertAction = keyof typeof ACTION_LABELS;
+
+export const ACTIONS_OF: Record<Alert['about']['kind'], AlertAction[]> = {
+  meal: ['eaten', 'skip', 'snooze'],
+  start: ['start'],
+  refill: [],
+};
+
+/** Without an action, the notification itself was tapped. */
+export type AlertAnswer = { alert: Alert; action?: AlertAction };
+
+/** `undetermined` means that the system will still ask. */
+export type Permission = 'granted' | 'denied' | 'undetermined';
