@@ -2,6 +2,7 @@ import './boot/validation';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import App from './App';
+import './boot/backgroundRefill';
 import store from './boot/deviceStore';
 
 registerRootComponent(() => createElement(App, { store }));

@@ -4,6 +4,7 @@ import * as Device from 'expo-device';
 import { Platform } from 'react-native';
 import deviceClock from '../clients/deviceClock';
 import readDeviceLocale from '../clients/deviceLocale';
+import deviceReminders from '../clients/deviceReminders';
 import { onForeground, onReconnect } from '../clients/deviceSignals';
 import deviceFiles from '../clients/deviceFiles';
 import createLocalBilling from '../clients/localBilling';
@@ -22,6 +23,7 @@ const deviceServices: Services = {
   // The stores' billing is not connected, so the only purchase is the server's test purchase.
   billing: createLocalBilling(deviceClock),
   files: deviceFiles,
+  reminders: deviceReminders,
   onForeground,
   onReconnect,
   newId: randomUUID,

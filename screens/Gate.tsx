@@ -13,13 +13,19 @@ import Welcome from './account/Welcome';
 import Blocked from './Blocked';
 import RootNavigator from './RootNavigator';
 import FirstSync from './sync/FirstSync';
+import ReminderHost from './today/ReminderHost';
 
 const SCREENS: Record<Phase, ReactNode> = {
   opening: <Spinner name="Opening" />,
   blocked: <Blocked />,
   signedOut: <Welcome />,
   firstSync: <FirstSync />,
-  ready: <RootNavigator />,
+  ready: (
+    <>
+      <ReminderHost />
+      <RootNavigator />
+    </>
+  ),
 };
 
 const styles = StyleSheet.create({

@@ -19,6 +19,7 @@ import Import from './importing/Import';
 import type { StackRoutes } from './routes';
 import Feedback from './settings/Feedback';
 import Paywall from './settings/Paywall';
+import ScheduleEditor from './schedules/ScheduleEditor';
 import Cloud from './sync/Cloud';
 import TabNavigator from './TabNavigator';
 import DrinkSizes from './water/DrinkSizes';
@@ -67,6 +68,14 @@ export default function RootNavigator(): ReactNode {
           name="Tabs"
           component={TabNavigator}
           options={{ headerShown: false }}
+        />
+
+        <Stack.Screen
+          name="ScheduleEditor"
+          component={ScheduleEditor}
+          options={({ route }) => ({
+            title: route.params ? 'Edit schedule' : 'New schedule',
+          })}
         />
 
         <Stack.Screen

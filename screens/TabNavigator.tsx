@@ -9,8 +9,10 @@ import { useAppSelector } from '../store/hooks';
 import { selectWaterEnabled } from '../store/selectors/water';
 import { colors, SYSTEM_FONT, text } from '../styles/theme';
 import type { TabRoutes } from './routes';
+import Schedules from './schedules/Schedules';
 import Settings from './settings/Settings';
 import TabHeader from './TabHeader';
+import Today from './today/Today';
 import Water from './water/Water';
 import WeighIns from './weighIns/WeighIns';
 
@@ -54,9 +56,9 @@ export default function TabNavigator(): ReactNode {
   const waterEnabled = useAppSelector(selectWaterEnabled);
   return (
     <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name, bottom)}>
-      {/* Today */}
+      <Tab.Screen name="Today" component={Today} />
 
-      {/* Schedules */}
+      <Tab.Screen name="Schedules" component={Schedules} />
 
       <Tab.Screen name="WeighIns" component={WeighIns} />
 

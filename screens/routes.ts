@@ -15,6 +15,8 @@ export type StackRoutes = {
 
   Cloud: undefined;
 
+  ScheduleEditor: { id: string } | undefined;
+
   DrinkSizes: { drink: DrinkKey };
   WaterHistory: undefined;
 

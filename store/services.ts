@@ -2,6 +2,7 @@ import type { Fetch } from '../clients/api';
 import type { Billing } from '../clients/billing';
 import type { Clock } from '../clients/clock';
 import type { Files } from '../clients/files';
+import type { Reminders } from '../clients/reminders';
 import type { Signal } from '../clients/signal';
 import type { Locale } from '../core/models/locale';
 import type { KeyValue } from '../storage/keyValue';
@@ -15,6 +16,7 @@ export type Services = {
   vault: Vault;
   billing: Billing;
   files: Files;
+  reminders: Reminders;
   onForeground: Signal;
   onReconnect: Signal;
   newId: () => string;

@@ -42,4 +42,12 @@ globalThis.addEventListener('install', () => globalThis.skipWaiting());
 globalThis.addEventListener('activate', event => {
   event.waitUntil(dropEarlierSkia());
 });
+globalThis.addEventListener('notificationclick', event => {
+  event.notification.close();
+  event.waitUntil(
+    globalThis.clients
+      .matchAll({ type: 'window' })
+      .then(([page]) => page?.focus() ?? globalThis.clients.openWindow('/')),
+  );
+});
 clientsClaim();

@@ -11,6 +11,7 @@ import type { Services } from '../services';
 import { openSession } from '../session';
 import { keepDaysLoaded, keepUserFresh } from './account';
 import { attempt, follow, run } from './effects';
+import { keepReminded, silenceClosedAccounts } from './reminders';
 import keepSynced from './sync';
 import keepTime from './time';
 import preloadWeighIns from './weighIns';
@@ -20,6 +21,7 @@ const ACCOUNT_SAGAS: ((services: Services) => Generator)[] = [
   keepSynced,
   keepUserFresh,
   keepDaysLoaded,
+  keepReminded,
   preloadWeighIns,
 ];
 
@@ -40,6 +42,7 @@ function followOtherTab(keys: string[]): Generator {
 
 export default function* rootSaga(services: Services): Generator {
   yield* fork(serveAccounts, services);
+  yield* fork(silenceClosedAccounts);
   yield* fork(keepTime, services);
   yield* fork(() => follow(services.onForeground, () => put(foregrounded())));
   yield* fork(() => follow(services.onReconnect, () => put(reconnected())));

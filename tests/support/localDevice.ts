@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { createLocalFiles } from '../../clients/localFiles';
 import createLocalBilling from '../../clients/localBilling';
 import createLocalClock from '../../clients/localClock';
+import createLocalReminders from '../../clients/localReminders';
 import { createSignal } from '../../clients/signal';
 import { withPlainFailures } from '../../storage/keyValue';
 import createLocalKeyValue from '../../storage/localKeyValue';
@@ -71,6 +72,7 @@ export function createDevice(
     deviceName: 'Test phone',
     appVersion: '1.0.0',
     files: createLocalFiles(),
+    reminders: createLocalReminders(overrides.clock ?? world.clock),
     ...overrides,
   };
 

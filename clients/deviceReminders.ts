@@ -1,0 +1,181 @@
+import Constants from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import {
+  ACTION_LABELS,
+  ACTIONS_OF,
+  alertSchema,
+  type Alert,
+  type Permission,
+} from '../core/models/reminders';
+import type { ReminderSound } from '../core/models/settings';
+import type { Reminders } from './reminders';
+import { createSignal } from './signal';
+
+const CHIME = 'chime.wav';
+
+// Android fixes a channel's sound when it is made, so each sound has a channel. There a missing
+// sound is the system's own, and null is none.
+const SOUNDS: Record<
+  ReminderSound,
+  {
+    content: boolean | string;
+    channel: { name: string; sound?: string | null };
+  }
+> = {
+  default: { content: true, channel: { name: 'Meal reminders' } },
+  chime: {
+    content: CHIME,
+    channel: { name: 'Meal reminders with a chime', sound: CHIME },
+  },
+  silent: {
+    content: false,
+    channel: { name: 'Silent meal reminders', sound: null },
+  },
+};
+
+/** From Android 14 exact alarms are off until allowed, and expo-notifications does not tell which. */
+const ANDROID_14 = 34;
+
+/** iOS cuts a time down to its second, and rejects one that has then passed. */
+const SOONEST_MS = 1000;
+
+// Without a handler nothing shows while the app is in front.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+async function openChannel(sound: ReminderSound): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(sound, {
+    ...SOUNDS[sound].channel,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+async function declareActions(kind: Alert['about']['kind']): Promise<void> {
+  if (ACTIONS_OF[kind].length === 0) return;
+  await Notifications.setNotificationCategoryAsync(
+    kind,
+    ACTIONS_OF[kind].map(action => ({
+      identifier: action,
+      buttonTitle: ACTION_LABELS[action],
+      // An action that leaves a closed app closed never reaches JavaScript on iOS.
+      options: { opensAppToForeground: true },
+    })),
+  );
+}
+
+async function scheduleOne(alert: Alert): Promise<void> {
+  if (alert.at < Date.now() + SOONEST_MS) return;
+  const { id, at, title, body, sound, about } = alert;
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: {
+      title,
+      body,
+      sound: SOUNDS[sound].content,
+      data: alert,
+      ...(ACTIONS_OF[about.kind].length > 0 && {
+        categoryIdentifier: about.kind,
+      }),
+    },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: at,
+      channelId: sound,
+    },
+  });
+}
+
+// iOS hands a date trigger back as an interval, so the alert is read from the data.
+const alertIn = ({
+  content,
+}: Notifications.NotificationRequest): Alert | undefined =>
+  alertSchema.safeParse(content.data).data;
+
+async function permission(): Promise<Permission> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  // Android 13 and later say "denied" before they have asked.
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+const heard = new Set<string>();
+
+const deviceReminders: Reminders = {
+  async schedule(alerts) {
+    for (const sound of new Set(alerts.map(alert => alert.sound)))
+      await openChannel(sound);
+    for (const kind of new Set(alerts.map(({ about }) => about.kind)))
+      await declareActions(kind);
+    const attempts = alerts.map(scheduleOne);
+    // A failure is told only once the others are in, so that nothing lands after a later cancel.
+    await Promise.allSettled(attempts);
+    await Promise.all(attempts);
+  },
+  async cancel(ids) {
+    await Promise.all(
+      ids.map(id => Notifications.cancelScheduledNotificationAsync(id)),
+    );
+  },
+  async cancelAll() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
+  async pending() {
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    return requests.flatMap(request => alertIn(request) ?? []);
+  },
+  permission,
+  async askPermission() {
+    if ((await permission()) !== 'undetermined') return;
+    // Android 13 shows its question only to an app that has a channel.
+    await openChannel('default');
+    await Notifications.requestPermissionsAsync();
+  },
+  async openSettings(page) {
+    if (page === 'notifications') await Linking.openSettings();
+    else
+      await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+        data: `package:${Constants.expoConfig?.android?.package}`,
+      });
+  },
+  onAnswer(listener) {
+    const hear = ({
+      actionIdentifier,
+      notification: { request, date },
+    }: Notifications.NotificationResponse): void => {
+      Notifications.clearLastNotificationResponse();
+      // At a cold start the same tap can come both as the last response and as an event.
+      const tap = `${request.identifier} ${date} ${actionIdentifier}`;
+      const alert = alertIn(request);
+      if (!alert || heard.has(tap)) return;
+      heard.add(tap);
+      // Android leaves a notification showing after one of its buttons is pressed.
+      Notifications.dismissNotificationAsync(request.identifier).catch(
+        () => undefined,
+      );
+      const actions = ACTIONS_OF[alert.about.kind];
+      listener({ alert, action: actions.find(id => id === actionIdentifier) });
+    };
+    const subscription =
+      Notifications.addNotificationResponseReceivedListener(hear);
+    const launch = Notifications.getLastNotificationResponse();
+    if (launch) hear(launch);
+    return () => subscription.remove();
+  },
+  onDue: createSignal<Alert>().subscribe,
+  caveat:
+    Platform.OS === 'android' && Platform.Version >= ANDROID_14
+      ? 'mayBeLate'
+      : undefined,
+};
+
+export default deviceReminders;

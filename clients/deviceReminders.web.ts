@@ -1,0 +1,66 @@
+import { MINUTE_MS } from '../core/data/calendar';
+import type { Alert } from '../core/models/reminders';
+import deviceClock from './deviceClock';
+import createLocalReminders from './localReminders';
+import type { Reminders } from './reminders';
+import { createSignal } from './signal';
+
+/** A hidden tab's timers can run a minute late. */
+const CLAIM_MS = 2 * MINUTE_MS;
+
+const due = createSignal<Alert>();
+
+// Safari on iOS has no Notification outside an installed app.
+const browserPermission = (): NotificationPermission =>
+  'Notification' in window ? Notification.permission : 'denied';
+
+// Chrome on Android shows notifications only through a service worker.
+const worker = async (): Promise<ServiceWorkerRegistration | undefined> =>
+  browserPermission() === 'granted'
+    ? navigator.serviceWorker.getRegistration()
+    : undefined;
+
+/** Every open tab comes here, and the first to claim the alert shows it. */
+function notifyOnce({ id, at, title, body, sound }: Alert): Promise<unknown> {
+  const tag = `${id}@${at}`;
+  return navigator.locks.request(tag, { ifAvailable: true }, async claim => {
+    if (!claim) return;
+    const options = { tag, body, silent: sound === 'silent' };
+    await (await worker())?.showNotification(title, options);
+    await new Promise<void>(release => {
+      deviceClock.after(CLAIM_MS, release);
+    });
+  });
+}
+
+const timers = createLocalReminders(deviceClock, alert => {
+  due.emit(alert);
+  // The page shows the reminder whatever becomes of the notification.
+  notifyOnce(alert).catch(() => undefined);
+});
+
+const deviceReminders: Reminders = {
+  schedule: timers.schedule,
+  cancel: timers.cancel,
+  pending: timers.pending,
+  async cancelAll() {
+    await timers.cancelAll();
+    const showing = await (await worker())?.getNotifications();
+    showing?.forEach(notification => notification.close());
+  },
+  async permission() {
+    const permission = browserPermission();
+    return permission === 'default' ? 'undetermined' : permission;
+  },
+  async askPermission() {
+    if (browserPermission() === 'default')
+      await Notification.requestPermission();
+  },
+  openSettings: () =>
+    Promise.reject(new Error("A page cannot open the browser's settings.")),
+  onAnswer: timers.onAnswer,
+  onDue: due.subscribe,
+  caveat: 'pageMustBeOpen',
+};
+
+export default deviceReminders;

@@ -1,0 +1,119 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Calendar from 'react-native-calendars/src/calendar';
+import type { DateData } from 'react-native-calendars/src/types';
+import { shiftDate } from '../../core/data/calendar';
+import { WEEKDAY_NAMES, weekFrom } from '../../core/data/schedules';
+import { colors, layout, radius, space, text } from '../../styles/theme';
+import type { Formats } from '../../utils/formats';
+import GlyphButton from '../GlyphButton';
+import Tappable from '../Tappable';
+
+type Props = {
+  /** YYYY-MM-DD, or empty. */
+  value: string;
+  onChange: (date: string) => void;
+  today: string;
+  formats: Formats;
+};
+
+type DayProps = {
+  date?: DateData;
+  state?: string;
+  marking?: { selected?: boolean };
+  onPress?: (date?: DateData) => void;
+};
+
+const styles = StyleSheet.create({
+  // Seven days need the card's whole width.
+  frame: { marginHorizontal: -space.l },
+  calendar: { paddingLeft: 0, paddingRight: 0 },
+  head: { ...layout.row, justifyContent: 'space-between' },
+  week: { flexDirection: 'row' },
+  weekday: { ...text.small, flex: 1, textAlign: 'center' },
+  day: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    minWidth: 0,
+    borderRadius: radius.round,
+  },
+  chosen: { backgroundColor: colors.fill.blue },
+  chosenLabel: { color: colors.onColor, fontWeight: '700' },
+});
+
+const THEME = { weekVerticalMargin: 0 };
+function NoHeader(): null {
+  return null;
+}
+const monthOf = (date: string): string => `${date.slice(0, 7)}-01`;
+
+function dayButton({ longDate }: Formats): (props: DayProps) => ReactNode {
+  return function DayButton({ date, state, marking, onPress }: DayProps) {
+    const chosen = Boolean(marking?.selected);
+    return (
+      <Tappable
+        role="radio"
+        aria-label={date && longDate(date.dateString)}
+        aria-checked={chosen}
+        disabled={state === 'disabled'}
+        onPress={() => onPress?.(date)}
+        style={[styles.day, chosen && styles.chosen]}
+      >
+        <Text style={[text.name, chosen && styles.chosenLabel]}>
+          {date?.day}
+        </Text>
+      </Tappable>
+    );
+  };
+}
+
+/** The library's own arrows have no names and its days are smaller than a thumb, so both are ours. */
+export default function DateCalendar({
+  value,
+  onChange,
+  today,
+  formats,
+}: Props): ReactNode {
+  const [month, setMonth] = useState(monthOf(value || today));
+  const day = useMemo(() => dayButton(formats), [formats]);
+  const { firstWeekday } = formats.locale;
+  return (
+    <View style={styles.frame}>
+      <View style={styles.head}>
+        <GlyphButton
+          name="Previous month"
+          glyph="chevron-left"
+          disabled={month <= today}
+          onPress={() => setMonth(monthOf(shiftDate(month, -1)))}
+        />
+        <Text style={text.strong}>{formats.month(month)}</Text>
+        <GlyphButton
+          name="Next month"
+          glyph="chevron-right"
+          onPress={() => setMonth(monthOf(shiftDate(month, 31)))}
+        />
+      </View>
+      <View aria-hidden style={styles.week}>
+        {weekFrom(firstWeekday).map(weekday => (
+          <Text key={weekday} style={styles.weekday}>
+            {WEEKDAY_NAMES[weekday]?.slice(0, 3)}
+          </Text>
+        ))}
+      </View>
+      <View role="radiogroup" aria-label="Date">
+        <Calendar
+          initialDate={month}
+          minDate={today}
+          firstDay={firstWeekday}
+          hideExtraDays
+          markedDates={{ [value]: { selected: true } }}
+          onDayPress={({ dateString }) => onChange(dateString)}
+          customHeader={NoHeader}
+          dayComponent={day}
+          theme={THEME}
+          style={styles.calendar}
+        />
+      </View>
+    </View>
+  );
+}

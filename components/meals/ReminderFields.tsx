@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useFieldArray, useFormContext } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { nextReminderRow, type ReminderRow } from '../../core/data/mealForms';
+import LIMITS from '../../core/models/limits';
+import { colors, layout, space } from '../../styles/theme';
+import Button from '../Button';
+import TextField from '../forms/TextField';
+import GlyphButton from '../GlyphButton';
+
+type Props = {
+  /** Where the list is in the surrounding form. */
+  name: string;
+  /** Names the meal for a screen reader. */
+  meal: string;
+};
+
+const styles = StyleSheet.create({
+  list: { gap: space.s },
+  adders: { ...layout.wrap, rowGap: 0, marginLeft: -space.s },
+});
+
+export default function ReminderFields({ name, meal }: Props): ReactNode {
+  const { control, getValues } = useFormContext();
+  const { fields, append, remove } = useFieldArray({ control, name });
+  const rows = fields as (ReminderRow & { id: string })[];
+  return (
+    <View style={styles.list}>
+      {rows.map(({ id, direction }, index) => (
+        <TextField
+          key={id}
+          control={control}
+          name={`${name}.${index}.minutes`}
+          label={`Reminder ${index + 1}`}
+          aria-label={`${meal} reminder ${index + 1}, minutes ${direction}`}
+          unit={`minutes ${direction}`}
+          inputMode="numeric"
+          selectTextOnFocus
+          after={
+            <GlyphButton
+              name={`Remove ${meal} reminder ${index + 1}`}
+              glyph="close"
+              color={colors.text.muted}
+              onPress={() => remove(index)}
+            />
+          }
+        />
+      ))}
+      <View style={styles.adders}>
+        {(['before', 'after'] as const).map(side => (
+          <Button
+            key={side}
+            kind="link"
+            glyph="bell-plus-outline"
+            label={side === 'before' ? 'Before' : 'After'}
+            name={`Add a reminder ${side} ${meal}`}
+            disabled={
+              rows.filter(({ direction }) => direction === side).length >=
+              LIMITS.remindersPerDirection
+            }
+            onPress={() =>
+              append(nextReminderRow(side, getValues(name)), {
+                shouldFocus: false,
+              })
+            }
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { colors } from '../../styles/theme';
+import Glyph from '../icons/Glyph';
+
+type Props = {
+  /** The row slides back when this settles. */
+  onSwiped: () => Promise<unknown>;
+  /** A mouse also clicks what it drags, so the row must ignore presses while `swiping`. */
+  renderRow: (swiping: boolean) => ReactNode;
+};
+
+const styles = StyleSheet.create({
+  action: {
+    width: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.fill.red,
+  },
+});
+
+const renderAction = (): ReactNode => (
+  <View aria-hidden style={styles.action}>
+    <Glyph name="trash-can-outline" color={colors.onColor} size={24} />
+  </View>
+);
+
+export default function SwipeToDelete({
+  onSwiped,
+  renderRow,
+}: Props): ReactNode {
+  const row = useRef<SwipeableMethods>(null);
+  const [swiping, setSwiping] = useState(false);
+  return (
+    <Swipeable
+      ref={row}
+      testID="swipeable"
+      overshootRight={false}
+      renderRightActions={renderAction}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableOpen={() => onSwiped().finally(() => row.current?.close())}
+      onSwipeableClose={() => setSwiping(false)}
+    >
+      {renderRow(swiping)}
+    </Swipeable>
+  );
+}

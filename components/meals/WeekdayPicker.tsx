@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { WEEKDAY_NAMES, weekFrom } from '../../core/data/schedules';
+import { colors, layout, radius, text } from '../../styles/theme';
+import Tappable from '../Tappable';
+
+type Props = {
+  value: number[];
+  onChange: (weekdays: number[]) => void;
+  firstWeekday: number;
+};
+
+const styles = StyleSheet.create({
+  days: { ...layout.wrap, gap: 3 },
+  day: {
+    flexGrow: 1,
+    maxWidth: 88,
+    alignItems: 'center',
+    borderRadius: radius.m,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+  chosen: { backgroundColor: colors.fill.blue, borderColor: colors.fill.blue },
+  chosenLabel: { color: colors.onColor, fontWeight: '700' },
+});
+
+export default function WeekdayPicker({
+  value,
+  onChange,
+  firstWeekday,
+}: Props): ReactNode {
+  return (
+    <View role="group" aria-label="Days" style={styles.days}>
+      {weekFrom(firstWeekday).map(day => {
+        const chosen = value.includes(day);
+        return (
+          <Tappable
+            key={day}
+            role="checkbox"
+            aria-label={WEEKDAY_NAMES[day]}
+            aria-checked={chosen}
+            onPress={() =>
+              onChange(
+                chosen ? value.filter(other => other !== day) : [...value, day],
+              )
+            }
+            style={[styles.day, chosen && styles.chosen]}
+          >
+            <Text style={[text.label, chosen && styles.chosenLabel]}>
+              {WEEKDAY_NAMES[day]?.slice(0, 3)}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,115 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { FormProvider, useFieldArray, useWatch } from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
+import Button from '../../components/Button';
+import { useDiscardGuard } from '../../components/forms/discarding';
+import useSavingForm from '../../components/forms/useSavingForm';
+import MealFields from '../../components/meals/MealFields';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import { showFailure } from '../../components/toast';
+import useFormats from '../../context/useFormats';
+import {
+  NEW_SCHEDULE,
+  nextMealRow,
+  scheduleFormOf,
+  scheduleFormSchema,
+} from '../../core/data/mealForms';
+import { templatesOf } from '../../core/data/schedules';
+import LIMITS from '../../core/models/limits';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { allowRemindersOnce } from '../../store/reminders';
+import { saveSchedule } from '../../store/schedules';
+import { selectRoutine } from '../../store/selectors/meals';
+import { selectIsPremium } from '../../store/selectors/session';
+import type { ScreenProps } from '../routes';
+import ScheduleFields from './ScheduleFields';
+import useDeleteSchedule from './useDeleteSchedule';
+
+const OVER_LIMIT = `Not saved yet. A free account can have ${LIMITS.freeEnabledSchedules} schedules on at once: switch this one off to save it, or get Premium.`;
+const FIELDS_AT_FAULT = 'Not saved yet. Check the fields marked above.';
+
+export default function ScheduleEditor({
+  route,
+  navigation,
+}: ScreenProps<'ScheduleEditor'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const formats = useFormats();
+  const askAndDelete = useDeleteSchedule();
+  const premium = useAppSelector(selectIsPremium);
+  const { schedules, templates } = useAppSelector(selectRoutine);
+  // What arrives by sync while the editor is open must not change the form under the person.
+  const [opened] = useState(() => {
+    const schedule = schedules.find(({ id }) => id === route.params?.id);
+    return (
+      schedule && { schedule, templates: templatesOf(schedule, templates) }
+    );
+  });
+  const [overLimit, setOverLimit] = useState(false);
+  const [saved, setSaved] = useState(false);
+
+  const form = useSavingForm({
+    schema: scheduleFormSchema,
+    initial: opened
+      ? scheduleFormOf(opened.schedule, opened.templates)
+      : NEW_SCHEDULE,
+    async save(draft) {
+      const result = await dispatch(saveSchedule(draft, opened));
+      setOverLimit(result === 'needsPremium');
+      if (result === 'needsPremium') navigation.navigate('Paywall');
+      else {
+        setSaved(true);
+        dispatch(allowRemindersOnce()).catch(showFailure);
+      }
+    },
+  });
+  const { control, formState, getValues } = form;
+  const leave = useLatestCallback(useDiscardGuard(formState.isDirty));
+  useEffect(() => {
+    if (saved) leave();
+  }, [saved, leave]);
+  const { fields, append, remove } = useFieldArray({ control, name: 'meals' });
+  const [type, enabled] = useWatch({ control, name: ['type', 'enabled'] });
+  const { errors } = formState;
+  const fault =
+    form.problem ??
+    errors.meals?.root?.message ??
+    errors.meals?.message ??
+    (Object.keys(errors).length > 0 ? FIELDS_AT_FAULT : undefined);
+
+  return (
+    <Page>
+      <FormProvider {...form}>
+        <ScheduleFields />
+        {fields.map(({ id }, index) => (
+          <MealFields
+            key={id}
+            index={index}
+            hourly={type === 'hourly'}
+            formats={formats}
+            onRemove={fields.length > 1 ? () => remove(index) : undefined}
+          />
+        ))}
+      </FormProvider>
+      <Button
+        kind="secondary"
+        glyph="plus"
+        label="Add another meal"
+        disabled={fields.length >= LIMITS.mealsPerSchedule}
+        onPress={() => append(nextMealRow(getValues('meals').at(-1)))}
+      />
+      <Notice tone="error" message={fault} />
+      {overLimit && enabled && !premium && (
+        <Notice tone="warning" message={OVER_LIMIT} />
+      )}
+      <Button label="Save" busy={form.busy} onPress={form.submit} />
+      {opened && (
+        <Button
+          kind="dangerLink"
+          label="Delete schedule"
+          onPress={async () => (await askAndDelete(opened.schedule)) && leave()}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { Text, View } from 'react-native';
+import Card from '../../components/Card';
+import Field from '../../components/forms/Field';
+import TextField from '../../components/forms/TextField';
+import Toggle from '../../components/forms/Toggle';
+import DateCalendar from '../../components/meals/DateCalendar';
+import TimeField from '../../components/meals/TimeField';
+import WeekdayPicker from '../../components/meals/WeekdayPicker';
+import Segments from '../../components/Segments';
+import useFormats from '../../context/useFormats';
+import type { ScheduleForm } from '../../core/data/mealForms';
+import { scheduleSchema } from '../../core/models/meals';
+import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors/device';
+import { layout, text } from '../../styles/theme';
+import { TYPE_WORDS } from './scheduleWords';
+
+const TYPES = scheduleSchema.shape.type.options.map(value => ({
+  value,
+  label: TYPE_WORDS[value].label,
+}));
+
+function switchRow(
+  label: string,
+  { value, onChange }: { value: boolean; onChange: (on: boolean) => void },
+): ReactNode {
+  return (
+    <View style={layout.row}>
+      <Text style={[text.name, layout.fill]}>{label}</Text>
+      <Toggle name={label} value={value} onChange={onChange} />
+    </View>
+  );
+}
+
+/** The fields of the surrounding form that are not about one meal. */
+export default function ScheduleFields(): ReactNode {
+  const formats = useFormats();
+  const today = useAppSelector(selectToday);
+  const { control } = useFormContext<ScheduleForm>();
+  const { field: type } = useController({ control, name: 'type' });
+  const weekdays = useController({ control, name: 'weekdays' });
+  const date = useController({ control, name: 'date' });
+  const enabled = useController({ control, name: 'enabled' });
+  const prompt = useController({ control, name: 'firstMealReminder.enabled' });
+  return (
+    <>
+      <Card>
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Such as Work week"
+        />
+        <Field label="Type" hint={TYPE_WORDS[type.value].hint}>
+          <Segments
+            name="Type"
+            options={TYPES}
+            value={type.value}
+            onChange={type.onChange}
+          />
+        </Field>
+        {type.value === 'date' ? (
+          <Field label="Date" error={date.fieldState.error?.message}>
+            <DateCalendar
+              value={date.field.value}
+              onChange={date.field.onChange}
+              today={today}
+              formats={formats}
+            />
+          </Field>
+        ) : (
+          <Field label="Days" error={weekdays.fieldState.error?.message}>
+            <WeekdayPicker
+              value={weekdays.field.value}
+              onChange={weekdays.field.onChange}
+              firstWeekday={formats.locale.firstWeekday}
+            />
+          </Field>
+        )}
+      </Card>
+      <Card>
+        <View>
+          {switchRow('Schedule is on', enabled.field)}
+          {switchRow('First-meal reminder', prompt.field)}
+        </View>
+        {prompt.field.value && (
+          <TimeField
+            name="firstMealReminder.time"
+            label="Remind me at"
+            hint={
+              type.value === 'hourly'
+                ? 'It asks you to start your day.'
+                : 'It asks you to eat your first meal.'
+            }
+            formats={formats}
+          />
+        )}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Toggle from '../../components/forms/Toggle';
+import ListRow from '../../components/ListRow';
+import SwipeToDelete from '../../components/meals/SwipeToDelete';
+import Tag from '../../components/Tag';
+import { showFailure } from '../../components/toast';
+import useFormats from '../../context/useFormats';
+import { hasPassed } from '../../core/data/schedules';
+import type { Schedule } from '../../core/models/meals';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { switchSchedule } from '../../store/schedules';
+import { selectToday } from '../../store/selectors/device';
+import { colors, layout } from '../../styles/theme';
+import useAppNavigation from '../useAppNavigation';
+import { daysOf, TYPE_WORDS } from './scheduleWords';
+import useDeleteSchedule from './useDeleteSchedule';
+
+type Props = { schedule: Schedule };
+
+export default function ScheduleRow({ schedule }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const askAndDelete = useDeleteSchedule();
+  const days = daysOf(schedule, useFormats());
+  const passed = hasPassed(schedule, useAppSelector(selectToday));
+  const { id, name, type, enabled } = schedule;
+  const { label, glyph, color } = TYPE_WORDS[type];
+
+  const turn = async (on: boolean): Promise<void> => {
+    const result = await dispatch(switchSchedule(id, on));
+    if (result === 'needsPremium') navigation.navigate('Paywall');
+  };
+  const renderRow = (swiping: boolean): ReactNode => (
+    <ListRow
+      title={name}
+      detail={days}
+      glyph={glyph}
+      color={enabled && !passed ? color : colors.fill.grey}
+      name={`${name}, ${label}, ${days}. Edit`}
+      onPress={() => !swiping && navigation.navigate('ScheduleEditor', { id })}
+      controls={
+        <Toggle
+          name={name}
+          value={enabled}
+          onChange={on => !swiping && turn(on).catch(showFailure)}
+        />
+      }
+    >
+      <View style={layout.wrap}>
+        <Tag label={label} tone="blue" />
+        {passed && <Tag label="passed" />}
+      </View>
+    </ListRow>
+  );
+  return (
+    <SwipeToDelete
+      onSwiped={() => askAndDelete(schedule)}
+      renderRow={renderRow}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import { byText } from '../../core/data/lists';
+import { overlapNotices } from '../../core/data/schedules';
+import type { Schedule } from '../../core/models/meals';
+import { useAppSelector, useRefresh } from '../../store/hooks';
+import { selectToday } from '../../store/selectors/device';
+import { selectRoutine } from '../../store/selectors/meals';
+import { text } from '../../styles/theme';
+import useAppNavigation from '../useAppNavigation';
+import ScheduleRow from './ScheduleRow';
+
+/** Repeating ones by name, then dates in order. A switch never moves a row. */
+const listOrder = byText<Schedule>(
+  ({ date, name, id }) => `${date ?? ''} ${name.toLowerCase()} ${id}`,
+);
+
+export default function Schedules(): ReactNode {
+  const navigation = useAppNavigation();
+  const { schedules } = useAppSelector(selectRoutine);
+  const today = useAppSelector(selectToday);
+  const newButton = (
+    <Button
+      glyph="plus"
+      label="New schedule"
+      onPress={() => navigation.navigate('ScheduleEditor')}
+    />
+  );
+  return (
+    <Page refresh={useRefresh()}>
+      <Notice
+        tone="warning"
+        message={overlapNotices(schedules, today).join('\n')}
+      />
+      {schedules.length === 0 ? (
+        <EmptyState
+          glyph="calendar-clock"
+          title="No schedules yet"
+          message="Plan a usual week, one special date, or meals that count from your first."
+        >
+          {newButton}
+        </EmptyState>
+      ) : (
+        <>
+          {newButton}
+          <Card flush>
+            {[...schedules].sort(listOrder).map(schedule => (
+              <ScheduleRow key={schedule.id} schedule={schedule} />
+            ))}
+          </Card>
+          <Text style={text.muted}>Swipe a schedule left to delete it.</Text>
+        </>
+      )}
+    </Page>
+  );
+}

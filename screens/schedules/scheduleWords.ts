@@ -1,0 +1,40 @@
+import type { GlyphName } from '../../components/icons/Glyph';
+import { WEEKDAY_NAMES, weekFrom } from '../../core/data/schedules';
+import type { Schedule } from '../../core/models/meals';
+import { colors } from '../../styles/theme';
+import type { Formats } from '../../utils/formats';
+
+type Words = { label: string; hint: string; glyph: GlyphName; color: string };
+
+export const TYPE_WORDS: Record<Schedule['type'], Words> = {
+  weekly: {
+    label: 'Weekly',
+    hint: 'Fixed times on the days that you choose.',
+    glyph: 'calendar-week',
+    color: colors.fill.blue,
+  },
+  date: {
+    label: 'One-time',
+    hint: 'Fixed times on one date, in place of any other schedule.',
+    glyph: 'calendar-star',
+    color: colors.fill.orange,
+  },
+  hourly: {
+    label: 'Hour-based',
+    hint: 'Meals count from your first one, whenever that is.',
+    glyph: 'timer-outline',
+    color: colors.fill.purple,
+  },
+};
+
+/** "Mon, Wed", "Every day" or "2 March 2026" */
+export function daysOf(
+  { type, date, weekdays }: Schedule,
+  formats: Formats,
+): string {
+  if (type === 'date') return date ? formats.longDate(date) : 'No date';
+  const names = weekFrom(formats.locale.firstWeekday)
+    .filter(day => weekdays.includes(day))
+    .map(day => WEEKDAY_NAMES[day]?.slice(0, 3));
+  return names.length === 7 ? 'Every day' : names.join(', ');
+}

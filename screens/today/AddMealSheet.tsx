@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import TextField from '../../components/forms/TextField';
+import useSavingForm from '../../components/forms/useSavingForm';
+import FormSheet from '../../components/meals/FormSheet';
+import ReminderFields from '../../components/meals/ReminderFields';
+import TimeField from '../../components/meals/TimeField';
+import { showFailure } from '../../components/toast';
+import useFormats from '../../context/useFormats';
+import { localTime, MINUTE_MS } from '../../core/data/calendar';
+import { extraMealSchema, nextReminderRow } from '../../core/data/mealForms';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { addExtraMeal } from '../../store/meals';
+import { allowRemindersOnce } from '../../store/reminders';
+import { selectNow } from '../../store/selectors/device';
+
+type Props = { onClose: () => void };
+
+const AHEAD_MS = 30 * MINUTE_MS;
+
+export default function AddMealSheet({ onClose }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const formats = useFormats();
+  const now = useAppSelector(selectNow);
+  const form = useSavingForm({
+    schema: extraMealSchema,
+    initial: {
+      label: '',
+      time: localTime(now + AHEAD_MS, formats.zone),
+      reminders: [nextReminderRow('before')],
+    },
+    async save(meal) {
+      await dispatch(addExtraMeal(meal));
+      onClose();
+      if (meal.reminders.length > 0)
+        dispatch(allowRemindersOnce()).catch(showFailure);
+    },
+  });
+  return (
+    <FormSheet title="Add meal" form={form} onClose={onClose}>
+      <TextField
+        control={form.control}
+        name="label"
+        label="Label"
+        placeholder="Such as Snack"
+      />
+      <TimeField name="time" label="Time" formats={formats} />
+      <ReminderFields name="reminders" meal="this meal" />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,113 @@
+import { useState, type ReactNode } from 'react';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import ListRow from '../../components/ListRow';
+import MealListRow from '../../components/meals/MealListRow';
+import Tag from '../../components/Tag';
+import { showFailure, showToast } from '../../components/toast';
+import useFormats from '../../context/useFormats';
+import { localDate } from '../../core/data/calendar';
+import { spanOf, statusOf, type Day } from '../../core/data/days';
+import type { DayMeal } from '../../core/models/meals';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  correctStart,
+  deleteExtraMeal,
+  moveMeal,
+  restoreExtraMeal,
+} from '../../store/meals';
+import { selectNow, selectToday } from '../../store/selectors/device';
+import { colors } from '../../styles/theme';
+import TimeSheet from './TimeSheet';
+import useMarkMeal from './useMarkMeal';
+
+type Props = { day: Day; title: string; action?: ReactNode };
+
+export default function DayCard({ day, title, action }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const formats = useFormats();
+  const mark = useMarkMeal();
+  const now = useAppSelector(selectNow);
+  const today = useAppSelector(selectToday);
+  const [editing, setEditing] = useState<DayMeal | 'start'>();
+  const { date, startedAt, meals, waiting } = day;
+  const close = (): void => setEditing(undefined);
+
+  const timeOf = ({ time }: DayMeal): string =>
+    localDate(Date.parse(time), formats.zone) > today
+      ? `${formats.timeAt(time)} tomorrow`
+      : formats.timeAt(time);
+  const remove = async (meal: DayMeal): Promise<void> => {
+    close();
+    await dispatch(deleteExtraMeal({ date, mealId: meal.id }));
+    showToast(`${meal.label} deleted`, () =>
+      dispatch(restoreExtraMeal(date, meal)),
+    );
+  };
+
+  return (
+    <Card flush title={title} action={action}>
+      {startedAt && (
+        <ListRow
+          title={`Started at ${formats.timeAt(startedAt)}`}
+          glyph="weather-sunset-up"
+          color={colors.fill.purple}
+          chevron
+          name={`Started at ${formats.timeAt(startedAt)}. Change start`}
+          onPress={() => setEditing('start')}
+        />
+      )}
+      {waiting.map(({ id, label, offsetMin }) => (
+        <ListRow
+          key={id}
+          title={label}
+          glyph="timer-sand"
+          color={colors.fill.grey}
+          figure={offsetMin ? `+${spanOf(offsetMin)}` : undefined}
+        >
+          <Tag label="waiting to start" />
+        </ListRow>
+      ))}
+      {meals.map(meal => (
+        <MealListRow
+          key={meal.id}
+          label={meal.label}
+          time={timeOf(meal)}
+          status={statusOf(meal, now)}
+          extra={meal.source === 'extra'}
+          onEdit={() => setEditing(meal)}
+          onMark={status => mark({ date, mealId: meal.id }, status)}
+        />
+      ))}
+      {editing === 'start' && startedAt && (
+        <TimeSheet
+          title="Start of the day"
+          hint="Meals that you have not marked or moved follow it."
+          instant={startedAt}
+          onSave={time => dispatch(correctStart(date, time))}
+          onClose={close}
+        />
+      )}
+      {typeof editing === 'object' && (
+        <TimeSheet
+          title={editing.label}
+          hint="This changes today only."
+          instant={editing.time}
+          onSave={time =>
+            dispatch(moveMeal({ date, mealId: editing.id }, time))
+          }
+          onClose={close}
+          footer={
+            editing.source === 'extra' && (
+              <Button
+                kind="dangerLink"
+                label="Delete meal"
+                onPress={() => remove(editing).catch(showFailure)}
+              />
+            )
+          }
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Button from '../../components/Button';
+import GlyphButton from '../../components/GlyphButton';
+import GlyphCircle from '../../components/icons/GlyphCircle';
+import { showFailure, showToast } from '../../components/toast';
+import useFormats from '../../context/useFormats';
+import { ACTION_LABELS, ACTIONS_OF } from '../../core/models/reminders';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { answerAlert } from '../../store/reminders';
+import { alertDismissed, outcomeChanged } from '../../store/remindersSlice';
+import { selectDueAlert } from '../../store/selectors/meals';
+import { colors, layout, space, text } from '../../styles/theme';
+
+const styles = StyleSheet.create({
+  margin: { ...layout.page, paddingBottom: 0 },
+  card: {
+    ...layout.card,
+    padding: space.m,
+    paddingBottom: 0,
+    borderWidth: 2,
+    borderColor: colors.fill.blue,
+  },
+  actions: { ...layout.wrap, justifyContent: 'space-evenly' },
+});
+
+/** Above every screen: the reminder that a browser has to show itself, and what came of an action. */
+export default function ReminderHost(): ReactNode {
+  const dispatch = useAppDispatch();
+  const formats = useFormats();
+  const alert = useAppSelector(selectDueAlert);
+  const outcome = useAppSelector(({ reminders }) => reminders.outcome);
+
+  useEffect(() => {
+    if (!outcome) return;
+    if (outcome.failed) showFailure(new Error(outcome.message));
+    else showToast(outcome.message);
+    dispatch(outcomeChanged(undefined));
+  }, [dispatch, outcome]);
+
+  if (!alert) return null;
+  return (
+    <View style={styles.margin}>
+      <View role="alert" aria-label="Reminder" style={styles.card}>
+        <View style={layout.row}>
+          <GlyphCircle name="bell-ring-outline" />
+          <View style={layout.fill}>
+            <Text style={text.strong}>{alert.title}</Text>
+            <Text style={text.muted}>
+              {`${formats.timeAt(alert.at)} · ${alert.body}`}
+            </Text>
+          </View>
+          <GlyphButton
+            name="Dismiss reminder"
+            glyph="close"
+            color={colors.text.secondary}
+            onPress={() => dispatch(alertDismissed(alert.id))}
+          />
+        </View>
+        <View style={styles.actions}>
+          {ACTIONS_OF[alert.about.kind].map(action => (
+            <Button
+              key={action}
+              kind="link"
+              label={ACTION_LABELS[action]}
+              onPress={() => dispatch(answerAlert({ alert, action }))}
+            />
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import useSavingForm from '../../components/forms/useSavingForm';
+import FormSheet from '../../components/meals/FormSheet';
+import TimeField from '../../components/meals/TimeField';
+import useFormats from '../../context/useFormats';
+import { localTime } from '../../core/data/calendar';
+import { timeFormSchema } from '../../core/data/mealForms';
+
+type Props = {
+  title: string;
+  hint: string;
+  instant: string;
+  onSave: (time: string) => Promise<void>;
+  onClose: () => void;
+  footer?: ReactNode;
+};
+
+/** Changes a meal's time or the day's start. */
+export default function TimeSheet({
+  hint,
+  instant,
+  onSave,
+  ...sheet
+}: Props): ReactNode {
+  const formats = useFormats();
+  const shown = localTime(Date.parse(instant), formats.zone);
+  const form = useSavingForm({
+    schema: timeFormSchema,
+    initial: { time: shown },
+    async save({ time }) {
+      // An untouched time is not an edit, and may be the second of two that read alike.
+      if (form.formState.isDirty) await onSave(time);
+      sheet.onClose();
+    },
+  });
+  return (
+    <FormSheet form={form} {...sheet}>
+      <TimeField name="time" label="Time" hint={hint} formats={formats} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState, type ReactNode } from 'react';
+import Button from '../../components/Button';
+import Page from '../../components/Page';
+import useFormats from '../../context/useFormats';
+import { useAppSelector, useRefresh } from '../../store/hooks';
+import {
+  selectDaysReachingIn,
+  selectThisDay,
+} from '../../store/selectors/meals';
+import WaterToday from '../water/WaterToday';
+import AddMealSheet from './AddMealSheet';
+import DayCard from './DayCard';
+import ReminderBanner from './ReminderBanner';
+import ReminderCaveat from './ReminderCaveat';
+import TodayLead from './TodayLead';
+
+export default function Today(): ReactNode {
+  const formats = useFormats();
+  const day = useAppSelector(selectThisDay);
+  const otherDays = useAppSelector(selectDaysReachingIn);
+  const [adding, setAdding] = useState(false);
+  return (
+    <Page refresh={useRefresh()}>
+      <ReminderBanner />
+      <TodayLead day={day} otherDays={otherDays} />
+      {otherDays.map(other => (
+        <DayCard
+          key={other.date}
+          day={other}
+          title={`From ${formats.weekdayAndDay(other.date)}`}
+        />
+      ))}
+      <DayCard
+        key={day.date}
+        day={day}
+        title={day.schedule?.name ?? 'Meals'}
+        action={
+          <Button
+            kind="link"
+            glyph="plus"
+            label="Add meal"
+            onPress={() => setAdding(true)}
+          />
+        }
+      />
+      <WaterToday />
+      <ReminderCaveat />
+      {adding && <AddMealSheet onClose={() => setAdding(false)} />}
+    </Page>
+  );
+}

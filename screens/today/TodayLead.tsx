@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import LeadCard from '../../components/LeadCard';
+import { showFailure } from '../../components/toast';
+import useFormats from '../../context/useFormats';
+import { MINUTE_MS } from '../../core/data/calendar';
+import { nextMealOf, spanOf, type Day } from '../../core/data/days';
+import { ACTION_LABELS } from '../../core/models/reminders';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { startDay } from '../../store/meals';
+import { selectNow } from '../../store/selectors/device';
+import { hapticSaved } from '../../utils/haptics';
+import useAppNavigation from '../useAppNavigation';
+import useMarkMeal from './useMarkMeal';
+
+type Props = { day: Day; otherDays: Day[] };
+
+function distanceTo(time: string, nowMs: number): string {
+  const minutes = Math.ceil((Date.parse(time) - nowMs) / MINUTE_MS);
+  if (minutes === 0) return 'now';
+  return minutes > 0 ? `in ${spanOf(minutes)}` : `${spanOf(-minutes)} ago`;
+}
+
+/** The one thing to do next. */
+export default function TodayLead({ day, otherDays }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const formats = useFormats();
+  const mark = useMarkMeal();
+  const now = useAppSelector(selectNow);
+  const next = nextMealOf([...otherDays, day], now);
+  const title = formats.weekdayAndDay(day.date);
+
+  if (!day.schedule) {
+    return (
+      <EmptyState
+        glyph="silverware-fork-knife"
+        title="No schedule active today"
+        message="Plan your meals once, and get a reminder for each."
+      >
+        <Button
+          label="Go to Schedules"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Schedules' })}
+        />
+      </EmptyState>
+    );
+  }
+  if (day.waiting.length > 0) {
+    return (
+      <LeadCard
+        title={title}
+        figure="Ready to eat?"
+        line="Your meals count from when you start."
+      >
+        <Button
+          kind="secondary"
+          label={ACTION_LABELS.start}
+          onPress={() => dispatch(startDay()).then(hapticSaved, showFailure)}
+        />
+      </LeadCard>
+    );
+  }
+  if (!next) {
+    const eaten = day.meals.filter(({ status }) => status === 'eaten');
+    return (
+      <LeadCard
+        title={title}
+        figure={`${eaten.length} of ${day.meals.length} eaten`}
+        line="No more meals are planned today."
+      />
+    );
+  }
+  const { label, time, id } = next.meal;
+  return (
+    <LeadCard
+      title="Next meal"
+      figure={label}
+      line={`${formats.timeAt(time)}, ${distanceTo(time, now)}`}
+    >
+      <Button
+        kind="secondary"
+        glyph="check"
+        label="Mark eaten"
+        onPress={() => mark({ date: next.date, mealId: id }, 'eaten')}
+      />
+    </LeadCard>
+  );
+}
