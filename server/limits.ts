@@ -22,7 +22,7 @@ export const SERVER_LIMITS = {
   largeRecordBytesPerBatch: 4 * MB,
   requestsPerMinute: 3000,
   devicesPerAccount: 100,
-  hashesAtOnce: 2,
+  hashesAtOnce: 1,
   hashesWaiting: 200,
   tokenIdleMs: 90 * DAY_MS,
   /** How stale a token's last use may get, so that a poll is not a write. */

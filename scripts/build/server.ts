@@ -12,6 +12,9 @@ export async function buildServer(outfile = PROGRAM): Promise<void> {
     platform: 'node',
     target: 'node20',
     external: [...Object.keys(dependencies), 'pg-native'],
+    // The source stays in memory while the server runs.
+    minifyWhitespace: true,
+    legalComments: 'linked',
     logLevel: 'warning',
   });
 }

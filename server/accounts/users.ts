@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import { toStamp } from '../../core/data/stamps';
 import type { User } from '../../core/models/account';
@@ -34,7 +34,8 @@ export async function addUser(
   const user = await db
     .insertInto('users')
     .values({
-      id: randomUUID(),
+      // It leads every key of every record, so it is shorter than a UUID.
+      id: randomBytes(12).toString('base64url'),
       email,
       passwordHash,
       timezone,

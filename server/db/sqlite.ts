@@ -87,10 +87,19 @@ export function sqliteEngine(dataDir: string): Engine {
       file.pragma('synchronous = full');
       file.pragma('fullfsync = on');
       file.pragma('secure_delete = on');
+      file.pragma('wal_autocheckpoint = 8000');
+      file.pragma('cache_size = -4000');
+      file.pragma('temp_store = memory');
     },
     async scrub(db) {
       // secure_delete misses the copies that a row leaves when it moves between pages.
-      await sql`vacuum`.execute(db);
+      await db.connection().execute(async own => {
+        // The copy that a vacuum builds is as large as the database.
+        file.pragma('temp_store = file');
+        await sql`vacuum`
+          .execute(own)
+          .finally(() => file.pragma('temp_store = memory'));
+      });
       const { rows } = await sql<{
         busy: number;
       }>`pragma wal_checkpoint(truncate)`.execute(db);

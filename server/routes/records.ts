@@ -1,4 +1,4 @@
-import { sameContent } from '../../core/data/merge';
+import equal from 'fast-deep-equal';
 import { NEVER, toStamp } from '../../core/data/stamps';
 import { checkWrite } from '../../core/data/writes';
 import type { Envelope } from '../../core/models/records';
@@ -11,7 +11,7 @@ function resultJson(outcome: Outcome, sent: unknown): string {
   if ('code' in outcome) {
     return JSON.stringify({ status: STATUS_OF[outcome.code], error: outcome });
   }
-  return sameContent(outcome.record, sent)
+  return equal(outcome.record, sent)
     ? '{"status":200}'
     : `{"status":200,"record":${outcome.json}}`;
 }

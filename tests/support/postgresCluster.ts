@@ -30,7 +30,7 @@ export function findPostgres() {
   return initdb && dirname(initdb);
 }
 
-async function freePort() {
+export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address() as AddressInfo;
@@ -41,10 +41,9 @@ async function freePort() {
 /** PostgreSQL refuses to run as root. */
 function clusterOwner() {
   if (process.getuid?.() !== 0) return undefined;
-  const [uid, gid] = ['-u', '-g'].map(flag =>
-    Number(execFileSync('id', [flag, 'nobody'], { encoding: 'utf8' })),
-  );
-  return { uid, gid };
+  const id = (flag: string) =>
+    Number(execFileSync('id', [flag, 'nobody'], { encoding: 'utf8' }));
+  return { uid: id('-u'), gid: id('-g') };
 }
 
 /** A running PostgreSQL of its own, on loopback, in a temporary folder. */
