@@ -18,30 +18,25 @@ import {
 } from './session';
 import type { Command } from './types';
 
-export function signIn(typed: SignIn): Command {
+function enterBy(
+  call: 'signIn' | 'signUp' | 'confirmReset',
+  typed: SignIn | SignUp | ResetConfirm,
+): Command {
   return async (dispatch, _, { deviceName }) => {
     const body = { ...typed, deviceName };
-    await dispatch(
-      enterAccount(await dispatch(callServer('signIn', { body }))),
-    );
+    const signedIn = await dispatch(callServer(call, { body }));
+    await dispatch(enterAccount(signedIn, { isNew: call === 'signUp' }));
   };
 }
+
+export const signIn = (typed: SignIn): Command => enterBy('signIn', typed);
+
+export const resetPassword = (typed: ResetConfirm): Command =>
+  enterBy('confirmReset', typed);
 
 export function signUp(typed: SignUp): Command {
-  return async (dispatch, getState, { deviceName }) => {
-    const body = { ...typed, deviceName, timezone: getState().device.zone };
-    const signedIn = await dispatch(callServer('signUp', { body }));
-    await dispatch(enterAccount(signedIn, { isNew: true }));
-  };
-}
-
-export function resetPassword(typed: ResetConfirm): Command {
-  return async (dispatch, _, { deviceName }) => {
-    const body = { ...typed, deviceName };
-    await dispatch(
-      enterAccount(await dispatch(callServer('confirmReset', { body }))),
-    );
-  };
+  return (dispatch, getState) =>
+    dispatch(enterBy('signUp', { ...typed, timezone: getState().device.zone }));
 }
 
 export function changeEmail(body: ChangeEmail): Command {

@@ -1,19 +1,25 @@
 import { useRef, useState } from 'react';
 import { messageOf } from '../../core/models/errors';
 
-type Task = { start: () => void; busy: boolean; problem: string | undefined };
+type Task<Input> = {
+  start: (input: Input) => void;
+  busy: boolean;
+  problem: string | undefined;
+};
 
 /** Work behind a button that has no form: it runs once at a time, and keeps why it failed. */
-export default function useTask(work: () => Promise<unknown>): Task {
+export default function useTask<Input = void>(
+  work: (input: Input) => Promise<unknown>,
+): Task<Input> {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string>();
-  const start = (): void => {
+  const start = (input: Input): void => {
     if (running.current) return;
     running.current = true;
     setBusy(true);
     setProblem(undefined);
-    work()
+    work(input)
       .catch((error: unknown) => setProblem(messageOf(error)))
       .finally(() => {
         running.current = false;

@@ -8,14 +8,10 @@ import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Spinner from '../../components/Spinner';
-import { showToast } from '../../components/toast';
 import LIMITS from '../../core/models/limits';
-import { purchasePremium } from '../../store/billing';
-import { useAppDispatch } from '../../store/hooks';
 import { colors, text } from '../../styles/theme';
 import ServerProblem from '../account/ServerProblem';
 import useServerReply from '../account/useServerReply';
-import useTask from '../account/useTask';
 import type { ScreenProps } from '../routes';
 import usePlan from './usePlan';
 
@@ -26,18 +22,12 @@ const styles = StyleSheet.create({
 export default function Paywall({
   navigation,
 }: ScreenProps<'Paywall'>): ReactNode {
-  const dispatch = useAppDispatch();
   const { reply: offer, problem, askAgain } = useServerReply('health');
   // The person may have gone back while the answer was on its way.
   const leave = (): void => {
     if (navigation.isFocused()) navigation.goBack();
   };
-  const { isPremium, name, terms, restoring } = usePlan(leave);
-  const buying = useTask(async () => {
-    if (!(await dispatch(purchasePremium()))) return;
-    showToast('Premium is on.');
-    leave();
-  });
+  const plan = usePlan(leave);
 
   return (
     <Page>
@@ -57,8 +47,8 @@ export default function Paywall({
           detail="Work days, weekends, shifts and holidays, all on together"
         />
       </Card>
-      {isPremium ? (
-        <Notice tone="good" message={`${name}. ${terms}.`} />
+      {plan.isPremium ? (
+        <Notice tone="good" message={`${plan.name}. ${plan.terms}.`} />
       ) : (
         <>
           <ServerProblem problem={problem} onRetry={askAgain} />
@@ -72,21 +62,19 @@ export default function Paywall({
               }
             />
           )}
-          <Notice tone="error" message={buying.problem ?? restoring.problem} />
+          <Notice tone="error" message={plan.problem} />
           {offer?.testPurchases && (
             <Button
               label="Purchase"
-              busy={buying.busy}
-              disabled={restoring.busy}
-              onPress={buying.start}
+              busy={plan.underWay === 'purchase'}
+              onPress={() => plan.obtain('purchase')}
             />
           )}
           <Button
             kind="link"
             label="Restore"
-            busy={restoring.busy}
-            disabled={buying.busy}
-            onPress={restoring.start}
+            busy={plan.underWay === 'restore'}
+            onPress={() => plan.obtain('restore')}
           />
         </>
       )}

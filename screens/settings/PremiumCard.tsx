@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
 
 export default function PremiumCard(): ReactNode {
   const navigation = useAppNavigation();
-  const { isPremium, name, terms, restoring } = usePlan();
+  const { isPremium, name, terms, obtain, underWay, problem } = usePlan();
   return (
     <Card flush title="Premium">
       <ListRow
@@ -26,7 +26,7 @@ export default function PremiumCard(): ReactNode {
       />
       {!isPremium && (
         <View style={styles.foot}>
-          <Notice tone="error" message={restoring.problem} />
+          <Notice tone="error" message={problem} />
           <View style={layout.wrap}>
             <View style={styles.button}>
               <Button
@@ -38,8 +38,8 @@ export default function PremiumCard(): ReactNode {
               <Button
                 kind="secondary"
                 label="Restore"
-                busy={restoring.busy}
-                onPress={restoring.start}
+                busy={underWay === 'restore'}
+                onPress={() => obtain('restore')}
               />
             </View>
           </View>

@@ -1,28 +1,38 @@
+import { useState } from 'react';
 import { showToast } from '../../components/toast';
 import LIMITS from '../../core/models/limits';
-import { restorePremium } from '../../store/billing';
+import { purchasePremium, restorePremium } from '../../store/billing';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsPremium, selectUser } from '../../store/selectors/session';
 import useDateOf from '../account/useDateOf';
 import useTask from '../account/useTask';
 
+type Way = 'purchase' | 'restore';
+
 type Plan = {
   isPremium: boolean;
   name: string;
   terms: string;
-  restoring: ReturnType<typeof useTask>;
+  obtain: (way: Way) => void;
+  underWay: Way | undefined;
+  problem: string | undefined;
 };
 
-/** The account's plan in words, and the Restore button's work. */
-export default function usePlan(onRestored?: () => void): Plan {
+const COMMANDS = { purchase: purchasePremium, restore: restorePremium };
+
+/** The account's plan in words, and the two ways to get premium. */
+export default function usePlan(onObtained?: () => void): Plan {
   const dispatch = useAppDispatch();
   const dateOf = useDateOf();
   const isPremium = useAppSelector(selectIsPremium);
   const until = useAppSelector(selectUser)?.premiumExpiresAt;
-  const restoring = useTask(async () => {
-    const found = await dispatch(restorePremium());
-    showToast(found ? 'Premium is on.' : 'There is no purchase to restore.');
-    if (found) onRestored?.();
+  const [lastWay, setLastWay] = useState<Way>();
+  const { start, busy, problem } = useTask(async (way: Way) => {
+    setLastWay(way);
+    if (await dispatch(COMMANDS[way]())) {
+      showToast('Premium is on.');
+      onObtained?.();
+    } else if (way === 'restore') showToast('There is no purchase to restore.');
   });
   return {
     isPremium,
@@ -30,6 +40,8 @@ export default function usePlan(onRestored?: () => void): Plan {
     terms: isPremium
       ? `Any number of schedules${until ? `, until ${dateOf(until)}` : ''}`
       : `${LIMITS.freeEnabledSchedules} schedules on at once`,
-    restoring,
+    obtain: start,
+    underWay: busy ? lastWay : undefined,
+    problem,
   };
 }
