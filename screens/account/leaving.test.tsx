@@ -19,6 +19,7 @@ import {
   EMAIL,
   PASSWORD,
 } from '../../tests/support/localDevice';
+import { mealRecords } from '../../tests/support/mealRecords';
 import {
   answer,
   lastQuestion,
@@ -125,6 +126,20 @@ describe('signing out', () => {
     expect(await device.services.vault.read()).toBeNull();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('');
     expect(callsTo(server, 'signOut')).toBe(1);
+  });
+
+  test('cancels every reminder', async () => {
+    const { device, server } = await openApp();
+    const { schedule, templates } = mealRecords('Work week', {
+      Lunch: '12:00',
+    });
+    server.put(EMAIL, 'schedule', schedule);
+    server.put(EMAIL, 'mealTemplate', templates[0]);
+    await meanwhile(device.foreground);
+    const { pending } = device.services.reminders;
+    expect(await pending()).not.toEqual([]);
+    await signOut();
+    expect(await pending()).toEqual([]);
   });
 
   test('warns of unsent changes, and keeps only those for the next sign-in', async () => {

@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import Card from '../../components/Card';
-import Toggle from '../../components/forms/Toggle';
 import ListRow from '../../components/ListRow';
 import Page from '../../components/Page';
-import { showFailure } from '../../components/toast';
 import { readAppVersion } from '../../store/account';
-import { editSettings } from '../../store/editing';
 import { useAppDispatch, useAppSelector, useRefresh } from '../../store/hooks';
 import { selectUser } from '../../store/selectors/session';
 import { selectSettings } from '../../store/selectors/settings';
 import { colors, text } from '../../styles/theme';
 import LeaveCard from '../account/LeaveCard';
 import useAppNavigation from '../useAppNavigation';
+import WaterSettings from '../water/WaterSettings';
 import Choice from './Choice';
 import PremiumCard from './PremiumCard';
 
@@ -57,23 +55,7 @@ export default function Settings(): ReactNode {
           ]}
         />
       </Card>
-      <Card flush>
-        <ListRow
-          glyph="water"
-          title="Water tracking"
-          controls={
-            <Toggle
-              name="Water tracking"
-              value={settings.waterEnabled}
-              onChange={on =>
-                dispatch(editSettings(() => ({ waterEnabled: on }))).catch(
-                  showFailure,
-                )
-              }
-            />
-          }
-        />
-      </Card>
+      <WaterSettings />
       <Card title="Reminders">
         <Choice
           setting="reminderSound"

@@ -37,9 +37,10 @@ export async function openApp({
 
 /** Presses the last visible control of that name, which is the one in a sheet if one is open. */
 export function tap(name, role = 'button') {
-  return meanwhile(() =>
-    fireEvent.press(screen.getAllByRole(role, { name }).at(-1)),
-  );
+  // The handler's promise is not awaited: it may be waiting for an answer in a dialog.
+  return meanwhile(() => {
+    fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  });
 }
 
 export function typeInto(label, value) {
