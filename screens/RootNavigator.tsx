@@ -121,7 +121,7 @@ export default function RootNavigator(): ReactNode {
         <Stack.Screen
           name="Import"
           component={Import}
-          options={{ title: 'Import weigh-ins' }}
+          options={{ title: 'Import' }}
         />
       </Stack.Navigator>
     </NavigationContainer>
