@@ -4,13 +4,19 @@ import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
 import { fingerprint } from './fingerprint';
 
-/** A file of its own, as the server's content policy allows no inline script. */
-const REGISTRATION = `addEventListener('load', () => navigator.serviceWorker?.register('/sw.js'));\n`;
+async function bundle(
+  source: string,
+  outfile: string,
+  define?: Record<string, string>,
+): Promise<void> {
+  const entryPoints = [join(__dirname, source)];
+  await build({ entryPoints, outfile, define, bundle: true, minify: true });
+}
 
 /** Makes an exported web app open offline once it has been visited. */
 export async function addServiceWorker(webDir: string): Promise<void> {
   const page = join(webDir, 'index.html');
-  writeFileSync(join(webDir, 'offline.js'), REGISTRATION);
+  await bundle('registerWorker.js', join(webDir, 'offline.js'));
   writeFileSync(
     page,
     readFileSync(page, 'utf8').replace(
@@ -29,16 +35,10 @@ export async function addServiceWorker(webDir: string): Promise<void> {
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 
-  await build({
-    entryPoints: ['scripts/build/serviceWorker.js'],
-    outfile: join(webDir, 'sw.js'),
-    bundle: true,
-    minify: true,
-    define: {
-      'process.env.APP_FILES': JSON.stringify(manifestEntries),
-      'process.env.SKIA_BUILD': JSON.stringify(
-        fingerprint([join(webDir, 'canvaskit.wasm')]),
-      ),
-    },
+  await bundle('serviceWorker.js', join(webDir, 'sw.js'), {
+    'process.env.APP_FILES': JSON.stringify(manifestEntries),
+    'process.env.SKIA_BUILD': JSON.stringify(
+      fingerprint([join(webDir, 'canvaskit.wasm')]),
+    ),
   });
 }

@@ -1,24 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { drinkOn } from '../support/drinks';
+import { weighIn as weighInOn } from '../support/weighInLog';
 
 const DATE = '2026-03-02';
-const STAMP = `${DATE}T07:00:00.000Z`;
 
 export const weighIn = ({ date = DATE, ...changes } = {}) => ({
-  id: date,
-  date,
-  weightKg: 82.4,
-  note: '',
-  createdAt: STAMP,
-  updatedAt: STAMP,
+  ...weighInOn(date, 82.4),
   ...changes,
 });
 
 export const drink = (changes = {}) => ({
+  ...drinkOn(DATE, 330),
   id: randomUUID(),
-  date: DATE,
-  at: STAMP,
-  iconId: 'tea',
-  volumeMl: 330,
-  updatedAt: STAMP,
   ...changes,
 });
