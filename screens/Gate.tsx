@@ -12,6 +12,7 @@ import { colors } from '../styles/theme';
 import Welcome from './account/Welcome';
 import Blocked from './Blocked';
 import RootNavigator from './RootNavigator';
+import EarlierAccountOffer from './sync/EarlierAccountOffer';
 import FirstSync from './sync/FirstSync';
 import ReminderHost from './today/ReminderHost';
 
@@ -24,6 +25,7 @@ const SCREENS: Record<Phase, ReactNode> = {
     <>
       <ReminderHost />
       <RootNavigator />
+      <EarlierAccountOffer />
     </>
   ),
 };

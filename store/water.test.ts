@@ -69,12 +69,16 @@ describe('days', () => {
   test('a drink goes by the clock when the screen has not yet seen midnight', async () => {
     const { device, clock } = await open();
     clock.set(clock.now() + DAY_MS);
-    expect(await device.run(logDrink(water(250)))).toMatchObject({ date: '2026-03-03' });
+    expect(await device.run(logDrink(water(250)))).toMatchObject({
+      date: '2026-03-03',
+    });
   });
 
   test('neither a day nor a time to come is taken', async () => {
     const { device } = await open();
-    await expect(device.run(logDrink(water(250), '2026-03-03'))).rejects.toThrow(/not come yet/);
+    await expect(
+      device.run(logDrink(water(250), '2026-03-03')),
+    ).rejects.toThrow(/not come yet/);
     await device.run(logDrink(water(250)));
     await expect(
       device.run(editDrink(drinksOn(device)[0], { time: '07:01' })),
@@ -82,10 +86,17 @@ describe('days', () => {
   });
 
   test('a time that the clock change skips stays on its day', async () => {
-    const { device } = await open({ at: '2026-03-09T20:00:00Z', zone: 'America/Los_Angeles' });
+    const { device } = await open({
+      at: '2026-03-09T20:00:00Z',
+      zone: 'America/Los_Angeles',
+    });
     await device.run(logDrink(water(250), '2026-03-08'));
-    await device.run(editDrink(drinksOn(device, '2026-03-08')[0], { time: '02:30' }));
-    expect(drinksOn(device, '2026-03-08')).toMatchObject([{ at: '2026-03-08T10:30:00.000Z' }]);
+    await device.run(
+      editDrink(drinksOn(device, '2026-03-08')[0], { time: '02:30' }),
+    );
+    expect(drinksOn(device, '2026-03-08')).toMatchObject([
+      { at: '2026-03-08T10:30:00.000Z' },
+    ]);
   });
 });
 
@@ -123,7 +134,9 @@ describe('sync', () => {
     const { world, device, server } = await open();
     await device.run(deleteSize('tea', 'tea-0'));
     const stored = server.records(EMAIL, 'drinkIcon');
-    const other = await createDevice(world, { locale: { volumeUnit: 'oz' } }).signIn();
+    const other = await createDevice(world, {
+      locale: { volumeUnit: 'oz' },
+    }).signIn();
     expect(teaSizes(other)).toEqual([12 * 29.5735295625]);
     expect(server.records(EMAIL, 'drinkIcon')).toEqual(stored);
   });
@@ -147,7 +160,9 @@ test('the limits on sizes hold for commands that race', async () => {
     (await Promise.allSettled(commands.map(device.run))).flatMap(
       ({ reason }) => reason?.message ?? [],
     );
-  expect(await race(['tea-0', 'tea-1'].map(id => deleteSize('tea', id)))).toEqual([LAST_SIZE]);
+  expect(
+    await race(['tea-0', 'tea-1'].map(id => deleteSize('tea', id))),
+  ).toEqual([LAST_SIZE]);
   expect(
     await race([10, 20, 30, 40, 50, 60].map(ml => saveSize('tea', size(ml)))),
   ).toEqual([SIZES_FULL]);
@@ -155,12 +170,16 @@ test('the limits on sizes hold for commands that race', async () => {
 });
 
 describe('history', () => {
-  const metOn = (from, to) => datesFrom(from, to).map(date => drinkOn(date, 2000));
+  const metOn = (from, to) =>
+    datesFrom(from, to).map(date => drinkOn(date, 2000));
 
   test('streaks are 3 and 5 before and after a backfill, and follow later changes', async () => {
     const { device } = await open({
       at: '2026-03-11T20:00:00Z',
-      stored: [...metOn('2026-03-01', '2026-03-05'), ...metOn('2026-03-09', '2026-03-11')],
+      stored: [
+        ...metOn('2026-03-01', '2026-03-05'),
+        ...metOn('2026-03-09', '2026-03-11'),
+      ],
     });
     expect(device.select(selectStreaks)).toBeUndefined();
     await device.run(loadDayTotals());
@@ -175,7 +194,9 @@ describe('history', () => {
   });
 
   test('counting streaks keeps no old drinks in memory, and sees an old one that syncs later', async () => {
-    const { device, server } = await open({ stored: metOn('2025-01-01', '2025-03-31') });
+    const { device, server } = await open({
+      stored: metOn('2025-01-01', '2025-03-31'),
+    });
     await device.run(loadDayTotals());
     server.put(EMAIL, 'drinkLog', drinkOn('2025-04-01', 2000));
     await device.foreground();
@@ -187,7 +208,10 @@ describe('history', () => {
 
   test('recent servings outlast a break of months, from three reads', async () => {
     const { device } = await open({
-      stored: [...metOn('2025-01-01', '2025-10-25'), drinkOn('2025-10-26', 330, 'tea')],
+      stored: [
+        ...metOn('2025-01-01', '2025-10-25'),
+        drinkOn('2025-10-26', 330, 'tea'),
+      ],
     });
     const read = jest.spyOn(device.services.keyValue, 'read');
     await device.run(loadRecentDrinks());
@@ -195,6 +219,8 @@ describe('history', () => {
       { iconId: 'tea', volumeMl: 330 },
       water(2000),
     ]);
-    expect(read.mock.calls.flat(2).filter(key => /drinkLog/.test(key))).toHaveLength(3);
+    expect(
+      read.mock.calls.flat(2).filter(key => /drinkLog/.test(key)),
+    ).toHaveLength(3);
   });
 });

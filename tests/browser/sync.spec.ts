@@ -1,0 +1,78 @@
+import { cloudBadge, openTab, signIn, tap, typeInto } from './support/app';
+import { expect, test } from './support/fixtures';
+
+test.use({ locale: 'en-GB' });
+
+async function openSecondTab(page) {
+  const second = await page.context().newPage();
+  await second.goto('/');
+  await expect(cloudBadge(second)).toBeVisible();
+  return second;
+}
+
+async function logFirstSize(page, drink) {
+  await openTab(page, 'Water');
+  await tap(page, drink);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /ml/ })
+    .first()
+    .click();
+}
+
+test('drinks logged offline in two tabs both arrive', async ({ page, api }) => {
+  const account = await api.signUp();
+  await signIn(page, account);
+  const second = await openSecondTab(page);
+  await page.context().setOffline(true);
+  await Promise.all([
+    logFirstSize(page, 'Tea'),
+    logFirstSize(second, 'Coffee'),
+  ]);
+  await expect(cloudBadge(page, 'Waiting')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () =>
+      (await api.records(account, 'drinkLog'))
+        .map(({ iconId }) => iconId)
+        .sort(),
+    )
+    .toEqual(['coffee', 'tea']);
+});
+
+test('signing out in one tab signs the other out too', async ({
+  page,
+  api,
+}) => {
+  await signIn(page, await api.signUp());
+  const second = await openSecondTab(page);
+  await openTab(page, 'Settings');
+  await tap(page, 'Sign out');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+  await expect(
+    second.getByRole('button', { name: 'Sign in', exact: true }),
+  ).toBeVisible();
+});
+
+test('a weigh-in made while the server is down arrives with no tap once it is back', async ({
+  page,
+  api,
+  server,
+}) => {
+  const account = await api.signUp();
+  await signIn(page, account);
+  await server.stop();
+  await openTab(page, 'Weigh-ins');
+  await tap(page, 'Add weigh-in');
+  await typeInto(page, 'Weight (kg)', '82.4');
+  await tap(page, 'Save');
+  await expect(cloudBadge(page, 'Waiting')).toBeVisible();
+  await server.start();
+  await expect(cloudBadge(page)).toBeVisible({ timeout: 45_000 });
+  expect(await api.records(account, 'weighIn')).toMatchObject([
+    { weightKg: 82.4 },
+  ]);
+});

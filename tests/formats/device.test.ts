@@ -1,0 +1,108 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { scanShards } from '../../store/loading';
+import { selectPhase, selectUser } from '../../store/selectors/session';
+import {
+  selectFailed,
+  selectLostWeighIns,
+  selectWaiting,
+} from '../../store/selectors/sync';
+import { createWorld, EMAIL, settle } from '../support/localDevice';
+import { newPhone, weigh, weightsOn } from '../sync/phones';
+
+const storedBy = version =>
+  new Map(
+    Object.entries(
+      JSON.parse(
+        readFileSync(
+          join(__dirname, `../fixtures/device-v${version}.json`),
+          'utf8',
+        ),
+      ),
+    ),
+  );
+const keyEnding = (values, end) =>
+  [...values.keys()].find(key => key.endsWith(end));
+
+async function openOffline(values) {
+  const phone = newPhone(createWorld(), { values });
+  phone.goOffline();
+  await settle();
+  return phone;
+}
+
+test('what format 1 stored opens whole', async () => {
+  const phone = await openOffline(storedBy(1));
+  const entries = [];
+  await phone.run(
+    scanShards(undefined, shards =>
+      entries.push(...Object.values(shards).flat()),
+    ),
+  );
+  const stored = [...storedBy(1)]
+    .filter(([key]) => key.includes('/shard/'))
+    .flatMap(([, text]) => JSON.parse(text));
+  const records = list => new Set(list.map(({ record }) => record));
+
+  expect(records(entries)).toEqual(records(stored));
+  expect(new Set(entries.map(({ type }) => type)).size).toBe(8);
+  expect(phone.select(selectUser).email).toBe(EMAIL);
+  expect(
+    [selectWaiting, selectFailed, selectLostWeighIns].map(
+      selector => phone.select(selector).length,
+    ),
+  ).toEqual([2, 1, 1]);
+});
+
+test("a newer version's data is refused untouched", async () => {
+  const values = new Map([
+    ...storedBy(1),
+    ['format', '2'],
+    ['session', 'something new'],
+  ]);
+  const before = new Map(values);
+  const phone = await openOffline(values);
+  await phone.foreground();
+  expect(phone.select(selectPhase)).toBe('blocked');
+  expect(values).toEqual(before);
+});
+
+test.each([
+  ['cut short', text => text.slice(0, -9)],
+  ['no list', () => '{}'],
+  ['holding one bad entry', text => text.replace('82.4', '"heavy"')],
+])('a shard that is %s is set aside and fetched again', async (_, damage) => {
+  const phone = await newPhone(createWorld()).signIn();
+  await phone.run(weigh(81, '2026-03-01'));
+  await phone.run(weigh(82.4));
+  await phone.foreground();
+  const key = keyEnding(phone.values, 'weighIn/2026-03');
+  const damaged = damage(phone.values.get(key));
+  phone.values.set(key, damaged);
+
+  await phone.relaunch();
+  await weightsOn(phone);
+  await phone.foreground();
+  expect(await weightsOn(phone)).toEqual([81, 82.4]);
+  expect(phone.values.get(`${key}#aside0`)).toBe(damaged);
+  expect(phone.select(({ sync }) => sync.progress.setAside)).toBe(1);
+});
+
+test.each(['/marked', '/progress', 'session'])(
+  'an unreadable %s value loses no unsent change',
+  async name => {
+    const world = createWorld();
+    const phone = await newPhone(world).signIn();
+    phone.goOffline();
+    await phone.run(weigh(90, '2025-01-01'));
+    const key = keyEnding(phone.values, name);
+    phone.values.set(key, '\u0000');
+    await phone.relaunch();
+    await phone.goOnline();
+    await phone.signIn();
+    expect(world.server.records(EMAIL, 'weighIn')).toMatchObject([
+      { weightKg: 90 },
+    ]);
+    expect(phone.values.get(`${key}#aside0`)).toBe('\u0000');
+  },
+);

@@ -1,0 +1,55 @@
+import createLocalClock from '../../clients/localClock';
+import { withPlainFailures } from '../../storage/keyValue';
+import createLocalKeyValue from '../../storage/localKeyValue';
+import { vaultIn } from '../../storage/token';
+import { createDevice } from '../support/localDevice';
+
+const NEVER_ENDS = new Promise(() => {
+  // The app was killed while it waited.
+});
+
+/** The real store, sagas and storage on a disk that fills up and in a process that gets killed. */
+export default function createPhone(startMs) {
+  const disk = new Map();
+  const phone = {
+    disk,
+    clock: createLocalClock(startMs),
+    /** Requests that have left, and replies that have not arrived, oldest first. */
+    inTransit: [],
+    /** What happens at each of the next writes: 'ok', 'full' or 'kill'. */
+    comingWrites: [],
+    dead: false,
+    app: undefined,
+
+    launch() {
+      phone.app?.close();
+      phone.dead = false;
+      let alive = true;
+      const keyValue = createLocalKeyValue(disk, async (_, value) => {
+        const luck = alive ? phone.comingWrites.shift() : 'kill';
+        if (luck === 'full' && value !== undefined)
+          throw new Error('disk full');
+        if (luck !== 'kill') return;
+        phone.dead ||= alive;
+        alive = false;
+        await NEVER_ENDS;
+      });
+      const fetch = (url, init) =>
+        new Promise((resolve, reject) => {
+          if (!alive) return;
+          init.signal.addEventListener('abort', reject);
+          phone.inTransit.push({ url, init, resolve, reject });
+        });
+      phone.app = createDevice(
+        { clock: phone.clock },
+        {
+          fetch,
+          keyValue: withPlainFailures(keyValue),
+          vault: vaultIn(keyValue),
+        },
+      );
+    },
+  };
+  phone.launch();
+  return phone;
+}
