@@ -30,6 +30,7 @@ module.exports = {
     {
       ...plainNode,
       displayName: 'server',
+      setupFiles: ['zod/compile'],
       testMatch: [
         '<rootDir>/server/**/*.test.ts',
         '<rootDir>/tests/{contract,server}/**/*.test.ts',

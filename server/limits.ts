@@ -14,6 +14,8 @@ export const SERVER_LIMITS = {
   /** Arrays and objects in one body. */
   jsonContainers: 120_000,
   jsonValues: 500_000,
+  /** Meals, sizes and the like, in all the refused records of one batch. */
+  faultyPartsPerBatch: 20_000,
   recordsPerAccount: 250_000,
   bytesPerAccount: 100 * MB,
   pageBytes: 2 * MB,

@@ -16,8 +16,12 @@ export const reminderSchema = z.object({
   minutes: rangeSchema(LIMITS.reminderMinutes, 'minutes').int(),
 });
 
+const TOO_MANY_REMINDERS = `Use at most ${LIMITS.remindersPerDirection} reminders before a meal and as many after it.`;
+
 export const remindersSchema = z
   .array(reminderSchema)
+  // zod checks the length first, so a huge list is refused unread.
+  .max(2 * LIMITS.remindersPerDirection, TOO_MANY_REMINDERS)
   .refine(
     reminders =>
       reminderSchema.shape.direction.options.every(
@@ -25,7 +29,7 @@ export const remindersSchema = z
           reminders.filter(({ direction }) => direction === side).length <=
           LIMITS.remindersPerDirection,
       ),
-    `Use at most ${LIMITS.remindersPerDirection} reminders before a meal and as many after it.`,
+    TOO_MANY_REMINDERS,
   );
 
 export const scheduleSchema = z.object({

@@ -51,6 +51,7 @@ export function createReader(
 
   return async (userId, since) => {
     const last = await lastThatFits(userId, since, LIMITS.recordsPerPage);
+    if (last === since) return { items: '', last, more: false };
     const [page] = await read(db, { userId, since, last });
     return { items: page?.items ?? '', last, more: (page?.newest ?? 0) > last };
   };

@@ -1,0 +1,31 @@
+import { grouped } from './grouped';
+
+test('jobs that arrive together share a run, up to its weight, and each gets its own result', async () => {
+  const groups = [];
+  const submit = grouped<number, number>(
+    async jobs => {
+      groups.push(jobs);
+      return jobs.map(job => (job === 2 ? new Error('two') : job * 10));
+    },
+    { maxWeight: 5, weigh: job => job },
+  );
+  const results = await Promise.allSettled([1, 2, 3, 9, 1].map(submit));
+  expect(groups).toEqual([[1, 2], [3], [9], [1]]);
+  expect(results).toMatchObject([
+    { value: 10 },
+    { reason: { message: 'two' } },
+    { value: 30 },
+    { value: 90 },
+    { value: 10 },
+  ]);
+});
+
+test('a run that throws fails its own group, and the next one runs', async () => {
+  const run = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('away'))
+    .mockResolvedValue(['fine']);
+  const submit = grouped(run);
+  await expect(submit('first')).rejects.toThrow('away');
+  await expect(submit('second')).resolves.toBe('fine');
+});

@@ -1,0 +1,101 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+import { version } from '../../package.json';
+import { createServerProcess } from '../support/serverProcess';
+import { NEW_PASSWORD, afterTest, serve } from './harness';
+
+jest.setTimeout(120_000);
+
+function program(env = {}) {
+  const { command, dispose } = createServerProcess(env);
+  afterTest(dispose);
+  return command;
+}
+
+async function running() {
+  const server = await serve({}, { now: Date.now });
+  return {
+    server,
+    run: program(server.env),
+    ...(await server.addAccount('sam@example.com')),
+  };
+}
+
+test('--version and --help', async () => {
+  const run = program();
+  expect((await run('--version')).stdout).toBe(`${version}\n`);
+  expect((await run('--help')).stdout).toMatch(
+    /serve[^]*reset-code[^]*DATABASE_URL/,
+  );
+});
+
+test('a setting that cannot work stops the server, by name', async () => {
+  const taken = createServer(socket => socket.destroy()).listen(0, '127.0.0.1');
+  await once(taken, 'listening');
+  afterTest(() => taken.close());
+  const { port } = taken.address() as AddressInfo;
+  const wrong = {
+    RATE_LIMITS: 'maybe',
+    PORT: `${port}`,
+    DATA_DIR: __filename,
+    WEB_DIR: __dirname,
+    DATABASE_URL: `postgres://sam:hunter2@127.0.0.1:${port}/meals`,
+  };
+  for (const [name, value] of Object.entries(wrong)) {
+    const { code, stderr } = await program({ [name]: value })('serve');
+    expect([code, stderr]).toEqual([
+      1,
+      expect.stringMatching(new RegExp(`^${name}: .+\n$`)),
+    ]);
+    expect(stderr).not.toContain('hunter2');
+  }
+});
+
+test('premium is granted for good or for days, and ended', async () => {
+  const { server, run, token } = await running();
+  const after = async (...flags) => {
+    await run('premium', 'Sam@example.com', ...flags);
+    return (await server.call('GET', '/account', { token })).body.user;
+  };
+  expect(await after()).toMatchObject({
+    isPremium: true,
+    premiumExpiresAt: null,
+  });
+  expect(
+    (Date.parse((await after('--days', '7')).premiumExpiresAt) - Date.now()) /
+      86_400_000,
+  ).toBeCloseTo(7, 1);
+  expect(await after('--end')).toMatchObject({
+    isPremium: false,
+    premiumExpiresAt: null,
+  });
+  expect(await run('premium', 'nobody@example.com')).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('No account'),
+  });
+});
+
+test('reset-code prints a code that sets a password', async () => {
+  const { server, run, email } = await running();
+  const { stdout } = await run('reset-code', email);
+  const reply = await server.call('POST', '/auth/reset/confirm', {
+    body: { email, code: stdout, password: NEW_PASSWORD },
+  });
+  expect(reply.status).toBe(200);
+});
+
+test('feedback is listed as text that a terminal does not obey', async () => {
+  const { server, run, token, email } = await running();
+  const message = 'Two\nlines \u001b[2J \u009b2J \u202e!';
+  await server.call('POST', '/feedback', {
+    token,
+    body: { category: 'idea', message, appVersion: '1.0' },
+  });
+  const { stdout } = await run('feedback');
+  expect(stdout).toMatch(/^[ -~]+\n$/);
+  expect(JSON.parse(stdout)).toMatchObject({
+    email,
+    category: 'idea',
+    message,
+  });
+});

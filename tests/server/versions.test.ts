@@ -1,0 +1,78 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
+import pg from 'pg';
+import { DATABASE_VERSION } from '../../server/db/migrations';
+import { SQLITE_FILE } from '../../server/db/sqlite';
+import { POSTGRES_URL, makeTestDatabase } from '../support/testDatabase';
+import { afterTest, drink, serve, times } from './harness';
+
+const KIND = POSTGRES_URL ? 'postgres' : 'sqlite';
+
+/** Dumps of a database as each version left it. They never change. */
+const fixture = name =>
+  readFileSync(path.join(__dirname, '../fixtures', name), 'utf8');
+
+async function databaseFrom(dump) {
+  const { env, remove } = await makeTestDatabase();
+  afterTest(remove);
+  if (POSTGRES_URL) {
+    const client = new pg.Client(env.DATABASE_URL);
+    await client.connect();
+    await client.query(dump).finally(() => client.end());
+  } else {
+    new Sqlite(path.join(env.DATA_DIR, SQLITE_FILE))
+      .exec(`pragma foreign_keys = off; ${dump}`)
+      .close();
+  }
+  return env;
+}
+
+test.each(times(DATABASE_VERSION, index => index + 1))(
+  'a database of version %d opens with all that it held',
+  async version => {
+    const {
+      records,
+      [KIND]: { token, deletedToken },
+    } = JSON.parse(fixture(`database-v${version}.json`));
+    const server = await serve(
+      await databaseFrom(fixture(`database-v${version}.${KIND}.sql`)),
+    );
+    const get = async (url, bearer = token) =>
+      (await server.call('GET', url, { token: bearer })).body;
+    const page = await get('/sync');
+    expect(page.records).toEqual(records);
+    expect((await server.signIn('sam@example.com')).body.user).toMatchObject({
+      weightUnit: 'lb',
+      isPremium: true,
+    });
+    expect((await get('/feedback')).feedback).toMatchObject([
+      { message: 'More tea' },
+    ]);
+    expect((await get('/account', deletedToken)).error.code).toBe(
+      'account_deleted',
+    );
+    const added = drink();
+    await server.put(token, added);
+    expect((await get(`/sync?since=${page.cursor}`)).records).toEqual([added]);
+  },
+);
+
+test('a database from a newer release is refused untouched', async () => {
+  const server = await serve();
+  await server.addAccount();
+  await sql`insert into kysely_migration values ('9999', '2099-01-01T00:00:00.000Z')`.execute(
+    server.db,
+  );
+  const state = async () =>
+    POSTGRES_URL
+      ? server.dump()
+      : readFileSync(path.join(server.env.DATA_DIR, SQLITE_FILE), 'hex');
+  if (!POSTGRES_URL) await server.app.close();
+  const before = await state();
+  await expect(serve(server.env)).rejects.toThrow(
+    /^DATA(_DIR|BASE_URL): .*newer release/,
+  );
+  expect(await state()).toEqual(before);
+});
