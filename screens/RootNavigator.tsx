@@ -105,7 +105,7 @@ export default function RootNavigator(): ReactNode {
         <Stack.Screen
           name="DeleteAccount"
           component={DeleteAccount}
-          options={{ title: 'Delete account' }}
+          options={{ title: 'Delete' }}
         />
         <Stack.Screen
           name="Feedback"

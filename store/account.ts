@@ -7,7 +7,7 @@ import type {
 } from '../core/models/account';
 import { keyOf } from '../storage/session';
 import Shelf from '../storage/shelf';
-import { selectAccountKey } from './selectors/session';
+import { selectUser } from './selectors/session';
 import { callServer } from './server';
 import {
   changeSession,
@@ -47,13 +47,16 @@ export function changeEmail(body: ChangeEmail): Command {
 }
 
 /** The device is wiped only once the server has deleted the account. */
-export function deleteAccount(password: string): Command {
+export function deleteAccount(
+  userId: string | undefined,
+  password: string,
+): Command {
   return async (dispatch, getState) => {
-    const accountKey = selectAccountKey(getState());
+    // Another tab can change the account while the question or the call is open.
+    const stillSignedIn = (): boolean => selectUser(getState())?.id === userId;
+    if (!stillSignedIn()) throw new Error('You are signed out.');
     await dispatch(callServer('deleteAccount', { body: { password } }));
-    // A sync may have heard of the deletion first, and another tab signed in since.
-    if (selectAccountKey(getState()) === accountKey)
-      await dispatch(leaveAccount('deleted'));
+    if (stillSignedIn()) await dispatch(leaveAccount('deleted'));
   };
 }
 

@@ -25,7 +25,9 @@ export default function Brand(): ReactNode {
       <Text role="heading" aria-level={1} style={styles.name}>
         Meal Reminder
       </Text>
-      <Text style={styles.line}>Eat on time. Track weight and water.</Text>
+      <Text style={styles.line}>
+        Eat on time.{'\n'}Track your weight and water.
+      </Text>
     </View>
   );
 }

@@ -24,7 +24,7 @@ export default function ChangeEmail({ email, onClose }: Props): ReactNode {
     save: async typed => {
       await dispatch(changeEmail(typed));
       onClose();
-      showToast(`You now sign in as ${typed.email}.`);
+      showToast('Your email is changed.');
     },
   });
   return (

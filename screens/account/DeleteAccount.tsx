@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
 
 export default function DeleteAccount(): ReactNode {
   const dispatch = useAppDispatch();
-  const email = useAppSelector(selectUser)?.email;
+  const { id, email } = useAppSelector(selectUser) ?? {};
   const { control, submit, busy, problem } = useSavingForm({
     schema: deleteAccountSchema,
     initial: { password: '' },
@@ -43,12 +43,12 @@ export default function DeleteAccount(): ReactNode {
         yes: 'Delete',
         destructive: true,
       });
-      if (sure) await dispatch(deleteAccount(password));
+      if (sure) await dispatch(deleteAccount(id, password));
     },
   });
   return (
     <Page>
-      <Card title="What goes">
+      <Card title="What goes with your account">
         <View style={styles.list}>
           {WHAT_GOES.map(([glyph, words]) => (
             <View key={glyph} style={layout.row}>

@@ -43,7 +43,7 @@ export default function ResetCode({
   };
   return (
     <Card title="Choose a new password">
-      <Notice message={whereFrom[from]} />
+      <Text style={text.body}>{whereFrom[from]}</Text>
       <CredentialsForm username={email} onSubmit={submit}>
         <TextField
           control={control}

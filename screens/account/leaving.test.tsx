@@ -200,6 +200,16 @@ describe('deleting the account', () => {
     expect(screen.getByText('Log your first weigh-in.')).toBeVisible();
   });
 
+  test('spares an account that signed in while the question was open', async () => {
+    const { device, server } = await openDeletion();
+    server.addUser(OTHER, PASSWORD);
+    await typeInto('Password', PASSWORD);
+    await tap('Delete my account');
+    await meanwhile(() => device.signIn(OTHER));
+    await answer('Delete');
+    expect(callsTo(server, 'deleteAccount')).toBe(0);
+  });
+
   test('still wipes the device when the reply is lost', async () => {
     const { device, server } = await openDeletion();
     server.switches.slowMs = TIMEOUT_MS * 2;
