@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Alert } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import App from '../../App';
 import { createDevice, createWorld, settle } from './localDevice';
 
@@ -72,5 +73,13 @@ export function lastQuestion() {
 export function answer(label) {
   return meanwhile(() =>
     alert.mock.lastCall[2].find(({ text }) => text === label).onPress(),
+  );
+}
+
+/** Leaves the top screen, as the system's back button or swipe does. */
+export function goBack() {
+  const screens = screen.UNSAFE_getAllByType(ScreenStackItem);
+  return meanwhile(() =>
+    screens.at(-1).props.onDismissed({ nativeEvent: { dismissCount: 1 } }),
   );
 }
