@@ -10,7 +10,6 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import DRINKS from '../components/water/drinks';
 import { colors, SYSTEM_FONT, text } from '../styles/theme';
 import Account from './account/Account';
 import DeleteAccount from './account/DeleteAccount';
@@ -87,9 +86,7 @@ export default function RootNavigator(): ReactNode {
         <Stack.Screen
           name="DrinkSizes"
           component={DrinkSizes}
-          options={({ route }) => ({
-            title: `${DRINKS[route.params.drink].name} sizes`,
-          })}
+          options={{ title: 'Drink sizes' }}
         />
         <Stack.Screen
           name="WaterHistory"

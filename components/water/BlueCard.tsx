@@ -38,7 +38,9 @@ export default function BlueCard({
       {head}
       <View style={styles.body}>
         {ring}
-        <View style={[styles.words, ring ? [styles.beside, basis] : styles.alone]}>
+        <View
+          style={[styles.words, ring ? [styles.beside, basis] : styles.alone]}
+        >
           {title !== undefined && <Text style={styles.line}>{title}</Text>}
           {figure}
           <Text style={styles.line}>{line}</Text>

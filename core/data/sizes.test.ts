@@ -27,14 +27,23 @@ const merged = (...sides) =>
     .reduce(mergeRecords).sizes;
 const adding = ids => ids.reduce((stored, id) => put(stored, id, 400), []);
 
-test.each(DRINK_KEYS)('%s has two or three defaults, round in each unit', drink => {
-  const [ml, oz] = ['ml', 'oz'].map(unit => sizesOf({ drink, stored: [], unit }));
-  expect([2, 3]).toContain(ml.length);
-  expect(oz.map(({ id }) => id)).toEqual(ml.map((_, slot) => `${drink}-${slot}`));
-  expect(ml.filter(({ volumeMl }) => volumeMl % 10)).toEqual([]);
-  expect(oz.filter(({ volumeMl }) => toShown(volumeMl, 'oz') % 1)).toEqual([]);
-  drinkIconSchema.parse({ id: drink, updatedAt: at(0), sizes: ml });
-});
+test.each(DRINK_KEYS)(
+  '%s has two or three defaults, round in each unit',
+  drink => {
+    const [ml, oz] = ['ml', 'oz'].map(unit =>
+      sizesOf({ drink, stored: [], unit }),
+    );
+    expect([2, 3]).toContain(ml.length);
+    expect(oz.map(({ id }) => id)).toEqual(
+      ml.map((_, slot) => `${drink}-${slot}`),
+    );
+    expect(ml.filter(({ volumeMl }) => volumeMl % 10)).toEqual([]);
+    expect(oz.filter(({ volumeMl }) => toShown(volumeMl, 'oz') % 1)).toEqual(
+      [],
+    );
+    drinkIconSchema.parse({ id: drink, updatedAt: at(0), sizes: ml });
+  },
+);
 
 test('an edit stores only the size that changed, and the others still follow the unit', () => {
   const stored = put([], 'tea-1', 330, 1, 'Desk mug');
@@ -83,7 +92,10 @@ test('restored defaults beat the edits that they undo, and are round in either u
   const restored = merged(edited, withDefaultSizes(tea(edited), at(2)));
   expect(shown(tea(restored))).toEqual(['Cup 250', 'Mug 350']);
   expect(shown(tea(restored, 'oz'))).toEqual(['Cup 8', 'Mug 12']);
-  expect([edited, restored].map(s => hasOnlyDefaults(tea(s)))).toEqual([false, true]);
+  expect([edited, restored].map(s => hasOnlyDefaults(tea(s)))).toEqual([
+    false,
+    true,
+  ]);
 });
 
 test('a drink with no room for another tombstone says so, and its sizes can still change', () => {
@@ -109,7 +121,8 @@ test('edits on three devices merge to the same sizes in any order, and never to 
     steps.reduce((stored, { kind, id, volumeMl, unit }, n) => {
       const count = sizesOf(tea(stored)).length;
       if (kind === 'restore') return withDefaultSizes(tea(stored, unit), at(n));
-      if (kind === 'put' && count < 6) return put(stored, id, volumeMl, n) ?? stored;
+      if (kind === 'put' && count < 6)
+        return put(stored, id, volumeMl, n) ?? stored;
       return (count > 1 && drop(stored, id, n)) || stored;
     }, []);
   const device = fc.array(step, { maxLength: 10 }).map(play);

@@ -46,9 +46,12 @@ test.each([
   ['2026-03-01', 'week', 6, '2026-02-28', '2026-03-06'],
   ['2024-02-29', 'month', 1, '2024-02-01', '2024-02-29'],
   ['2026-12-31', 'month', 1, '2026-12-01', '2026-12-31'],
-])('%s lies in a %s (weeks start on day %d) from %s to %s', (date, span, first, from, to) => {
-  expect(rangeAround(date, span, first)).toEqual({ from, to });
-});
+])(
+  '%s lies in a %s (weeks start on day %d) from %s to %s',
+  (date, span, first, from, to) => {
+    expect(rangeAround(date, span, first)).toEqual({ from, to });
+  },
+);
 
 test('a summary averages the logged days of its range', () => {
   const logs = [
@@ -71,11 +74,16 @@ test('a summary averages the logged days of its range', () => {
 });
 
 test('three equal shares add up to 100', () => {
-  const logs = ['water', 'tea', 'milk'].map(key => drinkOn(WEEK.from, 250, key));
+  const logs = ['water', 'tea', 'milk'].map(key =>
+    drinkOn(WEEK.from, 250, key),
+  );
   const { shares } = summarise(logs, WEEK, SETTINGS);
   expect(shares.map(({ percent }) => percent)).toEqual([34, 33, 33]);
 });
 
 test('an empty range has no average and no shares', () => {
-  expect(summarise([], WEEK, SETTINGS)).toMatchObject({ averageMl: 0, shares: [] });
+  expect(summarise([], WEEK, SETTINGS)).toMatchObject({
+    averageMl: 0,
+    shares: [],
+  });
 });

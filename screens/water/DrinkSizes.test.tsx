@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { answer, goBack, tap, typeInto } from '../../tests/support/openApp';
-import { expectText, logSize, openWater, tapDrink } from '../../tests/support/openWater';
+import {
+  expectText,
+  logSize,
+  openWater,
+  tapDrink,
+} from '../../tests/support/openWater';
 
 const button = name => screen.getByRole('button', { name });
 const sizes = () =>
@@ -34,7 +39,12 @@ test('ounces take decimals with a point or a comma, and four of 16.9 are 67.6', 
   await openEditor('oz');
   await add('Flask', '16.9');
   await add('Bowl', '8,5');
-  expect(sizes()).toEqual(['Cup, 8 oz', 'Bowl, 8.5 oz', 'Mug, 12 oz', 'Flask, 16.9 oz']);
+  expect(sizes()).toEqual([
+    'Cup, 8 oz',
+    'Bowl, 8.5 oz',
+    'Mug, 12 oz',
+    'Flask, 16.9 oz',
+  ]);
   await goBack();
   await logSize('Tea', 'Flask, 16.9 oz');
   for (let more = 0; more < 3; more += 1) await tap('Log Tea, 16.9 oz');
@@ -48,14 +58,17 @@ test.each([
   ['ml', 'Pot', '1e2', 'Enter a number from 10 to 2000 ml.'],
   ['ml', '  ', '330', 'Enter a name.'],
   ['ml', 'x'.repeat(21), '330', 'Use at most 20 characters.'],
-])('in %s, "%s" of %s is refused and stays typed', async (unit, label, volume, why) => {
-  const { stored } = await openEditor(unit);
-  await add(label, volume);
-  expect(screen.getByRole('alert')).toHaveTextContent(why);
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue(label);
-  expect(screen.getByLabelText(/^Volume/)).toHaveDisplayValue(volume);
-  expect(stored('drinkIcon')).toEqual([]);
-});
+])(
+  'in %s, "%s" of %s is refused and stays typed',
+  async (unit, label, volume, why) => {
+    const { stored } = await openEditor(unit);
+    await add(label, volume);
+    expect(screen.getByRole('alert')).toHaveTextContent(why);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue(label);
+    expect(screen.getByLabelText(/^Volume/)).toHaveDisplayValue(volume);
+    expect(stored('drinkIcon')).toEqual([]);
+  },
+);
 
 test('Add is off at six sizes', async () => {
   await openEditor();

@@ -53,7 +53,7 @@ export default function DrinkSizes({
 
   return (
     <Page>
-      <Card flush>
+      <Card flush title={name}>
         {sizes.map(size => {
           const volume = formats.volume(size.volumeMl);
           return (

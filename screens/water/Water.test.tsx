@@ -2,8 +2,20 @@ import { screen, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { HOUR_MS } from '../../core/data/calendar';
 import { drinkOn } from '../../tests/support/drinks';
-import { answer, meanwhile, pick, tap, typeInto } from '../../tests/support/openApp';
-import { expectText, logAmount, logSize, openWater, setGoal } from '../../tests/support/openWater';
+import {
+  answer,
+  meanwhile,
+  pick,
+  tap,
+  typeInto,
+} from '../../tests/support/openApp';
+import {
+  expectText,
+  logAmount,
+  logSize,
+  openWater,
+  setGoal,
+} from '../../tests/support/openWater';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -32,17 +44,21 @@ describe('logging', () => {
     const { stored } = await openWater({ drinks: [drinkOn(TODAY, 2000)] });
     await logAmount('Soup', '420');
     expectText('2420 / 2000 ml');
-    expect(screen.getByRole('img', { name: '121% of the water goal' })).toBeVisible();
+    expect(
+      screen.getByRole('img', { name: '121% of the water goal' }),
+    ).toBeVisible();
     expect(stored('drinkIcon')).toEqual([]);
   });
 
   test('the last four pairs log in one tap, and stay in their places', async () => {
     await openWater({
-      drinks: ['wine', 'tea', 'water', 'milk', 'juice', 'tea'].map((key, hour) =>
-        drinkOn('2026-01-20', 200, key, `0${hour}:00`),
+      drinks: ['wine', 'tea', 'water', 'milk', 'juice', 'tea'].map(
+        (key, hour) => drinkOn('2026-01-20', 200, key, `0${hour}:00`),
       ),
     });
-    const names = ['Water', 'Tea', 'Juice', 'Milk'].map(name => `Log ${name}, 200 ml`);
+    const names = ['Water', 'Tea', 'Juice', 'Milk'].map(
+      name => `Log ${name}, 200 ml`,
+    );
     expect(namesIn('Recent drinks')).toEqual(names);
     await tap('Log Milk, 200 ml');
     expectText('200 / 2000 ml');
@@ -56,7 +72,9 @@ describe('logging', () => {
     expectText(/nothing was saved/);
     expectText('0 / 2000 ml');
     await logAmount('Tea', '420');
-    expect(screen.getByLabelText('Other amount (ml)')).toHaveDisplayValue('420');
+    expect(screen.getByLabelText('Other amount (ml)')).toHaveDisplayValue(
+      '420',
+    );
     device.switches.storageFull = false;
     await tap('Log this amount');
     expectText('420 / 2000 ml');
@@ -83,11 +101,16 @@ describe('the log', () => {
   });
 
   test('an amount that was not touched is not converted back', async () => {
-    const { stored } = await openWater({ drinks, locale: { volumeUnit: 'oz' } });
+    const { stored } = await openWater({
+      drinks,
+      locale: { volumeUnit: 'oz' },
+    });
     await tap('Edit Tea, 8.5 oz, 06:00');
     await pick('Time', '05:45');
     await tap('Save');
-    expect(stored('drinkLog')).toMatchObject([{ volumeMl: 250, at: `${TODAY}T05:45:00.000Z` }]);
+    expect(stored('drinkLog')).toMatchObject([
+      { volumeMl: 250, at: `${TODAY}T05:45:00.000Z` },
+    ]);
   });
 
   test('closing over an edit asks first', async () => {
@@ -104,7 +127,9 @@ describe('the log', () => {
     await tap(/^Delete Tea/);
     expectText('0 / 2000 ml');
     await tap('Undo');
-    expect(stored('drinkLog')).toEqual([{ ...drinks[0], updatedAt: expect.any(String) }]);
+    expect(stored('drinkLog')).toEqual([
+      { ...drinks[0], updatedAt: expect.any(String) },
+    ]);
   });
 
   test('a forgotten drink goes on its own day, and the tab then leads back to today', async () => {

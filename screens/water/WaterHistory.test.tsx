@@ -1,25 +1,35 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { datesFrom, drinkOn } from '../../tests/support/drinks';
 import { goBack, meanwhile, tap } from '../../tests/support/openApp';
-import { expectText, logSize, openWater, setGoal } from '../../tests/support/openWater';
+import {
+  expectText,
+  logSize,
+  openWater,
+  setGoal,
+} from '../../tests/support/openWater';
 
 test('the tab and the history show one total, without yesterday in it', async () => {
   await openWater({
     at: '2026-03-03T11:05:00Z',
-    drinks: ['13:19', '22:27'].map(time => drinkOn('2026-03-02', 500, 'water', time)),
+    drinks: ['13:19', '22:27'].map(time =>
+      drinkOn('2026-03-02', 500, 'water', time),
+    ),
   });
   await logSize('Tea', 'Cup, 250 ml');
   expectText('250 / 2000 ml');
   await tap('History');
   expectText('250 / 2000 ml');
-  ['625 ml', 'Goal met on 0 of 2 logged days', '80%', '20%'].forEach(expectText);
+  ['625 ml', 'Goal met on 0 of 2 logged days', '80%', '20%'].forEach(
+    expectText,
+  );
 });
 
 test('raising the goal keeps the streak', async () => {
   await openWater({
-    drinks: [...datesFrom('2025-12-01', '2025-12-09'), ...datesFrom('2026-02-26', '2026-03-01')].map(
-      date => drinkOn(date, 2000),
-    ),
+    drinks: [
+      ...datesFrom('2025-12-01', '2025-12-09'),
+      ...datesFrom('2026-02-26', '2026-03-01'),
+    ].map(date => drinkOn(date, 2000)),
   });
   await setGoal('3000');
   await tap('History');
@@ -36,11 +46,17 @@ test('a bar of an earlier month opens its day', async () => {
   await tap('Previous month');
   expectText('February 2026');
   await meanwhile(() =>
-    fireEvent(screen.getByTestId('plot'), 'layout', { nativeEvent: { layout: { width: 300 } } }),
+    fireEvent(screen.getByTestId('plot'), 'layout', {
+      nativeEvent: { layout: { width: 300 } },
+    }),
   );
   await meanwhile(() =>
-    fireEvent.press(screen.getByTestId('bar-9', { includeHiddenElements: true })),
+    fireEvent.press(
+      screen.getByTestId('bar-9', { includeHiddenElements: true }),
+    ),
   );
   await tap(/10 Feb, 750 \/ 2000 ml/);
-  expect(screen.getByRole('button', { name: 'Edit Milk, 750 ml, 06:00' })).toBeVisible();
+  expect(
+    screen.getByRole('button', { name: 'Edit Milk, 750 ml, 06:00' }),
+  ).toBeVisible();
 });
