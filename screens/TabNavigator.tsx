@@ -44,6 +44,8 @@ function optionsOf(
       fontFamily: SYSTEM_FONT,
       fontSize: text.small.fontSize,
       marginHorizontal: -5,
+      // A browser would otherwise hold the label inside the tab's padding.
+      maxWidth: '120%',
     },
     // Five labels cannot grow in a phone's width. The header shows the title at full size.
     tabBarAllowFontScaling: false,

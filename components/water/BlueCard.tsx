@@ -19,6 +19,7 @@ const styles = StyleSheet.create({
   words: { flexGrow: 1, flexShrink: 1, minWidth: 'auto', gap: 2 },
   beside: { maxWidth: 280, paddingLeft: space.xs },
   alone: { alignItems: 'center' },
+  centred: { textAlign: 'center' },
   line: { ...text.label, color: colors.onColor },
 });
 
@@ -43,7 +44,7 @@ export default function BlueCard({
         >
           {title !== undefined && <Text style={styles.line}>{title}</Text>}
           {figure}
-          <Text style={styles.line}>{line}</Text>
+          <Text style={[styles.line, !ring && styles.centred]}>{line}</Text>
           {children}
         </View>
       </View>

@@ -13,7 +13,7 @@ type Props = {
 };
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: space.xs },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

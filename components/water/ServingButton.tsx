@@ -17,8 +17,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '48%',
     maxWidth: '100%',
-    gap: space.s,
-    padding: space.s,
+    gap: 6,
+    paddingHorizontal: 6,
+    paddingVertical: space.s,
     borderRadius: radius.m,
     backgroundColor: colors.tint.blue,
   },
@@ -44,7 +45,7 @@ export default function ServingButton({
         <Text style={styles.name}>{DRINKS[serving.iconId].name}</Text>
         <Text style={styles.amount}>{formats.volume(serving.volumeMl)}</Text>
       </View>
-      <Glyph name="plus" color={colors.text.blue} size={18} />
+      <Glyph name="plus" color={colors.text.blue} size={16} />
     </Tappable>
   );
 }

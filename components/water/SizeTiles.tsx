@@ -15,7 +15,7 @@ type Props = {
   onPress: (size: DrinkSize) => void;
 };
 
-const GLYPH = { least: 22, most: 44 };
+const GLYPH = { least: 26, most: 44 };
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   },
 });
 
-/** A drink's sizes, each drawn to scale. */
+/** A drink's sizes, each drawn larger than the one before. */
 export default function SizeTiles({
   drink,
   sizes,
@@ -50,13 +50,12 @@ export default function SizeTiles({
   onPress,
 }: Props): ReactNode {
   const { glyph, color } = DRINKS[drink];
-  const largest = Math.max(...sizes.map(({ volumeMl }) => volumeMl));
+  const step = (GLYPH.most - GLYPH.least) / Math.max(sizes.length - 1, 2);
   const ground = { backgroundColor: `${color}14` };
   return (
     <View style={styles.tiles}>
-      {sizes.map(size => {
+      {sizes.map((size, rank) => {
         const amount = formats.volume(size.volumeMl);
-        const scaled = GLYPH.most * Math.sqrt(size.volumeMl / largest);
         return (
           <Tappable
             key={size.id}
@@ -68,7 +67,7 @@ export default function SizeTiles({
               <Glyph
                 name={glyph}
                 color={color}
-                size={Math.max(GLYPH.least, Math.round(scaled))}
+                size={Math.round(GLYPH.most - step * (sizes.length - 1 - rank))}
               />
             </View>
             <Text style={styles.amount}>{amount}</Text>

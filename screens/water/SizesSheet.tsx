@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import { z } from 'zod';
 import Button from '../../components/Button';
 import { mayDiscard } from '../../components/forms/discarding';
@@ -17,6 +18,7 @@ import LIMITS from '../../core/models/limits';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors/device';
 import { selectSizeSources } from '../../store/selectors/water';
+import { layout, space, text } from '../../styles/theme';
 import FormSheet from './FormSheet';
 import useDrinkLogger from './useDrinkLogger';
 import useVolumeField from './useVolumeField';
@@ -27,6 +29,15 @@ type Props = {
   onEdit: () => void;
   onClose: () => void;
 };
+
+const styles = StyleSheet.create({
+  head: {
+    ...layout.wrap,
+    justifyContent: 'space-between',
+    rowGap: 0,
+    marginVertical: -space.m,
+  },
+});
 
 /** Logs one of a drink's sizes, or an amount that is not kept as a size. */
 export default function SizesSheet({
@@ -53,14 +64,6 @@ export default function SizesSheet({
     <FormSheet
       title={DRINKS[drink].name}
       icon={<DrinkCircle drink={drink} />}
-      action={
-        <Button
-          kind="link"
-          label="Edit"
-          name="Edit sizes"
-          onPress={async () => (await mayDiscard(isDirty)) && onEdit()}
-        />
-      }
       dirty={isDirty}
       onClose={onClose}
     >
@@ -69,6 +72,15 @@ export default function SizesSheet({
           earlierDay && `Adding to: ${dayWords(earlierDay, today, formats)}`
         }
       />
+      <View style={styles.head}>
+        <Text style={text.label}>Tap a size to log it</Text>
+        <Button
+          kind="link"
+          label="Edit"
+          name="Edit sizes"
+          onPress={async () => (await mayDiscard(isDirty)) && onEdit()}
+        />
+      </View>
       <SizeTiles
         drink={drink}
         sizes={sizes}

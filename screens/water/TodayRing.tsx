@@ -23,7 +23,8 @@ import useRecentServings from './useRecentServings';
 
 const styles = StyleSheet.create({
   card: { ...layout.card, gap: space.m },
-  summary: { ...layout.wrap, flex: 1, columnGap: space.l },
+  summary: { ...layout.wrap, justifyContent: 'flex-start', columnGap: space.l },
+  title: { ...layout.row, gap: 0 },
   words: { flexShrink: 1 },
 });
 
@@ -44,21 +45,21 @@ export default function TodayRing(): ReactNode {
     <View style={styles.card}>
       <Tappable
         aria-label={`Water today: ${totalWords(day, formats)}, ${standing}`}
-        style={layout.row}
+        style={styles.summary}
         onPress={() => {
           dispatch(showWaterDay());
           navigation.navigate('Tabs', { screen: 'Water' });
         }}
       >
-        <View style={styles.summary}>
-          <Ring percent={day.percent} size={80} tone="onWhite" />
-          <View style={styles.words}>
+        <Ring percent={day.percent} size={80} tone="onWhite" />
+        <View style={styles.words}>
+          <View style={styles.title}>
             <Text style={text.label}>Water</Text>
-            <Total day={day} formats={formats} />
-            <Text style={text.muted}>{standing}</Text>
+            <Glyph name="chevron-right" color={colors.text.muted} size={18} />
           </View>
+          <Total day={day} formats={formats} />
+          <Text style={text.muted}>{standing}</Text>
         </View>
-        <Glyph name="chevron-right" color={colors.text.muted} />
       </Tappable>
       {serving && (
         <ServingButton

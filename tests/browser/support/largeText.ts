@@ -51,7 +51,9 @@ export function findClippedText(page: Page): Promise<string[]> {
       // A line's box is a little taller than its letters.
       const slackY = SLACK * 2;
       for (let box: Element | null = start; box; box = box.parentElement) {
-        const { overflowX, overflowY } = getComputedStyle(box);
+        const { overflowX, overflowY, textOverflow } = getComputedStyle(box);
+        if (textOverflow === 'ellipsis' && box.scrollWidth > box.clientWidth)
+          return true;
         const edge = box.getBoundingClientRect();
         freeX ||= /auto|scroll/.test(overflowX);
         freeY ||= /auto|scroll/.test(overflowY);
