@@ -8,6 +8,9 @@ export const SERVER_LIMITS = {
   bodyBytes: 16 * KB,
   recordBodyBytes: 512 * KB,
   batchBodyBytes: 8 * MB,
+  /** An account may have only so many bodies above this size under way in one process. */
+  largeBodyBytes: MB,
+  largeBodiesAtOnce: 2,
   jsonDepth: 16,
   /** Entries in one array or object. */
   jsonWidth: 5000,

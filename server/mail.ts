@@ -15,6 +15,7 @@ export type Mailer = {
 };
 
 const SMTP_TIMEOUT_MS = 20_000;
+const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 
 export function resetLetter(code: string): Letter {
   return {
@@ -38,18 +39,27 @@ If you did not change it, tell whoever runs your Meal Reminder server.
   };
 }
 
+/** nodemailer takes options from an address's query, and then from nowhere else. */
+export function withDefaults(smtpUrl: string): string {
+  const url = new URL(smtpUrl);
+  const defaults = {
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+    // Otherwise the mail password goes out in the clear to a server that offers no STARTTLS.
+    requireTLS: url.username !== '' && !LOOPBACK.includes(url.hostname),
+  };
+  Object.entries(defaults)
+    .filter(([name]) => !url.searchParams.has(name))
+    .forEach(([name, value]) => url.searchParams.set(name, `${value}`));
+  return url.href;
+}
+
 export function createMailer(
   { smtpUrl, mailFrom }: ServerSettings,
   log: FastifyBaseLogger,
 ): Mailer {
-  const url = smtpUrl && new URL(smtpUrl);
-  // nodemailer ignores every other option when it is given an address.
-  if (url) {
-    ['connectionTimeout', 'greetingTimeout', 'socketTimeout']
-      .filter(name => !url.searchParams.has(name))
-      .forEach(name => url.searchParams.set(name, `${SMTP_TIMEOUT_MS}`));
-  }
-  const transport = url && createTransport(url.href);
+  const transport = smtpUrl && createTransport(withDefaults(smtpUrl));
   const sending = new Set<Promise<unknown>>();
   return {
     enabled: Boolean(transport),

@@ -7,6 +7,8 @@ import { fingerprint } from './hashing';
 
 /** Who is asking, and about which account. The email need not have one. */
 export type Asker = { address: string; email: string };
+/** A signed-in asker is counted by id, so that a change of email does not reset the count. */
+type Counted = Asker | { address: string; userId: string };
 
 type Limit = {
   per: 'address' | 'account' | 'pair';
@@ -53,12 +55,13 @@ export const GUARDS = {
 type GuardName = keyof typeof GUARDS;
 type Counter = { emailHash: string; key: string };
 
-function counterOf(name: string, per: Limit['per'], asker: Asker): Counter {
-  const email = per === 'address' ? '' : asker.email;
+function counterOf(name: string, per: Limit['per'], asker: Counted): Counter {
+  const account = 'email' in asker ? asker.email : asker.userId;
+  const subject = per === 'address' ? '' : account;
   const address = per === 'account' ? '' : asker.address;
   return {
-    emailHash: email && fingerprint(email),
-    key: fingerprint(`${name} ${email} ${address}`),
+    emailHash: subject && fingerprint(subject),
+    key: fingerprint(`${name} ${subject} ${address}`),
   };
 }
 
@@ -95,7 +98,7 @@ export async function markFamiliar(
 
 export async function isFamiliar(
   db: Db,
-  asker: Asker,
+  asker: Counted,
   now: number,
 ): Promise<boolean> {
   const found = await db
@@ -129,7 +132,7 @@ export function tooMany(waitMs: number): Refusal {
 
 export type Guards = {
   /** Counts a try before it is made, so that parallel tries cannot pass a limit. A refused one is not counted. */
-  spend(name: GuardName, asker: Asker): Promise<void>;
+  spend(name: GuardName, asker: Counted): Promise<void>;
   /** Takes back a try that turned out right. */
   refund(name: GuardName, asker: Asker): Promise<void>;
 };

@@ -139,6 +139,10 @@ export async function eraseUser(
   await trx.deleteFrom('records').where('userId', '=', id).execute();
   await trx.deleteFrom('users').where('id', '=', id).execute();
   await forgetEmail(trx, email);
+  await trx
+    .deleteFrom('counters')
+    .where('emailHash', '=', fingerprint(id))
+    .execute();
   await markScrubDue(trx);
 }
 

@@ -46,7 +46,7 @@ export type Tables = {
   };
   counters: {
     key: string;
-    /** '' where the counter is about a network address alone. */
+    /** The hash of an email or of a user's id, or '' where only a network address is counted. */
     emailHash: string;
     count: number;
     expiresAt: number;

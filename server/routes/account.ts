@@ -103,7 +103,7 @@ export function accountRoutes(
       const address = input.address();
       const checked = await checkPassword(input);
       if (email === checked.email) return replyWith(checked);
-      await guards.spend('emailChange', { email: checked.email, address });
+      await guards.spend('emailChange', { userId: checked.id, address });
       const changed = await change(checked, async (trx, user) => {
         await forgetEmail(trx, user.email);
         await markFamiliar(trx, { email, address }, now());

@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { MINUTE_MS } from '../../core/data/calendar';
 import { CALLS, type Call, type CallName } from '../../core/models/calls';
@@ -7,6 +7,7 @@ import { describeFault } from '../../core/models/fields';
 import { tooMany } from '../accounts/guards';
 import { createAuthenticator, type Session } from '../accounts/tokens';
 import { addressOf } from '../http/address';
+import { createBodyGate } from '../http/bodyGate';
 import { WORTH_COMPRESSING_BYTES, compressFor } from '../http/compress';
 import { parseJson } from '../http/json';
 import { SERVER_LIMITS } from '../limits';
@@ -66,6 +67,7 @@ export default async function api(
 ): Promise<void> {
   const handlers = allHandlers(services);
   const authenticate = createAuthenticator(services, services.now);
+  const admitBody = createBodyGate();
 
   app.decorateRequest('session');
   app.removeAllContentTypeParsers();
@@ -88,9 +90,10 @@ export default async function api(
   }
 
   // It runs after the rate limit and before the body is read.
-  async function requireToken(request: SignedRequest) {
+  async function requireToken(request: SignedRequest, reply: FastifyReply) {
     const session = await authenticate(request.headers.authorization);
     Object.assign(request, { session });
+    if (services.settings.rateLimits) admitBody(session.userId, reply);
   }
 
   (Object.entries(CALLS) as [CallName, Call][]).forEach(([name, call]) => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { toStamp } from '../../core/data/stamps';
 import type { Feedback } from '../../core/models/feedback';
-import { userById, withUserLocked } from '../accounts/users';
+import { withUserLocked } from '../accounts/users';
 import type { Tables } from '../db/tables';
 import type { Handlers, Services } from './handlers';
 
@@ -27,8 +27,7 @@ export function feedbackRoutes(
       session: { userId },
       address,
     }) {
-      const { email } = await userById(db, userId);
-      await guards.spend('feedback', { email, address: address() });
+      await guards.spend('feedback', { userId, address: address() });
       await withUserLocked(services, userId, trx =>
         trx
           .insertInto('feedback')

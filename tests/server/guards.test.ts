@@ -12,6 +12,7 @@ const statuses = replies => replies.map(({ status }) => status).sort();
 
 async function guarded(env = {}) {
   const server = await serve({ RATE_LIMITS: 'on', ...env });
+  const account = await server.addAccount(email);
   const guards = createGuards(server.db, () => server.clock.ms, true);
   /** Uses up one limit of a guard, as other callers would. */
   async function exhaust(name, per, address = STRANGER) {
@@ -21,12 +22,15 @@ async function guarded(env = {}) {
       count += 1
     ) {
       await guards.spend(name, {
-        email: per === 'address' ? `other${count}@example.com` : email,
+        ...(['emailChange', 'feedback'].includes(name)
+          ? { userId: account.id }
+          : { email }),
+        ...(per === 'address' && { email: `other${count}@example.com` }),
         address: per === 'account' ? `203.0.113.${count}` : address,
       });
     }
   }
-  return { server, exhaust, ...(await server.addAccount(email)) };
+  return { server, exhaust, ...account };
 }
 
 test.each([email, 'nobody@example.com'])(
@@ -159,4 +163,28 @@ test('one address has one request rate over all routes, with or without a token'
   });
   expect(Number(refused.headers['retry-after'])).toBeGreaterThan(0);
   expect((await get('/health', HOME)).status).toBe(200);
+});
+
+test('changes of email count on, whatever the email becomes', async () => {
+  const { server, token } = await guarded();
+  const replies = [];
+  for (let count = 0; count < 11; count += 1) {
+    const body = { email: `sam${count}@example.com`, password: PASSWORD };
+    replies.push(await server.call('POST', '/account/email', { token, body }));
+  }
+  expect(statuses(replies)).toEqual([...times(10, () => 200), 429]);
+});
+
+test('an account sends only two large bodies at once', async () => {
+  const { server, token } = await guarded();
+  const other = await server.addAccount();
+  const body = Buffer.from(
+    `{"records":[]}${' '.repeat(SERVER_LIMITS.largeBodyBytes)}`,
+  );
+  const send = (bearer = token) =>
+    server.call('POST', '/records', { token: bearer, body });
+  expect(
+    statuses(await Promise.all([send(), send(), send(), send(other.token)])),
+  ).toEqual([200, 200, 200, 429]);
+  expect((await send()).status).toBe(200);
 });

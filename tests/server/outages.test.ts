@@ -69,6 +69,29 @@ test('a full disk is a 503 that stores nothing, reads go on, and writes resume b
     expect(await calls()).toMatchObject(times(4, () => ({ status: 200 })));
   });
 
+  test('plans that were made for empty tables still look rows up by key', async () => {
+    const server = await serve();
+    const { token } = await server.addAccount();
+    await server.put(token, drink());
+    await server.call('GET', '/sync', { token });
+    await sql`set plan_cache_mode = force_generic_plan`.execute(server.db);
+    const { rows } = await sql<{ name: string; count: number }>`
+      select name, cardinality(parameter_types) as count from pg_prepared_statements
+      where statement like '%as given%'`.execute(server.db);
+    expect(rows).toHaveLength(5);
+    const plans = [];
+    for (const { name, count } of rows) {
+      plans.push(
+        await sql
+          .raw(`explain execute ${name}(${times(count, () => "'1'")})`)
+          .execute(server.db),
+      );
+    }
+    expect(JSON.stringify(plans)).not.toMatch(
+      /Seq Scan|Join Filter|recordsByStamp/,
+    );
+  });
+
   test('commits are synced even where its default says not to', async () => {
     const first = await serve();
     await asAdministrator(
