@@ -80,6 +80,10 @@ export default function TrendChart({
     () => formats.dateAs({ month: 'short' }),
     [formats],
   );
+  const shortDate = useMemo(
+    () => formats.dateAs({ day: 'numeric', month: 'short', year: 'numeric' }),
+    [formats],
+  );
   const cursor = useSharedValue<Cursor>(null);
   const [figure, line] = [useRef<ShowText>(null), useRef<ShowText>(null)];
   const finger = useRef<{ index?: number; tickedAt: number }>({ tickedAt: 0 });
@@ -95,7 +99,7 @@ export default function TrendChart({
     );
     figure.current?.(point ? weight(point.weightKg) : '');
     line.current?.(
-      point ? `${longDate(point.date)} · trend ${weight(point.trendKg)}` : '',
+      point ? `${shortDate(point.date)} · trend ${weight(point.trendKg)}` : '',
     );
   });
   useEffect(() => show(chosen), [show, chosen, stretch, formats]);

@@ -43,7 +43,9 @@ export default function GoalForm({ latestKg, onClose }: Props): ReactNode {
   return (
     <Sheet
       title="Goal"
-      onClose={async () => (await mayDiscard(isDirty)) && onClose()}
+      onClose={() => {
+        void mayDiscard(isDirty).then(may => may && onClose());
+      }}
     >
       <WeightField
         control={form.control}

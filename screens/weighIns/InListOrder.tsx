@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-export type InListOrderProps = { index: number; children: ReactNode };
+export type InListOrderProps = { children: ReactNode };
 
 /** Wraps a recycled row. Only a browser needs help to read such rows in order. */
 export default function InListOrder({ children }: InListOrderProps): ReactNode {

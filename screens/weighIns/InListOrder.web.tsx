@@ -3,14 +3,15 @@ import type { InListOrderProps } from './InListOrder';
 
 const AT_REST_MS = 200;
 
-const indexes = new WeakMap<Element, number>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 /** Cells are placed absolutely, so this shifts nothing. The focused one stays, to keep its focus. */
-function sortCells(list: Element): void {
-  const cells = [...list.children]
-    .filter(cell => indexes.has(cell))
-    .sort((a, b) => (indexes.get(a) ?? 0) - (indexes.get(b) ?? 0));
+function sortCells(row: Element | null): void {
+  const list = row?.parentElement?.parentElement;
+  const cells = ([...(list?.children ?? [])] as HTMLElement[]).sort(
+    (a, b) => a.offsetTop - b.offsetTop,
+  );
+  if (cells.every((cell, at) => cell === list?.children[at])) return;
   const held = cells.findIndex(cell => cell.matches(':focus-within'));
   const at = Math.max(0, held);
   cells[at]?.before(...cells.slice(0, at));
@@ -18,19 +19,18 @@ function sortCells(list: Element): void {
 }
 
 /** FlashList reuses cells where they stand in the page, and Tab and screen readers follow the page. */
-export default function InListOrder({
-  index,
-  children,
-}: InListOrderProps): ReactNode {
+export default function InListOrder({ children }: InListOrderProps): ReactNode {
   const row = useRef<HTMLDivElement>(null);
   useEffect(() => {
-    const cell = row.current?.parentElement;
-    const list = cell?.parentElement;
-    if (!list) return;
-    indexes.set(cell, index);
     clearTimeout(timer);
-    const wait = list.querySelector(':focus-visible') ? 0 : AT_REST_MS;
-    timer = setTimeout(() => sortCells(list), wait);
-  }, [index]);
-  return <div ref={row}>{children}</div>;
+    timer = setTimeout(() => sortCells(row.current), AT_REST_MS);
+  });
+  return (
+    <div
+      ref={row}
+      onKeyDownCapture={({ key }) => key === 'Tab' && sortCells(row.current)}
+    >
+      {children}
+    </div>
+  );
 }

@@ -7,12 +7,14 @@ import { selectLogLines, type LogLine } from '../../store/selectors/weighIns';
 import { layout, space } from '../../styles/theme';
 import InListOrder from './InListOrder';
 import MonthHeading from './MonthHeading';
+import useMeasurable from './useMeasurable';
 import WeighInRow from './WeighInRow';
 
 type Props = { header: ReactElement; onEdit: (date: string) => void };
 
 /** By default a new first row would scroll the page, to hold the old one in place. */
 const STAY_PUT = { disabled: true };
+const NO_LINES: LogLine[] = [];
 
 const styles = StyleSheet.create({
   header: { ...layout.page, paddingTop: space.s, paddingBottom: 0 },
@@ -26,9 +28,10 @@ const kindOf = (line: LogLine): string => ('weighIn' in line ? 'row' : 'month');
 export default function Log({ header, onEdit }: Props): ReactNode {
   const lines = useAppSelector(selectLogLines);
   const formats = useFormats();
+  const measurable = useMeasurable();
   const renderItem = useCallback(
-    ({ item, index }: { item: LogLine; index: number }) => (
-      <InListOrder index={index}>
+    ({ item }: { item: LogLine }) => (
+      <InListOrder>
         <View style={styles.line}>
           {'weighIn' in item ? (
             <WeighInRow line={item} formats={formats} onEdit={onEdit} />
@@ -43,7 +46,7 @@ export default function Log({ header, onEdit }: Props): ReactNode {
   return (
     <FlashList
       testID="log"
-      data={lines}
+      data={measurable ? lines : NO_LINES}
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={kindOf}

@@ -33,7 +33,9 @@ export default function RefusedNotice({ date, why }: Props): ReactNode {
         <Button
           kind="dangerLink"
           label="Discard"
-          onPress={() => discard().catch(showFailure)}
+          onPress={() => {
+            discard().catch(showFailure);
+          }}
         />
         <Button
           kind="link"

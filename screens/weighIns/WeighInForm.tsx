@@ -109,7 +109,9 @@ export default function WeighInForm({ date, onClose }: Props): ReactNode {
   return (
     <Sheet
       title={editing ? 'Edit weigh-in' : 'New weigh-in'}
-      onClose={async () => (await mayDiscard(isDirty)) && onClose()}
+      onClose={() => {
+        void mayDiscard(isDirty).then(may => may && onClose());
+      }}
       action={
         editing && (
           <GlyphButton

@@ -141,10 +141,9 @@ test('a refused entry stays in the list, with Retry and Discard', async () => {
   const fetch = (url, init) =>
     world.server.fetch(url, {
       ...init,
-      body:
-        refusing
-          ? init.body?.replace(/"weightKg":[\d.]+/g, '"weightKg":1')
-          : init.body,
+      body: refusing
+        ? init.body?.replace(/"weightKg":[\d.]+/g, '"weightKg":1')
+        : init.body,
     });
   await openLog([], { world, fetch });
   await addWeighIn('82.4');

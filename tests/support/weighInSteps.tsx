@@ -3,7 +3,10 @@ import { createWorld, EMAIL } from './localDevice';
 import { openApp, pick, tap, typeInto } from './openApp';
 
 /** Opens the Weigh-ins tab of an account that has these entries. */
-export async function openLog(log = [], { world = createWorld(), ...rest } = {}) {
+export async function openLog(
+  log = [],
+  { world = createWorld(), ...rest } = {},
+) {
   log.forEach(record => world.server.put(EMAIL, 'weighIn', record));
   const app = await openApp({ world, ...rest });
   await tap('Weigh-ins');
