@@ -14,8 +14,8 @@ import { editRecords } from './editing';
 import { selectRoutine } from './selectors/meals';
 import type { Command } from './types';
 
-export type MealAddress = { date: string; mealId: string };
-export type Mark = Exclude<DayMeal['status'], 'missed'>;
+type MealAddress = { date: string; mealId: string };
+type Mark = Exclude<DayMeal['status'], 'missed'>;
 
 const OLDEST_EXTRA_MS = HOUR_MS;
 

@@ -12,7 +12,7 @@ const LOOKS = {
   upcoming: { glyph: 'silverware-fork-knife', color: fill.blue, tone: 'blue' },
   eaten: { glyph: 'check', color: fill.green, tone: 'green' },
   skipped: { glyph: 'debug-step-over', color: fill.grey, tone: 'grey' },
-  missed: { glyph: 'clock-outline', color: fill.orange, tone: 'orange' },
+  missed: { glyph: 'clock-outline', color: fill.grey, tone: 'orange' },
 } as const;
 
 type Props = {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { WEEKDAY_NAMES, weekFrom } from '../../core/data/schedules';
 import { colors, layout, radius, text } from '../../styles/theme';
 import Tappable from '../Tappable';
@@ -10,16 +10,19 @@ type Props = {
   firstWeekday: number;
 };
 
+/** The narrowest screen on which seven thumb-sized days fit in a row. */
+const ONE_ROW_WIDTH = 390;
+
 const styles = StyleSheet.create({
   days: { ...layout.wrap, gap: 3 },
   day: {
     flexGrow: 1,
-    maxWidth: 88,
     alignItems: 'center',
     borderRadius: radius.m,
     borderWidth: 1,
     borderColor: colors.outline,
   },
+  fourToARow: { flexGrow: 0, minWidth: '24%' },
   chosen: { backgroundColor: colors.fill.blue, borderColor: colors.fill.blue },
   chosenLabel: { color: colors.onColor, fontWeight: '700' },
 });
@@ -29,6 +32,7 @@ export default function WeekdayPicker({
   onChange,
   firstWeekday,
 }: Props): ReactNode {
+  const narrow = useWindowDimensions().width < ONE_ROW_WIDTH;
   return (
     <View role="group" aria-label="Days" style={styles.days}>
       {weekFrom(firstWeekday).map(day => {
@@ -44,7 +48,11 @@ export default function WeekdayPicker({
                 chosen ? value.filter(other => other !== day) : [...value, day],
               )
             }
-            style={[styles.day, chosen && styles.chosen]}
+            style={[
+              styles.day,
+              narrow && styles.fourToARow,
+              chosen && styles.chosen,
+            ]}
           >
             <Text style={[text.label, chosen && styles.chosenLabel]}>
               {WEEKDAY_NAMES[day]?.slice(0, 3)}

@@ -13,20 +13,20 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   correctStart,
   deleteExtraMeal,
+  markMeal,
   moveMeal,
   restoreExtraMeal,
 } from '../../store/meals';
 import { selectNow, selectToday } from '../../store/selectors/device';
 import { colors } from '../../styles/theme';
+import { hapticSaved } from '../../utils/haptics';
 import TimeSheet from './TimeSheet';
-import useMarkMeal from './useMarkMeal';
 
 type Props = { day: Day; title: string; action?: ReactNode };
 
 export default function DayCard({ day, title, action }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const formats = useFormats();
-  const mark = useMarkMeal();
   const now = useAppSelector(selectNow);
   const today = useAppSelector(selectToday);
   const [editing, setEditing] = useState<DayMeal | 'start'>();
@@ -76,7 +76,12 @@ export default function DayCard({ day, title, action }: Props): ReactNode {
           status={statusOf(meal, now)}
           extra={meal.source === 'extra'}
           onEdit={() => setEditing(meal)}
-          onMark={status => mark({ date, mealId: meal.id }, status)}
+          onMark={status =>
+            dispatch(markMeal({ date, mealId: meal.id }, status)).then(
+              hapticSaved,
+              showFailure,
+            )
+          }
         />
       ))}
       {editing === 'start' && startedAt && (

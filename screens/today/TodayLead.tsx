@@ -2,17 +2,16 @@ import type { ReactNode } from 'react';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import LeadCard from '../../components/LeadCard';
-import { showFailure } from '../../components/toast';
+import { showFailure, showToast } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import { MINUTE_MS } from '../../core/data/calendar';
 import { nextMealOf, spanOf, type Day } from '../../core/data/days';
 import { ACTION_LABELS } from '../../core/models/reminders';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { startDay } from '../../store/meals';
+import { markMeal, startDay } from '../../store/meals';
 import { selectNow } from '../../store/selectors/device';
 import { hapticSaved } from '../../utils/haptics';
 import useAppNavigation from '../useAppNavigation';
-import useMarkMeal from './useMarkMeal';
 
 type Props = { day: Day; otherDays: Day[] };
 
@@ -27,12 +26,11 @@ export default function TodayLead({ day, otherDays }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const formats = useFormats();
-  const mark = useMarkMeal();
   const now = useAppSelector(selectNow);
   const next = nextMealOf([...otherDays, day], now);
   const title = formats.weekdayAndDay(day.date);
 
-  if (!day.schedule) {
+  if (!day.schedule && !nextMealOf(otherDays, now)) {
     return (
       <EmptyState
         glyph="silverware-fork-knife"
@@ -72,6 +70,15 @@ export default function TodayLead({ day, otherDays }: Props): ReactNode {
     );
   }
   const { label, time, id } = next.meal;
+  const address = { date: next.date, mealId: id };
+  // The card moves on to the meal after, so a toast says which one was marked.
+  const markEaten = async (): Promise<void> => {
+    await dispatch(markMeal(address, 'eaten'));
+    hapticSaved();
+    showToast(`${label} marked eaten`, () =>
+      dispatch(markMeal(address, 'upcoming')),
+    );
+  };
   return (
     <LeadCard
       title="Next meal"
@@ -82,7 +89,7 @@ export default function TodayLead({ day, otherDays }: Props): ReactNode {
         kind="secondary"
         glyph="check"
         label="Mark eaten"
-        onPress={() => mark({ date: next.date, mealId: id }, 'eaten')}
+        onPress={() => markEaten().catch(showFailure)}
       />
     </LeadCard>
   );
