@@ -42,6 +42,11 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.tsx'],
       testEnvironment: '@shopify/react-native-skia/jestEnv.js',
       resolver: 'react-native-worklets/jest/resolver.js',
+      // Metro takes this source too. In the compiled copy the gesture's callbacks are not worklets.
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
       setupFiles: ['react-native-gesture-handler/jestSetup.js'],
       setupFilesAfterEnv: [
         '@shopify/react-native-skia/jestSetup.js',

@@ -172,10 +172,11 @@ const deviceReminders: Reminders = {
     return () => subscription.remove();
   },
   onDue: createSignal<Alert>().subscribe,
-  caveat:
-    Platform.OS === 'android' && Platform.Version >= ANDROID_14
+  get caveat() {
+    return Platform.OS === 'android' && Platform.Version >= ANDROID_14
       ? 'mayBeLate'
-      : undefined,
+      : undefined;
+  },
 };
 
 export default deviceReminders;

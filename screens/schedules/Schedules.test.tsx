@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+import { EMAIL } from '../../tests/support/localDevice';
+import { mealRecords } from '../../tests/support/mealRecords';
+import { addSchedule, openMeals } from '../../tests/support/mealScreens';
+import { answer, tap, typeInto } from '../../tests/support/openApp';
+
+const WORK = mealRecords('Work', { Lunch: '12:00' });
+const TEA = { name: 'Tea time', label: 'Tea', time: '16:00' };
+const faults = () =>
+  screen.queryAllByRole('alert').map(({ props }) => props.children);
+
+test('permission is asked at the first save, and not before or again', async () => {
+  const { phone } = await openMeals([]);
+  const asking = jest.spyOn(phone.reminders, 'askPermission');
+  await tap('Go to Schedules');
+  expect(phone.reminders.switches.permission).toBe('undetermined');
+  await addSchedule(TEA);
+  await addSchedule({ ...TEA, day: 'Friday' });
+  expect(asking).toHaveBeenCalledTimes(1);
+});
+
+test('an hour-based schedule is checked field by field, then saved as typed', async () => {
+  const { server } = await openMeals([]);
+  await tap('Schedules');
+  await tap('New schedule');
+  await tap('Hour-based', 'radio');
+  await tap('Add another meal');
+  await typeInto('Meal 2 minutes after the first meal', '1440');
+  await typeInto('Meal 2 label', 'Second');
+  await tap('Save');
+  expect(faults()).toEqual([
+    'Enter a name.',
+    'Choose at least one day.',
+    'Enter a name.',
+    'Enter 0 to 1439 whole minutes.',
+    'Not saved yet. Check the fields marked above.',
+  ]);
+
+  await typeInto('Name', 'Shifts');
+  await tap('Sunday', 'checkbox');
+  await tap('First-meal reminder', 'switch');
+  await typeInto('Meal 1 label', 'First');
+  await typeInto('Meal 2 minutes after the first meal', '200');
+  await tap('Remove Meal 1 reminder 1');
+  for (let count = 0; count < 3; count += 1)
+    await tap('Add a reminder before Meal 2');
+  await tap('Save');
+  expect(server.records(EMAIL, 'schedule')).toMatchObject([
+    { type: 'hourly', weekdays: [0], firstMealReminder: { enabled: true } },
+  ]);
+  const meals = server.records(EMAIL, 'mealTemplate');
+  expect(meals.sort((a, b) => a.order - b.order)).toMatchObject([
+    { label: 'First', offsetMin: 0, reminders: [] },
+    { offsetMin: 200, reminders: [10, 30, 60].map(minutes => ({ minutes })) },
+  ]);
+});
+
+test('the paywall opens over the editor, which keeps what was typed', async () => {
+  const tuesday = mealRecords('Gym', { Lunch: '12:00' }, { weekdays: [2] });
+  const { server } = await openMeals([WORK, tuesday]);
+  await addSchedule({ ...TEA, day: 'Friday' });
+  expect(server.records(EMAIL, 'schedule')).toHaveLength(2);
+  await tap('Purchase');
+  expect(screen.getByLabelText('Meal 1 label')).toHaveDisplayValue('Tea');
+  await tap('Save');
+  expect(screen.getByRole('switch', { name: 'Tea time' })).toBeChecked();
+});
+
+test('a save that the device refuses keeps the form', async () => {
+  const { phone } = await openMeals([]);
+  phone.switches.storageFull = true;
+  await addSchedule(TEA);
+  expect(screen.getByRole('alert')).toHaveTextContent(/nothing was saved/);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tea time');
+});
+
+test('a schedule is deleted from its editor after a question', async () => {
+  await openMeals([WORK]);
+  await tap('Schedules');
+  await tap(/^Work, Weekly, Mon/);
+  await tap('Delete schedule');
+  await answer('Cancel');
+  await tap('Delete schedule');
+  await answer('Delete');
+  expect(screen.getByText('No schedules yet')).toBeVisible();
+});
+
+test('an overlap from another device shows a notice until one is off', async () => {
+  const updatedAt = '2026-03-02T06:00:00.000Z';
+  await openMeals([
+    WORK,
+    mealRecords('Fast', { Soup: '19:00' }, { updatedAt }),
+  ]);
+  await tap('Schedules');
+  expect(screen.getByText(/'Fast' was changed last/)).toBeVisible();
+  await tap('Work', 'switch');
+  expect(screen.queryByText(/overlap/)).toBeNull();
+  await tap('Work', 'switch');
+  expect(faults()).toEqual(["Monday is already covered by 'Fast'."]);
+});
