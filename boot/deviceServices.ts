@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import * as Device from 'expo-device';
 import { Platform } from 'react-native';
+import clearFileCopies from '../clients/deviceCache';
 import deviceClock from '../clients/deviceClock';
 import readDeviceLocale from '../clients/deviceLocale';
 import deviceReminders from '../clients/deviceReminders';
@@ -23,6 +24,7 @@ const deviceServices: Services = {
   // The stores' billing is not connected, so the only purchase is the server's test purchase.
   billing: createLocalBilling(deviceClock),
   files: deviceFiles,
+  clearFileCopies,
   reminders: deviceReminders,
   onForeground,
   onReconnect,

@@ -16,6 +16,7 @@ export type Services = {
   vault: Vault;
   billing: Billing;
   files: Files;
+  clearFileCopies: () => Promise<void>;
   reminders: Reminders;
   onForeground: Signal;
   onReconnect: Signal;

@@ -200,6 +200,14 @@ describe('deleting the account', () => {
     expect(screen.getByText('Log your first weigh-in.')).toBeVisible();
   });
 
+  test('removes the copy that an export left on the phone', async () => {
+    const { shared } = (await openDeletion()).device.services.files;
+    await tap('Export everything');
+    expect(shared).toHaveLength(1);
+    await deleteWith(PASSWORD);
+    expect(shared).toEqual([]);
+  });
+
   test('spares an account that signed in while the question was open', async () => {
     const { device, server } = await openDeletion();
     server.addUser(OTHER, PASSWORD);

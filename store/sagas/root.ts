@@ -11,6 +11,7 @@ import type { Services } from '../services';
 import { openSession } from '../session';
 import { keepDaysLoaded, keepUserFresh } from './account';
 import { attempt, follow, run } from './effects';
+import clearCopiesOnLeaving from './fileCopies';
 import { keepReminded, silenceClosedAccounts } from './reminders';
 import keepSynced from './sync';
 import keepTime from './time';
@@ -43,6 +44,7 @@ function followOtherTab(keys: string[]): Generator {
 export default function* rootSaga(services: Services): Generator {
   yield* fork(serveAccounts, services);
   yield* fork(silenceClosedAccounts);
+  yield* fork(clearCopiesOnLeaving);
   yield* fork(keepTime, services);
   yield* fork(() => follow(services.onForeground, () => put(foregrounded())));
   yield* fork(() => follow(services.onReconnect, () => put(reconnected())));

@@ -72,6 +72,9 @@ export function createDevice(
     deviceName: 'Test phone',
     appVersion: '1.0.0',
     files: createLocalFiles(),
+    clearFileCopies: async () => {
+      services.files.shared.length = 0;
+    },
     reminders: createLocalReminders(overrides.clock ?? world.clock),
     ...overrides,
   };
