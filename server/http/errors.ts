@@ -40,6 +40,8 @@ export function sendError(
     request.log.error({ route, ...traceOf(cause) }, message);
   }
   if (retryAfterMs) reply.header('retry-after', Math.ceil(retryAfterMs / 1000));
+  // If the connection closed on a sender in mid-body, it would see a lost network and send again.
+  if (status === 413) reply.removeHeader('connection');
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   reply.code(status).send({ error: { code, message } });
 }

@@ -39,6 +39,9 @@ test('under a heap of 128 MB, the largest real batch is stored and all past the 
   expect(
     await post(`"${'x'.repeat(SERVER_LIMITS.bodyBytes)}"`, '/auth/login'),
   ).toMatch(/^413 body: .* bytes/);
+  expect(await post(' '.repeat(3 * SERVER_LIMITS.batchBodyBytes))).toMatch(
+    /^413 body: .* bytes/,
+  );
   expect(await post('['.repeat(4_000_000))).toMatch(/^400 body: Nest/);
   expect(await post(batch(list(2_000_000, '{}')))).toMatch(
     /^413 body: .* one list/,
