@@ -96,7 +96,7 @@ export default function DateCalendar({
       <View aria-hidden style={styles.week}>
         {weekFrom(firstWeekday).map(weekday => (
           <Text key={weekday} style={styles.weekday}>
-            {WEEKDAY_NAMES[weekday]?.slice(0, 3)}
+            {WEEKDAY_NAMES[weekday]?.slice(0, 2)}
           </Text>
         ))}
       </View>

@@ -52,7 +52,7 @@ export default function MealFields({
           name={`${path}.offset`}
           label="Time after the first meal"
           aria-label={`${meal} minutes after the first meal`}
-          unit="minutes"
+          unit="min"
           inputMode="numeric"
           selectTextOnFocus
         />

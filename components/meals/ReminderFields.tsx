@@ -31,9 +31,9 @@ export default function ReminderFields({ name, meal }: Props): ReactNode {
           key={id}
           control={control}
           name={`${name}.${index}.minutes`}
-          label={`Reminder ${index + 1}`}
+          label={`Reminder ${direction} the meal`}
           aria-label={`${meal} reminder ${index + 1}, minutes ${direction}`}
-          unit={`minutes ${direction}`}
+          unit="min"
           inputMode="numeric"
           selectTextOnFocus
           after={

@@ -37,7 +37,7 @@ test('two tabs give one system notification, and one answer does for both', asyn
   context,
   api,
 }) => {
-  // Headless Chromium shows no notifications, so the calls are recorded instead.
+  // The browser's own list would hide a second notification with the same tag, so calls are counted.
   const shown = [];
   await context.exposeFunction('recordShown', title => shown.push(title));
   await context.addInitScript(() => {
