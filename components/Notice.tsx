@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
   message: {
     ...text.label,
     flex: 1,
+    minWidth: 0,
     fontWeight: '400',
     color: colors.text.primary,
   },

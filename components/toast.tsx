@@ -25,6 +25,7 @@ const styles = StyleSheet.create({
   message: {
     ...text.label,
     flex: 1,
+    minWidth: 0,
     color: colors.onColor,
     paddingVertical: space.s,
   },

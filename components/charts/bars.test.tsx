@@ -13,8 +13,16 @@ test('bars stand on the foot to scale, an empty day has none, and the goal line 
     FRAME,
   );
   expect(band).toMatchObject({ at: { x: 30 }, width: 30 });
-  expect(first).toMatchObject({ at: { y: 50 }, height: 50, color: BAR_COLORS.met });
-  expect(last).toMatchObject({ at: { y: 97 }, height: 3, color: BAR_COLORS.unmet });
+  expect(first).toMatchObject({
+    at: { y: 50 },
+    height: 50,
+    color: BAR_COLORS.met,
+  });
+  expect(last).toMatchObject({
+    at: { y: 97 },
+    height: 3,
+    color: BAR_COLORS.unmet,
+  });
   expect(last.at.x + last.width / 2).toBeCloseTo(75);
   expect(goal.runs[0].map(({ y }) => y)).toEqual([50, 50, 50, 50, 0, 0]);
 });
