@@ -60,7 +60,8 @@ async function play(server, time, { minutesOff, steps }, counts) {
 
   async function drain(device) {
     await rest();
-    while (phones[device].inTransit.length > 0) {
+    for (let trips = 0; phones[device].inTransit.length > 0; trips += 1) {
+      assert.ok(trips < 500, `Runaway: phone ${device} never stops calling`);
       await network.route(phones[device], 'answered');
       await rest();
     }
@@ -118,7 +119,9 @@ async function play(server, time, { minutesOff, steps }, counts) {
     },
     endToken: ({ device }) =>
       server.call('POST', '/auth/logout', { token: tokens[device] }),
-    signOut: ({ device }) => void dispatch(device, signOut()).catch(ignore),
+    signOut({ device }) {
+      dispatch(device, signOut()).catch(ignore);
+    },
     async signIn({ device, account }) {
       const { user } = accounts[account];
       tokens[device] = await server.addToken(user.id);

@@ -23,7 +23,8 @@ function part(type, id, list, empty, fields) {
       type,
       id,
       partId,
-      write(current = empty, serial, updatedAt) {
+      write(stored, serial, updatedAt) {
+        const current = stored ?? empty;
         const content =
           serial === null
             ? { deletedAt: updatedAt }
