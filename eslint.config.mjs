@@ -2,7 +2,7 @@ import { configs, plugins } from 'eslint-config-airbnb-extended';
 import prettier from 'eslint-config-prettier';
 import globals from 'globals';
 
-const TESTS = ['**/*.test.{ts,tsx}', 'tests/**'];
+const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'bench/app/**'];
 
 /** The folders that each folder may import from, beside itself. */
 const MAY_IMPORT = {
