@@ -29,8 +29,13 @@ function jsonSchema(schema: z.ZodType, io: Direction): object {
     io,
     unrepresentable: 'any',
     override: ({ jsonSchema: node }) => {
-      // A format says the same as zod's long pattern, and later releases may add fields.
+      // A format says the same as zod's long pattern. A stamp's length is checked once it is in UTC.
       if (node.format) Reflect.deleteProperty(node, 'pattern');
+      if (node.format === 'date-time')
+        ['minLength', 'maxLength'].forEach(key =>
+          Reflect.deleteProperty(node, key),
+        );
+      // Later releases may add fields.
       if (node.additionalProperties === false)
         Reflect.deleteProperty(node, 'additionalProperties');
     },

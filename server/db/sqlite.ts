@@ -1,5 +1,6 @@
 import { appendFileSync, existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -60,6 +61,21 @@ function driverFor(file: Sqlite.Database): Driver {
   return driver;
 }
 
+/** When two processes do this to a new file at once, SQLite fails one of them without waiting. */
+async function switchToWal(
+  file: Sqlite.Database,
+  triesLeft = 20,
+): Promise<void> {
+  try {
+    file.pragma('journal_mode = wal');
+  } catch (error) {
+    if (triesLeft === 0 || (error as { code?: string }).code !== 'SQLITE_BUSY')
+      throw error;
+    await pause(50);
+    await switchToWal(file, triesLeft - 1);
+  }
+}
+
 export function sqliteEngine(dataDir: string): Engine {
   const filePath = path.join(dataDir, SQLITE_FILE);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -82,7 +98,7 @@ export function sqliteEngine(dataDir: string): Engine {
     rowLock: sql``,
     keyType: sql`text`,
     async tune() {
-      file.pragma('journal_mode = wal');
+      await switchToWal(file);
       // In WAL mode this build's default would not sync each commit.
       file.pragma('synchronous = full');
       file.pragma('fullfsync = on');
