@@ -12,6 +12,7 @@ export const colors = {
   fill: {
     blue: '#1A73E8',
     darkBlue: '#0D47A1',
+    softBlue: '#5590EB',
     green: '#008035',
     purple: '#7C4DFF',
     orange: '#E65100',

@@ -26,6 +26,8 @@ export type Formats = Basis & {
   day: (date: string) => string;
   /** Mon 2 Mar */
   weekdayAndDay: (date: string) => string;
+  /** 2 Mar 2026 */
+  shortDate: (date: string) => string;
   /** 2 March 2026 */
   longDate: (date: string) => string;
   /** March 2026 */
@@ -76,6 +78,7 @@ export default function createFormats(basis: Basis): Formats {
     volume: ml => `${volumeNumber(ml)} ${volumeUnit}`,
     day: dateAs({ day: 'numeric', month: 'short' }),
     weekdayAndDay: dateAs({ weekday: 'short', day: 'numeric', month: 'short' }),
+    shortDate: dateAs({ day: 'numeric', month: 'short', year: 'numeric' }),
     longDate: dateAs({ day: 'numeric', month: 'long', year: 'numeric' }),
     month: dateAs({ month: 'long', year: 'numeric' }),
     dateAs,

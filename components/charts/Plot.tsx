@@ -22,6 +22,8 @@ type Props = {
 
 /** Room above the top grid line and below the bottom one. */
 const INSET = 8;
+/** The side axis keeps its width, since a browser rebuilds a resized canvas and all its shaders. */
+const SIDE_DIGITS = 5;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.xs },
@@ -54,7 +56,10 @@ export default function Plot({
     const { marks, ...rest } = sceneOf(frame);
     return { ...rest, frame, marks: [gridOf(frame, ticks), ...marks] };
   }, [width, height, textHeight, ticks, sceneOf]);
-  const longest = Math.max(...ticks.map(({ label }) => label.length));
+  const longest = Math.max(
+    SIDE_DIGITS,
+    ...ticks.map(({ label }) => label.length),
+  );
 
   return (
     <View>
@@ -78,7 +83,7 @@ export default function Plot({
               setTextHeight(known => nativeEvent.layout.height || known)
             }
           >
-            {'0'.repeat(longest + 1)}
+            {'0'.repeat(longest)}
           </Text>
           {laidOut &&
             ticks.map(({ value, label }) => (

@@ -75,13 +75,9 @@ export default function TrendChart({
   onChoose,
 }: Props): ReactNode {
   const { points, from, to } = stretch;
-  const { weight, weightChange, longDate } = formats;
+  const { weight, weightChange, shortDate, longDate } = formats;
   const monthName = useMemo(
     () => formats.dateAs({ month: 'short' }),
-    [formats],
-  );
-  const shortDate = useMemo(
-    () => formats.dateAs({ day: 'numeric', month: 'short', year: 'numeric' }),
     [formats],
   );
   const cursor = useSharedValue<Cursor>(null);

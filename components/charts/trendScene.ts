@@ -22,7 +22,7 @@ export type WeightAxis = {
 };
 
 export const INK = {
-  reading: '#5E97EE',
+  reading: colors.fill.softBlue,
   trend: colors.fill.darkBlue,
   goal: colors.fill.green,
 };
@@ -34,7 +34,7 @@ const MARGIN = 0.05;
 /** A far goal would flatten the readings. They keep at least this share of the axis. */
 const READINGS_SHARE = 1 / 5;
 /** At most two points are drawn in a column this wide. */
-const COLUMN_PX = 3;
+const COLUMN_PX = { dots: 3, line: 6 };
 
 const trendPoints = ({ leadIn, points }: Stretch): TrendPoint[] =>
   leadIn ? [leadIn].concat(points) : points;
@@ -49,17 +49,19 @@ export function weightAxis(
     low = Math.min(low, trendKg);
     high = Math.max(high, trendKg);
   });
-  const padding = Math.max(0, LEAST_SPAN_KG - (high - low)) / 2;
+  const padding = Math.max(
+    MARGIN * (high - low),
+    (LEAST_SPAN_KG - (high - low)) / 2,
+  );
   [low, high] = [low - padding, high + padding];
   if (goal) {
     const [lower, higher] = [Math.min(low, goal.kg), Math.max(high, goal.kg)];
     if (goal.always || high - low >= READINGS_SHARE * (higher - lower))
       [low, high] = [lower, higher];
   }
-  const margin = MARGIN * (high - low);
   const amounts = roundTicks(
-    fromStored(low - margin, weightUnit),
-    fromStored(high + margin, weightUnit),
+    fromStored(low, weightUnit),
+    fromStored(high, weightUnit),
     7,
   );
   const decimals = amounts.every(Number.isInteger) ? 0 : 1;
@@ -104,12 +106,14 @@ export function trendMarks(
     x: xOf(stretch, frame, day),
     y: frame.y(kg),
   });
-  const spots = thin(stretch.points, COLUMN_PX / dayPx, at => at.weightKg).map(
-    ({ day, weightKg }) => spot(day, weightKg),
-  );
+  const spots = thin(
+    stretch.points,
+    COLUMN_PX.dots / dayPx,
+    at => at.weightKg,
+  ).map(({ day, weightKg }) => spot(day, weightKg));
   const runs = splitAtGaps(trendPoints(stretch)).map(run =>
-    thin(run, COLUMN_PX / dayPx, at => at.trendKg).map(({ day, trendKg }) =>
-      spot(day, trendKg),
+    thin(run, COLUMN_PX.line / dayPx, at => at.trendKg).map(
+      ({ day, trendKg }) => spot(day, trendKg),
     ),
   );
   const gaps = runs

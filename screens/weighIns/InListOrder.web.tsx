@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import type { InListOrderProps } from './InListOrder';
 
 const AT_REST_MS = 200;
+const AS_A_VIEW = { display: 'flex', flexDirection: 'column' } as const;
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -28,6 +29,7 @@ export default function InListOrder({ children }: InListOrderProps): ReactNode {
   return (
     <div
       ref={row}
+      style={AS_A_VIEW}
       onKeyDownCapture={({ key }) => key === 'Tab' && sortCells(row.current)}
     >
       {children}

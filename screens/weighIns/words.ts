@@ -15,7 +15,7 @@ export function briefDate(
   today: string,
   formats: Formats,
 ): string {
-  return (date.startsWith(today.slice(0, 4)) ? formats.day : formats.longDate)(
+  return (date.startsWith(today.slice(0, 4)) ? formats.day : formats.shortDate)(
     date,
   );
 }
