@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '../core/data/calendar';
 import { LAST_SIZE, SIZES_FULL, sizesOf } from '../core/data/sizes';
+import { toShown, toStored } from '../core/data/units';
 import { datesFrom, drinkOn } from '../tests/support/drinks';
 import { createDevice, createWorld, EMAIL } from '../tests/support/localDevice';
 import { syncRequested } from './events';
@@ -169,6 +170,21 @@ test('the limits on sizes hold for commands that race', async () => {
   expect(teaSizes(device)).toEqual([10, 20, 30, 40, 50, 350]);
 });
 
+test('a goal of 83.2 oz reads back after a restart, and 16 oz does not meet it', async () => {
+  const { device } = await open();
+  await device.run(setWaterGoal(toStored(83.2, 'oz')));
+  await device.relaunch();
+  await device.run(logDrink(water(toStored(16, 'oz'))));
+  const { totalMl, goalMl, met } = device.select(state =>
+    selectProgressOn(state, TODAY),
+  );
+  expect([toShown(totalMl, 'oz'), toShown(goalMl, 'oz'), met]).toEqual([
+    16,
+    83.2,
+    false,
+  ]);
+});
+
 describe('history', () => {
   const metOn = (from, to) =>
     datesFrom(from, to).map(date => drinkOn(date, 2000));
@@ -181,7 +197,7 @@ describe('history', () => {
         ...metOn('2026-03-09', '2026-03-11'),
       ],
     });
-    expect(device.select(selectStreaks)).toBeUndefined();
+    expect(device.select(selectStreaks)).toEqual({});
     await device.run(loadDayTotals());
     expect(device.select(selectStreaks)).toEqual({ current: 3, best: 5 });
     await device.run(logDrink(water(2000), '2026-02-20'));
@@ -204,6 +220,25 @@ describe('history', () => {
     expect(drinksOn(device, '2025-02-01')).toEqual([]);
     await device.run(loadShards(['drinkLog/2025-02-0']));
     expect(drinksOn(device, '2025-02-01')).toHaveLength(1);
+  });
+
+  test('the current streak shows before the scan ends, and never too short', async () => {
+    const { device } = await open({
+      stored: [
+        ...metOn('2025-01-01', '2025-08-31'),
+        ...metOn('2025-11-23', TODAY),
+      ],
+    });
+    const seen = new Set();
+    device.store.subscribe(() =>
+      seen.add(JSON.stringify(device.select(selectStreaks))),
+    );
+    await device.run(loadDayTotals());
+    expect([...seen]).toEqual([
+      '{}',
+      '{"current":100}',
+      '{"current":100,"best":243}',
+    ]);
   });
 
   test('recent servings outlast a break of months, from three reads', async () => {

@@ -17,7 +17,12 @@ import { readTime } from './sagas/time';
 import { selectToday } from './selectors/device';
 import { selectSettings } from './selectors/settings';
 import type { Command } from './types';
-import { dayPicked, drinksScanned, RECENT_SHARDS } from './waterSlice';
+import {
+  dayPicked,
+  drinksScanned,
+  RECENT_SHARDS,
+  scanReached,
+} from './waterSlice';
 
 type DrinkAddress = Pick<DrinkLog, 'id' | 'date'>;
 
@@ -147,7 +152,11 @@ export function loadDayTotals(): Command {
     if (getState().water.scan !== 'due') return;
     dispatch(drinksScanned('running'));
     try {
-      await dispatch(scanShards('drinkLog'));
+      await dispatch(
+        scanShards('drinkLog', shards =>
+          dispatch(scanReached(Object.keys(shards).sort()[0])),
+        ),
+      );
     } catch (error) {
       dispatch(drinksScanned('due'));
       throw error;

@@ -23,11 +23,16 @@ type WaterState = {
   digests: Record<string, Digest>;
   /** Once done, every stored shard has a digest. */
   scan: 'due' | 'running' | 'done';
+  /** While it runs: this shard and all newer ones have a digest. */
+  reached?: string;
   /** An earlier day on the Water tab. The choice lapses with the day on which it was made. */
   picked?: { date: string; on: string };
 };
 
 export const drinksScanned = createAction<WaterState['scan']>('water/scanned');
+export const scanReached = createAction<string | undefined>(
+  'water/scanReached',
+);
 export const dayPicked = createAction<WaterState['picked']>('water/dayPicked');
 
 const initialState: WaterState = { digests: {}, scan: 'due' };
@@ -46,6 +51,7 @@ export default function water(
 ): WaterState {
   if (!state || accountClosed.match(action)) return initialState;
   if (drinksScanned.match(action)) return { ...state, scan: action.payload };
+  if (scanReached.match(action)) return { ...state, reached: action.payload };
   if (dayPicked.match(action)) return { ...state, picked: action.payload };
   if (!shardsSeen.match(action)) return state;
   const seen = Object.entries(action.payload)

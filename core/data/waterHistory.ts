@@ -23,19 +23,21 @@ export type RangeSummary = {
 
 export type Streaks = { current: number; best: number };
 
+export function monthAround(date: string): DateRange {
+  const firstOf = (day: string): string => `${day.slice(0, 7)}-01`;
+  const from = firstOf(date);
+  return { from, to: shiftDate(firstOf(shiftDate(from, 31)), -1) };
+}
+
 /** The calendar week or month that holds a date. */
 export function rangeAround(
   date: string,
   span: Span,
   firstWeekday: number,
 ): DateRange {
-  if (span === 'week') {
-    const from = shiftDate(date, -((weekdayOf(date) - firstWeekday + 7) % 7));
-    return { from, to: shiftDate(from, 6) };
-  }
-  const firstOf = (day: string): string => `${day.slice(0, 7)}-01`;
-  const from = firstOf(date);
-  return { from, to: shiftDate(firstOf(shiftDate(from, 31)), -1) };
+  if (span === 'month') return monthAround(date);
+  const from = shiftDate(date, -((weekdayOf(date) - firstWeekday + 7) % 7));
+  return { from, to: shiftDate(from, 6) };
 }
 
 /** The percentages add up to 100: those that rounding down cost most get the points left over. */

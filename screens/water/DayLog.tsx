@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import Card from '../../components/Card';
@@ -16,6 +16,8 @@ import DrinkSheet from './DrinkSheet';
 
 type Props = { date: string; isToday: boolean };
 
+const NO_LOGS: DrinkLog[] = [];
+
 const styles = StyleSheet.create({
   empty: { ...text.muted, padding: space.l, paddingTop: 0 },
 });
@@ -24,6 +26,8 @@ export default function DayLog({ date, isToday }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const formats = useFormats();
   const logs = useAppSelector(state => selectDrinksOn(state, date));
+  // The rows start at the screen's foot, so the ring and the grid are drawn first.
+  const rows = useDeferredValue(logs, NO_LOGS);
   const [editing, setEditing] = useState<DrinkLog>();
   const remove = useLatestCallback((log: DrinkLog) => {
     setEditing(undefined);
@@ -46,7 +50,7 @@ export default function DayLog({ date, isToday }: Props): ReactNode {
         )
       }
     >
-      {logs.map(log => (
+      {rows.map(log => (
         <DrinkRow
           key={log.id}
           {...log}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 import SummaryCards from '../../components/SummaryCards';
-import { useAppSelector, useLoad } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectStreaks } from '../../store/selectors/water';
-import { loadDayTotals } from '../../store/water';
 import { counted } from '../../utils/formats';
 
 function daysOf(count: number | undefined): string {
@@ -10,13 +10,12 @@ function daysOf(count: number | undefined): string {
 }
 
 export default function StreakCards(): ReactNode {
-  useLoad(loadDayTotals, '');
-  const streaks = useAppSelector(selectStreaks);
+  const streaks = useAppSelector(selectStreaks, shallowEqual);
   return (
     <SummaryCards
       cards={[
-        { label: 'Current streak', figure: daysOf(streaks?.current) },
-        { label: 'Best streak', figure: daysOf(streaks?.best) },
+        { label: 'Current streak', figure: daysOf(streaks.current) },
+        { label: 'Best streak', figure: daysOf(streaks.best) },
       ]}
     />
   );

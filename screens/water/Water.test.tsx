@@ -194,11 +194,14 @@ describe('the goal', () => {
   });
 });
 
-test('turning water off hides the tab and keeps everything', async () => {
+test('turning water off hides the tab and the ring, and keeps everything', async () => {
   await openWater({ drinks: [drinkOn(TODAY, 250)] });
   await tap('Settings');
   await tap('Water tracking', 'switch');
   expect(screen.queryByRole('button', { name: 'Water' })).toBeNull();
+  await tap('Today');
+  expect(screen.queryByText('250 / 2000 ml')).toBeNull();
+  await tap('Settings');
   await tap('Water tracking', 'switch');
   await tap('Water');
   expectText('250 / 2000 ml');

@@ -8,7 +8,7 @@ import {
   setGoal,
 } from '../../tests/support/openWater';
 
-test('the tab and the history show one total, without yesterday in it', async () => {
+test('Today, the tab and the history show one total, without yesterday in it', async () => {
   await openWater({
     at: '2026-03-03T11:05:00Z',
     drinks: ['13:19', '22:27'].map(time =>
@@ -17,6 +17,8 @@ test('the tab and the history show one total, without yesterday in it', async ()
   });
   await logSize('Tea', 'Cup, 250 ml');
   expectText('250 / 2000 ml');
+  await tap('Today');
+  await tap(/^Water today: 250 \/ 2000 ml/);
   await tap('History');
   expectText('250 / 2000 ml');
   ['625 ml', 'Goal met on 0 of 2 logged days', '80%', '20%'].forEach(

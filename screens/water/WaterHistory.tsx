@@ -23,6 +23,7 @@ import { selectDrinkShards } from '../../store/selectors/water';
 import { colors, text } from '../../styles/theme';
 import { counted } from '../../utils/formats';
 import DayBars from './DayBars';
+import ReadAhead from './ReadAhead';
 import StreakCards from './StreakCards';
 
 const SPANS = [
@@ -46,6 +47,8 @@ export default function WaterHistory(): ReactNode {
   const { from, to } = rangeAround(chosen, span, formats.locale.firstWeekday);
 
   const loaded = useDays('drinkLog', from, to);
+  // What is not in view yet is read once the rest has been drawn.
+  const drawn = useDeferredValue(loaded ? chosen : undefined, '');
   const shards = useAppSelector(
     state => selectDrinkShards(state, { from, to }),
     shallowEqual,
@@ -96,6 +99,7 @@ export default function WaterHistory(): ReactNode {
         summary={`Bar chart of daily totals, ${label}. ${standing}.`}
       />
       {shares.length > 0 && <Shares shares={shares} formats={formats} />}
+      {drawn ? <ReadAhead date={drawn} /> : null}
     </Page>
   );
 }

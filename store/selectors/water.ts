@@ -1,4 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { shiftDate } from '../../core/data/calendar';
 import {
   distinctServings,
   newestFirst,
@@ -11,6 +12,7 @@ import {
   metDaysOf,
   streaksOf,
   type DateRange,
+  type Streaks,
 } from '../../core/data/waterHistory';
 import type { DrinkKey } from '../../core/models/drinks';
 import type { Entry } from '../../core/models/entries';
@@ -95,18 +97,18 @@ const metDaysIn = weakMapMemoize((digest: Digest, settings: GoalSettings) =>
   metDaysOf(digest.totals, settings),
 );
 
-/** Undefined until every day's total is known. */
+/** Each is undefined until it is known. The scan goes newest first, so the current one comes early. */
 export const selectStreaks = createSelector(
-  [
-    ({ water }: RootState) =>
-      water.scan === 'done' ? water.digests : undefined,
-    selectSettings,
-    selectToday,
-  ],
-  (digests, settings, today) =>
-    digests &&
-    streaksOf(
+  [(state: RootState) => state.water, selectSettings, selectToday],
+  ({ digests, scan, reached }, settings, today): Partial<Streaks> => {
+    const streaks = streaksOf(
       Object.values(digests).flatMap(digest => metDaysIn(digest, settings)),
       today,
-    ),
+    );
+    if (scan === 'done') return streaks;
+    const beforeRun = shiftDate(today, -streaks.current - 1);
+    const settled =
+      reached && shardOf({ type: 'drinkLog', id: beforeRun }) >= reached;
+    return settled ? { current: streaks.current } : {};
+  },
 );
