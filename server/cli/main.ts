@@ -1,5 +1,4 @@
-// It comes before any schema is built, and makes checking a record five times quicker.
-import 'zod/compile';
+import './tuning';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import manifest from '../../package.json';
 import {

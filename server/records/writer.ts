@@ -21,7 +21,11 @@ export type Outcome = Standing | Fault;
 
 type Stored = { bytes: number; body: string | null };
 /** What one transaction knows, by `nameOf` a record's key. */
-type Ledger = { stored: Map<string, Stored>; changed: Map<string, RecordRow> };
+type Ledger = {
+  stored: Map<string, Stored>;
+  added: Map<string, RecordRow>;
+  replaced: Map<string, RecordRow>;
+};
 
 const ACCOUNT_FULL: Fault = {
   code: 'account_full',
@@ -57,7 +61,7 @@ function fits(user: Usage, addedRecords: number, addedBytes: number): boolean {
 /** Settles a job's writes in order, and notes what they change in `ledger` and `owner`. */
 async function settleJob(
   trx: Db,
-  { stored, changed }: Ledger,
+  { stored, added, replaced }: Ledger,
   owner: Usage,
   writes: Envelope[],
   now: number,
@@ -80,7 +84,8 @@ async function settleJob(
     user.recordBytes += addedBytes;
     user.lastStamp = Math.max(now, user.lastStamp + 1);
     stored.set(name, { bytes, body: json });
-    changed.set(name, [user.id, write.type, record.id, user.lastStamp, json]);
+    const rows = !before || added.has(name) ? added : replaced;
+    rows.set(name, [user.id, write.type, record.id, user.lastStamp, json]);
     return { record, json };
   }
 
@@ -127,7 +132,8 @@ export function createWriter(
       stored: new Map(
         found.map(row => [nameOf(row.userId, row.type, row.id), row]),
       ),
-      changed: new Map(),
+      added: new Map(),
+      replaced: new Map(),
     };
     const usersById = new Map(users.map(user => [user.id, user]));
     const results: (Outcome[] | Error)[] = [];
@@ -139,8 +145,9 @@ export function createWriter(
           : await refusalForMissing(trx, userId),
       );
     }
-    if (ledger.changed.size > 0) {
-      await queries.saveRecords(trx, [...ledger.changed.values()]);
+    if (ledger.added.size + ledger.replaced.size > 0) {
+      await queries.addRecords(trx, [...ledger.added.values()]);
+      await queries.replaceRecords(trx, [...ledger.replaced.values()]);
       await queries.saveUsage(trx, users);
     }
     return results;
