@@ -7,7 +7,7 @@ import type {
 } from '../core/models/account';
 import { keyOf } from '../storage/session';
 import Shelf from '../storage/shelf';
-import { selectUser } from './selectors/session';
+import { selectServer, selectUser } from './selectors/session';
 import { callServer } from './server';
 import {
   changeSession,
@@ -22,10 +22,14 @@ function enterBy(
   call: 'signIn' | 'signUp' | 'confirmReset',
   typed: SignIn | SignUp | ResetConfirm,
 ): Command {
-  return async (dispatch, _, { deviceName }) => {
+  return async (dispatch, getState, { deviceName }) => {
+    // The person can choose another server while this one is answering.
+    const server = selectServer(getState());
     const body = { ...typed, deviceName };
     const signedIn = await dispatch(callServer(call, { body }));
-    await dispatch(enterAccount(signedIn, { isNew: call === 'signUp' }));
+    await dispatch(
+      enterAccount(signedIn, { isNew: call === 'signUp', server }),
+    );
   };
 }
 

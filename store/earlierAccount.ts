@@ -1,3 +1,4 @@
+import { baseOf } from '../core/data/edits';
 import { resend } from '../core/data/reconcile';
 import { addressOf } from '../core/data/shards';
 import { mergeRecords } from '../core/data/merge';
@@ -53,7 +54,8 @@ function adopt(entry: Entry | undefined, earlier: Entry): Entry {
   if (!entry || entry.type === 'feedback' || earlier.type === 'feedback')
     return resend(earlier);
   const record = mergeRecords(entry.record, earlier.record);
-  return record === entry.record ? entry : resend({ ...earlier, record });
+  if (record === entry.record) return entry;
+  return { ...earlier, record, unsent: { base: baseOf(entry) } };
 }
 
 /** Queues the earlier account's entries for this one. The old copy goes only once all are saved. */

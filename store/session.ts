@@ -22,12 +22,15 @@ import type { Command } from './types';
 export function changeSession(
   change: (session: Session) => Session | Promise<Session>,
 ): Command {
-  return async (dispatch, getState, { keyValue, defaultServer }) => {
+  return async (dispatch, getState, { keyValue, vault, defaultServer }) => {
     await keyValue.exclusive(async () => {
       await checkFormat(keyValue);
       const before = await readSession(keyValue);
       const stored = await change(before);
       if (stored !== before) await writeSession(keyValue, stored);
+      // The token goes last, since it is what finishes a deletion that was cut off. One that a
+      // keychain kept back, or kept through a reinstall, goes at the next launch.
+      if (!stored.account) await vault.remove().catch(() => undefined);
       const openKey = selectAccountKey(getState());
       if (openKey && openKey !== accountKeyOf(stored))
         dispatch(accountClosed());
@@ -65,10 +68,10 @@ export function openSession(): Command {
 /** Starts a session from the server's answer. A new account has nothing to wait for in a first sync. */
 export function enterAccount(
   { token, user }: SignedIn,
-  { isNew = false }: { isNew?: boolean } = {},
+  { isNew = false, server }: { isNew?: boolean; server?: string } = {},
 ): Command {
   return (dispatch, getState, { keyValue, vault }) => {
-    const account = { server: selectServer(getState()), user };
+    const account = { server: server ?? selectServer(getState()), user };
     const accountKey = keyOf(ownerOf(account));
     return dispatch(
       changeSession(async ({ chosenServer, dormant, account: previous }) => {
@@ -112,7 +115,7 @@ export function chooseServer(address: string | undefined): Command {
 export function leaveAccount(
   reason: 'expired' | 'signedOut' | 'deleted',
 ): Command {
-  return async (dispatch, getState, { keyValue, vault }) => {
+  return async (dispatch, getState, { keyValue }) => {
     const accountKey = selectAccountKey(getState());
     await dispatch(
       changeSession(async session => {
@@ -124,7 +127,6 @@ export function leaveAccount(
           reason === 'expired' ||
           (reason === 'signedOut' && (await shelf.keepOnlyUnsent()));
         if (!keep) await shelf.wipe();
-        await vault.remove();
         const ended = {
           expired: { reason: 'expired', email: account.user.email },
           deleted: { reason: 'deleted' },

@@ -20,9 +20,21 @@ function clockIn(timeZone: string): Intl.DateTimeFormat {
   return clock;
 }
 
+/**
+ * Zones that a device reports and Intl refuses: Android's bare offset, and a browser's name for a
+ * zone that it could not make out, which runs on UTC.
+ */
+const FIXED_ZONE = /^GMT([+-])(\d\d):(\d\d)$|^Etc\/Unknown$/;
+
 // Hermes is unreliable with `timeZoneName` and `formatToParts`, on which the date libraries' zone
 // support rests. So the offset comes from the digits of a plainly formatted time.
 function offsetMs(ms: number, zone: string): number {
+  const fixed = FIXED_ZONE.exec(zone);
+  if (fixed) {
+    const [, sign, hours = 0, minutes = 0] = fixed;
+    const size = Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS;
+    return sign === '-' ? -size : size;
+  }
   const minuteMs = Math.floor(ms / MINUTE_MS) * MINUTE_MS;
   const [month = NaN, day, year = NaN, hour = NaN, minute] =
     clockIn(zone).format(minuteMs).match(/\d+/g)?.map(Number) ?? [];

@@ -2,6 +2,7 @@ import type { RecordEntry } from '../models/entries';
 import { isLive } from '../models/fields';
 import {
   checkRecord,
+  type AnyRecord,
   type LiveRecord,
   type RecordType,
 } from '../models/records';
@@ -36,6 +37,11 @@ function seenStamp(entry: RecordEntry | undefined): string | undefined {
     : entry.record.updatedAt;
 }
 
+/** The server's version of an entry, as last seen. */
+export function baseOf(entry: RecordEntry | undefined): AnyRecord | undefined {
+  return entry?.unsent ? entry.unsent.base : entry?.record;
+}
+
 /** The entry after an edit on this device: stamped, checked and marked unsent. */
 export function applyEdit(
   entry: RecordEntry | undefined,
@@ -68,11 +74,10 @@ export function applyEdit(
   ) {
     throw new Error('date: A drink keeps its date.');
   }
-  const base = entry?.unsent ? entry.unsent.base : entry?.record;
   return {
     type,
     record: checked.record,
-    unsent: { base },
+    unsent: { base: baseOf(entry) },
     ...(isWeight && { own: true }),
   };
 }

@@ -1,9 +1,17 @@
 import type { Action } from '@reduxjs/toolkit';
 import { buffers, eventChannel, type EventChannel } from 'redux-saga';
-import { putResolve, take, type SagaGenerator } from 'typed-redux-saga';
+import {
+  join,
+  putResolve,
+  spawn,
+  take,
+  type SagaGenerator,
+} from 'typed-redux-saga';
 import type { Clock } from '../../clients/clock';
 import type { Signal } from '../../clients/signal';
 import type { Command } from '../types';
+
+const REVIVE_MS = 10_000;
 
 /** Dispatches a command and waits for its result. */
 export function* run<Result>(
@@ -29,6 +37,21 @@ export function* sleep(clock: Clock, ms: number): SagaGenerator<void> {
     yield* take(alarm);
   } finally {
     alarm.close();
+  }
+}
+
+/** Starts a saga again after it throws, so that its fault is logged and ends no other saga. */
+export function* revive(clock: Clock, saga: () => Generator): Generator {
+  while (true) {
+    const task = yield* spawn(saga);
+    try {
+      yield* join(task);
+      return;
+    } catch {
+      yield* sleep(clock, REVIVE_MS);
+    } finally {
+      task.cancel();
+    }
   }
 }
 

@@ -10,7 +10,7 @@ import { openLedger } from '../ledger';
 import type { Services } from '../services';
 import { openSession } from '../session';
 import { keepDaysLoaded, keepUserFresh } from './account';
-import { attempt, follow, run } from './effects';
+import { attempt, follow, revive, run } from './effects';
 import clearCopiesOnLeaving from './fileCopies';
 import { keepReminded, silenceClosedAccounts } from './reminders';
 import keepSynced from './sync';
@@ -31,7 +31,11 @@ function* serveAccounts(services: Services): Generator {
     yield* take(accountOpened);
     yield* race([
       take(accountClosed),
-      all(ACCOUNT_SAGAS.map(saga => call(saga, services))),
+      all(
+        ACCOUNT_SAGAS.map(saga =>
+          call(revive, services.clock, () => saga(services)),
+        ),
+      ),
     ]);
   }
 }
@@ -45,7 +49,7 @@ export default function* rootSaga(services: Services): Generator {
   yield* fork(serveAccounts, services);
   yield* fork(silenceClosedAccounts);
   yield* fork(clearCopiesOnLeaving);
-  yield* fork(keepTime, services);
+  yield* fork(revive, services.clock, () => keepTime(services));
   yield* fork(() => follow(services.onForeground, () => put(foregrounded())));
   yield* fork(() => follow(services.onReconnect, () => put(reconnected())));
   yield* fork(() => follow(services.keyValue.onForeignChange, followOtherTab));

@@ -112,8 +112,11 @@ export default async function pull(
       }));
     }
     await savePage(link, page, listener);
-    const saved = await ledger.progress(progress =>
-      progress.restarts !== restarts
+    let overtaken = false;
+    await ledger.progress(progress => {
+      // The page follows only the cursor that asked for it, which a sign-out or another tab may have changed.
+      overtaken = progress.restarts !== restarts || progress.cursor !== cursor;
+      return overtaken
         ? progress
         : {
             ...progress,
@@ -123,8 +126,8 @@ export default async function pull(
               firstSyncDone: true,
               lastSyncAt: toStamp(clock.now()),
             }),
-          },
-    );
-    more = page.more || saved.restarts !== restarts;
+          };
+    });
+    more = page.more || overtaken;
   }
 }
