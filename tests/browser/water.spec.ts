@@ -166,8 +166,15 @@ test('Today logs the last drink in one tap, and only History loads Skia', async 
       ).observe(path, { attributes: true });
       return offsets;
     });
+    // On a paused clock no frame is skipped, however slow the machine.
+    await page.clock.pauseAt(`${TODAY}T20:00:30Z`);
     await tap(page, 'Log Water, 1000 ml');
-    await expect(arc).toHaveAttribute('stroke-dashoffset', '0');
+    await expect
+      .poll(async () => {
+        await page.clock.runFor(400);
+        return arc.getAttribute('stroke-dashoffset');
+      })
+      .toBe('0');
     const glided = await drawn.evaluate(offsets => offsets.size > 2);
     expect(glided).toBe(reducedMotion === 'no-preference');
   });
