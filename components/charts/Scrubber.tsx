@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -24,8 +24,12 @@ const DOT = 14;
 /** A finger that goes this far sideways first reads the chart, and otherwise scrolls the page. */
 const SLOP = 8;
 
+/** A browser then moves the cursor without painting the page again. */
+const OWN_LAYER = Platform.select<object>({ web: { willChange: 'transform' } });
+
 const styles = StyleSheet.create({
   line: {
+    ...OWN_LAYER,
     position: 'absolute',
     top: 0,
     bottom: 0,
@@ -34,6 +38,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.outline,
   },
   dot: {
+    ...OWN_LAYER,
     position: 'absolute',
     left: -DOT / 2,
     top: -DOT / 2,

@@ -37,8 +37,8 @@ type Props = {
   onChoose: (index: number | undefined) => void;
 };
 
-/** Over years of entries a finger passes several in each frame, which would be a buzz. */
-const TICK_MS = 50;
+/** Over years of entries a finger passes several in each frame, too many to feel or read. */
+const TICK_MS = 100;
 
 const styles = StyleSheet.create({
   chart: { gap: space.m },
@@ -82,10 +82,12 @@ export default function TrendChart({
   );
   const cursor = useSharedValue<Cursor>(null);
   const [figure, line] = [useRef<ShowText>(null), useRef<ShowText>(null)];
-  const finger = useRef<{ index?: number; tickedAt: number }>({ tickedAt: 0 });
+  const finger = useRef<{ index?: number; told?: number; resting?: boolean }>(
+    {},
+  );
 
-  // Goes round React, so that a drag renders nothing until the finger lifts.
-  const show = useLatestCallback((index: number | undefined) => {
+  // These go round React, so that a drag renders nothing until the finger lifts.
+  const place = useLatestCallback((index: number | undefined) => {
     finger.current.index = index;
     const point = points[index ?? -1];
     cursor.set(
@@ -93,19 +95,31 @@ export default function TrendChart({
         ? { share: shareOf(stretch, point.day), value: point.weightKg }
         : null,
     );
+  });
+  const tell = useLatestCallback(() => {
+    finger.current.told = finger.current.index;
+    const point = points[finger.current.index ?? -1];
     figure.current?.(point ? weight(point.weightKg) : '');
     line.current?.(
       point ? `${shortDate(point.date)} · trend ${weight(point.trendKg)}` : '',
     );
   });
-  useEffect(() => show(chosen), [show, chosen, stretch, formats]);
+  useEffect(() => {
+    place(chosen);
+    tell();
+  }, [place, tell, chosen, stretch, formats]);
+  const tick = (): void => {
+    const { index, told } = finger.current;
+    finger.current.resting = index !== told;
+    if (index === told) return;
+    tell();
+    hapticTick();
+    setTimeout(tick, TICK_MS);
+  };
   const onMove = useLatestCallback((share: number) => {
     const index = nearestTo(points, from + share * (to - from));
-    if (index === finger.current.index) return;
-    show(index);
-    if (performance.now() - finger.current.tickedAt < TICK_MS) return;
-    finger.current.tickedAt = performance.now();
-    hapticTick();
+    if (index !== finger.current.index) place(index);
+    if (!finger.current.resting) tick();
   });
   const onLift = useLatestCallback(() => onChoose(finger.current.index));
   const shown = useAnimatedStyle(() => ({ opacity: cursor.get() ? 1 : 0 }));
