@@ -78,6 +78,27 @@ export default class Ledger {
     );
   }
 
+  /** The summaries that `summarise` stored of these shards, in order. Writing a shard drops its own. */
+  summaries(names: string[]): Promise<unknown[]> {
+    return this.locked(() => this.shelf.summaries(names));
+  }
+
+  /** Reads shards, and stores a summary of each to spare the next reading. */
+  summarise(
+    names: string[],
+    summaryOf: (entries: Entry[]) => unknown,
+  ): Promise<void> {
+    return this.locked(async () => {
+      const shards = Object.entries(await this.readAndTell(names));
+      // A summary only saves time, so a full device does without.
+      await this.shelf
+        .saveSummaries(
+          shards.map(([name, entries]) => [name, summaryOf(entries)]),
+        )
+        .catch(() => undefined);
+    });
+  }
+
   /** Takes in what another tab wrote to these storage keys. */
   async reread(keys: string[]): Promise<void> {
     const names = this.shelf.shardsAmong(keys);

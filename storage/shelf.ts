@@ -82,6 +82,7 @@ export default class Shelf {
       name => !(name in shards) || marked.includes(name),
     );
     if (during.length > before.length) await this.saveMarkedNames(during);
+    await this.dropSummaries(names);
     await this.store.write(
       names.map(name => [
         this.shardPrefix + name,
@@ -89,6 +90,21 @@ export default class Shelf {
       ]),
     );
     if (after.length < during.length) await this.saveMarkedNames(after);
+  }
+
+  /** What was worked out from these shards, where they have not changed since. */
+  async summaries(names: string[]): Promise<unknown[]> {
+    const texts = await this.store.read(names.map(this.summaryKey));
+    return texts.map(text => text && parseJson(text));
+  }
+
+  saveSummaries(summaries: [name: string, summary: unknown][]): Promise<void> {
+    return this.store.write(
+      summaries.map(([name, summary]) => [
+        this.summaryKey(name),
+        JSON.stringify(summary),
+      ]),
+    );
   }
 
   /** Removes what the server has. Returns whether anything is left. */
@@ -107,6 +123,7 @@ export default class Shelf {
     const shards = Object.fromEntries(kept);
     await this.write(shards);
     const others = (await this.shardNames()).filter(name => !(name in shards));
+    await this.dropSummaries(others);
     await this.store.remove(others.map(name => this.shardPrefix + name));
     return kept.length > 0 || (await this.progress()).setAside > 0;
   }
@@ -117,6 +134,17 @@ export default class Shelf {
     await this.store.remove(
       (await this.store.keys()).filter(key => key.startsWith(this.prefix)),
     );
+  }
+
+  private readonly summaryKey = (name: string): string =>
+    `${this.prefix}summary/${name}`;
+
+  /** Before their shards change, so that a crash leaves no summary that is out of date. */
+  private async dropSummaries(names: string[]): Promise<void> {
+    const keys = names.map(this.summaryKey);
+    const texts = await this.store.read(keys);
+    const stored = keys.filter((_, index) => texts[index] !== null);
+    if (stored.length > 0) await this.store.remove(stored);
   }
 
   private saveMarkedNames(names: string[]): Promise<void> {
@@ -135,6 +163,7 @@ export default class Shelf {
       ...withoutCursor(progress),
       setAside: progress.setAside + 1,
     });
+    await this.dropSummaries([name]);
     await writeValue(this.store, this.shardPrefix + name, readable);
   }
 }

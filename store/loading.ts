@@ -12,7 +12,7 @@ import { shardsWanted, weighInsProgressed } from './recordsSlice';
 import type { Command } from './types';
 
 /** Shards read between two frames. */
-const SHARDS_PER_SLICE = 6;
+export const SHARDS_PER_SLICE = 6;
 
 export function loadShards(names: string[]): Command {
   return async (dispatch, getState) => {
@@ -37,6 +37,14 @@ export function loadCurrentDays(): Command {
   };
 }
 
+/** The stored shards of one type, or of all, newest first. */
+export function listShards(type?: DatedType): Command<Promise<string[]>> {
+  return async dispatch =>
+    (await dispatch(openLedger()).shardNames())
+      .filter(name => !type || isShardOf(type, name))
+      .reverse();
+}
+
 /**
  * Reads stored shards a few at a time, newest first, without freezing the screen. Only those that
  * a screen wants stay in the store. Without a type it reads them all.
@@ -47,9 +55,7 @@ export function scanShards(
 ): Command {
   return async (dispatch, _, { clock }) => {
     const ledger = dispatch(openLedger());
-    const names = (await ledger.shardNames())
-      .filter(name => !type || isShardOf(type, name))
-      .reverse();
+    const names = await dispatch(listShards(type));
     for (const slice of inSlices(names, SHARDS_PER_SLICE)) {
       visit(await ledger.read(slice));
       await clock.breathe();

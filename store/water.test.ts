@@ -12,16 +12,16 @@ import {
   selectSizeSources,
   selectStreaks,
 } from './selectors/water';
+import { signOut } from './server';
 import {
   deleteDrink,
   deleteSize,
   editDrink,
-  loadDayTotals,
-  loadRecentDrinks,
   logDrink,
   saveSize,
   setWaterGoal,
 } from './water';
+import { loadDayTotals, loadRecentDrinks } from './waterDigests';
 
 const TODAY = '2026-03-02';
 const water = volumeMl => ({ iconId: 'water', volumeMl });
@@ -222,6 +222,40 @@ describe('history', () => {
     expect(drinksOn(device, '2025-02-01')).toHaveLength(1);
   });
 
+  test('after a restart only the drinks that changed are read again, and signing out leaves no totals', async () => {
+    const { device, server } = await open({
+      stored: metOn('2025-01-01', '2025-03-31'),
+    });
+    await device.run(loadDayTotals());
+    server.put(EMAIL, 'drinkLog', drinkOn('2024-12-31', 2000));
+    await device.foreground();
+    await device.run(
+      deleteDrink(
+        server
+          .records(EMAIL, 'drinkLog')
+          .find(({ date }) => date === '2025-03-31'),
+      ),
+    );
+    await device.relaunch();
+
+    const read = jest.spyOn(device.services.keyValue, 'read');
+    await device.run(loadDayTotals());
+    expect(device.select(selectStreaks)).toEqual({ current: 0, best: 90 });
+    expect(
+      read.mock.calls
+        .flat(2)
+        .filter(key => /shard.drinkLog/.test(key))
+        .map(key => key.slice(-9)),
+    ).toEqual(['2025-03-3', '2024-12-3']);
+
+    device.goOffline();
+    await device.run(logDrink(water(250)));
+    await device.run(signOut());
+    expect(
+      [...device.values.keys()].filter(key => key.includes('2025')),
+    ).toEqual([]);
+  });
+
   test('the current streak shows before the scan ends, and never too short', async () => {
     const { device } = await open({
       stored: [
@@ -255,7 +289,7 @@ describe('history', () => {
       water(2000),
     ]);
     expect(
-      read.mock.calls.flat(2).filter(key => /drinkLog/.test(key)),
+      read.mock.calls.flat(2).filter(key => /shard.drinkLog/.test(key)),
     ).toHaveLength(3);
   });
 });

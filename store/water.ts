@@ -1,6 +1,5 @@
 import { placeDrink, stampWithin, type Serving } from '../core/data/drinkLog';
 import type { Draft } from '../core/data/edits';
-import { isShardOf } from '../core/data/shards';
 import {
   withDefaultSizes,
   withoutSize,
@@ -11,18 +10,11 @@ import {
 import { withWaterGoal } from '../core/data/waterGoal';
 import type { DrinkKey, DrinkLog } from '../core/models/drinks';
 import { editRecords, editSettings } from './editing';
-import { openLedger } from './ledger';
-import { scanShards } from './loading';
 import { readTime } from './sagas/time';
 import { selectToday } from './selectors/device';
 import { selectSettings } from './selectors/settings';
 import type { Command } from './types';
-import {
-  dayPicked,
-  drinksScanned,
-  RECENT_SHARDS,
-  scanReached,
-} from './waterSlice';
+import { dayPicked } from './waterSlice';
 
 type DrinkAddress = Pick<DrinkLog, 'id' | 'date'>;
 
@@ -131,36 +123,5 @@ export function showWaterDay(date?: string): Command<void> {
   return (dispatch, getState) => {
     const on = selectToday(getState());
     dispatch(dayPicked(date && date < on ? { date, on } : undefined));
-  };
-}
-
-/** Reads the newest few shards of drinks, for the recent servings. */
-export function loadRecentDrinks(): Command {
-  return async (dispatch, getState) => {
-    const ledger = dispatch(openLedger());
-    const unread = (await ledger.shardNames())
-      .filter(name => isShardOf('drinkLog', name))
-      .slice(-RECENT_SHARDS)
-      .filter(name => !(name in getState().water.digests));
-    if (unread.length > 0) await ledger.read(unread);
-  };
-}
-
-/** Goes through all drinks once, for the streaks. Every later write updates its own shard's totals. */
-export function loadDayTotals(): Command {
-  return async (dispatch, getState) => {
-    if (getState().water.scan !== 'due') return;
-    dispatch(drinksScanned('running'));
-    try {
-      await dispatch(
-        scanShards('drinkLog', shards =>
-          dispatch(scanReached(Object.keys(shards).sort()[0])),
-        ),
-      );
-    } catch (error) {
-      dispatch(drinksScanned('due'));
-      throw error;
-    }
-    if (getState().water.scan === 'running') dispatch(drinksScanned('done'));
   };
 }

@@ -1,11 +1,12 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
 import {
   distinctServings,
   newestFirst,
   totalsByDate,
-  type Serving,
 } from '../core/data/drinkLog';
 import { isShardOf } from '../core/data/shards';
+import { drinkLogSchema } from '../core/models/drinks';
 import type { Entry } from '../core/models/entries';
 import { accountClosed } from './events';
 import { shardsSeen } from './recordsSlice';
@@ -17,7 +18,12 @@ export const RECENT_SERVINGS = 4;
 export const RECENT_SHARDS = 3;
 
 /** What stays in memory of a shard of drinks that no screen shows. */
-export type Digest = { totals: Record<string, number>; recent: Serving[] };
+export const digestSchema = z.object({
+  totals: z.record(z.string(), z.number()),
+  recent: z.array(drinkLogSchema.pick({ iconId: true, volumeMl: true })),
+});
+
+export type Digest = z.infer<typeof digestSchema>;
 
 type WaterState = {
   digests: Record<string, Digest>;
@@ -33,11 +39,14 @@ export const drinksScanned = createAction<WaterState['scan']>('water/scanned');
 export const scanReached = createAction<string | undefined>(
   'water/scanReached',
 );
+export const digestsRecalled = createAction<WaterState['digests']>(
+  'water/digestsRecalled',
+);
 export const dayPicked = createAction<WaterState['picked']>('water/dayPicked');
 
 const initialState: WaterState = { digests: {}, scan: 'due' };
 
-function digestOf(entries: Entry[]): Digest {
+export function digestOf(entries: Entry[]): Digest {
   const logs = liveIn(entries, 'drinkLog');
   return {
     totals: totalsByDate(logs),
@@ -52,6 +61,9 @@ export default function water(
   if (!state || accountClosed.match(action)) return initialState;
   if (drinksScanned.match(action)) return { ...state, scan: action.payload };
   if (scanReached.match(action)) return { ...state, reached: action.payload };
+  // Those in the state already follow every write, so they are at least as new.
+  if (digestsRecalled.match(action))
+    return { ...state, digests: { ...action.payload, ...state.digests } };
   if (dayPicked.match(action)) return { ...state, picked: action.payload };
   if (!shardsSeen.match(action)) return state;
   const seen = Object.entries(action.payload)

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { shiftDate } from '../../core/data/calendar';
 import { monthAround } from '../../core/data/waterHistory';
 import { useDays, useLoad } from '../../store/hooks';
-import { loadDayTotals } from '../../store/water';
+import { loadDayTotals } from '../../store/waterDigests';
 
 type Props = { date: string };
 

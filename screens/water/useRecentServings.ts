@@ -1,7 +1,7 @@
 import type { Serving } from '../../core/data/drinkLog';
 import { useAppSelector, useLoad } from '../../store/hooks';
 import { selectRecentServings } from '../../store/selectors/water';
-import { loadRecentDrinks } from '../../store/water';
+import { loadRecentDrinks } from '../../store/waterDigests';
 
 /** The last few drink-and-size pairs, newest first. */
 export default function useRecentServings(): Serving[] {
