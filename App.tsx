@@ -7,7 +7,6 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { AskHost } from './components/ask';
 import CrashBoundary from './context/CrashBoundary';
 import Gate from './screens/Gate';
 import type { AppStore } from './store/createStore';
@@ -25,7 +24,6 @@ export default function App({ store }: Props): ReactNode {
               <Gate />
             </CrashBoundary>
           </Provider>
-          <AskHost />
           {/* eslint-disable-next-line react/style-prop-object -- this `style` is the bar's ink */}
           <StatusBar style="dark" />
         </KeyboardProvider>

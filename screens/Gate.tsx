@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AskHost } from '../components/ask';
 import Spinner from '../components/Spinner';
 import { ToastHost } from '../components/toast';
 import { useAppSelector } from '../store/hooks';
@@ -42,6 +43,7 @@ export default function Gate(): ReactNode {
     <View key={accountKey} role="main" style={styles.gate}>
       {SCREENS[phase]}
       <ToastHost />
+      <AskHost />
     </View>
   );
 }

@@ -16,6 +16,9 @@ function database(): Promise<Database> {
     terminated: () => {
       opening = undefined;
     },
+  }).catch((error: unknown) => {
+    opening = undefined;
+    throw error;
   });
   return opening;
 }

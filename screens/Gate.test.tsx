@@ -1,0 +1,22 @@
+import { screen } from '@testing-library/react-native';
+import { ask } from '../components/ask';
+import { EMAIL } from '../tests/support/localDevice';
+import { meanwhile, openApp } from '../tests/support/openApp';
+
+jest.mock('../components/ask', () =>
+  jest.requireActual('../components/ask.web'),
+);
+
+test("in a browser, a question goes with its account, so the next person can't read or answer it", async () => {
+  const { device, server } = await openApp();
+  const title = 'Is 61.0 kg right?';
+  await meanwhile(() => {
+    void ask({ title, yes: 'Yes' });
+  });
+  expect(screen.getByText(title)).toBeTruthy();
+
+  server.expireTokens(EMAIL);
+  await meanwhile(device.foreground);
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeTruthy();
+  expect(screen.queryByText(title)).toBeNull();
+});
