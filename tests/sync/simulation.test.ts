@@ -34,8 +34,9 @@ const FAULTS = {
       ];
       return {
         ...real,
-        saveRecords: (trx, rows) =>
-          real.saveRecords(trx, rows.map(byUpdatedAt)),
+        addRecords: (trx, rows) => real.addRecords(trx, rows.map(byUpdatedAt)),
+        replaceRecords: (trx, rows) =>
+          real.replaceRecords(trx, rows.map(byUpdatedAt)),
       };
     });
   },
