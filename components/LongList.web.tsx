@@ -1,0 +1,117 @@
+import {
+  memo,
+  startTransition,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import type { LongListProps } from './LongList';
+
+type Item = { key: string };
+type RowProps = { item: Item; renderItem: LongListProps<Item>['renderItem'] };
+
+/** The rows from `from` up to `to`, counted from the list's end, so that a new first row moves no other. */
+type StretchProps = Pick<LongListProps<Item>, 'items' | 'renderItem'> & {
+  from: number;
+  to: number;
+  span: number;
+};
+
+const BRANCHES = 4;
+const GUESSED_ROW_HEIGHT = 64;
+const DRAWN_BEYOND_VIEW = '600px';
+
+const COLUMN = {
+  display: 'flex',
+  flexDirection: 'column',
+  flexShrink: 0,
+} as const;
+const SCROLLER = { flex: '1 1 0', overflow: 'hidden auto' } as const;
+
+const Row = memo(({ item, renderItem }: RowProps) => renderItem(item));
+
+/** Far from the view it is an empty box. Near it, it is its rows, or a few shorter stretches. */
+function Stretch({
+  items,
+  renderItem,
+  from,
+  to,
+  span,
+}: StretchProps): ReactNode {
+  const box = useRef<HTMLDivElement>(null);
+  const [emptyHeight, setEmptyHeight] = useState(
+    to === items.length ? undefined : (to - from) * GUESSED_ROW_HEIGHT,
+  );
+
+  useEffect(() => {
+    const observer = new IntersectionObserver(
+      changes =>
+        changes.forEach(
+          ({ isIntersecting, target, boundingClientRect: { height } }) => {
+            // It has no height while another screen covers it.
+            const stays = height === 0 || target.matches(':focus-within');
+            if (isIntersecting || !stays)
+              startTransition(() =>
+                setEmptyHeight(isIntersecting ? undefined : height),
+              );
+          },
+        ),
+      {
+        root: box.current?.closest('[data-testid="log"]'),
+        rootMargin: DRAWN_BEYOND_VIEW,
+      },
+    );
+    if (box.current) observer.observe(box.current);
+    return () => observer.disconnect();
+  }, []);
+
+  const step = span / BRANCHES;
+  const partAt = (start: number): ReactNode => {
+    const item = items.at(-1 - start);
+    if (step === 1)
+      return item && <Row key={item.key} item={item} renderItem={renderItem} />;
+    return (
+      <Stretch
+        key={start}
+        {...{ items, renderItem }}
+        from={start}
+        to={Math.min(to, start + step)}
+        span={step}
+      />
+    );
+  };
+  const parts = emptyHeight === undefined ? Math.ceil((to - from) / step) : 0;
+  return (
+    <div ref={box} style={{ ...COLUMN, height: emptyHeight }}>
+      {Array.from({ length: parts }, (_, index) =>
+        partAt(from + (parts - 1 - index) * step),
+      )}
+    </div>
+  );
+}
+
+/** Enough for an entry on every day of 700 years. */
+const WIDEST_SPAN = BRANCHES ** 9;
+
+/**
+ * FlashList measures every row again for each one that it recycles, which drops frames in a browser
+ * and leaves the rows out of Tab order. Here the browser itself reports what nears the view.
+ */
+export default function LongList({
+  items,
+  renderItem,
+  header,
+}: LongListProps<Item>): ReactNode {
+  return (
+    <div data-testid="log" style={SCROLLER}>
+      <div style={COLUMN}>{header}</div>
+      <Stretch
+        {...{ items, renderItem }}
+        from={0}
+        to={items.length}
+        span={WIDEST_SPAN}
+      />
+    </div>
+  );
+}
