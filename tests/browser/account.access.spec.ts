@@ -1,20 +1,12 @@
-import AxeBuilder from '@axe-core/playwright';
 import { cloudBadge, openTab, signIn, tap, typeInto } from './support/app';
+import audit from './support/audit';
 import { expect, test } from './support/fixtures';
-import { expectNothingClipped } from './support/largeText';
 
 const LONG_EMAIL = 'a.rather.long.name.with.no.spaces@mail.example.com';
 
-async function audit(page, name, shown) {
+async function auditWhen(page, name, shown) {
   await expect(page.getByText(shown).last()).toBeVisible();
-  await expectNothingClipped(page, name);
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect
-    .soft(
-      violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)]),
-      name,
-    )
-    .toEqual([]);
+  await audit(page, name);
 }
 
 /** Presses Tab until the control has the focus. */
@@ -32,15 +24,15 @@ test('Welcome passes axe, and fits at 320 px with doubled text', async ({
 }) => {
   await page.goto('/');
   await tap(page, 'Sign in');
-  await audit(page, 'sign-in', 'Enter your password.');
+  await auditWhen(page, 'sign-in', 'Enter your password.');
   await tap(page, 'Create an account');
   await typeInto(page, 'Email', LONG_EMAIL);
-  await audit(page, 'sign-up', 'Create your account');
+  await auditWhen(page, 'sign-up', 'Create your account');
   await tap(page, 'Sign in');
   await tap(page, 'Forgot your password?');
-  await audit(page, 'reset', 'Reset your password');
+  await auditWhen(page, 'reset', 'Reset your password');
   await tap(page, 'Send a code');
-  await audit(page, 'reset-code', 'Choose a new password');
+  await auditWhen(page, 'reset-code', 'Choose a new password');
 });
 
 test('Settings and its screens pass axe, and fit at 320 px with doubled text', async ({
@@ -50,24 +42,24 @@ test('Settings and its screens pass axe, and fit at 320 px with doubled text', a
   test.slow();
   await signIn(page, await api.signUp(LONG_EMAIL));
   await openTab(page, 'Settings');
-  await audit(page, 'settings', 'Free plan');
+  await auditWhen(page, 'settings', 'Free plan');
   for (const [button, shown] of [
     ['Purchase', 'no money is taken'],
     ['Send feedback', '0 of 1000'],
     ['Delete account', 'What goes'],
   ]) {
     await tap(page, button);
-    await audit(page, button, shown);
+    await auditWhen(page, button, shown);
     await tap(page, 'Back');
   }
   await tap(page, `Account, ${LONG_EMAIL}`);
-  await audit(page, 'account', 'Unnamed device');
+  await auditWhen(page, 'account', 'Unnamed device');
   for (const [button, shown] of [
     ['Change email', 'New email'],
     ['Change password', 'New password'],
   ]) {
     await tap(page, button);
-    await audit(page, button, shown);
+    await auditWhen(page, button, shown);
     await tap(page, 'Close');
   }
 });

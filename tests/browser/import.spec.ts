@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { shiftDate } from '../../core/data/calendar';
 import { weighIn } from '../support/weighInLog';
 import { openTab, signIn, tap } from './support/app';
+import audit from './support/audit';
 import { expect, test } from './support/fixtures';
-import { expectNothingClipped } from './support/largeText';
 
 const TEN_YEARS = [
   'Date,Weight (lb)',
@@ -24,6 +24,7 @@ async function choose(page, content) {
   await page
     .getByRole('button', { name: /^Import( from another app)?$/ })
     .click();
+  await audit(page, 'import-pick');
   const chooser = page.waitForEvent('filechooser');
   await tap(page, 'Choose a file');
   await (
@@ -74,15 +75,18 @@ test('Undo removes what was added and puts back what was replaced', async ({
   const before = await logOf(api, account);
   await openWeighIns(page, account);
   await choose(page, 'data;peso\n01/01/2025;81,5\n13/01/2025;82');
+  await expect(page.getByRole('button', { name: /^Kilograms/ })).toBeVisible();
+  await audit(page, 'import-question');
   await page.getByRole('button', { name: /^Kilograms/ }).click();
   await tap(page, 'Replace mine', 'radio');
-  await expectNothingClipped(page, 'import-preview');
+  await audit(page, 'import-preview');
   await tap(page, 'Import 2 weigh-ins');
   await expect
     .poll(async () =>
       (await logOf(api, account)).map(({ weightKg }) => weightKg),
     )
     .toEqual([81.5, 82]);
+  await audit(page, 'import-result');
   await tap(page, 'Undo import');
   await expect.poll(() => logOf(api, account)).toEqual(before);
 });

@@ -1,8 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { mealRecords } from '../support/mealRecords';
 import { openTab, tap } from './support/app';
+import audit from './support/audit';
 import { expect, test } from './support/fixtures';
-import { expectNothingClipped } from './support/largeText';
 import {
   addSchedule,
   mealRow,
@@ -111,10 +110,7 @@ test('the meal screens pass axe, and cut nothing off', async ({
   api,
 }) => {
   test.slow();
-  const check = async name => {
-    await expectNothingClipped(page, name);
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
-  };
+  const check = name => audit(page, name);
   const meals = { Breakfast: 0, 'Dinner with all of the family': 390 };
   const firstMealReminder = { enabled: true, time: '07:01' };
   const name = 'A long name for the early shift at work';

@@ -1,7 +1,8 @@
 import { cloudBadge, openTab, signIn, tap, typeInto } from './support/app';
+import audit from './support/audit';
 import { expect, test } from './support/fixtures';
 
-test.use({ locale: 'en-GB' });
+test.use({ locale: 'en-GB', serviceWorkers: 'block' });
 
 async function openSecondTab(page) {
   const second = await page.context().newPage();
@@ -75,4 +76,50 @@ test('a weigh-in made while the server is down arrives with no tap once it is ba
   expect(await api.records(account, 'weighIn')).toMatchObject([
     { weightKg: 82.4 },
   ]);
+});
+
+test('a first sync that is cut off, a refused change and a newer format each have a screen that says what to do', async ({
+  page,
+  api,
+}) => {
+  test.slow();
+  const account = await api.signUp();
+  await page.route('**/sync*', route => route.abort());
+  await page.goto('/');
+  await typeInto(page, 'Email', account.email);
+  await typeInto(page, 'Password', account.password);
+  await tap(page, 'Sign in');
+  await expect(
+    page.getByText('This will go on from where it stopped.'),
+  ).toBeVisible();
+  await audit(page, 'first-sync');
+  await page.unrouteAll();
+  await expect(cloudBadge(page)).toBeVisible({ timeout: 45_000 });
+
+  const error = { code: 'account_full', message: 'This account is full.' };
+  await page.route('**/records', route =>
+    route.fulfill({ json: { results: [{ status: 413, error }] } }),
+  );
+  await logFirstSize(page, 'Tea');
+  await cloudBadge(page, 'Failed').click();
+  await expect(page.getByText(error.message)).toBeVisible();
+  await audit(page, 'cloud-failed');
+  await page.unrouteAll();
+  await tap(page, 'Retry');
+  await expect(page.getByText('All saved to the cloud')).toBeVisible();
+
+  await page.evaluate(
+    () =>
+      new Promise(resolve => {
+        const opening = indexedDB.open('meal-reminder');
+        opening.onsuccess = () => {
+          const change = opening.result.transaction('values', 'readwrite');
+          change.objectStore('values').put('2', 'format');
+          change.oncomplete = () => resolve(undefined);
+        };
+      }),
+  );
+  await page.reload();
+  await expect(page.getByText(/saved by a newer version/)).toBeVisible();
+  await audit(page, 'newer-format');
 });

@@ -1,9 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import { DEFAULT_PREFERENCES } from '../../core/models/settings';
 import { datesFrom, drinkOn } from '../support/drinks';
 import { cloudBadge, openTab, syncNow, tap, typeInto } from './support/app';
+import audit from './support/audit';
 import { expect, test } from './support/fixtures';
-import { expectNothingClipped } from './support/largeText';
 import { passMinutes } from './support/meals';
 import {
   expectText,
@@ -222,16 +221,7 @@ test('every water screen passes axe, with nothing cut off at any width or text s
     drinkOn(date, 1250, 'smoothie', '12:30'),
     drinkOn(date, 330, 'sparkling', '18:45'),
   ]);
-  const check = async name => {
-    // A sheet fades in, and has its role only afterwards.
-    await page.waitForFunction(() =>
-      document
-        .getAnimations()
-        .every(({ playState }) => playState !== 'running'),
-    );
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
-    await expectNothingClipped(page, `water-${name}`);
-  };
+  const check = name => audit(page, `water-${name}`);
   await openWater(page, await signUp(api, 'ml', drinks));
   await check('tab');
   await page

@@ -1,9 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import { localDate } from '../../core/data/calendar';
 import { dailyLog } from '../support/weighInLog';
 import { cloudBadge, syncNow, tap, typeInto } from './support/app';
+import audit from './support/audit';
 import { expect, test } from './support/fixtures';
-import { expectNothingClipped } from './support/largeText';
 import { METRIC, openLog, rowsOf, saveWeight } from './support/weighIns';
 
 const SLOW = { timeout: 60_000 };
@@ -210,14 +209,7 @@ test('the tab and its forms pass axe, and fit a small phone with large text', as
   page,
   api,
 }) => {
-  const check = async name => {
-    await page.waitForFunction(() =>
-      document.getAnimations().every(at => at.playState !== 'running'),
-    );
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations, name).toEqual([]);
-    await expectNothingClipped(page, name);
-  };
+  const check = name => audit(page, name);
   const log = dailyLog(30, today());
   log.at(-2).note = `After the holidays, before breakfast ${'x'.repeat(60)}`;
   await openWith(page, api, log);
@@ -238,4 +230,19 @@ test('the tab and its forms pass axe, and fit a small phone with large text', as
   await page.getByText(/After the holidays/).click();
   await saveWeight(page, '444.4');
   await check('weigh-in-form');
+});
+
+test('of ten years only the rows near the view are drawn, and the first entry can be reached', async ({
+  page,
+  api,
+}) => {
+  await openWith(page, api, dailyLog(3650, today()));
+  const log = page.getByTestId('log');
+  await expect(async () => {
+    await log.evaluate(list => list.scrollTo(0, list.scrollHeight));
+    await expect(log.getByText('First entry')).toBeInViewport({
+      timeout: 1000,
+    });
+  }).toPass();
+  await expect.poll(() => rowsOf(page).count()).toBeLessThan(60);
 });

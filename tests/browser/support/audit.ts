@@ -1,0 +1,22 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { expectNothingClipped } from './largeText';
+
+/** The screen as it stands passes axe-core, and cuts no text off at any width or text size. */
+export default async function audit(page, name) {
+  // A sheet that is fading in has too little contrast. A spinner never ends.
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every(
+        ({ playState, effect }) =>
+          playState !== 'running' || effect.getTiming().iterations === Infinity,
+      ),
+  );
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(
+    violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)]),
+    name,
+  ).toEqual([]);
+  await expectNothingClipped(page, name);
+}
