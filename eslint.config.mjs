@@ -65,6 +65,7 @@ export default [
       ],
       'import-x/prefer-default-export': 'off',
       'react/react-in-jsx-scope': 'off',
+      'react/prop-types': 'off',
       'react/require-default-props': 'off',
       'react/jsx-props-no-spreading': 'off',
       // Storage writes and network pages are ordered on purpose.

@@ -2,7 +2,7 @@ import { cloudBadge, openTab, signIn, tap, typeInto } from './support/app';
 import audit from './support/audit';
 import { expect, test } from './support/fixtures';
 
-test.use({ locale: 'en-GB', serviceWorkers: 'block' });
+test.use({ locale: 'en-GB' });
 
 async function openSecondTab(page) {
   const second = await page.context().newPage();
