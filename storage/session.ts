@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { userSchema } from '../core/models/account';
 import type { KeyValue } from './keyValue';
-import { readValue, writeValue } from './values';
+import { isAside, readValue, writeValue } from './values';
 
 export const SESSION_KEY = 'session';
 
@@ -52,4 +52,12 @@ export async function readSession(store: KeyValue): Promise<Session> {
 
 export function writeSession(store: KeyValue, session: Session): Promise<void> {
   return writeValue(store, SESSION_KEY, session);
+}
+
+/** The copies that were set aside may name an account that is now deleted. */
+export async function removeDamagedSessions(store: KeyValue): Promise<void> {
+  const keys = await store.keys();
+  await store.remove(
+    keys.filter(key => key.startsWith(SESSION_KEY) && isAside(key)),
+  );
 }

@@ -6,6 +6,7 @@ import {
   keyOf,
   ownerOf,
   readSession,
+  removeDamagedSessions,
   writeSession,
   type Session,
 } from '../storage/session';
@@ -127,6 +128,7 @@ export function leaveAccount(
           reason === 'expired' ||
           (reason === 'signedOut' && (await shelf.keepOnlyUnsent()));
         if (!keep) await shelf.wipe();
+        if (reason === 'deleted') await removeDamagedSessions(keyValue);
         const ended = {
           expired: { reason: 'expired', email: account.user.email },
           deleted: { reason: 'deleted' },

@@ -7,6 +7,7 @@ import {
   selectLostWeighIns,
   selectWaiting,
 } from '../../store/selectors/sync';
+import { leaveAccount } from '../../store/session';
 import { createWorld, EMAIL, settle } from '../support/localDevice';
 import { newPhone, weigh, weightsOn } from '../sync/phones';
 
@@ -106,3 +107,11 @@ test.each(['/marked', '/progress', 'session'])(
     expect(phone.values.get(`${key}#aside0`)).toBe('\u0000');
   },
 );
+
+test('deleting the account also removes a damaged session that names it', async () => {
+  const values = new Map([['session', `{"email":"${EMAIL}`]]);
+  const phone = await newPhone(createWorld(), { values }).signIn();
+  expect(values.get('session#aside0')).toContain(EMAIL);
+  await phone.run(leaveAccount('deleted'));
+  expect([...values.values()].join()).not.toContain(EMAIL);
+});
