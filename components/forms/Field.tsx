@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { text } from '../../styles/theme';
+import useSpoken from '../useSpoken';
 
 export type FieldWords = { label: string; hint?: string; error?: string };
 
@@ -15,12 +16,13 @@ export default function Field({
   error,
   children,
 }: Props): ReactNode {
+  useSpoken(error);
   return (
     <View style={styles.field}>
       <Text style={text.label}>{label}</Text>
       {children}
       {error ? (
-        <Text role="alert" style={text.error}>
+        <Text role="alert" aria-live="polite" style={text.error}>
           {error}
         </Text>
       ) : (
