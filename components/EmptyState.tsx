@@ -9,6 +9,8 @@ type Props = {
   color?: string;
   title: string;
   message?: string;
+  /** 1 where it is all that the screen shows. */
+  level?: 1 | 2;
   /** What to do next. */
   children?: ReactNode;
 };
@@ -25,13 +27,14 @@ export default function EmptyState({
   color,
   title,
   message,
+  level = 2,
   children,
 }: Props): ReactNode {
   return (
     <View style={styles.card}>
       <View style={styles.words}>
         <GlyphCircle name={glyph} color={color} size={64} />
-        <Text role="heading" aria-level={2} style={styles.title}>
+        <Text role="heading" aria-level={level} style={styles.title}>
           {title}
         </Text>
         {message !== undefined && <Text style={styles.message}>{message}</Text>}

@@ -40,23 +40,29 @@ function Stretch({
   span,
 }: StretchProps): ReactNode {
   const box = useRef<HTMLDivElement>(null);
+  const [guessedHeight] = useState((to - from) * GUESSED_ROW_HEIGHT);
   const [emptyHeight, setEmptyHeight] = useState(
-    to === items.length ? undefined : (to - from) * GUESSED_ROW_HEIGHT,
+    to === items.length ? undefined : guessedHeight,
   );
 
   useEffect(() => {
+    let shown = false;
+    const follow = ({
+      isIntersecting,
+      target,
+      boundingClientRect: { height },
+    }: IntersectionObserverEntry): void => {
+      shown ||= isIntersecting;
+      // It has no height while another screen covers it, and stays as it was for the way back.
+      const stays = (height === 0 && shown) || target.matches(':focus-within');
+      if (isIntersecting) startTransition(() => setEmptyHeight(undefined));
+      else if (!stays)
+        startTransition(() =>
+          setEmptyHeight(known => height || known || guessedHeight),
+        );
+    };
     const observer = new IntersectionObserver(
-      changes =>
-        changes.forEach(
-          ({ isIntersecting, target, boundingClientRect: { height } }) => {
-            // It has no height while another screen covers it.
-            const stays = height === 0 || target.matches(':focus-within');
-            if (isIntersecting || !stays)
-              startTransition(() =>
-                setEmptyHeight(isIntersecting ? undefined : height),
-              );
-          },
-        ),
+      changes => changes.forEach(follow),
       {
         root: box.current?.closest('[data-testid="log"]'),
         rootMargin: DRAWN_BEYOND_VIEW,
@@ -64,7 +70,7 @@ function Stretch({
     );
     if (box.current) observer.observe(box.current);
     return () => observer.disconnect();
-  }, []);
+  }, [guessedHeight]);
 
   const step = span / BRANCHES;
   const partAt = (start: number): ReactNode => {

@@ -12,6 +12,7 @@ function renderCrash({ error, resetErrorBoundary }: FallbackProps): ReactNode {
   return (
     <Page bare>
       <EmptyState
+        level={1}
         glyph="alert-outline"
         color={colors.fill.orange}
         title="This screen could not be shown"

@@ -12,6 +12,7 @@ export default function Blocked(): ReactNode {
   return (
     <Page bare>
       <EmptyState
+        level={1}
         glyph="database-alert-outline"
         color={colors.fill.orange}
         title="Your entries cannot be opened"

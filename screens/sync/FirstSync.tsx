@@ -22,6 +22,7 @@ export default function FirstSync(): ReactNode {
   return (
     <Page bare>
       <EmptyState
+        level={1}
         glyph="cloud-download-outline"
         title="Bringing your entries"
         message={progress}

@@ -66,7 +66,7 @@ test('ten years are imported, read by dragging, and edited offline on two device
   await expect(cloudBadge(a)).toBeVisible(SLOW);
 
   await expect(rowsOf(a).first()).toBeAttached();
-  expect(await rowsOf(a).count()).toBeLessThan(30);
+  await expect.poll(() => rowsOf(a).count()).toBeLessThan(30);
 
   await tap(a, 'All', 'radio');
   const { x, y, width } = await plotOf(a);
