@@ -1,4 +1,11 @@
-import { cloudBadge, openTab, signIn, tap, typeInto } from './support/app';
+import {
+  cloudBadge,
+  openTab,
+  signIn,
+  tap,
+  typeInto,
+  tabTo,
+} from './support/app';
 import audit from './support/audit';
 import { expect, test } from './support/fixtures';
 
@@ -7,16 +14,6 @@ const LONG_EMAIL = 'a.rather.long.name.with.no.spaces@mail.example.com';
 async function auditWhen(page, name, shown) {
   await expect(page.getByText(shown).last()).toBeVisible();
   await audit(page, name);
-}
-
-/** Presses Tab until the control has the focus. */
-async function tabTo(page, control) {
-  await expect(control).toBeVisible();
-  for (let presses = 0; presses < 40; presses += 1) {
-    if (await control.evaluate(node => node === document.activeElement)) break;
-    await page.keyboard.press('Tab');
-  }
-  await expect(control).toBeFocused();
 }
 
 test('Welcome passes axe, and fits at 320 px with doubled text', async ({

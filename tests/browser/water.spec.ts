@@ -1,6 +1,13 @@
 import { DEFAULT_PREFERENCES } from '../../core/models/settings';
 import { datesFrom, drinkOn } from '../support/drinks';
-import { cloudBadge, openTab, syncNow, tap, typeInto } from './support/app';
+import {
+  cloudBadge,
+  openTab,
+  syncNow,
+  tap,
+  typeInto,
+  tabTo,
+} from './support/app';
 import audit from './support/audit';
 import { expect, test } from './support/fixtures';
 import { passMinutes } from './support/meals';
@@ -186,13 +193,7 @@ test('a size is added, logged and deleted by keyboard alone', async ({
   await openWater(page, await signUp(api));
   const press = async (name, role = 'button') => {
     const control = page.getByRole(role, { name, exact: true });
-    await expect(control).toBeVisible();
-    for (let stop = 0; stop < 60; stop += 1) {
-      if (await control.evaluate(element => element === document.activeElement))
-        break;
-      await page.keyboard.press('Tab');
-    }
-    await expect(control).toBeFocused();
+    await tabTo(page, control);
     if (role === 'button') await page.keyboard.press('Enter');
   };
   await press('Tea');

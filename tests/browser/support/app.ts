@@ -29,3 +29,21 @@ export async function syncNow(page) {
   await pulled;
   await expect(cloudBadge(page)).toBeVisible();
 }
+
+/** Tabs to a control, backwards if it lies behind: past the page's end the browser takes the focus. */
+export async function tabTo(page, control) {
+  await expect(control).toBeVisible();
+  const nextKey = node => {
+    if (node === document.activeElement) return undefined;
+    const behind =
+      document.activeElement.compareDocumentPosition(node) ===
+      Node.DOCUMENT_POSITION_PRECEDING;
+    return behind ? 'Shift+Tab' : 'Tab';
+  };
+  for (let presses = 0; presses < 60; presses += 1) {
+    const key = await control.evaluate(nextKey);
+    if (!key) break;
+    await page.keyboard.press(key);
+  }
+  await expect(control).toBeFocused();
+}
