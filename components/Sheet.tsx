@@ -17,6 +17,7 @@ import {
   space,
   text,
 } from '../styles/theme';
+import { mayDiscard } from './forms/discarding';
 import GlyphButton from './GlyphButton';
 
 type Props = {
@@ -25,6 +26,8 @@ type Props = {
   icon?: ReactNode;
   /** Stands beside the close button. */
   action?: ReactNode;
+  /** Whether closing would lose something typed. It then asks first. */
+  dirty?: boolean;
   onClose: () => void;
   children: ReactNode;
 };
@@ -57,10 +60,14 @@ export default function Sheet({
   title,
   icon,
   action,
+  dirty = false,
   onClose,
   children,
 }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  const close = async (): Promise<void> => {
+    if (await mayDiscard(dirty)) onClose();
+  };
   return (
     <Modal
       transparent
@@ -68,7 +75,7 @@ export default function Sheet({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={close}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <View
@@ -87,7 +94,7 @@ export default function Sheet({
               name="Close"
               glyph="close"
               color={colors.text.secondary}
-              onPress={onClose}
+              onPress={close}
             />
           </View>
           <ScrollView
@@ -101,7 +108,7 @@ export default function Sheet({
           aria-hidden
           tabIndex={-1}
           style={styles.scrim}
-          onPress={onClose}
+          onPress={close}
         />
       </KeyboardAvoidingView>
     </Modal>

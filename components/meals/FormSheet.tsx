@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import Button from '../Button';
-import { mayDiscard } from '../forms/discarding';
 import type { SavingForm } from '../forms/useSavingForm';
 import Notice from '../Notice';
 import Sheet from '../Sheet';
@@ -25,10 +24,7 @@ export default function FormSheet<Typed extends FieldValues, Valid>({
   const { submit, busy, problem, formState } = form;
   const { isDirty } = formState;
   return (
-    <Sheet
-      title={title}
-      onClose={async () => (await mayDiscard(isDirty)) && onClose()}
-    >
+    <Sheet title={title} dirty={isDirty} onClose={onClose}>
       <FormProvider {...form}>{children}</FormProvider>
       <Notice tone="error" message={problem} />
       <Button label="Save" busy={busy} onPress={submit} />

@@ -15,7 +15,7 @@ import { clockTimeSchema } from '../../core/models/fields';
 import LIMITS from '../../core/models/limits';
 import { useAppDispatch } from '../../store/hooks';
 import { editDrink } from '../../store/water';
-import FormSheet from './FormSheet';
+import Sheet from '../../components/Sheet';
 import useVolumeField from './useVolumeField';
 
 type Props = { log: DrinkLog; onDelete: () => void; onClose: () => void };
@@ -48,11 +48,7 @@ export default function DrinkSheet({
   });
 
   return (
-    <FormSheet
-      title="Edit drink"
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <Sheet title="Edit drink" dirty={form.formState.isDirty} onClose={onClose}>
       <Controller
         control={form.control}
         name="iconId"
@@ -87,6 +83,6 @@ export default function DrinkSheet({
       <Notice tone="error" message={form.problem} />
       <Button label="Save" busy={form.busy} onPress={form.submit} />
       <Button kind="dangerLink" label="Delete drink" onPress={onDelete} />
-    </FormSheet>
+    </Sheet>
   );
 }

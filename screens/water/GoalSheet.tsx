@@ -13,7 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors/settings';
 import { setWaterGoal } from '../../store/water';
 import { text } from '../../styles/theme';
-import FormSheet from './FormSheet';
+import Sheet from '../../components/Sheet';
 import useVolumeField from './useVolumeField';
 
 type Props = { onClose: () => void };
@@ -38,7 +38,7 @@ export default function GoalSheet({ onClose }: Props): ReactNode {
   const typed = useWatch({ control: form.control, name: 'goalMl' });
 
   return (
-    <FormSheet
+    <Sheet
       title="Daily water goal"
       dirty={form.formState.isDirty}
       onClose={onClose}
@@ -69,6 +69,6 @@ export default function GoalSheet({ onClose }: Props): ReactNode {
       </Text>
       <Notice tone="error" message={form.problem} />
       <Button label="Save" busy={form.busy} onPress={form.submit} />
-    </FormSheet>
+    </Sheet>
   );
 }

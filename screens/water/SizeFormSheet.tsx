@@ -13,7 +13,7 @@ import {
 import LIMITS from '../../core/models/limits';
 import { useAppDispatch } from '../../store/hooks';
 import { saveSize } from '../../store/water';
-import FormSheet from './FormSheet';
+import Sheet from '../../components/Sheet';
 import useVolumeField from './useVolumeField';
 
 type Props = {
@@ -40,7 +40,7 @@ export default function SizeFormSheet({
       dispatch(saveSize(drink, { ...fields, id: size?.id })).then(onClose),
   });
   return (
-    <FormSheet
+    <Sheet
       title={size ? 'Edit size' : 'New size'}
       icon={<DrinkCircle drink={drink} />}
       dirty={form.formState.isDirty}
@@ -64,6 +64,6 @@ export default function SizeFormSheet({
       />
       <Notice tone="error" message={form.problem} />
       <Button label="Save" busy={form.busy} onPress={form.submit} />
-    </FormSheet>
+    </Sheet>
   );
 }

@@ -19,7 +19,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors/device';
 import { selectSizeSources } from '../../store/selectors/water';
 import { layout, space, text } from '../../styles/theme';
-import FormSheet from './FormSheet';
+import Sheet from '../../components/Sheet';
 import useDrinkLogger from './useDrinkLogger';
 import useVolumeField from './useVolumeField';
 
@@ -61,7 +61,7 @@ export default function SizesSheet({
   const { isDirty } = form.formState;
 
   return (
-    <FormSheet
+    <Sheet
       title={DRINKS[drink].name}
       icon={<DrinkCircle drink={drink} />}
       dirty={isDirty}
@@ -105,6 +105,6 @@ export default function SizesSheet({
         busy={form.busy}
         onPress={form.submit}
       />
-    </FormSheet>
+    </Sheet>
   );
 }

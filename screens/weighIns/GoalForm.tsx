@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import Button from '../../components/Button';
-import { mayDiscard } from '../../components/forms/discarding';
 import useSavingForm from '../../components/forms/useSavingForm';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
@@ -41,12 +40,7 @@ export default function GoalForm({ latestKg, onClose }: Props): ReactNode {
   };
 
   return (
-    <Sheet
-      title="Goal"
-      onClose={() => {
-        void mayDiscard(isDirty).then(may => may && onClose());
-      }}
-    >
+    <Sheet title="Goal" dirty={isDirty} onClose={onClose}>
       <WeightField
         control={form.control}
         name="goal"

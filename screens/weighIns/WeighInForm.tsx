@@ -2,7 +2,6 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { ask } from '../../components/ask';
 import Button from '../../components/Button';
-import { mayDiscard } from '../../components/forms/discarding';
 import PickerField from '../../components/forms/PickerField';
 import TextField from '../../components/forms/TextField';
 import useSavingForm from '../../components/forms/useSavingForm';
@@ -109,9 +108,8 @@ export default function WeighInForm({ date, onClose }: Props): ReactNode {
   return (
     <Sheet
       title={editing ? 'Edit weigh-in' : 'New weigh-in'}
-      onClose={() => {
-        void mayDiscard(isDirty).then(may => may && onClose());
-      }}
+      dirty={isDirty}
+      onClose={onClose}
       action={
         editing && (
           <GlyphButton
