@@ -2,7 +2,6 @@ import type { Tombstone } from '../models/fields';
 import type { DayMeal, DayPlan } from '../models/meals';
 import { resolveDay, type Day, type Routine } from './days';
 import type { Edit } from './edits';
-import { startStampOf } from './merge';
 import { NEVER } from './stamps';
 
 /** One change to a day: a new start, a meal to store, or a meal to delete. */
@@ -42,7 +41,7 @@ export function dayEdit(
           ? { startedAt: change.startedAt, startUpdatedAt: stamp }
           : {
               startedAt: plan?.startedAt ?? null,
-              startUpdatedAt: plan ? startStampOf(plan) : NEVER,
+              startUpdatedAt: plan?.startUpdatedAt ?? NEVER,
             };
       return {
         date,

@@ -6,6 +6,7 @@ import {
   type LiveRecord,
   type RecordType,
 } from '../models/records';
+import { startStampOf } from './merge';
 import { latestStamp, nextStamp } from './stamps';
 
 /** A record's fields without those that saving fills in. */
@@ -42,6 +43,13 @@ export function baseOf(entry: RecordEntry | undefined): AnyRecord | undefined {
   return entry?.unsent ? entry.unsent.base : entry?.record;
 }
 
+/** A start stamp that is only implied would move with the edit, and beat another device's start. */
+function editable(record: LiveRecord): LiveRecord {
+  return 'meals' in record
+    ? { ...record, startUpdatedAt: startStampOf(record) }
+    : record;
+}
+
 /** The entry after an edit on this device: stamped, checked and marked unsent. */
 export function applyEdit(
   entry: RecordEntry | undefined,
@@ -50,7 +58,7 @@ export function applyEdit(
 ): RecordEntry | undefined {
   const { type, id, date = id } = edit;
   const updatedAt = nextStamp(nowMs, latestStamp(entry?.record));
-  const current = isLive(entry?.record) ? entry.record : undefined;
+  const current = isLive(entry?.record) ? editable(entry.record) : undefined;
   const change = edit.change as (
     record: unknown,
     stamp: string,
