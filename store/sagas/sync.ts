@@ -1,6 +1,14 @@
 import type { Action } from '@reduxjs/toolkit';
-import { buffers } from 'redux-saga';
-import { actionChannel, call, flush, put, race, take } from 'typed-redux-saga';
+import { buffers, type Task } from 'redux-saga';
+import {
+  actionChannel,
+  call,
+  flush,
+  fork,
+  put,
+  race,
+  take,
+} from 'typed-redux-saga';
 import { HOUR_MS } from '../../core/data/calendar';
 import {
   messageOf,
@@ -38,7 +46,8 @@ export default function* keepSynced({ clock }: Services): Generator {
     buffers.sliding<Action>(1),
   );
   let failures = 0;
-  let feedbackHeldUntil = 0;
+  // A timer, since a time to wait for would move with the clock.
+  let feedbackHold: Task | undefined;
   try {
     while (true) {
       yield* flush(wakeUps);
@@ -46,9 +55,10 @@ export default function* keepSynced({ clock }: Services): Generator {
       let waitMs = POLL_MS;
       try {
         yield* run(syncRecords());
-        if (clock.now() >= feedbackHeldUntil) {
+        if (!feedbackHold?.isRunning()) {
           const holdMs = yield* run(syncFeedback());
-          feedbackHeldUntil = holdMs && clock.now() + holdMs;
+          if (holdMs > 0)
+            feedbackHold = yield* fork(sleep, clock, Math.min(holdMs, HOUR_MS));
         }
         failures = 0;
         yield* put(roundEnded());

@@ -253,3 +253,15 @@ test('a first sync that is cut off goes on from its last page', async () => {
     ),
   ).toEqual(['drinkLog/2026-03-0']);
 });
+
+test('feedback that was told to wait goes after the wait, even if the clock is set back', async () => {
+  between = (pass, _, url) =>
+    url.endsWith('/feedback') ? refusal(429, { 'retry-after': '100' }) : pass();
+  await phone.run(queueFeedback({ category: 'bug', message: 'One more' }));
+  between = pass => pass();
+  world.clock.set(world.clock.now() - 600 * MINUTE_MS);
+  await phone.advance(99_000);
+  expect(world.server.feedback(EMAIL)).toHaveLength(0);
+  await phone.advance(30_000);
+  expect(world.server.feedback(EMAIL)).toHaveLength(1);
+});
