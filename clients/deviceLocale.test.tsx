@@ -1,6 +1,6 @@
 // The library's own JavaScript runs here, over what its Kotlin and Swift sources answer.
 import native from 'expo-localization/build/ExpoLocalization';
-import { localTime } from '../core/data/calendar';
+import { localTime } from '../core/data/time/calendar';
 import deviceClock from './deviceClock';
 import readDeviceLocale from './deviceLocale';
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../core/data/calendar';
+import { MINUTE_MS } from '../core/data/time/calendar';
 import type { Alert } from '../core/models/reminders';
 import deviceClock from './deviceClock';
 import createLocalReminders from './localReminders';

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../core/data/calendar';
+import { HOUR_MS, MINUTE_MS } from '../core/data/time/calendar';
 import createLocalClock from './localClock';
 import createLocalReminders from './localReminders';
 

@@ -2,7 +2,7 @@ import {
   LATEST_DELIVERY_MS,
   MAX_PENDING,
   WINDOW_MS,
-} from '../core/data/reminders';
+} from '../core/data/reminders/notifications';
 import type { Alert, AlertAnswer, Permission } from '../core/models/reminders';
 import type { Clock } from './clock';
 import type { Reminders } from './reminders';

@@ -1,12 +1,12 @@
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { Command, InvalidArgumentError, Option } from 'commander';
-import { localDate } from '../core/data/calendar';
+import { localDate } from '../core/data/time/calendar';
 import { readWeightFile } from '../core/data/importing/readWeights';
 import { runAtOnce } from '../core/data/importing/slices';
 import { refuseSize } from '../core/data/importing/table';
 import type { Answers, Outcome } from '../core/data/importing/types';
-import { trendOf } from '../core/data/trend';
+import { trendOf } from '../core/data/weighIns/trend';
 
 function parseColumns(text: string): Answers['columns'] {
   const [, date, weight] = /^([1-9]\d*),([1-9]\d*)$/.exec(text) ?? [];

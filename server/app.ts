@@ -1,5 +1,5 @@
 import fastify, { type FastifyInstance } from 'fastify';
-import { MINUTE_MS } from '../core/data/calendar';
+import { MINUTE_MS } from '../core/data/time/calendar';
 import { createGuards } from './accounts/guards';
 import { openDatabase, type Database } from './db/database';
 import { dropExpired, scrubIfDue } from './db/upkeep';

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../core/data/calendar';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../core/data/time/calendar';
 
 const KB = 1024;
 const MB = 1024 * KB;

@@ -1,6 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { createTransport } from 'nodemailer';
-import { MINUTE_MS } from '../core/data/calendar';
+import { MINUTE_MS } from '../core/data/time/calendar';
 import { SERVER_LIMITS } from './limits';
 import type { ServerSettings } from './settings';
 

@@ -3,7 +3,7 @@ import {
   shardOf,
   type Address,
   type Shards,
-} from '../core/data/shards';
+} from '../core/data/sync/shards';
 import type { Entry, FeedbackEntry, RecordEntry } from '../core/models/entries';
 import type { KeyValue } from './keyValue';
 import type { Progress } from './progress';

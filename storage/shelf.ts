@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Shards } from '../core/data/shards';
+import type { Shards } from '../core/data/sync/shards';
 import { isEntry, isMarked, type Entry } from '../core/models/entries';
 import type { KeyValue } from './keyValue';
 import {

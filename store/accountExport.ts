@@ -1,5 +1,5 @@
 import { byText } from '../core/data/lists';
-import { toStamp } from '../core/data/stamps';
+import { toStamp } from '../core/data/sync/stamps';
 import type { Entry } from '../core/models/entries';
 import { isLive } from '../core/models/fields';
 import type { Feedback } from '../core/models/feedback';

@@ -1,7 +1,7 @@
-import { baseOf } from '../core/data/edits';
-import { resend } from '../core/data/reconcile';
-import { addressOf } from '../core/data/shards';
-import { mergeRecords } from '../core/data/merge';
+import { baseOf } from '../core/data/sync/edits';
+import { resend } from '../core/data/sync/reconcile';
+import { addressOf } from '../core/data/sync/shards';
+import { mergeRecords } from '../core/data/sync/merge';
 import type { Entry } from '../core/models/entries';
 import { keyOf, readSession, type Owner } from '../storage/session';
 import Shelf from '../storage/shelf';

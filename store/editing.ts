@@ -1,6 +1,6 @@
-import { applyEdit, type Draft, type Edit } from '../core/data/edits';
-import { discard, retry } from '../core/data/reconcile';
-import type { Address } from '../core/data/shards';
+import { applyEdit, type Draft, type Edit } from '../core/data/sync/edits';
+import { discard, retry } from '../core/data/sync/reconcile';
+import type { Address } from '../core/data/sync/shards';
 import type { FeedbackEntry, RecordEntry } from '../core/models/entries';
 import type { Feedback } from '../core/models/feedback';
 import { SETTINGS_ID } from '../core/models/settings';

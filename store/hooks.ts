@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { shardsBetween, type DatedType } from '../core/data/shards';
+import { shardsBetween, type DatedType } from '../core/data/sync/shards';
 import { syncRequested } from './events';
 import { loadShards, loadWeighIns } from './loading';
 import type { AppDispatch, Command, RootState } from './types';

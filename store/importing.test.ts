@@ -1,4 +1,4 @@
-import { shiftDate } from '../core/data/calendar';
+import { shiftDate } from '../core/data/time/calendar';
 import {
   createDevice,
   createWorld,

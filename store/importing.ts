@@ -1,5 +1,5 @@
 import type { PickedFile } from '../clients/files';
-import type { Edit } from '../core/data/edits';
+import type { Edit } from '../core/data/sync/edits';
 import {
   compareEntries,
   type Comparison,

@@ -1,4 +1,4 @@
-import { shiftDate } from '../core/data/calendar';
+import { shiftDate } from '../core/data/time/calendar';
 import { inSlices } from '../core/data/lists';
 import {
   isShardOf,
@@ -6,7 +6,7 @@ import {
   UNDATED_SHARDS,
   type DatedType,
   type Shards,
-} from '../core/data/shards';
+} from '../core/data/sync/shards';
 import { openLedger } from './ledger';
 import { shardsWanted, weighInsProgressed } from './recordsSlice';
 import type { Command } from './types';

@@ -3,12 +3,12 @@ import {
   instantOf,
   localDate,
   MINUTE_MS,
-} from '../core/data/calendar';
-import { dayEdit, type DayChange } from '../core/data/dayEdits';
-import { isMealMarked, mealInstant, type Day } from '../core/data/days';
-import type { ExtraMeal } from '../core/data/mealForms';
-import { SNOOZE_MINUTES } from '../core/data/reminders';
-import { toStamp } from '../core/data/stamps';
+} from '../core/data/time/calendar';
+import { dayEdit, type DayChange } from '../core/data/meals/dayEdits';
+import { isMealMarked, mealInstant, type Day } from '../core/data/meals/days';
+import type { ExtraMeal } from '../core/data/meals/mealForms';
+import { SNOOZE_MINUTES } from '../core/data/reminders/notifications';
+import { toStamp } from '../core/data/sync/stamps';
 import type { DayMeal } from '../core/models/meals';
 import { editRecords } from './editing';
 import { selectRoutine } from './selectors/meals';

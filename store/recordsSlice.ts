@@ -1,5 +1,5 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import { isShardOf, type Shards } from '../core/data/shards';
+import { isShardOf, type Shards } from '../core/data/sync/shards';
 import { isMarked } from '../core/models/entries';
 import { accountClosed } from './events';
 

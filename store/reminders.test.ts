@@ -1,5 +1,5 @@
 import createLocalClock from '../clients/localClock';
-import { HOUR_MS } from '../core/data/calendar';
+import { HOUR_MS } from '../core/data/time/calendar';
 import { EMAIL, PASSWORD, settle } from '../tests/support/localDevice';
 import { mealPhone, putPlans, worldWith } from '../tests/support/mealDevice';
 import {

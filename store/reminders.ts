@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { Reminders } from '../clients/reminders';
-import { MISSED_AFTER_MS } from '../core/data/days';
-import { compareAlerts, SNOOZE_MINUTES } from '../core/data/reminders';
+import { MISSED_AFTER_MS } from '../core/data/meals/days';
+import { compareAlerts, SNOOZE_MINUTES } from '../core/data/reminders/notifications';
 import { messageOf } from '../core/models/errors';
 import type { AlertAnswer } from '../core/models/reminders';
 import { ticked } from './deviceSlice';

@@ -1,14 +1,14 @@
 import { Mutex } from 'async-mutex';
-import { localDate } from '../core/data/calendar';
-import type { Draft, Edit } from '../core/data/edits';
-import type { ScheduleDraft } from '../core/data/mealForms';
+import { localDate } from '../core/data/time/calendar';
+import type { Draft, Edit } from '../core/data/sync/edits';
+import type { ScheduleDraft } from '../core/data/meals/mealForms';
 import {
   changedFields,
   scheduleEdits,
   templateDeletions,
   type Opened,
-} from '../core/data/scheduleEdits';
-import { overlapFault, passesFreeLimit } from '../core/data/schedules';
+} from '../core/data/meals/scheduleEdits';
+import { overlapFault, passesFreeLimit } from '../core/data/meals/schedules';
 import type { Schedule } from '../core/models/meals';
 import { editRecords } from './editing';
 import { selectAll, selectRecord } from './selectors/records';

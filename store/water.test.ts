@@ -1,6 +1,6 @@
-import { DAY_MS, HOUR_MS } from '../core/data/calendar';
-import { LAST_SIZE, SIZES_FULL, sizesOf } from '../core/data/sizes';
-import { toShown, toStored } from '../core/data/units';
+import { DAY_MS, HOUR_MS } from '../core/data/time/calendar';
+import { LAST_SIZE, SIZES_FULL, sizesOf } from '../core/data/water/sizes';
+import { toShown, toStored } from '../core/data/units/units';
 import { datesFrom, drinkOn } from '../tests/support/drinks';
 import { createDevice, createWorld, EMAIL } from '../tests/support/localDevice';
 import { syncRequested } from './events';

@@ -1,13 +1,13 @@
-import { placeDrink, stampWithin, type Serving } from '../core/data/drinkLog';
-import type { Draft } from '../core/data/edits';
+import { placeDrink, stampWithin, type Serving } from '../core/data/water/drinkLog';
+import type { Draft } from '../core/data/sync/edits';
 import {
   withDefaultSizes,
   withoutSize,
   withSize,
   type SizeFields,
   type SizeSource,
-} from '../core/data/sizes';
-import { withWaterGoal } from '../core/data/waterGoal';
+} from '../core/data/water/sizes';
+import { withWaterGoal } from '../core/data/water/waterGoal';
 import type { DrinkKey, DrinkLog } from '../core/models/drinks';
 import { editRecords, editSettings } from './editing';
 import { readTime } from './sagas/time';

@@ -4,8 +4,8 @@ import {
   distinctServings,
   newestFirst,
   totalsByDate,
-} from '../core/data/drinkLog';
-import { isShardOf } from '../core/data/shards';
+} from '../core/data/water/drinkLog';
+import { isShardOf } from '../core/data/sync/shards';
 import { drinkLogSchema } from '../core/models/drinks';
 import type { Entry } from '../core/models/entries';
 import { accountClosed } from './events';

@@ -1,6 +1,6 @@
-import type { Draft } from '../core/data/edits';
+import type { Draft } from '../core/data/sync/edits';
 import { inSlices } from '../core/data/lists';
-import type { NotedReading } from '../core/data/weighIns';
+import type { NotedReading } from '../core/data/weighIns/weighInForm';
 import type { WeighIn } from '../core/models/weighIn';
 import { editRecords, editSettings } from './editing';
 import { selectReadings } from './selectors/weighIns';

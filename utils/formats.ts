@@ -1,5 +1,5 @@
-import { localTime } from '../core/data/calendar';
-import { DECIMALS, toShown, type Unit } from '../core/data/units';
+import { localTime } from '../core/data/time/calendar';
+import { DECIMALS, toShown, type Unit } from '../core/data/units/units';
 import type { Locale } from '../core/models/locale';
 import type { VolumeUnit, WeightUnit } from '../core/models/settings';
 

@@ -5,7 +5,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
-import { nearestTo, type Stretch } from '../../core/data/weightChart';
+import { nearestTo, type Stretch } from '../../core/data/weighIns/weightChart';
 import { colors, space, text } from '../../styles/theme';
 import { counted, type Formats } from '../../utils/formats';
 import { hapticTick } from '../../utils/haptics';

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../core/data/calendar';
+import { DAY_MS } from '../../core/data/time/calendar';
 
 export type DateTick = { day: number; names: 'day' | 'month' | 'year' };
 

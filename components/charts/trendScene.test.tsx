@@ -1,4 +1,4 @@
-import { seriesOf, stretchOf } from '../../core/data/weightChart';
+import { seriesOf, stretchOf } from '../../core/data/weighIns/weightChart';
 import { LOCALE } from '../../tests/support/localDevice';
 import { dailyLog, weighIn } from '../../tests/support/weighInLog';
 import createFormats from '../../utils/formats';

@@ -1,11 +1,11 @@
-import { dateOfDay } from '../../core/data/calendar';
-import { fromStored, toStored } from '../../core/data/units';
+import { dateOfDay } from '../../core/data/time/calendar';
+import { fromStored, toStored } from '../../core/data/units/units';
 import {
   LONG_GAP_DAYS,
   thin,
   type ChartPoint,
   type Stretch,
-} from '../../core/data/weightChart';
+} from '../../core/data/weighIns/weightChart';
 import { colors } from '../../styles/theme';
 import type { Formats } from '../../utils/formats';
 import dateTicks from './dateTicks';

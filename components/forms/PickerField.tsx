@@ -2,7 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, Text } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { instantOf, localDate, localTime } from '../../core/data/calendar';
+import { instantOf, localDate, localTime } from '../../core/data/time/calendar';
 import { colors, layout, space, text } from '../../styles/theme';
 import type { Formats } from '../../utils/formats';
 import Tappable from '../Tappable';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
-import { WEEKDAY_NAMES, weekFrom } from '../../core/data/schedules';
+import { WEEKDAY_NAMES, weekFrom } from '../../core/data/meals/schedules';
 import { colors, layout, radius, text } from '../../styles/theme';
 import Tappable from '../Tappable';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import type { Serving } from '../../core/data/drinkLog';
+import type { Serving } from '../../core/data/water/drinkLog';
 import { colors, layout, radius, space, text } from '../../styles/theme';
 import type { Formats } from '../../utils/formats';
 import Glyph from '../icons/Glyph';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DrinkShare } from '../../core/data/waterHistory';
+import type { DrinkShare } from '../../core/data/water/waterHistory';
 import { radius, space } from '../../styles/theme';
 import type { Formats } from '../../utils/formats';
 import Card from '../Card';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import type { DayProgress } from '../../core/data/waterGoal';
+import type { DayProgress } from '../../core/data/water/waterGoal';
 import { colors, text } from '../../styles/theme';
 import type { Formats } from '../../utils/formats';
 

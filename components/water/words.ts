@@ -1,7 +1,7 @@
-import { shiftDate } from '../../core/data/calendar';
-import type { Serving } from '../../core/data/drinkLog';
-import type { DayProgress } from '../../core/data/waterGoal';
-import type { DateRange, Span } from '../../core/data/waterHistory';
+import { shiftDate } from '../../core/data/time/calendar';
+import type { Serving } from '../../core/data/water/drinkLog';
+import type { DayProgress } from '../../core/data/water/waterGoal';
+import type { DateRange, Span } from '../../core/data/water/waterHistory';
 import type { Formats } from '../../utils/formats';
 import DRINKS from './drinks';
 

@@ -1,5 +1,5 @@
 import useFormats from '../../context/useFormats';
-import { localDate } from '../../core/data/calendar';
+import { localDate } from '../../core/data/time/calendar';
 
 /** Spells the day that a stamp falls on, in the device's zone. */
 export default function useDateOf(): (stamp: string) => string {

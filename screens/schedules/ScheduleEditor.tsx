@@ -14,8 +14,8 @@ import {
   nextMealRow,
   scheduleFormOf,
   scheduleFormSchema,
-} from '../../core/data/mealForms';
-import { templatesOf } from '../../core/data/schedules';
+} from '../../core/data/meals/mealForms';
+import { templatesOf } from '../../core/data/meals/schedules';
 import LIMITS from '../../core/models/limits';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { allowRemindersOnce } from '../../store/reminders';

@@ -10,7 +10,7 @@ import TimeField from '../../components/meals/TimeField';
 import WeekdayPicker from '../../components/meals/WeekdayPicker';
 import Segments from '../../components/Segments';
 import useFormats from '../../context/useFormats';
-import type { ScheduleForm } from '../../core/data/mealForms';
+import type { ScheduleForm } from '../../core/data/meals/mealForms';
 import { scheduleSchema } from '../../core/models/meals';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors/device';

@@ -6,7 +6,7 @@ import SwipeToDelete from '../../components/meals/SwipeToDelete';
 import Tag from '../../components/Tag';
 import { showFailure } from '../../components/toast';
 import useFormats from '../../context/useFormats';
-import { hasPassed } from '../../core/data/schedules';
+import { hasPassed } from '../../core/data/meals/schedules';
 import type { Schedule } from '../../core/models/meals';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { switchSchedule } from '../../store/schedules';

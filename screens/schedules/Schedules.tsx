@@ -6,7 +6,7 @@ import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import { byText } from '../../core/data/lists';
-import { overlapNotices } from '../../core/data/schedules';
+import { overlapNotices } from '../../core/data/meals/schedules';
 import type { Schedule } from '../../core/models/meals';
 import { useAppSelector, useRefresh } from '../../store/hooks';
 import { selectToday } from '../../store/selectors/device';

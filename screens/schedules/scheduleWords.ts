@@ -1,5 +1,5 @@
 import type { GlyphName } from '../../components/icons/Glyph';
-import { WEEKDAY_NAMES, weekFrom } from '../../core/data/schedules';
+import { WEEKDAY_NAMES, weekFrom } from '../../core/data/meals/schedules';
 import type { Schedule } from '../../core/models/meals';
 import { colors } from '../../styles/theme';
 import type { Formats } from '../../utils/formats';

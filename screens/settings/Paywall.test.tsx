@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { DAY_MS } from '../../core/data/calendar';
+import { DAY_MS } from '../../core/data/time/calendar';
 import { alerts, callsTo } from '../../tests/support/accountSteps';
 import { createWorld, EMAIL } from '../../tests/support/localDevice';
 import { meanwhile, openApp, tap } from '../../tests/support/openApp';

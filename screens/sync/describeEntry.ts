@@ -1,4 +1,4 @@
-import { addressOf } from '../../core/data/shards';
+import { addressOf } from '../../core/data/sync/shards';
 import type { Entry } from '../../core/models/entries';
 import type { Formats } from '../../utils/formats';
 

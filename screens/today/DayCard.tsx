@@ -6,8 +6,8 @@ import MealListRow from '../../components/meals/MealListRow';
 import Tag from '../../components/Tag';
 import { showFailure, showToast } from '../../components/toast';
 import useFormats from '../../context/useFormats';
-import { localDate } from '../../core/data/calendar';
-import { spanOf, statusOf, type Day } from '../../core/data/days';
+import { localDate } from '../../core/data/time/calendar';
+import { spanOf, statusOf, type Day } from '../../core/data/meals/days';
 import type { DayMeal } from '../../core/models/meals';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {

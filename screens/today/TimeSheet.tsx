@@ -3,8 +3,8 @@ import useSavingForm from '../../components/forms/useSavingForm';
 import FormSheet from '../../components/meals/FormSheet';
 import TimeField from '../../components/meals/TimeField';
 import useFormats from '../../context/useFormats';
-import { localTime } from '../../core/data/calendar';
-import { timeFormSchema } from '../../core/data/mealForms';
+import { localTime } from '../../core/data/time/calendar';
+import { timeFormSchema } from '../../core/data/meals/mealForms';
 
 type Props = {
   title: string;

@@ -7,7 +7,7 @@ import Stepper from '../../components/water/Stepper';
 import Total from '../../components/water/Total';
 import { dayWords, standingWords } from '../../components/water/words';
 import useFormats from '../../context/useFormats';
-import { shiftDate } from '../../core/data/calendar';
+import { shiftDate } from '../../core/data/time/calendar';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors/device';
 import { selectProgressOn } from '../../store/selectors/water';

@@ -9,7 +9,7 @@ import useSavingForm from '../../components/forms/useSavingForm';
 import Notice from '../../components/Notice';
 import DrinkChoice from '../../components/water/DrinkChoice';
 import useFormats from '../../context/useFormats';
-import { localTime } from '../../core/data/calendar';
+import { localTime } from '../../core/data/time/calendar';
 import { drinkLogSchema, type DrinkLog } from '../../core/models/drinks';
 import { clockTimeSchema } from '../../core/models/fields';
 import LIMITS from '../../core/models/limits';

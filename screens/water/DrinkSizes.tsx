@@ -15,7 +15,7 @@ import {
   LAST_SIZE,
   SIZES_FULL,
   sizesOf,
-} from '../../core/data/sizes';
+} from '../../core/data/water/sizes';
 import type { DrinkSize } from '../../core/models/drinks';
 import LIMITS from '../../core/models/limits';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { shiftDate } from '../../core/data/calendar';
-import { monthAround } from '../../core/data/waterHistory';
+import { shiftDate } from '../../core/data/time/calendar';
+import { monthAround } from '../../core/data/water/waterHistory';
 import { useDays, useLoad } from '../../store/hooks';
 import { loadDayTotals } from '../../store/waterDigests';
 

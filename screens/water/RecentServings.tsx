@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { showFailure } from '../../components/toast';
 import ServingButton from '../../components/water/ServingButton';
 import useFormats from '../../context/useFormats';
-import { servingKey } from '../../core/data/drinkLog';
+import { servingKey } from '../../core/data/water/drinkLog';
 import { DRINK_KEYS } from '../../core/models/drinks';
 import { space } from '../../styles/theme';
 import useDrinkLogger from './useDrinkLogger';

@@ -12,7 +12,7 @@ import DRINKS from '../../components/water/drinks';
 import SizeTiles from '../../components/water/SizeTiles';
 import { dayWords } from '../../components/water/words';
 import useFormats from '../../context/useFormats';
-import { sizesOf } from '../../core/data/sizes';
+import { sizesOf } from '../../core/data/water/sizes';
 import type { DrinkKey } from '../../core/models/drinks';
 import LIMITS from '../../core/models/limits';
 import { useAppSelector } from '../../store/hooks';

@@ -8,7 +8,7 @@ import ServingButton from '../../components/water/ServingButton';
 import Total from '../../components/water/Total';
 import { standingWords, totalWords } from '../../components/water/words';
 import useFormats from '../../context/useFormats';
-import { sizesOf } from '../../core/data/sizes';
+import { sizesOf } from '../../core/data/water/sizes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors/device';
 import {

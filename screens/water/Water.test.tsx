@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { HOUR_MS } from '../../core/data/calendar';
+import { HOUR_MS } from '../../core/data/time/calendar';
 import { drinkOn } from '../../tests/support/drinks';
 import {
   answer,

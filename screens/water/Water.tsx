@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactNode } from 'react';
 import Page from '../../components/Page';
-import { shiftDate } from '../../core/data/calendar';
+import { shiftDate } from '../../core/data/time/calendar';
 import {
   useAppDispatch,
   useAppSelector,

@@ -8,13 +8,13 @@ import Shares from '../../components/water/Shares';
 import Stepper from '../../components/water/Stepper';
 import { rangeWords } from '../../components/water/words';
 import useFormats from '../../context/useFormats';
-import { shiftDate } from '../../core/data/calendar';
+import { shiftDate } from '../../core/data/time/calendar';
 import {
   rangeAround,
   summarise,
   type DrinkShare,
   type Span,
-} from '../../core/data/waterHistory';
+} from '../../core/data/water/waterHistory';
 import { useAppSelector, useDays } from '../../store/hooks';
 import { selectToday } from '../../store/selectors/device';
 import { liveIn } from '../../store/selectors/records';

@@ -1,7 +1,7 @@
 import { showToast } from '../../components/toast';
 import { dayWords, servingWords } from '../../components/water/words';
 import useFormats from '../../context/useFormats';
-import type { Serving } from '../../core/data/drinkLog';
+import type { Serving } from '../../core/data/water/drinkLog';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors/device';
 import { deleteDrink, logDrink } from '../../store/water';

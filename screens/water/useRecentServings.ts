@@ -1,4 +1,4 @@
-import type { Serving } from '../../core/data/drinkLog';
+import type { Serving } from '../../core/data/water/drinkLog';
 import { useAppSelector, useLoad } from '../../store/hooks';
 import { selectRecentServings } from '../../store/selectors/water';
 import { loadRecentDrinks } from '../../store/waterDigests';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { z } from 'zod';
 import useFormats from '../../context/useFormats';
-import { amountSchema, toFieldText } from '../../core/data/amounts';
-import { shownRange } from '../../core/data/units';
+import { amountSchema, toFieldText } from '../../core/data/units/amounts';
+import { shownRange } from '../../core/data/units/units';
 import type { VolumeUnit } from '../../core/models/settings';
 
 type VolumeField = {

@@ -12,7 +12,7 @@ import {
   stretchOf,
   type ChartPoint,
   type Period,
-} from '../../core/data/weightChart';
+} from '../../core/data/weighIns/weightChart';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors/device';
 import { selectSettings } from '../../store/selectors/settings';

@@ -5,7 +5,7 @@ import useSavingForm from '../../components/forms/useSavingForm';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import { showToast } from '../../components/toast';
-import { weightSchema, weightText } from '../../core/data/weighIns';
+import { weightSchema, weightText } from '../../core/data/weighIns/weighInForm';
 import { messageOf } from '../../core/models/errors';
 import { editSettings } from '../../store/editing';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import SummaryCards from '../../components/SummaryCards';
 import useFormats from '../../context/useFormats';
-import { dayNumber } from '../../core/data/calendar';
-import type { Reading } from '../../core/data/trend';
-import { STALE_DAYS } from '../../core/data/weightGoal';
+import { dayNumber } from '../../core/data/time/calendar';
+import type { Reading } from '../../core/data/weighIns/trend';
+import { STALE_DAYS } from '../../core/data/weighIns/weightGoal';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors/device';
 import { seriesFor } from '../../store/selectors/weighIns';

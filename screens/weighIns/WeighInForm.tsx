@@ -15,7 +15,7 @@ import {
   weighInFormSchema,
   weightText,
   type NotedReading,
-} from '../../core/data/weighIns';
+} from '../../core/data/weighIns/weighInForm';
 import { messageOf } from '../../core/models/errors';
 import type { WeighIn } from '../../core/models/weighIn';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ListRow from '../../components/ListRow';
 import Tag from '../../components/Tag';
-import { toShown } from '../../core/data/units';
+import { toShown } from '../../core/data/units/units';
 import type { WeighInLine } from '../../store/selectors/weighIns';
 import { radius, space } from '../../styles/theme';
 import type { Formats } from '../../utils/formats';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import useFormats from '../../context/useFormats';
-import type { Spelling } from '../../core/data/weighIns';
+import type { Spelling } from '../../core/data/weighIns/weighInForm';
 
 /** The unit as the form opened. A change from another device must not turn typed kg into lb. */
 export default function useSpelling(): Spelling {

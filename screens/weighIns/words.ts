@@ -1,4 +1,4 @@
-import type { NotedReading } from '../../core/data/weighIns';
+import type { NotedReading } from '../../core/data/weighIns/weighInForm';
 import type { Formats } from '../../utils/formats';
 
 /** 82.4 kg (“after a run”) */

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/data/calendar';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/data/time/calendar';
 import type { Db } from '../db/tables';
 import { SERVER_LIMITS } from '../limits';
 import { Refusal } from '../refusal';

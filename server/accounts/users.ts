@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
-import { toStamp } from '../../core/data/stamps';
+import { toStamp } from '../../core/data/sync/stamps';
 import type { User } from '../../core/models/account';
 import {
   DEFAULT_PREFERENCES,

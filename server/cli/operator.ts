@@ -1,5 +1,5 @@
-import { DAY_MS, MINUTE_MS } from '../../core/data/calendar';
-import { toStamp } from '../../core/data/stamps';
+import { DAY_MS, MINUTE_MS } from '../../core/data/time/calendar';
+import { toStamp } from '../../core/data/sync/stamps';
 import { emailSchema } from '../../core/models/account';
 import { issueResetCode } from '../accounts/resetCodes';
 import { findUser, updateUser } from '../accounts/users';

@@ -1,4 +1,4 @@
-import { settleWrite } from '../../core/data/writes';
+import { settleWrite } from '../../core/data/sync/writes';
 import LIMITS from '../../core/models/limits';
 import type { AnyRecord, Envelope } from '../../core/models/records';
 import { refusalForMissing } from '../accounts/users';

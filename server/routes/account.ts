@@ -1,4 +1,4 @@
-import { toStamp } from '../../core/data/stamps';
+import { toStamp } from '../../core/data/sync/stamps';
 import { idSchema } from '../../core/models/fields';
 import { refuseCommonPassword } from '../accounts/commonPasswords';
 import { markFamiliar } from '../accounts/guards';

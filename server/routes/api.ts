@@ -1,7 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
-import { MINUTE_MS } from '../../core/data/calendar';
+import { MINUTE_MS } from '../../core/data/time/calendar';
 import { CALLS, type Call, type CallName } from '../../core/models/calls';
 import { describeFault } from '../../core/models/fields';
 import { tooMany } from '../accounts/guards';

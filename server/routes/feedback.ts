@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { toStamp } from '../../core/data/stamps';
+import { toStamp } from '../../core/data/sync/stamps';
 import type { Feedback } from '../../core/models/feedback';
 import { withUserLocked } from '../accounts/users';
 import type { Tables } from '../db/tables';

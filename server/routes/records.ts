@@ -1,6 +1,6 @@
 import equal from 'fast-deep-equal';
-import { NEVER, toStamp } from '../../core/data/stamps';
-import { checkWrite } from '../../core/data/writes';
+import { NEVER, toStamp } from '../../core/data/sync/stamps';
+import { checkWrite } from '../../core/data/sync/writes';
 import type { Envelope } from '../../core/models/records';
 import { SERVER_LIMITS } from '../limits';
 import { createReader, type Page } from '../records/reader';

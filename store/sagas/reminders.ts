@@ -8,7 +8,7 @@ import {
   take,
   takeEvery,
 } from 'typed-redux-saga';
-import { isShardOf } from '../../core/data/shards';
+import { isShardOf } from '../../core/data/sync/shards';
 import { ticked } from '../deviceSlice';
 import { accountClosed, foregrounded } from '../events';
 import { shardsSeen } from '../recordsSlice';

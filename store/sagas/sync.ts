@@ -9,7 +9,7 @@ import {
   race,
   take,
 } from 'typed-redux-saga';
-import { HOUR_MS } from '../../core/data/calendar';
+import { HOUR_MS } from '../../core/data/time/calendar';
 import {
   messageOf,
   ServerRefusal,

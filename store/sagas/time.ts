@@ -1,7 +1,7 @@
 import { call, put, race, select, take } from 'typed-redux-saga';
 import type { Clock } from '../../clients/clock';
-import { localDate, MINUTE_MS } from '../../core/data/calendar';
-import { sameContent } from '../../core/data/merge';
+import { localDate, MINUTE_MS } from '../../core/data/time/calendar';
+import { sameContent } from '../../core/data/sync/merge';
 import { ticked, type DeviceState } from '../deviceSlice';
 import { foregrounded } from '../events';
 import { selectLocale } from '../selectors/device';

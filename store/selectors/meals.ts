@@ -1,12 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { shiftDate } from '../../core/data/calendar';
+import { shiftDate } from '../../core/data/time/calendar';
 import {
   daysReachingInto,
   resolveDay,
   type Day,
   type Routine,
-} from '../../core/data/days';
-import { stillStanding, type Outlook } from '../../core/data/reminders';
+} from '../../core/data/meals/days';
+import { stillStanding, type Outlook } from '../../core/data/reminders/notifications';
 import type { DayPlan } from '../../core/models/meals';
 import type { RootState } from '../types';
 import { selectToday, selectZone } from './device';

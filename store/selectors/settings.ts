@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Draft } from '../../core/data/edits';
+import type { Draft } from '../../core/data/sync/edits';
 import type { Locale } from '../../core/models/locale';
 import { DEFAULT_PREFERENCES } from '../../core/models/settings';
 import type { RootState } from '../types';

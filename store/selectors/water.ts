@@ -1,19 +1,19 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { shiftDate } from '../../core/data/calendar';
+import { shiftDate } from '../../core/data/time/calendar';
 import {
   distinctServings,
   newestFirst,
   totalOf,
-} from '../../core/data/drinkLog';
-import { shardOf, shardsBetween } from '../../core/data/shards';
-import type { SizeSource } from '../../core/data/sizes';
-import { progressOn, type GoalSettings } from '../../core/data/waterGoal';
+} from '../../core/data/water/drinkLog';
+import { shardOf, shardsBetween } from '../../core/data/sync/shards';
+import type { SizeSource } from '../../core/data/water/sizes';
+import { progressOn, type GoalSettings } from '../../core/data/water/waterGoal';
 import {
   metDaysOf,
   streaksOf,
   type DateRange,
   type Streaks,
-} from '../../core/data/waterHistory';
+} from '../../core/data/water/waterHistory';
 import type { DrinkKey } from '../../core/models/drinks';
 import type { Entry } from '../../core/models/entries';
 import type { RootState } from '../types';

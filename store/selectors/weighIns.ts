@@ -1,9 +1,9 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { byText } from '../../core/data/lists';
-import { isShardOf } from '../../core/data/shards';
-import type { Reading } from '../../core/data/trend';
-import { seriesOf } from '../../core/data/weightChart';
+import { isShardOf } from '../../core/data/sync/shards';
+import type { Reading } from '../../core/data/weighIns/trend';
+import { seriesOf } from '../../core/data/weighIns/weightChart';
 import type { Entry, RecordEntry } from '../../core/models/entries';
 import type { WeighIn } from '../../core/models/weighIn';
 import { liveIn, selectShards } from './records';

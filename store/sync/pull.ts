@@ -1,8 +1,8 @@
 import type { Clock } from '../../clients/clock';
 import { byText, inSlices } from '../../core/data/lists';
-import { receive, resend } from '../../core/data/reconcile';
-import { addressOf, shardOf } from '../../core/data/shards';
-import { toStamp } from '../../core/data/stamps';
+import { receive, resend } from '../../core/data/sync/reconcile';
+import { addressOf, shardOf } from '../../core/data/sync/shards';
+import { toStamp } from '../../core/data/sync/stamps';
 import type { SyncPage } from '../../core/models/calls';
 import type { Entry, RecordEntry } from '../../core/models/entries';
 import { checkRecord, recordTypeSchema } from '../../core/models/records';

@@ -1,6 +1,6 @@
 import { inSlices } from '../../core/data/lists';
-import { acknowledge, refuse, restamp } from '../../core/data/reconcile';
-import { addressOf } from '../../core/data/shards';
+import { acknowledge, refuse, restamp } from '../../core/data/sync/reconcile';
+import { addressOf } from '../../core/data/sync/shards';
 import type { BatchResult } from '../../core/models/calls';
 import type {
   Entry,

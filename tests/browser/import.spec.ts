@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { shiftDate } from '../../core/data/calendar';
+import { shiftDate } from '../../core/data/time/calendar';
 import { weighIn } from '../support/weighInLog';
 import { openTab, signIn, tap } from './support/app';
 import audit from './support/audit';

@@ -2,7 +2,7 @@
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
-import { localDate } from '../../core/data/calendar';
+import { localDate } from '../../core/data/time/calendar';
 import { CALLS } from '../../core/models/calls';
 import { dailyLog } from '../support/weighInLog';
 import { cloudBadge, openTab, signIn } from './support/app';

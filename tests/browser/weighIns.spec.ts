@@ -1,4 +1,4 @@
-import { localDate } from '../../core/data/calendar';
+import { localDate } from '../../core/data/time/calendar';
 import { dailyLog } from '../support/weighInLog';
 import { cloudBadge, syncNow, tap, typeInto } from './support/app';
 import audit from './support/audit';

@@ -1,4 +1,4 @@
-import { shiftDate } from '../../core/data/calendar';
+import { shiftDate } from '../../core/data/time/calendar';
 import LIMITS from '../../core/models/limits';
 import { DEFAULT_PREFERENCES } from '../../core/models/settings';
 import type { TestAccount } from '../support/apiDriver';

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../core/data/calendar';
+import { MINUTE_MS } from '../../core/data/time/calendar';
 import { GUARDS, createGuards } from '../../server/accounts/guards';
 import { SERVER_LIMITS } from '../../server/limits';
 import { PASSWORD } from '../support/testServer';

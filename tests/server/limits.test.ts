@@ -1,4 +1,4 @@
-import { shiftDate } from '../../core/data/calendar';
+import { shiftDate } from '../../core/data/time/calendar';
 import { SERVER_LIMITS } from '../../server/limits';
 import { createApiDriver } from '../support/apiDriver';
 import { createServerProcess } from '../support/serverProcess';

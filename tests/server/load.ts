@@ -1,5 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { nextStamp } from '../../core/data/stamps';
+import { nextStamp } from '../../core/data/sync/stamps';
 import type { AnyRecord } from '../../core/models/records';
 import { drink } from '../contract/samples';
 import { createApiDriver, type TestAccount } from '../support/apiDriver';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { CALLS } from '../../core/models/calls';
-import { checkWrite } from '../../core/data/writes';
+import { checkWrite } from '../../core/data/sync/writes';
 import { START, dayPlan, goodRequests, serve, weighIn } from './harness';
 
 const RUNS = { seed: 20260302, numRuns: 120 };

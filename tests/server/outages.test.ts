@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { DAY_MS } from '../../core/data/calendar';
+import { DAY_MS } from '../../core/data/time/calendar';
 import { POSTGRES_URL, asAdministrator } from '../support/testDatabase';
 import { drink, serve, times } from './harness';
 

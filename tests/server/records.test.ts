@@ -1,5 +1,5 @@
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
-import { shiftDate } from '../../core/data/calendar';
+import { shiftDate } from '../../core/data/time/calendar';
 import { SERVER_LIMITS } from '../../server/limits';
 import { PASSWORD } from '../support/testServer';
 import { START, dayPlan, drink, serve, times, weighIn } from './harness';

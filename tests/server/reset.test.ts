@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../core/data/calendar';
+import { MINUTE_MS } from '../../core/data/time/calendar';
 import { NEW_PASSWORD, mailbox, serve, times } from './harness';
 
 const email = 'sam@example.com';

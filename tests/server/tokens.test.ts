@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../core/data/calendar';
+import { DAY_MS } from '../../core/data/time/calendar';
 import { CALLS } from '../../core/models/calls';
 import { dropExpired } from '../../server/db/upkeep';
 import { SERVER_LIMITS } from '../../server/limits';

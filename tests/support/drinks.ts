@@ -1,4 +1,4 @@
-import { shiftDate } from '../../core/data/calendar';
+import { shiftDate } from '../../core/data/time/calendar';
 
 /** A logged drink, as a record. */
 export function drinkOn(date, volumeMl, iconId = 'water', time = '06:00') {

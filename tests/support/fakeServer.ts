@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { toStamp } from '../../core/data/stamps';
+import { toStamp } from '../../core/data/sync/stamps';
 import { emailSchema } from '../../core/models/account';
 import {
   batchSchema,

@@ -1,7 +1,7 @@
-import { DAY_MS } from '../../core/data/calendar';
-import { sameContent } from '../../core/data/merge';
-import { NEVER, nextStamp, toStamp } from '../../core/data/stamps';
-import { checkWrite, settleWrite } from '../../core/data/writes';
+import { DAY_MS } from '../../core/data/time/calendar';
+import { sameContent } from '../../core/data/sync/merge';
+import { NEVER, nextStamp, toStamp } from '../../core/data/sync/stamps';
+import { checkWrite, settleWrite } from '../../core/data/sync/writes';
 import { RESET_CODE_DIGITS } from '../../core/models/account';
 import type { CallBody, CallName, CallReply } from '../../core/models/calls';
 import LIMITS from '../../core/models/limits';

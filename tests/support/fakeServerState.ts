@@ -1,4 +1,4 @@
-import { NEVER, toStamp } from '../../core/data/stamps';
+import { NEVER, toStamp } from '../../core/data/sync/stamps';
 import type { SignedInDevice, User } from '../../core/models/account';
 import type { ErrorCode } from '../../core/models/calls';
 import type { Feedback } from '../../core/models/feedback';

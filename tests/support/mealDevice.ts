@@ -1,7 +1,7 @@
-import { localDate, localTime, MINUTE_MS } from '../../core/data/calendar';
-import { statusOf } from '../../core/data/days';
-import { scheduleFormOf, scheduleFormSchema } from '../../core/data/mealForms';
-import { templatesOf } from '../../core/data/schedules';
+import { localDate, localTime, MINUTE_MS } from '../../core/data/time/calendar';
+import { statusOf } from '../../core/data/meals/days';
+import { scheduleFormOf, scheduleFormSchema } from '../../core/data/meals/mealForms';
+import { templatesOf } from '../../core/data/meals/schedules';
 import { saveSchedule } from '../../store/schedules';
 import {
   selectDaysReachingIn,

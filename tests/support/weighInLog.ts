@@ -1,4 +1,4 @@
-import { shiftDate } from '../../core/data/calendar';
+import { shiftDate } from '../../core/data/time/calendar';
 
 const STAMP = '2026-01-01T00:00:00.000Z';
 

@@ -1,5 +1,5 @@
 import createLocalClock from '../../clients/localClock';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/data/calendar';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/data/time/calendar';
 import { dismissLostWeighIns, editSettings } from '../../store/editing';
 import { selectSettings } from '../../store/selectors/settings';
 import { selectLostWeighIns } from '../../store/selectors/sync';

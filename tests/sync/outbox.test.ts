@@ -1,5 +1,5 @@
-import { MINUTE_MS, shiftDate } from '../../core/data/calendar';
-import { addressOf } from '../../core/data/shards';
+import { MINUTE_MS, shiftDate } from '../../core/data/time/calendar';
+import { addressOf } from '../../core/data/sync/shards';
 import {
   discardFailed,
   editRecords,

@@ -1,6 +1,6 @@
-import { MINUTE_MS } from '../../core/data/calendar';
-import { addressOf } from '../../core/data/shards';
-import { NEVER } from '../../core/data/stamps';
+import { MINUTE_MS } from '../../core/data/time/calendar';
+import { addressOf } from '../../core/data/sync/shards';
+import { NEVER } from '../../core/data/sync/stamps';
 import createLocalKeyValue from '../../storage/localKeyValue';
 import { vaultIn } from '../../storage/token';
 import { deleteAccount, signIn } from '../../store/account';

@@ -1,5 +1,5 @@
-import * as edits from '../../core/data/edits';
-import * as reconcile from '../../core/data/reconcile';
+import * as edits from '../../core/data/sync/edits';
+import * as reconcile from '../../core/data/sync/reconcile';
 import * as queries from '../../server/records/queries';
 import simulate from './simulate';
 

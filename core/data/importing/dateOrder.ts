@@ -1,4 +1,4 @@
-import { dayNumber } from '../calendar';
+import { dayNumber } from '../time/calendar';
 import type { WrittenDate } from './moments';
 import type { DateOrder, Questions } from './types';
 

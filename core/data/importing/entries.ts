@@ -1,7 +1,7 @@
 import LIMITS from '../../models/limits';
-import { localDate, localTime, MINUTE_MS } from '../calendar';
+import { localDate, localTime, MINUTE_MS } from '../time/calendar';
 import { byText } from '../lists';
-import { shownRange } from '../units';
+import { shownRange } from '../units/units';
 import { isInRange, toKg } from './masses';
 import { fitNote } from './notes';
 import { aside, fault, type Draft } from './rows';

@@ -1,5 +1,5 @@
 import LIMITS from '../../models/limits';
-import { toStored } from '../units';
+import { toStored } from '../units/units';
 import { unitNamed } from './headers';
 import { fold } from './text';
 import type { FileUnit } from './types';

@@ -1,5 +1,5 @@
 import { isExists } from 'date-fns/isExists';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../calendar';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/calendar';
 import { fold } from './text';
 import type { DateOrder } from './types';
 import { DATE_FILLER, MONTHS, WEEKDAYS } from './vocabulary';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { readText } from '../../../tests/support/weightFiles';
-import { shiftDate } from '../calendar';
+import { shiftDate } from '../time/calendar';
 import { writeCsv } from './writeCsv';
 
 const dated = rows =>

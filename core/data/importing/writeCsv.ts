@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import type { WeightUnit } from '../../models/settings';
-import { toShown } from '../units';
+import { toShown } from '../units/units';
 import { needsApostrophe } from './notes';
 import type { FileEntry } from './types';
 

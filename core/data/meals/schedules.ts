@@ -1,0 +1,113 @@
+import LIMITS from '../../models/limits';
+import type { MealTemplate, Schedule } from '../../models/meals';
+import { weekdayOf } from '../time/calendar';
+import type { Draft } from '../sync/edits';
+import { byText } from '../lists';
+
+type Cover = Pick<Schedule, 'type' | 'weekdays' | 'date' | 'enabled'>;
+
+export const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
+
+/** The seven weekday numbers, from the day on which the person's week starts. */
+export function weekFrom(firstWeekday: number): number[] {
+  return WEEKDAY_NAMES.map((_, index) => (firstWeekday + index) % 7);
+}
+
+function strongestFirst(schedules: Schedule[]): Schedule[] {
+  return schedules
+    .filter(({ enabled }) => enabled)
+    .sort(byText(({ updatedAt, id }) => updatedAt + id))
+    .reverse();
+}
+
+/** A schedule for that very date wins over a repeating one. Among equals the last edited wins. */
+export function scheduleOn(
+  date: string,
+  schedules: Schedule[],
+): Schedule | undefined {
+  const ranked = strongestFirst(schedules);
+  return (
+    ranked.find(one => one.type === 'date' && one.date === date) ??
+    ranked.find(
+      one => one.type !== 'date' && one.weekdays.includes(weekdayOf(date)),
+    )
+  );
+}
+
+/** A schedule's meals in order. Two devices' edits can leave `order` stale, so the time decides. */
+export function templatesOf(
+  { id, type }: Schedule,
+  templates: MealTemplate[],
+): MealTemplate[] {
+  const placeOf = ({ time, offsetMin }: MealTemplate): string =>
+    String(type === 'hourly' ? offsetMin : time).padStart(5, '0');
+  return templates
+    .filter(({ scheduleId }) => scheduleId === id)
+    .sort(byText(template => placeOf(template) + template.id));
+}
+
+/** The name of the first day that two schedules both claim. */
+function sharedDay(a: Cover, b: Cover): string | undefined {
+  if (!a.enabled || !b.enabled) return undefined;
+  if (a.type === 'date' || b.type === 'date')
+    return a.type === b.type && a.date === b.date ? 'That date' : undefined;
+  const weekday = weekFrom(1).find(
+    day => a.weekdays.includes(day) && b.weekdays.includes(day),
+  );
+  return weekday === undefined ? undefined : WEEKDAY_NAMES[weekday];
+}
+
+/** Why a schedule cannot be on beside the others, if it cannot. */
+export function overlapFault(
+  schedule: Cover,
+  others: Schedule[],
+): string | undefined {
+  return others.flatMap(other => {
+    const day = sharedDay(schedule, other);
+    return day ? `${day} is already covered by '${other.name}'.` : [];
+  })[0];
+}
+
+export function hasPassed({ type, date }: Cover, today: string): boolean {
+  return type === 'date' && date !== null && date < today;
+}
+
+function isInUse(schedule: Cover | undefined, today: string): boolean {
+  return Boolean(schedule?.enabled && !hasPassed(schedule, today));
+}
+
+/** One sentence for each overlap. Only edits made on two devices can cause one. */
+export function overlapNotices(schedules: Schedule[], today: string): string[] {
+  const ranked = strongestFirst(schedules).filter(one => isInUse(one, today));
+  return ranked.flatMap((winner, place) =>
+    ranked
+      .slice(place + 1)
+      .filter(loser => sharedDay(winner, loser))
+      .map(
+        loser =>
+          `'${winner.name}' and '${loser.name}' overlap. '${winner.name}' was changed last, so it applies where they do.`,
+      ),
+  );
+}
+
+/** Whether a change puts one schedule too many in use. Those already in use can always be edited. */
+export function passesFreeLimit(
+  { before, after }: { before?: Schedule; after: Draft<'schedule'> },
+  others: Schedule[],
+  today: string,
+): boolean {
+  return (
+    isInUse(after, today) &&
+    !isInUse(before, today) &&
+    others.filter(other => isInUse(other, today)).length >=
+      LIMITS.freeEnabledSchedules
+  );
+}

@@ -1,0 +1,132 @@
+import fc from 'fast-check';
+import { DRINK_KEYS } from '../../models/drinks';
+import { mergeRecords } from './merge';
+import { nextStamp, partsOf } from './stamps';
+
+const at = time => `2026-03-02T${time}:00.000Z`;
+const stamp = fc.constantFrom(...['07:00', '07:05', '09:00'].map(at));
+const tombstone = id =>
+  stamp.map(updatedAt => ({ id, updatedAt, deletedAt: updatedAt }));
+const parts = fields =>
+  fc.uniqueArray(
+    fc
+      .constantFrom('a', 'b', 'c')
+      .chain(id =>
+        fc.oneof(
+          tombstone(id),
+          fc.record({ id: fc.constant(id), updatedAt: stamp, ...fields }),
+        ),
+      ),
+    { selector: part => part.id },
+  );
+
+const VERSIONS = {
+  'weigh-ins': fc.oneof(
+    tombstone('2026-03-02'),
+    fc.record({
+      id: fc.constant('2026-03-02'),
+      updatedAt: stamp,
+      weightKg: fc.constantFrom(82.4, 82.9),
+    }),
+  ),
+  'drink sizes': fc.record({
+    id: fc.constant(DRINK_KEYS[2]),
+    updatedAt: stamp,
+    sizes: parts({ volumeMl: fc.constantFrom(250, 330) }),
+  }),
+  'day plans': fc.record(
+    {
+      id: fc.constant('2026-03-02'),
+      date: fc.constant('2026-03-02'),
+      updatedAt: stamp,
+      scheduleId: fc.constantFrom(null, 's'),
+      startedAt: fc.option(stamp, { freq: 2 }),
+      startUpdatedAt: stamp,
+      meals: parts({ status: fc.constantFrom('eaten', 'skipped') }),
+    },
+    {
+      requiredKeys: [
+        'id',
+        'date',
+        'updatedAt',
+        'scheduleId',
+        'startedAt',
+        'meals',
+      ],
+    },
+  ),
+};
+
+test.each(Object.entries(VERSIONS))(
+  '%s merge alike in any order, however often repeated',
+  (_, version) => {
+    fc.assert(
+      fc.property(version, version, version, (a, b, c) => {
+        const merged = [a, b, c].reduce(mergeRecords);
+        [
+          [c, b, a],
+          [b, a, c, a],
+          [a, mergeRecords(c, b)],
+        ].forEach(order => {
+          expect(mergeRecords(merged, order.reduce(mergeRecords))).toBe(merged);
+          expect(partsOf(order.reduce(mergeRecords))).toHaveLength(
+            partsOf(merged).length,
+          );
+        });
+        [a, b, c].forEach(side =>
+          expect(mergeRecords(merged, side)).toBe(merged),
+        );
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  },
+);
+
+test('the later weigh-in of a date wins on both devices', () => {
+  const a = { id: '2026-03-02', weightKg: 82.4, updatedAt: at('07:00') };
+  const b = { id: '2026-03-02', weightKg: 82.9, updatedAt: at('07:05') };
+  expect([mergeRecords(a, b), mergeRecords(b, a)]).toEqual([b, b]);
+});
+
+test('sizes added on two devices all stay', () => {
+  const size = volumeMl => ({
+    id: `s${volumeMl}`,
+    volumeMl,
+    updatedAt: at('07:00'),
+  });
+  const a = {
+    id: 'tea',
+    updatedAt: at('07:00'),
+    sizes: [size(250), size(330)],
+  };
+  const b = {
+    id: 'tea',
+    updatedAt: at('07:05'),
+    sizes: [size(250), size(500)],
+  };
+  expect(mergeRecords(a, b).sizes.map(({ volumeMl }) => volumeMl)).toEqual([
+    250, 330, 500,
+  ]);
+});
+
+test('a later edit to a meal keeps the start that another device set', () => {
+  const plan = {
+    id: '2026-03-02',
+    date: '2026-03-02',
+    scheduleId: 's',
+    meals: [],
+  };
+  const snack = { id: 'snack', updatedAt: at('09:00') };
+  const merged = mergeRecords(
+    { ...plan, startedAt: at('07:00'), updatedAt: at('07:00') },
+    { ...plan, startedAt: null, updatedAt: at('09:00'), meals: [snack] },
+  );
+  expect(merged).toMatchObject({ startedAt: at('07:00'), meals: [snack] });
+});
+
+test('a phone whose clock is an hour slow stamps its edit after what it received', () => {
+  expect(nextStamp(Date.parse(at('08:00')), at('09:00'))).toBe(
+    '2026-03-02T09:00:00.001Z',
+  );
+  expect(nextStamp(Date.parse(at('10:00')), at('09:00'))).toBe(at('10:00'));
+});

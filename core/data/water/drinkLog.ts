@@ -1,0 +1,72 @@
+import type { DrinkLog } from '../../models/drinks';
+import { instantOf, localDate } from '../time/calendar';
+import { byText } from '../lists';
+import { toStamp } from '../sync/stamps';
+
+/** A drink and how much of it. */
+export type Serving = Pick<DrinkLog, 'iconId' | 'volumeMl'>;
+
+type Moment = { now: number; zone: string };
+
+/** Where a drink that was forgotten on an earlier day is put, until its time is edited. */
+const FORGOTTEN_AT = '12:00';
+
+export function totalOf(servings: readonly Serving[]): number {
+  return servings.reduce((sum, { volumeMl }) => sum + volumeMl, 0);
+}
+
+/** Millilitres by date. */
+export function totalsByDate(
+  logs: readonly DrinkLog[],
+): Record<string, number> {
+  const totals: Record<string, number> = {};
+  logs.forEach(({ date, volumeMl }) => {
+    totals[date] = (totals[date] ?? 0) + volumeMl;
+  });
+  return totals;
+}
+
+export function newestFirst(logs: readonly DrinkLog[]): DrinkLog[] {
+  return [...logs].sort(byText(log => log.at + log.updatedAt)).reverse();
+}
+
+export function servingKey({ iconId, volumeMl }: Serving): string {
+  return `${iconId} ${volumeMl}`;
+}
+
+/** The first few servings that differ. */
+export function distinctServings(
+  servings: readonly Serving[],
+  count: number,
+): Serving[] {
+  const byKey = new Map(
+    servings.map(({ iconId, volumeMl }) => {
+      const serving = { iconId, volumeMl };
+      return [servingKey(serving), serving];
+    }),
+  );
+  return [...byKey.values()].slice(0, count);
+}
+
+/** When a new drink counts as drunk: now, or on an earlier day. */
+export function placeDrink(
+  { now, zone }: Moment,
+  day?: string,
+): Pick<DrinkLog, 'date' | 'at'> {
+  const today = localDate(now, zone);
+  const date = day ?? today;
+  if (date > today) throw new Error('That day has not come yet.');
+  const at = date === today ? now : instantOf(date, FORGOTTEN_AT, zone);
+  return { date, at: toStamp(at) };
+}
+
+/** The stamp of a clock time on a drink's own day. */
+export function stampWithin(
+  date: string,
+  time: string,
+  { now, zone }: Moment,
+): string {
+  const at = instantOf(date, time, zone);
+  if (at > now) throw new Error('time: That time has not come yet.');
+  return toStamp(at);
+}

@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { dateSchema } from '../../models/fields';
+import LIMITS from '../../models/limits';
+import type { Separators } from '../../models/locale';
+import type { WeightUnit } from '../../models/settings';
+import { noteSchema } from '../../models/weighIn';
+import { amountSchema, readTypedNumber, toFieldText } from '../units/amounts';
+import type { Reading } from './trend';
+import { shownRange, toShown } from '../units/units';
+
+export type NotedReading = Reading & { note: string };
+export type TypedWeighIn = Record<keyof NotedReading, string>;
+
+/** How the person writes weights. */
+export type Spelling = { unit: WeightUnit; separators: Separators };
+
+const SLIP_SHARE = 0.1;
+const FIRST_DATE = '1900-01-01';
+/** Where the steppers start from an empty field. */
+const MIDDLING_KG = 70;
+
+const write = (amount: number, { separators }: Spelling): string =>
+  amount.toFixed(1).replace('.', separators.decimal);
+
+/** A weight as its field starts: always with one decimal, so that stepping keeps its shape. */
+export function weightText(kg: number | undefined, spelling: Spelling): string {
+  return kg === undefined ? '' : write(toShown(kg, spelling.unit), spelling);
+}
+
+/** The field's text a tenth up or down, within the accepted range. */
+export function stepWeight(
+  typed: string,
+  direction: 1 | -1,
+  spelling: Spelling,
+): string {
+  const amount = readTypedNumber(typed, spelling.separators);
+  if (amount === undefined) return weightText(MIDDLING_KG, spelling);
+  const { min, max } = shownRange(LIMITS.weightKg, spelling.unit);
+  const stepped = (Math.round(amount * 10) + direction) / 10;
+  return write(Math.min(max, Math.max(min, stepped)), spelling);
+}
+
+/** Turns a weight field's text into kg. The text of `original` gives `original` exactly. */
+export function weightSchema(
+  spelling: Spelling,
+  original?: number,
+): z.ZodType<number, string> {
+  return z
+    .string()
+    .overwrite(text =>
+      original !== undefined && text.trim() === weightText(original, spelling)
+        ? toFieldText(original, spelling.unit, spelling.separators)
+        : text,
+    )
+    .pipe(amountSchema({ ...spelling, range: LIMITS.weightKg, original }));
+}
+
+export function weighInFormSchema(
+  spelling: Spelling,
+  today: string,
+  editing?: Reading,
+): z.ZodType<NotedReading, TypedWeighIn> {
+  return z.object({
+    weightKg: weightSchema(spelling, editing?.weightKg),
+    date: z
+      .string()
+      .refine(date => dateSchema.safeParse(date).success, 'Choose a date.')
+      .refine(date => date >= FIRST_DATE, 'Check the year.')
+      // An entry logged further east may already be dated tomorrow.
+      .refine(
+        date => date <= today || date === editing?.date,
+        'Choose today or an earlier day.',
+      ),
+    note: z.string().trim().pipe(noteSchema),
+  });
+}
+
+/**
+ * If a reading is more than a tenth away from the entries on both sides of it, the one of them that
+ * is nearer in weight. `log` is oldest first, and an entry being edited is no neighbour.
+ */
+export function slipAgainst(
+  log: readonly Reading[],
+  reading: Reading,
+  editing?: Reading,
+): Reading | undefined {
+  if (reading.weightKg === editing?.weightKg && reading.date === editing.date)
+    return undefined;
+  const others = log.filter(({ date }) => date !== editing?.date);
+  const distance = ({ weightKg }: Reading): number =>
+    Math.abs(reading.weightKg - weightKg) / weightKg;
+  const [nearest] = [
+    others.findLast(({ date }) => date < reading.date),
+    others.find(({ date }) => date > reading.date),
+  ]
+    .filter(neighbour => neighbour !== undefined)
+    .sort((a, b) => distance(a) - distance(b));
+  return nearest && distance(nearest) > SLIP_SHARE + 1e-9 ? nearest : undefined;
+}
