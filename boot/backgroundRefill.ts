@@ -1,6 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import { refillInBackground } from '../store/reminders';
+import { refillInBackground } from '../store/reminders/commands';
 import store from './deviceStore';
 
 const TASK = 'refill-reminders';

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useAppSelector } from '../store/hooks';
-import { selectLocale, selectZone } from '../store/selectors/device';
-import { selectSettings } from '../store/selectors/settings';
+import { selectLocale, selectZone } from '../store/device/selectors';
+import { selectSettings } from '../store/settings/selectors';
 import type { RootState } from '../store/types';
 import createFormats, { type Formats } from '../utils/formats';
 

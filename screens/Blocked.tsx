@@ -3,7 +3,7 @@ import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import Page from '../components/Page';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { openSession } from '../store/session';
+import { openSession } from '../store/account/session';
 import { colors } from '../styles/theme';
 
 export default function Blocked(): ReactNode {

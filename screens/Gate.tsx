@@ -8,7 +8,7 @@ import {
   selectAccountKey,
   selectPhase,
   type Phase,
-} from '../store/selectors/session';
+} from '../store/account/selectors';
 import { colors } from '../styles/theme';
 import Welcome from './account/Welcome';
 import Blocked from './Blocked';

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Glyph, { type GlyphName } from '../components/icons/Glyph';
 import { useAppSelector } from '../store/hooks';
-import { selectWaterEnabled } from '../store/selectors/water';
+import { selectWaterEnabled } from '../store/water/selectors';
 import { colors, SYSTEM_FONT, text } from '../styles/theme';
 import type { TabRoutes } from './routes';
 import Schedules from './schedules/Schedules';

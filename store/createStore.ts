@@ -1,8 +1,8 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 import createSagaMiddleware, { type Task } from 'redux-saga';
 import rootReducer from './rootReducer';
-import rootSaga from './sagas/root';
-import { readTime } from './sagas/time';
+import rootSaga from './rootSaga';
+import { readTime } from './device/saga';
 import type { Services } from './services';
 import type { AppDispatch, RootState } from './types';
 

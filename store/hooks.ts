@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { shardsBetween, type DatedType } from '../core/data/sync/shards';
 import { syncRequested } from './events';
-import { loadShards, loadWeighIns } from './loading';
+import { loadShards, loadWeighIns } from './records/loading';
 import type { AppDispatch, Command, RootState } from './types';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();

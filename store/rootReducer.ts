@@ -1,10 +1,10 @@
 import { combineReducers } from '@reduxjs/toolkit';
-import device from './deviceSlice';
-import records from './recordsSlice';
-import reminders from './remindersSlice';
-import session from './sessionSlice';
-import sync from './syncSlice';
-import water from './waterSlice';
+import device from './device/slice';
+import records from './records/slice';
+import reminders from './reminders/slice';
+import session from './account/slice';
+import sync from './sync/slice';
+import water from './water/slice';
 
 const rootReducer = combineReducers({
   device,

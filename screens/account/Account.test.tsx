@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { signIn } from '../../store/account';
-import { queueFeedback } from '../../store/editing';
-import { selectPhase } from '../../store/selectors/session';
-import { deleteWeighIn } from '../../store/weighIns';
+import { signIn } from '../../store/account/commands';
+import { queueFeedback } from '../../store/records/commands';
+import { selectPhase } from '../../store/account/selectors';
+import { deleteWeighIn } from '../../store/weighIns/commands';
 import {
   alerts,
   callsTo,

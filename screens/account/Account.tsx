@@ -5,7 +5,7 @@ import GlyphCircle from '../../components/icons/GlyphCircle';
 import ListRow from '../../components/ListRow';
 import Page from '../../components/Page';
 import { useAppSelector, useRefresh } from '../../store/hooks';
-import { selectServer, selectUser } from '../../store/selectors/session';
+import { selectServer, selectUser } from '../../store/account/selectors';
 import { colors, layout, space, text } from '../../styles/theme';
 import SyncCards from '../sync/SyncCards';
 import ChangeEmail from './ChangeEmail';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import useSavingForm from '../../components/forms/useSavingForm';
 import { showToast } from '../../components/toast';
 import { changeEmailSchema } from '../../core/models/account';
-import { changeEmail } from '../../store/account';
+import { changeEmail } from '../../store/account/commands';
 import { useAppDispatch } from '../../store/hooks';
 import ChangeSheet from './ChangeSheet';
 import EmailField from './EmailField';

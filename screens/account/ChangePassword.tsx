@@ -3,7 +3,7 @@ import useSavingForm from '../../components/forms/useSavingForm';
 import { showToast } from '../../components/toast';
 import { changePasswordSchema } from '../../core/models/account';
 import { useAppDispatch } from '../../store/hooks';
-import { callServer } from '../../store/server';
+import { callServer } from '../../store/account/connection';
 import ChangeSheet from './ChangeSheet';
 import PasswordField from './PasswordField';
 import returnKey from './returnKey';

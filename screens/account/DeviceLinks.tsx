@@ -3,9 +3,9 @@ import { Platform, StyleSheet, Text, View } from 'react-native';
 import { ask } from '../../components/ask';
 import Tappable from '../../components/Tappable';
 import { showFailure, showToast } from '../../components/toast';
-import { forgetDormantAccounts } from '../../store/account';
+import { forgetDormantAccounts } from '../../store/account/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectServer } from '../../store/selectors/session';
+import { selectServer } from '../../store/account/selectors';
 import { text } from '../../styles/theme';
 
 type Props = { onChooseServer: () => void };

@@ -10,7 +10,7 @@ import { showFailure, showToast } from '../../components/toast';
 import { byText } from '../../core/data/lists';
 import type { SignedInDevice } from '../../core/models/account';
 import { useAppDispatch } from '../../store/hooks';
-import { callServer } from '../../store/server';
+import { callServer } from '../../store/account/connection';
 import { colors, space } from '../../styles/theme';
 import ServerProblem from './ServerProblem';
 import useDateOf from './useDateOf';

@@ -5,7 +5,7 @@ import Card from '../../components/Card';
 import useSavingForm from '../../components/forms/useSavingForm';
 import Notice from '../../components/Notice';
 import { signInSchema, signUpSchema } from '../../core/models/account';
-import { signIn, signUp } from '../../store/account';
+import { signIn, signUp } from '../../store/account/commands';
 import { useAppDispatch } from '../../store/hooks';
 import { layout, space, text } from '../../styles/theme';
 import CredentialsForm from './CredentialsForm';

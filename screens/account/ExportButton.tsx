@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import exportAccount from '../../store/accountExport';
+import exportAccount from '../../store/account/exportAccount';
 import { useAppDispatch } from '../../store/hooks';
 import useTask from './useTask';
 

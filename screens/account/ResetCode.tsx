@@ -9,7 +9,7 @@ import {
   RESET_CODE_DIGITS,
   resetConfirmSchema,
 } from '../../core/models/account';
-import { resetPassword } from '../../store/account';
+import { resetPassword } from '../../store/account/commands';
 import { useAppDispatch } from '../../store/hooks';
 import { text } from '../../styles/theme';
 import CredentialsForm from './CredentialsForm';

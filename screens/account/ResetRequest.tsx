@@ -6,7 +6,7 @@ import useSavingForm from '../../components/forms/useSavingForm';
 import Notice from '../../components/Notice';
 import { resetRequestSchema } from '../../core/models/account';
 import { useAppDispatch } from '../../store/hooks';
-import { callServer } from '../../store/server';
+import { callServer } from '../../store/account/connection';
 import { text } from '../../styles/theme';
 import CredentialsForm from './CredentialsForm';
 import EmailField from './EmailField';

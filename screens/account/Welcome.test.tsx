@@ -13,7 +13,7 @@ import {
   PASSWORD,
 } from '../../tests/support/localDevice';
 import { meanwhile, openApp, tap, typeInto } from '../../tests/support/openApp';
-import { selectPhase, selectServer } from '../../store/selectors/session';
+import { selectPhase, selectServer } from '../../store/account/selectors';
 
 const openWelcome = options => openApp({ signedIn: false, ...options });
 const NEW_PASSWORD = 'another long phrase';

@@ -3,7 +3,7 @@ import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import { useAppSelector } from '../../store/hooks';
-import { selectServer } from '../../store/selectors/session';
+import { selectServer } from '../../store/account/selectors';
 import { layout } from '../../styles/theme';
 import Brand from './Brand';
 import DeviceLinks from './DeviceLinks';

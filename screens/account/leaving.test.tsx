@@ -1,8 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import { TIMEOUT_MS } from '../../clients/api';
-import { selectPhase } from '../../store/selectors/session';
-import { saveWeighIn } from '../../store/weighIns';
+import { selectPhase } from '../../store/account/selectors';
+import { saveWeighIn } from '../../store/weighIns/commands';
 import {
   alerts,
   callsTo,

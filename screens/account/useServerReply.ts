@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { CallName, CallReply } from '../../core/models/calls';
 import { messageOf } from '../../core/models/errors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { callServer } from '../../store/server';
+import { callServer } from '../../store/account/connection';
 
 /** Neither is set until the server has answered or failed. */
 type Answer<Name extends CallName> = {

@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import ListRow from '../../components/ListRow';
 import useFormats from '../../context/useFormats';
 import type { FileEntry } from '../../core/data/importing/types';
-import type { Preview } from '../../store/importing';
+import type { Preview } from '../../store/importing/commands';
 import { colors } from '../../styles/theme';
 import RowsCard from './RowsCard';
 import { groupSkipped, nameLines } from './skippedGroups';

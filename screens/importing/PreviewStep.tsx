@@ -7,7 +7,7 @@ import Notice from '../../components/Notice';
 import Segments from '../../components/Segments';
 import SummaryCards from '../../components/SummaryCards';
 import useFormats from '../../context/useFormats';
-import type { Preview } from '../../store/importing';
+import type { Preview } from '../../store/importing/commands';
 import { text } from '../../styles/theme';
 import { counted } from '../../utils/formats';
 import PreviewLists from './PreviewLists';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
-import type { Receipt } from '../../store/importing';
+import type { Receipt } from '../../store/importing/commands';
 import { colors } from '../../styles/theme';
 import { counted } from '../../utils/formats';
 

@@ -16,7 +16,7 @@ import {
   type Preview,
   type Receipt,
   type Swap,
-} from '../../store/importing';
+} from '../../store/importing/commands';
 
 /** The open file, and the answers given so far, one for each question. */
 type Source = { name: string; table: Table; answers: Answers[] };

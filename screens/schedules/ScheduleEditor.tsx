@@ -18,10 +18,10 @@ import {
 import { templatesOf } from '../../core/data/meals/schedules';
 import LIMITS from '../../core/models/limits';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { allowRemindersOnce } from '../../store/reminders';
-import { saveSchedule } from '../../store/schedules';
-import { selectRoutine } from '../../store/selectors/meals';
-import { selectIsPremium } from '../../store/selectors/session';
+import { allowRemindersOnce } from '../../store/reminders/commands';
+import { saveSchedule } from '../../store/meals/scheduleCommands';
+import { selectRoutine } from '../../store/meals/selectors';
+import { selectIsPremium } from '../../store/account/selectors';
 import type { ScreenProps } from '../routes';
 import ScheduleFields from './ScheduleFields';
 import useDeleteSchedule from './useDeleteSchedule';

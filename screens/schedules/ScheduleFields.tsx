@@ -13,7 +13,7 @@ import useFormats from '../../context/useFormats';
 import type { ScheduleForm } from '../../core/data/meals/mealForms';
 import { scheduleSchema } from '../../core/models/meals';
 import { useAppSelector } from '../../store/hooks';
-import { selectToday } from '../../store/selectors/device';
+import { selectToday } from '../../store/device/selectors';
 import { layout, text } from '../../styles/theme';
 import { TYPE_WORDS } from './scheduleWords';
 

@@ -2,7 +2,7 @@ import { ask } from '../../components/ask';
 import { showFailure, showToast } from '../../components/toast';
 import type { Schedule } from '../../core/models/meals';
 import { useAppDispatch } from '../../store/hooks';
-import { deleteSchedule } from '../../store/schedules';
+import { deleteSchedule } from '../../store/meals/scheduleCommands';
 
 /** Deletes a schedule after asking. Resolves to whether it is gone. */
 export default function useDeleteSchedule(): (

@@ -14,7 +14,7 @@ import Segments from '../../components/Segments';
 import { showToast } from '../../components/toast';
 import { feedbackSchema } from '../../core/models/feedback';
 import LIMITS from '../../core/models/limits';
-import { queueFeedback } from '../../store/editing';
+import { queueFeedback } from '../../store/records/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { text } from '../../styles/theme';
 

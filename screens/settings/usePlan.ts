@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { showToast } from '../../components/toast';
 import LIMITS from '../../core/models/limits';
-import { purchasePremium, restorePremium } from '../../store/billing';
+import { purchasePremium, restorePremium } from '../../store/account/billing';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectIsPremium, selectUser } from '../../store/selectors/session';
+import { selectIsPremium, selectUser } from '../../store/account/selectors';
 import useDateOf from '../account/useDateOf';
 import useTask from '../account/useTask';
 

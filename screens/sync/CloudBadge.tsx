@@ -3,7 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 import Glyph from '../../components/icons/Glyph';
 import Tappable from '../../components/Tappable';
 import { useAppSelector } from '../../store/hooks';
-import { selectCloudState } from '../../store/selectors/sync';
+import { selectCloudState } from '../../store/sync/selectors';
 import { layout, text } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
 import CLOUD_WORDS from './cloudWords';

@@ -11,7 +11,7 @@ import {
   forgetEarlierAccount,
   uploadEarlierAccount,
   type EarlierAccount,
-} from '../../store/earlierAccount';
+} from '../../store/account/earlierAccount';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { Command } from '../../store/types';
 import { text } from '../../styles/theme';

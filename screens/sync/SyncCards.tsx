@@ -10,14 +10,14 @@ import useFormats from '../../context/useFormats';
 import { localDate } from '../../core/data/time/calendar';
 import { addressOf } from '../../core/data/sync/shards';
 import type { Entry } from '../../core/models/entries';
-import { discardFailed, retryFailed } from '../../store/editing';
+import { discardFailed, retryFailed } from '../../store/records/commands';
 import { useAppDispatch, useAppSelector, useRefresh } from '../../store/hooks';
-import { selectToday } from '../../store/selectors/device';
+import { selectToday } from '../../store/device/selectors';
 import {
   selectCloudState,
   selectFailed,
   selectWaiting,
-} from '../../store/selectors/sync';
+} from '../../store/sync/selectors';
 import { layout } from '../../styles/theme';
 import { counted } from '../../utils/formats';
 import CLOUD_WORDS from './cloudWords';

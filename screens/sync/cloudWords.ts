@@ -1,5 +1,5 @@
 import type { GlyphName } from '../../components/icons/Glyph';
-import type { CloudState } from '../../store/selectors/sync';
+import type { CloudState } from '../../store/sync/selectors';
 import { colors } from '../../styles/theme';
 
 type Words = { short: string; long: string; glyph: GlyphName; color: string };

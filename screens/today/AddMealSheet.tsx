@@ -9,9 +9,9 @@ import useFormats from '../../context/useFormats';
 import { localTime, MINUTE_MS } from '../../core/data/time/calendar';
 import { extraMealSchema, nextReminderRow } from '../../core/data/meals/mealForms';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { addExtraMeal } from '../../store/meals';
-import { allowRemindersOnce } from '../../store/reminders';
-import { selectNow } from '../../store/selectors/device';
+import { addExtraMeal } from '../../store/meals/commands';
+import { allowRemindersOnce } from '../../store/reminders/commands';
+import { selectNow } from '../../store/device/selectors';
 
 type Props = { onClose: () => void };
 

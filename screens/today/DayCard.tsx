@@ -16,8 +16,8 @@ import {
   markMeal,
   moveMeal,
   restoreExtraMeal,
-} from '../../store/meals';
-import { selectNow, selectToday } from '../../store/selectors/device';
+} from '../../store/meals/commands';
+import { selectNow, selectToday } from '../../store/device/selectors';
 import { colors } from '../../styles/theme';
 import { hapticSaved } from '../../utils/haptics';
 import TimeSheet from './TimeSheet';

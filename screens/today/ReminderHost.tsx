@@ -7,9 +7,9 @@ import { showFailure, showToast } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import { ACTION_LABELS, ACTIONS_OF } from '../../core/models/reminders';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { answerAlert } from '../../store/reminders';
-import { alertDismissed, outcomeChanged } from '../../store/remindersSlice';
-import { selectDueAlert } from '../../store/selectors/meals';
+import { answerAlert } from '../../store/reminders/commands';
+import { alertDismissed, outcomeChanged } from '../../store/reminders/slice';
+import { selectDueAlert } from '../../store/meals/selectors';
 import { colors, layout, space, text } from '../../styles/theme';
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import { useAppSelector, useRefresh } from '../../store/hooks';
 import {
   selectDaysReachingIn,
   selectThisDay,
-} from '../../store/selectors/meals';
+} from '../../store/meals/selectors';
 import WaterToday from '../water/WaterToday';
 import AddMealSheet from './AddMealSheet';
 import DayCard from './DayCard';

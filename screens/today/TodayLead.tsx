@@ -8,8 +8,8 @@ import { MINUTE_MS } from '../../core/data/time/calendar';
 import { nextMealOf, spanOf, type Day } from '../../core/data/meals/days';
 import { ACTION_LABELS } from '../../core/models/reminders';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { markMeal, startDay } from '../../store/meals';
-import { selectNow } from '../../store/selectors/device';
+import { markMeal, startDay } from '../../store/meals/commands';
+import { selectNow } from '../../store/device/selectors';
 import { hapticSaved } from '../../utils/haptics';
 import useAppNavigation from '../useAppNavigation';
 

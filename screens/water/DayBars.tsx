@@ -11,8 +11,8 @@ import { shiftDate } from '../../core/data/time/calendar';
 import { fromStored } from '../../core/data/units/units';
 import type { DayProgress } from '../../core/data/water/waterGoal';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectToday } from '../../store/selectors/device';
-import { showWaterDay } from '../../store/water';
+import { selectToday } from '../../store/device/selectors';
+import { showWaterDay } from '../../store/water/commands';
 import { colors, space, text } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
 

@@ -14,7 +14,7 @@ import { drinkLogSchema, type DrinkLog } from '../../core/models/drinks';
 import { clockTimeSchema } from '../../core/models/fields';
 import LIMITS from '../../core/models/limits';
 import { useAppDispatch } from '../../store/hooks';
-import { editDrink } from '../../store/water';
+import { editDrink } from '../../store/water/commands';
 import Sheet from '../../components/Sheet';
 import useVolumeField from './useVolumeField';
 

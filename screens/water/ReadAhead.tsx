@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { shiftDate } from '../../core/data/time/calendar';
 import { monthAround } from '../../core/data/water/waterHistory';
 import { useDays, useLoad } from '../../store/hooks';
-import { loadDayTotals } from '../../store/waterDigests';
+import { loadDayTotals } from '../../store/water/loading';
 
 type Props = { date: string };
 

@@ -12,7 +12,7 @@ import {
 } from '../../core/models/drinks';
 import LIMITS from '../../core/models/limits';
 import { useAppDispatch } from '../../store/hooks';
-import { saveSize } from '../../store/water';
+import { saveSize } from '../../store/water/commands';
 import Sheet from '../../components/Sheet';
 import useVolumeField from './useVolumeField';
 

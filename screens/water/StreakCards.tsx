@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 import SummaryCards from '../../components/SummaryCards';
 import { useAppSelector } from '../../store/hooks';
-import { selectStreaks } from '../../store/selectors/water';
+import { selectStreaks } from '../../store/water/selectors';
 import { counted } from '../../utils/formats';
 
 function daysOf(count: number | undefined): string {

@@ -10,12 +10,12 @@ import { standingWords, totalWords } from '../../components/water/words';
 import useFormats from '../../context/useFormats';
 import { sizesOf } from '../../core/data/water/sizes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectToday } from '../../store/selectors/device';
+import { selectToday } from '../../store/device/selectors';
 import {
   selectProgressOn,
   selectSizeSources,
-} from '../../store/selectors/water';
-import { showWaterDay } from '../../store/water';
+} from '../../store/water/selectors';
+import { showWaterDay } from '../../store/water/commands';
 import { colors, layout, space, text } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
 import useDrinkLogger from './useDrinkLogger';

@@ -8,9 +8,9 @@ import {
   useDays,
   useRefresh,
 } from '../../store/hooks';
-import { selectToday } from '../../store/selectors/device';
-import { selectEarlierDay } from '../../store/selectors/water';
-import { showWaterDay } from '../../store/water';
+import { selectToday } from '../../store/device/selectors';
+import { selectEarlierDay } from '../../store/water/selectors';
+import { showWaterDay } from '../../store/water/commands';
 import type { TabRoutes } from '../routes';
 import AddDrink from './AddDrink';
 import DayCard from './DayCard';

@@ -16,10 +16,10 @@ import {
   type Span,
 } from '../../core/data/water/waterHistory';
 import { useAppSelector, useDays } from '../../store/hooks';
-import { selectToday } from '../../store/selectors/device';
-import { liveIn } from '../../store/selectors/records';
-import { selectSettings } from '../../store/selectors/settings';
-import { selectDrinkShards } from '../../store/selectors/water';
+import { selectToday } from '../../store/device/selectors';
+import { liveIn } from '../../store/records/selectors';
+import { selectSettings } from '../../store/settings/selectors';
+import { selectDrinkShards } from '../../store/water/selectors';
 import { colors, text } from '../../styles/theme';
 import { counted } from '../../utils/formats';
 import DayBars from './DayBars';

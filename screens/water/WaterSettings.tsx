@@ -4,9 +4,9 @@ import Toggle from '../../components/forms/Toggle';
 import ListRow from '../../components/ListRow';
 import { showFailure } from '../../components/toast';
 import useFormats from '../../context/useFormats';
-import { editSettings } from '../../store/editing';
+import { editSettings } from '../../store/records/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectSettings } from '../../store/selectors/settings';
+import { selectSettings } from '../../store/settings/selectors';
 import { colors } from '../../styles/theme';
 import GoalSheet from './GoalSheet';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../../store/hooks';
-import { selectWaterEnabled } from '../../store/selectors/water';
+import { selectWaterEnabled } from '../../store/water/selectors';
 import TodayRing from './TodayRing';
 
 /** Today's ring card. With water tracking off it shows nothing, and reads no drinks. */

@@ -3,8 +3,8 @@ import { dayWords, servingWords } from '../../components/water/words';
 import useFormats from '../../context/useFormats';
 import type { Serving } from '../../core/data/water/drinkLog';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectToday } from '../../store/selectors/device';
-import { deleteDrink, logDrink } from '../../store/water';
+import { selectToday } from '../../store/device/selectors';
+import { deleteDrink, logDrink } from '../../store/water/commands';
 import { hapticSaved } from '../../utils/haptics';
 
 type Logger = (serving: Serving, earlierDay?: string) => Promise<void>;

@@ -1,7 +1,7 @@
 import type { Serving } from '../../core/data/water/drinkLog';
 import { useAppSelector, useLoad } from '../../store/hooks';
-import { selectRecentServings } from '../../store/selectors/water';
-import { loadRecentDrinks } from '../../store/waterDigests';
+import { selectRecentServings } from '../../store/water/selectors';
+import { loadRecentDrinks } from '../../store/water/loading';
 
 /** The last few drink-and-size pairs, newest first. */
 export default function useRecentServings(): Serving[] {

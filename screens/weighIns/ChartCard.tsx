@@ -14,8 +14,8 @@ import {
   type Period,
 } from '../../core/data/weighIns/weightChart';
 import { useAppSelector } from '../../store/hooks';
-import { selectToday } from '../../store/selectors/device';
-import { selectSettings } from '../../store/selectors/settings';
+import { selectToday } from '../../store/device/selectors';
+import { selectSettings } from '../../store/settings/selectors';
 import { space, text } from '../../styles/theme';
 
 type Props = { points: ChartPoint[]; onEdit: (date: string) => void };

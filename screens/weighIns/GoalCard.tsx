@@ -7,8 +7,8 @@ import useFormats from '../../context/useFormats';
 import type { Series } from '../../core/data/weighIns/weightChart';
 import { goalProgress, type Outlook } from '../../core/data/weighIns/weightGoal';
 import { useAppSelector } from '../../store/hooks';
-import { selectToday } from '../../store/selectors/device';
-import { selectSettings } from '../../store/selectors/settings';
+import { selectToday } from '../../store/device/selectors';
+import { selectSettings } from '../../store/settings/selectors';
 import { colors, layout, radius, space, text } from '../../styles/theme';
 import GoalForm from './GoalForm';
 

@@ -7,10 +7,10 @@ import Sheet from '../../components/Sheet';
 import { showToast } from '../../components/toast';
 import { weightSchema, weightText } from '../../core/data/weighIns/weighInForm';
 import { messageOf } from '../../core/models/errors';
-import { editSettings } from '../../store/editing';
+import { editSettings } from '../../store/records/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectSettings } from '../../store/selectors/settings';
-import { setGoalWeight } from '../../store/weighIns';
+import { selectSettings } from '../../store/settings/selectors';
+import { setGoalWeight } from '../../store/weighIns/commands';
 import useSpelling from './useSpelling';
 import WeightField from './WeightField';
 

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import Button from '../../components/Button';
 import { showFailure } from '../../components/toast';
 import { useAppDispatch } from '../../store/hooks';
-import { exportWeighIns } from '../../store/importing';
+import { exportWeighIns } from '../../store/importing/commands';
 import { layout, space, text } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
 

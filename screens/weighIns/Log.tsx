@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import LongList from '../../components/LongList';
 import useFormats from '../../context/useFormats';
 import { useAppSelector, useRefresh } from '../../store/hooks';
-import { selectLogLines, type LogLine } from '../../store/selectors/weighIns';
+import { selectLogLines, type LogLine } from '../../store/weighIns/selectors';
 import { layout, space } from '../../styles/theme';
 import MonthHeading from './MonthHeading';
 import WeighInRow from './WeighInRow';

@@ -4,10 +4,10 @@ import Notice from '../../components/Notice';
 import { showFailure } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import type { WeighIn } from '../../core/models/weighIn';
-import { dismissLostWeighIns } from '../../store/editing';
+import { dismissLostWeighIns } from '../../store/records/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectLostWeighIns } from '../../store/selectors/sync';
-import { putBack } from '../../store/weighIns';
+import { selectLostWeighIns } from '../../store/sync/selectors';
+import { putBack } from '../../store/weighIns/commands';
 import { counted } from '../../utils/formats';
 import { withNote } from './words';
 

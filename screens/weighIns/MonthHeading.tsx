@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import type { MonthLine } from '../../store/selectors/weighIns';
+import type { MonthLine } from '../../store/weighIns/selectors';
 import { layout, space, text } from '../../styles/theme';
 import type { Formats } from '../../utils/formats';
 

@@ -4,7 +4,7 @@ import { ask } from '../../components/ask';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { showFailure } from '../../components/toast';
-import { discardFailed, retryFailed } from '../../store/editing';
+import { discardFailed, retryFailed } from '../../store/records/commands';
 import { useAppDispatch } from '../../store/hooks';
 import { colors, space } from '../../styles/theme';
 

@@ -19,15 +19,15 @@ import {
 import { messageOf } from '../../core/models/errors';
 import type { WeighIn } from '../../core/models/weighIn';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectToday } from '../../store/selectors/device';
-import { selectRecord } from '../../store/selectors/records';
-import { selectReadings } from '../../store/selectors/weighIns';
+import { selectToday } from '../../store/device/selectors';
+import { selectRecord } from '../../store/records/selectors';
+import { selectReadings } from '../../store/weighIns/selectors';
 import {
   deleteWeighIn,
   saveWeighIn,
   undoSteps,
   type Step,
-} from '../../store/weighIns';
+} from '../../store/weighIns/commands';
 import { colors } from '../../styles/theme';
 import { hapticSaved } from '../../utils/haptics';
 import useSpelling from './useSpelling';

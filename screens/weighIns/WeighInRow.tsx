@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import ListRow from '../../components/ListRow';
 import Tag from '../../components/Tag';
 import { toShown } from '../../core/data/units/units';
-import type { WeighInLine } from '../../store/selectors/weighIns';
+import type { WeighInLine } from '../../store/weighIns/selectors';
 import { radius, space } from '../../styles/theme';
 import type { Formats } from '../../utils/formats';
 import RefusedNotice from './RefusedNotice';

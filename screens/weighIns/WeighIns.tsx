@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import Spinner from '../../components/Spinner';
 import { useAppSelector, useWeighInsLoaded } from '../../store/hooks';
-import { selectReadings } from '../../store/selectors/weighIns';
+import { selectReadings } from '../../store/weighIns/selectors';
 import FirstWeighIn from './FirstWeighIn';
 import Log from './Log';
 import Overview from './Overview';

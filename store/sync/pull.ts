@@ -9,7 +9,7 @@ import { checkRecord, recordTypeSchema } from '../../core/models/records';
 import type Ledger from '../../storage/ledger';
 import type { Change } from '../../storage/ledger';
 import { withoutCursor } from '../../storage/progress';
-import type { Connection } from '../server';
+import type { Connection } from '../account/connection';
 
 /** Records checked or saved between two frames. */
 const RECORDS_PER_SLICE = 250;

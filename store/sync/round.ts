@@ -1,8 +1,8 @@
 import { ServerRefusal, StorageFailure } from '../../core/models/errors';
-import { openLedger } from '../ledger';
-import { selectWaiting } from '../selectors/sync';
-import { connect } from '../server';
-import { recordsReceived } from '../syncSlice';
+import { openLedger } from '../records/storage';
+import { selectWaiting } from './selectors';
+import { connect } from '../account/connection';
+import { recordsReceived } from './slice';
 import type { Command } from '../types';
 import pull from './pull';
 import { pushFeedback, pushRecords } from './push';

@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { scanShards } from '../../store/loading';
-import { selectPhase, selectUser } from '../../store/selectors/session';
+import { scanShards } from '../../store/records/loading';
+import { selectPhase, selectUser } from '../../store/account/selectors';
 import {
   selectFailed,
   selectLostWeighIns,
   selectWaiting,
-} from '../../store/selectors/sync';
-import { leaveAccount } from '../../store/session';
+} from '../../store/sync/selectors';
+import { leaveAccount } from '../../store/account/session';
 import { createWorld, EMAIL, settle } from '../support/localDevice';
 import { newPhone, weigh, weightsOn } from '../sync/phones';
 

@@ -9,8 +9,8 @@ import { withPlainFailures } from '../../storage/keyValue';
 import createLocalKeyValue from '../../storage/localKeyValue';
 import { vaultIn } from '../../storage/token';
 import createStore from '../../store/createStore';
-import { callServer } from '../../store/server';
-import { enterAccount } from '../../store/session';
+import { callServer } from '../../store/account/connection';
+import { enterAccount } from '../../store/account/session';
 import { createFakeServer } from './fakeServer';
 
 export const EMAIL = 'name@example.com';

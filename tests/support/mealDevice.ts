@@ -2,12 +2,12 @@ import { localDate, localTime, MINUTE_MS } from '../../core/data/time/calendar';
 import { statusOf } from '../../core/data/meals/days';
 import { scheduleFormOf, scheduleFormSchema } from '../../core/data/meals/mealForms';
 import { templatesOf } from '../../core/data/meals/schedules';
-import { saveSchedule } from '../../store/schedules';
+import { saveSchedule } from '../../store/meals/scheduleCommands';
 import {
   selectDaysReachingIn,
   selectRoutine,
   selectThisDay,
-} from '../../store/selectors/meals';
+} from '../../store/meals/selectors';
 import { createDevice, createWorld, EMAIL } from './localDevice';
 
 /** Stores schedules in the cloud, as another device would. */

@@ -1,8 +1,8 @@
 import createLocalClock from '../../clients/localClock';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/data/time/calendar';
-import { dismissLostWeighIns, editSettings } from '../../store/editing';
-import { selectSettings } from '../../store/selectors/settings';
-import { selectLostWeighIns } from '../../store/selectors/sync';
+import { dismissLostWeighIns, editSettings } from '../../store/records/commands';
+import { selectSettings } from '../../store/settings/selectors';
+import { selectLostWeighIns } from '../../store/sync/selectors';
 import { createWorld, EMAIL } from '../support/localDevice';
 import { newPhone, weigh, weightsOn } from './phones';
 

@@ -5,9 +5,9 @@ import {
   editRecords,
   queueFeedback,
   retryFailed,
-} from '../../store/editing';
-import { selectPhase } from '../../store/selectors/session';
-import { selectCloudState, selectFailed } from '../../store/selectors/sync';
+} from '../../store/records/commands';
+import { selectPhase } from '../../store/account/selectors';
+import { selectCloudState, selectFailed } from '../../store/sync/selectors';
 import { createWorld, EMAIL, settle } from '../support/localDevice';
 import { drink, newPhone, weigh, weightsOn } from './phones';
 

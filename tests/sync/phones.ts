@@ -1,5 +1,5 @@
-import { editRecords } from '../../store/editing';
-import { loadWeighIns } from '../../store/loading';
+import { editRecords } from '../../store/records/commands';
+import { loadWeighIns } from '../../store/records/loading';
 import { createDevice } from '../support/localDevice';
 
 const opened = [];

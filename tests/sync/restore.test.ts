@@ -10,10 +10,10 @@ import { readSettings } from '../../server/settings';
 import {
   findEarlierAccount,
   uploadEarlierAccount,
-} from '../../store/earlierAccount';
+} from '../../store/account/earlierAccount';
 import { syncRequested } from '../../store/events';
-import { selectPhase } from '../../store/selectors/session';
-import { selectCloudState } from '../../store/selectors/sync';
+import { selectPhase } from '../../store/account/selectors';
+import { selectCloudState } from '../../store/sync/selectors';
 import { settle } from '../support/localDevice';
 import { PASSWORD, startTestServer } from '../support/testServer';
 import { drink, newPhone, weigh, weightsOn } from './phones';

@@ -3,18 +3,18 @@ import { addressOf } from '../../core/data/sync/shards';
 import { NEVER } from '../../core/data/sync/stamps';
 import createLocalKeyValue from '../../storage/localKeyValue';
 import { vaultIn } from '../../storage/token';
-import { deleteAccount, signIn } from '../../store/account';
+import { deleteAccount, signIn } from '../../store/account/commands';
 import {
   findEarlierAccount,
   uploadEarlierAccount,
-} from '../../store/earlierAccount';
-import { discardFailed } from '../../store/editing';
+} from '../../store/account/earlierAccount';
+import { discardFailed } from '../../store/records/commands';
 import { syncRequested } from '../../store/events';
-import { selectToday } from '../../store/selectors/device';
-import { selectPhase, selectUser } from '../../store/selectors/session';
-import { selectFailed } from '../../store/selectors/sync';
-import { signOut } from '../../store/server';
-import { chooseServer } from '../../store/session';
+import { selectToday } from '../../store/device/selectors';
+import { selectPhase, selectUser } from '../../store/account/selectors';
+import { selectFailed } from '../../store/sync/selectors';
+import { signOut } from '../../store/account/connection';
+import { chooseServer } from '../../store/account/session';
 import {
   createWorld,
   EMAIL,

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
-import { editRecords, queueFeedback } from '../../store/editing';
+import { editRecords, queueFeedback } from '../../store/records/commands';
 import { syncRequested } from '../../store/events';
-import { selectPhase, selectUser } from '../../store/selectors/session';
-import { signOut } from '../../store/server';
-import { enterAccount } from '../../store/session';
+import { selectPhase, selectUser } from '../../store/account/selectors';
+import { signOut } from '../../store/account/connection';
+import { enterAccount } from '../../store/account/session';
 import { settle } from '../support/localDevice';
 import { startTestServer } from '../support/testServer';
 import { ACCOUNTS, histories } from './history';

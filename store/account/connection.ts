@@ -1,0 +1,74 @@
+import { request, type CallInput } from '../../clients/api';
+import { CALLS, type CallName, type CallReply } from '../../core/models/calls';
+import { ServerRefusal, ServerUnreachable } from '../../core/models/errors';
+import { readToken } from '../../storage/token';
+import { selectAccountKey, selectServer } from './selectors';
+import { leaveAccount, rememberUser } from './session';
+import type { Command } from '../types';
+
+export type Connection = <Name extends CallName>(
+  name: Name,
+  input?: CallInput<Name>,
+) => Promise<CallReply<Name>>;
+
+/** Calls made as the account that is signed in now, and never as a later one. */
+export function connect(): Command<Connection> {
+  return (dispatch, getState, { fetch, clock, vault }) => {
+    const route = { fetch, clock, server: selectServer(getState()) };
+    const accountKey = selectAccountKey(getState()) ?? '';
+    // A locked keychain is a reason to try later, never to sign out.
+    const currentToken = (): Promise<string | undefined> =>
+      readToken(vault, accountKey).catch(() => {
+        throw new ServerUnreachable();
+      });
+
+    return async (name, input) => {
+      if ('open' in CALLS[name]) return request(route, name, input);
+      const token = await currentToken();
+      try {
+        return await request({ ...route, token }, name, input);
+      } catch (error) {
+        const ended = error instanceof ServerRefusal && error.status === 401;
+        // A late answer to an old token says nothing of the session that replaced it.
+        if (
+          ended &&
+          token === (await currentToken()) &&
+          accountKey === selectAccountKey(getState())
+        ) {
+          await dispatch(
+            leaveAccount(
+              error.code === 'account_deleted' ? 'deleted' : 'expired',
+            ),
+          );
+        }
+        throw error;
+      }
+    };
+  };
+}
+
+/** One call to the server. A real 401 ends the session. */
+export function callServer<Name extends CallName>(
+  name: Name,
+  input?: CallInput<Name>,
+): Command<Promise<CallReply<Name>>> {
+  return dispatch => dispatch(connect())(name, input);
+}
+
+export function refreshUser(): Command {
+  return async dispatch =>
+    dispatch(rememberUser((await dispatch(callServer('account'))).user));
+}
+
+/** Signs out at once, online or not. A token that the server does not hear of expires unused. */
+export function signOut(): Command {
+  return async (dispatch, getState, { fetch, clock, vault }) => {
+    const server = selectServer(getState());
+    const token = await readToken(
+      vault,
+      selectAccountKey(getState()) ?? '',
+    ).catch(() => undefined);
+    await dispatch(leaveAccount('signedOut'));
+    request({ fetch, clock, server, token }, 'signOut').catch(() => undefined);
+  };
+}

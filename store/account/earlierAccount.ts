@@ -1,0 +1,79 @@
+import { baseOf } from '../../core/data/sync/edits';
+import { resend } from '../../core/data/sync/reconcile';
+import { addressOf } from '../../core/data/sync/shards';
+import { mergeRecords } from '../../core/data/sync/merge';
+import type { Entry } from '../../core/models/entries';
+import { keyOf, readSession, type Owner } from '../../storage/session';
+import Shelf from '../../storage/shelf';
+import { syncRequested } from '../events';
+import { openLedger } from '../records/storage';
+import { changeSession } from './session';
+import type { Command } from '../types';
+
+export type EarlierAccount = Owner;
+
+/**
+ * Entries on this device from an account with the same email that a restore of the server dropped,
+ * because it was newer than the backup.
+ */
+export function findEarlierAccount(): Command<Promise<Owner | undefined>> {
+  return (_, getState, { keyValue }) =>
+    keyValue.exclusive(async () => {
+      const { account, dormant } = await readSession(keyValue);
+      const current = getState().sync.progress?.generation;
+      const namesakes = dormant.filter(
+        ({ server, email }) =>
+          server === account?.server && email === account.user.email,
+      );
+      for (const owner of namesakes) {
+        const { generation } = await new Shelf(
+          keyValue,
+          keyOf(owner),
+        ).progress();
+        if (current && generation !== current) return owner;
+      }
+      return undefined;
+    });
+}
+
+export function forgetEarlierAccount(owner: Owner): Command {
+  return (dispatch, _, { keyValue }) =>
+    dispatch(
+      changeSession(async session => {
+        const dormant = session.dormant.filter(
+          other => keyOf(other) !== keyOf(owner),
+        );
+        if (dormant.length < session.dormant.length)
+          await new Shelf(keyValue, keyOf(owner)).wipe();
+        return { ...session, dormant };
+      }),
+    );
+}
+
+function adopt(entry: Entry | undefined, earlier: Entry): Entry {
+  if (!entry || entry.type === 'feedback' || earlier.type === 'feedback')
+    return resend(earlier);
+  const record = mergeRecords(entry.record, earlier.record);
+  if (record === entry.record) return entry;
+  return { ...earlier, record, unsent: { base: baseOf(entry) } };
+}
+
+/** Queues the earlier account's entries for this one. The old copy goes only once all are saved. */
+export function uploadEarlierAccount(owner: Owner): Command {
+  return async (dispatch, _, { keyValue }) => {
+    const ledger = dispatch(openLedger());
+    const shelf = new Shelf(keyValue, keyOf(owner));
+    for (const name of await keyValue.exclusive(() => shelf.shardNames())) {
+      const entries =
+        (await keyValue.exclusive(() => shelf.read([name])))[name] ?? [];
+      await ledger.update(
+        entries.map(earlier => ({
+          address: addressOf(earlier),
+          apply: (entry?: Entry) => adopt(entry, earlier),
+        })),
+      );
+    }
+    await dispatch(forgetEarlierAccount(owner));
+    dispatch(syncRequested());
+  };
+}

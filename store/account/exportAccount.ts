@@ -1,0 +1,82 @@
+import { byText } from '../../core/data/lists';
+import { toStamp } from '../../core/data/sync/stamps';
+import type { Entry } from '../../core/models/entries';
+import { isLive } from '../../core/models/fields';
+import type { Feedback } from '../../core/models/feedback';
+import { RECORD_TYPES } from '../../core/models/records';
+import { preferencesSchema } from '../../core/models/settings';
+import { openLedger } from '../records/storage';
+import { scanShards } from '../records/loading';
+import { selectAccountKey, selectUser } from './selectors';
+import { selectSettings } from '../settings/selectors';
+import { connect } from './connection';
+import pull from '../sync/pull';
+import type { Command } from '../types';
+
+const NO_LISTENER = { serverTime: () => undefined, received: () => undefined };
+
+/** A drink's id says nothing of its time. Every other dated record's id is its date. */
+const inOrder = byText(({ record }: Entry) =>
+  'at' in record ? record.at : record.id,
+);
+
+/**
+ * Hands over the whole account as JSON, unsent changes included. Resolves to whether the server
+ * added its part: what other devices sent lately, and the feedback that has left this device.
+ */
+export default function exportAccount(): Command<Promise<boolean>> {
+  return async (dispatch, getState, { clock, files, appVersion }) => {
+    const accountKey = selectAccountKey(getState());
+    const call = dispatch(connect());
+    const ledger = dispatch(openLedger());
+    const pulled = await pull({ ledger, call, clock }, NO_LISTENER).then(
+      () => true,
+      () => false,
+    );
+
+    const stored: Entry[][] = [];
+    await dispatch(
+      scanShards(undefined, shards => stored.push(...Object.values(shards))),
+    );
+    const entries = stored.flat().sort(inOrder);
+
+    // Asked after the scan, so that a message on its way is in one list or the other.
+    const sent = pulled
+      ? await call('listFeedback').catch(() => undefined)
+      : undefined;
+    const messages: Feedback[] = [
+      ...entries.flatMap(entry =>
+        entry.type === 'feedback' ? [entry.record] : [],
+      ),
+      ...(sent?.feedback ?? []),
+    ];
+
+    const state = getState();
+    if (selectAccountKey(state) !== accountKey)
+      throw new Error('You are signed out.');
+    const everything = {
+      exportedAt: toStamp(clock.now()),
+      appVersion,
+      complete: Boolean(sent),
+      user: {
+        ...selectUser(state),
+        ...preferencesSchema.parse(selectSettings(state)),
+      },
+      records: Object.fromEntries(
+        RECORD_TYPES.map(type => [
+          type,
+          entries.flatMap(entry =>
+            entry.type === type && isLive(entry.record) ? [entry.record] : [],
+          ),
+        ]),
+      ),
+      feedback: [...new Map(messages.map(one => [one.id, one])).values()],
+    };
+    await files.share({
+      name: `meal-reminder-${state.device.today}.json`,
+      type: 'application/json',
+      text: JSON.stringify(everything, null, 2),
+    });
+    return everything.complete;
+  };
+}

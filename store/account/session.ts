@@ -1,0 +1,145 @@
+import type { SignedIn, User } from '../../core/models/account';
+import { messageOf } from '../../core/models/errors';
+import { checkFormat } from '../../storage/format';
+import {
+  accountKeyOf,
+  keyOf,
+  ownerOf,
+  readSession,
+  removeDamagedSessions,
+  writeSession,
+  type Session,
+} from '../../storage/session';
+import Shelf from '../../storage/shelf';
+import { saveToken } from '../../storage/token';
+import { accountClosed, accountOpened } from '../events';
+import { openLedger } from '../records/storage';
+import { loadCurrentDays } from '../records/loading';
+import { selectAccountKey, selectServer } from './selectors';
+import { openingFailed, sessionRead } from './slice';
+import type { Command } from '../types';
+
+/** Runs `change` on the stored session under the storage lock, and makes the store follow. */
+export function changeSession(
+  change: (session: Session) => Session | Promise<Session>,
+): Command {
+  return async (dispatch, getState, { keyValue, vault, defaultServer }) => {
+    await keyValue.exclusive(async () => {
+      await checkFormat(keyValue);
+      const before = await readSession(keyValue);
+      const stored = await change(before);
+      if (stored !== before) await writeSession(keyValue, stored);
+      // The token goes last, since it is what finishes a deletion that was cut off. One that a
+      // keychain kept back, or kept through a reinstall, goes at the next launch.
+      if (!stored.account) await vault.remove().catch(() => undefined);
+      const openKey = selectAccountKey(getState());
+      if (openKey && openKey !== accountKeyOf(stored))
+        dispatch(accountClosed());
+      dispatch(sessionRead({ stored, defaultServer }));
+    });
+    const accountKey = selectAccountKey(getState());
+    if (!accountKey || getState().session.open) return;
+    try {
+      const ledger = dispatch(openLedger());
+      await Promise.all([
+        dispatch(loadCurrentDays()),
+        ledger.readMarked(),
+        ledger.progress(),
+      ]);
+      if (
+        selectAccountKey(getState()) === accountKey &&
+        !getState().session.open
+      )
+        dispatch(accountOpened());
+    } catch (error) {
+      if (selectAccountKey(getState()) === accountKey)
+        dispatch(openingFailed(messageOf(error)));
+    }
+  };
+}
+
+/** Opens whatever session is stored: at launch, and when another tab has changed it. */
+export function openSession(): Command {
+  return dispatch =>
+    dispatch(changeSession(same => same)).catch((error: unknown) => {
+      dispatch(openingFailed(messageOf(error)));
+    });
+}
+
+/** Starts a session from the server's answer. A new account has nothing to wait for in a first sync. */
+export function enterAccount(
+  { token, user }: SignedIn,
+  { isNew = false, server }: { isNew?: boolean; server?: string } = {},
+): Command {
+  return (dispatch, getState, { keyValue, vault }) => {
+    const account = { server: server ?? selectServer(getState()), user };
+    const accountKey = keyOf(ownerOf(account));
+    return dispatch(
+      changeSession(async ({ chosenServer, dormant, account: previous }) => {
+        await saveToken(vault, accountKey, token);
+        const shelf = new Shelf(keyValue, accountKey);
+        if (isNew)
+          await shelf.saveProgress({
+            ...(await shelf.progress()),
+            firstSyncDone: true,
+          });
+        const others = [...dormant, ...(previous ? [ownerOf(previous)] : [])];
+        return {
+          account,
+          chosenServer,
+          dormant: others.filter(owner => keyOf(owner) !== accountKey),
+        };
+      }),
+    );
+  };
+}
+
+/** Stores what the server now says of the signed-in user. */
+export function rememberUser(user: User): Command {
+  return changeSession(session => {
+    const { account } = session;
+    const changed =
+      account?.user.id === user.id &&
+      JSON.stringify(account.user) !== JSON.stringify(user);
+    return changed ? { ...session, account: { ...account, user } } : session;
+  });
+}
+
+export function chooseServer(address: string | undefined): Command {
+  return changeSession(session => ({ ...session, chosenServer: address }));
+}
+
+/**
+ * Ends the session on this device. An expired one keeps all its data, signing out keeps only what
+ * is unsent, and a deleted account keeps nothing.
+ */
+export function leaveAccount(
+  reason: 'expired' | 'signedOut' | 'deleted',
+): Command {
+  return async (dispatch, getState, { keyValue }) => {
+    const accountKey = selectAccountKey(getState());
+    await dispatch(
+      changeSession(async session => {
+        const { account, chosenServer, dormant } = session;
+        if (!account || !accountKey || accountKeyOf(session) !== accountKey)
+          return session;
+        const shelf = new Shelf(keyValue, accountKey);
+        const keep =
+          reason === 'expired' ||
+          (reason === 'signedOut' && (await shelf.keepOnlyUnsent()));
+        if (!keep) await shelf.wipe();
+        if (reason === 'deleted') await removeDamagedSessions(keyValue);
+        const ended = {
+          expired: { reason: 'expired', email: account.user.email },
+          deleted: { reason: 'deleted' },
+          signedOut: undefined,
+        } as const;
+        return {
+          chosenServer,
+          ended: ended[reason],
+          dormant: keep ? [...dormant, ownerOf(account)] : dormant,
+        };
+      }),
+    );
+  };
+}

@@ -1,0 +1,38 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Session } from '../../storage/session';
+import { accountClosed, accountOpened } from '../events';
+
+type SessionState = {
+  /** What is stored. Undefined until it has been read. */
+  stored?: Session;
+  defaultServer: string;
+  /** Whether the account's data is loaded. */
+  open: boolean;
+  /** Why the app cannot open its storage. */
+  problem?: string;
+};
+
+const initialState: SessionState = { defaultServer: '', open: false };
+
+const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    sessionRead(
+      state,
+      { payload }: PayloadAction<{ stored: Session; defaultServer: string }>,
+    ) {
+      Object.assign(state, payload, { problem: undefined });
+    },
+    openingFailed(state, { payload }: PayloadAction<string>) {
+      state.problem = payload;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(accountOpened, state => ({ ...state, open: true }))
+      .addCase(accountClosed, state => ({ ...state, open: false })),
+});
+
+export const { sessionRead, openingFailed } = sessionSlice.actions;
+export default sessionSlice.reducer;

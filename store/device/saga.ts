@@ -1,0 +1,27 @@
+import { call, put, race, select, take } from 'typed-redux-saga';
+import type { Clock } from '../../clients/clock';
+import { localDate, MINUTE_MS } from '../../core/data/time/calendar';
+import { sameContent } from '../../core/data/sync/merge';
+import { ticked, type DeviceState } from './slice';
+import { foregrounded } from '../events';
+import { selectLocale } from './selectors';
+import type { Services } from '../services';
+import { sleep } from '../sagaEffects';
+
+export function readTime(clock: Clock): Omit<DeviceState, 'locale'> {
+  const [now, zone] = [clock.now(), clock.zone()];
+  return { now, zone, today: localDate(now, zone) };
+}
+
+/** Keeps the store's time current: on each minute, which covers midnight, and at each foreground. */
+export default function* keepTime({ clock, readLocale }: Services): Generator {
+  while (true) {
+    const [resumed] = yield* race([
+      take(foregrounded),
+      call(sleep, clock, MINUTE_MS - (clock.now() % MINUTE_MS)),
+    ]);
+    const locale = resumed && readLocale();
+    const moved = locale && !sameContent(locale, yield* select(selectLocale));
+    yield* put(ticked({ ...readTime(clock), ...(moved && { locale }) }));
+  }
+}

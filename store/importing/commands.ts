@@ -1,0 +1,195 @@
+import type { PickedFile } from '../../clients/files';
+import type { Edit } from '../../core/data/sync/edits';
+import {
+  compareEntries,
+  type Comparison,
+} from '../../core/data/importing/compare';
+import { readWeights } from '../../core/data/importing/readWeights';
+import type { Sliced } from '../../core/data/importing/slices';
+import { readTable, refuseSize } from '../../core/data/importing/table';
+import type {
+  Answers,
+  FileContent,
+  FileEntry,
+  Questions,
+  Table,
+} from '../../core/data/importing/types';
+import { writeCsv } from '../../core/data/importing/writeCsv';
+import { byText, inSlices } from '../../core/data/lists';
+import { messageOf } from '../../core/models/errors';
+import type { WeighIn } from '../../core/models/weighIn';
+import { editRecords } from '../records/commands';
+import { scanShards } from '../records/loading';
+import { liveIn } from '../records/selectors';
+import { selectAccountKey } from '../account/selectors';
+import { selectSettings } from '../settings/selectors';
+import type { Command } from '../types';
+
+export type Preview = FileContent & Comparison;
+
+/** What a date holds and what it is to hold. Undefined is no weigh-in. */
+export type Swap = { date: string; from?: FileEntry; to?: FileEntry };
+
+export type Receipt = {
+  /** Swapping these back undoes the work. */
+  swapped: Swap[];
+  /** Dates left alone, because they no longer held what was expected. */
+  changedMeanwhile: number;
+  /** Why the work stopped early. */
+  failure?: string;
+};
+
+const WORK_BETWEEN_FRAMES_MS = 20;
+const ENTRIES_PER_SAVE = 300;
+
+function runBetweenFrames<Result>(
+  work: Sliced<Result>,
+): Command<Promise<Result>> {
+  return async (_, __, { clock }) => {
+    let since = clock.now();
+    for (;;) {
+      const step = work.next();
+      if (step.done) return step.value;
+      if (Math.abs(clock.now() - since) >= WORK_BETWEEN_FRAMES_MS) {
+        await clock.breathe();
+        since = clock.now();
+      }
+    }
+  };
+}
+
+function readLog(): Command<Promise<Map<string, WeighIn>>> {
+  return async dispatch => {
+    const log = new Map<string, WeighIn>();
+    await dispatch(
+      scanShards('weighIn', shards =>
+        Object.values(shards)
+          .flatMap(entries => liveIn(entries, 'weighIn'))
+          .forEach(weighIn => log.set(weighIn.date, weighIn)),
+      ),
+    );
+    return log;
+  };
+}
+
+export function pickFile(): Command<Promise<PickedFile | undefined>> {
+  return (_, __, { files }) => files.pick();
+}
+
+/** Rejects with the cause if the file is no table that can be read. */
+export function openTable(file: PickedFile): Command<Promise<Table>> {
+  return async dispatch => {
+    const table =
+      refuseSize(file.size) ??
+      (await dispatch(runBetweenFrames(readTable(await file.bytes()))));
+    if ('error' in table) throw new Error(table.error);
+    return table;
+  };
+}
+
+/** Changes nothing. Rejects with the cause if no row is a weigh-in. */
+export function previewImport(
+  table: Table,
+  answers: Answers,
+): Command<Promise<Preview | { ask: Questions }>> {
+  return async (dispatch, getState) => {
+    const outcome = await dispatch(
+      runBetweenFrames(readWeights(table, answers, getState().device)),
+    );
+    if ('error' in outcome) throw new Error(outcome.error);
+    if ('ask' in outcome) return outcome;
+    const log = await dispatch(readLog());
+    return {
+      ...outcome,
+      ...compareEntries(outcome.entries, date => log.get(date)),
+    };
+  };
+}
+
+export function swapsFor(
+  { fresh, conflicts }: Comparison,
+  replace: boolean,
+): Swap[] {
+  return [
+    ...fresh.map(to => ({ date: to.date, to })),
+    ...(replace ? conflicts : []).map(({ logged, incoming }) => ({
+      date: logged.date,
+      from: logged,
+      to: incoming,
+    })),
+  ];
+}
+
+export function swapsBack({ swapped }: Receipt): Swap[] {
+  return swapped.map(({ date, from, to }) => ({ date, from: to, to: from }));
+}
+
+function holds(
+  logged: FileEntry | undefined,
+  entry: FileEntry | undefined,
+): boolean {
+  return logged?.weightKg === entry?.weightKg && logged?.note === entry?.note;
+}
+
+/**
+ * Imports, or undoes an import, a few months at a time. A date that was edited or synced after the
+ * swap was planned keeps its newer value.
+ */
+export function swapWeighIns(
+  swaps: Swap[],
+  onProgress: (done: number) => void,
+): Command<Promise<Receipt>> {
+  return async (dispatch, getState, { clock }) => {
+    const account = selectAccountKey(getState());
+    const receipt: Receipt = { swapped: [], changedMeanwhile: 0 };
+    const editFor = (swap: Swap): Edit => ({
+      type: 'weighIn',
+      id: swap.date,
+      change(logged, stamp) {
+        const { date, from, to } = swap;
+        if (holds(logged, to)) return undefined;
+        if (!holds(logged, from)) {
+          receipt.changedMeanwhile += 1;
+          return undefined;
+        }
+        // Listed before it is saved, since a save that fails may still have written some months.
+        receipt.swapped.push(swap);
+        return to
+          ? {
+              date,
+              weightKg: to.weightKg,
+              note: to.note,
+              createdAt: logged?.createdAt ?? stamp,
+            }
+          : null;
+      },
+    });
+    let done = 0;
+    try {
+      for (const slice of inSlices(swaps, ENTRIES_PER_SAVE)) {
+        if (selectAccountKey(getState()) !== account)
+          throw new Error('You are signed out.');
+        await dispatch(editRecords(slice.map(editFor)));
+        done += slice.length;
+        onProgress(done);
+        await clock.breathe();
+      }
+      return receipt;
+    } catch (error) {
+      return { ...receipt, failure: messageOf(error) };
+    }
+  };
+}
+
+/** Hands the whole log as CSV to the share sheet, or to the browser's downloads. */
+export function exportWeighIns(): Command {
+  return async (dispatch, getState, { files }) => {
+    const log = [...(await dispatch(readLog())).values()];
+    log.sort(byText(({ date }) => date));
+    await files.share({
+      name: `weigh-ins-${getState().device.today}.csv`,
+      type: 'text/csv',
+      text: writeCsv(log, selectSettings(getState()).weightUnit),
+    });
+  };
+}

@@ -1,0 +1,142 @@
+import {
+  HOUR_MS,
+  instantOf,
+  localDate,
+  MINUTE_MS,
+} from '../../core/data/time/calendar';
+import { dayEdit, type DayChange } from '../../core/data/meals/dayEdits';
+import { isMealMarked, mealInstant, type Day } from '../../core/data/meals/days';
+import type { ExtraMeal } from '../../core/data/meals/mealForms';
+import { SNOOZE_MINUTES } from '../../core/data/reminders/notifications';
+import { toStamp } from '../../core/data/sync/stamps';
+import type { DayMeal } from '../../core/models/meals';
+import { editRecords } from '../records/commands';
+import { selectRoutine } from './selectors';
+import type { Command } from '../types';
+
+type MealAddress = { date: string; mealId: string };
+type Mark = Exclude<DayMeal['status'], 'missed'>;
+
+const OLDEST_EXTRA_MS = HOUR_MS;
+
+function changeDay(
+  date: string,
+  decide: (day: Day) => DayChange | undefined,
+): Command {
+  return (dispatch, getState, { clock }) => {
+    const routine = { ...selectRoutine(getState()), zone: clock.zone() };
+    return dispatch(editRecords([dayEdit(date, routine, decide)]));
+  };
+}
+
+function changeMeal(
+  { date, mealId }: MealAddress,
+  change: (meal: DayMeal) => Partial<DayMeal> | undefined,
+): Command {
+  return changeDay(date, ({ meals }) => {
+    const meal = meals.find(({ id }) => id === mealId);
+    if (!meal) throw new Error('That meal is no longer planned.');
+    const fields = change(meal);
+    return fields && { meal: { ...meal, snoozedUntil: undefined, ...fields } };
+  });
+}
+
+/** Marking a meal upcoming takes its mark away. */
+export function markMeal(address: MealAddress, status: Mark): Command {
+  return changeMeal(address, meal =>
+    meal.status === status ? undefined : { status },
+  );
+}
+
+export function moveMeal(address: MealAddress, time: string): Command {
+  return (dispatch, _, { clock }) =>
+    dispatch(
+      changeMeal(address, meal => {
+        const nearMs = Date.parse(meal.time);
+        const place = { date: address.date, nearMs, zone: clock.zone() };
+        const movedMs = mealInstant(time, place);
+        return movedMs === nearMs
+          ? undefined
+          : { time: toStamp(movedMs), edited: true };
+      }),
+    );
+}
+
+export function snoozeMeal(address: MealAddress): Command {
+  return (dispatch, _, { clock }) =>
+    dispatch(
+      changeMeal(address, meal => {
+        if (isMealMarked(meal))
+          throw new Error(`${meal.label} is already marked ${meal.status}.`);
+        const backMs = clock.now() + SNOOZE_MINUTES * MINUTE_MS;
+        return { snoozedUntil: toStamp(backMs) };
+      }),
+    );
+}
+
+export function addExtraMeal({ label, time, reminders }: ExtraMeal): Command {
+  return async (dispatch, _, { clock, newId }) => {
+    const [nearMs, zone] = [clock.now(), clock.zone()];
+    const date = localDate(nearMs, zone);
+    const atMs = mealInstant(time, { date, nearMs, zone });
+    if (atMs <= nearMs - OLDEST_EXTRA_MS)
+      throw new Error('time: Choose a time less than an hour ago, or later.');
+    await dispatch(
+      changeDay(date, () => ({
+        meal: {
+          id: newId(),
+          label,
+          time: toStamp(atMs),
+          source: 'extra',
+          templateId: null,
+          status: 'upcoming',
+          reminders,
+          edited: false,
+        },
+      })),
+    );
+  };
+}
+
+export function deleteExtraMeal({ date, mealId }: MealAddress): Command {
+  return changeDay(date, () => ({ deletedId: mealId }));
+}
+
+export function restoreExtraMeal(date: string, meal: DayMeal): Command {
+  return changeDay(date, () => ({ meal }));
+}
+
+/** Starts an hour-based day at this minute. A day that has started keeps its start. */
+export function startDay(date?: string): Command {
+  return (dispatch, _, { clock }) => {
+    const now = clock.now();
+    return dispatch(
+      changeDay(date ?? localDate(now, clock.zone()), day => {
+        if (day.schedule?.type !== 'hourly')
+          throw new Error('No hour-based schedule applies today.');
+        return day.startedAt
+          ? undefined
+          : { startedAt: toStamp(now - (now % MINUTE_MS)) };
+      }),
+    );
+  };
+}
+
+export function correctStart(date: string, time: string): Command {
+  return (dispatch, _, { clock }) =>
+    dispatch(
+      changeDay(date, ({ startedAt }) => {
+        const zone = clock.zone();
+        // A start that was made after midnight is corrected there.
+        const nearMs = Date.parse(startedAt ?? '');
+        const ranOver = startedAt && localDate(nearMs, zone) > date;
+        return {
+          startedAt: toStamp(
+            ranOver
+              ? mealInstant(time, { date, nearMs, zone })
+              : instantOf(date, time, zone),
+          ),
+        };
+      }),
+    );
+}

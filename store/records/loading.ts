@@ -1,0 +1,74 @@
+import { shiftDate } from '../../core/data/time/calendar';
+import { inSlices } from '../../core/data/lists';
+import {
+  isShardOf,
+  shardsBetween,
+  UNDATED_SHARDS,
+  type DatedType,
+  type Shards,
+} from '../../core/data/sync/shards';
+import { openLedger } from './storage';
+import { shardsWanted, weighInsProgressed } from './slice';
+import type { Command } from '../types';
+
+/** Shards read between two frames. */
+export const SHARDS_PER_SLICE = 6;
+
+export function loadShards(names: string[]): Command {
+  return async (dispatch, getState) => {
+    const { wanted, shards } = getState().records;
+    if (names.some(name => !(name in wanted))) dispatch(shardsWanted(names));
+    const missing = names.filter(name => !(name in shards));
+    if (missing.length > 0) await dispatch(openLedger()).read(missing);
+  };
+}
+
+/** What Today and the reminders need: no more of the history than the days around today. */
+export function loadCurrentDays(): Command {
+  return (dispatch, getState) => {
+    const { today } = getState().device;
+    return dispatch(
+      loadShards([
+        ...UNDATED_SHARDS,
+        ...shardsBetween('dayPlan', shiftDate(today, -2), shiftDate(today, 3)),
+        ...shardsBetween('drinkLog', shiftDate(today, -1), today),
+      ]),
+    );
+  };
+}
+
+/** The stored shards of one type, or of all, newest first. */
+export function listShards(type?: DatedType): Command<Promise<string[]>> {
+  return async dispatch =>
+    (await dispatch(openLedger()).shardNames())
+      .filter(name => !type || isShardOf(type, name))
+      .reverse();
+}
+
+/**
+ * Reads stored shards a few at a time, newest first, without freezing the screen. Only those that
+ * a screen wants stay in the store. Without a type it reads them all.
+ */
+export function scanShards(
+  type: DatedType | undefined,
+  visit: (shards: Shards) => void = () => undefined,
+): Command {
+  return async (dispatch, _, { clock }) => {
+    const ledger = dispatch(openLedger());
+    const names = await dispatch(listShards(type));
+    for (const slice of inSlices(names, SHARDS_PER_SLICE)) {
+      visit(await ledger.read(slice));
+      await clock.breathe();
+    }
+  };
+}
+
+export function loadWeighIns(): Command {
+  return async (dispatch, getState) => {
+    if (getState().records.weighIns === 'loaded') return;
+    dispatch(weighInsProgressed('loading'));
+    await dispatch(scanShards('weighIn'));
+    if (getState().records.weighIns === 'loading')
+      dispatch(weighInsProgressed('loaded'));
+  };
+}

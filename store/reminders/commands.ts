@@ -1,0 +1,146 @@
+import { Mutex } from 'async-mutex';
+import type { Reminders } from '../../clients/reminders';
+import { MISSED_AFTER_MS } from '../../core/data/meals/days';
+import { compareAlerts, SNOOZE_MINUTES } from '../../core/data/reminders/notifications';
+import { messageOf } from '../../core/models/errors';
+import type { AlertAnswer } from '../../core/models/reminders';
+import { ticked } from '../device/slice';
+import { loadCurrentDays } from '../records/loading';
+import { markMeal, snoozeMeal, startDay } from '../meals/commands';
+import {
+  alertDismissed,
+  outcomeChanged,
+  permissionAsked,
+  refilled,
+} from './slice';
+import { readTime } from '../device/saga';
+import { selectOutlook } from '../meals/selectors';
+import { selectAccountKey } from '../account/selectors';
+import { openSession } from '../account/session';
+import { syncRecords } from '../sync/round';
+import type { Command } from '../types';
+
+const locks = new WeakMap<Reminders, Mutex>();
+
+/** Changes to the pending list go one at a time, so that none lands after the cancel that follows it. */
+function inTurn(
+  reminders: Reminders,
+  work: () => Promise<void>,
+): Promise<void> {
+  const lock = locks.get(reminders) ?? new Mutex();
+  locks.set(reminders, lock);
+  return lock.runExclusive(work);
+}
+
+/**
+ * Makes the system's pending list match the plan. `afresh` also sets again what the system lists:
+ * Android keeps its list, but loses the alarms, when the app is force-stopped.
+ */
+export function refillReminders({ afresh = false } = {}): Command {
+  return (dispatch, getState, { clock, reminders }) =>
+    inTurn(reminders, async () => {
+      const owner = selectAccountKey(getState());
+      const isOpen = (): boolean =>
+        getState().session.open && selectAccountKey(getState()) === owner;
+      if (!isOpen()) return;
+      const report: Parameters<typeof refilled>[0] = {
+        caveat: reminders.caveat,
+      };
+      try {
+        report.permission = await reminders.permission();
+        await dispatch(loadCurrentDays());
+        const pending = await reminders.pending();
+        if (!isOpen()) return;
+        const { wanted, missing, surplusIds } = compareAlerts(
+          pending,
+          selectOutlook(getState()),
+          clock.now(),
+        );
+        report.inUse = wanted.length > 0;
+        await reminders.cancel(surplusIds);
+        await reminders.schedule(afresh ? wanted : missing);
+      } catch (error) {
+        report.problem = messageOf(error);
+      }
+      if (isOpen()) dispatch(refilled(report));
+    });
+}
+
+export function cancelReminders(): Command {
+  return (_, __, { reminders }) =>
+    inTurn(reminders, () => reminders.cancelAll());
+}
+
+export function allowReminders(): Command {
+  return async (dispatch, _, { reminders }) => {
+    dispatch(permissionAsked());
+    await reminders.askPermission();
+    await dispatch(refillReminders({ afresh: true }));
+  };
+}
+
+/** For a save. Android would ask again after a refusal, and Today's banner is the place for that. */
+export function allowRemindersOnce(): Command {
+  return async (dispatch, getState) => {
+    if (!getState().reminders.asked) await dispatch(allowReminders());
+  };
+}
+
+export function openReminderSettings(
+  page: Parameters<Reminders['openSettings']>[0],
+): Command {
+  return (_, __, { reminders }) => reminders.openSettings(page);
+}
+
+/** Resolves to what the person is told. */
+function carryOut({
+  alert: { about, at, title },
+  action,
+}: AlertAnswer): Command<Promise<string | undefined>> {
+  return async (dispatch, _, { clock }) => {
+    if (about.kind === 'start') {
+      // A prompt answered just after midnight starts its own day, and a forgotten one starts today.
+      const fresh = clock.now() - at < MISSED_AFTER_MS;
+      await dispatch(startDay(fresh ? about.date : undefined));
+      return 'Your day has started';
+    }
+    if (about.kind !== 'meal' || !action) return undefined;
+    if (action === 'snooze') {
+      await dispatch(snoozeMeal(about));
+      return `${title} snoozed for ${SNOOZE_MINUTES} minutes`;
+    }
+    const status = action === 'eaten' ? 'eaten' : 'skipped';
+    await dispatch(markMeal(about, status));
+    return `${title} marked ${status}`;
+  };
+}
+
+/** Acts on a reminder of the open account, and leaves the outcome for the screen to show. */
+export function answerAlert(answer: AlertAnswer): Command {
+  return async (dispatch, getState) => {
+    if (answer.alert.owner !== selectAccountKey(getState())) return;
+    try {
+      const message = await dispatch(carryOut(answer));
+      dispatch(alertDismissed(answer.alert.id));
+      if (message) dispatch(outcomeChanged({ message }));
+    } catch (error) {
+      dispatch(outcomeChanged({ message: messageOf(error), failed: true }));
+    }
+  };
+}
+
+/** The background task's work. The refill comes first, since the sync may use up the time given. */
+export function refillInBackground(): Command {
+  return async (dispatch, getState, { clock }) => {
+    // No timer has run while the app was suspended.
+    dispatch(ticked(readTime(clock)));
+    await dispatch(openSession());
+    if (!getState().session.open) return;
+    await dispatch(refillReminders());
+    try {
+      await dispatch(syncRecords());
+    } finally {
+      await dispatch(refillReminders());
+    }
+  };
+}

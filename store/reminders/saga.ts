@@ -1,0 +1,60 @@
+import type { Action } from '@reduxjs/toolkit';
+import { buffers } from 'redux-saga';
+import {
+  actionChannel,
+  flush,
+  fork,
+  put,
+  take,
+  takeEvery,
+} from 'typed-redux-saga';
+import { isShardOf } from '../../core/data/sync/shards';
+import { ticked } from '../device/slice';
+import { accountClosed, foregrounded } from '../events';
+import { shardsSeen } from '../records/slice';
+import { answerAlert, cancelReminders, refillReminders } from './commands';
+import { alertFell } from './slice';
+import type { Services } from '../services';
+import { sessionRead } from '../account/slice';
+import { attempt, follow, run } from '../sagaEffects';
+
+/** The minute's tick covers midnight, a change of zone and the moving window. */
+function bearsOnReminders(action: Action): boolean {
+  if (!shardsSeen.match(action))
+    return ticked.match(action) || foregrounded.match(action);
+  return Object.keys(action.payload).some(
+    name =>
+      name === 'schedule' || name === 'settings' || isShardOf('dayPlan', name),
+  );
+}
+
+export function* keepReminded({ reminders }: Services): Generator {
+  const causes = yield* actionChannel(
+    bearsOnReminders,
+    buffers.expanding<Action>(),
+  );
+  yield* fork(() => follow(reminders.onDue, alert => put(alertFell(alert))));
+  yield* fork(() =>
+    follow(reminders.onAnswer, answer => run(answerAlert(answer))),
+  );
+  try {
+    let afresh = true;
+    while (true) {
+      yield* run(refillReminders({ afresh }));
+      const since = [yield* take(causes), ...(yield* flush(causes))];
+      afresh = since.some(foregrounded.match);
+    }
+  } finally {
+    causes.close();
+  }
+}
+
+/** Also at a launch with nobody signed in, in case the app stopped halfway through signing out. */
+export function* silenceClosedAccounts(): Generator {
+  yield* takeEvery(
+    (action: Action) =>
+      accountClosed.match(action) ||
+      (sessionRead.match(action) && !action.payload.stored.account),
+    () => attempt(cancelReminders()),
+  );
+}

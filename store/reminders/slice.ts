@@ -1,0 +1,63 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ReminderCaveat } from '../../clients/reminders';
+import type { Alert, Permission } from '../../core/models/reminders';
+import { accountClosed } from '../events';
+
+/** How the last refill went. */
+type Report = {
+  permission?: Permission;
+  caveat?: ReminderCaveat;
+  /** Whether there is anything to remind of. */
+  inUse: boolean;
+  problem?: string;
+};
+
+/** What came of an action on a reminder. */
+type Outcome = { message: string; failed?: boolean };
+
+type RemindersState = Report & {
+  /** The alerts that the page is showing, oldest first. */
+  due: Alert[];
+  outcome?: Outcome;
+  /** Whether permission was asked for since the app opened. */
+  asked?: boolean;
+};
+
+const initialState: RemindersState = { inUse: false, due: [] };
+
+const remindersSlice = createSlice({
+  name: 'reminders',
+  initialState,
+  reducers: {
+    refilled(state, { payload }: PayloadAction<Partial<Report>>) {
+      Object.assign(state, { problem: undefined, ...payload });
+    },
+    permissionAsked(state) {
+      state.asked = true;
+    },
+    alertFell(state, { payload }: PayloadAction<Alert>) {
+      // A meal's next reminder takes the place of its last.
+      const about = JSON.stringify(payload.about);
+      const others = state.due.filter(
+        alert => JSON.stringify(alert.about) !== about,
+      );
+      state.due = [...others, payload];
+    },
+    alertDismissed(state, { payload }: PayloadAction<string>) {
+      state.due = state.due.filter(({ id }) => id !== payload);
+    },
+    outcomeChanged(state, { payload }: PayloadAction<Outcome | undefined>) {
+      state.outcome = payload;
+    },
+  },
+  extraReducers: builder => builder.addCase(accountClosed, () => initialState),
+});
+
+export const {
+  refilled,
+  permissionAsked,
+  alertFell,
+  alertDismissed,
+  outcomeChanged,
+} = remindersSlice.actions;
+export default remindersSlice.reducer;

@@ -1,0 +1,57 @@
+import { all, call, fork, put, race, take } from 'typed-redux-saga';
+import { SESSION_KEY } from '../storage/session';
+import {
+  accountClosed,
+  accountOpened,
+  foregrounded,
+  reconnected,
+} from './events';
+import { openLedger } from './records/storage';
+import type { Services } from './services';
+import { openSession } from './account/session';
+import { keepDaysLoaded, keepUserFresh } from './account/saga';
+import { attempt, follow, revive, run } from './sagaEffects';
+import clearCopiesOnLeaving from './account/fileCopies';
+import { keepReminded, silenceClosedAccounts } from './reminders/saga';
+import keepSynced from './sync/saga';
+import keepTime from './device/saga';
+import preloadWeighIns from './weighIns/saga';
+
+/** These run while an account is open, and are cancelled when it closes. */
+const ACCOUNT_SAGAS: ((services: Services) => Generator)[] = [
+  keepSynced,
+  keepUserFresh,
+  keepDaysLoaded,
+  keepReminded,
+  preloadWeighIns,
+];
+
+function* serveAccounts(services: Services): Generator {
+  while (true) {
+    yield* take(accountOpened);
+    yield* race([
+      take(accountClosed),
+      all(
+        ACCOUNT_SAGAS.map(saga =>
+          call(revive, services.clock, () => saga(services)),
+        ),
+      ),
+    ]);
+  }
+}
+
+function followOtherTab(keys: string[]): Generator {
+  if (keys.includes(SESSION_KEY)) return run(openSession());
+  return attempt(async dispatch => dispatch(openLedger()).reread(keys));
+}
+
+export default function* rootSaga(services: Services): Generator {
+  yield* fork(serveAccounts, services);
+  yield* fork(silenceClosedAccounts);
+  yield* fork(clearCopiesOnLeaving);
+  yield* fork(revive, services.clock, () => keepTime(services));
+  yield* fork(() => follow(services.onForeground, () => put(foregrounded())));
+  yield* fork(() => follow(services.onReconnect, () => put(reconnected())));
+  yield* fork(() => follow(services.keyValue.onForeignChange, followOtherTab));
+  yield* run(openSession());
+}

@@ -1,0 +1,38 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { isMarked, type Entry } from '../../core/models/entries';
+import type { RootState } from '../types';
+import { selectShards } from '../records/selectors';
+
+const markedIn = weakMapMemoize((entries: Entry[]) => entries.filter(isMarked));
+
+const selectMarked = createSelector([selectShards], shards =>
+  Object.values(shards).flatMap(entries => markedIn(entries)),
+);
+
+/** Refused by the server, and waiting for Retry or Discard. */
+export const selectFailed = createSelector([selectMarked], marked =>
+  marked.filter(entry => entry.unsent?.failure),
+);
+
+export const selectWaiting = createSelector([selectMarked], marked =>
+  marked.filter(entry => entry.unsent && !entry.unsent.failure),
+);
+
+/** Weigh-ins where this device's value lost: `lost` is that value, and `record` what stands. */
+export const selectLostWeighIns = createSelector([selectMarked], marked =>
+  marked.flatMap(entry =>
+    entry.type === 'weighIn' && entry.lost
+      ? [{ lost: entry.lost, record: entry.record }]
+      : [],
+  ),
+);
+
+export type CloudState = 'saved' | 'saving' | 'waiting' | 'failed' | 'offline';
+
+export function selectCloudState(state: RootState): CloudState {
+  const { trouble } = state.sync;
+  if (selectFailed(state).length > 0 || trouble?.kind === 'storage')
+    return 'failed';
+  if (selectWaiting(state).length > 0) return trouble ? 'waiting' : 'saving';
+  return trouble ? 'offline' : 'saved';
+}

@@ -1,0 +1,75 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import {
+  distinctServings,
+  newestFirst,
+  totalsByDate,
+} from '../../core/data/water/drinkLog';
+import { isShardOf } from '../../core/data/sync/shards';
+import { drinkLogSchema } from '../../core/models/drinks';
+import type { Entry } from '../../core/models/entries';
+import { accountClosed } from '../events';
+import { shardsSeen } from '../records/slice';
+import { liveIn } from '../records/selectors';
+
+export const RECENT_SERVINGS = 4;
+
+/** Recent servings come from this many of the newest shards, however long ago those were filled. */
+export const RECENT_SHARDS = 3;
+
+/** What stays in memory of a shard of drinks that no screen shows. */
+export const digestSchema = z.object({
+  totals: z.record(z.string(), z.number()),
+  recent: z.array(drinkLogSchema.pick({ iconId: true, volumeMl: true })),
+});
+
+export type Digest = z.infer<typeof digestSchema>;
+
+type WaterState = {
+  digests: Record<string, Digest>;
+  /** Once done, every stored shard has a digest. */
+  scan: 'due' | 'running' | 'done';
+  /** While it runs: this shard and all newer ones have a digest. */
+  reached?: string;
+  /** An earlier day on the Water tab. The choice lapses with the day on which it was made. */
+  picked?: { date: string; on: string };
+};
+
+export const drinksScanned = createAction<WaterState['scan']>('water/scanned');
+export const scanReached = createAction<string | undefined>(
+  'water/scanReached',
+);
+export const digestsRecalled = createAction<WaterState['digests']>(
+  'water/digestsRecalled',
+);
+export const dayPicked = createAction<WaterState['picked']>('water/dayPicked');
+
+const initialState: WaterState = { digests: {}, scan: 'due' };
+
+export function digestOf(entries: Entry[]): Digest {
+  const logs = liveIn(entries, 'drinkLog');
+  return {
+    totals: totalsByDate(logs),
+    recent: distinctServings(newestFirst(logs), RECENT_SERVINGS),
+  };
+}
+
+export default function water(
+  state: WaterState | undefined,
+  action: UnknownAction,
+): WaterState {
+  if (!state || accountClosed.match(action)) return initialState;
+  if (drinksScanned.match(action)) return { ...state, scan: action.payload };
+  if (scanReached.match(action)) return { ...state, reached: action.payload };
+  // Those in the state already follow every write, so they are at least as new.
+  if (digestsRecalled.match(action))
+    return { ...state, digests: { ...action.payload, ...state.digests } };
+  if (dayPicked.match(action)) return { ...state, picked: action.payload };
+  if (!shardsSeen.match(action)) return state;
+  const seen = Object.entries(action.payload)
+    .filter(([name]) => isShardOf('drinkLog', name))
+    .map(([name, entries]) => [name, digestOf(entries)] as const);
+  return seen.length > 0
+    ? { ...state, digests: { ...state.digests, ...Object.fromEntries(seen) } }
+    : state;
+}
