@@ -15,7 +15,7 @@ import Blocked from './Blocked';
 import RootNavigator from './RootNavigator';
 import EarlierAccountOffer from './sync/EarlierAccountOffer';
 import FirstSync from './sync/FirstSync';
-import ReminderHost from './today/ReminderHost';
+import ReminderHost from './reminders/ReminderHost';
 
 const SCREENS: Record<Phase, ReactNode> = {
   opening: <Spinner name="Opening" />,

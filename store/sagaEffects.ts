@@ -7,8 +7,8 @@ import {
   take,
   type SagaGenerator,
 } from 'typed-redux-saga';
-import type { Clock } from '../clients/clock';
-import type { Signal } from '../clients/signal';
+import type { Clock } from '../clients/clock/clock';
+import type { Signal } from '../clients/signals/signal';
 import type { Command } from './types';
 
 const REVIVE_MS = 10_000;

@@ -1,9 +1,9 @@
-import type { Fetch } from '../clients/api';
-import type { Billing } from '../clients/billing';
-import type { Clock } from '../clients/clock';
-import type { Files } from '../clients/files';
-import type { Reminders } from '../clients/reminders';
-import type { Signal } from '../clients/signal';
+import type { Fetch } from '../clients/api/request';
+import type { Billing } from '../clients/billing/billing';
+import type { Clock } from '../clients/clock/clock';
+import type { Files } from '../clients/files/files';
+import type { Reminders } from '../clients/reminders/reminders';
+import type { Signal } from '../clients/signals/signal';
 import type { Locale } from '../core/models/locale';
 import type { KeyValue } from '../storage/keyValue';
 import type { Vault } from '../storage/token';

@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import App from '../../App';
-import { TIMEOUT_MS } from '../../clients/api';
+import { TIMEOUT_MS } from '../../clients/api/request';
 import { selectPhase } from '../../store/account/selectors';
 import { saveWeighIn } from '../../store/weighIns/commands';
 import {

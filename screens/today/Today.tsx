@@ -10,8 +10,8 @@ import {
 import WaterToday from '../water/WaterToday';
 import AddMealSheet from './AddMealSheet';
 import DayCard from './DayCard';
-import ReminderBanner from './ReminderBanner';
-import ReminderCaveat from './ReminderCaveat';
+import ReminderBanner from '../reminders/ReminderBanner';
+import ReminderCaveat from '../reminders/ReminderCaveat';
 import TodayLead from './TodayLead';
 
 export default function Today(): ReactNode {

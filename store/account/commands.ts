@@ -1,4 +1,4 @@
-import { request } from '../../clients/api';
+import { request } from '../../clients/api/request';
 import type {
   ChangeEmail,
   ResetConfirm,

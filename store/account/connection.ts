@@ -1,4 +1,4 @@
-import { request, type CallInput } from '../../clients/api';
+import { request, type CallInput } from '../../clients/api/request';
 import { CALLS, type CallName, type CallReply } from '../../core/models/calls';
 import { ServerRefusal, ServerUnreachable } from '../../core/models/errors';
 import { readToken } from '../../storage/token';

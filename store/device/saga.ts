@@ -1,5 +1,5 @@
 import { call, put, race, select, take } from 'typed-redux-saga';
-import type { Clock } from '../../clients/clock';
+import type { Clock } from '../../clients/clock/clock';
 import { localDate, MINUTE_MS } from '../../core/data/time/calendar';
 import { sameContent } from '../../core/data/sync/merge';
 import { ticked, type DeviceState } from './slice';

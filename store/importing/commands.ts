@@ -1,4 +1,4 @@
-import type { PickedFile } from '../../clients/files';
+import type { PickedFile } from '../../clients/files/files';
 import type { Edit } from '../../core/data/sync/edits';
 import {
   compareEntries,

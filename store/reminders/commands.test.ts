@@ -1,4 +1,4 @@
-import createLocalClock from '../../clients/localClock';
+import createLocalClock from '../../clients/clock/localClock';
 import { HOUR_MS } from '../../core/data/time/calendar';
 import { EMAIL, PASSWORD, settle } from '../../tests/support/localDevice';
 import { mealPhone, putPlans, worldWith } from '../../tests/support/mealDevice';

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import type { Reminders } from '../../clients/reminders';
+import type { Reminders } from '../../clients/reminders/reminders';
 import { MISSED_AFTER_MS } from '../../core/data/meals/days';
 import { compareAlerts, SNOOZE_MINUTES } from '../../core/data/reminders/notifications';
 import { messageOf } from '../../core/models/errors';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ReminderCaveat } from '../../clients/reminders';
+import type { ReminderCaveat } from '../../clients/reminders/reminders';
 import type { Alert, Permission } from '../../core/models/reminders';
 import { accountClosed } from '../events';
 

@@ -1,4 +1,4 @@
-import type { Clock } from '../../clients/clock';
+import type { Clock } from '../../clients/clock/clock';
 import { byText, inSlices } from '../../core/data/lists';
 import { receive, resend } from '../../core/data/sync/reconcile';
 import { addressOf, shardOf } from '../../core/data/sync/shards';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { createLocalFiles } from '../../clients/localFiles';
-import createLocalBilling from '../../clients/localBilling';
-import createLocalClock from '../../clients/localClock';
-import createLocalReminders from '../../clients/localReminders';
-import { createSignal } from '../../clients/signal';
+import { createLocalFiles } from '../../clients/files/localFiles';
+import createLocalBilling from '../../clients/billing/localBilling';
+import createLocalClock from '../../clients/clock/localClock';
+import createLocalReminders from '../../clients/reminders/localReminders';
+import { createSignal } from '../../clients/signals/signal';
 import { withPlainFailures } from '../../storage/keyValue';
 import createLocalKeyValue from '../../storage/localKeyValue';
 import { vaultIn } from '../../storage/token';

@@ -1,4 +1,4 @@
-import createLocalClock from '../../clients/localClock';
+import createLocalClock from '../../clients/clock/localClock';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/data/time/calendar';
 import { dismissLostWeighIns, editSettings } from '../../store/records/commands';
 import { selectSettings } from '../../store/settings/selectors';

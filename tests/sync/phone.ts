@@ -1,4 +1,4 @@
-import createLocalClock from '../../clients/localClock';
+import createLocalClock from '../../clients/clock/localClock';
 import { withPlainFailures } from '../../storage/keyValue';
 import createLocalKeyValue from '../../storage/localKeyValue';
 import { vaultIn } from '../../storage/token';

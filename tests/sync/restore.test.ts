@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import createLocalClock from '../../clients/localClock';
+import createLocalClock from '../../clients/clock/localClock';
 import { DAY_MS, MINUTE_MS, shiftDate } from '../../core/data/time/calendar';
 import { backUp } from '../../server/backup/backup';
 import { restore } from '../../server/backup/restore';

@@ -1,9 +1,9 @@
-import { MINUTE_MS } from '../core/data/time/calendar';
-import type { Alert } from '../core/models/reminders';
-import deviceClock from './deviceClock';
+import { MINUTE_MS } from '../../core/data/time/calendar';
+import type { Alert } from '../../core/models/reminders';
+import deviceClock from '../clock/deviceClock';
 import createLocalReminders from './localReminders';
 import type { Reminders } from './reminders';
-import { createSignal } from './signal';
+import { createSignal } from '../signals/signal';
 
 /** A hidden tab's timers can run a minute late. */
 const CLAIM_MS = 2 * MINUTE_MS;

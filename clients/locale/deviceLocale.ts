@@ -1,5 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization';
-import type { Locale } from '../core/models/locale';
+import type { Locale } from '../../core/models/locale';
 
 type WeekAware = Intl.Locale & { getWeekInfo?: () => { firstDay: number } };
 

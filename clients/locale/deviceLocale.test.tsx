@@ -1,7 +1,7 @@
 // The library's own JavaScript runs here, over what its Kotlin and Swift sources answer.
 import native from 'expo-localization/build/ExpoLocalization';
-import { localTime } from '../core/data/time/calendar';
-import deviceClock from './deviceClock';
+import { localTime } from '../../core/data/time/calendar';
+import deviceClock from '../clock/deviceClock';
 import readDeviceLocale from './deviceLocale';
 
 jest.mock('expo-localization/build/ExpoLocalization', () => ({

@@ -1,5 +1,5 @@
-import type { Alert, AlertAnswer, Permission } from '../core/models/reminders';
-import type { Signal } from './signal';
+import type { Alert, AlertAnswer, Permission } from '../../core/models/reminders';
+import type { Signal } from '../signals/signal';
 
 /** What a person must be told about reminders on this kind of device. */
 export type ReminderCaveat = 'pageMustBeOpen' | 'mayBeLate';

@@ -1,5 +1,5 @@
-import { HOUR_MS, MINUTE_MS } from '../core/data/time/calendar';
-import createLocalClock from './localClock';
+import { HOUR_MS, MINUTE_MS } from '../../core/data/time/calendar';
+import createLocalClock from '../clock/localClock';
 import createLocalReminders from './localReminders';
 
 function setUp() {

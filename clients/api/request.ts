@@ -6,9 +6,9 @@ import {
   type CallBody,
   type CallName,
   type CallReply,
-} from '../core/models/calls';
-import { ServerRefusal, ServerUnreachable } from '../core/models/errors';
-import type { Clock } from './clock';
+} from '../../core/models/calls';
+import { ServerRefusal, ServerUnreachable } from '../../core/models/errors';
+import type { Clock } from '../clock/clock';
 
 export const TIMEOUT_MS = 15_000;
 

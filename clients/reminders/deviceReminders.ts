@@ -8,10 +8,10 @@ import {
   alertSchema,
   type Alert,
   type Permission,
-} from '../core/models/reminders';
-import type { ReminderSound } from '../core/models/settings';
+} from '../../core/models/reminders';
+import type { ReminderSound } from '../../core/models/settings';
 import type { Reminders } from './reminders';
-import { createSignal } from './signal';
+import { createSignal } from '../signals/signal';
 
 const CHIME = 'chime.wav';
 

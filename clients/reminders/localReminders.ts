@@ -2,11 +2,11 @@ import {
   LATEST_DELIVERY_MS,
   MAX_PENDING,
   WINDOW_MS,
-} from '../core/data/reminders/notifications';
-import type { Alert, AlertAnswer, Permission } from '../core/models/reminders';
-import type { Clock } from './clock';
+} from '../../core/data/reminders/notifications';
+import type { Alert, AlertAnswer, Permission } from '../../core/models/reminders';
+import type { Clock } from '../clock/clock';
 import type { Reminders } from './reminders';
-import { createSignal } from './signal';
+import { createSignal } from '../signals/signal';
 
 export type LocalReminders = Reminders & {
   /** `reply` is what the person says when asked. */

@@ -1,6 +1,6 @@
 // NetInfo's own JavaScript runs here, over the events that its iOS module sends.
 import { AppState, DeviceEventEmitter } from 'react-native';
-import { settle } from '../tests/support/localDevice';
+import { settle } from '../../tests/support/localDevice';
 import { onForeground, onReconnect } from './deviceSignals';
 
 jest.mock(

@@ -3,7 +3,7 @@
 import { startActivityAsync } from 'expo-intent-launcher';
 import native from 'expo-notifications/build/NotificationScheduler';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { settle } from '../tests/support/localDevice';
+import { settle } from '../../tests/support/localDevice';
 import deviceReminders from './deviceReminders';
 
 jest.mock('expo-intent-launcher', () => ({
@@ -11,7 +11,7 @@ jest.mock('expo-intent-launcher', () => ({
   startActivityAsync: jest.fn(),
 }));
 jest.mock('expo-constants', () => ({
-  expoConfig: jest.requireActual('../app.json').expo,
+  expoConfig: jest.requireActual('../../app.json').expo,
 }));
 jest.mock('expo-notifications/build/NotificationScheduler', () => ({
   addListener: () => undefined,
