@@ -6,7 +6,7 @@ import {
   foregrounded,
   reconnected,
 } from './events';
-import { openLedger } from './records/storage';
+import { openStorage } from './records/storage';
 import type { Services } from './services';
 import { openSession } from './account/session';
 import { keepDaysLoaded, keepUserFresh } from './account/saga';
@@ -42,7 +42,7 @@ function* serveAccounts(services: Services): Generator {
 
 function followOtherTab(keys: string[]): Generator {
   if (keys.includes(SESSION_KEY)) return run(openSession());
-  return attempt(async dispatch => dispatch(openLedger()).reread(keys));
+  return attempt(async dispatch => dispatch(openStorage()).reread(keys));
 }
 
 export default function* rootSaga(services: Services): Generator {

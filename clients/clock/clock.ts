@@ -5,5 +5,5 @@ export type Clock = {
   /** Runs `action` after a delay. Returns a function that cancels it. */
   after: (ms: number, action: () => void) => () => void;
   /** Lets the screen draw, between slices of long work. */
-  breathe: () => Promise<void>;
+  yieldToScreen: () => Promise<void>;
 };

@@ -9,7 +9,7 @@ const deviceClock: Clock = {
     const timer = setTimeout(action, ms);
     return () => clearTimeout(timer);
   },
-  breathe: () =>
+  yieldToScreen: () =>
     new Promise(resolve => {
       setTimeout(resolve, 0);
     }),

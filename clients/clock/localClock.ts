@@ -30,7 +30,7 @@ export default function createLocalClock(
       timers.add(timer);
       return () => timers.delete(timer);
     },
-    breathe: () => Promise.resolve(),
+    yieldToScreen: () => Promise.resolve(),
     async advance(ms, settle) {
       const end = elapsed + ms;
       for (

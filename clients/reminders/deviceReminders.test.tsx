@@ -94,7 +94,7 @@ function setUp(os, version = 34) {
 }
 
 describe.each(['ios', 'android'])('on %s', os => {
-  test('an alert gets a date trigger and its buttons, and reads back as it was', async () => {
+  test('a notification gets a date trigger and its buttons, and reads back as it was', async () => {
     setUp(os);
     await deviceReminders.schedule([LUNCH]);
     expect(native.scheduleNotificationAsync).toHaveBeenCalledWith(
@@ -149,8 +149,8 @@ describe.each(['ios', 'android'])('on %s', os => {
     emit(tapAt(2, 'expo.modules.notifications.actions.DEFAULT'));
     stop();
     expect(heard.mock.calls).toEqual([
-      [{ alert: LUNCH, action: 'snooze' }],
-      [{ alert: LUNCH, action: undefined }],
+      [{ notification: LUNCH, action: 'snooze' }],
+      [{ notification: LUNCH, action: undefined }],
     ]);
     expect(phone.lastResponse).toBeNull();
     expect(native.dismissNotificationAsync).toHaveBeenCalledWith(LUNCH.id);

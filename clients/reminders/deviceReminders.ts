@@ -5,8 +5,8 @@ import { Linking, Platform } from 'react-native';
 import {
   ACTION_LABELS,
   ACTIONS_OF,
-  alertSchema,
-  type Alert,
+  notificationSchema,
+  type AppNotification,
   type Permission,
 } from '../../core/models/reminders';
 import type { ReminderSound } from '../../core/models/settings';
@@ -59,7 +59,9 @@ async function openChannel(sound: ReminderSound): Promise<void> {
   });
 }
 
-async function declareActions(kind: Alert['about']['kind']): Promise<void> {
+async function declareActions(
+  kind: AppNotification['about']['kind'],
+): Promise<void> {
   if (ACTIONS_OF[kind].length === 0) return;
   await Notifications.setNotificationCategoryAsync(
     kind,
@@ -72,16 +74,16 @@ async function declareActions(kind: Alert['about']['kind']): Promise<void> {
   );
 }
 
-async function scheduleOne(alert: Alert): Promise<void> {
-  if (alert.at < Date.now() + SOONEST_MS) return;
-  const { id, at, title, body, sound, about } = alert;
+async function scheduleOne(notification: AppNotification): Promise<void> {
+  if (notification.at < Date.now() + SOONEST_MS) return;
+  const { id, at, title, body, sound, about } = notification;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: {
       title,
       body,
       sound: SOUNDS[sound].content,
-      data: alert,
+      data: notification,
       ...(ACTIONS_OF[about.kind].length > 0 && {
         categoryIdentifier: about.kind,
       }),
@@ -94,11 +96,11 @@ async function scheduleOne(alert: Alert): Promise<void> {
   });
 }
 
-// iOS hands a date trigger back as an interval, so the alert is read from the data.
-const alertIn = ({
+// iOS hands a date trigger back as an interval, so the notification is read from the data.
+const notificationIn = ({
   content,
-}: Notifications.NotificationRequest): Alert | undefined =>
-  alertSchema.safeParse(content.data).data;
+}: Notifications.NotificationRequest): AppNotification | undefined =>
+  notificationSchema.safeParse(content.data).data;
 
 async function permission(): Promise<Permission> {
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
@@ -110,12 +112,14 @@ async function permission(): Promise<Permission> {
 const heard = new Set<string>();
 
 const deviceReminders: Reminders = {
-  async schedule(alerts) {
-    for (const sound of new Set(alerts.map(alert => alert.sound)))
+  async schedule(notifications) {
+    for (const sound of new Set(
+      notifications.map(notification => notification.sound),
+    ))
       await openChannel(sound);
-    for (const kind of new Set(alerts.map(({ about }) => about.kind)))
+    for (const kind of new Set(notifications.map(({ about }) => about.kind)))
       await declareActions(kind);
-    const attempts = alerts.map(scheduleOne);
+    const attempts = notifications.map(scheduleOne);
     // A failure is told only once the others are in, so that nothing lands after a later cancel.
     await Promise.allSettled(attempts);
     await Promise.all(attempts);
@@ -131,7 +135,7 @@ const deviceReminders: Reminders = {
   },
   async pending() {
     const requests = await Notifications.getAllScheduledNotificationsAsync();
-    return requests.flatMap(request => alertIn(request) ?? []);
+    return requests.flatMap(request => notificationIn(request) ?? []);
   },
   permission,
   async askPermission() {
@@ -155,15 +159,18 @@ const deviceReminders: Reminders = {
       Notifications.clearLastNotificationResponse();
       // At a cold start the same tap can come both as the last response and as an event.
       const tap = `${request.identifier} ${date} ${actionIdentifier}`;
-      const alert = alertIn(request);
-      if (!alert || heard.has(tap)) return;
+      const notification = notificationIn(request);
+      if (!notification || heard.has(tap)) return;
       heard.add(tap);
       // Android leaves a notification showing after one of its buttons is pressed.
       Notifications.dismissNotificationAsync(request.identifier).catch(
         () => undefined,
       );
-      const actions = ACTIONS_OF[alert.about.kind];
-      listener({ alert, action: actions.find(id => id === actionIdentifier) });
+      const actions = ACTIONS_OF[notification.about.kind];
+      listener({
+        notification,
+        action: actions.find(id => id === actionIdentifier),
+      });
     };
     const subscription =
       Notifications.addNotificationResponseReceivedListener(hear);
@@ -171,7 +178,7 @@ const deviceReminders: Reminders = {
     if (launch) hear(launch);
     return () => subscription.remove();
   },
-  onDue: createSignal<Alert>().subscribe,
+  onDue: createSignal<AppNotification>().subscribe,
   get caveat() {
     return Platform.OS === 'android' && Platform.Version >= ANDROID_14
       ? 'mayBeLate'

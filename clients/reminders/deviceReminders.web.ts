@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../core/data/time/calendar';
-import type { Alert } from '../../core/models/reminders';
+import type { AppNotification } from '../../core/models/reminders';
 import deviceClock from '../clock/deviceClock';
 import createLocalReminders from './localReminders';
 import type { Reminders } from './reminders';
@@ -8,7 +8,7 @@ import { createSignal } from '../signals/signal';
 /** A hidden tab's timers can run a minute late. */
 const CLAIM_MS = 2 * MINUTE_MS;
 
-const due = createSignal<Alert>();
+const due = createSignal<AppNotification>();
 
 // Safari on iOS has no Notification outside an installed app.
 const browserPermission = (): NotificationPermission =>
@@ -20,8 +20,14 @@ const worker = async (): Promise<ServiceWorkerRegistration | undefined> =>
     ? navigator.serviceWorker.getRegistration()
     : undefined;
 
-/** Every open tab comes here, and the first to claim the alert shows it. */
-function notifyOnce({ id, at, title, body, sound }: Alert): Promise<unknown> {
+/** Every open tab comes here, and the first to claim the notification shows it. */
+function notifyOnce({
+  id,
+  at,
+  title,
+  body,
+  sound,
+}: AppNotification): Promise<unknown> {
   const tag = `${id}@${at}`;
   return navigator.locks.request(tag, { ifAvailable: true }, async claim => {
     if (!claim) return;
@@ -33,10 +39,10 @@ function notifyOnce({ id, at, title, body, sound }: Alert): Promise<unknown> {
   });
 }
 
-const timers = createLocalReminders(deviceClock, alert => {
-  due.emit(alert);
+const timers = createLocalReminders(deviceClock, notification => {
+  due.emit(notification);
   // The page shows the reminder whatever becomes of the notification.
-  notifyOnce(alert).catch(() => undefined);
+  notifyOnce(notification).catch(() => undefined);
 });
 
 const deviceReminders: Reminders = {

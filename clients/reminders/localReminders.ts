@@ -3,7 +3,11 @@ import {
   MAX_PENDING,
   WINDOW_MS,
 } from '../../core/data/reminders/notifications';
-import type { Alert, AlertAnswer, Permission } from '../../core/models/reminders';
+import type {
+  AppNotification,
+  NotificationAnswer,
+  Permission,
+} from '../../core/models/reminders';
 import type { Clock } from '../clock/clock';
 import type { Reminders } from './reminders';
 import { createSignal } from '../signals/signal';
@@ -12,28 +16,28 @@ export type LocalReminders = Reminders & {
   /** `reply` is what the person says when asked. */
   switches: { permission: Permission; reply: Permission };
   /** What has fired, oldest first. */
-  delivered: Alert[];
+  delivered: AppNotification[];
   settingsOpened: string[];
   /** Taps a notification. While the app is closed, the tap waits for it. */
-  answer: (answer: AlertAnswer) => void;
+  answer: (answer: NotificationAnswer) => void;
 };
 
 /** Keeps the pending list in memory, and fires it on the given clock. */
 export default function createLocalReminders(
   clock: Clock,
-  onFired?: (alert: Alert) => void,
+  onFired?: (notification: AppNotification) => void,
 ): LocalReminders {
-  const pending = new Map<string, Alert>();
-  const soonestFirst = (): Alert[] =>
+  const pending = new Map<string, AppNotification>();
+  const soonestFirst = (): AppNotification[] =>
     [...pending.values()].sort((a, b) => a.at - b.at);
   const switches: LocalReminders['switches'] = {
     permission: 'undetermined',
     reply: 'granted',
   };
-  const delivered: Alert[] = [];
+  const delivered: AppNotification[] = [];
   const settingsOpened: string[] = [];
-  const unheard: AlertAnswer[] = [];
-  let listener: ((answer: AlertAnswer) => void) | undefined;
+  const unheard: NotificationAnswer[] = [];
+  let listener: ((answer: NotificationAnswer) => void) | undefined;
   let stopTimer: (() => void) | undefined;
 
   // Timers stand still while a computer sleeps, so the clock decides what is due.
@@ -41,12 +45,12 @@ export default function createLocalReminders(
     const now = clock.now();
     soonestFirst()
       .filter(({ at }) => at <= now)
-      .forEach(alert => {
-        pending.delete(alert.id);
-        const tooLate = now - alert.at > LATEST_DELIVERY_MS;
+      .forEach(notification => {
+        pending.delete(notification.id);
+        const tooLate = now - notification.at > LATEST_DELIVERY_MS;
         if (tooLate || switches.permission === 'denied') return;
-        delivered.push(alert);
-        onFired?.(alert);
+        delivered.push(notification);
+        onFired?.(notification);
       });
     const [next] = soonestFirst();
     stopTimer?.();
@@ -57,11 +61,11 @@ export default function createLocalReminders(
     switches,
     delivered,
     settingsOpened,
-    async schedule(alerts) {
+    async schedule(notifications) {
       const now = clock.now();
-      alerts
+      notifications
         .filter(({ at }) => at > now && at <= now + WINDOW_MS)
-        .forEach(alert => pending.set(alert.id, alert));
+        .forEach(notification => pending.set(notification.id, notification));
       soonestFirst()
         .slice(MAX_PENDING)
         .forEach(({ id }) => pending.delete(id));
@@ -88,7 +92,7 @@ export default function createLocalReminders(
         listener = undefined;
       };
     },
-    onDue: createSignal<Alert>().subscribe,
+    onDue: createSignal<AppNotification>().subscribe,
     answer: answer => (listener ? listener(answer) : unheard.push(answer)),
   };
 }

@@ -1,23 +1,27 @@
-import type { Alert, AlertAnswer, Permission } from '../../core/models/reminders';
+import type {
+  AppNotification,
+  NotificationAnswer,
+  Permission,
+} from '../../core/models/reminders';
 import type { Signal } from '../signals/signal';
 
 /** What a person must be told about reminders on this kind of device. */
 export type ReminderCaveat = 'pageMustBeOpen' | 'mayBeLate';
 
 export type Reminders = {
-  /** An alert replaces a pending one of the same id. */
-  schedule: (alerts: Alert[]) => Promise<void>;
+  /** A notification replaces a pending one of the same id. */
+  schedule: (notifications: AppNotification[]) => Promise<void>;
   cancel: (ids: string[]) => Promise<void>;
   /** Also takes away those that are showing. */
   cancelAll: () => Promise<void>;
-  pending: () => Promise<Alert[]>;
+  pending: () => Promise<AppNotification[]>;
   permission: () => Promise<Permission>;
   /** Asks the person, if the system still allows that. */
   askPermission: () => Promise<void>;
   openSettings: (page: 'notifications' | 'alarms') => Promise<void>;
   /** Each tap on a notification, once, the one that launched the app included. */
-  onAnswer: Signal<AlertAnswer>;
-  /** Alerts that the app has to show itself. A phone shows its own. */
-  onDue: Signal<Alert>;
+  onAnswer: Signal<NotificationAnswer>;
+  /** Notifications that the app has to show itself. A phone shows its own. */
+  onDue: Signal<AppNotification>;
   caveat?: ReminderCaveat;
 };

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { DrawingProps } from './marks';
+import type { DrawingProps } from './shapes';
 import SkiaDrawing from './SkiaDrawing';
 
 /** On a phone Skia is part of the app. The web twin loads it on demand. */

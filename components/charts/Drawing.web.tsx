@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors, space, text } from '../../styles/theme';
 import Spinner from '../Spinner';
 import loadSkiaWeb, { NO_WEBGL } from './loadSkiaWeb';
-import type { DrawingProps } from './marks';
+import type { DrawingProps } from './shapes';
 
 const RETRY_MS = 5000;
 

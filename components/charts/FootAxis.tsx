@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { text } from '../../styles/theme';
-import type { Frame } from './marks';
+import type { Frame } from './shapes';
 
 export type FootLabel = { x: number; label: string };
 

@@ -1,8 +1,8 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { layout, space, text } from '../../styles/theme';
-import { BAR_COLORS, barMarks, type Bar } from './bars';
-import type { Frame } from './marks';
+import { BAR_COLORS, barShapes, type Bar } from './bars';
+import type { Frame } from './shapes';
 import Plot, { type Scene } from './Plot';
 import roundTicks from './ticks';
 
@@ -53,7 +53,7 @@ export default function GoalBars({
         x: ((index + 0.5) * frame.width) / bars.length,
       }));
       return {
-        marks: barMarks(bars, chosen, frame),
+        shapes: barShapes(bars, chosen, frame),
         footLabels: slots.flatMap(({ x, label }) =>
           label ? { x, label } : [],
         ),

@@ -3,10 +3,10 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors, space, text } from '../../styles/theme';
 import Drawing from './Drawing';
 import FootAxis, { type FootLabel } from './FootAxis';
-import type { Frame, Mark } from './marks';
+import type { Frame, Shape } from './shapes';
 
 export type Scene = {
-  marks: Mark[];
+  shapes: Shape[];
   footLabels: FootLabel[];
   /** Fills the plot's area over the drawing, for a cursor or tap targets. */
   overlay?: ReactNode;
@@ -32,14 +32,14 @@ const styles = StyleSheet.create({
   side: { ...text.small, position: 'absolute', right: 0 },
 });
 
-function gridOf(frame: Frame, ticks: Props['ticks']): Mark {
+function gridOf(frame: Frame, ticks: Props['ticks']): Shape {
   const runs = ticks.map(({ value }) =>
     [0, frame.width].map(x => ({ x, y: frame.y(value) })),
   );
   return { kind: 'line', runs, color: colors.line, width: 1, dash: [4, 4] };
 }
 
-/** The base of every chart: dashed grid lines and marks in Skia, and axis labels as text. */
+/** The base of every chart: dashed grid lines and shapes in Skia, and axis labels as text. */
 export default function Plot({
   ticks,
   sceneOf,
@@ -53,8 +53,8 @@ export default function Plot({
     const y = (value: number): number =>
       INSET + ((high - value) / (high - low)) * (height - 2 * INSET);
     const frame = { width, height, y, textHeight };
-    const { marks, ...rest } = sceneOf(frame);
-    return { ...rest, frame, marks: [gridOf(frame, ticks), ...marks] };
+    const { shapes, ...rest } = sceneOf(frame);
+    return { ...rest, frame, shapes: [gridOf(frame, ticks), ...shapes] };
   }, [width, height, textHeight, ticks, sceneOf]);
   const longest = Math.max(
     SIDE_DIGITS,
@@ -71,7 +71,7 @@ export default function Plot({
         >
           {laidOut && (
             <View style={StyleSheet.absoluteFill}>
-              <Drawing marks={laidOut.marks} width={width} height={height} />
+              <Drawing shapes={laidOut.shapes} width={width} height={height} />
             </View>
           )}
           {laidOut?.overlay}

@@ -6,7 +6,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { colors, radius } from '../../styles/theme';
-import type { Frame } from './marks';
+import type { Frame } from './shapes';
 import { EDGE } from './trendScene';
 
 /** A share of the time axis, and a value on the side axis. */

@@ -8,7 +8,7 @@ import {
   RoundedRect,
 } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
-import type { DrawingProps, Mark, Spot } from './marks';
+import type { DrawingProps, Shape, Spot } from './shapes';
 
 const CORNER = 6;
 
@@ -20,21 +20,21 @@ function traceUnder(run: Spot[], foot: number): string {
   return `${trace([...run, ...corners.map(({ x }) => ({ x, y: foot }))])}Z`;
 }
 
-function draw(mark: Mark, key: number, foot: number): ReactNode {
-  const { color, opacity } = mark;
-  if (mark.kind === 'box') {
-    const { at, width, height, radius } = mark;
+function draw(shape: Shape, key: number, foot: number): ReactNode {
+  const { color, opacity } = shape;
+  if (shape.kind === 'box') {
+    const { at, width, height, radius } = shape;
     const box = { ...at, width, height, color, opacity };
     return <RoundedRect key={key} r={radius} {...box} />;
   }
   const stroke = { style: 'stroke', strokeCap: 'round', opacity } as const;
-  if (mark.kind === 'dots') {
-    const dots = { points: mark.spots, strokeWidth: mark.size, color };
+  if (shape.kind === 'dots') {
+    const dots = { points: shape.spots, strokeWidth: shape.size, color };
     return <Points key={key} mode="points" {...stroke} {...dots} />;
   }
-  const runs = mark.runs.filter(run => run.length > 1);
+  const runs = shape.runs.filter(run => run.length > 1);
   if (runs.length === 0) return null;
-  if (mark.kind === 'wash') {
+  if (shape.kind === 'wash') {
     const path = runs.map(run => traceUnder(run, foot)).join('');
     return (
       <Path key={key} path={path} opacity={opacity}>
@@ -46,11 +46,11 @@ function draw(mark: Mark, key: number, foot: number): ReactNode {
       </Path>
     );
   }
-  const line = { path: runs.map(trace).join(''), strokeWidth: mark.width };
+  const line = { path: runs.map(trace).join(''), strokeWidth: shape.width };
   return (
     <Path key={key} color={color} strokeJoin="round" {...stroke} {...line}>
-      {mark.dash ? (
-        <DashPathEffect intervals={mark.dash} />
+      {shape.dash ? (
+        <DashPathEffect intervals={shape.dash} />
       ) : (
         <CornerPathEffect r={CORNER} />
       )}
@@ -60,13 +60,13 @@ function draw(mark: Mark, key: number, foot: number): ReactNode {
 
 /** Import `Drawing` instead: in a browser this module must not load before Skia has. */
 export default function SkiaDrawing({
-  marks,
+  shapes,
   width,
   height,
 }: DrawingProps): ReactNode {
   return (
     <Canvas colorSpace="srgb" style={{ width, height }}>
-      {marks.map((mark, at) => draw(mark, at, height))}
+      {shapes.map((shape, at) => draw(shape, at, height))}
     </Canvas>
   );
 }

@@ -11,7 +11,7 @@ import { counted, type Formats } from '../../utils/formats';
 import { hapticTick } from '../../utils/haptics';
 import Legend from './Legend';
 import LiveText, { type ShowText } from './LiveText';
-import type { Frame } from './marks';
+import type { Frame } from './shapes';
 import Plot from './Plot';
 import Scrubber, { type Cursor } from './Scrubber';
 import Stepping from './Stepping';
@@ -19,7 +19,7 @@ import {
   dateLabels,
   INK,
   shareOf,
-  trendMarks,
+  trendShapes,
   weightAxis,
   type WeightAxis,
 } from './trendScene';
@@ -130,7 +130,7 @@ export default function TrendChart({
   );
   const sceneOf = useCallback(
     (frame: Frame) => ({
-      marks: trendMarks(stretch, axis, frame),
+      shapes: trendShapes(stretch, axis, frame),
       footLabels: dateLabels(stretch, frame, formats, monthName),
       overlay: <Scrubber {...{ frame, cursor, onMove, onLift }} />,
     }),

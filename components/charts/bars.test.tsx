@@ -1,9 +1,9 @@
-import { BAR_COLORS, barMarks } from './bars';
+import { BAR_COLORS, barShapes } from './bars';
 
 const FRAME = { width: 90, height: 100, y: value => 100 - value / 30 };
 
 test('bars stand on the foot to scale, an empty day has none, and the goal line steps', () => {
-  const [band, first, last, goal] = barMarks(
+  const [band, first, last, goal] = barShapes(
     [
       { value: 1500, goal: 1500, met: true },
       { value: 0, goal: 1500, met: false },

@@ -1,5 +1,5 @@
 import { colors } from '../../styles/theme';
-import type { Frame, Mark } from './marks';
+import type { Frame, Shape } from './shapes';
 
 export type Bar = {
   value: number;
@@ -21,11 +21,11 @@ const WIDEST = 28;
 const LOWEST = 3;
 
 /** Bars in equal slots, a band behind the chosen one, and the goal as a line that steps where it changed. */
-export function barMarks(bars: Bar[], chosen: number, frame: Frame): Mark[] {
+export function barShapes(bars: Bar[], chosen: number, frame: Frame): Shape[] {
   const slot = frame.width / bars.length;
   const width = Math.min(slot * 0.68, WIDEST);
   const foot = frame.y(0);
-  const band: Mark = {
+  const band: Shape = {
     kind: 'box',
     at: { x: chosen * slot, y: 0 },
     width: slot,
@@ -34,7 +34,7 @@ export function barMarks(bars: Bar[], chosen: number, frame: Frame): Mark[] {
     color: colors.fill.blue,
     opacity: 0.1,
   };
-  const boxes = bars.flatMap(({ value, met }, index): Mark[] => {
+  const boxes = bars.flatMap(({ value, met }, index): Shape[] => {
     if (value <= 0) return [];
     const height = Math.max(foot - frame.y(value), LOWEST);
     const at = { x: (index + 0.5) * slot - width / 2, y: foot - height };

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { DrawingProps } from './marks';
+import type { DrawingProps } from './shapes';
 
 const WASM = '/canvaskit.wasm';
 

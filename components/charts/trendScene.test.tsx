@@ -3,7 +3,7 @@ import { LOCALE } from '../../tests/support/localDevice';
 import { dailyLog, weighIn } from '../../tests/support/weighInLog';
 import createFormats from '../../utils/formats';
 import roundTicks from './ticks';
-import { dateLabels, trendMarks, weightAxis } from './trendScene';
+import { dateLabels, trendShapes, weightAxis } from './trendScene';
 
 const TODAY = '2026-03-10';
 const WIDTH = 312;
@@ -14,15 +14,15 @@ function chart(log, period, { weightUnit = 'kg', goal } = {}) {
   const stretch = stretchOf(seriesOf(log).points, period, TODAY);
   const axis = weightAxis(stretch, formats, goal);
   const frame = { width: WIDTH, height: 200, y: kg => kg };
-  const marks = trendMarks(stretch, axis, frame);
+  const shapes = trendShapes(stretch, axis, frame);
   const monthName = formats.dateAs({ month: 'short' });
   return {
     axis,
     side: axis.ticks.map(({ label }) => label),
     foot: dateLabels(stretch, frame, formats, monthName).map(at => at.label),
-    dots: marks.find(({ kind }) => kind === 'dots').spots,
-    trend: marks.at(-1).runs,
-    dashed: marks.find(({ dash }) => dash)?.runs[0],
+    dots: shapes.find(({ kind }) => kind === 'dots').spots,
+    trend: shapes.at(-1).runs,
+    dashed: shapes.find(({ dash }) => dash)?.runs[0],
   };
 }
 

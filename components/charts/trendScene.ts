@@ -10,7 +10,7 @@ import { colors } from '../../styles/theme';
 import type { Formats } from '../../utils/formats';
 import dateTicks from './dateTicks';
 import type { FootLabel } from './FootAxis';
-import { levelMark, type Frame, type Mark, type Spot } from './marks';
+import { levelLine, type Frame, type Shape, type Spot } from './shapes';
 import roundTicks from './ticks';
 
 type TrendPoint = Pick<ChartPoint, 'day' | 'trendKg'>;
@@ -96,11 +96,11 @@ function splitAtGaps(points: TrendPoint[]): TrendPoint[][] {
   return runs;
 }
 
-export function trendMarks(
+export function trendShapes(
   stretch: Stretch,
   { goal }: WeightAxis,
   frame: Frame,
-): Mark[] {
+): Shape[] {
   const dayPx = (frame.width - 2 * EDGE) / (stretch.to - stretch.from);
   const spot = (day: number, kg: number): Spot => ({
     x: xOf(stretch, frame, day),
@@ -127,7 +127,7 @@ export function trendMarks(
       color: colors.fill.blue,
       opacity: 0.16,
     },
-    ...(goal?.lies === 'within' ? [levelMark(frame, goal.kg, INK.goal)] : []),
+    ...(goal?.lies === 'within' ? [levelLine(frame, goal.kg, INK.goal)] : []),
     { kind: 'line', runs: gaps, color: INK.trend, width: 1.5, opacity: 0.3 },
     { kind: 'dots', spots, size, color: INK.reading },
     { kind: 'line', runs, color: INK.trend, width: size > 3 ? 2.5 : 2 },

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { nextReminderRow, type ReminderRow } from '../../core/data/meals/mealForms';
+import {
+  nextReminderRow,
+  type ReminderRow,
+} from '../../core/data/meals/mealForms';
 import LIMITS from '../../core/models/limits';
 import { colors, layout, space } from '../../styles/theme';
 import Button from '../Button';

@@ -16,7 +16,7 @@ type Unsent = {
   failure?: string;
 };
 
-/** A record as a device keeps it. Its unsent mark is part of it, so one write saves both. */
+/** A record as a device keeps it. Its unsent flag is part of it, so one write saves both. */
 export type RecordEntry = {
   type: RecordType;
   record: AnyRecord;
@@ -37,7 +37,7 @@ const feedbackEntrySchema = z.object({
 export type FeedbackEntry = z.infer<typeof feedbackEntrySchema>;
 export type Entry = RecordEntry | FeedbackEntry;
 
-const marksSchema = z.object({
+const flagsSchema = z.object({
   type: recordTypeSchema,
   record: z.unknown(),
   unsent: z
@@ -48,7 +48,7 @@ const marksSchema = z.object({
 });
 
 export function isEntry(stored: unknown): stored is Entry {
-  const { data } = marksSchema.safeParse(stored);
+  const { data } = flagsSchema.safeParse(stored);
   if (!data) return feedbackEntrySchema.safeParse(stored).success;
   const base = data.unsent?.base;
   return (base ? [data.record, base] : [data.record]).every(
@@ -57,6 +57,6 @@ export function isEntry(stored: unknown): stored is Entry {
 }
 
 /** Whether an entry waits for the server or for the person. */
-export function isMarked(entry: Entry): boolean {
+export function isFlagged(entry: Entry): boolean {
   return Boolean(entry.unsent ?? ('lost' in entry && entry.lost));
 }

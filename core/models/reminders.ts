@@ -3,7 +3,7 @@ import { dateSchema, idSchema } from './fields';
 import { REMINDER_SOUNDS } from './settings';
 
 /** One notification. The system hands it back, so it carries all that an action on it needs. */
-export const alertSchema = z.object({
+export const notificationSchema = z.object({
   id: z.string(),
   /** When it fires, in milliseconds. */
   at: z.number(),
@@ -19,7 +19,7 @@ export const alertSchema = z.object({
   ]),
 });
 
-export type Alert = z.infer<typeof alertSchema>;
+export type AppNotification = z.infer<typeof notificationSchema>;
 
 export const ACTION_LABELS = {
   eaten: 'Eaten',
@@ -28,16 +28,22 @@ export const ACTION_LABELS = {
   start: 'Start my day',
 } as const;
 
-export type AlertAction = keyof typeof ACTION_LABELS;
+export type NotificationAction = keyof typeof ACTION_LABELS;
 
-export const ACTIONS_OF: Record<Alert['about']['kind'], AlertAction[]> = {
+export const ACTIONS_OF: Record<
+  AppNotification['about']['kind'],
+  NotificationAction[]
+> = {
   meal: ['eaten', 'skip', 'snooze'],
   start: ['start'],
   refill: [],
 };
 
 /** Without an action, the notification itself was tapped. */
-export type AlertAnswer = { alert: Alert; action?: AlertAction };
+export type NotificationAnswer = {
+  notification: AppNotification;
+  action?: NotificationAction;
+};
 
 /** `undetermined` means that the system will still ask. */
 export type Permission = 'granted' | 'denied' | 'undetermined';

@@ -3,7 +3,10 @@ import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { showFailure } from '../../components/toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { allowReminders, openReminderSettings } from '../../store/reminders/commands';
+import {
+  allowReminders,
+  openReminderSettings,
+} from '../../store/reminders/commands';
 
 /** Says why reminders will not arrive on a phone. */
 export default function ReminderBanner(): ReactNode {

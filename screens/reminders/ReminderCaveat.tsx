@@ -3,7 +3,10 @@ import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { showFailure } from '../../components/toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { allowReminders, openReminderSettings } from '../../store/reminders/commands';
+import {
+  allowReminders,
+  openReminderSettings,
+} from '../../store/reminders/commands';
 
 const IN_PAGE = 'In a browser, reminders show only while this page is open.';
 const BLOCKED =

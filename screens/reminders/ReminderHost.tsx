@@ -7,9 +7,12 @@ import { showFailure, showToast } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import { ACTION_LABELS, ACTIONS_OF } from '../../core/models/reminders';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { answerAlert } from '../../store/reminders/commands';
-import { alertDismissed, outcomeChanged } from '../../store/reminders/slice';
-import { selectDueAlert } from '../../store/meals/selectors';
+import { answerNotification } from '../../store/reminders/commands';
+import {
+  notificationDismissed,
+  outcomeChanged,
+} from '../../store/reminders/slice';
+import { selectDueNotification } from '../../store/meals/selectors';
 import { colors, layout, space, text } from '../../styles/theme';
 
 const styles = StyleSheet.create({
@@ -28,7 +31,7 @@ const styles = StyleSheet.create({
 export default function ReminderHost(): ReactNode {
   const dispatch = useAppDispatch();
   const formats = useFormats();
-  const alert = useAppSelector(selectDueAlert);
+  const notification = useAppSelector(selectDueNotification);
   const outcome = useAppSelector(({ reminders }) => reminders.outcome);
 
   useEffect(() => {
@@ -38,32 +41,34 @@ export default function ReminderHost(): ReactNode {
     dispatch(outcomeChanged(undefined));
   }, [dispatch, outcome]);
 
-  if (!alert) return null;
+  if (!notification) return null;
   return (
     <View style={styles.margin}>
       <View role="alert" aria-label="Reminder" style={styles.card}>
         <View style={layout.row}>
           <GlyphCircle name="bell-ring-outline" />
           <View style={layout.fill}>
-            <Text style={text.strong}>{alert.title}</Text>
+            <Text style={text.strong}>{notification.title}</Text>
             <Text style={text.muted}>
-              {`${formats.timeAt(alert.at)} · ${alert.body}`}
+              {`${formats.timeAt(notification.at)} · ${notification.body}`}
             </Text>
           </View>
           <GlyphButton
             name="Dismiss reminder"
             glyph="close"
             color={colors.text.secondary}
-            onPress={() => dispatch(alertDismissed(alert.id))}
+            onPress={() => dispatch(notificationDismissed(notification.id))}
           />
         </View>
         <View style={styles.actions}>
-          {ACTIONS_OF[alert.about.kind].map(action => (
+          {ACTIONS_OF[notification.about.kind].map(action => (
             <Button
               key={action}
               kind="link"
               label={ACTION_LABELS[action]}
-              onPress={() => dispatch(answerAlert({ alert, action }))}
+              onPress={() =>
+                dispatch(answerNotification({ notification, action }))
+              }
             />
           ))}
         </View>

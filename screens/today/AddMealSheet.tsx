@@ -7,7 +7,10 @@ import TimeField from '../../components/meals/TimeField';
 import { showFailure } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import { localTime, MINUTE_MS } from '../../core/data/time/calendar';
-import { extraMealSchema, nextReminderRow } from '../../core/data/meals/mealForms';
+import {
+  extraMealSchema,
+  nextReminderRow,
+} from '../../core/data/meals/mealForms';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { addExtraMeal } from '../../store/meals/commands';
 import { allowRemindersOnce } from '../../store/reminders/commands';

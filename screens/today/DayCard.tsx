@@ -7,7 +7,7 @@ import Tag from '../../components/Tag';
 import { showFailure, showToast } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import { localDate } from '../../core/data/time/calendar';
-import { spanOf, statusOf, type Day } from '../../core/data/meals/days';
+import { formatDuration, statusOf, type Day } from '../../core/data/meals/days';
 import type { DayMeal } from '../../core/models/meals';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -63,7 +63,7 @@ export default function DayCard({ day, title, action }: Props): ReactNode {
           title={label}
           glyph="timer-sand"
           color={colors.fill.grey}
-          figure={offsetMin ? `+${spanOf(offsetMin)}` : undefined}
+          figure={offsetMin ? `+${formatDuration(offsetMin)}` : undefined}
         >
           <Tag label="waiting to start" />
         </ListRow>

@@ -5,7 +5,11 @@ import LeadCard from '../../components/LeadCard';
 import { showFailure, showToast } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import { MINUTE_MS } from '../../core/data/time/calendar';
-import { nextMealOf, spanOf, type Day } from '../../core/data/meals/days';
+import {
+  nextMealOf,
+  formatDuration,
+  type Day,
+} from '../../core/data/meals/days';
 import { ACTION_LABELS } from '../../core/models/reminders';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { markMeal, startDay } from '../../store/meals/commands';
@@ -18,7 +22,9 @@ type Props = { day: Day; otherDays: Day[] };
 function distanceTo(time: string, nowMs: number): string {
   const minutes = Math.ceil((Date.parse(time) - nowMs) / MINUTE_MS);
   if (minutes === 0) return 'now';
-  return minutes > 0 ? `in ${spanOf(minutes)}` : `${spanOf(-minutes)} ago`;
+  return minutes > 0
+    ? `in ${formatDuration(minutes)}`
+    : `${formatDuration(-minutes)} ago`;
 }
 
 /** The one thing to do next. */

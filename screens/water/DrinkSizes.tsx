@@ -20,7 +20,11 @@ import type { DrinkSize } from '../../core/models/drinks';
 import LIMITS from '../../core/models/limits';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSizeSources } from '../../store/water/selectors';
-import { deleteSize, restoreDefaultSizes, saveSize } from '../../store/water/commands';
+import {
+  deleteSize,
+  restoreDefaultSizes,
+  saveSize,
+} from '../../store/water/commands';
 import { colors, text } from '../../styles/theme';
 import type { ScreenProps } from '../routes';
 import SizeFormSheet from './SizeFormSheet';

@@ -5,7 +5,10 @@ import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import useFormats from '../../context/useFormats';
 import type { Series } from '../../core/data/weighIns/weightChart';
-import { goalProgress, type Outlook } from '../../core/data/weighIns/weightGoal';
+import {
+  goalProgress,
+  type Forecast,
+} from '../../core/data/weighIns/weightGoal';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { selectSettings } from '../../store/settings/selectors';
@@ -14,7 +17,7 @@ import GoalForm from './GoalForm';
 
 type Props = { series: Series };
 
-const UNDATED: Record<Exclude<Outlook['kind'], 'dated'>, string> = {
+const UNDATED: Record<Exclude<Forecast['kind'], 'dated'>, string> = {
   reached: 'Keep it as a line to stay near, or set a new one.',
   early: 'An estimated date shows after a week of weigh-ins.',
   stale: 'An estimated date shows after your next weigh-ins.',
@@ -49,7 +52,7 @@ export default function GoalCard({ series }: Props): ReactNode {
 
   const renderProgress = (kg: number): ReactNode => {
     const startKg = goalStartKg ?? first.weightKg;
-    const { aim, remainingKg, share, outlook } = goalProgress({
+    const { aim, remainingKg, share, forecast } = goalProgress({
       goalKg: kg,
       startKg,
       latest,
@@ -73,7 +76,7 @@ export default function GoalCard({ series }: Props): ReactNode {
       >
         <View style={styles.body}>
           <Text style={text.heading}>
-            {outlook.kind === 'reached'
+            {forecast.kind === 'reached'
               ? 'You reached your goal'
               : `${formats.weight(remainingKg)} to ${aim}`}
           </Text>
@@ -93,9 +96,9 @@ export default function GoalCard({ series }: Props): ReactNode {
             <Text style={text.muted}>To {formats.weight(kg)}</Text>
           </View>
           <Text style={text.body}>
-            {outlook.kind === 'dated'
-              ? `At this pace, around ${formats.longDate(outlook.date)}.`
-              : UNDATED[outlook.kind]}
+            {forecast.kind === 'dated'
+              ? `At this pace, around ${formats.longDate(forecast.date)}.`
+              : UNDATED[forecast.kind]}
           </Text>
         </View>
       </Card>

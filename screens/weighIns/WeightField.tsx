@@ -6,7 +6,10 @@ import TextField, {
   type TextFieldProps,
 } from '../../components/forms/TextField';
 import GlyphButton from '../../components/GlyphButton';
-import { stepWeight, type Spelling } from '../../core/data/weighIns/weighInForm';
+import {
+  stepWeight,
+  type Spelling,
+} from '../../core/data/weighIns/weighInForm';
 import { colors, radius, space, text } from '../../styles/theme';
 import { hapticTick } from '../../utils/haptics';
 

@@ -21,7 +21,7 @@ export type Outcome = Standing | Fault;
 
 type Stored = { bytes: number; body: string | null };
 /** What one transaction knows, by `nameOf` a record's key. */
-type Ledger = {
+type TransactionRecords = {
   stored: Map<string, Stored>;
   added: Map<string, RecordRow>;
   replaced: Map<string, RecordRow>;
@@ -58,10 +58,10 @@ function fits(user: Usage, addedRecords: number, addedBytes: number): boolean {
   );
 }
 
-/** Settles a job's writes in order, and notes what they change in `ledger` and `owner`. */
+/** Settles a job's writes in order, and notes what they change in `records` and `owner`. */
 async function settleJob(
   trx: Db,
-  { stored, added, replaced }: Ledger,
+  { stored, added, replaced }: TransactionRecords,
   owner: Usage,
   writes: Envelope[],
   now: number,
@@ -128,7 +128,7 @@ export function createWriter(
         writes.map(({ type, record }): RecordKey => [userId, type, record.id]),
       ),
     );
-    const ledger: Ledger = {
+    const records: TransactionRecords = {
       stored: new Map(
         found.map(row => [nameOf(row.userId, row.type, row.id), row]),
       ),
@@ -141,13 +141,13 @@ export function createWriter(
       const user = usersById.get(userId);
       results.push(
         user
-          ? await settleJob(trx, ledger, user, writes, now())
+          ? await settleJob(trx, records, user, writes, now())
           : await refusalForMissing(trx, userId),
       );
     }
-    if (ledger.added.size + ledger.replaced.size > 0) {
-      await queries.addRecords(trx, [...ledger.added.values()]);
-      await queries.replaceRecords(trx, [...ledger.replaced.values()]);
+    if (records.added.size + records.replaced.size > 0) {
+      await queries.addRecords(trx, [...records.added.values()]);
+      await queries.replaceRecords(trx, [...records.replaced.values()]);
       await queries.saveUsage(trx, users);
     }
     return results;

@@ -6,7 +6,7 @@ import type {
   SignUp,
 } from '../../core/models/account';
 import { keyOf } from '../../storage/session';
-import Shelf from '../../storage/shelf';
+import AccountStorage from '../../storage/accountStorage';
 import { selectServer, selectUser } from './selectors';
 import { callServer } from './connection';
 import {
@@ -81,7 +81,7 @@ export function forgetDormantAccounts(): Command {
     dispatch(
       changeSession(async session => {
         for (const owner of session.dormant)
-          await new Shelf(keyValue, keyOf(owner)).wipe();
+          await new AccountStorage(keyValue, keyOf(owner)).wipe();
         return { ...session, dormant: [], ended: undefined };
       }),
     );

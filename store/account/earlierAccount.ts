@@ -4,9 +4,9 @@ import { addressOf } from '../../core/data/sync/shards';
 import { mergeRecords } from '../../core/data/sync/merge';
 import type { Entry } from '../../core/models/entries';
 import { keyOf, readSession, type Owner } from '../../storage/session';
-import Shelf from '../../storage/shelf';
+import AccountStorage from '../../storage/accountStorage';
 import { syncRequested } from '../events';
-import { openLedger } from '../records/storage';
+import { openStorage } from '../records/storage';
 import { changeSession } from './session';
 import type { Command } from '../types';
 
@@ -26,7 +26,7 @@ export function findEarlierAccount(): Command<Promise<Owner | undefined>> {
           server === account?.server && email === account.user.email,
       );
       for (const owner of namesakes) {
-        const { generation } = await new Shelf(
+        const { generation } = await new AccountStorage(
           keyValue,
           keyOf(owner),
         ).progress();
@@ -44,7 +44,7 @@ export function forgetEarlierAccount(owner: Owner): Command {
           other => keyOf(other) !== keyOf(owner),
         );
         if (dormant.length < session.dormant.length)
-          await new Shelf(keyValue, keyOf(owner)).wipe();
+          await new AccountStorage(keyValue, keyOf(owner)).wipe();
         return { ...session, dormant };
       }),
     );
@@ -61,12 +61,15 @@ function adopt(entry: Entry | undefined, earlier: Entry): Entry {
 /** Queues the earlier account's entries for this one. The old copy goes only once all are saved. */
 export function uploadEarlierAccount(owner: Owner): Command {
   return async (dispatch, _, { keyValue }) => {
-    const ledger = dispatch(openLedger());
-    const shelf = new Shelf(keyValue, keyOf(owner));
-    for (const name of await keyValue.exclusive(() => shelf.shardNames())) {
+    const storage = dispatch(openStorage());
+    const accountStorage = new AccountStorage(keyValue, keyOf(owner));
+    for (const name of await keyValue.exclusive(() =>
+      accountStorage.shardNames(),
+    )) {
       const entries =
-        (await keyValue.exclusive(() => shelf.read([name])))[name] ?? [];
-      await ledger.update(
+        (await keyValue.exclusive(() => accountStorage.read([name])))[name] ??
+        [];
+      await storage.update(
         entries.map(earlier => ({
           address: addressOf(earlier),
           apply: (entry?: Entry) => adopt(entry, earlier),

@@ -5,7 +5,7 @@ import { isLive } from '../../core/models/fields';
 import type { Feedback } from '../../core/models/feedback';
 import { RECORD_TYPES } from '../../core/models/records';
 import { preferencesSchema } from '../../core/models/settings';
-import { openLedger } from '../records/storage';
+import { openStorage } from '../records/storage';
 import { scanShards } from '../records/loading';
 import { selectAccountKey, selectUser } from './selectors';
 import { selectSettings } from '../settings/selectors';
@@ -28,8 +28,8 @@ export default function exportAccount(): Command<Promise<boolean>> {
   return async (dispatch, getState, { clock, files, appVersion }) => {
     const accountKey = selectAccountKey(getState());
     const call = dispatch(connect());
-    const ledger = dispatch(openLedger());
-    const pulled = await pull({ ledger, call, clock }, NO_LISTENER).then(
+    const storage = dispatch(openStorage());
+    const pulled = await pull({ storage, call, clock }, NO_LISTENER).then(
       () => true,
       () => false,
     );

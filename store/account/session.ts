@@ -10,10 +10,10 @@ import {
   writeSession,
   type Session,
 } from '../../storage/session';
-import Shelf from '../../storage/shelf';
+import AccountStorage from '../../storage/accountStorage';
 import { saveToken } from '../../storage/token';
 import { accountClosed, accountOpened } from '../events';
-import { openLedger } from '../records/storage';
+import { openStorage } from '../records/storage';
 import { loadCurrentDays } from '../records/loading';
 import { selectAccountKey, selectServer } from './selectors';
 import { openingFailed, sessionRead } from './slice';
@@ -40,11 +40,11 @@ export function changeSession(
     const accountKey = selectAccountKey(getState());
     if (!accountKey || getState().session.open) return;
     try {
-      const ledger = dispatch(openLedger());
+      const storage = dispatch(openStorage());
       await Promise.all([
         dispatch(loadCurrentDays()),
-        ledger.readMarked(),
-        ledger.progress(),
+        storage.readFlagged(),
+        storage.progress(),
       ]);
       if (
         selectAccountKey(getState()) === accountKey &&
@@ -77,10 +77,10 @@ export function enterAccount(
     return dispatch(
       changeSession(async ({ chosenServer, dormant, account: previous }) => {
         await saveToken(vault, accountKey, token);
-        const shelf = new Shelf(keyValue, accountKey);
+        const accountStorage = new AccountStorage(keyValue, accountKey);
         if (isNew)
-          await shelf.saveProgress({
-            ...(await shelf.progress()),
+          await accountStorage.saveProgress({
+            ...(await accountStorage.progress()),
             firstSyncDone: true,
           });
         const others = [...dormant, ...(previous ? [ownerOf(previous)] : [])];
@@ -123,11 +123,11 @@ export function leaveAccount(
         const { account, chosenServer, dormant } = session;
         if (!account || !accountKey || accountKeyOf(session) !== accountKey)
           return session;
-        const shelf = new Shelf(keyValue, accountKey);
+        const accountStorage = new AccountStorage(keyValue, accountKey);
         const keep =
           reason === 'expired' ||
-          (reason === 'signedOut' && (await shelf.keepOnlyUnsent()));
-        if (!keep) await shelf.wipe();
+          (reason === 'signedOut' && (await accountStorage.keepOnlyUnsent()));
+        if (!keep) await accountStorage.wipe();
         if (reason === 'deleted') await removeDamagedSessions(keyValue);
         const ended = {
           expired: { reason: 'expired', email: account.user.email },

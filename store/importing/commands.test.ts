@@ -132,9 +132,9 @@ test('the rest of an import never lands in the next account', async () => {
   const swaps = swapsFor(await preview(daily(700)), false);
   world.server.addUser('other@example.com', 'another long phrase');
   const { clock } = device.services;
-  const breathe = jest.spyOn(clock, 'breathe');
+  const yieldToScreen = jest.spyOn(clock, 'yieldToScreen');
   const receipt = await swap(swaps, () =>
-    breathe.mockImplementationOnce(() =>
+    yieldToScreen.mockImplementationOnce(() =>
       device.signIn('other@example.com', 'another long phrase'),
     ),
   );
@@ -157,9 +157,9 @@ test('a long read lets the screen draw', async () => {
     now += 10;
     return now;
   });
-  const breathe = jest.spyOn(clock, 'breathe');
+  const yieldToScreen = jest.spyOn(clock, 'yieldToScreen');
   await preview(daily(3650));
-  expect(breathe.mock.calls.length).toBeGreaterThan(20);
+  expect(yieldToScreen.mock.calls.length).toBeGreaterThan(20);
 });
 
 test('an export has the whole log, oldest first, and imports as identical', async () => {

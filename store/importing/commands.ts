@@ -51,7 +51,7 @@ function runBetweenFrames<Result>(
       const step = work.next();
       if (step.done) return step.value;
       if (Math.abs(clock.now() - since) >= WORK_BETWEEN_FRAMES_MS) {
-        await clock.breathe();
+        await clock.yieldToScreen();
         since = clock.now();
       }
     }
@@ -172,7 +172,7 @@ export function swapWeighIns(
         await dispatch(editRecords(slice.map(editFor)));
         done += slice.length;
         onProgress(done);
-        await clock.breathe();
+        await clock.yieldToScreen();
       }
       return receipt;
     } catch (error) {

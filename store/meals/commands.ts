@@ -5,7 +5,11 @@ import {
   MINUTE_MS,
 } from '../../core/data/time/calendar';
 import { dayEdit, type DayChange } from '../../core/data/meals/dayEdits';
-import { isMealMarked, mealInstant, type Day } from '../../core/data/meals/days';
+import {
+  isMealMarked,
+  mealInstant,
+  type Day,
+} from '../../core/data/meals/days';
 import type { ExtraMeal } from '../../core/data/meals/mealForms';
 import { SNOOZE_MINUTES } from '../../core/data/reminders/notifications';
 import { toStamp } from '../../core/data/sync/stamps';

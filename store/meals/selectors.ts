@@ -6,7 +6,10 @@ import {
   type Day,
   type Routine,
 } from '../../core/data/meals/days';
-import { stillStanding, type Outlook } from '../../core/data/reminders/notifications';
+import {
+  stillStanding,
+  type ReminderInputs,
+} from '../../core/data/reminders/notifications';
 import type { DayPlan } from '../../core/models/meals';
 import type { RootState } from '../types';
 import { selectToday, selectZone } from '../device/selectors';
@@ -46,19 +49,24 @@ export const selectDaysReachingIn = createSelector(
   daysReachingInto,
 );
 
-export const selectOutlook = createSelector(
+export const selectReminderInputs = createSelector(
   [
     selectDays,
     selectRoutine,
     (state: RootState) => selectSettings(state).reminderSound ?? 'default',
     (state: RootState) => selectAccountKey(state) ?? '',
   ],
-  (days, routine, sound, owner): Outlook => ({ days, routine, sound, owner }),
+  (days, routine, sound, owner): ReminderInputs => ({
+    days,
+    routine,
+    sound,
+    owner,
+  }),
 );
 
 /** The newest reminder that the page has to show. It goes once its meal is dealt with, in any tab. */
-export const selectDueAlert = createSelector(
-  [(state: RootState) => state.reminders.due, selectOutlook],
-  (due, outlook) =>
-    due.length > 0 ? stillStanding(due, outlook).at(-1) : undefined,
+export const selectDueNotification = createSelector(
+  [(state: RootState) => state.reminders.due, selectReminderInputs],
+  (due, inputs) =>
+    due.length > 0 ? stillStanding(due, inputs).at(-1) : undefined,
 );

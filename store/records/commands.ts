@@ -5,7 +5,7 @@ import type { FeedbackEntry, RecordEntry } from '../../core/models/entries';
 import type { Feedback } from '../../core/models/feedback';
 import { SETTINGS_ID } from '../../core/models/settings';
 import { syncRequested } from '../events';
-import { openLedger } from './storage';
+import { openStorage } from './storage';
 import { defaultSettings } from '../settings/selectors';
 import type { Command } from '../types';
 
@@ -16,7 +16,7 @@ import type { Command } from '../types';
 export function editRecords(edits: Edit[]): Command {
   return async (dispatch, getState, { clock }) => {
     const now = clock.now() + (getState().sync.progress?.clockOffsetMs ?? 0);
-    await dispatch(openLedger()).update(
+    await dispatch(openStorage()).update(
       edits.map(edit => ({
         address: edit,
         apply: (entry?: RecordEntry) => applyEdit(entry, edit, now),
@@ -57,7 +57,7 @@ export function queueFeedback({
       record: { id: newId(), category, message, appVersion },
       unsent: {},
     };
-    await dispatch(openLedger()).update([
+    await dispatch(openStorage()).update([
       {
         address: { type: 'feedback', id: entry.record.id },
         apply: () => entry,
@@ -69,7 +69,7 @@ export function queueFeedback({
 
 export function retryFailed(addresses: Address[]): Command {
   return async dispatch => {
-    await dispatch(openLedger()).update(
+    await dispatch(openStorage()).update(
       addresses.map(address => ({ address, apply: retry })),
     );
     dispatch(syncRequested());
@@ -78,7 +78,7 @@ export function retryFailed(addresses: Address[]): Command {
 
 export function discardFailed(addresses: Address[]): Command {
   return async dispatch =>
-    dispatch(openLedger()).update(
+    dispatch(openStorage()).update(
       addresses.map(address => ({ address, apply: discard })),
     );
 }
@@ -86,7 +86,7 @@ export function discardFailed(addresses: Address[]): Command {
 /** Forgets the values of this device that lost on these dates. Editing a date forgets its value too. */
 export function dismissLostWeighIns(dates: string[]): Command {
   return async dispatch =>
-    dispatch(openLedger()).update(
+    dispatch(openStorage()).update(
       dates.map(id => ({
         address: { type: 'weighIn', id },
         apply: (entry?: RecordEntry) =>

@@ -7,7 +7,7 @@ import {
   type DatedType,
   type Shards,
 } from '../../core/data/sync/shards';
-import { openLedger } from './storage';
+import { openStorage } from './storage';
 import { shardsWanted, weighInsProgressed } from './slice';
 import type { Command } from '../types';
 
@@ -19,7 +19,7 @@ export function loadShards(names: string[]): Command {
     const { wanted, shards } = getState().records;
     if (names.some(name => !(name in wanted))) dispatch(shardsWanted(names));
     const missing = names.filter(name => !(name in shards));
-    if (missing.length > 0) await dispatch(openLedger()).read(missing);
+    if (missing.length > 0) await dispatch(openStorage()).read(missing);
   };
 }
 
@@ -40,7 +40,7 @@ export function loadCurrentDays(): Command {
 /** The stored shards of one type, or of all, newest first. */
 export function listShards(type?: DatedType): Command<Promise<string[]>> {
   return async dispatch =>
-    (await dispatch(openLedger()).shardNames())
+    (await dispatch(openStorage()).shardNames())
       .filter(name => !type || isShardOf(type, name))
       .reverse();
 }
@@ -54,11 +54,11 @@ export function scanShards(
   visit: (shards: Shards) => void = () => undefined,
 ): Command {
   return async (dispatch, _, { clock }) => {
-    const ledger = dispatch(openLedger());
+    const storage = dispatch(openStorage());
     const names = await dispatch(listShards(type));
     for (const slice of inSlices(names, SHARDS_PER_SLICE)) {
-      visit(await ledger.read(slice));
-      await clock.breathe();
+      visit(await storage.read(slice));
+      await clock.yieldToScreen();
     }
   };
 }

@@ -1,5 +1,9 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { shardOf, type Address, type Shards } from '../../core/data/sync/shards';
+import {
+  shardOf,
+  type Address,
+  type Shards,
+} from '../../core/data/sync/shards';
 import type { Entry } from '../../core/models/entries';
 import { isLive } from '../../core/models/fields';
 import type { LiveRecord, RecordType } from '../../core/models/records';

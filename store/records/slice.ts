@@ -1,9 +1,9 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { isShardOf, type Shards } from '../../core/data/sync/shards';
-import { isMarked } from '../../core/models/entries';
+import { isFlagged } from '../../core/models/entries';
 import { accountClosed } from '../events';
 
-/** A mirror of the shards that screens have asked for, and of those with unsent marks. */
+/** A mirror of the shards that screens have asked for, and of those with unsent flags. */
 type RecordsState = {
   shards: Shards;
   /** The shards asked for, loaded or not yet. */
@@ -50,7 +50,7 @@ export default function records(
       name in state.wanted ||
       name in state.shards ||
       (state.weighIns !== 'unwanted' && isShardOf('weighIn', name)) ||
-      entries.some(isMarked),
+      entries.some(isFlagged),
   );
   return kept.length > 0
     ? { ...state, shards: { ...state.shards, ...Object.fromEntries(kept) } }

@@ -1,17 +1,17 @@
-import Ledger from '../../storage/ledger';
+import SignedInStorage from '../../storage/signedInStorage';
 import { shardsSeen } from './slice';
 import { selectAccountKey } from '../account/selectors';
 import { progressSeen } from '../sync/slice';
 import type { Command } from '../types';
 
 /** The signed-in account's storage. Whatever it reads or writes shows in the store. */
-export function openLedger(): Command<Ledger> {
+export function openStorage(): Command<SignedInStorage> {
   return (dispatch, getState, { keyValue }) => {
     const accountKey = selectAccountKey(getState());
     if (!accountKey) throw new Error('You are signed out.');
     const stillOpen = (): boolean =>
       selectAccountKey(getState()) === accountKey;
-    return new Ledger(keyValue, accountKey, {
+    return new SignedInStorage(keyValue, accountKey, {
       shards: shards => stillOpen() && dispatch(shardsSeen(shards)),
       progress: progress => stillOpen() && dispatch(progressSeen(progress)),
     });

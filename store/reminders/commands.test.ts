@@ -22,7 +22,10 @@ const phoneAt = (time, plan) =>
   mealPhone(worldWith([plan], { at: `2026-03-02T${time}Z` }));
 
 async function answerLast(phone, action) {
-  phone.reminders.answer({ alert: phone.reminders.delivered.at(-1), action });
+  phone.reminders.answer({
+    notification: phone.reminders.delivered.at(-1),
+    action,
+  });
   await settle();
 }
 
@@ -103,9 +106,9 @@ describe('the pending list', () => {
     const { schedule } = phone.reminders;
     let finish;
     jest.spyOn(phone.reminders, 'schedule').mockImplementationOnce(
-      alerts =>
+      notifications =>
         new Promise(resolve => {
-          finish = () => resolve(schedule(alerts));
+          finish = () => resolve(schedule(notifications));
         }),
     );
     await phone.foreground();

@@ -1,20 +1,23 @@
 import { Mutex } from 'async-mutex';
 import type { Reminders } from '../../clients/reminders/reminders';
 import { MISSED_AFTER_MS } from '../../core/data/meals/days';
-import { compareAlerts, SNOOZE_MINUTES } from '../../core/data/reminders/notifications';
+import {
+  compareNotifications,
+  SNOOZE_MINUTES,
+} from '../../core/data/reminders/notifications';
 import { messageOf } from '../../core/models/errors';
-import type { AlertAnswer } from '../../core/models/reminders';
+import type { NotificationAnswer } from '../../core/models/reminders';
 import { ticked } from '../device/slice';
 import { loadCurrentDays } from '../records/loading';
 import { markMeal, snoozeMeal, startDay } from '../meals/commands';
 import {
-  alertDismissed,
+  notificationDismissed,
   outcomeChanged,
   permissionAsked,
   refilled,
 } from './slice';
 import { readTime } from '../device/saga';
-import { selectOutlook } from '../meals/selectors';
+import { selectReminderInputs } from '../meals/selectors';
 import { selectAccountKey } from '../account/selectors';
 import { openSession } from '../account/session';
 import { syncRecords } from '../sync/round';
@@ -23,7 +26,7 @@ import type { Command } from '../types';
 const locks = new WeakMap<Reminders, Mutex>();
 
 /** Changes to the pending list go one at a time, so that none lands after the cancel that follows it. */
-function inTurn(
+function withPendingListLocked(
   reminders: Reminders,
   work: () => Promise<void>,
 ): Promise<void> {
@@ -38,7 +41,7 @@ function inTurn(
  */
 export function refillReminders({ afresh = false } = {}): Command {
   return (dispatch, getState, { clock, reminders }) =>
-    inTurn(reminders, async () => {
+    withPendingListLocked(reminders, async () => {
       const owner = selectAccountKey(getState());
       const isOpen = (): boolean =>
         getState().session.open && selectAccountKey(getState()) === owner;
@@ -51,9 +54,9 @@ export function refillReminders({ afresh = false } = {}): Command {
         await dispatch(loadCurrentDays());
         const pending = await reminders.pending();
         if (!isOpen()) return;
-        const { wanted, missing, surplusIds } = compareAlerts(
+        const { wanted, missing, surplusIds } = compareNotifications(
           pending,
-          selectOutlook(getState()),
+          selectReminderInputs(getState()),
           clock.now(),
         );
         report.inUse = wanted.length > 0;
@@ -68,7 +71,7 @@ export function refillReminders({ afresh = false } = {}): Command {
 
 export function cancelReminders(): Command {
   return (_, __, { reminders }) =>
-    inTurn(reminders, () => reminders.cancelAll());
+    withPendingListLocked(reminders, () => reminders.cancelAll());
 }
 
 export function allowReminders(): Command {
@@ -93,10 +96,10 @@ export function openReminderSettings(
 }
 
 /** Resolves to what the person is told. */
-function carryOut({
-  alert: { about, at, title },
+function applyAnswer({
+  notification: { about, at, title },
   action,
-}: AlertAnswer): Command<Promise<string | undefined>> {
+}: NotificationAnswer): Command<Promise<string | undefined>> {
   return async (dispatch, _, { clock }) => {
     if (about.kind === 'start') {
       // A prompt answered just after midnight starts its own day, and a forgotten one starts today.
@@ -116,12 +119,12 @@ function carryOut({
 }
 
 /** Acts on a reminder of the open account, and leaves the outcome for the screen to show. */
-export function answerAlert(answer: AlertAnswer): Command {
+export function answerNotification(answer: NotificationAnswer): Command {
   return async (dispatch, getState) => {
-    if (answer.alert.owner !== selectAccountKey(getState())) return;
+    if (answer.notification.owner !== selectAccountKey(getState())) return;
     try {
-      const message = await dispatch(carryOut(answer));
-      dispatch(alertDismissed(answer.alert.id));
+      const message = await dispatch(applyAnswer(answer));
+      dispatch(notificationDismissed(answer.notification.id));
       if (message) dispatch(outcomeChanged({ message }));
     } catch (error) {
       dispatch(outcomeChanged({ message: messageOf(error), failed: true }));

@@ -12,8 +12,12 @@ import { isShardOf } from '../../core/data/sync/shards';
 import { ticked } from '../device/slice';
 import { accountClosed, foregrounded } from '../events';
 import { shardsSeen } from '../records/slice';
-import { answerAlert, cancelReminders, refillReminders } from './commands';
-import { alertFell } from './slice';
+import {
+  answerNotification,
+  cancelReminders,
+  refillReminders,
+} from './commands';
+import { notificationCameDue } from './slice';
 import type { Services } from '../services';
 import { sessionRead } from '../account/slice';
 import { attempt, follow, run } from '../sagaEffects';
@@ -33,9 +37,13 @@ export function* keepReminded({ reminders }: Services): Generator {
     bearsOnReminders,
     buffers.expanding<Action>(),
   );
-  yield* fork(() => follow(reminders.onDue, alert => put(alertFell(alert))));
   yield* fork(() =>
-    follow(reminders.onAnswer, answer => run(answerAlert(answer))),
+    follow(reminders.onDue, notification =>
+      put(notificationCameDue(notification)),
+    ),
+  );
+  yield* fork(() =>
+    follow(reminders.onAnswer, answer => run(answerNotification(answer))),
   );
   try {
     let afresh = true;

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReminderCaveat } from '../../clients/reminders/reminders';
-import type { Alert, Permission } from '../../core/models/reminders';
+import type { AppNotification, Permission } from '../../core/models/reminders';
 import { accountClosed } from '../events';
 
 /** How the last refill went. */
@@ -16,8 +16,8 @@ type Report = {
 type Outcome = { message: string; failed?: boolean };
 
 type RemindersState = Report & {
-  /** The alerts that the page is showing, oldest first. */
-  due: Alert[];
+  /** The notifications that the page is showing, oldest first. */
+  due: AppNotification[];
   outcome?: Outcome;
   /** Whether permission was asked for since the app opened. */
   asked?: boolean;
@@ -35,15 +35,15 @@ const remindersSlice = createSlice({
     permissionAsked(state) {
       state.asked = true;
     },
-    alertFell(state, { payload }: PayloadAction<Alert>) {
+    notificationCameDue(state, { payload }: PayloadAction<AppNotification>) {
       // A meal's next reminder takes the place of its last.
       const about = JSON.stringify(payload.about);
       const others = state.due.filter(
-        alert => JSON.stringify(alert.about) !== about,
+        notification => JSON.stringify(notification.about) !== about,
       );
       state.due = [...others, payload];
     },
-    alertDismissed(state, { payload }: PayloadAction<string>) {
+    notificationDismissed(state, { payload }: PayloadAction<string>) {
       state.due = state.due.filter(({ id }) => id !== payload);
     },
     outcomeChanged(state, { payload }: PayloadAction<Outcome | undefined>) {
@@ -56,8 +56,8 @@ const remindersSlice = createSlice({
 export const {
   refilled,
   permissionAsked,
-  alertFell,
-  alertDismissed,
+  notificationCameDue,
+  notificationDismissed,
   outcomeChanged,
 } = remindersSlice.actions;
 export default remindersSlice.reducer;

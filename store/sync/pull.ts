@@ -6,8 +6,8 @@ import { toStamp } from '../../core/data/sync/stamps';
 import type { SyncPage } from '../../core/models/calls';
 import type { Entry, RecordEntry } from '../../core/models/entries';
 import { checkRecord, recordTypeSchema } from '../../core/models/records';
-import type Ledger from '../../storage/ledger';
-import type { Change } from '../../storage/ledger';
+import type SignedInStorage from '../../storage/signedInStorage';
+import type { Change } from '../../storage/signedInStorage';
 import { withoutCursor } from '../../storage/progress';
 import type { Connection } from '../account/connection';
 
@@ -17,7 +17,7 @@ const RECORDS_PER_SLICE = 250;
 /** A clock this close to the server's is taken as right. */
 const CLOCK_SLACK_MS = 2000;
 
-export type Link = { ledger: Ledger; call: Connection; clock: Clock };
+export type Link = { storage: SignedInStorage; call: Connection; clock: Clock };
 
 type PullListener = {
   serverTime: (ms: number) => void;
@@ -51,13 +51,13 @@ function toChanges({
 }
 
 async function savePage(
-  { ledger, clock }: Link,
+  { storage, clock }: Link,
   page: SyncPage,
   listener: PullListener,
 ): Promise<void> {
   const changes: (Change<RecordEntry> & { shard: string })[] = [];
   for (const slice of inSlices(page.records, RECORDS_PER_SLICE)) {
-    if (changes.length > 0) await clock.breathe();
+    if (changes.length > 0) await clock.yieldToScreen();
     changes.push(
       ...slice
         .flatMap(toChanges)
@@ -69,16 +69,16 @@ async function savePage(
     changes.sort(byText(({ shard }) => shard)),
     RECORDS_PER_SLICE,
   )) {
-    await ledger.update(slice);
+    await storage.update(slice);
     listener.received(slice.length);
   }
 }
 
 /** The server went back to a backup. Everything here is offered again, and the merge keeps the latest. */
-async function markAllUnsent({ ledger }: Link): Promise<void> {
-  for (const name of await ledger.shardNames()) {
-    const entries = (await ledger.read([name]))[name] ?? [];
-    await ledger.update(
+async function resendAll({ storage }: Link): Promise<void> {
+  for (const name of await storage.shardNames()) {
+    const entries = (await storage.read([name]))[name] ?? [];
+    await storage.update(
       entries.map(known => ({
         address: addressOf(known),
         apply: (entry?: Entry) => entry && resend(entry),
@@ -92,9 +92,9 @@ export default async function pull(
   link: Link,
   listener: PullListener,
 ): Promise<void> {
-  const { ledger, call, clock } = link;
+  const { storage, call, clock } = link;
   for (let more = true; more;) {
-    const { cursor, generation, restarts } = await ledger.progress();
+    const { cursor, generation, restarts } = await storage.progress();
     const askedMs = clock.now();
     const page = await call('sync', { query: cursor ? { since: cursor } : {} });
     const clockOffsetMs = clockOffset(
@@ -105,15 +105,15 @@ export default async function pull(
     listener.serverTime(Date.parse(page.now));
 
     if (generation !== page.generation) {
-      if (generation) await markAllUnsent(link);
-      await ledger.progress(progress => ({
+      if (generation) await resendAll(link);
+      await storage.progress(progress => ({
         ...(cursor ? withoutCursor(progress) : progress),
         generation: page.generation,
       }));
     }
     await savePage(link, page, listener);
     let overtaken = false;
-    await ledger.progress(progress => {
+    await storage.progress(progress => {
       // The page follows only the cursor that asked for it, which a sign-out or another tab may have changed.
       overtaken = progress.restarts !== restarts || progress.cursor !== cursor;
       return overtaken

@@ -13,7 +13,7 @@ import {
   ServerUnreachable,
 } from '../../core/models/errors';
 import { checkRecord } from '../../core/models/records';
-import type { Change } from '../../storage/ledger';
+import type { Change } from '../../storage/signedInStorage';
 import type { Link } from './pull';
 
 /** Small enough to cross a slow connection within the timeout. */
@@ -64,7 +64,7 @@ async function sendBatch(link: Link, batch: RecordEntry[]): Promise<void> {
     if (!refusesForGood(error)) throw error;
     // Halving finds the record at fault, so that it holds no other back.
     if (batch.length === 1)
-      await link.ledger.update(
+      await link.storage.update(
         batch.map(sent => refusal(sent, messageOf(error))),
       );
     else
@@ -73,25 +73,27 @@ async function sendBatch(link: Link, batch: RecordEntry[]): Promise<void> {
     return;
   }
   const changes = batch.flatMap((sent, index) => outcome(sent, results[index]));
-  await link.ledger.update(changes);
+  await link.storage.update(changes);
   if (changes.length < batch.length) throw new ServerUnreachable();
 }
 
 async function sendFeedback(
-  { ledger, call }: Link,
+  { storage, call }: Link,
   sent: FeedbackEntry,
 ): Promise<void> {
   try {
     await call('sendFeedback', { body: sent.record });
-    await ledger.update([{ address: addressOf(sent), apply: () => undefined }]);
+    await storage.update([
+      { address: addressOf(sent), apply: () => undefined },
+    ]);
   } catch (error) {
     if (!refusesForGood(error)) throw error;
-    await ledger.update([refusal(sent, messageOf(error))]);
+    await storage.update([refusal(sent, messageOf(error))]);
   }
 }
 
-async function readWaiting({ ledger }: Link): Promise<Entry[]> {
-  return Object.values(await ledger.readMarked())
+async function readWaiting({ storage }: Link): Promise<Entry[]> {
+  return Object.values(await storage.readFlagged())
     .flat()
     .filter(({ unsent }) => unsent && !unsent.failure);
 }
@@ -106,7 +108,7 @@ export async function pushRecords(
   );
   for (const slice of inSlices(waiting, BATCH_SIZE)) {
     const batch: RecordEntry[] = [];
-    await link.ledger.update(
+    await link.storage.update(
       slice.map(known => ({
         address: addressOf(known),
         apply: (stored?: RecordEntry) => {

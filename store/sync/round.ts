@@ -1,5 +1,5 @@
 import { ServerRefusal, StorageFailure } from '../../core/models/errors';
-import { openLedger } from '../records/storage';
+import { openStorage } from '../records/storage';
 import { selectWaiting } from './selectors';
 import { connect } from '../account/connection';
 import { recordsReceived } from './slice';
@@ -11,7 +11,7 @@ import { pushFeedback, pushRecords } from './push';
 export function syncRecords(): Command {
   return async (dispatch, _, { clock }) => {
     const link = {
-      ledger: dispatch(openLedger()),
+      storage: dispatch(openStorage()),
       call: dispatch(connect()),
       clock,
     };
@@ -38,7 +38,7 @@ export function syncFeedback(): Command<Promise<number>> {
   return async (dispatch, getState, { clock }) => {
     try {
       await pushFeedback(
-        { ledger: dispatch(openLedger()), call: dispatch(connect()), clock },
+        { storage: dispatch(openStorage()), call: dispatch(connect()), clock },
         selectWaiting(getState()),
       );
       return 0;

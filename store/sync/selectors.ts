@@ -1,26 +1,28 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { isMarked, type Entry } from '../../core/models/entries';
+import { isFlagged, type Entry } from '../../core/models/entries';
 import type { RootState } from '../types';
 import { selectShards } from '../records/selectors';
 
-const markedIn = weakMapMemoize((entries: Entry[]) => entries.filter(isMarked));
+const flaggedIn = weakMapMemoize((entries: Entry[]) =>
+  entries.filter(isFlagged),
+);
 
-const selectMarked = createSelector([selectShards], shards =>
-  Object.values(shards).flatMap(entries => markedIn(entries)),
+const selectFlagged = createSelector([selectShards], shards =>
+  Object.values(shards).flatMap(entries => flaggedIn(entries)),
 );
 
 /** Refused by the server, and waiting for Retry or Discard. */
-export const selectFailed = createSelector([selectMarked], marked =>
-  marked.filter(entry => entry.unsent?.failure),
+export const selectFailed = createSelector([selectFlagged], flagged =>
+  flagged.filter(entry => entry.unsent?.failure),
 );
 
-export const selectWaiting = createSelector([selectMarked], marked =>
-  marked.filter(entry => entry.unsent && !entry.unsent.failure),
+export const selectWaiting = createSelector([selectFlagged], flagged =>
+  flagged.filter(entry => entry.unsent && !entry.unsent.failure),
 );
 
 /** Weigh-ins where this device's value lost: `lost` is that value, and `record` what stands. */
-export const selectLostWeighIns = createSelector([selectMarked], marked =>
-  marked.flatMap(entry =>
+export const selectLostWeighIns = createSelector([selectFlagged], flagged =>
+  flagged.flatMap(entry =>
     entry.type === 'weighIn' && entry.lost
       ? [{ lost: entry.lost, record: entry.record }]
       : [],

@@ -2,7 +2,11 @@ import { DAY_MS, HOUR_MS } from '../../core/data/time/calendar';
 import { LAST_SIZE, SIZES_FULL, sizesOf } from '../../core/data/water/sizes';
 import { toShown, toStored } from '../../core/data/units/units';
 import { datesFrom, drinkOn } from '../../tests/support/drinks';
-import { createDevice, createWorld, EMAIL } from '../../tests/support/localDevice';
+import {
+  createDevice,
+  createWorld,
+  EMAIL,
+} from '../../tests/support/localDevice';
 import { syncRequested } from '../events';
 import { loadShards } from '../records/loading';
 import {

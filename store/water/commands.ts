@@ -1,4 +1,8 @@
-import { placeDrink, stampWithin, type Serving } from '../../core/data/water/drinkLog';
+import {
+  placeDrink,
+  stampWithin,
+  type Serving,
+} from '../../core/data/water/drinkLog';
 import type { Draft } from '../../core/data/sync/edits';
 import {
   withDefaultSizes,

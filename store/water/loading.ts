@@ -1,63 +1,63 @@
 import { inSlices } from '../../core/data/lists';
-import { openLedger } from '../records/storage';
+import { openStorage } from '../records/storage';
 import { listShards, SHARDS_PER_SLICE } from '../records/loading';
 import { selectAccountKey } from '../account/selectors';
 import { selectRecentServings } from './selectors';
 import type { Command } from '../types';
 import {
-  digestOf,
-  digestSchema,
-  digestsRecalled,
+  summaryOf,
+  summarySchema,
+  summariesRead,
   drinksScanned,
   RECENT_SERVINGS,
   RECENT_SHARDS,
   scanReached,
-  type Digest,
+  type DrinkSummary,
 } from './slice';
 
-/** Stored digests read between two frames. */
-const DIGESTS_PER_SLICE = 60;
+/** Stored summaries read between two frames. */
+const SUMMARIES_PER_SLICE = 60;
 
 /** Reads the newest few shards of drinks, unless today's has enough recent servings. */
 export function loadRecentDrinks(): Command {
   return async (dispatch, getState) => {
     if (selectRecentServings(getState()).length === RECENT_SERVINGS) return;
-    const ledger = dispatch(openLedger());
+    const storage = dispatch(openStorage());
     const unread = (await dispatch(listShards('drinkLog')))
       .slice(0, RECENT_SHARDS)
-      .filter(name => !(name in getState().water.digests));
-    if (unread.length > 0) await ledger.read(unread);
+      .filter(name => !(name in getState().water.summaries));
+    if (unread.length > 0) await storage.read(unread);
   };
 }
 
-function digestAll(): Command {
+function summariseAll(): Command {
   return async (dispatch, getState, { clock }) => {
-    const [ledger, account] = [
-      dispatch(openLedger()),
+    const [storage, account] = [
+      dispatch(openStorage()),
       selectAccountKey(getState()),
     ];
     for (const names of inSlices(
       await dispatch(listShards('drinkLog')),
-      DIGESTS_PER_SLICE,
+      SUMMARIES_PER_SLICE,
     )) {
-      const stored = await ledger.summaries(names);
+      const stored = await storage.summaries(names);
       if (selectAccountKey(getState()) !== account) return;
-      const digests: Record<string, Digest> = {};
+      const summaries: Record<string, DrinkSummary> = {};
       names.forEach((name, index) => {
-        const { data } = digestSchema.safeParse(stored[index]);
-        if (data) digests[name] = data;
+        const { data } = summarySchema.safeParse(stored[index]);
+        if (data) summaries[name] = data;
       });
-      dispatch(digestsRecalled(digests));
+      dispatch(summariesRead(summaries));
       for (const slice of inSlices(
-        names.filter(name => !(name in digests)),
+        names.filter(name => !(name in summaries)),
         SHARDS_PER_SLICE,
       )) {
-        await ledger.summarise(slice, digestOf);
+        await storage.summarise(slice, summaryOf);
         dispatch(scanReached(slice.at(-1)));
-        await clock.breathe();
+        await clock.yieldToScreen();
       }
       dispatch(scanReached(names.at(-1)));
-      await clock.breathe();
+      await clock.yieldToScreen();
     }
   };
 }
@@ -68,7 +68,7 @@ export function loadDayTotals(): Command {
     if (getState().water.scan !== 'due') return;
     dispatch(drinksScanned('running'));
     try {
-      await dispatch(digestAll());
+      await dispatch(summariseAll());
     } catch (error) {
       dispatch(drinksScanned('due'));
       throw error;

@@ -17,7 +17,7 @@ import {
 import type { DrinkKey } from '../../core/models/drinks';
 import type { Entry } from '../../core/models/entries';
 import type { RootState } from '../types';
-import { RECENT_SERVINGS, RECENT_SHARDS, type Digest } from './slice';
+import { RECENT_SERVINGS, RECENT_SHARDS, type DrinkSummary } from './slice';
 import { selectToday } from '../device/selectors';
 import { liveIn, selectAll, selectShard } from '../records/selectors';
 import { selectSettings } from '../settings/selectors';
@@ -73,36 +73,39 @@ export const selectSizeSources = createSelector(
     }),
 );
 
-const servingsIn = weakMapMemoize((...digests: Digest[]) =>
+const servingsIn = weakMapMemoize((...summaries: DrinkSummary[]) =>
   distinctServings(
-    digests.flatMap(({ recent }) => recent),
+    summaries.flatMap(({ recent }) => recent),
     RECENT_SERVINGS,
   ),
 );
 
 /** The last few drink-and-size pairs, newest first. */
 export const selectRecentServings = createSelector(
-  [(state: RootState) => state.water.digests],
-  digests =>
+  [(state: RootState) => state.water.summaries],
+  summaries =>
     servingsIn(
-      ...Object.keys(digests)
+      ...Object.keys(summaries)
         .sort()
         .reverse()
-        .flatMap(name => (digests[name]?.recent.length ? [digests[name]] : []))
+        .flatMap(name =>
+          summaries[name]?.recent.length ? [summaries[name]] : [],
+        )
         .slice(0, RECENT_SHARDS),
     ),
 );
 
-const metDaysIn = weakMapMemoize((digest: Digest, settings: GoalSettings) =>
-  metDaysOf(digest.totals, settings),
+const metDaysIn = weakMapMemoize(
+  (summary: DrinkSummary, settings: GoalSettings) =>
+    metDaysOf(summary.totals, settings),
 );
 
 /** Each is undefined until it is known. The scan goes newest first, so the current one comes early. */
 export const selectStreaks = createSelector(
   [(state: RootState) => state.water, selectSettings, selectToday],
-  ({ digests, scan, reached }, settings, today): Partial<Streaks> => {
+  ({ summaries, scan, reached }, settings, today): Partial<Streaks> => {
     const streaks = streaksOf(
-      Object.values(digests).flatMap(digest => metDaysIn(digest, settings)),
+      Object.values(summaries).flatMap(summary => metDaysIn(summary, settings)),
       today,
     );
     if (scan === 'done') return streaks;

@@ -18,18 +18,18 @@ export const RECENT_SERVINGS = 4;
 export const RECENT_SHARDS = 3;
 
 /** What stays in memory of a shard of drinks that no screen shows. */
-export const digestSchema = z.object({
+export const summarySchema = z.object({
   totals: z.record(z.string(), z.number()),
   recent: z.array(drinkLogSchema.pick({ iconId: true, volumeMl: true })),
 });
 
-export type Digest = z.infer<typeof digestSchema>;
+export type DrinkSummary = z.infer<typeof summarySchema>;
 
 type WaterState = {
-  digests: Record<string, Digest>;
-  /** Once done, every stored shard has a digest. */
+  summaries: Record<string, DrinkSummary>;
+  /** Once done, every stored shard has a summary. */
   scan: 'due' | 'running' | 'done';
-  /** While it runs: this shard and all newer ones have a digest. */
+  /** While it runs: this shard and all newer ones have a summary. */
   reached?: string;
   /** An earlier day on the Water tab. The choice lapses with the day on which it was made. */
   picked?: { date: string; on: string };
@@ -39,14 +39,14 @@ export const drinksScanned = createAction<WaterState['scan']>('water/scanned');
 export const scanReached = createAction<string | undefined>(
   'water/scanReached',
 );
-export const digestsRecalled = createAction<WaterState['digests']>(
-  'water/digestsRecalled',
+export const summariesRead = createAction<WaterState['summaries']>(
+  'water/summariesRead',
 );
 export const dayPicked = createAction<WaterState['picked']>('water/dayPicked');
 
-const initialState: WaterState = { digests: {}, scan: 'due' };
+const initialState: WaterState = { summaries: {}, scan: 'due' };
 
-export function digestOf(entries: Entry[]): Digest {
+export function summaryOf(entries: Entry[]): DrinkSummary {
   const logs = liveIn(entries, 'drinkLog');
   return {
     totals: totalsByDate(logs),
@@ -62,14 +62,17 @@ export default function water(
   if (drinksScanned.match(action)) return { ...state, scan: action.payload };
   if (scanReached.match(action)) return { ...state, reached: action.payload };
   // Those in the state already follow every write, so they are at least as new.
-  if (digestsRecalled.match(action))
-    return { ...state, digests: { ...action.payload, ...state.digests } };
+  if (summariesRead.match(action))
+    return { ...state, summaries: { ...action.payload, ...state.summaries } };
   if (dayPicked.match(action)) return { ...state, picked: action.payload };
   if (!shardsSeen.match(action)) return state;
   const seen = Object.entries(action.payload)
     .filter(([name]) => isShardOf('drinkLog', name))
-    .map(([name, entries]) => [name, digestOf(entries)] as const);
+    .map(([name, entries]) => [name, summaryOf(entries)] as const);
   return seen.length > 0
-    ? { ...state, digests: { ...state.digests, ...Object.fromEntries(seen) } }
+    ? {
+        ...state,
+        summaries: { ...state.summaries, ...Object.fromEntries(seen) },
+      }
     : state;
 }

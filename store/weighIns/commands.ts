@@ -99,7 +99,7 @@ export function putBack(lost: WeighIn[]): Command {
           })),
         ),
       );
-      await clock.breathe();
+      await clock.yieldToScreen();
     }
   };
 }

@@ -1,11 +1,7 @@
 import { select, take } from 'typed-redux-saga';
 import { loadWeighIns } from '../records/loading';
 import { selectPhase } from '../account/selectors';
-import {
-  selectLogLines,
-  selectReadings,
-  seriesFor,
-} from './selectors';
+import { selectLogLines, selectReadings, seriesFor } from './selectors';
 import type { Services } from '../services';
 import { progressSeen } from '../sync/slice';
 import { attempt, sleep } from '../sagaEffects';
@@ -19,7 +15,7 @@ export default function* preloadWeighIns({ clock }: Services): Generator {
   yield* attempt(async (dispatch, getState) => {
     await dispatch(loadWeighIns());
     selectLogLines(getState());
-    await clock.breathe();
+    await clock.yieldToScreen();
     seriesFor(selectReadings(getState()));
   });
 }

@@ -29,14 +29,14 @@ const oldestFirst = weakMapMemoize((entries: Entry[]) =>
 const linesOf = weakMapMemoize(
   (entries: Entry[], kgBefore: number | undefined): LogLine[] => {
     const month = oldestFirst(entries);
-    const marks = new Map(entries.map(at => [at.record.id, at.unsent]));
+    const flags = new Map(entries.map(at => [at.record.id, at.unsent]));
     const rows = month.map((weighIn, at) => {
       const previousKg = month[at - 1]?.weightKg ?? kgBefore;
       return {
         key: weighIn.date,
         weighIn,
         changeKg: previousKg && weighIn.weightKg - previousKg,
-        unsent: marks.get(weighIn.id),
+        unsent: flags.get(weighIn.id),
         endsMonth: at === 0,
       };
     });
@@ -82,7 +82,7 @@ function sameReadings(a: Reading[], b: Reading[]): boolean {
   );
 }
 
-/** Dates and weights, oldest first. It stays the same array when only a note or a sync mark changes. */
+/** Dates and weights, oldest first. It stays the same array when only a note or a sync flag changes. */
 export const selectReadings = createSelector(
   [selectMonths],
   (months): Reading[] => joined(months.map(month => oldestFirst(month))),

@@ -1,6 +1,9 @@
 import { localDate, localTime, MINUTE_MS } from '../../core/data/time/calendar';
 import { statusOf } from '../../core/data/meals/days';
-import { scheduleFormOf, scheduleFormSchema } from '../../core/data/meals/mealForms';
+import {
+  scheduleFormOf,
+  scheduleFormSchema,
+} from '../../core/data/meals/mealForms';
 import { templatesOf } from '../../core/data/meals/schedules';
 import { saveSchedule } from '../../store/meals/scheduleCommands';
 import {

@@ -34,7 +34,7 @@ function cellAt({ cells }: Row, index: number | undefined): string {
   return index === undefined ? '' : (cells[index] ?? '');
 }
 
-function isMarked(cell: string): boolean {
+function isTicked(cell: string): boolean {
   return !isBlank(cell) && !NO.includes(fold(cell));
 }
 
@@ -87,9 +87,9 @@ function weightIn(
   if (layout.metric !== undefined && !metric) return NOT_ABOUT_WEIGHT;
   if (section.planned || PLANNED.test(cellAt(row, layout.kind)))
     return aside('The row is a goal or a trend, not a reading.');
-  if (isMarked(cellAt(row, layout.deleted)))
+  if (isTicked(cellAt(row, layout.deleted)))
     return aside('The row is marked as deleted.');
-  if (isMarked(cellAt(row, layout.estimated)))
+  if (isTicked(cellAt(row, layout.estimated)))
     return aside('The weight was estimated by the other app, not measured.');
   const column = layout.weights.find(
     ({ index }) => !isBlank(cellAt(row, index)),

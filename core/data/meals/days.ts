@@ -1,6 +1,11 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { isLive } from '../../models/fields';
-import type { DayMeal, DayPlan, MealTemplate, Schedule } from '../../models/meals';
+import type {
+  DayMeal,
+  DayPlan,
+  MealTemplate,
+  Schedule,
+} from '../../models/meals';
 import { HOUR_MS, instantOf, localDate, shiftDate } from '../time/calendar';
 import { byText } from '../lists';
 import { scheduleOn, templatesOf } from './schedules';
@@ -144,7 +149,7 @@ export function mealInstant(
 }
 
 /** 45 min, 3 h, 1 h 30 min */
-export function spanOf(minutes: number): string {
+export function formatDuration(minutes: number): string {
   const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
   if (hours === 0) return `${rest} min`;
   return rest === 0 ? `${hours} h` : `${hours} h ${rest} min`;

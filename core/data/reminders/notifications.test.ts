@@ -7,7 +7,7 @@ import {
 } from '../../../tests/support/mealRecords';
 import { HOUR_MS, localDate, MINUTE_MS, shiftDate } from '../time/calendar';
 import { resolveDay } from '../meals/days';
-import { compareAlerts, wantedAlerts } from './notifications';
+import { compareNotifications, wantedNotifications } from './notifications';
 
 const daily = (meals, fields = {}) =>
   mealRecords('Daily', meals, { weekdays: EVERY_DAY, ...fields });
@@ -26,11 +26,11 @@ function outlookAt(now, { schedule, templates }, zone = 'UTC', startedAt = '') {
 
 function wantedAt(stamp, ...rest) {
   const now = Date.parse(stamp);
-  return wantedAlerts(outlookAt(now, ...rest), now);
+  return wantedNotifications(outlookAt(now, ...rest), now);
 }
 
-const times = (alerts, kind = 'meal') =>
-  alerts
+const times = (notifications, kind = 'meal') =>
+  notifications
     .filter(({ about }) => about.kind === kind)
     .map(({ at }) => new Date(at).toISOString().slice(5, 16));
 
@@ -41,20 +41,22 @@ const TWELVE = Object.fromEntries(
 
 describe('the cap of 60', () => {
   test('covers all 24 meals of two days, then the soonest, then the notice', () => {
-    const alerts = wantedAt(
+    const notifications = wantedAt(
       '2026-03-02T07:00Z',
       daily(TWELVE, { reminders: SIX }),
     );
     const counts = new Map();
-    alerts.slice(0, -1).forEach(({ about: { mealId } }) => {
+    notifications.slice(0, -1).forEach(({ about: { mealId } }) => {
       counts.set(mealId, (counts.get(mealId) ?? 0) + 1);
     });
     expect([...counts.values()]).toEqual([
       ...Array(7).fill(6),
       ...Array(17).fill(1),
     ]);
-    expect(alerts).toHaveLength(60);
-    expect(alerts.at(-1).title).toBe('Open the app to keep reminders coming');
+    expect(notifications).toHaveLength(60);
+    expect(notifications.at(-1).title).toBe(
+      'Open the app to keep reminders coming',
+    );
   });
 
   test('and the 48 hours hold at any moment in any zone', () => {
@@ -64,13 +66,15 @@ describe('the cap of 60', () => {
     fc.assert(
       fc.property(minutes, zones, (minute, zone) => {
         const now = Date.parse('2026-01-01') + minute * MINUTE_MS;
-        const outlook = outlookAt(now, plan, zone);
-        const alerts = wantedAlerts(outlook, now);
+        const inputs = outlookAt(now, plan, zone);
+        const notifications = wantedNotifications(inputs, now);
         const inWindow = ({ at }) => at > now && at <= now + 48 * HOUR_MS;
-        expect(new Set(alerts.map(({ id }) => id)).size).toBe(60);
-        expect(alerts.every(inWindow)).toBe(true);
-        expect(Math.max(...alerts.map(({ at }) => at))).toBe(alerts[59].at);
-        expect(compareAlerts(alerts, outlook, now)).toMatchObject({
+        expect(new Set(notifications.map(({ id }) => id)).size).toBe(60);
+        expect(notifications.every(inWindow)).toBe(true);
+        expect(Math.max(...notifications.map(({ at }) => at))).toBe(
+          notifications[59].at,
+        );
+        expect(compareNotifications(notifications, inputs, now)).toMatchObject({
           missing: [],
           surplusIds: [],
         });
@@ -91,8 +95,10 @@ describe('the closing notice', () => {
     ['meals without reminders', LUNCH, { reminders: [] }, 0],
     ['hour-based meals without a prompt', { First: 0 }, {}, 0],
   ])('with %s', (_, meals, fields, count) => {
-    const alerts = wantedAt('2026-03-02T07:30Z', daily(meals, fields));
-    expect(times(alerts, 'refill')).toEqual(Array(count).fill('03-04T07:00'));
+    const notifications = wantedAt('2026-03-02T07:30Z', daily(meals, fields));
+    expect(times(notifications, 'refill')).toEqual(
+      Array(count).fill('03-04T07:00'),
+    );
   });
 
   test('wakes nobody', () => {
@@ -123,7 +129,8 @@ describe('a clock change', () => {
     const pending = [];
     for (let refill = 0; refill < 5; refill += 1)
       pending.push(
-        ...compareAlerts(pending, outlookAt(now, plan, BERLIN), now).missing,
+        ...compareNotifications(pending, outlookAt(now, plan, BERLIN), now)
+          .missing,
       );
     expect(times(pending)).toEqual(['03-28T01:20', '03-28T05:50']);
   });
@@ -151,7 +158,7 @@ describe('a reminder that the system is late with', () => {
   const plan = daily(TWELVE, { reminders: SIX });
   const pending = wantedAt('2026-03-02T09:00Z', plan);
   const compare = (stamp, records = plan) =>
-    compareAlerts(
+    compareNotifications(
       pending,
       outlookAt(Date.parse(stamp), records),
       Date.parse(stamp),

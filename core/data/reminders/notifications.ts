@@ -1,8 +1,13 @@
 import type { DayMeal } from '../../models/meals';
-import type { Alert } from '../../models/reminders';
+import type { AppNotification } from '../../models/reminders';
 import type { ReminderSound } from '../../models/settings';
 import { HOUR_MS, instantOf, localTime, MINUTE_MS } from '../time/calendar';
-import { isMealMarked, spanOf, type Day, type Routine } from '../meals/days';
+import {
+  isMealMarked,
+  formatDuration,
+  type Day,
+  type Routine,
+} from '../meals/days';
 import { sameContent } from '../sync/merge';
 import { templatesOf } from '../meals/schedules';
 
@@ -14,41 +19,48 @@ export const LATEST_DELIVERY_MS = HOUR_MS;
 
 const QUIET_HOURS = { from: '22:00', until: '07:00' };
 
-type Cue = Omit<Alert, 'sound' | 'owner'>;
+type NotificationContent = Omit<AppNotification, 'sound' | 'owner'>;
 
 /** What the reminders follow from. `days` are in order, and reach past both ends of the window. */
-export type Outlook = {
+export type ReminderInputs = {
   days: Day[];
   routine: Routine;
   sound: ReminderSound;
   owner: string;
 };
 
-function mealCues(date: string, meal: DayMeal): Cue[] {
+function mealNotifications(date: string, meal: DayMeal): NotificationContent[] {
   if (isMealMarked(meal)) return [];
-  const cue = (slot: string, at: number, body: string): Cue => ({
+  const content = (
+    slot: string,
+    at: number,
+    body: string,
+  ): NotificationContent => ({
     id: `${meal.id}/${slot}`,
     at,
     title: meal.label,
     body,
     about: { kind: 'meal', date, mealId: meal.id },
   });
-  const cues = meal.reminders.map(({ direction, minutes }) => {
+  const contents = meal.reminders.map(({ direction, minutes }) => {
     const early = direction === 'before';
-    return cue(
+    return content(
       `${direction}-${minutes}`,
       Date.parse(meal.time) + (early ? -minutes : minutes) * MINUTE_MS,
       early
-        ? `Coming up in ${spanOf(minutes)}.`
-        : `It was due ${spanOf(minutes)} ago. Have you eaten?`,
+        ? `Coming up in ${formatDuration(minutes)}.`
+        : `It was due ${formatDuration(minutes)} ago. Have you eaten?`,
     );
   });
   return meal.snoozedUntil
-    ? [...cues, cue('snooze', Date.parse(meal.snoozedUntil), 'Ready to eat?')]
-    : cues;
+    ? [
+        ...contents,
+        content('snooze', Date.parse(meal.snoozedUntil), 'Ready to eat?'),
+      ]
+    : contents;
 }
 
-function firstMealCues(day: Day, zone: string): Cue[] {
+function firstMealNotifications(day: Day, zone: string): NotificationContent[] {
   const { date, schedule, meals, waiting } = day;
   if (!schedule?.firstMealReminder.enabled) return [];
   const id = `${date}/first`;
@@ -74,21 +86,26 @@ function firstMealCues(day: Day, zone: string): Cue[] {
 }
 
 /** Every reminder of these days, past ones too, in a list for each meal and each first-meal prompt. */
-function alertGroups({ days, routine, sound, owner }: Outlook): Alert[][] {
+function notificationGroups({
+  days,
+  routine,
+  sound,
+  owner,
+}: ReminderInputs): AppNotification[][] {
   return days
     .flatMap(day => [
-      firstMealCues(day, routine.zone),
-      ...day.meals.map(meal => mealCues(day.date, meal)),
+      firstMealNotifications(day, routine.zone),
+      ...day.meals.map(meal => mealNotifications(day.date, meal)),
     ])
-    .map(cues =>
-      [...new Map(cues.map(cue => [cue.id, cue])).values()]
-        .map(cue => ({ ...cue, sound, owner }))
+    .map(contents =>
+      [...new Map(contents.map(content => [content.id, content])).values()]
+        .map(content => ({ ...content, sound, owner }))
         .sort((a, b) => a.at - b.at),
     );
 }
 
 /** Whether a schedule will remind on some day after those that were worked out. */
-function remindsLater({ days, routine }: Outlook): boolean {
+function remindsLater({ days, routine }: ReminderInputs): boolean {
   const lastDate = days.at(-1)?.date ?? '';
   return routine.schedules.some(schedule => {
     const { enabled, type, date, firstMealReminder } = schedule;
@@ -101,54 +118,64 @@ function remindsLater({ days, routine }: Outlook): boolean {
   });
 }
 
-function refillNotice(outlook: Outlook, endMs: number, lastMs = 0): Alert {
+function refillNotice(
+  inputs: ReminderInputs,
+  endMs: number,
+  lastMs = 0,
+): AppNotification {
   // On the hour, so that it is not scheduled anew each minute.
   const at = Math.min(
     endMs,
     Math.max(endMs - (endMs % HOUR_MS), lastMs + MINUTE_MS),
   );
-  const time = localTime(at, outlook.routine.zone);
+  const time = localTime(at, inputs.routine.zone);
   const atNight = time >= QUIET_HOURS.from || time < QUIET_HOURS.until;
   return {
     id: 'refill',
     at,
     title: 'Open the app to keep reminders coming',
     body: 'They are set two days ahead, and those have run out.',
-    sound: atNight ? 'silent' : outlook.sound,
-    owner: outlook.owner,
+    sound: atNight ? 'silent' : inputs.sound,
+    owner: inputs.owner,
     about: { kind: 'refill' },
   };
 }
 
 /** The reminders to have pending, soonest first. When room is short, every meal gets one first. */
-export function wantedAlerts(
-  outlook: Outlook,
+export function wantedNotifications(
+  inputs: ReminderInputs,
   nowMs: number,
   room: number = MAX_PENDING,
-): Alert[] {
+): AppNotification[] {
   const endMs = nowMs + WINDOW_MS;
-  const groups = alertGroups(outlook);
+  const groups = notificationGroups(inputs);
   const moreToCome =
-    groups.flat().some(({ at }) => at > endMs) || remindsLater(outlook);
+    groups.flat().some(({ at }) => at > endMs) || remindsLater(inputs);
   const chosen = groups
     .flatMap(group =>
       group
         .filter(({ at }) => at > nowMs && at <= endMs)
-        .map((alert, place) => ({ alert, rank: Math.min(place, 1) })),
+        .map((notification, place) => ({
+          notification,
+          rank: Math.min(place, 1),
+        })),
     )
-    .sort((a, b) => a.rank - b.rank || a.alert.at - b.alert.at)
+    .sort((a, b) => a.rank - b.rank || a.notification.at - b.notification.at)
     .slice(0, Math.max(0, moreToCome ? room - 1 : room))
-    .map(({ alert }) => alert)
+    .map(({ notification }) => notification)
     .sort((a, b) => a.at - b.at);
   return moreToCome && room > 0
-    ? [...chosen, refillNotice(outlook, endMs, chosen.at(-1)?.at)]
+    ? [...chosen, refillNotice(inputs, endMs, chosen.at(-1)?.at)]
     : chosen;
 }
 
-/** Those of `alerts` whose meal has not been marked, moved or taken off the plan since. */
-export function stillStanding(alerts: Alert[], outlook: Outlook): Alert[] {
-  const standing = alertGroups(outlook).flat();
-  return alerts.filter(({ id, at, owner }) =>
+/** Those of `notifications` whose meal has not been marked, moved or taken off the plan since. */
+export function stillStanding(
+  notifications: AppNotification[],
+  inputs: ReminderInputs,
+): AppNotification[] {
+  const standing = notificationGroups(inputs).flat();
+  return notifications.filter(({ id, at, owner }) =>
     standing.some(
       other => other.id === id && other.at === at && other.owner === owner,
     ),
@@ -156,18 +183,24 @@ export function stillStanding(alerts: Alert[], outlook: Outlook): Alert[] {
 }
 
 /** What to change in the system's pending list. `missing` is the part of `wanted` that it lacks. */
-export function compareAlerts(
-  pending: Alert[],
-  outlook: Outlook,
+export function compareNotifications(
+  pending: AppNotification[],
+  inputs: ReminderInputs,
   nowMs: number,
-): { wanted: Alert[]; missing: Alert[]; surplusIds: string[] } {
+): {
+  wanted: AppNotification[];
+  missing: AppNotification[];
+  surplusIds: string[];
+} {
   // A reminder that is due but not yet shown must not be taken for a stale one.
   const due = stillStanding(
     pending.filter(({ at }) => at <= nowMs && nowMs - at <= LATEST_DELIVERY_MS),
-    outlook,
+    inputs,
   );
-  const wanted = wantedAlerts(outlook, nowMs, MAX_PENDING - due.length);
-  const pendingById = new Map(pending.map(alert => [alert.id, alert]));
+  const wanted = wantedNotifications(inputs, nowMs, MAX_PENDING - due.length);
+  const pendingById = new Map(
+    pending.map(notification => [notification.id, notification]),
+  );
   const keptIds = new Set([...due, ...wanted].map(({ id }) => id));
   return {
     wanted,

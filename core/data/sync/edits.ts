@@ -50,7 +50,7 @@ function editable(record: LiveRecord): LiveRecord {
     : record;
 }
 
-/** The entry after an edit on this device: stamped, checked and marked unsent. */
+/** The entry after an edit on this device: stamped, checked and flagged unsent. */
 export function applyEdit(
   entry: RecordEntry | undefined,
   edit: Edit,

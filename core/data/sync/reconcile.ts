@@ -83,7 +83,7 @@ export function discard(entry: Entry | undefined): Entry | undefined {
   return { type: entry.type, record: entry.unsent.base };
 }
 
-/** Marks an entry for a server that may lack it, as after a restore. */
+/** Flags an entry for a server that may lack it, as after a restore. */
 export function resend(entry: Entry): Entry {
   return { ...entry, unsent: {} };
 }

@@ -21,7 +21,7 @@ test('the date follows the pace', () => {
     aim: 'lose',
     remainingKg: 5,
     share: 0.5,
-    outlook: { kind: 'dated', date: shiftDate(TODAY, 70) },
+    forecast: { kind: 'dated', date: shiftDate(TODAY, 70) },
   });
 });
 
@@ -38,11 +38,13 @@ test.each([
     })),
   );
   const { weightKg, trendKg } = points.at(-1);
-  expect(progress(weightKg, { trendKg, weeklyRateKg }).outlook.kind).toBe(kind);
+  expect(progress(weightKg, { trendKg, weeklyRateKg }).forecast.kind).toBe(
+    kind,
+  );
 });
 
 test('there is no date beyond three years, without a pace, or from an old one', () => {
-  const kindOf = (...given) => progress(...given).outlook.kind;
+  const kindOf = (...given) => progress(...given).forecast.kind;
   expect(kindOf(90, { weeklyRateKg: -0.1 })).toBe('dated');
   expect(kindOf(91, { weeklyRateKg: -0.1 })).toBe('far');
   expect(kindOf(80, { weeklyRateKg: null })).toBe('early');
@@ -50,7 +52,7 @@ test('there is no date beyond three years, without a pace, or from an old one', 
 });
 
 test('the date is never in the past', () => {
-  expect(progress(75.3, { trendKg: 74.8 }).outlook.date).toBe('2026-03-03');
+  expect(progress(75.3, { trendKg: 74.8 }).forecast.date).toBe('2026-03-03');
 });
 
 test('from 70 kg, a goal of 80 is 10 kg to gain and is not reached', () => {
@@ -58,7 +60,7 @@ test('from 70 kg, a goal of 80 is 10 kg to gain and is not reached', () => {
     aim: 'gain',
     remainingKg: 10,
     share: 0,
-    outlook: { kind: 'away' },
+    forecast: { kind: 'away' },
   });
 });
 
@@ -70,7 +72,7 @@ test.each([
 ])('%d kg has reached a goal of 75 (%#)', (weightKg, more) => {
   expect(progress(weightKg, more)).toMatchObject({
     share: 1,
-    outlook: { kind: 'reached' },
+    forecast: { kind: 'reached' },
   });
 });
 

@@ -14,7 +14,7 @@ type Standing = {
   unit: WeightUnit;
 };
 
-export type Outlook =
+export type Forecast =
   | { kind: 'dated'; date: string }
   | { kind: 'reached' | 'early' | 'stale' | 'flat' | 'away' | 'far' };
 
@@ -23,7 +23,7 @@ export type GoalProgress = {
   remainingKg: number;
   /** How much of the way is done, from 0 to 1. */
   share: number;
-  outlook: Outlook;
+  forecast: Forecast;
 };
 
 /** A slower pace shows as 0.0 kg a week. */
@@ -32,7 +32,7 @@ const FURTHEST_DAYS = 3 * 365;
 /** A pace this old says nothing about today. */
 export const STALE_DAYS = 30;
 
-function outlookOf(standing: Standing, sign: number): Outlook {
+function forecastOf(standing: Standing, sign: number): Forecast {
   const { goalKg, trendKg, weeklyRateKg, latest } = standing;
   const [today, last] = [dayNumber(standing.today), dayNumber(latest.date)];
   if (today - last > STALE_DAYS) return { kind: 'stale' };
@@ -51,7 +51,7 @@ export function goalProgress(standing: Standing): GoalProgress {
   const aim = sign > 0 ? 'gain' : 'lose';
   const remainingKg = sign * (goalKg - latest.weightKg);
   if (toShown(remainingKg, unit) <= 0)
-    return { aim, remainingKg: 0, share: 1, outlook: { kind: 'reached' } };
+    return { aim, remainingKg: 0, share: 1, forecast: { kind: 'reached' } };
   const share = Math.max(0, 1 - remainingKg / Math.abs(goalKg - startKg));
-  return { aim, remainingKg, share, outlook: outlookOf(standing, sign) };
+  return { aim, remainingKg, share, forecast: forecastOf(standing, sign) };
 }

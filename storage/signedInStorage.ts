@@ -8,7 +8,7 @@ import type { Entry, FeedbackEntry, RecordEntry } from '../core/models/entries';
 import type { KeyValue } from './keyValue';
 import type { Progress } from './progress';
 import { accountKeyOf, readSession } from './session';
-import Shelf from './shelf';
+import AccountStorage from './accountStorage';
 
 /** Replaces the entry at an address. Returning the same entry writes nothing, and undefined removes it. */
 export type Change<Kind extends Entry = Entry> = {
@@ -19,7 +19,7 @@ export type Change<Kind extends Entry = Entry> = {
 type AnyChange = Change | Change<RecordEntry> | Change<FeedbackEntry>;
 
 /** Hears of all that is read or written, in the order that storage saw it. */
-export type LedgerListener = {
+export type StorageListener = {
   shards: (shards: Shards) => void;
   progress: (progress: Progress) => void;
 };
@@ -52,19 +52,19 @@ function applyChanges(stored: Shards, changes: AnyChange[]): Shards {
  * The signed-in account's entries on this device. Each call works on what is stored at that moment,
  * under the storage lock, so two tabs never overwrite each other.
  */
-export default class Ledger {
-  private readonly shelf: Shelf;
+export default class SignedInStorage {
+  private readonly accountStorage: AccountStorage;
 
   constructor(
     private readonly store: KeyValue,
     private readonly accountKey: string,
-    private readonly listener: LedgerListener,
+    private readonly listener: StorageListener,
   ) {
-    this.shelf = new Shelf(store, accountKey);
+    this.accountStorage = new AccountStorage(store, accountKey);
   }
 
   shardNames(): Promise<string[]> {
-    return this.locked(() => this.shelf.shardNames());
+    return this.locked(() => this.accountStorage.shardNames());
   }
 
   read(names: string[]): Promise<Shards> {
@@ -72,15 +72,15 @@ export default class Ledger {
   }
 
   /** Every shard that has an unsent, failed or lost entry. */
-  readMarked(): Promise<Shards> {
+  readFlagged(): Promise<Shards> {
     return this.locked(async () =>
-      this.readAndTell(await this.shelf.markedNames()),
+      this.readAndTell(await this.accountStorage.flaggedNames()),
     );
   }
 
   /** The summaries that `summarise` stored of these shards, in order. Writing a shard drops its own. */
   summaries(names: string[]): Promise<unknown[]> {
-    return this.locked(() => this.shelf.summaries(names));
+    return this.locked(() => this.accountStorage.summaries(names));
   }
 
   /** Reads shards, and stores a summary of each to spare the next reading. */
@@ -91,7 +91,7 @@ export default class Ledger {
     return this.locked(async () => {
       const shards = Object.entries(await this.readAndTell(names));
       // A summary only saves time, so a full device does without.
-      await this.shelf
+      await this.accountStorage
         .saveSummaries(
           shards.map(([name, entries]) => [name, summaryOf(entries)]),
         )
@@ -101,7 +101,7 @@ export default class Ledger {
 
   /** Takes in what another tab wrote to these storage keys. */
   async reread(keys: string[]): Promise<void> {
-    const names = this.shelf.shardsAmong(keys);
+    const names = this.accountStorage.shardsAmong(keys);
     if (names.length > 0) await this.read(names);
     await this.progress();
   }
@@ -112,10 +112,13 @@ export default class Ledger {
       const names = [
         ...new Set(changes.map(({ address }) => shardOf(address))),
       ];
-      const changed = applyChanges(await this.shelf.read(names), changes);
+      const changed = applyChanges(
+        await this.accountStorage.read(names),
+        changes,
+      );
       if (Object.keys(changed).length === 0) return;
       try {
-        await this.shelf.write(changed);
+        await this.accountStorage.write(changed);
       } catch (error) {
         // Some shards may have been written all the same.
         await this.readAndTell(Object.keys(changed));
@@ -130,16 +133,16 @@ export default class Ledger {
     change: (progress: Progress) => Progress = same => same,
   ): Promise<Progress> {
     return this.locked(async () => {
-      const before = await this.shelf.progress();
+      const before = await this.accountStorage.progress();
       const after = change(before);
-      if (after !== before) await this.shelf.saveProgress(after);
+      if (after !== before) await this.accountStorage.saveProgress(after);
       this.listener.progress(after);
       return after;
     });
   }
 
   private async readAndTell(names: string[]): Promise<Shards> {
-    const shards = await this.shelf.read(names);
+    const shards = await this.accountStorage.read(names);
     if (names.length > 0) this.listener.shards(shards);
     return shards;
   }

@@ -1,7 +1,7 @@
 export type Spot = { x: number; y: number };
 
 /** What a chart draws, in pixels from the plot's top left. Plain data, so only one module needs Skia. */
-export type Mark = { color: string; opacity?: number } & (
+export type Shape = { color: string; opacity?: number } & (
   | { kind: 'line'; runs: Spot[][]; width: number; dash?: number[] }
   | { kind: 'dots'; spots: Spot[]; size: number }
   /** The room under each run, fading out at the plot's foot. */
@@ -9,7 +9,7 @@ export type Mark = { color: string; opacity?: number } & (
   | { kind: 'box'; at: Spot; width: number; height: number; radius: number }
 );
 
-export type DrawingProps = { marks: Mark[]; width: number; height: number };
+export type DrawingProps = { shapes: Shape[]; width: number; height: number };
 
 /** The plot's measured size. */
 export type Frame = {
@@ -22,7 +22,7 @@ export type Frame = {
 };
 
 /** A dashed line across the plot at a value, as for a goal. */
-export function levelMark(frame: Frame, value: number, color: string): Mark {
+export function levelLine(frame: Frame, value: number, color: string): Shape {
   const y = frame.y(value);
   const run = [0, frame.width].map(x => ({ x, y }));
   return { kind: 'line', runs: [run], color, width: 1.5, dash: [6, 6] };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Shards } from '../core/data/sync/shards';
-import { isEntry, isMarked, type Entry } from '../core/models/entries';
+import { isEntry, isFlagged, type Entry } from '../core/models/entries';
 import type { KeyValue } from './keyValue';
 import {
   readProgress,
@@ -11,7 +11,7 @@ import {
 import { isAside, parseJson, readValue, setAside, writeValue } from './values';
 
 /** One account's stored values. The caller holds the storage lock. */
-export default class Shelf {
+export default class AccountStorage {
   readonly prefix: string;
 
   private readonly shardPrefix: string;
@@ -58,8 +58,8 @@ export default class Shelf {
     return shards;
   }
 
-  /** The shards that may hold marked entries, so that finding the outbox reads no history. */
-  async markedNames(): Promise<string[]> {
+  /** The shards that may hold flagged entries, so that finding the outbox reads no history. */
+  async flaggedNames(): Promise<string[]> {
     const listed = await readValue(
       this.store,
       `${this.prefix}marked`,
@@ -67,21 +67,21 @@ export default class Shelf {
     );
     if (listed) return listed;
     const all = await this.read(await this.shardNames());
-    const marked = Object.keys(all).filter(name => all[name]?.some(isMarked));
-    await this.saveMarkedNames(marked);
-    return marked;
+    const flagged = Object.keys(all).filter(name => all[name]?.some(isFlagged));
+    await this.saveFlaggedNames(flagged);
+    return flagged;
   }
 
-  /** A shard is listed before its mark is written and unlisted after, so a crash hides no mark. */
+  /** A shard is listed before its flag is written and unlisted after, so a crash hides no flag. */
   async write(shards: Shards): Promise<void> {
     const names = Object.keys(shards);
-    const before = await this.markedNames();
-    const marked = names.filter(name => shards[name]?.some(isMarked));
-    const during = [...new Set([...before, ...marked])];
+    const before = await this.flaggedNames();
+    const flagged = names.filter(name => shards[name]?.some(isFlagged));
+    const during = [...new Set([...before, ...flagged])];
     const after = during.filter(
-      name => !(name in shards) || marked.includes(name),
+      name => !(name in shards) || flagged.includes(name),
     );
-    if (during.length > before.length) await this.saveMarkedNames(during);
+    if (during.length > before.length) await this.saveFlaggedNames(during);
     await this.dropSummaries(names);
     await this.store.write(
       names.map(name => [
@@ -89,7 +89,7 @@ export default class Shelf {
         JSON.stringify(shards[name]),
       ]),
     );
-    if (after.length < during.length) await this.saveMarkedNames(after);
+    if (after.length < during.length) await this.saveFlaggedNames(after);
   }
 
   /** What was worked out from these shards, where they have not changed since. */
@@ -114,7 +114,7 @@ export default class Shelf {
       firstSyncDone: false,
       lastSyncAt: undefined,
     });
-    const kept = Object.entries(await this.read(await this.markedNames()))
+    const kept = Object.entries(await this.read(await this.flaggedNames()))
       .map(
         ([name, entries]) =>
           [name, entries.filter(entry => entry.unsent)] as const,
@@ -147,7 +147,7 @@ export default class Shelf {
     if (stored.length > 0) await this.store.remove(stored);
   }
 
-  private saveMarkedNames(names: string[]): Promise<void> {
+  private saveFlaggedNames(names: string[]): Promise<void> {
     return writeValue(this.store, `${this.prefix}marked`, names);
   }
 
