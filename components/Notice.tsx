@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, layout, space, text } from '../styles/theme';
 import Glyph from './icons/Glyph';
-import useSpoken from './useSpoken';
+import useAnnounceError from './useAnnounceError';
 
 const TONES = {
   info: { shade: 'blue', glyph: 'information-outline' },
@@ -45,7 +45,7 @@ export default function Notice({
   tone = 'info',
   children,
 }: Props): ReactNode {
-  useSpoken(tone === 'error' ? message : undefined);
+  useAnnounceError(tone === 'error' ? message : undefined);
   if (!message) return null;
   const { shade, glyph } = TONES[tone];
   return (

@@ -11,7 +11,7 @@ import {
 } from '../store/account/selectors';
 import { colors } from '../styles/theme';
 import Welcome from './account/Welcome';
-import Blocked from './Blocked';
+import StorageProblem from './StorageProblem';
 import RootNavigator from './RootNavigator';
 import EarlierAccountOffer from './sync/EarlierAccountOffer';
 import FirstSync from './sync/FirstSync';
@@ -19,7 +19,7 @@ import ReminderHost from './reminders/ReminderHost';
 
 const SCREENS: Record<Phase, ReactNode> = {
   opening: <Spinner name="Opening" />,
-  blocked: <Blocked />,
+  blocked: <StorageProblem />,
   signedOut: <Welcome />,
   firstSync: <FirstSync />,
   ready: (

@@ -19,7 +19,7 @@ import type { StackRoutes } from './routes';
 import Feedback from './settings/Feedback';
 import Paywall from './settings/Paywall';
 import ScheduleEditor from './schedules/ScheduleEditor';
-import Cloud from './sync/Cloud';
+import CloudSync from './sync/CloudSync';
 import TabNavigator from './TabNavigator';
 import DrinkSizes from './water/DrinkSizes';
 import WaterHistory from './water/WaterHistory';
@@ -78,8 +78,8 @@ export default function RootNavigator(): ReactNode {
         />
 
         <Stack.Screen
-          name="Cloud"
-          component={Cloud}
+          name="CloudSync"
+          component={CloudSync}
           options={{ title: 'Cloud sync' }}
         />
 

@@ -13,7 +13,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
-  Cloud: undefined;
+  CloudSync: undefined;
 
   ScheduleEditor: { id: string } | undefined;
 

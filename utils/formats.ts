@@ -72,8 +72,12 @@ export default function createFormats(basis: Basis): Formats {
     ...basis,
     number,
     weight,
-    weightChange: kg =>
-      `${['−', '', '+'][Math.sign(toShown(kg, weightUnit)) + 1]}${weight(Math.abs(kg))}`,
+    weightChange: kg => {
+      const shown = toShown(kg, weightUnit);
+      if (shown < 0) return `−${weight(-kg)}`;
+      if (shown > 0) return `+${weight(kg)}`;
+      return weight(0);
+    },
     volumeNumber,
     volume: ml => `${volumeNumber(ml)} ${volumeUnit}`,
     day: dateAs({ day: 'numeric', month: 'short' }),
@@ -85,9 +89,4 @@ export default function createFormats(basis: Basis): Formats {
     time,
     timeAt: instant => time(localTime(new Date(instant).getTime(), zone)),
   };
-}
-
-/** "1 drink", "3 drinks" */
-export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count} ${count === 1 ? one : many}`;
 }

@@ -7,14 +7,15 @@ import Animated, {
 import useLatestCallback from 'use-latest-callback';
 import { nearestTo, type Stretch } from '../../core/data/weighIns/weightChart';
 import { colors, space, text } from '../../styles/theme';
-import { counted, type Formats } from '../../utils/formats';
+import counted from '../../core/data/counted';
+import type { Formats } from '../../utils/formats';
 import { hapticTick } from '../../utils/haptics';
 import Legend from './Legend';
 import LiveText, { type ShowText } from './LiveText';
 import type { Frame } from './shapes';
 import Plot from './Plot';
 import Scrubber, { type Cursor } from './Scrubber';
-import Stepping from './Stepping';
+import KeyboardStepper from './KeyboardStepper';
 import {
   dateLabels,
   INK,
@@ -159,7 +160,7 @@ export default function TrendChart({
           <LiveText ref={line} style={text.muted} />
         </Animated.View>
       </View>
-      <Stepping
+      <KeyboardStepper
         name={`Weight chart. ${summary}`}
         count={points.length}
         chosen={chosen}
@@ -167,7 +168,7 @@ export default function TrendChart({
         onChoose={onChoose}
       >
         <Plot ticks={axis.ticks} sceneOf={sceneOf} />
-      </Stepping>
+      </KeyboardStepper>
       {legendOf(axis, formats)}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { text } from '../../styles/theme';
-import useSpoken from '../useSpoken';
+import useAnnounceError from '../useAnnounceError';
 
 export type FieldWords = { label: string; hint?: string; error?: string };
 
@@ -16,7 +16,7 @@ export default function Field({
   error,
   children,
 }: Props): ReactNode {
-  useSpoken(error);
+  useAnnounceError(error);
   return (
     <View style={styles.field}>
       <Text style={text.label}>{label}</Text>

@@ -5,7 +5,7 @@ import type { Formats } from '../../utils/formats';
 import GlyphButton from '../GlyphButton';
 import ListRow from '../ListRow';
 import DRINKS from './drinks';
-import { servingWords } from './words';
+import { servingWords } from './waterWords';
 
 /** The drink comes as flat fields: a save reads its whole shard anew, and only changed rows should draw. */
 type Props = DrinkLog & {

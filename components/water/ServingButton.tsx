@@ -7,7 +7,7 @@ import Glyph from '../icons/Glyph';
 import Tappable from '../Tappable';
 import DrinkCircle from './DrinkCircle';
 import DRINKS from './drinks';
-import { servingWords } from './words';
+import { servingWords } from './waterWords';
 
 type Props = { serving: Serving; formats: Formats; onPress: () => void };
 

@@ -13,7 +13,7 @@ import ChangePassword from './ChangePassword';
 import Devices from './Devices';
 import ExportButton from './ExportButton';
 import LeaveCard from './LeaveCard';
-import useDateOf from './useDateOf';
+import useFormatStampDate from './useFormatStampDate';
 
 const styles = StyleSheet.create({
   who: { ...layout.card, ...layout.row, backgroundColor: colors.fill.blue },
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
 export default function Account(): ReactNode {
   const user = useAppSelector(selectUser);
   const server = useAppSelector(selectServer);
-  const dateOf = useDateOf();
+  const dateOf = useFormatStampDate();
   const refresh = useRefresh();
   const [changing, setChanging] = useState<'email' | 'password'>();
   // A new password signs the other devices out, so their list starts afresh.

@@ -13,7 +13,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { callServer } from '../../store/account/connection';
 import { colors, space } from '../../styles/theme';
 import ServerProblem from './ServerProblem';
-import useDateOf from './useDateOf';
+import useFormatStampDate from './useFormatStampDate';
 import useServerReply from './useServerReply';
 
 const styles = StyleSheet.create({
@@ -30,7 +30,7 @@ const inOrder = (devices: SignedInDevice[]): SignedInDevice[] =>
 
 export default function Devices(): ReactNode {
   const dispatch = useAppDispatch();
-  const dateOf = useDateOf();
+  const dateOf = useFormatStampDate();
   const { reply, problem, askAgain } = useServerReply('devices');
 
   const end = async (device: SignedInDevice): Promise<void> => {

@@ -3,12 +3,12 @@ import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import exportAccount from '../../store/account/exportAccount';
 import { useAppDispatch } from '../../store/hooks';
-import useTask from './useTask';
+import useAsyncAction from './useAsyncAction';
 
 export default function ExportButton(): ReactNode {
   const dispatch = useAppDispatch();
   const [partial, setPartial] = useState(false);
-  const { start, busy, problem } = useTask(async () => {
+  const { start, busy, problem } = useAsyncAction(async () => {
     setPartial(false);
     setPartial(!(await dispatch(exportAccount())));
   });

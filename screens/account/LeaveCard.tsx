@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectFailed, selectWaiting } from '../../store/sync/selectors';
 import { signOut } from '../../store/account/connection';
 import { colors } from '../../styles/theme';
-import { counted } from '../../utils/formats';
+import counted from '../../core/data/counted';
 import useAppNavigation from '../useAppNavigation';
 
 /** The two ways out of an account. */

@@ -7,7 +7,7 @@ import { selectServer } from '../../store/account/selectors';
 import { layout } from '../../styles/theme';
 import Brand from './Brand';
 import DeviceLinks from './DeviceLinks';
-import EntryForm from './EntryForm';
+import SignInOrUpForm from './SignInOrUpForm';
 import ResetRequest from './ResetRequest';
 import ServerForm from './ServerForm';
 import type { Step, StepProps } from './welcomeSteps';
@@ -60,7 +60,7 @@ export default function Welcome(): ReactNode {
         )}
         {(step === 'signIn' || step === 'signUp') && (
           <>
-            <EntryForm key={step + expiredEmail} way={step} {...props} />
+            <SignInOrUpForm key={step + expiredEmail} way={step} {...props} />
             <DeviceLinks onChooseServer={() => goTo('server')} />
           </>
         )}

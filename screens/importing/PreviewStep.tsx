@@ -9,7 +9,7 @@ import SummaryCards from '../../components/SummaryCards';
 import useFormats from '../../context/useFormats';
 import type { Preview } from '../../store/importing/commands';
 import { text } from '../../styles/theme';
-import { counted } from '../../utils/formats';
+import counted from '../../core/data/counted';
 import PreviewLists from './PreviewLists';
 
 type Props = {

@@ -4,7 +4,7 @@ import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import type { Receipt } from '../../store/importing/commands';
 import { colors } from '../../styles/theme';
-import { counted } from '../../utils/formats';
+import counted from '../../core/data/counted';
 
 type Props = {
   receipt: Receipt;

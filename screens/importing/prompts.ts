@@ -5,7 +5,8 @@ import type {
   FileUnit,
   Questions,
 } from '../../core/data/importing/types';
-import { counted, type Formats } from '../../utils/formats';
+import counted from '../../core/data/counted';
+import type { Formats } from '../../utils/formats';
 
 /** An option either answers the question, or leads to its second half. */
 export type Option = { title: string; detail: string } & (

@@ -13,7 +13,7 @@ import { colors, text } from '../../styles/theme';
 import ServerProblem from '../account/ServerProblem';
 import useServerReply from '../account/useServerReply';
 import type { ScreenProps } from '../routes';
-import usePlan from './usePlan';
+import usePremiumPlan from './usePremiumPlan';
 
 const styles = StyleSheet.create({
   footnote: { ...text.muted, textAlign: 'center' },
@@ -27,7 +27,7 @@ export default function Paywall({
   const leave = (): void => {
     if (navigation.isFocused()) navigation.goBack();
   };
-  const plan = usePlan(leave);
+  const plan = usePremiumPlan(leave);
 
   return (
     <Page>

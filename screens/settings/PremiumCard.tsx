@@ -6,7 +6,7 @@ import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import { colors, layout, space } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
-import usePlan from './usePlan';
+import usePremiumPlan from './usePremiumPlan';
 
 const styles = StyleSheet.create({
   foot: { gap: space.m, padding: space.l, paddingTop: space.xs },
@@ -15,7 +15,8 @@ const styles = StyleSheet.create({
 
 export default function PremiumCard(): ReactNode {
   const navigation = useAppNavigation();
-  const { isPremium, name, terms, obtain, underWay, problem } = usePlan();
+  const { isPremium, name, terms, obtain, underWay, problem } =
+    usePremiumPlan();
   return (
     <Card flush title="Premium">
       <ListRow

@@ -11,7 +11,7 @@ import { colors, text } from '../../styles/theme';
 import LeaveCard from '../account/LeaveCard';
 import useAppNavigation from '../useAppNavigation';
 import WaterSettings from '../water/WaterSettings';
-import Choice from './Choice';
+import SettingSegments from './SettingSegments';
 import PremiumCard from './PremiumCard';
 
 const styles = StyleSheet.create({
@@ -36,7 +36,7 @@ export default function Settings(): ReactNode {
         />
       </Card>
       <Card title="Units">
-        <Choice
+        <SettingSegments
           setting="weightUnit"
           label="Weight unit"
           value={settings.weightUnit}
@@ -45,7 +45,7 @@ export default function Settings(): ReactNode {
             { value: 'lb', label: 'lb' },
           ]}
         />
-        <Choice
+        <SettingSegments
           setting="volumeUnit"
           label="Drink unit"
           value={settings.volumeUnit}
@@ -57,7 +57,7 @@ export default function Settings(): ReactNode {
       </Card>
       <WaterSettings />
       <Card title="Reminders">
-        <Choice
+        <SettingSegments
           setting="reminderSound"
           label="Reminder sound"
           value={settings.reminderSound ?? 'default'}

@@ -16,7 +16,7 @@ export default function CloudBadge(): ReactNode {
   return (
     <Tappable
       aria-label={`Cloud sync: ${short}`}
-      onPress={() => navigation.navigate('Cloud')}
+      onPress={() => navigation.navigate('CloudSync')}
       style={styles.badge}
     >
       <Glyph name={glyph} color={color} size={20} />

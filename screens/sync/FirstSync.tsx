@@ -7,7 +7,7 @@ import Spinner from '../../components/Spinner';
 import { showFailure } from '../../components/toast';
 import { useAppDispatch, useAppSelector, useRefresh } from '../../store/hooks';
 import { signOut } from '../../store/account/connection';
-import { counted } from '../../utils/formats';
+import counted from '../../core/data/counted';
 
 /** Holds the app back until the account is here, so that nothing is edited on top of defaults. */
 export default function FirstSync(): ReactNode {

@@ -19,7 +19,7 @@ import {
   selectWaiting,
 } from '../../store/sync/selectors';
 import { layout } from '../../styles/theme';
-import { counted } from '../../utils/formats';
+import counted from '../../core/data/counted';
 import CLOUD_WORDS from './cloudWords';
 import describeEntry from './describeEntry';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import TextField from '../../components/forms/TextField';
 import useSavingForm from '../../components/forms/useSavingForm';
-import FormSheet from '../../components/meals/FormSheet';
+import FormSheet from '../../components/forms/FormSheet';
 import ReminderFields from '../../components/meals/ReminderFields';
 import TimeField from '../../components/meals/TimeField';
 import { showFailure } from '../../components/toast';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import useSavingForm from '../../components/forms/useSavingForm';
-import FormSheet from '../../components/meals/FormSheet';
+import FormSheet from '../../components/forms/FormSheet';
 import TimeField from '../../components/meals/TimeField';
 import useFormats from '../../context/useFormats';
 import { localTime } from '../../core/data/time/calendar';

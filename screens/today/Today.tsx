@@ -9,7 +9,7 @@ import {
 } from '../../store/meals/selectors';
 import WaterToday from '../water/WaterToday';
 import AddMealSheet from './AddMealSheet';
-import DayCard from './DayCard';
+import DayMealsCard from './DayMealsCard';
 import ReminderBanner from '../reminders/ReminderBanner';
 import ReminderCaveat from '../reminders/ReminderCaveat';
 import TodayLead from './TodayLead';
@@ -24,13 +24,13 @@ export default function Today(): ReactNode {
       <ReminderBanner />
       <TodayLead day={day} otherDays={otherDays} />
       {otherDays.map(other => (
-        <DayCard
+        <DayMealsCard
           key={other.date}
           day={other}
           title={`From ${formats.weekdayAndDay(other.date)}`}
         />
       ))}
-      <DayCard
+      <DayMealsCard
         key={day.date}
         day={day}
         title={day.schedule?.name ?? 'Meals'}

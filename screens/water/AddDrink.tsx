@@ -6,7 +6,7 @@ import type { DrinkKey } from '../../core/models/drinks';
 import { hapticTick } from '../../utils/haptics';
 import useAppNavigation from '../useAppNavigation';
 import RecentServings from './RecentServings';
-import SizesSheet from './SizesSheet';
+import LogDrinkSheet from './LogDrinkSheet';
 
 type Props = { earlierDay: string | undefined };
 
@@ -32,7 +32,7 @@ export default function AddDrink({ earlierDay }: Props): ReactNode {
         }}
       />
       {opened && (
-        <SizesSheet
+        <LogDrinkSheet
           {...opened}
           onEdit={() => editSizes(opened.drink)}
           onClose={() => setOpened(undefined)}

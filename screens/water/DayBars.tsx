@@ -5,7 +5,7 @@ import Card from '../../components/Card';
 import GoalBars from '../../components/charts/GoalBars';
 import GlyphButton from '../../components/GlyphButton';
 import ListRow from '../../components/ListRow';
-import { dayWords, totalWords } from '../../components/water/words';
+import { dayWords, totalWords } from '../../components/water/waterWords';
 import useFormats from '../../context/useFormats';
 import { shiftDate } from '../../core/data/time/calendar';
 import { fromStored } from '../../core/data/units/units';

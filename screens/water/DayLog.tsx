@@ -4,15 +4,15 @@ import useLatestCallback from 'use-latest-callback';
 import Card from '../../components/Card';
 import { showFailure, showToast } from '../../components/toast';
 import DrinkRow from '../../components/water/DrinkRow';
-import { servingWords } from '../../components/water/words';
+import { servingWords } from '../../components/water/waterWords';
 import useFormats from '../../context/useFormats';
 import type { DrinkLog } from '../../core/models/drinks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDrinksOn } from '../../store/water/selectors';
 import { deleteDrink, restoreDrink } from '../../store/water/commands';
 import { space, text } from '../../styles/theme';
-import { counted } from '../../utils/formats';
-import DrinkSheet from './DrinkSheet';
+import counted from '../../core/data/counted';
+import EditDrinkSheet from './EditDrinkSheet';
 
 type Props = { date: string; isToday: boolean };
 
@@ -67,7 +67,7 @@ export default function DayLog({ date, isToday }: Props): ReactNode {
         </Text>
       )}
       {editing && (
-        <DrinkSheet
+        <EditDrinkSheet
           log={editing}
           onDelete={() => remove(editing)}
           onClose={() => setEditing(undefined)}

@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 import SummaryCards from '../../components/SummaryCards';
 import { useAppSelector } from '../../store/hooks';
 import { selectStreaks } from '../../store/water/selectors';
-import { counted } from '../../utils/formats';
+import counted from '../../core/data/counted';
 
 function daysOf(count: number | undefined): string {
   return count === undefined ? 'Counting…' : counted(count, 'day');

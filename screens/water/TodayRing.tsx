@@ -5,8 +5,8 @@ import Tappable from '../../components/Tappable';
 import { showFailure } from '../../components/toast';
 import Ring from '../../components/water/Ring';
 import ServingButton from '../../components/water/ServingButton';
-import Total from '../../components/water/Total';
-import { standingWords, totalWords } from '../../components/water/words';
+import TotalOfGoal from '../../components/water/TotalOfGoal';
+import { standingWords, totalWords } from '../../components/water/waterWords';
 import useFormats from '../../context/useFormats';
 import { sizesOf } from '../../core/data/water/sizes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -57,7 +57,7 @@ export default function TodayRing(): ReactNode {
             <Text style={text.label}>Water</Text>
             <Glyph name="chevron-right" color={colors.text.muted} size={18} />
           </View>
-          <Total day={day} formats={formats} />
+          <TotalOfGoal day={day} formats={formats} />
           <Text style={text.muted}>{standing}</Text>
         </View>
       </Tappable>

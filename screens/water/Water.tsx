@@ -13,7 +13,7 @@ import { selectEarlierDay } from '../../store/water/selectors';
 import { showWaterDay } from '../../store/water/commands';
 import type { TabRoutes } from '../routes';
 import AddDrink from './AddDrink';
-import DayCard from './DayCard';
+import WaterDayCard from './WaterDayCard';
 import DayLog from './DayLog';
 
 type Props = BottomTabScreenProps<TabRoutes, 'Water'>;
@@ -33,7 +33,7 @@ export default function Water({ navigation }: Props): ReactNode {
   );
   return (
     <Page refresh={refresh}>
-      <DayCard date={date} />
+      <WaterDayCard date={date} />
       <AddDrink earlierDay={earlierDay} />
       <DayLog date={date} isToday={date === today} />
     </Page>

@@ -4,9 +4,9 @@ import { shallowEqual } from 'react-redux';
 import Page from '../../components/Page';
 import Segments from '../../components/Segments';
 import BlueCard from '../../components/water/BlueCard';
-import Shares from '../../components/water/Shares';
-import Stepper from '../../components/water/Stepper';
-import { rangeWords } from '../../components/water/words';
+import DrinkSharesCard from '../../components/water/DrinkSharesCard';
+import PeriodStepper from '../../components/water/PeriodStepper';
+import { rangeWords } from '../../components/water/waterWords';
 import useFormats from '../../context/useFormats';
 import { shiftDate } from '../../core/data/time/calendar';
 import {
@@ -21,9 +21,9 @@ import { liveIn } from '../../store/records/selectors';
 import { selectSettings } from '../../store/settings/selectors';
 import { selectDrinkShards } from '../../store/water/selectors';
 import { colors, text } from '../../styles/theme';
-import { counted } from '../../utils/formats';
+import counted from '../../core/data/counted';
 import DayBars from './DayBars';
-import ReadAhead from './ReadAhead';
+import PreloadHistory from './PreloadHistory';
 import StreakCards from './StreakCards';
 
 const SPANS = [
@@ -76,7 +76,7 @@ export default function WaterHistory(): ReactNode {
       <Segments name="Period" options={SPANS} value={span} onChange={setSpan} />
       <BlueCard
         head={
-          <Stepper
+          <PeriodStepper
             label={label}
             step={span}
             atEnd={to >= today}
@@ -98,8 +98,10 @@ export default function WaterHistory(): ReactNode {
         onChoose={setPicked}
         summary={`Bar chart of daily totals, ${label}. ${standing}.`}
       />
-      {shares.length > 0 && <Shares shares={shares} formats={formats} />}
-      {drawn ? <ReadAhead date={drawn} /> : null}
+      {shares.length > 0 && (
+        <DrinkSharesCard shares={shares} formats={formats} />
+      )}
+      {drawn ? <PreloadHistory date={drawn} /> : null}
     </Page>
   );
 }

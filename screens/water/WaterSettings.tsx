@@ -8,7 +8,7 @@ import { editSettings } from '../../store/records/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/selectors';
 import { colors } from '../../styles/theme';
-import GoalSheet from './GoalSheet';
+import WaterGoalSheet from './WaterGoalSheet';
 
 /** The Settings card for water tracking and its goal. */
 export default function WaterSettings(): ReactNode {
@@ -46,7 +46,7 @@ export default function WaterSettings(): ReactNode {
           onPress={() => setSettingGoal(true)}
         />
       )}
-      {settingGoal && <GoalSheet onClose={() => setSettingGoal(false)} />}
+      {settingGoal && <WaterGoalSheet onClose={() => setSettingGoal(false)} />}
     </Card>
   );
 }

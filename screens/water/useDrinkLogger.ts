@@ -1,5 +1,5 @@
 import { showToast } from '../../components/toast';
-import { dayWords, servingWords } from '../../components/water/words';
+import { dayWords, servingWords } from '../../components/water/waterWords';
 import useFormats from '../../context/useFormats';
 import type { Serving } from '../../core/data/water/drinkLog';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

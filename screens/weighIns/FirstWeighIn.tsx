@@ -4,7 +4,7 @@ import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import { useRefresh } from '../../store/hooks';
 import useAppNavigation from '../useAppNavigation';
-import LostNotice from './LostNotice';
+import ReplacedWeighInNotice from './ReplacedWeighInNotice';
 
 type Props = { onAdd: () => void };
 
@@ -12,7 +12,7 @@ export default function FirstWeighIn({ onAdd }: Props): ReactNode {
   const navigation = useAppNavigation();
   return (
     <Page refresh={useRefresh()}>
-      <LostNotice />
+      <ReplacedWeighInNotice />
       <EmptyState
         glyph="scale-bathroom"
         title="Log your first weigh-in."

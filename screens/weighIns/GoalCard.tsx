@@ -13,7 +13,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { selectSettings } from '../../store/settings/selectors';
 import { colors, layout, radius, space, text } from '../../styles/theme';
-import GoalForm from './GoalForm';
+import WeightGoalSheet from './WeightGoalSheet';
 
 type Props = { series: Series };
 
@@ -122,7 +122,7 @@ export default function GoalCard({ series }: Props): ReactNode {
         </Card>
       )}
       {editing && (
-        <GoalForm
+        <WeightGoalSheet
           latestKg={latest.weightKg}
           onClose={() => setEditing(false)}
         />

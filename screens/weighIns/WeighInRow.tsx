@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { GlyphName } from '../../components/icons/Glyph';
 import ListRow from '../../components/ListRow';
 import Tag from '../../components/Tag';
 import { toShown } from '../../core/data/units/units';
@@ -14,11 +15,11 @@ type Props = {
   onEdit: (date: string) => void;
 };
 
-const ARROWS = [
-  'arrow-bottom-right',
-  'arrow-right',
-  'arrow-top-right',
-] as const;
+function arrowOf(change: number): GlyphName {
+  if (change < 0) return 'arrow-bottom-right';
+  if (change > 0) return 'arrow-top-right';
+  return 'arrow-right';
+}
 
 const styles = StyleSheet.create({
   monthEnd: {
@@ -45,7 +46,7 @@ export default function WeighInRow({
         glyph={
           first
             ? 'flag-variant'
-            : ARROWS[Math.sign(toShown(changeKg, formats.weightUnit)) + 1]
+            : arrowOf(toShown(changeKg, formats.weightUnit))
         }
         title={day}
         detail={note}

@@ -3,9 +3,9 @@ import Spinner from '../../components/Spinner';
 import { useAppSelector, useWeighInsLoaded } from '../../store/hooks';
 import { selectReadings } from '../../store/weighIns/selectors';
 import FirstWeighIn from './FirstWeighIn';
-import Log from './Log';
-import Overview from './Overview';
-import WeighInForm from './WeighInForm';
+import WeighInList from './WeighInList';
+import WeighInListHeader from './WeighInListHeader';
+import WeighInSheet from './WeighInSheet';
 
 export default function WeighIns(): ReactNode {
   const loaded = useWeighInsLoaded();
@@ -17,7 +17,12 @@ export default function WeighIns(): ReactNode {
   const edit = useCallback((date: string) => setForm({ date }), []);
   // Kept, so that opening and closing the form renders nothing behind it.
   const log = useMemo(
-    () => <Log header={<Overview onAdd={add} onEdit={edit} />} onEdit={edit} />,
+    () => (
+      <WeighInList
+        header={<WeighInListHeader onAdd={add} onEdit={edit} />}
+        onEdit={edit}
+      />
+    ),
     [add, edit],
   );
 
@@ -26,7 +31,7 @@ export default function WeighIns(): ReactNode {
     <>
       {empty ? <FirstWeighIn onAdd={add} /> : log}
       {form && (
-        <WeighInForm date={form.date} onClose={() => setForm(undefined)} />
+        <WeighInSheet date={form.date} onClose={() => setForm(undefined)} />
       )}
     </>
   );

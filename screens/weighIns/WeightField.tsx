@@ -8,7 +8,7 @@ import TextField, {
 import GlyphButton from '../../components/GlyphButton';
 import {
   stepWeight,
-  type Spelling,
+  type WeightNotation,
 } from '../../core/data/weighIns/weighInForm';
 import { colors, radius, space, text } from '../../styles/theme';
 import { hapticTick } from '../../utils/haptics';
@@ -16,7 +16,7 @@ import { hapticTick } from '../../utils/haptics';
 type Props<Values extends FieldValues> = Pick<
   TextFieldProps<Values>,
   'control' | 'name' | 'label' | 'hint' | 'onSubmitEditing'
-> & { spelling: Spelling };
+> & { notation: WeightNotation };
 
 const styles = StyleSheet.create({
   figure: { ...text.figure, textAlign: 'center', paddingHorizontal: 0 },
@@ -29,18 +29,18 @@ const styles = StyleSheet.create({
 
 /** A large figure, selected for typing over, between steppers of a tenth. */
 export default function WeightField<Values extends FieldValues>({
-  spelling,
+  notation,
   ...input
 }: Props<Values>): ReactNode {
   const { field } = useController({ control: input.control, name: input.name });
   const stepper = (direction: 1 | -1): ReactNode => (
     <View style={styles.stepper}>
       <GlyphButton
-        name={`0.1 ${spelling.unit} ${direction > 0 ? 'more' : 'less'}`}
+        name={`0.1 ${notation.unit} ${direction > 0 ? 'more' : 'less'}`}
         glyph={direction > 0 ? 'plus' : 'minus'}
         onPress={() => {
           hapticTick();
-          field.onChange(stepWeight(field.value, direction, spelling));
+          field.onChange(stepWeight(field.value, direction, notation));
         }}
       />
     </View>
@@ -48,7 +48,7 @@ export default function WeightField<Values extends FieldValues>({
   return (
     <TextField
       {...input}
-      label={`${input.label} (${spelling.unit})`}
+      label={`${input.label} (${notation.unit})`}
       autoFocus
       selectTextOnFocus
       inputMode="decimal"

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import counted from '../../core/data/counted';
 import type { Database } from '../db/database';
 import { SQLITE_FILE } from '../db/sqlite';
 import { scrubIfDue } from '../db/upkeep';
@@ -9,9 +10,6 @@ import type { Tally } from './format';
 import { restore } from './restore';
 
 type Options = { replace?: boolean };
-
-const counted = (count: number, noun: string): string =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 const describe = ({ users, records }: Tally): string =>
   `${counted(users, 'account')} and ${counted(records, 'record')}`;

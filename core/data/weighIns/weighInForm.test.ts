@@ -10,8 +10,8 @@ const KG = { unit: 'kg', separators };
 const LB = { unit: 'lb', separators };
 const TODAY = '2026-03-02';
 
-function read(spelling, typed, editing) {
-  const { data, error } = weighInFormSchema(spelling, TODAY, editing).safeParse(
+function read(notation, typed, editing) {
+  const { data, error } = weighInFormSchema(notation, TODAY, editing).safeParse(
     { weightKg: '80', date: TODAY, note: '', ...typed },
   );
   return data ?? error.issues[0].message;

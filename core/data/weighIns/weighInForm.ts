@@ -12,56 +12,59 @@ export type NotedReading = Reading & { note: string };
 export type TypedWeighIn = Record<keyof NotedReading, string>;
 
 /** How the person writes weights. */
-export type Spelling = { unit: WeightUnit; separators: Separators };
+export type WeightNotation = { unit: WeightUnit; separators: Separators };
 
 const SLIP_SHARE = 0.1;
 const FIRST_DATE = '1900-01-01';
 /** Where the steppers start from an empty field. */
 const MIDDLING_KG = 70;
 
-const write = (amount: number, { separators }: Spelling): string =>
+const write = (amount: number, { separators }: WeightNotation): string =>
   amount.toFixed(1).replace('.', separators.decimal);
 
 /** A weight as its field starts: always with one decimal, so that stepping keeps its shape. */
-export function weightText(kg: number | undefined, spelling: Spelling): string {
-  return kg === undefined ? '' : write(toShown(kg, spelling.unit), spelling);
+export function weightText(
+  kg: number | undefined,
+  notation: WeightNotation,
+): string {
+  return kg === undefined ? '' : write(toShown(kg, notation.unit), notation);
 }
 
 /** The field's text a tenth up or down, within the accepted range. */
 export function stepWeight(
   typed: string,
   direction: 1 | -1,
-  spelling: Spelling,
+  notation: WeightNotation,
 ): string {
-  const amount = readTypedNumber(typed, spelling.separators);
-  if (amount === undefined) return weightText(MIDDLING_KG, spelling);
-  const { min, max } = shownRange(LIMITS.weightKg, spelling.unit);
+  const amount = readTypedNumber(typed, notation.separators);
+  if (amount === undefined) return weightText(MIDDLING_KG, notation);
+  const { min, max } = shownRange(LIMITS.weightKg, notation.unit);
   const stepped = (Math.round(amount * 10) + direction) / 10;
-  return write(Math.min(max, Math.max(min, stepped)), spelling);
+  return write(Math.min(max, Math.max(min, stepped)), notation);
 }
 
 /** Turns a weight field's text into kg. The text of `original` gives `original` exactly. */
 export function weightSchema(
-  spelling: Spelling,
+  notation: WeightNotation,
   original?: number,
 ): z.ZodType<number, string> {
   return z
     .string()
     .overwrite(text =>
-      original !== undefined && text.trim() === weightText(original, spelling)
-        ? toFieldText(original, spelling.unit, spelling.separators)
+      original !== undefined && text.trim() === weightText(original, notation)
+        ? toFieldText(original, notation.unit, notation.separators)
         : text,
     )
-    .pipe(amountSchema({ ...spelling, range: LIMITS.weightKg, original }));
+    .pipe(amountSchema({ ...notation, range: LIMITS.weightKg, original }));
 }
 
 export function weighInFormSchema(
-  spelling: Spelling,
+  notation: WeightNotation,
   today: string,
   editing?: Reading,
 ): z.ZodType<NotedReading, TypedWeighIn> {
   return z.object({
-    weightKg: weightSchema(spelling, editing?.weightKg),
+    weightKg: weightSchema(notation, editing?.weightKg),
     date: z
       .string()
       .refine(date => dateSchema.safeParse(date).success, 'Choose a date.')

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
 });
 
 /** A small button on a blue card. */
-export default function Pill({
+export default function PillButton({
   label,
   name = label,
   glyph,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import Button from '../Button';
-import type { SavingForm } from '../forms/useSavingForm';
+import type { SavingForm } from './useSavingForm';
 import Notice from '../Notice';
 import Sheet from '../Sheet';
 

@@ -10,7 +10,7 @@ import { showFailure } from '../../components/toast';
 import DrinkCircle from '../../components/water/DrinkCircle';
 import DRINKS from '../../components/water/drinks';
 import SizeTiles from '../../components/water/SizeTiles';
-import { dayWords } from '../../components/water/words';
+import { dayWords } from '../../components/water/waterWords';
 import useFormats from '../../context/useFormats';
 import { sizesOf } from '../../core/data/water/sizes';
 import type { DrinkKey } from '../../core/models/drinks';
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
 });
 
 /** Logs one of a drink's sizes, or an amount that is not kept as a size. */
-export default function SizesSheet({
+export default function LogDrinkSheet({
   drink,
   earlierDay,
   onEdit,

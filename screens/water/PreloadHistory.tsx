@@ -7,7 +7,7 @@ import { loadDayTotals } from '../../store/water/loading';
 type Props = { date: string };
 
 /** Shows nothing. It reads what History needs next: this month, the one before, and the streaks. */
-export default function ReadAhead({ date }: Props): ReactNode {
+export default function PreloadHistory({ date }: Props): ReactNode {
   const { from, to } = monthAround(date);
   useDays('drinkLog', monthAround(shiftDate(from, -1)).from, to);
   useLoad(loadDayTotals, '');

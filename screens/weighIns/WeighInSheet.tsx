@@ -30,9 +30,9 @@ import {
 } from '../../store/weighIns/commands';
 import { colors } from '../../styles/theme';
 import { hapticSaved } from '../../utils/haptics';
-import useSpelling from './useSpelling';
+import useWeightNotation from './useWeightNotation';
 import WeightField from './WeightField';
-import { withNote } from './words';
+import { withNote } from './weighInWords';
 
 type Props = {
   /** The entry to edit. Without it the form adds one. */
@@ -40,10 +40,10 @@ type Props = {
   onClose: () => void;
 };
 
-export default function WeighInForm({ date, onClose }: Props): ReactNode {
+export default function WeighInSheet({ date, onClose }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const formats = useFormats();
-  const spelling = useSpelling();
+  const notation = useWeightNotation();
   const today = useAppSelector(selectToday);
   const readings = useAppSelector(selectReadings);
   const loggedOn = (id: string): WeighIn | undefined =>
@@ -82,9 +82,9 @@ export default function WeighInForm({ date, onClose }: Props): ReactNode {
   };
 
   const form = useSavingForm({
-    schema: weighInFormSchema(spelling, today, editing),
+    schema: weighInFormSchema(notation, today, editing),
     initial: {
-      weightKg: weightText((editing ?? readings.at(-1))?.weightKg, spelling),
+      weightKg: weightText((editing ?? readings.at(-1))?.weightKg, notation),
       date: editing?.date ?? today,
       note: editing?.note ?? '',
     },
@@ -125,7 +125,7 @@ export default function WeighInForm({ date, onClose }: Props): ReactNode {
         control={control}
         name="weightKg"
         label="Weight"
-        spelling={spelling}
+        notation={notation}
         onSubmitEditing={submit}
       />
       <PickerField

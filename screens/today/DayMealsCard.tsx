@@ -24,7 +24,7 @@ import TimeSheet from './TimeSheet';
 
 type Props = { day: Day; title: string; action?: ReactNode };
 
-export default function DayCard({ day, title, action }: Props): ReactNode {
+export default function DayMealsCard({ day, title, action }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const formats = useFormats();
   const now = useAppSelector(selectNow);

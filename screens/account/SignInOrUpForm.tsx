@@ -43,7 +43,11 @@ const styles = StyleSheet.create({
 });
 
 /** Signs in or up: the two ways in that take an email and a password. */
-export default function EntryForm({ way, email, onStep }: Props): ReactNode {
+export default function SignInOrUpForm({
+  way,
+  email,
+  onStep,
+}: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { title, action, schema, command, other } = WAYS[way];
   const { control, submit, busy, problem, getValues, setFocus } = useSavingForm(

@@ -9,9 +9,9 @@ import { selectToday } from '../../store/device/selectors';
 import { selectReadings } from '../../store/weighIns/selectors';
 import { colors, layout, radius, space, text } from '../../styles/theme';
 import HistoryHeading from './HistoryHeading';
-import LostNotice from './LostNotice';
-import Progress from './Progress';
-import { briefDate } from './words';
+import ReplacedWeighInNotice from './ReplacedWeighInNotice';
+import TrendCards from './TrendCards';
+import { briefDate } from './weighInWords';
 
 type Props = { onAdd: () => void; onEdit: (date: string) => void };
 
@@ -28,14 +28,14 @@ const styles = StyleSheet.create({
 });
 
 /** All that stands above the list. */
-export default function Overview({ onAdd, onEdit }: Props): ReactNode {
+export default function WeighInListHeader({ onAdd, onEdit }: Props): ReactNode {
   const formats = useFormats();
   const today = useAppSelector(selectToday);
   const readings = useAppSelector(selectReadings);
   // The trend and the chart follow once the figure and the list show a save.
   const settled = useDeferredValue(readings);
   const progress = useMemo(
-    () => <Progress readings={settled} onEdit={onEdit} />,
+    () => <TrendCards readings={settled} onEdit={onEdit} />,
     [settled, onEdit],
   );
 
@@ -44,7 +44,7 @@ export default function Overview({ onAdd, onEdit }: Props): ReactNode {
   const brief = (date: string): string => briefDate(date, today, formats);
   return (
     <View style={layout.stack}>
-      <LostNotice />
+      <ReplacedWeighInNotice />
       <LeadCard
         title={
           latest.date === today ? 'Today' : `Latest, ${brief(latest.date)}`

@@ -23,7 +23,7 @@ const COMMON_GOALS: Record<VolumeUnit, string[]> = {
   oz: ['48', '64', '80', '96'],
 };
 
-export default function GoalSheet({ onClose }: Props): ReactNode {
+export default function WaterGoalSheet({ onClose }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { waterGoalMl } = useAppSelector(selectSettings);
   const goal = useVolumeField(LIMITS.waterGoalMl, waterGoalMl);

@@ -16,7 +16,7 @@ type Props<Name extends Setting> = {
 };
 
 /** A setting with a few values, saved as soon as one is picked. */
-export default function Choice<Name extends Setting>({
+export default function SettingSegments<Name extends Setting>({
   setting,
   label,
   options,

@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
   },
 });
 
-export default function Shares({ shares, formats }: Props): ReactNode {
+export default function DrinkSharesCard({ shares, formats }: Props): ReactNode {
   return (
     <Card title="What you drank" flush>
       <View style={styles.bar}>

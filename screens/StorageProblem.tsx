@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { openSession } from '../store/account/session';
 import { colors } from '../styles/theme';
 
-export default function Blocked(): ReactNode {
+export default function StorageProblem(): ReactNode {
   const dispatch = useAppDispatch();
   const problem = useAppSelector(state => state.session.problem);
   return (

@@ -14,7 +14,11 @@ const styles = StyleSheet.create({
 });
 
 /** "660 / 2000 ml", with the total leading. */
-export default function Total({ day, formats, onBlue }: Props): ReactNode {
+export default function TotalOfGoal({
+  day,
+  formats,
+  onBlue,
+}: Props): ReactNode {
   return (
     <Text style={[styles.goal, onBlue && styles.onBlue]}>
       <Text style={onBlue ? styles.leading : styles.total}>

@@ -4,12 +4,12 @@ import LIMITS from '../../core/models/limits';
 import { purchasePremium, restorePremium } from '../../store/account/billing';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsPremium, selectUser } from '../../store/account/selectors';
-import useDateOf from '../account/useDateOf';
-import useTask from '../account/useTask';
+import useFormatStampDate from '../account/useFormatStampDate';
+import useAsyncAction from '../account/useAsyncAction';
 
 type Way = 'purchase' | 'restore';
 
-type Plan = {
+type PremiumPlan = {
   isPremium: boolean;
   name: string;
   terms: string;
@@ -21,13 +21,13 @@ type Plan = {
 const COMMANDS = { purchase: purchasePremium, restore: restorePremium };
 
 /** The account's plan in words, and the two ways to get premium. */
-export default function usePlan(onObtained?: () => void): Plan {
+export default function usePremiumPlan(onObtained?: () => void): PremiumPlan {
   const dispatch = useAppDispatch();
-  const dateOf = useDateOf();
+  const dateOf = useFormatStampDate();
   const isPremium = useAppSelector(selectIsPremium);
   const until = useAppSelector(selectUser)?.premiumExpiresAt;
   const [lastWay, setLastWay] = useState<Way>();
-  const { start, busy, problem } = useTask(async (way: Way) => {
+  const { start, busy, problem } = useAsyncAction(async (way: Way) => {
     setLastWay(way);
     if (await dispatch(COMMANDS[way]())) {
       showToast('Premium is on.');

@@ -11,22 +11,25 @@ import { editSettings } from '../../store/records/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/selectors';
 import { setGoalWeight } from '../../store/weighIns/commands';
-import useSpelling from './useSpelling';
+import useWeightNotation from './useWeightNotation';
 import WeightField from './WeightField';
 
 type Props = { latestKg: number; onClose: () => void };
 
-export default function GoalForm({ latestKg, onClose }: Props): ReactNode {
+export default function WeightGoalSheet({
+  latestKg,
+  onClose,
+}: Props): ReactNode {
   const dispatch = useAppDispatch();
-  const spelling = useSpelling();
+  const notation = useWeightNotation();
   const [{ goalWeightKg, goalStartKg }] = useState(
     useAppSelector(selectSettings),
   );
   const form = useSavingForm({
     schema: z.object({
-      goal: weightSchema(spelling, goalWeightKg ?? undefined),
+      goal: weightSchema(notation, goalWeightKg ?? undefined),
     }),
-    initial: { goal: weightText(goalWeightKg ?? latestKg, spelling) },
+    initial: { goal: weightText(goalWeightKg ?? latestKg, notation) },
     save: ({ goal }) => dispatch(setGoalWeight(goal)).then(onClose),
   });
   const { isDirty } = form.formState;
@@ -46,7 +49,7 @@ export default function GoalForm({ latestKg, onClose }: Props): ReactNode {
         name="goal"
         label="Goal weight"
         hint="Lower or higher than now. Progress counts from your latest weigh-in."
-        spelling={spelling}
+        notation={notation}
         onSubmitEditing={form.submit}
       />
       <Notice tone="error" message={form.problem} />

@@ -1,16 +1,16 @@
 import { useRef, useState } from 'react';
 import { messageOf } from '../../core/models/errors';
 
-type Task<Input> = {
+type AsyncAction<Input> = {
   start: (input: Input) => void;
   busy: boolean;
   problem: string | undefined;
 };
 
 /** Work behind a button that has no form: it runs once at a time, and keeps why it failed. */
-export default function useTask<Input = void>(
+export default function useAsyncAction<Input = void>(
   work: (input: Input) => Promise<unknown>,
-): Task<Input> {
+): AsyncAction<Input> {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string>();

@@ -8,11 +8,11 @@ import { dismissLostWeighIns } from '../../store/records/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectLostWeighIns } from '../../store/sync/selectors';
 import { putBack } from '../../store/weighIns/commands';
-import { counted } from '../../utils/formats';
-import { withNote } from './words';
+import counted from '../../core/data/counted';
+import { withNote } from './weighInWords';
 
 /** Says that another device's weigh-in beat this one's: the newest case first, and the rest in bulk. */
-export default function LostNotice(): ReactNode {
+export default function ReplacedWeighInNotice(): ReactNode {
   const dispatch = useAppDispatch();
   const formats = useFormats();
   const cases = useAppSelector(selectLostWeighIns);

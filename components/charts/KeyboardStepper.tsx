@@ -17,7 +17,7 @@ type KeyPress = { nativeEvent: { key: string }; preventDefault: () => void };
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Lets a keyboard or a screen reader step through a chart's entries, as on a slider. */
-export default function Stepping({
+export default function KeyboardStepper({
   name,
   count,
   chosen,

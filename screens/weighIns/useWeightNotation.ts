@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import useFormats from '../../context/useFormats';
-import type { Spelling } from '../../core/data/weighIns/weighInForm';
+import type { WeightNotation } from '../../core/data/weighIns/weighInForm';
 
 /** The unit as the form opened. A change from another device must not turn typed kg into lb. */
-export default function useSpelling(): Spelling {
+export default function useWeightNotation(): WeightNotation {
   const { weightUnit, locale } = useFormats();
   return useState({ unit: weightUnit, separators: locale.separators })[0];
 }

@@ -21,7 +21,7 @@ import useVolumeField from './useVolumeField';
 type Props = { log: DrinkLog; onDelete: () => void; onClose: () => void };
 
 /** Edits a logged drink's amount, time or kind. */
-export default function DrinkSheet({
+export default function EditDrinkSheet({
   log,
   onDelete,
   onClose,

@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
 const kindOf = (line: LogLine): string => ('weighIn' in line ? 'row' : 'month');
 
 /** The tab's scrolling page. */
-export default function Log({ header, onEdit }: Props): ReactNode {
+export default function WeighInList({ header, onEdit }: Props): ReactNode {
   const lines = useAppSelector(selectLogLines);
   const formats = useFormats();
   const renderItem = useCallback(

@@ -9,12 +9,12 @@ import { selectToday } from '../../store/device/selectors';
 import { seriesFor } from '../../store/weighIns/selectors';
 import ChartCard from './ChartCard';
 import GoalCard from './GoalCard';
-import { briefDate } from './words';
+import { briefDate } from './weighInWords';
 
 type Props = { readings: Reading[]; onEdit: (date: string) => void };
 
 /** All that rests on the trend. */
-export default function Progress({ readings, onEdit }: Props): ReactNode {
+export default function TrendCards({ readings, onEdit }: Props): ReactNode {
   const formats = useFormats();
   const today = useAppSelector(selectToday);
   const series = seriesFor(readings);

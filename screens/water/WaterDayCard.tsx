@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import BlueCard from '../../components/water/BlueCard';
-import Pill from '../../components/water/Pill';
+import PillButton from '../../components/water/PillButton';
 import Ring from '../../components/water/Ring';
-import Stepper from '../../components/water/Stepper';
-import Total from '../../components/water/Total';
-import { dayWords, standingWords } from '../../components/water/words';
+import PeriodStepper from '../../components/water/PeriodStepper';
+import TotalOfGoal from '../../components/water/TotalOfGoal';
+import { dayWords, standingWords } from '../../components/water/waterWords';
 import useFormats from '../../context/useFormats';
 import { shiftDate } from '../../core/data/time/calendar';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -14,7 +14,7 @@ import { selectProgressOn } from '../../store/water/selectors';
 import { showWaterDay } from '../../store/water/commands';
 import { layout, space } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
-import GoalSheet from './GoalSheet';
+import WaterGoalSheet from './WaterGoalSheet';
 
 type Props = { date: string };
 
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
 });
 
 /** One day's total against its goal. */
-export default function DayCard({ date }: Props): ReactNode {
+export default function WaterDayCard({ date }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const formats = useFormats();
@@ -38,7 +38,7 @@ export default function DayCard({ date }: Props): ReactNode {
   return (
     <BlueCard
       head={
-        <Stepper
+        <PeriodStepper
           label={dayWords(date, today, formats)}
           step="day"
           atEnd={date === today}
@@ -46,24 +46,24 @@ export default function DayCard({ date }: Props): ReactNode {
         />
       }
       ring={<Ring percent={day.percent} size={ringSize} tone="onBlue" />}
-      figure={<Total onBlue day={day} formats={formats} />}
+      figure={<TotalOfGoal onBlue day={day} formats={formats} />}
       line={standingWords(day, today, formats)}
     >
       <View style={styles.pills}>
-        <Pill
+        <PillButton
           label="History"
           glyph="chart-bar"
           onPress={() => navigation.navigate('WaterHistory')}
         />
         {date === today ? (
-          <Pill
+          <PillButton
             label="Goal"
             name="Change the goal"
             glyph="flag-variant"
             onPress={() => setSettingGoal(true)}
           />
         ) : (
-          <Pill
+          <PillButton
             label="Today"
             name="Back to today"
             glyph="calendar-today"
@@ -71,7 +71,7 @@ export default function DayCard({ date }: Props): ReactNode {
           />
         )}
       </View>
-      {settingGoal && <GoalSheet onClose={() => setSettingGoal(false)} />}
+      {settingGoal && <WaterGoalSheet onClose={() => setSettingGoal(false)} />}
     </BlueCard>
   );
 }

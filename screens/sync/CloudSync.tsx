@@ -5,7 +5,7 @@ import { useRefresh } from '../../store/hooks';
 import { text } from '../../styles/theme';
 import SyncCards from './SyncCards';
 
-export default function Cloud(): ReactNode {
+export default function CloudSync(): ReactNode {
   return (
     <Page refresh={useRefresh()}>
       <SyncCards />

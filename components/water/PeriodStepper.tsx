@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
 });
 
 /** The head of a blue card that steps through days, weeks or months. */
-export default function Stepper({
+export default function PeriodStepper({
   label,
   step,
   atEnd,
