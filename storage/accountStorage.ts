@@ -1,18 +1,31 @@
 import { z } from 'zod';
 import type { Shards } from '../core/data/sync/shards';
 import { isEntry, isFlagged, type Entry } from '../core/models/entries';
+import {
+  accountPrefix,
+  FLAGGED_SHARDS_KEY,
+  PROGRESS_KEY,
+  SHARD_PREFIX,
+  SUMMARY_PREFIX,
+} from './keys';
 import type { KeyValue } from './keyValue';
 import {
-  readProgress,
+  NO_PROGRESS,
+  progressSchema,
   withoutCursor,
-  writeProgress,
   type Progress,
 } from './progress';
-import { isAside, parseJson, readValue, setAside, writeValue } from './values';
+import {
+  isDamagedCopy,
+  keepDamagedCopy,
+  parseJson,
+  readValue,
+  writeValue,
+} from './values';
 
 /** One account's stored values. The caller holds the storage lock. */
 export default class AccountStorage {
-  readonly prefix: string;
+  private readonly prefix: string;
 
   private readonly shardPrefix: string;
 
@@ -20,21 +33,22 @@ export default class AccountStorage {
     private readonly store: KeyValue,
     accountKey: string,
   ) {
-    this.prefix = `account/${accountKey}/`;
-    this.shardPrefix = `${this.prefix}shard/`;
+    this.prefix = accountPrefix(accountKey);
+    this.shardPrefix = this.prefix + SHARD_PREFIX;
   }
 
-  progress(): Promise<Progress> {
-    return readProgress(this.store, this.prefix);
+  async progress(): Promise<Progress> {
+    const key = this.prefix + PROGRESS_KEY;
+    return (await readValue(this.store, key, progressSchema)) ?? NO_PROGRESS;
   }
 
   saveProgress(progress: Progress): Promise<void> {
-    return writeProgress(this.store, this.prefix, progress);
+    return writeValue(this.store, this.prefix + PROGRESS_KEY, progress);
   }
 
   shardsAmong(keys: readonly string[]): string[] {
     return keys
-      .filter(key => key.startsWith(this.shardPrefix) && !isAside(key))
+      .filter(key => key.startsWith(this.shardPrefix) && !isDamagedCopy(key))
       .map(key => key.slice(this.shardPrefix.length));
   }
 
@@ -62,7 +76,7 @@ export default class AccountStorage {
   async flaggedNames(): Promise<string[]> {
     const listed = await readValue(
       this.store,
-      `${this.prefix}marked`,
+      this.prefix + FLAGGED_SHARDS_KEY,
       z.array(z.string()),
     );
     if (listed) return listed;
@@ -130,14 +144,14 @@ export default class AccountStorage {
 
   async wipe(): Promise<void> {
     // The cursor goes first: half a wipe must not look like a whole sync.
-    await this.store.remove([`${this.prefix}progress`]);
+    await this.store.remove([this.prefix + PROGRESS_KEY]);
     await this.store.remove(
       (await this.store.keys()).filter(key => key.startsWith(this.prefix)),
     );
   }
 
   private readonly summaryKey = (name: string): string =>
-    `${this.prefix}summary/${name}`;
+    this.prefix + SUMMARY_PREFIX + name;
 
   /** Before their shards change, so that a crash leaves no summary that is out of date. */
   private async dropSummaries(names: string[]): Promise<void> {
@@ -148,7 +162,7 @@ export default class AccountStorage {
   }
 
   private saveFlaggedNames(names: string[]): Promise<void> {
-    return writeValue(this.store, `${this.prefix}marked`, names);
+    return writeValue(this.store, this.prefix + FLAGGED_SHARDS_KEY, names);
   }
 
   /** Keeps a copy of a damaged shard and its readable entries, and has the rest fetched again. */
@@ -158,7 +172,7 @@ export default class AccountStorage {
     readable: Entry[],
   ): Promise<void> {
     const progress = await this.progress();
-    await setAside(this.store, this.shardPrefix + name, text);
+    await keepDamagedCopy(this.store, this.shardPrefix + name, text);
     await this.saveProgress({
       ...withoutCursor(progress),
       setAside: progress.setAside + 1,

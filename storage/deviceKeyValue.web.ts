@@ -1,17 +1,15 @@
 import { openDB, type IDBPDatabase } from 'idb';
+import { BROWSER_DATABASE, BROWSER_TABLE as TABLE } from './keys';
 import type { KeyValue } from './keyValue';
-
-const NAME = 'meal-reminder';
-const TABLE = 'values';
 
 type Database = IDBPDatabase<{ [TABLE]: { key: string; value: string } }>;
 
 let opening: Promise<Database> | undefined;
-const otherTabs = new BroadcastChannel(NAME);
+const otherTabs = new BroadcastChannel(BROWSER_DATABASE);
 
 // IndexedDB, because localStorage holds only about four years of entries.
 function database(): Promise<Database> {
-  opening ??= openDB(NAME, 1, {
+  opening ??= openDB(BROWSER_DATABASE, 1, {
     upgrade: (db: Database) => db.createObjectStore(TABLE),
     terminated: () => {
       opening = undefined;
@@ -50,7 +48,7 @@ const deviceKeyValue: KeyValue = {
         'Open this page over HTTPS. Over plain HTTP a browser cannot keep your entries safe.',
       );
     }
-    return navigator.locks.request(NAME, work);
+    return navigator.locks.request(BROWSER_DATABASE, work);
   },
   onForeignChange(listener) {
     const notify = ({ data }: MessageEvent<string[]>): void => listener(data);

@@ -1,5 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
-import { TOKEN_KEY, type Vault } from './token';
+import { TOKEN_KEY } from './keys';
+import type { Vault } from './token';
 
 // Readable by the background task while the phone is locked, and left out of backups.
 const OPTIONS = {

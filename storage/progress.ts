@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { stampSchema } from '../core/models/fields';
-import type { KeyValue } from './keyValue';
-import { readValue, writeValue } from './values';
 
-const progressSchema = z.object({
+export const progressSchema = z.object({
   /** Everything that the server received up to here is on the device. */
   cursor: stampSchema.optional(),
   /** Counts the times that the cursor was dropped. A pull begun before a drop must not save its own. */
@@ -27,26 +25,6 @@ export const NO_PROGRESS: Progress = {
   clockOffsetMs: 0,
   setAside: 0,
 };
-
-export const PROGRESS_NAME = 'progress';
-
-export async function readProgress(
-  store: KeyValue,
-  prefix: string,
-): Promise<Progress> {
-  return (
-    (await readValue(store, prefix + PROGRESS_NAME, progressSchema)) ??
-    NO_PROGRESS
-  );
-}
-
-export function writeProgress(
-  store: KeyValue,
-  prefix: string,
-  progress: Progress,
-): Promise<void> {
-  return writeValue(store, prefix + PROGRESS_NAME, progress);
-}
 
 /** Makes the next pull fetch everything. */
 export function withoutCursor(progress: Progress): Progress {

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { userSchema } from '../core/models/account';
+import { SESSION_KEY } from './keys';
 import type { KeyValue } from './keyValue';
-import { isAside, readValue, writeValue } from './values';
-
-export const SESSION_KEY = 'session';
+import { isDamagedCopy, readValue, writeValue } from './values';
 
 const ownerSchema = z.object({
   server: z.string(),
@@ -58,6 +57,6 @@ export function writeSession(store: KeyValue, session: Session): Promise<void> {
 export async function removeDamagedSessions(store: KeyValue): Promise<void> {
   const keys = await store.keys();
   await store.remove(
-    keys.filter(key => key.startsWith(SESSION_KEY) && isAside(key)),
+    keys.filter(key => key.startsWith(SESSION_KEY) && isDamagedCopy(key)),
   );
 }

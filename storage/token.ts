@@ -1,3 +1,4 @@
+import { TOKEN_KEY } from './keys';
 import type { KeyValue } from './keyValue';
 
 /** One secret value. A read may fail while the phone is locked. */
@@ -6,8 +7,6 @@ export type Vault = {
   write: (value: string) => Promise<void>;
   remove: () => Promise<void>;
 };
-
-export const TOKEN_KEY = 'token';
 
 /** A vault in ordinary storage, for a browser, which has no keychain. */
 export function vaultIn(store: KeyValue): Vault {

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { DAMAGED_COPY } from './keys';
 import type { KeyValue } from './keyValue';
 
 export function parseJson(text: string): unknown {
@@ -10,19 +11,18 @@ export function parseJson(text: string): unknown {
 }
 
 /** Copies an unreadable value to a key of its own, so that nothing overwrites it. */
-export async function setAside(
+export async function keepDamagedCopy(
   store: KeyValue,
   key: string,
   text: string,
 ): Promise<void> {
-  const copies = (await store.keys()).filter(other =>
-    other.startsWith(`${key}#aside`),
-  );
-  await store.write([[`${key}#aside${copies.length}`, text]]);
+  const prefix = key + DAMAGED_COPY;
+  const copies = (await store.keys()).filter(other => other.startsWith(prefix));
+  await store.write([[prefix + copies.length, text]]);
 }
 
-export function isAside(key: string): boolean {
-  return key.includes('#aside');
+export function isDamagedCopy(key: string): boolean {
+  return key.includes(DAMAGED_COPY);
 }
 
 /** Reads one small value. An unreadable one is set aside and counts as absent. */
@@ -35,7 +35,7 @@ export async function readValue<Value>(
   if (text === null) return undefined;
   const { data, success } = schema.safeParse(parseJson(text));
   if (!success) {
-    await setAside(store, key, text);
+    await keepDamagedCopy(store, key, text);
     await store.remove([key]);
   }
   return data;

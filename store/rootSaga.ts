@@ -1,5 +1,5 @@
 import { all, call, fork, put, race, take } from 'typed-redux-saga';
-import { SESSION_KEY } from '../storage/session';
+import { SESSION_KEY } from '../storage/keys';
 import {
   accountClosed,
   accountOpened,

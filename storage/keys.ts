@@ -1,0 +1,19 @@
+// Devices hold data under these names, so none of them may change.
+
+export const BROWSER_DATABASE = 'meal-reminder';
+export const BROWSER_TABLE = 'values';
+
+export const FORMAT_KEY = 'format';
+export const SESSION_KEY = 'session';
+export const TOKEN_KEY = 'token';
+
+/** Stands between a key and a number, in the key of an unreadable value's copy. */
+export const DAMAGED_COPY = '#aside';
+
+export const accountPrefix = (account: string): string => `account/${account}/`;
+
+// These follow an account's prefix.
+export const PROGRESS_KEY = 'progress';
+export const FLAGGED_SHARDS_KEY = 'marked';
+export const SHARD_PREFIX = 'shard/';
+export const SUMMARY_PREFIX = 'summary/';
