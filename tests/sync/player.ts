@@ -1,0 +1,171 @@
+import assert from 'node:assert/strict';
+import { editRecords, queueFeedback } from '../../store/records/commands';
+import { syncRequested } from '../../store/events';
+import { selectPhase, selectUser } from '../../store/account/selectors';
+import { signOut } from '../../store/account/connection';
+import { enterAccount } from '../../store/account/session';
+import { settle } from '../support/localDevice';
+import { ACCOUNTS } from './history';
+import createNetwork from './network';
+import createPhone from './phone';
+import SUBJECTS from './subjects';
+
+const MINUTE = 60_000;
+const ignore = () => undefined;
+
+/** Plays one history against the real server, heals every fault, and hands each account to `judge`. Returns the edits. */
+export default async function play(server, time, { minutesOff, steps }, judge) {
+  const accounts = await Promise.all(
+    Array.from({ length: ACCOUNTS }, async () => {
+      const { token } = await server.addAccount();
+      return {
+        token,
+        user: (await server.call('GET', '/account', { token })).body.user,
+      };
+    }),
+  );
+  const phones = minutesOff.map(minutes =>
+    createPhone(time.now + minutes * MINUTE),
+  );
+  const network = createNetwork(server);
+  const edits = [];
+  const tokens = [];
+  /** For each phone, the accounts whose edits rest on a clock that has changed since it was measured. */
+  const misled = phones.map(() => new Set());
+
+  const accountOn = device =>
+    accounts.findIndex(
+      ({ user }) => user.id === phones[device].app.select(selectUser)?.id,
+    );
+  const dispatch = (device, command) =>
+    phones[device].app.store.dispatch(command);
+
+  async function rest() {
+    await settle(1);
+    const dead = phones.filter(phone => phone.dead);
+    dead.forEach(phone => phone.launch());
+    if (dead.length > 0) await rest();
+  }
+
+  async function pass(ms) {
+    time.advance(ms);
+    for (const phone of phones) await phone.clock.advance(ms, rest);
+  }
+
+  async function drain(device) {
+    await rest();
+    for (let trips = 0; phones[device].inTransit.length > 0; trips += 1) {
+      assert.ok(trips < 500, `Runaway: phone ${device} never stops calling`);
+      await network.route(phones[device], 'answered');
+      await rest();
+    }
+  }
+
+  const ACTIONS = {
+    async edit({ device, subject, slot, deletes }) {
+      if (phones[device].app.select(selectPhase) === 'signedOut')
+        await ACTIONS.signIn({ device, account: 0 });
+      await rest();
+      if (phones[device].app.select(selectPhase) === 'firstSync')
+        await drain(device);
+      if (phones[device].app.select(selectPhase) !== 'ready') return;
+      const [serial, account] = [edits.length, accountOn(device)];
+      const edit = {
+        serial,
+        account,
+        device,
+        at: time.now,
+        value: deletes ? null : serial,
+        saw: null,
+        clockKnown: !misled[device].has(account),
+      };
+      edits.push(edit);
+      const target = SUBJECTS[subject]?.(slot);
+      const change = (current, stamp) => {
+        Object.assign(edit, { target, saw: target.read(current) });
+        // Deleting what is not there is no edit.
+        if (deletes && edit.saw === null) edit.target = undefined;
+        return edit.target && target.write(current, edit.value, stamp);
+      };
+      edit.feedback = !target;
+      dispatch(
+        device,
+        target
+          ? editRecords([{ ...target, change }])
+          : queueFeedback({ category: 'idea', message: String(serial) }),
+      ).then(() => Object.assign(edit, { confirmed: true }), ignore);
+    },
+    route: ({ device, fate }) => network.route(phones[device], fate),
+    replay: ({ which }) => network.replay(which),
+    wait: ({ seconds }) => pass(seconds * 1000),
+    async sync({ device }) {
+      await drain(device);
+      const before = phones[device].app.select(({ sync }) => sync);
+      dispatch(device, syncRequested());
+      await drain(device);
+      const after = phones[device].app.select(({ sync }) => sync);
+      if (after.rounds > before.rounds && !after.trouble)
+        misled[device].delete(accountOn(device));
+    },
+    setClock({ device, minutesOff: minutes }) {
+      phones[device].clock.set(time.now + minutes * MINUTE);
+      accounts.forEach((_, account) => misled[device].add(account));
+    },
+    endToken: ({ device }) =>
+      server.call('POST', '/auth/logout', { token: tokens[device] }),
+    signOut({ device }) {
+      dispatch(device, signOut()).catch(ignore);
+    },
+    async signIn({ device, account }) {
+      const { user } = accounts[account];
+      tokens[device] = await server.addToken(user.id);
+      dispatch(device, enterAccount({ token: tokens[device], user })).catch(
+        ignore,
+      );
+    },
+    fillStorage({ device, after, writes }) {
+      phones[device].comingWrites = [
+        ...Array(after).fill('ok'),
+        ...Array(writes).fill('full'),
+      ];
+    },
+    kill({ device, after }) {
+      phones[device].comingWrites = [...Array(after).fill('ok'), 'kill'];
+    },
+  };
+
+  async function syncAs(device, account) {
+    await ACTIONS.signIn({ device, account });
+    await drain(device);
+  }
+
+  try {
+    await rest();
+    for (const device of phones.keys()) await syncAs(device, 0);
+    for (const step of steps) {
+      await ACTIONS[step.does](step);
+      await rest();
+      await pass(1000);
+    }
+
+    phones.forEach(phone => phone.comingWrites.splice(0));
+    for (const account of accounts.keys()) {
+      for (const device of phones.keys()) await syncAs(device, account);
+      await network.replayAll();
+      // Long enough for any Retry-After, and for every phone to poll after the last one has sent.
+      for (let turn = 0; turn < 9; turn += 1) {
+        await pass(10_000);
+        for (const device of phones.keys()) await drain(device);
+      }
+      await judge(
+        server,
+        accounts[account],
+        phones,
+        edits.filter(edit => edit.account === account),
+      );
+    }
+    return edits;
+  } finally {
+    phones.forEach(phone => phone.app.close());
+  }
+}
