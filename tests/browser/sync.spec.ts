@@ -30,6 +30,8 @@ test('drinks logged offline in two tabs both arrive', async ({ page, api }) => {
     logFirstSize(page, 'Tea'),
     logFirstSize(second, 'Coffee'),
   ]);
+  for (const tab of [page, second])
+    await expect(tab.getByLabel(/^Delete (Tea|Coffee), /)).toHaveCount(2);
   await expect(cloudBadge(page, 'Waiting')).toBeVisible();
   await page.context().setOffline(false);
   await expect

@@ -1,13 +1,6 @@
 import { DEFAULT_PREFERENCES } from '../../core/models/settings';
 import { datesFrom, drinkOn } from '../support/drinks';
-import {
-  cloudBadge,
-  openTab,
-  syncNow,
-  tap,
-  typeInto,
-  tabTo,
-} from './support/app';
+import { openTab, syncNow, tap, typeInto, tabTo } from './support/app';
 import audit from './support/audit';
 import { expect, test } from './support/fixtures';
 import { passMinutes } from './support/meals';
@@ -113,25 +106,6 @@ async function signUp(api, volumeUnit = 'ml', drinks = []) {
       ]);
     }
   });
-});
-
-test('a drink logged offline in each of two tabs: both arrive', async ({
-  page,
-  context,
-  api,
-}) => {
-  const account = await signUp(api);
-  await openWater(page, account);
-  const other = await context.newPage();
-  await other.goto('/');
-  await expect(cloudBadge(other)).toBeVisible();
-  await context.setOffline(true);
-  await logSize(page, 'Tea', 'Mug, 350 ml');
-  await expectText(other, '350 / 2000 ml');
-  await tap(other, 'Log Tea, 350 ml');
-  await expectText(page, '700 / 2000 ml');
-  await context.setOffline(false);
-  await expect.poll(() => api.records(account, 'drinkLog')).toHaveLength(2);
 });
 
 test('Today logs the last drink in one tap, and only History loads Skia', async ({
