@@ -10,9 +10,8 @@ import {
 import { idSchema } from '../core/models/fields';
 import LIMITS from '../core/models/limits';
 import {
-  LIVE_SCHEMAS,
   RECORD_TYPES,
-  TOMBSTONE_SCHEMAS,
+  rulesOf,
   recordTypeSchema,
 } from '../core/models/records';
 import manifest from '../package.json';
@@ -109,7 +108,10 @@ function operation(name: CallName): object {
 function recordSchemas(): object {
   const ofType = RECORD_TYPES.map(type => [
     type,
-    jsonSchema(z.union([LIVE_SCHEMAS[type], TOMBSTONE_SCHEMAS[type]]), 'input'),
+    jsonSchema(
+      z.union([rulesOf(type).schema, rulesOf(type).tombstone]),
+      'input',
+    ),
   ]);
   const envelopes = RECORD_TYPES.map(type =>
     z.object({ type: z.literal(type), record: component(type) }),

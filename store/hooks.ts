@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { shardsBetween, type DatedType } from '../core/data/sync/shards';
+import { shardsBetween } from '../core/data/sync/shards';
+import type { DatedType } from '../core/models/records';
 import { syncRequested } from './events';
 import { loadShards, loadWeighIns } from './records/loading';
 import type { AppDispatch, Command, RootState } from './types';

@@ -9,7 +9,8 @@ import {
 import { openStorage } from './records/storage';
 import type { Services } from './services';
 import { openSession } from './account/session';
-import { keepDaysLoaded, keepUserFresh } from './account/saga';
+import { keepUserFresh } from './account/saga';
+import { keepDaysLoaded } from './records/saga';
 import { attempt, follow, revive, run } from './sagaEffects';
 import clearCopiesOnLeaving from './account/fileCopies';
 import { keepReminded, silenceClosedAccounts } from './reminders/saga';

@@ -7,7 +7,6 @@ import {
   type AnyRecord,
   type RecordType,
 } from './records';
-import { weighInSchema, type WeighIn } from './weighIn';
 
 type Unsent = {
   /** The server's version as last seen. Discarding the change goes back to it. */
@@ -21,10 +20,10 @@ export type RecordEntry = {
   type: RecordType;
   record: AnyRecord;
   unsent?: Unsent;
-  /** Set on a weigh-in whose value was entered on this device. */
+  /** Set where the announced fields were entered on this device. */
   own?: true;
-  /** This device's weigh-in that lost to another device's, until the person has seen the notice. */
-  lost?: WeighIn;
+  /** This device's version that lost to another device's, until the person has seen the notice. */
+  lost?: AnyRecord;
 };
 
 const feedbackEntrySchema = z.object({
@@ -44,15 +43,14 @@ const flagsSchema = z.object({
     .object({ base: z.unknown().optional(), failure: z.string().optional() })
     .optional(),
   own: z.literal(true).optional(),
-  lost: weighInSchema.optional(),
+  lost: z.unknown().optional(),
 });
 
 export function isEntry(stored: unknown): stored is Entry {
   const { data } = flagsSchema.safeParse(stored);
   if (!data) return feedbackEntrySchema.safeParse(stored).success;
-  const base = data.unsent?.base;
-  return (base ? [data.record, base] : [data.record]).every(
-    record => 'record' in checkRecord(data.type, record),
+  return [data.record ?? {}, data.unsent?.base, data.lost].every(
+    record => !record || 'record' in checkRecord(data.type, record),
   );
 }
 

@@ -11,41 +11,56 @@ export const SETTINGS_ID = 'me';
 export const REMINDER_SOUNDS = ['default', 'chime', 'silent'] as const;
 
 const waterGoalSchema = rangeSchema(LIMITS.waterGoalMl, 'ml');
+const goalWeightSchema = rangeSchema(LIMITS.weightKg, 'kg').nullable();
 
-/** The part of the User that the person edits. */
-export const preferencesSchema = z.object({
-  weightUnit: z.enum(['kg', 'lb']),
-  volumeUnit: z.enum(['ml', 'oz']),
-  waterEnabled: z.boolean(),
-  waterGoalMl: waterGoalSchema,
-  timezone: timeZoneSchema,
-});
+/** The settings that the User carries too. A stored record has all five. */
+const PREFERENCES = {
+  weightUnit: z.enum(['kg', 'lb']).default('kg'),
+  volumeUnit: z.enum(['ml', 'oz']).default('ml'),
+  waterEnabled: z.boolean().default(true),
+  waterGoalMl: waterGoalSchema.default(2000),
+  timezone: timeZoneSchema.default('UTC'),
+};
+
+/** The settings that a stored record may lack. A new one goes here. */
+const OPTIONS = {
+  reminderSound: z.enum(REMINDER_SOUNDS).default('default'),
+  goalWeightKg: goalWeightSchema.default(null),
+  /** The weight when the goal was set. It tells a goal to lose from a goal to gain. */
+  goalStartKg: goalWeightSchema.default(null),
+  /** Oldest first. Each held for the days before `until`, back to the entry before it. */
+  earlierWaterGoals: z
+    .array(z.object({ until: dateSchema, goalMl: waterGoalSchema }))
+    .max(LIMITS.earlierWaterGoals)
+    .default([]),
+};
+
+/** Only what was sent is stored, so a default applies when a setting is read. */
+function withoutDefaults<Shape extends Record<string, z.ZodDefault>>(
+  shape: Shape,
+): z.ZodObject<{ [Name in keyof Shape]: ReturnType<Shape[Name]['unwrap']> }> {
+  const fields = Object.entries(shape).map(([name, field]) => [
+    name,
+    field.unwrap(),
+  ]);
+  return z.object(Object.fromEntries(fields) as never);
+}
+
+export const preferencesSchema = withoutDefaults(PREFERENCES);
 
 export const settingsSchema = z.object({
   ...versionFields,
   id: z.literal(SETTINGS_ID),
   ...preferencesSchema.shape,
-  reminderSound: z.enum(REMINDER_SOUNDS).optional(),
-  goalWeightKg: rangeSchema(LIMITS.weightKg, 'kg').nullish(),
-  /** The weight when the goal was set. It tells a goal to lose from a goal to gain. */
-  goalStartKg: rangeSchema(LIMITS.weightKg, 'kg').nullish(),
-  /** Oldest first. Each held for the days before `until`, back to the entry before it. */
-  earlierWaterGoals: z
-    .array(z.object({ until: dateSchema, goalMl: waterGoalSchema }))
-    .max(LIMITS.earlierWaterGoals)
-    .optional(),
+  ...withoutDefaults(OPTIONS).partial().shape,
 });
 
-export type Preferences = z.infer<typeof preferencesSchema>;
-export type Settings = z.infer<typeof settingsSchema>;
+export const DEFAULT_PREFERENCES = z.object(PREFERENCES).parse({});
+export const DEFAULT_OPTIONS = z.object(OPTIONS).parse({});
+
+export type Preferences = typeof DEFAULT_PREFERENCES;
+/** Every setting, as chosen or by default. */
+export type Settings = Preferences & typeof DEFAULT_OPTIONS;
 export type WeightUnit = Preferences['weightUnit'];
 export type VolumeUnit = Preferences['volumeUnit'];
-export type ReminderSound = (typeof REMINDER_SOUNDS)[number];
-
-export const DEFAULT_PREFERENCES: Preferences = {
-  weightUnit: 'kg',
-  volumeUnit: 'ml',
-  waterEnabled: true,
-  waterGoalMl: 2000,
-  timezone: 'UTC',
-};
+export type ReminderSound = Settings['reminderSound'];

@@ -5,7 +5,7 @@ import ListRow from '../../components/ListRow';
 import { showFailure } from '../../components/toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectFailed, selectWaiting } from '../../store/sync/selectors';
-import { signOut } from '../../store/account/connection';
+import { signOut } from '../../store/account/commands';
 import { colors } from '../../styles/theme';
 import counted from '../../core/data/counted';
 import useAppNavigation from '../useAppNavigation';

@@ -12,7 +12,7 @@ import {
   notificationDismissed,
   outcomeChanged,
 } from '../../store/reminders/slice';
-import { selectDueNotification } from '../../store/meals/selectors';
+import { selectDueNotification } from '../../store/reminders/selectors';
 import { colors, layout, space, text } from '../../styles/theme';
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import Field from '../../components/forms/Field';
 import Segments from '../../components/Segments';
 import { showFailure } from '../../components/toast';
 import type { Settings } from '../../core/models/settings';
-import { editSettings } from '../../store/records/commands';
+import { editSettings } from '../../store/settings/commands';
 import { useAppDispatch } from '../../store/hooks';
 
 type Setting = 'weightUnit' | 'volumeUnit' | 'reminderSound';

@@ -60,7 +60,7 @@ export default function Settings(): ReactNode {
         <SettingSegments
           setting="reminderSound"
           label="Reminder sound"
-          value={settings.reminderSound ?? 'default'}
+          value={settings.reminderSound}
           options={[
             { value: 'default', label: 'Default' },
             { value: 'chime', label: 'Chime' },

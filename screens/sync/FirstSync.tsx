@@ -6,7 +6,7 @@ import Page from '../../components/Page';
 import Spinner from '../../components/Spinner';
 import { showFailure } from '../../components/toast';
 import { useAppDispatch, useAppSelector, useRefresh } from '../../store/hooks';
-import { signOut } from '../../store/account/connection';
+import { signOut } from '../../store/account/commands';
 import counted from '../../core/data/counted';
 
 /** Holds the app back until the account is here, so that nothing is edited on top of defaults. */

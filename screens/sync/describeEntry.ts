@@ -1,5 +1,7 @@
 import { addressOf } from '../../core/data/sync/shards';
 import type { Entry } from '../../core/models/entries';
+import { isLive } from '../../core/models/fields';
+import type { LiveRecord, RecordType } from '../../core/models/records';
 import type { Formats } from '../../utils/formats';
 
 const NAMES: Record<Entry['type'], string> = {
@@ -13,13 +15,24 @@ const NAMES: Record<Entry['type'], string> = {
   feedback: 'Feedback',
 };
 
-function contentOf({ record }: Entry, formats: Formats): string | undefined {
-  if ('deletedAt' in record) return 'deleted';
-  if ('weightKg' in record) return formats.weight(record.weightKg);
-  if ('volumeMl' in record) return formats.volume(record.volumeMl);
-  if ('sizes' in record) return record.id;
-  if ('name' in record) return record.name;
-  return 'label' in record ? record.label : undefined;
+const CONTENTS: {
+  [Type in RecordType]?: (record: LiveRecord<Type>, formats: Formats) => string;
+} = {
+  weighIn: ({ weightKg }, formats) => formats.weight(weightKg),
+  drinkLog: ({ volumeMl }, formats) => formats.volume(volumeMl),
+  drinkIcon: ({ id }) => id,
+  schedule: ({ name }) => name,
+  mealTemplate: ({ label }) => label,
+};
+
+function contentOf(
+  { type, record }: Entry,
+  formats: Formats,
+): string | undefined {
+  if (type === 'feedback') return undefined;
+  return isLive(record)
+    ? CONTENTS[type]?.(record as never, formats)
+    : 'deleted';
 }
 
 /** "Weigh-in, 2 Mar, 82.4 kg" */

@@ -17,7 +17,7 @@ import {
 } from '../../core/data/water/waterHistory';
 import { useAppSelector, useDays } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
-import { liveIn } from '../../store/records/selectors';
+import { liveIn } from '../../store/records/liveIn';
 import { selectSettings } from '../../store/settings/selectors';
 import { selectDrinkShards } from '../../store/water/selectors';
 import { colors, text } from '../../styles/theme';

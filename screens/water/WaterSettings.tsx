@@ -4,7 +4,7 @@ import Toggle from '../../components/forms/Toggle';
 import ListRow from '../../components/ListRow';
 import { showFailure } from '../../components/toast';
 import useFormats from '../../context/useFormats';
-import { editSettings } from '../../store/records/commands';
+import { editSettings } from '../../store/settings/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/selectors';
 import { colors } from '../../styles/theme';

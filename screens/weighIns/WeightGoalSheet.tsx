@@ -7,7 +7,7 @@ import Sheet from '../../components/Sheet';
 import { showToast } from '../../components/toast';
 import { weightSchema, weightText } from '../../core/data/weighIns/weighInForm';
 import { messageOf } from '../../core/models/errors';
-import { editSettings } from '../../store/records/commands';
+import { editSettings } from '../../store/settings/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/selectors';
 import { setGoalWeight } from '../../store/weighIns/commands';

@@ -7,7 +7,8 @@ import type {
 } from '../../core/models/account';
 import { keyOf } from '../../storage/session';
 import AccountStorage from '../../storage/accountStorage';
-import { selectServer, selectUser } from './selectors';
+import { readToken } from '../../storage/token';
+import { selectAccountKey, selectServer, selectUser } from './selectors';
 import { callServer } from './connection';
 import {
   changeSession,
@@ -41,6 +42,19 @@ export const resetPassword = (typed: ResetConfirm): Command =>
 export function signUp(typed: SignUp): Command {
   return (dispatch, getState) =>
     dispatch(enterBy('signUp', { ...typed, timezone: getState().device.zone }));
+}
+
+/** Signs out at once, online or not. A token that the server does not hear of expires unused. */
+export function signOut(): Command {
+  return async (dispatch, getState, { fetch, clock, vault }) => {
+    const server = selectServer(getState());
+    const token = await readToken(
+      vault,
+      selectAccountKey(getState()) ?? '',
+    ).catch(() => undefined);
+    await dispatch(leaveAccount('signedOut'));
+    request({ fetch, clock, server, token }, 'signOut').catch(() => undefined);
+  };
 }
 
 export function changeEmail(body: ChangeEmail): Command {

@@ -59,16 +59,3 @@ export function refreshUser(): Command {
   return async dispatch =>
     dispatch(rememberUser((await dispatch(callServer('account'))).user));
 }
-
-/** Signs out at once, online or not. A token that the server does not hear of expires unused. */
-export function signOut(): Command {
-  return async (dispatch, getState, { fetch, clock, vault }) => {
-    const server = selectServer(getState());
-    const token = await readToken(
-      vault,
-      selectAccountKey(getState()) ?? '',
-    ).catch(() => undefined);
-    await dispatch(leaveAccount('signedOut'));
-    request({ fetch, clock, server, token }, 'signOut').catch(() => undefined);
-  };
-}

@@ -53,7 +53,7 @@ export function forgetEarlierAccount(owner: Owner): Command {
 function adopt(entry: Entry | undefined, earlier: Entry): Entry {
   if (!entry || entry.type === 'feedback' || earlier.type === 'feedback')
     return resend(earlier);
-  const record = mergeRecords(entry.record, earlier.record);
+  const record = mergeRecords(entry.type, entry.record, earlier.record);
   if (record === entry.record) return entry;
   return { ...earlier, record, unsent: { base: baseOf(entry) } };
 }

@@ -3,7 +3,7 @@ import { toStamp } from '../../core/data/sync/stamps';
 import type { Entry } from '../../core/models/entries';
 import { isLive } from '../../core/models/fields';
 import type { Feedback } from '../../core/models/feedback';
-import { RECORD_TYPES } from '../../core/models/records';
+import { RECORD_TYPES, type Version } from '../../core/models/records';
 import { preferencesSchema } from '../../core/models/settings';
 import { openStorage } from '../records/storage';
 import { scanShards } from '../records/loading';
@@ -17,7 +17,7 @@ const NO_LISTENER = { serverTime: () => undefined, received: () => undefined };
 
 /** A drink's id says nothing of its time. Every other dated record's id is its date. */
 const inOrder = byText(({ record }: Entry) =>
-  'at' in record ? record.at : record.id,
+  String((record as Version).at ?? record.id),
 );
 
 /**

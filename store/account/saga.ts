@@ -1,7 +1,5 @@
-import { take, takeEvery } from 'typed-redux-saga';
-import { ticked } from '../device/slice';
+import { take } from 'typed-redux-saga';
 import { foregrounded, reconnected } from '../events';
-import { loadCurrentDays } from '../records/loading';
 import { refreshUser } from './connection';
 import { attempt } from '../sagaEffects';
 
@@ -11,9 +9,4 @@ export function* keepUserFresh(): Generator {
     yield* attempt(refreshUser());
     yield* take([foregrounded.type, reconnected.type]);
   }
-}
-
-/** A new day may lie in a shard that is not loaded yet. */
-export function* keepDaysLoaded(): Generator {
-  yield* takeEvery(ticked, () => attempt(loadCurrentDays()));
 }

@@ -20,7 +20,7 @@ import { messageOf } from '../../core/models/errors';
 import type { WeighIn } from '../../core/models/weighIn';
 import { editRecords } from '../records/commands';
 import { scanShards } from '../records/loading';
-import { liveIn } from '../records/selectors';
+import { liveIn } from '../records/liveIn';
 import { selectAccountKey } from '../account/selectors';
 import { selectSettings } from '../settings/selectors';
 import type { Command } from '../types';

@@ -6,16 +6,10 @@ import {
   type Day,
   type Routine,
 } from '../../core/data/meals/days';
-import {
-  stillStanding,
-  type ReminderInputs,
-} from '../../core/data/reminders/notifications';
 import type { DayPlan } from '../../core/models/meals';
 import type { RootState } from '../types';
 import { selectToday, selectZone } from '../device/selectors';
 import { selectAll, selectRecord } from '../records/selectors';
-import { selectAccountKey } from '../account/selectors';
-import { selectSettings } from '../settings/selectors';
 
 /** A late start and a reminder before a small-hours meal both reach into the 48 hours from outside. */
 const DAYS_AROUND = [-2, -1, 0, 1, 2, 3];
@@ -39,34 +33,13 @@ function selectDayAt(distance: number): (state: RootState) => Day {
 
 export const selectThisDay = selectDayAt(0);
 
-const selectDays = createSelector(DAYS_AROUND.map(selectDayAt), (...days) => [
-  ...days,
-]);
+export const selectDays = createSelector(
+  DAYS_AROUND.map(selectDayAt),
+  (...days) => [...days],
+);
 
 /** Days that began on another date and have meals on this one. */
 export const selectDaysReachingIn = createSelector(
   [selectToday, selectDays, selectZone],
   daysReachingInto,
-);
-
-export const selectReminderInputs = createSelector(
-  [
-    selectDays,
-    selectRoutine,
-    (state: RootState) => selectSettings(state).reminderSound ?? 'default',
-    (state: RootState) => selectAccountKey(state) ?? '',
-  ],
-  (days, routine, sound, owner): ReminderInputs => ({
-    days,
-    routine,
-    sound,
-    owner,
-  }),
-);
-
-/** The newest reminder that the page has to show. It goes once its meal is dealt with, in any tab. */
-export const selectDueNotification = createSelector(
-  [(state: RootState) => state.reminders.due, selectReminderInputs],
-  (due, inputs) =>
-    due.length > 0 ? stillStanding(due, inputs).at(-1) : undefined,
 );

@@ -1,12 +1,10 @@
-import { applyEdit, type Draft, type Edit } from '../../core/data/sync/edits';
+import { applyEdit, type Edit } from '../../core/data/sync/edits';
 import { discard, retry } from '../../core/data/sync/reconcile';
 import type { Address } from '../../core/data/sync/shards';
 import type { FeedbackEntry, RecordEntry } from '../../core/models/entries';
 import type { Feedback } from '../../core/models/feedback';
-import { SETTINGS_ID } from '../../core/models/settings';
 import { syncRequested } from '../events';
 import { openStorage } from './storage';
-import { defaultSettings } from '../settings/selectors';
 import type { Command } from '../types';
 
 /**
@@ -23,27 +21,6 @@ export function editRecords(edits: Edit[]): Command {
       })),
     );
     dispatch(syncRequested());
-  };
-}
-
-/** `change` gets the settings as they stand, defaults included, and returns the fields to set. */
-export function editSettings(
-  change: (current: Draft<'settings'>) => Partial<Draft<'settings'>>,
-): Command {
-  return (dispatch, getState) => {
-    const { locale, zone } = getState().device;
-    return dispatch(
-      editRecords([
-        {
-          type: 'settings',
-          id: SETTINGS_ID,
-          change: stored => {
-            const current = stored ?? defaultSettings(locale, zone);
-            return { ...current, ...change(current), timezone: zone };
-          },
-        },
-      ]),
-    );
   };
 }
 

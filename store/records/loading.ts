@@ -4,9 +4,9 @@ import {
   isShardOf,
   shardsBetween,
   UNDATED_SHARDS,
-  type DatedType,
   type Shards,
 } from '../../core/data/sync/shards';
+import type { DatedType } from '../../core/models/records';
 import { openStorage } from './storage';
 import { shardsWanted, weighInsProgressed } from './slice';
 import type { Command } from '../types';

@@ -1,13 +1,16 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
   shardOf,
   type Address,
   type Shards,
 } from '../../core/data/sync/shards';
 import type { Entry } from '../../core/models/entries';
-import { isLive } from '../../core/models/fields';
-import type { LiveRecord, RecordType } from '../../core/models/records';
+import type {
+  DatedType,
+  LiveRecord,
+  RecordType,
+} from '../../core/models/records';
 import type { RootState } from '../types';
+import { liveIn } from './liveIn';
 
 const NO_ENTRIES: Entry[] = [];
 
@@ -18,24 +21,11 @@ export function selectShard(state: RootState, name: string): Entry[] {
   return state.records.shards[name] ?? NO_ENTRIES;
 }
 
-const findLive = weakMapMemoize((entries: Entry[], type: RecordType) =>
-  entries.flatMap(entry =>
-    entry.type === type && isLive(entry.record) ? [entry.record] : [],
-  ),
-);
-
-/** A shard's records of one type, without tombstones. Computed once for each version of the shard. */
-export function liveIn<Type extends RecordType>(
-  entries: Entry[],
+/** All records of a type that has no date. */
+export function selectAll<Type extends Exclude<RecordType, DatedType>>(
+  state: RootState,
   type: Type,
 ): LiveRecord<Type>[] {
-  return findLive(entries, type) as LiveRecord<Type>[];
-}
-
-/** All records of a type that has no date. */
-export function selectAll<
-  Type extends 'settings' | 'drinkIcon' | 'schedule' | 'mealTemplate',
->(state: RootState, type: Type): LiveRecord<Type>[] {
   return liveIn(selectShard(state, shardOf({ type, id: '' })), type);
 }
 

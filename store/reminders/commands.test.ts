@@ -8,11 +8,11 @@ import {
   EVERY_DAY,
   mealRecords,
 } from '../../tests/support/mealRecords';
-import { editSettings } from '../records/commands';
+import { editSettings } from '../settings/commands';
 import { markMeal, moveMeal } from '../meals/commands';
 import { refillInBackground } from './commands';
 import { switchSchedule } from '../meals/scheduleCommands';
-import { signOut } from '../account/connection';
+import { signOut } from '../account/commands';
 
 const daily = (meals, fields = {}) =>
   mealRecords('Daily', meals, { weekdays: EVERY_DAY, ...fields });

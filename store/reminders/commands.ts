@@ -17,7 +17,7 @@ import {
   refilled,
 } from './slice';
 import { readTime } from '../device/saga';
-import { selectReminderInputs } from '../meals/selectors';
+import { selectReminderInputs } from './selectors';
 import { selectAccountKey } from '../account/selectors';
 import { openSession } from '../account/session';
 import { syncRecords } from '../sync/round';

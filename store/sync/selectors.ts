@@ -1,5 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { isFlagged, type Entry } from '../../core/models/entries';
+import type { AnyRecord } from '../../core/models/records';
+import type { WeighIn } from '../../core/models/weighIn';
 import type { RootState } from '../types';
 import { selectShards } from '../records/selectors';
 
@@ -24,7 +26,12 @@ export const selectWaiting = createSelector([selectFlagged], flagged =>
 export const selectLostWeighIns = createSelector([selectFlagged], flagged =>
   flagged.flatMap(entry =>
     entry.type === 'weighIn' && entry.lost
-      ? [{ lost: entry.lost, record: entry.record }]
+      ? [
+          {
+            lost: entry.lost as WeighIn,
+            record: entry.record as AnyRecord<'weighIn'>,
+          },
+        ]
       : [],
   ),
 );

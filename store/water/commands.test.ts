@@ -16,7 +16,7 @@ import {
   selectSizeSources,
   selectStreaks,
 } from './selectors';
-import { signOut } from '../account/connection';
+import { signOut } from '../account/commands';
 import {
   deleteDrink,
   deleteSize,

@@ -13,7 +13,8 @@ import {
 } from '../../core/data/water/sizes';
 import { withWaterGoal } from '../../core/data/water/waterGoal';
 import type { DrinkKey, DrinkLog } from '../../core/models/drinks';
-import { editRecords, editSettings } from '../records/commands';
+import { editRecords } from '../records/commands';
+import { editSettings } from '../settings/commands';
 import { readTime } from '../device/saga';
 import { selectToday } from '../device/selectors';
 import { selectSettings } from '../settings/selectors';

@@ -19,7 +19,8 @@ import type { Entry } from '../../core/models/entries';
 import type { RootState } from '../types';
 import { RECENT_SERVINGS, RECENT_SHARDS, type DrinkSummary } from './slice';
 import { selectToday } from '../device/selectors';
-import { liveIn, selectAll, selectShard } from '../records/selectors';
+import { selectAll, selectShard } from '../records/selectors';
+import { liveIn } from '../records/liveIn';
 import { selectSettings } from '../settings/selectors';
 
 export const selectWaterEnabled = (state: RootState): boolean =>

@@ -10,7 +10,7 @@ import { drinkLogSchema } from '../../core/models/drinks';
 import type { Entry } from '../../core/models/entries';
 import { accountClosed } from '../events';
 import { shardsSeen } from '../records/slice';
-import { liveIn } from '../records/selectors';
+import { liveIn } from '../records/liveIn';
 
 export const RECENT_SERVINGS = 4;
 

@@ -2,7 +2,8 @@ import type { Draft } from '../../core/data/sync/edits';
 import { inSlices } from '../../core/data/lists';
 import type { NotedReading } from '../../core/data/weighIns/weighInForm';
 import type { WeighIn } from '../../core/models/weighIn';
-import { editRecords, editSettings } from '../records/commands';
+import { editRecords } from '../records/commands';
+import { editSettings } from '../settings/commands';
 import { selectReadings } from './selectors';
 import type { Command } from '../types';
 

@@ -6,7 +6,8 @@ import type { Reading } from '../../core/data/weighIns/trend';
 import { seriesOf } from '../../core/data/weighIns/weightChart';
 import type { Entry, RecordEntry } from '../../core/models/entries';
 import type { WeighIn } from '../../core/models/weighIn';
-import { liveIn, selectShards } from '../records/selectors';
+import { selectShards } from '../records/selectors';
+import { liveIn } from '../records/liveIn';
 
 export type WeighInLine = {
   key: string;

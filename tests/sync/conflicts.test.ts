@@ -1,9 +1,7 @@
 import createLocalClock from '../../clients/clock/localClock';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/data/time/calendar';
-import {
-  dismissLostWeighIns,
-  editSettings,
-} from '../../store/records/commands';
+import { dismissLostWeighIns } from '../../store/records/commands';
+import { editSettings } from '../../store/settings/commands';
 import { selectSettings } from '../../store/settings/selectors';
 import { selectLostWeighIns } from '../../store/sync/selectors';
 import { createWorld, EMAIL } from '../support/localDevice';

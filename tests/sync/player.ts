@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { editRecords, queueFeedback } from '../../store/records/commands';
 import { syncRequested } from '../../store/events';
 import { selectPhase, selectUser } from '../../store/account/selectors';
-import { signOut } from '../../store/account/connection';
+import { signOut } from '../../store/account/commands';
 import { enterAccount } from '../../store/account/session';
 import { settle } from '../support/localDevice';
 import { ACCOUNTS } from './history';

@@ -3,7 +3,7 @@ import { addressOf } from '../../core/data/sync/shards';
 import { NEVER } from '../../core/data/sync/stamps';
 import createLocalKeyValue from '../../storage/localKeyValue';
 import { vaultIn } from '../../storage/token';
-import { deleteAccount, signIn } from '../../store/account/commands';
+import { deleteAccount, signIn, signOut } from '../../store/account/commands';
 import {
   findEarlierAccount,
   uploadEarlierAccount,
@@ -13,7 +13,6 @@ import { syncRequested } from '../../store/events';
 import { selectToday } from '../../store/device/selectors';
 import { selectPhase, selectUser } from '../../store/account/selectors';
 import { selectFailed } from '../../store/sync/selectors';
-import { signOut } from '../../store/account/connection';
 import { chooseServer } from '../../store/account/session';
 import {
   createWorld,

@@ -2,11 +2,15 @@ import type { RecordEntry } from '../../models/entries';
 import { isLive } from '../../models/fields';
 import {
   checkRecord,
+  rulesOf,
   type AnyRecord,
+  type DatedType,
   type LiveRecord,
   type RecordType,
+  type Version,
 } from '../../models/records';
-import { startStampOf } from './merge';
+import { withStampFields } from './merge';
+import { addressOf, KEEPS_ITS_DATE, shardOf } from './shards';
 import { latestStamp, nextStamp } from './stamps';
 
 /** A record's fields without those that saving fills in. */
@@ -26,28 +30,21 @@ type EditOf<Type extends RecordType> = {
     current: LiveRecord<Type> | undefined,
     stamp: string,
   ) => Draft<Type> | null | undefined;
-} & (Type extends 'drinkLog' ? { date: string } : { date?: undefined });
+} & (Type extends DatedType ? { date?: string } : { date?: undefined });
 
 export type Edit = { [Type in RecordType]: EditOf<Type> }[RecordType];
 
-/** The last version of a weigh-in that the person had from the server when editing it. */
-function seenStamp(entry: RecordEntry | undefined): string | undefined {
-  if (!entry) return undefined;
-  return entry.unsent && 'weightKg' in entry.record
-    ? entry.record.basedOn
-    : entry.record.updatedAt;
+/** The last version that the person had from the server when editing it. */
+function seenStamp(entry: RecordEntry | undefined): unknown {
+  const record: Version | undefined = entry?.record;
+  return entry?.unsent && isLive(entry.record)
+    ? record?.basedOn
+    : record?.updatedAt;
 }
 
 /** The server's version of an entry, as last seen. */
 export function baseOf(entry: RecordEntry | undefined): AnyRecord | undefined {
   return entry?.unsent ? entry.unsent.base : entry?.record;
-}
-
-/** A start stamp that is only implied would move with the edit, and beat another device's start. */
-function editable(record: LiveRecord): LiveRecord {
-  return 'meals' in record
-    ? { ...record, startUpdatedAt: startStampOf(record) }
-    : record;
 }
 
 /** The entry after an edit on this device: stamped, checked and flagged unsent. */
@@ -57,8 +54,11 @@ export function applyEdit(
   nowMs: number,
 ): RecordEntry | undefined {
   const { type, id, date = id } = edit;
-  const updatedAt = nextStamp(nowMs, latestStamp(entry?.record));
-  const current = isLive(entry?.record) ? editable(entry.record) : undefined;
+  const updatedAt = nextStamp(nowMs, latestStamp(type, entry?.record));
+  // A stamp that is only implied would move with the edit, and beat another device's.
+  const current = isLive(entry?.record)
+    ? withStampFields(type, entry.record)
+    : undefined;
   const change = edit.change as (
     record: unknown,
     stamp: string,
@@ -66,26 +66,21 @@ export function applyEdit(
   const draft = change(current, updatedAt);
   if (draft === undefined || (draft === null && !current)) return entry;
 
-  const isWeight = type === 'weighIn' && draft !== null;
+  const announced = rulesOf(type).announced && draft !== null;
   const fields = draft ?? { date, deletedAt: updatedAt };
   const checked = checkRecord(type, {
     ...fields,
     id,
     updatedAt,
-    ...(isWeight && { basedOn: seenStamp(entry) }),
+    ...(announced && { basedOn: seenStamp(entry) }),
   });
   if ('fault' in checked) throw new Error(checked.fault);
-  if (
-    type === 'drinkLog' &&
-    'date' in checked.record &&
-    checked.record.date !== date
-  ) {
-    throw new Error('date: A drink keeps its date.');
-  }
+  if (shardOf(addressOf({ type, ...checked })) !== shardOf(edit))
+    throw new Error(KEEPS_ITS_DATE);
   return {
     type,
     record: checked.record,
     unsent: { base: baseOf(entry) },
-    ...(isWeight && { own: true }),
+    ...(announced && { own: true }),
   };
 }

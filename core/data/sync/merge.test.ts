@@ -21,7 +21,7 @@ const parts = fields =>
   );
 
 const VERSIONS = {
-  'weigh-ins': fc.oneof(
+  weighIn: fc.oneof(
     tombstone('2026-03-02'),
     fc.record({
       id: fc.constant('2026-03-02'),
@@ -29,12 +29,12 @@ const VERSIONS = {
       weightKg: fc.constantFrom(82.4, 82.9),
     }),
   ),
-  'drink sizes': fc.record({
+  drinkIcon: fc.record({
     id: fc.constant(DRINK_KEYS[2]),
     updatedAt: stamp,
     sizes: parts({ volumeMl: fc.constantFrom(250, 330) }),
   }),
-  'day plans': fc.record(
+  dayPlan: fc.record(
     {
       id: fc.constant('2026-03-02'),
       date: fc.constant('2026-03-02'),
@@ -59,23 +59,22 @@ const VERSIONS = {
 
 test.each(Object.entries(VERSIONS))(
   '%s merge alike in any order, however often repeated',
-  (_, version) => {
+  (type, version) => {
+    const merge = (a, b) => mergeRecords(type, a, b);
     fc.assert(
       fc.property(version, version, version, (a, b, c) => {
-        const merged = [a, b, c].reduce(mergeRecords);
+        const merged = [a, b, c].reduce(merge);
         [
           [c, b, a],
           [b, a, c, a],
-          [a, mergeRecords(c, b)],
+          [a, merge(c, b)],
         ].forEach(order => {
-          expect(mergeRecords(merged, order.reduce(mergeRecords))).toBe(merged);
-          expect(partsOf(order.reduce(mergeRecords))).toHaveLength(
-            partsOf(merged).length,
+          expect(merge(merged, order.reduce(merge))).toBe(merged);
+          expect(partsOf(type, order.reduce(merge))).toHaveLength(
+            partsOf(type, merged).length,
           );
         });
-        [a, b, c].forEach(side =>
-          expect(mergeRecords(merged, side)).toBe(merged),
-        );
+        [a, b, c].forEach(side => expect(merge(merged, side)).toBe(merged));
       }),
       { seed: 1, numRuns: 500 },
     );
@@ -85,7 +84,10 @@ test.each(Object.entries(VERSIONS))(
 test('the later weigh-in of a date wins on both devices', () => {
   const a = { id: '2026-03-02', weightKg: 82.4, updatedAt: at('07:00') };
   const b = { id: '2026-03-02', weightKg: 82.9, updatedAt: at('07:05') };
-  expect([mergeRecords(a, b), mergeRecords(b, a)]).toEqual([b, b]);
+  expect([
+    mergeRecords('weighIn', a, b),
+    mergeRecords('weighIn', b, a),
+  ]).toEqual([b, b]);
 });
 
 test('sizes added on two devices all stay', () => {
@@ -104,9 +106,9 @@ test('sizes added on two devices all stay', () => {
     updatedAt: at('07:05'),
     sizes: [size(250), size(500)],
   };
-  expect(mergeRecords(a, b).sizes.map(({ volumeMl }) => volumeMl)).toEqual([
-    250, 330, 500,
-  ]);
+  expect(
+    mergeRecords('drinkIcon', a, b).sizes.map(({ volumeMl }) => volumeMl),
+  ).toEqual([250, 330, 500]);
 });
 
 test('a later edit to a meal keeps the start that another device set', () => {
@@ -118,6 +120,7 @@ test('a later edit to a meal keeps the start that another device set', () => {
   };
   const snack = { id: 'snack', updatedAt: at('09:00') };
   const merged = mergeRecords(
+    'dayPlan',
     { ...plan, startedAt: at('07:00'), updatedAt: at('07:00') },
     { ...plan, startedAt: null, updatedAt: at('09:00'), meals: [snack] },
   );

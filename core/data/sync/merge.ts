@@ -1,68 +1,63 @@
 import canonical from 'fast-json-stable-stringify';
-import type { DayPlan } from '../../models/meals';
-import type { AnyRecord } from '../../models/records';
+import { isLive } from '../../models/fields';
+import {
+  rulesOf,
+  type AnyRecord,
+  type RecordType,
+  type Version,
+} from '../../models/records';
 import { byText } from '../lists';
-import { NEVER, laterStamp } from './stamps';
-
-type Version = { updatedAt: string };
+import { NEVER, partsOf } from './stamps';
 
 export function sameContent(a: unknown, b: unknown): boolean {
   return a === b || canonical(a) === canonical(b);
 }
 
 /** The later `updatedAt` wins. A tie goes to a deletion, then by content, alike everywhere. */
-function later<Item extends Version>(a: Item, b: Item): Item {
+function later<Item extends { updatedAt: string }>(a: Item, b: Item): Item {
   if (a.updatedAt !== b.updatedAt) return a.updatedAt > b.updatedAt ? a : b;
   if ('deletedAt' in a !== 'deletedAt' in b) return 'deletedAt' in a ? a : b;
   return canonical(a) >= canonical(b) ? a : b;
 }
 
-function mergeParts<Part extends Version & { id: string }>(
-  a: Part[],
-  b: Part[],
-): Part[] {
-  const byId = new Map<string, Part>();
+function mergeParts(a: Version[], b: Version[]): Version[] {
+  const byId = new Map<string, Version>();
   [...a, ...b].forEach(part => {
     byId.set(part.id, later(byId.get(part.id) ?? part, part));
   });
   return [...byId.values()].sort(byText(part => part.id));
 }
 
-/** A plan without `startUpdatedAt` set its start when it was last written, or never. */
-export function startStampOf(plan: DayPlan): string {
-  return plan.startUpdatedAt ?? (plan.startedAt ? plan.updatedAt : NEVER);
+/** A field without its stamp was set when its record was last written, or never. */
+export function withStampFields(type: RecordType, record: Version): Version {
+  const stamps = Object.entries(rulesOf(type).stampFields ?? {}).map(
+    ([field, stampField]) => [
+      stampField,
+      record[stampField] ?? (record[field] ? record.updatedAt : NEVER),
+    ],
+  );
+  return { ...record, ...Object.fromEntries(stamps) };
 }
 
-function mergePlans(a: DayPlan, b: DayPlan): DayPlan {
-  const { updatedAt, scheduleId } = later(
-    { updatedAt: a.updatedAt, scheduleId: a.scheduleId },
-    { updatedAt: b.updatedAt, scheduleId: b.scheduleId },
-  );
-  const start = later(
-    { updatedAt: startStampOf(a), startedAt: a.startedAt },
-    { updatedAt: startStampOf(b), startedAt: b.startedAt },
-  );
-  const plan: DayPlan = {
-    id: a.id,
-    updatedAt,
-    date: a.date,
-    scheduleId,
-    startedAt: start.startedAt,
-    meals: mergeParts(a.meals, b.meals),
-  };
-  return startStampOf(plan) === start.updatedAt
-    ? plan
-    : { ...plan, startUpdatedAt: start.updatedAt };
-}
-
-function mergeWithParts(a: AnyRecord, b: AnyRecord): AnyRecord | undefined {
-  if ('meals' in a && 'meals' in b) return mergePlans(a, b);
-  if (!('sizes' in a && 'sizes' in b)) return undefined;
-  return {
-    id: a.id,
-    updatedAt: laterStamp(a.updatedAt, b.updatedAt),
-    sizes: mergeParts(a.sizes, b.sizes),
-  };
+function mergeLive(type: RecordType, first: Version, second: Version): Version {
+  const { parts, stampFields = {} } = rulesOf(type);
+  const [a, b] = [withStampFields(type, first), withStampFields(type, second)];
+  const own = [parts?.field, ...Object.entries(stampFields).flat()];
+  const restOf = (side: Version): Version =>
+    Object.fromEntries(
+      Object.entries(side).filter(([field]) => !own.includes(field)),
+    ) as Version;
+  const merged = later(restOf(a), restOf(b));
+  Object.entries(stampFields).forEach(([field, stampField]) => {
+    const { value, updatedAt } = later(
+      { value: a[field], updatedAt: a[stampField] as string },
+      { value: b[field], updatedAt: b[stampField] as string },
+    );
+    Object.assign(merged, { [field]: value, [stampField]: updatedAt });
+  });
+  if (parts)
+    merged[parts.field] = mergeParts(partsOf(type, a), partsOf(type, b));
+  return merged;
 }
 
 /**
@@ -71,15 +66,16 @@ function mergeWithParts(a: AnyRecord, b: AnyRecord): AnyRecord | undefined {
  * when that holds everything, so callers can compare by identity.
  */
 export function mergeRecords(
+  type: RecordType,
   standing: AnyRecord | undefined,
   incoming: AnyRecord,
 ): AnyRecord {
   if (!standing) return incoming;
-  const merged = mergeWithParts(standing, incoming);
-  if (!merged) return later(standing, incoming);
+  if (!isLive(standing) || !isLive(incoming)) return later(standing, incoming);
+  const merged = mergeLive(type, standing, incoming);
   return (
     [standing, incoming].find(side =>
-      sameContent(mergeWithParts(side, side), merged),
-    ) ?? merged
+      sameContent(mergeLive(type, side, side), merged),
+    ) ?? (merged as AnyRecord)
   );
 }

@@ -1,31 +1,30 @@
 import type { Entry, RecordEntry } from '../../models/entries';
-import type { AnyRecord, Envelope } from '../../models/records';
+import { isLive } from '../../models/fields';
+import {
+  rulesOf,
+  type AnyRecord,
+  type Envelope,
+  type Version,
+} from '../../models/records';
 import { mergeRecords, sameContent } from './merge';
 import { NEVER, withoutFutureStamps } from './stamps';
-
-function sameReading(a: AnyRecord, b: AnyRecord): boolean {
-  return (
-    'weightKg' in a &&
-    'weightKg' in b &&
-    a.weightKg === b.weightKg &&
-    a.note === b.note
-  );
-}
 
 /** The entry once the server's `record` stands, noting a value of this device's that lost unseen. */
 function settled(entry: RecordEntry, record: AnyRecord): RecordEntry {
   const { type, record: mine, own, lost } = entry;
-  if (own && 'weightKg' in mine) {
-    if (sameReading(mine, record)) return { type, record, own };
-    const unseen =
-      'weightKg' in record
-        ? (record.basedOn ?? NEVER) < mine.updatedAt
-        : entry.unsent;
+  const standing: Version = record;
+  const stands = (other: Version): boolean =>
+    (rulesOf(type).announced ?? []).every(
+      field => other[field] === standing[field],
+    );
+  if (own) {
+    if (stands(mine)) return { type, record, own };
+    const unseen = isLive(record)
+      ? (standing.basedOn ?? NEVER) < mine.updatedAt
+      : entry.unsent;
     if (unseen) return { type, record, lost: mine };
   }
-  return lost && !sameReading(lost, record)
-    ? { type, record, lost }
-    : { type, record };
+  return lost && !stands(lost) ? { type, record, lost } : { type, record };
 }
 
 /** The entry after a version of its record came from the server. */
@@ -37,15 +36,17 @@ export function receive(
   const { record: local, unsent } = entry;
   if (!unsent) {
     const record =
-      remote.updatedAt > local.updatedAt ? remote : mergeRecords(local, remote);
+      remote.updatedAt > local.updatedAt
+        ? remote
+        : mergeRecords(type, local, remote);
     return record === local ? entry : settled(entry, record);
   }
-  const record = mergeRecords(remote, local);
+  const record = mergeRecords(type, remote, local);
   if (record === remote) return settled(entry, record);
   return {
     ...entry,
     record,
-    unsent: { ...unsent, base: mergeRecords(unsent.base, remote) },
+    unsent: { ...unsent, base: mergeRecords(type, unsent.base, remote) },
   };
 }
 
@@ -95,6 +96,7 @@ export function resend(entry: Entry): Entry {
 export function restamp(entry: RecordEntry, serverNowMs: number): RecordEntry {
   if (!entry.unsent) return entry;
   const record = withoutFutureStamps(
+    entry.type,
     entry.record,
     entry.unsent.base,
     serverNowMs,

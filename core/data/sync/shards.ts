@@ -1,39 +1,45 @@
 import type { Entry } from '../../models/entries';
+import {
+  RECORD_TYPES,
+  rulesOf,
+  type DatedType,
+  type Version,
+} from '../../models/records';
 import { dateOfDay, dayNumber } from '../time/calendar';
 
 /** Entries by shard name. A shard is one stored value, read and written whole. */
 export type Shards = Record<string, Entry[]>;
 
-/** What it takes to find an entry. A drink needs its date; a weigh-in's or day plan's is its id. */
+/** What it takes to find an entry. One of a dated type needs its date, unless that is its id. */
 export type Address = { type: Entry['type']; id: string; date?: string };
 
-/**
- * How much of the date goes into a shard's name: a month, or ten days of drinks. A save then
- * rewrites the same few kilobytes after ten years as after a month.
- */
-const DATE_PREFIX = { weighIn: 7, dayPlan: 7, drinkLog: 9 } as const;
+/** Devices file a record by its date, so one that moved would count on both days. */
+export const KEEPS_ITS_DATE =
+  'date: A record keeps its date. Delete it and log another.';
 
-export type DatedType = keyof typeof DATE_PREFIX;
+export const UNDATED_SHARDS = [
+  ...new Set(
+    RECORD_TYPES.map(type => rulesOf(type).shard).flatMap(shard =>
+      'name' in shard ? shard.name : [],
+    ),
+  ),
+  'feedback',
+];
 
-/** The shards that have no date. A schedule shares one with its meals, so they are saved together. */
-export const UNDATED_SHARDS = ['settings', 'drinkIcon', 'schedule', 'feedback'];
-
+/** Dated shards keep a save to the same few kilobytes after ten years as after a month. */
 export function shardOf({ type, id, date = id }: Address): string {
-  if (type === 'mealTemplate') return 'schedule';
-  return type in DATE_PREFIX
-    ? `${type}/${date.slice(0, DATE_PREFIX[type as DatedType])}`
-    : type;
+  if (type === 'feedback') return type;
+  const { shard } = rulesOf(type);
+  return 'name' in shard
+    ? shard.name
+    : `${type}/${date.slice(0, shard.dateLetters)}`;
 }
 
 export function addressOf({
   type,
   record,
 }: Pick<Entry, 'type' | 'record'>): Address {
-  return {
-    type,
-    id: record.id,
-    date: ('date' in record && record.date) || undefined,
-  };
+  return { type, id: record.id, date: (record as Version).date ?? undefined };
 }
 
 export function isShardOf(type: DatedType, shard: string): boolean {

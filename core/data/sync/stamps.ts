@@ -1,4 +1,9 @@
-import type { AnyRecord } from '../../models/records';
+import {
+  rulesOf,
+  type AnyRecord,
+  type RecordType,
+  type Version,
+} from '../../models/records';
 
 /** The stamp of what nobody edited, such as a default. It loses to every edit. */
 export const NEVER = '1970-01-01T00:00:00.000Z';
@@ -19,21 +24,21 @@ export function nextStamp(nowMs: number, previous: string = NEVER): string {
   return toStamp(Math.max(nowMs, Date.parse(previous) + 1));
 }
 
-/** The sizes or meals of a record, which carry stamps of their own. */
-export function partsOf(
-  record: AnyRecord,
-): readonly { id: string; updatedAt: string }[] {
-  if ('sizes' in record) return record.sizes;
-  return 'meals' in record ? record.meals : [];
+export function partsOf(type: RecordType, record: Version): Version[] {
+  const field = rulesOf(type).parts?.field;
+  return ((field && record[field]) || []) as Version[];
 }
 
-export function latestStamp(record: AnyRecord | undefined): string {
+export function latestStamp(
+  type: RecordType,
+  record: Version | undefined,
+): string {
   if (!record) return NEVER;
-  const start = ('meals' in record && record.startUpdatedAt) || NEVER;
-  return partsOf(record).reduce(
-    (latest, part) => laterStamp(latest, part.updatedAt),
-    laterStamp(record.updatedAt, start),
-  );
+  const fields = Object.values(rulesOf(type).stampFields ?? {});
+  return [
+    ...fields.map(field => (record[field] ?? NEVER) as string),
+    ...partsOf(type, record).map(part => part.updatedAt),
+  ].reduce(laterStamp, record.updatedAt);
 }
 
 /**
@@ -41,16 +46,18 @@ export function latestStamp(record: AnyRecord | undefined): string {
  * The edit still beats `standing`, the version that the server holds.
  */
 export function withoutFutureStamps<Item extends AnyRecord>(
+  type: RecordType,
   record: Item,
   standing: AnyRecord | undefined,
   nowMs: number,
 ): Item {
-  const standingStamp = latestStamp(standing);
+  const standingStamp = latestStamp(type, standing);
   const limit = laterStamp(toStamp(nowMs + CLOCK_TOLERANCE_MS), standingStamp);
-  if (latestStamp(record) <= limit) return record;
+  if (latestStamp(type, record) <= limit) return record;
   const present = nextStamp(nowMs, standingStamp);
+  const stampFields = Object.values(rulesOf(type).stampFields ?? {});
   return JSON.parse(JSON.stringify(record), (key, value: unknown) =>
-    ['updatedAt', 'startUpdatedAt', 'deletedAt'].includes(key) &&
+    ['updatedAt', 'deletedAt', ...stampFields].includes(key) &&
     String(value) > limit
       ? present
       : value,

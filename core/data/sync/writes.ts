@@ -1,13 +1,16 @@
-import LIMITS from '../../models/limits';
+import { isLive } from '../../models/fields';
 import {
   checkRecord,
   recordTypeSchema,
   RECORD_TYPES,
+  rulesOf,
+  type Version,
   type AnyRecord,
   type Checked,
   type Envelope,
 } from '../../models/records';
 import { mergeRecords } from './merge';
+import { KEEPS_ITS_DATE } from './shards';
 import { partsOf, toStamp, withoutFutureStamps } from './stamps';
 
 /** Kiribati, at UTC+14, is the first to reach each date. */
@@ -24,8 +27,9 @@ export function checkWrite(
   const checked = checkRecord(type, input);
   if ('fault' in checked) return checked;
   const { record } = checked;
-  const logged = 'weightKg' in record || 'volumeMl' in record;
-  if (logged && record.date > toStamp(nowMs + FURTHEST_ZONE_MS).slice(0, 10)) {
+  const { date } = record as Version;
+  const today = toStamp(nowMs + FURTHEST_ZONE_MS).slice(0, 10);
+  if (rulesOf(type).neverAhead && isLive(record) && date && date > today) {
     return { fault: 'date: That day has not come yet.' };
   }
   return { type, record };
@@ -37,26 +41,21 @@ export function settleWrite(
   { type, record }: Envelope,
   nowMs: number,
 ): Checked {
-  // Devices file drinks by date, so one that moved would count on both days.
+  const { shard, parts } = rulesOf(type);
   if (
-    type === 'drinkLog' &&
     stored &&
-    'date' in stored &&
-    'date' in record &&
-    stored.date !== record.date
-  ) {
-    return {
-      fault: 'date: A drink keeps its date. Delete it and log another.',
-    };
-  }
+    'dateLetters' in shard &&
+    (stored as Version).date !== (record as Version).date
+  )
+    return { fault: KEEPS_ITS_DATE };
   const merged = mergeRecords(
+    type,
     stored,
-    withoutFutureStamps(record, stored, nowMs),
+    withoutFutureStamps(type, record, stored, nowMs),
   );
-  if (partsOf(merged).length > LIMITS.partsPerRecord) {
-    const field = type === 'dayPlan' ? 'meals' : 'sizes';
+  if (parts && partsOf(type, merged).length > parts.max) {
     return {
-      fault: `${field}: A record holds at most ${LIMITS.partsPerRecord}, deleted ones included.`,
+      fault: `${parts.field}: A record holds at most ${parts.max}, deleted ones included.`,
     };
   }
   return { record: merged };

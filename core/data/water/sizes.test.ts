@@ -24,7 +24,7 @@ const drop = (stored, id, second = 1) =>
 const merged = (...sides) =>
   sides
     .map(sizes => ({ id: 'tea', updatedAt: at(0), sizes }))
-    .reduce(mergeRecords).sizes;
+    .reduce((a, b) => mergeRecords('drinkIcon', a, b)).sizes;
 const adding = ids => ids.reduce((stored, id) => put(stored, id, 400), []);
 
 test.each(DRINK_KEYS)(

@@ -1,0 +1,18 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { Entry } from '../../core/models/entries';
+import { isLive } from '../../core/models/fields';
+import type { LiveRecord, RecordType } from '../../core/models/records';
+
+const findLive = weakMapMemoize((entries: Entry[], type: RecordType) =>
+  entries.flatMap(entry =>
+    entry.type === type && isLive(entry.record) ? [entry.record] : [],
+  ),
+);
+
+/** A shard's records of one type, without tombstones. Computed once for each version of the shard. */
+export function liveIn<Type extends RecordType>(
+  entries: Entry[],
+  type: Type,
+): LiveRecord<Type>[] {
+  return findLive(entries, type) as LiveRecord<Type>[];
+}
