@@ -1,5 +1,6 @@
 import fastify, { type FastifyInstance } from 'fastify';
 import { MINUTE_MS } from '../core/data/time/calendar';
+import { Refusal } from '../core/models/refusals';
 import { createGuards } from './accounts/guards';
 import { openDatabase, type Database } from './db/database';
 import { dropExpired, scrubIfDue } from './db/upkeep';
@@ -7,7 +8,6 @@ import { sendError, traceOf } from './http/errors';
 import webApp from './http/webApp';
 import { SERVER_LIMITS } from './limits';
 import { createMailer } from './mail';
-import { Refusal } from './refusal';
 import api from './routes/api';
 import type { ServerSettings } from './settings';
 
@@ -58,7 +58,7 @@ export async function buildServer(
 
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
-    throw new Refusal('not_found', 'There is nothing at this address.');
+    throw new Refusal('notFound');
   });
   app.register(api, {
     services: { ...database, settings, now, guards, mailer, log },

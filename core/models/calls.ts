@@ -15,22 +15,6 @@ import { feedbackSchema } from './feedback';
 import { idSchema, stampSchema } from './fields';
 import LIMITS from './limits';
 
-export type ErrorCode =
-  | 'invalid' // 400. The message starts with the field at fault: "password: …"
-  | 'wrong_code' // 400
-  | 'wrong_credentials' // 401 at sign-in
-  | 'unauthorized' // 401: no token, or one that is unknown or expired
-  | 'account_deleted' // 401: the token belonged to a deleted account
-  | 'wrong_password' // 403
-  | 'purchases_off' // 403
-  | 'not_found' // 404
-  | 'email_in_use' // 409
-  | 'too_large' // 413
-  | 'account_full' // 413
-  | 'too_many' // 429, with Retry-After
-  | 'internal' // 500
-  | 'unavailable'; // 503
-
 const faultSchema = z.object({ code: z.string(), message: z.string() });
 export const errorReplySchema = z.object({ error: faultSchema });
 

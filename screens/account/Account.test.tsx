@@ -74,7 +74,7 @@ test('a new password needs the current one, and signs out only the other devices
     'Current password': 'a wrong guess',
     'New password': 'another long phrase',
   });
-  expect(alerts()).toEqual(['That is not right.']);
+  expect(alerts()).toEqual(['That is not your password.']);
   await fill({ 'Current password': PASSWORD });
   expect(alerts()).toEqual(['Your password is changed.']);
   expect(screen.queryByText('Kitchen tablet')).toBeNull();
@@ -91,7 +91,7 @@ test('a new email must be free, and shows at once', async () => {
   await fill({ 'New email': 'Name@example.com', Password: PASSWORD });
   expect(alerts()).toEqual(['That is your email already.']);
   await fill({ 'New email': 'taken@example.com' });
-  expect(alerts()).toEqual(['It has an account.']);
+  expect(alerts()).toEqual(['That email has an account.']);
   await tap('Close');
   expect(lastQuestion().title).toBe('Discard your changes?');
   await answer('Keep editing');

@@ -51,7 +51,7 @@ describe('signing in', () => {
   test('a wrong password and no network show inline, and keep what was typed', async () => {
     const { device } = await openWelcome();
     await enter(EMAIL, 'not the password');
-    expect(alerts()).toEqual(['Wrong email or password.']);
+    expect(alerts()).toEqual(['The email or the password is wrong.']);
     expect(screen.getByLabelText('Password')).toHaveDisplayValue(
       'not the password',
     );
@@ -142,7 +142,7 @@ describe('signing up', () => {
 
     await openWelcome({ world });
     await signUpAs('sam@example.com');
-    expect(alerts()).toEqual(['It has an account.']);
+    expect(alerts()).toEqual(['That email has an account.']);
     await tap('Sign in');
     await askForCode('sam@example.com');
     await resetWith(server.resetCode('sam@example.com'));
@@ -157,7 +157,9 @@ describe('resetting', () => {
     await askForCode(EMAIL);
     expect(screen.getByText(/a code is on its way/)).toBeVisible();
     await resetWith('0000 0000');
-    expect(alerts()).toEqual(['It is wrong or too old.']);
+    expect(alerts()).toEqual([
+      'It is wrong, or no longer good. Check it, or ask for a new one.',
+    ]);
     await resetWith(server.resetCode(EMAIL));
     expect(isInside()).toBe(true);
     await other.foreground();

@@ -173,7 +173,7 @@ describe('deleting the account', () => {
     await deleteWith(PASSWORD, 'Cancel');
     expect(callsTo(server, 'deleteAccount')).toBe(0);
     await deleteWith('not the password');
-    expect(alerts()).toEqual(['That is not right.']);
+    expect(alerts()).toEqual(['That is not your password.']);
     device.goOffline();
     await deleteWith(PASSWORD);
     expect(alerts()).toEqual([expect.stringMatching(/offline/)]);

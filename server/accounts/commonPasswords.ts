@@ -1,6 +1,6 @@
 import passwords from '@zxcvbn-ts/language-common/src/passwords.json';
 import LIMITS from '../../core/models/limits';
-import { Refusal } from '../refusal';
+import { Refusal } from '../../core/models/refusals';
 
 const COMMON = new Set(
   passwords.filter(({ length }) => length >= LIMITS.passwordLength.min),
@@ -12,9 +12,6 @@ const ONE_CHARACTER = /^(.)\1*$/su;
 export function refuseCommonPassword(field: string, password: string): void {
   const plain = password.normalize('NFKC').toLowerCase();
   if (COMMON.has(plain) || ONE_CHARACTER.test(plain)) {
-    throw new Refusal(
-      'invalid',
-      `${field}: That password is too common. Choose another.`,
-    );
+    throw new Refusal('commonPassword', { field });
   }
 }

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/data/time/calendar';
+import { Refusal } from '../../core/models/refusals';
 import type { Db } from '../db/tables';
 import { SERVER_LIMITS } from '../limits';
-import { Refusal } from '../refusal';
 import { fingerprint } from './hashing';
 
 /** Who is asking, and about which account. The email need not have one. */
@@ -121,13 +121,10 @@ export async function forgiveTries(
     .execute();
 }
 
-export function tooMany(waitMs: number): Refusal {
-  const minutes = Math.ceil(waitMs / MINUTE_MS);
-  return new Refusal(
-    'too_many',
-    `Too many tries. Try again in ${minutes === 1 ? 'a minute' : `${minutes} minutes`}.`,
-    { retryAfterMs: waitMs },
-  );
+export function tooMany(retryAfterMs: number): Refusal {
+  const count = Math.ceil(retryAfterMs / MINUTE_MS);
+  if (count === 1) return new Refusal('waitAMinute', { retryAfterMs });
+  return new Refusal('waitMinutes', { values: { count }, retryAfterMs });
 }
 
 export type Guards = {

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { hash, hashRaw, verify } from '@node-rs/argon2';
 import { Semaphore } from 'async-mutex';
+import { Refusal } from '../../core/models/refusals';
 import { SERVER_LIMITS } from '../limits';
-import { Refusal } from '../refusal';
 
 /** The library's algorithm is argon2id unless told otherwise. Memory is in KiB. */
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
@@ -12,9 +12,7 @@ let pending = 0;
 
 async function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
   if (pending >= SERVER_LIMITS.hashesWaiting) {
-    throw new Refusal('too_many', 'The server is busy. Try again shortly.', {
-      retryAfterMs: 5000,
-    });
+    throw new Refusal('busy', { retryAfterMs: 5000 });
   }
   pending += 1;
   try {

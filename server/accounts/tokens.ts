@@ -1,11 +1,11 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { Refusal } from '../../core/models/refusals';
 import { compileOnce } from '../db/compiled';
 import type { Database } from '../db/database';
 import { grouped } from '../db/grouped';
 import type { Db } from '../db/tables';
 import { SERVER_LIMITS } from '../limits';
-import { Refusal, accountDeleted, unauthorized } from '../refusal';
 import { fingerprint } from './hashing';
 
 export type Session = {
@@ -97,17 +97,17 @@ export function createAuthenticator(
       .select('hash')
       .where('hash', '=', hash)
       .executeTakeFirst();
-    return deleted ? accountDeleted() : unauthorized();
+    return new Refusal(deleted ? 'accountDeleted' : 'unauthorized');
   }
 
   return async (authorization = '') => {
     const token = BEARER.exec(authorization)?.[1];
-    if (!token) throw unauthorized();
+    if (!token) throw new Refusal('unauthorized');
     const hash = fingerprint(token);
     const session = await lookUp(hash);
     if (!session) throw await refusalFor(hash);
     const idleMs = now() - session.lastUsedAt;
-    if (idleMs >= SERVER_LIMITS.tokenIdleMs) throw unauthorized();
+    if (idleMs >= SERVER_LIMITS.tokenIdleMs) throw new Refusal('unauthorized');
     if (idleMs >= SERVER_LIMITS.tokenTouchMs) {
       await db
         .updateTable('tokens')

@@ -7,16 +7,12 @@ import {
   SETTINGS_ID,
   preferencesSchema,
 } from '../../core/models/settings';
+import { Refusal } from '../../core/models/refusals';
 import type { Database } from '../db/database';
 import { PREMIUM_FOREVER, type Db, type UserRow } from '../db/tables';
 import { markScrubDue } from '../db/upkeep';
-import { Refusal, accountDeleted, unauthorized } from '../refusal';
 import { fingerprint } from './hashing';
 import { endResetCodes } from './resetCodes';
-
-export function emailInUse(): Refusal {
-  return new Refusal('email_in_use', 'email: That email has an account.');
-}
 
 export async function addUser(
   db: Db,
@@ -48,7 +44,7 @@ export async function addUser(
     .onConflict(conflict => conflict.column('email').doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!user) throw emailInUse();
+  if (!user) throw new Refusal('emailInUse');
   return user;
 }
 
@@ -70,7 +66,7 @@ export async function refusalForMissing(db: Db, id: string): Promise<Refusal> {
     .select('id')
     .where('id', '=', id)
     .executeTakeFirst();
-  return deleted ? accountDeleted() : unauthorized();
+  return new Refusal(deleted ? 'accountDeleted' : 'unauthorized');
 }
 
 export async function userById(db: Db, id: string): Promise<UserRow> {

@@ -1,5 +1,5 @@
 import { Kysely } from 'kysely';
-import { Refusal } from '../refusal';
+import { Refusal } from '../../core/models/refusals';
 import type { ServerSettings } from '../settings';
 import type { Engine } from './engine';
 import { migrate } from './migrations';

@@ -1,4 +1,5 @@
 import type { Dialect, RawBuilder } from 'kysely';
+import { Refusal } from '../../core/models/refusals';
 import type { Db } from './tables';
 
 /** All that differs between SQLite and PostgreSQL. */
@@ -16,6 +17,10 @@ export type Engine = {
   /** Erases what deleted rows left in the files, and tells whether it could. */
   scrub(db: Db): Promise<boolean>;
 };
+
+export function outage(cause: unknown): Refusal {
+  return new Refusal('databaseDown', { retryAfterMs: 5000, cause });
+}
 
 const MAX_STATEMENTS = 200;
 const MAX_STATEMENT_LENGTH = 2000;

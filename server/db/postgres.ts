@@ -1,7 +1,6 @@
 import { PostgresDialect, sql, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
-import { outage } from '../refusal';
-import { statementCache, type Engine } from './engine';
+import { outage, statementCache, type Engine } from './engine';
 
 /** SQLSTATEs of a database that is away, full, restarting, read-only or overloaded. */
 const OUTAGE_CODES = /^(08|25006|25P03|40|53|55P03|57|58)/;

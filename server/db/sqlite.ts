@@ -12,8 +12,7 @@ import {
   type Driver,
   type SqliteDatabase,
 } from 'kysely';
-import { outage } from '../refusal';
-import { statementCache, type Engine } from './engine';
+import { outage, statementCache, type Engine } from './engine';
 
 export const SQLITE_FILE = 'meal-reminder.sqlite';
 

@@ -1,7 +1,7 @@
 import { finished } from 'node:stream';
 import type { FastifyReply } from 'fastify';
+import { Refusal } from '../../core/models/refusals';
 import { SERVER_LIMITS } from '../limits';
-import { Refusal } from '../refusal';
 
 /** A body without a declared length may be as long as its route allows. */
 function mayBeLarge({
@@ -27,9 +27,7 @@ export function createBodyGate(): (
   return (userId, reply) => {
     if (!mayBeLarge(reply)) return;
     if ((underWay.get(userId) ?? 0) >= SERVER_LIMITS.largeBodiesAtOnce) {
-      throw new Refusal('too_many', 'Send large batches one at a time.', {
-        retryAfterMs: 1000,
-      });
+      throw new Refusal('largeBatchesAtOnce', { retryAfterMs: 1000 });
     }
     add(userId, 1);
     finished(reply.raw, () => add(userId, -1));

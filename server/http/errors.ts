@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { Refusal, STATUS_OF } from '../refusal';
+import { Refusal } from '../../core/models/refusals';
 
 /** A database's message can quote a row, so only the kind of error and its place are logged. */
 export function traceOf(error: unknown): object {
@@ -12,20 +12,12 @@ function refusalOf(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   const { statusCode = 500 } = error;
   if (statusCode === 413) {
-    const { bodyLimit } = request.routeOptions;
-    return new Refusal('too_large', `body: Send at most ${bodyLimit} bytes.`);
+    const max = request.routeOptions.bodyLimit;
+    return new Refusal('tooManyBytes', { values: { max } });
   }
-  if (statusCode === 415) {
-    return new Refusal('invalid', 'Content-Type: Use application/json.');
-  }
-  return statusCode < 500
-    ? new Refusal(
-        'invalid',
-        'request: Its address, headers or length are malformed.',
-      )
-    : new Refusal('internal', 'The server failed. Try again.', {
-        cause: error,
-      });
+  if (statusCode === 415) return new Refusal('wrongContentType');
+  if (statusCode < 500) return new Refusal('malformedRequest');
+  return new Refusal('failed', { cause: error });
 }
 
 export function sendError(
@@ -33,8 +25,9 @@ export function sendError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { code, message, retryAfterMs, cause } = refusalOf(error, request);
-  const status = STATUS_OF[code];
+  const refusal = refusalOf(error, request);
+  const { message, retryAfterMs, cause } = refusal;
+  const { status, ...body } = refusal.toReply();
   if (status >= 500) {
     const route = `${request.method} ${request.routeOptions.url}`;
     request.log.error({ route, ...traceOf(cause) }, message);
@@ -43,5 +36,5 @@ export function sendError(
   // If the connection closed on a sender in mid-body, it would see a lost network and send again.
   if (status === 413) reply.removeHeader('connection');
   if (status === 401) reply.header('www-authenticate', 'Bearer');
-  reply.code(status).send({ error: { code, message } });
+  reply.code(status).send(body);
 }

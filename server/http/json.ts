@@ -1,5 +1,5 @@
+import { Refusal } from '../../core/models/refusals';
 import { SERVER_LIMITS } from '../limits';
-import { Refusal } from '../refusal';
 
 const [
   QUOTE,
@@ -12,10 +12,6 @@ const [
 ] = Buffer.from('"\\,[]{}');
 
 const utf8 = new TextDecoder('utf-8', { fatal: true });
-
-function tooLarge(what: string): Refusal {
-  return new Refusal('too_large', `body: It holds more than ${what}.`);
-}
 
 /** A few megabytes of `{},` parse to hundreds, so the shape is bounded before anything is built. */
 function checkShape(bytes: Buffer): void {
@@ -34,14 +30,18 @@ function checkShape(bytes: Buffer): void {
     } else if (byte === COMMA) {
       width += 1;
       commas += 1;
-      if (width > jsonWidth) throw tooLarge(`${jsonWidth} entries in one list`);
-      if (commas >= jsonValues) throw tooLarge(`${jsonValues} values`);
+      if (width > jsonWidth)
+        throw new Refusal('tooManyEntries', { values: { max: jsonWidth } });
+      if (commas >= jsonValues)
+        throw new Refusal('tooManyValues', { values: { max: jsonValues } });
     } else if (byte === OPEN_ARRAY || byte === OPEN_OBJECT) {
       containers += 1;
       if (containers > jsonContainers)
-        throw tooLarge(`${jsonContainers} objects`);
+        throw new Refusal('tooManyObjects', {
+          values: { max: jsonContainers },
+        });
       if (outerWidths.push(width) > jsonDepth) {
-        throw new Refusal('invalid', `body: Nest at most ${jsonDepth} levels.`);
+        throw new Refusal('tooDeep', { values: { max: jsonDepth } });
       }
       width = 1;
     } else if (byte === CLOSE_ARRAY || byte === CLOSE_OBJECT) {
@@ -56,6 +56,6 @@ export function parseJson(bytes: Buffer): unknown {
   try {
     return JSON.parse(utf8.decode(bytes));
   } catch {
-    throw new Refusal('invalid', 'body: Send valid JSON, in UTF-8.');
+    throw new Refusal('notJson');
   }
 }

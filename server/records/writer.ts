@@ -1,12 +1,12 @@
 import { settleWrite } from '../../core/data/sync/writes';
 import LIMITS from '../../core/models/limits';
 import type { AnyRecord, Envelope } from '../../core/models/records';
+import { Refusal } from '../../core/models/refusals';
 import { refusalForMissing } from '../accounts/users';
 import type { Database } from '../db/database';
 import { grouped } from '../db/grouped';
 import type { Db } from '../db/tables';
 import { SERVER_LIMITS } from '../limits';
-import { Refusal, type Fault } from '../refusal';
 import {
   writeQueries,
   type RecordKey,
@@ -17,7 +17,7 @@ import {
 export type WriteJob = { userId: string; writes: Envelope[] };
 /** The record that stands after a write, with its JSON. */
 export type Standing = { record: AnyRecord; json: string };
-export type Outcome = Standing | Fault;
+export type Outcome = Standing | Refusal;
 
 type Stored = { bytes: number; body: string | null };
 /** What one transaction knows, by `nameOf` a record's key. */
@@ -25,15 +25,6 @@ type TransactionRecords = {
   stored: Map<string, Stored>;
   added: Map<string, RecordRow>;
   replaced: Map<string, RecordRow>;
-};
-
-const ACCOUNT_FULL: Fault = {
-  code: 'account_full',
-  message: 'This account holds as many records as the server allows.',
-};
-const TOO_HEAVY: Fault = {
-  code: 'too_large',
-  message: 'records: Send fewer large records at once.',
 };
 
 const nameOf = (userId: string, type: string, id: string) =>
@@ -72,14 +63,16 @@ async function settleJob(
   function settle(name: string, write: Envelope, body?: string): Outcome {
     const before = body ? (JSON.parse(body) as AnyRecord) : undefined;
     const settled = settleWrite(before, write, now);
-    if ('fault' in settled) return { code: 'invalid', message: settled.fault };
+    if ('fault' in settled)
+      return new Refusal('invalidInput', { values: settled });
     const { record } = settled;
     if (body && record === before) return { record, json: body };
     const json = JSON.stringify(record);
     const bytes = Buffer.byteLength(json);
     const addedRecords = before ? 0 : 1;
     const addedBytes = bytes - (stored.get(name)?.bytes ?? 0);
-    if (!fits(user, addedRecords, addedBytes)) return ACCOUNT_FULL;
+    if (!fits(user, addedRecords, addedBytes))
+      return new Refusal('accountFull');
     user.recordCount += addedRecords;
     user.recordBytes += addedBytes;
     user.lastStamp = Math.max(now, user.lastStamp + 1);
@@ -96,7 +89,7 @@ async function settleJob(
     const large = found && found.bytes > SERVER_LIMITS.largeRecordBytes;
     if (large) largeBytes += found.bytes;
     if (large && largeBytes > SERVER_LIMITS.largeRecordBytesPerBatch) {
-      outcomes.push(TOO_HEAVY);
+      outcomes.push(new Refusal('tooManyLargeRecords'));
     } else {
       const body =
         found && (found.body ?? (await readLarge(trx, user.id, write)));

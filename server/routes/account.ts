@@ -1,5 +1,6 @@
 import { toStamp } from '../../core/data/sync/stamps';
 import { idSchema } from '../../core/models/fields';
+import { Refusal } from '../../core/models/refusals';
 import { refuseCommonPassword } from '../accounts/commonPasswords';
 import { markFamiliar } from '../accounts/guards';
 import { hashPassword, passwordMatches } from '../accounts/hashing';
@@ -7,7 +8,6 @@ import { endResetCodes } from '../accounts/resetCodes';
 import { endTokens } from '../accounts/tokens';
 import {
   describeUser,
-  emailInUse,
   eraseUser,
   forgetEmail,
   updateUser,
@@ -19,13 +19,9 @@ import { scrubIfDue } from '../db/upkeep';
 import { traceOf } from '../http/errors';
 import { SERVER_LIMITS } from '../limits';
 import { emailChangedLetter } from '../mail';
-import { Refusal } from '../refusal';
 import type { CallInput, Handlers, Services } from './handlers';
 
 const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
-
-const wrongPassword = () =>
-  new Refusal('wrong_password', 'password: That is not your password.');
 
 export function accountRoutes(
   services: Services,
@@ -53,7 +49,7 @@ export function accountRoutes(
     const asker = { email: user.email, address: address() };
     await guards.spend('password', asker);
     if (!(await passwordMatches(user.passwordHash, body.password)))
-      throw wrongPassword();
+      throw new Refusal('wrongPassword');
     await guards.refund('password', asker);
     return user;
   }
@@ -64,7 +60,8 @@ export function accountRoutes(
     work: (trx: Db, user: UserRow) => Promise<Result>,
   ) {
     return withUserLocked(services, checked.id, (trx, user) => {
-      if (user.passwordHash !== checked.passwordHash) throw wrongPassword();
+      if (user.passwordHash !== checked.passwordHash)
+        throw new Refusal('wrongPassword');
       return work(trx, user);
     });
   }
@@ -74,9 +71,7 @@ export function accountRoutes(
       replyWith(await userById(db, session.userId)),
 
     async testPurchase({ session }) {
-      if (!settings.testPurchases) {
-        throw new Refusal('purchases_off', 'This server sells nothing.');
-      }
+      if (!settings.testPurchases) throw new Refusal('purchasesOff');
       const until = now() + SERVER_LIMITS.testPremiumMs;
       return replyWith(
         await withUserLocked(services, session.userId, (trx, user) =>
@@ -109,7 +104,9 @@ export function accountRoutes(
         await markFamiliar(trx, { email, address }, now());
         return updateUser(trx, user.id, { email });
       }).catch(error => {
-        throw UNIQUE_VIOLATIONS.includes(error.code) ? emailInUse() : error;
+        throw UNIQUE_VIOLATIONS.includes(error.code)
+          ? new Refusal('emailInUse')
+          : error;
       });
       mailer.post(checked.email, emailChangedLetter(email));
       return replyWith(changed);
@@ -138,7 +135,7 @@ export function accountRoutes(
 
     async signOutDevice({ params, session: { userId } }) {
       const id = idSchema.safeParse(params.id).data;
-      if (!id) throw new Refusal('invalid', "id: Use a device's id.");
+      if (!id) throw new Refusal('notDeviceId');
       await db
         .deleteFrom('tokens')
         .where(row => row.and({ userId, id }))

@@ -1,9 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { z } from 'zod';
 import { MINUTE_MS } from '../../core/data/time/calendar';
 import { CALLS, type Call, type CallName } from '../../core/models/calls';
-import { describeFault } from '../../core/models/fields';
 import { tooMany } from '../accounts/guards';
 import { createAuthenticator, type Session } from '../accounts/tokens';
 import { addressOf } from '../http/address';
@@ -11,9 +9,9 @@ import { createBodyGate } from '../http/bodyGate';
 import { WORTH_COMPRESSING_BYTES, compressFor } from '../http/compress';
 import { parseJson } from '../http/json';
 import { SERVER_LIMITS } from '../limits';
-import { Refusal } from '../refusal';
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
+import { checkInput } from './checks';
 import { feedbackRoutes } from './feedback';
 import type { Handlers, Services } from './handlers';
 import { recordRoutes } from './records';
@@ -31,16 +29,6 @@ const API_HEADERS = {
   'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
   'x-content-type-options': 'nosniff',
 };
-
-function parsed(schema: z.ZodType | undefined, input: unknown): unknown {
-  if (!schema) return undefined;
-  const { data, error } = schema.safeParse(input);
-  if (!error) return data;
-  const [issue] = error.issues;
-  const tooLong = issue?.code === 'too_big' && issue.origin === 'array';
-  const fault = `${issue?.path.length ? '' : 'body: '}${describeFault(error)}`;
-  throw new Refusal(tooLong ? 'too_large' : 'invalid', fault);
-}
 
 function allHandlers(services: Services): Handlers {
   const { db, mailer, settings } = services;
@@ -105,8 +93,8 @@ export default async function api(
       preParsing: call.open ? undefined : requireToken,
       async handler(request: SignedRequest, reply) {
         const answer = await handle({
-          body: parsed(call.body, request.body),
-          query: parsed(call.query, request.query),
+          body: checkInput(call.body, request.body),
+          query: checkInput(call.query, request.query),
           params: request.params,
           session: request.session,
           address: () => addressOf(request),

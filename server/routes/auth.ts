@@ -1,4 +1,5 @@
 import type { SignedIn } from '../../core/models/account';
+import { Refusal } from '../../core/models/refusals';
 import { refuseCommonPassword } from '../accounts/commonPasswords';
 import { forgiveTries, markFamiliar } from '../accounts/guards';
 import { hashPassword, passwordMatches } from '../accounts/hashing';
@@ -17,16 +18,7 @@ import {
 } from '../accounts/users';
 import type { Db, UserRow } from '../db/tables';
 import { resetLetter } from '../mail';
-import { Refusal } from '../refusal';
 import type { Handlers, Services } from './handlers';
-
-const wrongCredentials = () =>
-  new Refusal('wrong_credentials', 'The email or the password is wrong.');
-const wrongCode = () =>
-  new Refusal(
-    'wrong_code',
-    'code: It is wrong, or no longer good. Check it, or ask for a new one.',
-  );
 
 /** Signing in and resetting do the same work whether or not the email has an account. */
 export function authRoutes(
@@ -67,11 +59,12 @@ export function authRoutes(
       await guards.spend('password', asker);
       const found = await findUser(db, email);
       const right = await passwordMatches(found?.passwordHash, password);
-      if (!found || !right) throw wrongCredentials();
+      if (!found || !right) throw new Refusal('wrongCredentials');
       await guards.refund('password', asker);
       return withUserLocked(services, found.id, async (trx, user) => {
         // A reset may have landed while the hash was checked.
-        if (user.passwordHash !== found.passwordHash) throw wrongCredentials();
+        if (user.passwordHash !== found.passwordHash)
+          throw new Refusal('wrongCredentials');
         return admit(trx, user, asker.address, deviceName);
       });
     },
@@ -94,10 +87,10 @@ export function authRoutes(
       await guards.spend('resetCode', asker);
       const right = await redeemResetCode(db, asker, code, now());
       const found = right && (await findUser(db, email));
-      if (!found) throw wrongCode();
+      if (!found) throw new Refusal('wrongCode');
       const passwordHash = await hashPassword(password);
       return withUserLocked(services, found.id, async (trx, user) => {
-        if (user.email !== email) throw wrongCode();
+        if (user.email !== email) throw new Refusal('wrongCode');
         await updateUser(trx, user.id, { passwordHash });
         await endResetCodes(trx, email);
         await endTokens(trx, user.id);

@@ -1,20 +1,15 @@
-import type { z } from 'zod';
 import { toStamp } from '../../core/data/sync/stamps';
 import { emailSchema } from '../../core/models/account';
-import {
-  batchSchema,
-  CALLS,
-  type Call,
-  type CallName,
-} from '../../core/models/calls';
-import { describeFault } from '../../core/models/fields';
+import { CALLS, type Call, type CallName } from '../../core/models/calls';
 import type { AnyRecord, RecordType } from '../../core/models/records';
+import { Refusal } from '../../core/models/refusals';
+import { parseJson } from '../../server/http/json';
+import { checkInput, checkPut } from '../../server/routes/checks';
 import { handlersFor, storeRecord } from './fakeServerCalls';
 import {
   accountWith,
   addAccount,
   endSessions,
-  Refusal,
   userOf,
   type FakeState,
 } from './fakeServerState';
@@ -30,23 +25,6 @@ const ROUTES = Object.entries<Call>(CALLS).map(([name, call]) => ({
   call,
   pattern: new RegExp(`^${call.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`),
 }));
-
-function parsed(schema: z.ZodType | undefined, input: unknown) {
-  const result = schema?.safeParse(input);
-  if (!result?.error) return result?.data;
-  const fault = describeFault(result.error);
-  throw schema === batchSchema && result.error.issues[0].code === 'too_big'
-    ? new Refusal(413, 'too_large', fault)
-    : new Refusal(400, 'invalid', fault);
-}
-
-function readBody(text: RequestInit['body']) {
-  try {
-    return text ? JSON.parse(text as string) : undefined;
-  } catch {
-    throw new Refusal(400, 'invalid', 'body: Send JSON.');
-  }
-}
 
 function jsonResponse(status: number, reply: unknown) {
   return reply === undefined
@@ -88,10 +66,9 @@ export function createFakeServer({
   function sessionOf(headers: RequestInit['headers']) {
     const bearer = new Headers(headers).get('authorization') ?? '';
     const session = state.sessions.get(/^Bearer (.+)/.exec(bearer)?.[1]);
-    if (!session || switches.unauthorized)
-      throw new Refusal(401, 'unauthorized', 'Sign in again.');
+    if (!session || switches.unauthorized) throw new Refusal('unauthorized');
     if (!state.accounts.has(session.account))
-      throw new Refusal(401, 'account_deleted', 'This account was deleted.');
+      throw new Refusal('accountDeleted');
     session.lastUsedAt = toStamp(now());
     return session;
   }
@@ -101,7 +78,7 @@ export function createFakeServer({
       ({ call, pattern }) =>
         call.method === method && pattern.test(url.pathname),
     );
-    if (!route) throw new Refusal(404, 'not_found', 'There is no such call.');
+    if (!route) throw new Refusal('notFound');
     const { name, call, pattern } = route;
     calls.push(name);
     const session = call.open ? undefined : sessionOf(headers);
@@ -109,8 +86,11 @@ export function createFakeServer({
     const reply = handlers[name]({
       session,
       account: session?.account,
-      body: parsed(call.body, readBody(body)),
-      query: parsed(call.query, Object.fromEntries(url.searchParams)),
+      body: checkInput(
+        call.body,
+        parseJson(Buffer.from((body ?? '') as string)),
+      ),
+      query: checkInput(call.query, Object.fromEntries(url.searchParams)),
       params: Object.fromEntries(
         params.map(([key, value]) => [key, decodeURIComponent(value)]),
       ),
@@ -123,8 +103,8 @@ export function createFakeServer({
       return serve(url, init);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      const { status, code, message } = error;
-      return jsonResponse(status, { error: { code, message } });
+      const { status, ...body } = error.toReply();
+      return jsonResponse(status, body);
     }
   }
 
@@ -170,9 +150,10 @@ export function createFakeServer({
         .sort((a, b) => (a.id < b.id ? -1 : 1)),
 
     /** Writes a record as another device would. */
-    put(email: string, type: RecordType, record: unknown) {
-      const result = storeRecord(state, accountOf(email), type, record);
-      if ('fault' in result) throw new Error(result.fault);
+    put(email: string, type: RecordType, record) {
+      const write = checkPut({ type, id: record.id }, record, now());
+      const result = storeRecord(state, accountOf(email), write);
+      if (result instanceof Refusal) throw result;
     },
 
     feedback: (email: string) => [...accountOf(email).feedback.values()],

@@ -1,23 +1,23 @@
-import { DAY_MS } from '../../core/data/time/calendar';
 import { sameContent } from '../../core/data/sync/merge';
 import { NEVER, nextStamp, toStamp } from '../../core/data/sync/stamps';
-import { checkWrite, settleWrite } from '../../core/data/sync/writes';
+import { settleWrite } from '../../core/data/sync/writes';
 import { RESET_CODE_DIGITS } from '../../core/models/account';
 import type { CallBody, CallName, CallReply } from '../../core/models/calls';
 import LIMITS from '../../core/models/limits';
-import type { Checked } from '../../core/models/records';
+import type { Envelope } from '../../core/models/records';
+import { Refusal } from '../../core/models/refusals';
+import { refuseCommonPassword } from '../../server/accounts/commonPasswords';
+import { SERVER_LIMITS } from '../../server/limits';
+import { checkBatch, checkPut } from '../../server/routes/checks';
 import {
   accountWith,
   addAccount,
   endSessions,
-  Refusal,
   userOf,
   type Account,
   type FakeState,
   type Session,
 } from './fakeServerState';
-
-const TEST_PREMIUM_MS = 30 * DAY_MS;
 
 type Handlers = {
   [Name in CallName]: (request: {
@@ -29,20 +29,19 @@ type Handlers = {
   }) => CallReply<Name>;
 };
 
-/** Checks, merges and stores one record as a write from a device. */
+/** Merges and stores one checked record. */
 export function storeRecord(
   state: FakeState,
   owner: Account,
-  type: unknown,
-  input: unknown,
-): Checked {
+  checked: Envelope,
+) {
   const account = owner;
-  const checked = checkWrite(type, input, state.now());
-  if ('fault' in checked) return checked;
   const key = `${checked.type}/${checked.record.id}`;
   const stored = account.records.get(key)?.record;
   const settled = settleWrite(stored, checked, state.now());
-  if ('record' in settled && settled.record !== stored) {
+  if ('fault' in settled)
+    return new Refusal('invalidInput', { values: settled });
+  if (settled.record !== stored) {
     account.lastReceivedAt = nextStamp(state.now(), account.lastReceivedAt);
     account.records.delete(key);
     account.records.set(key, {
@@ -55,8 +54,7 @@ export function storeRecord(
 }
 
 function requirePassword(account: Account, password: string) {
-  if (account.password !== password)
-    throw new Refusal(403, 'wrong_password', 'password: That is not right.');
+  if (account.password !== password) throw new Refusal('wrongPassword');
 }
 
 export function handlersFor(state: FakeState): Handlers {
@@ -78,7 +76,7 @@ export function handlersFor(state: FakeState): Handlers {
 
   function requireFreeEmail(email: string, holder?: Account) {
     if ((accountWith(state, email) ?? holder) !== holder)
-      throw new Refusal(409, 'email_in_use', 'email: It has an account.');
+      throw new Refusal('emailInUse');
   }
 
   return {
@@ -88,13 +86,14 @@ export function handlersFor(state: FakeState): Handlers {
       testPurchases: switches.testPurchases,
     }),
     signUp({ body }) {
+      refuseCommonPassword('password', body.password);
       requireFreeEmail(body.email);
       return openSession(addAccount(state, body), body.deviceName);
     },
     signIn({ body }) {
       const account = accountWith(state, body.email);
       if (account?.password !== body.password)
-        throw new Refusal(401, 'wrong_credentials', 'Wrong email or password.');
+        throw new Refusal('wrongCredentials');
       return openSession(account, body.deviceName);
     },
     requestReset({ body }) {
@@ -107,9 +106,9 @@ export function handlersFor(state: FakeState): Handlers {
       return { mail: switches.mail };
     },
     confirmReset({ body }) {
+      refuseCommonPassword('password', body.password);
       const account = accountWith(state, body.email);
-      if (account?.resetCode !== body.code)
-        throw new Refusal(400, 'wrong_code', 'code: It is wrong or too old.');
+      if (account?.resetCode !== body.code) throw new Refusal('wrongCode');
       Object.assign(account, { password: body.password, resetCode: undefined });
       endSessions(state, other => other.account === account);
       return openSession(account, body.deviceName);
@@ -119,13 +118,13 @@ export function handlersFor(state: FakeState): Handlers {
     },
     account: ({ account }) => ({ user: userOf(state, account) }),
     testPurchase({ account }) {
-      if (!switches.testPurchases)
-        throw new Refusal(403, 'purchases_off', 'This server sells nothing.');
-      const expiresAt = toStamp(state.now() + TEST_PREMIUM_MS);
+      if (!switches.testPurchases) throw new Refusal('purchasesOff');
+      const expiresAt = toStamp(state.now() + SERVER_LIMITS.testPremiumMs);
       Object.assign(account, { premium: { expiresAt } });
       return { user: userOf(state, account) };
     },
     changePassword({ body, account, session }) {
+      refuseCommonPassword('newPassword', body.newPassword);
       requirePassword(account, body.password);
       Object.assign(account, {
         password: body.newPassword,
@@ -165,27 +164,25 @@ export function handlersFor(state: FakeState): Handlers {
       state.accounts.delete(account);
     },
     putRecord({ body, params, account }) {
-      const result =
-        (body as { id?: string } | null)?.id === params.id
-          ? storeRecord(state, account, params.type, body)
-          : { fault: 'id: It must be the id in the path.' };
-      if ('fault' in result) throw new Refusal(400, 'invalid', result.fault);
+      const write = checkPut(params, body, state.now());
+      const result = storeRecord(state, account, write);
+      if (result instanceof Refusal) throw result;
       return result;
     },
-    putRecords: ({ body, account }) => ({
-      results: body.records.map(item => {
-        const { type, record } = Object(item);
-        const result = storeRecord(state, account, type, record);
-        if ('fault' in result)
-          return {
-            status: 400,
-            error: { code: 'invalid', message: result.fault },
-          };
-        return sameContent(result.record, record)
+    putRecords({ body, account }) {
+      const items = body.records.map(Object);
+      const results = checkBatch(items, state.now()).map((checked, index) => {
+        const result =
+          checked instanceof Refusal
+            ? checked
+            : storeRecord(state, account, checked);
+        if (result instanceof Refusal) return result.toReply();
+        return sameContent(result.record, items[index].record)
           ? { status: 200 }
           : { status: 200, record: result.record };
-      }),
-    }),
+      });
+      return { results };
+    },
     sync({ query: { since = NEVER }, account }) {
       const newer = [...account.records.values()].filter(
         ({ receivedAt }) => receivedAt > since,

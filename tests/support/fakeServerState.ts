@@ -1,6 +1,5 @@
 import { NEVER, toStamp } from '../../core/data/sync/stamps';
 import type { SignedInDevice, User } from '../../core/models/account';
-import type { ErrorCode } from '../../core/models/calls';
 import type { Feedback } from '../../core/models/feedback';
 import { isLive } from '../../core/models/fields';
 import type { Envelope } from '../../core/models/records';
@@ -47,16 +46,6 @@ export type FakeState = {
   /** By token. */
   sessions: Map<string, Session>;
 };
-
-export class Refusal extends Error {
-  constructor(
-    readonly status: number,
-    readonly code: ErrorCode,
-    message: string,
-  ) {
-    super(message);
-  }
-}
 
 export function accountWith(state: FakeState, email: string) {
   return [...state.accounts].find(account => account.email === email);

@@ -1,0 +1,58 @@
+import type { z } from 'zod';
+import { checkWrite } from '../../core/data/sync/writes';
+import { describeFault } from '../../core/models/fields';
+import type { Envelope } from '../../core/models/records';
+import { Refusal } from '../../core/models/refusals';
+import { SERVER_LIMITS } from '../limits';
+
+/** A call's body or query, as its schema reads it. */
+export function checkInput(
+  schema: z.ZodType | undefined,
+  input: unknown,
+): unknown {
+  if (!schema) return undefined;
+  const { data, error } = schema.safeParse(input);
+  if (!error) return data;
+  const [issue] = error.issues;
+  const tooLong = issue?.code === 'too_big' && issue.origin === 'array';
+  throw new Refusal(tooLong ? 'listTooLong' : 'invalidInput', {
+    field: issue?.path.length ? undefined : 'body',
+    values: { fault: describeFault(error) },
+  });
+}
+
+/** What is no object has no field to blame, so it is checked as an empty one. */
+function asObject(input: unknown): object {
+  return typeof input === 'object' && input && !Array.isArray(input)
+    ? input
+    : {};
+}
+
+export function checkPut(
+  path: { type?: string; id?: string },
+  body: unknown,
+  now: number,
+): Envelope {
+  const checked = checkWrite(path.type, asObject(body), now);
+  if ('fault' in checked)
+    throw new Refusal('invalidInput', { values: checked });
+  if (checked.record.id !== path.id) throw new Refusal('idNotInPath');
+  return checked;
+}
+
+/** Describing a fault costs far more than passing a value, so a batch may hold only so many. */
+export function checkBatch(
+  items: Partial<Envelope>[],
+  now: number,
+): (Envelope | Refusal)[] {
+  let faultyParts = 0;
+  return items.map(({ type, record }) => {
+    const input = asObject(record);
+    const checked = checkWrite(type, input, now);
+    if (!('fault' in checked)) return checked;
+    faultyParts += Object.values(input).filter(Array.isArray).flat().length;
+    if (faultyParts > SERVER_LIMITS.faultyPartsPerBatch)
+      throw new Refusal('tooManyMalformed', { values: checked });
+    return new Refusal('invalidInput', { values: checked });
+  });
+}
