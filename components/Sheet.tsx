@@ -17,7 +17,6 @@ import {
   space,
   text,
 } from '../styles/theme';
-import { mayDiscard } from './forms/discarding';
 import GlyphButton from './GlyphButton';
 
 type Props = {
@@ -26,8 +25,6 @@ type Props = {
   icon?: ReactNode;
   /** Stands beside the close button. */
   action?: ReactNode;
-  /** Whether closing would lose something typed. It then asks first. */
-  dirty?: boolean;
   onClose: () => void;
   children: ReactNode;
 };
@@ -60,14 +57,10 @@ export default function Sheet({
   title,
   icon,
   action,
-  dirty = false,
   onClose,
   children,
 }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  const close = async (): Promise<void> => {
-    if (await mayDiscard(dirty)) onClose();
-  };
   return (
     <Modal
       transparent
@@ -75,7 +68,7 @@ export default function Sheet({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={close}
+      onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <View
@@ -94,7 +87,7 @@ export default function Sheet({
               name="Close"
               glyph="close"
               color={colors.text.secondary}
-              onPress={close}
+              onPress={onClose}
             />
           </View>
           <ScrollView
@@ -108,7 +101,7 @@ export default function Sheet({
           aria-hidden
           tabIndex={-1}
           style={styles.scrim}
-          onPress={close}
+          onPress={onClose}
         />
       </KeyboardAvoidingView>
     </Modal>

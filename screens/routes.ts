@@ -28,5 +28,16 @@ export type StackRoutes = {
   Import: undefined;
 };
 
+/** Each carries the email that was typed last. */
+export type WelcomeRoutes = {
+  SignIn: { email: string } | undefined;
+  SignUp: { email: string };
+  ResetPassword: { email: string };
+  Server: undefined;
+};
+
+export type WelcomeProps<Name extends keyof WelcomeRoutes> =
+  NativeStackScreenProps<WelcomeRoutes, Name>;
+
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;

@@ -1,33 +1,37 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import Button from '../Button';
-import type { SavingForm } from './useSavingForm';
 import Notice from '../Notice';
 import Sheet from '../Sheet';
+import { mayDiscard } from './discarding';
+import type { SavingForm } from './useSavingForm';
 
-type Props<Typed extends FieldValues, Valid> = {
-  title: string;
+type Props<Typed extends FieldValues, Valid> = ComponentProps<typeof Sheet> & {
   form: SavingForm<Typed, Valid>;
-  onClose: () => void;
-  children: ReactNode;
-  /** Stands under Save. */
+  saveButton?: Pick<ComponentProps<typeof Button>, 'label' | 'kind'>;
+  /** Stands under the save button. */
   footer?: ReactNode;
 };
 
+/** Every form in a sheet: it saves, says why a save failed, and asks before typed text is lost. */
 export default function FormSheet<Typed extends FieldValues, Valid>({
-  title,
   form,
+  saveButton = { label: 'Save' },
+  footer,
   onClose,
   children,
-  footer,
+  ...sheet
 }: Props<Typed, Valid>): ReactNode {
-  const { submit, busy, problem, formState } = form;
-  const { isDirty } = formState;
+  const { isDirty } = form.formState;
+  const close = async (): Promise<void> => {
+    // A save that is on its way cannot be discarded, and its answer must be seen.
+    if (!form.busy && (await mayDiscard(isDirty))) onClose();
+  };
   return (
-    <Sheet title={title} dirty={isDirty} onClose={onClose}>
+    <Sheet {...sheet} onClose={() => void close()}>
       <FormProvider {...form}>{children}</FormProvider>
-      <Notice tone="error" message={problem} />
-      <Button label="Save" busy={busy} onPress={submit} />
+      <Notice tone="error" message={form.problem} />
+      <Button {...saveButton} busy={form.busy} onPress={form.submit} />
       {footer}
     </Sheet>
   );

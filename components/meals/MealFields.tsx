@@ -6,7 +6,7 @@ import Card from '../Card';
 import TextField from '../forms/TextField';
 import GlyphButton from '../GlyphButton';
 import ReminderFields from './ReminderFields';
-import TimeField from './TimeField';
+import TimeField from '../forms/TimeField';
 
 type Props = {
   index: number;

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+import FormSheet from '../../components/forms/FormSheet';
 import useSavingForm from '../../components/forms/useSavingForm';
 import { showToast } from '../../components/toast';
 import { changeEmailSchema } from '../../core/models/account';
 import { changeEmail } from '../../store/account/commands';
 import { useAppDispatch } from '../../store/hooks';
-import ChangeSheet from './ChangeSheet';
+import { text } from '../../styles/theme';
+import CredentialsForm from './CredentialsForm';
 import EmailField from './EmailField';
 import PasswordField from './PasswordField';
 import returnKey from './returnKey';
@@ -28,25 +31,26 @@ export default function ChangeEmail({ email, onClose }: Props): ReactNode {
     },
   });
   return (
-    <ChangeSheet
-      title="Change email"
-      effect={`You sign in as ${email}.${sendsMail ? ' That address gets a notice of the change.' : ''}`}
-      form={form}
-      onClose={onClose}
-    >
-      <EmailField
-        control={form.control}
-        name="email"
-        label="New email"
-        autoComplete="email"
-        {...returnKey('next', () => form.setFocus('password'))}
-      />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="Password"
-        {...returnKey('go', form.submit)}
-      />
-    </ChangeSheet>
+    <FormSheet title="Change email" form={form} onClose={onClose}>
+      <Text style={text.body}>
+        You sign in as {email}.
+        {sendsMail && ' That address gets a notice of the change.'}
+      </Text>
+      <CredentialsForm onSubmit={form.submit}>
+        <EmailField
+          control={form.control}
+          name="email"
+          label="New email"
+          autoComplete="email"
+          {...returnKey('next', () => form.setFocus('password'))}
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label="Password"
+          {...returnKey('go', form.submit)}
+        />
+      </CredentialsForm>
+    </FormSheet>
   );
 }

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+import FormSheet from '../../components/forms/FormSheet';
 import useSavingForm from '../../components/forms/useSavingForm';
 import { showToast } from '../../components/toast';
 import { changePasswordSchema } from '../../core/models/account';
 import { useAppDispatch } from '../../store/hooks';
 import { callServer } from '../../store/account/connection';
-import ChangeSheet from './ChangeSheet';
+import { text } from '../../styles/theme';
+import CredentialsForm from './CredentialsForm';
 import PasswordField from './PasswordField';
 import returnKey from './returnKey';
 
@@ -27,26 +30,23 @@ export default function ChangePassword({
     },
   });
   return (
-    <ChangeSheet
-      title="Change password"
-      effect="This signs out your other devices."
-      username={email}
-      form={form}
-      onClose={onClose}
-    >
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="Current password"
-        {...returnKey('next', () => form.setFocus('newPassword'))}
-      />
-      <PasswordField
-        control={form.control}
-        name="newPassword"
-        label="New password"
-        isNew
-        {...returnKey('go', form.submit)}
-      />
-    </ChangeSheet>
+    <FormSheet title="Change password" form={form} onClose={onClose}>
+      <Text style={text.body}>This signs out your other devices.</Text>
+      <CredentialsForm username={email} onSubmit={form.submit}>
+        <PasswordField
+          control={form.control}
+          name="password"
+          label="Current password"
+          {...returnKey('next', () => form.setFocus('newPassword'))}
+        />
+        <PasswordField
+          control={form.control}
+          name="newPassword"
+          label="New password"
+          isNew
+          {...returnKey('go', form.submit)}
+        />
+      </CredentialsForm>
+    </FormSheet>
   );
 }

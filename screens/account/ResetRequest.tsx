@@ -8,19 +8,22 @@ import { resetRequestSchema } from '../../core/models/account';
 import { useAppDispatch } from '../../store/hooks';
 import { callServer } from '../../store/account/connection';
 import { text } from '../../styles/theme';
+import type { WelcomeProps } from '../routes';
 import CredentialsForm from './CredentialsForm';
 import EmailField from './EmailField';
 import ResetCode, { type CodeSource } from './ResetCode';
 import returnKey from './returnKey';
-import type { StepProps } from './welcomeSteps';
 
-export default function ResetRequest({ email, onStep }: StepProps): ReactNode {
+export default function ResetRequest({
+  route,
+  navigation,
+}: WelcomeProps<'ResetPassword'>): ReactNode {
   const dispatch = useAppDispatch();
   const [source, setSource] = useState<CodeSource>();
   const { control, submit, busy, problem, getValues, handleSubmit } =
     useSavingForm({
       schema: resetRequestSchema,
-      initial: { email },
+      initial: route.params,
       save: async body => {
         const { mail } = await dispatch(callServer('requestReset', { body }));
         setSource({ email: body.email, from: mail ? 'mail' : 'operator' });
@@ -58,7 +61,7 @@ export default function ResetRequest({ email, onStep }: StepProps): ReactNode {
       <Button
         kind="link"
         label="Back to sign in"
-        onPress={() => onStep('signIn', getValues('email'))}
+        onPress={() => navigation.popTo('SignIn', getValues())}
       />
     </>
   );

@@ -12,15 +12,18 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectServer } from '../../store/account/selectors';
 import { chooseServer } from '../../store/account/session';
 import { text } from '../../styles/theme';
+import type { WelcomeProps } from '../routes';
 import returnKey from './returnKey';
 import serverAddressSchema from './serverAddress';
 
-type Props = { onDone: () => void };
-
-export default function ServerForm({ onDone }: Props): ReactNode {
+export default function ServerForm({
+  navigation,
+}: WelcomeProps<'Server'>): ReactNode {
   const dispatch = useAppDispatch();
   const server = useAppSelector(selectServer);
   const builtIn = useAppSelector(({ session }) => session.defaultServer);
+  const backToSignIn = (): void =>
+    navigation.popTo('SignIn', undefined, { merge: true });
   const { control, submit, busy, problem } = useSavingForm({
     schema: z.object({ address: serverAddressSchema({ allowHttp: __DEV__ }) }),
     initial: { address: server },
@@ -30,7 +33,7 @@ export default function ServerForm({ onDone }: Props): ReactNode {
           'address: No Meal Reminder server answers there. Check the address and your connection.',
         );
       }
-      onDone();
+      backToSignIn();
     },
   });
   return (
@@ -58,13 +61,13 @@ export default function ServerForm({ onDone }: Props): ReactNode {
             kind="secondary"
             label="Use the standard server"
             onPress={() =>
-              dispatch(chooseServer(undefined)).then(onDone, showFailure)
+              dispatch(chooseServer(undefined)).then(backToSignIn, showFailure)
             }
           />
         )}
       </Card>
       {server !== '' && (
-        <Button kind="link" label="Back to sign in" onPress={onDone} />
+        <Button kind="link" label="Back to sign in" onPress={backToSignIn} />
       )}
     </>
   );

@@ -6,34 +6,40 @@ import useSavingForm from '../../components/forms/useSavingForm';
 import Notice from '../../components/Notice';
 import { signInSchema, signUpSchema } from '../../core/models/account';
 import { signIn, signUp } from '../../store/account/commands';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { layout, space, text } from '../../styles/theme';
+import type { WelcomeProps } from '../routes';
 import CredentialsForm from './CredentialsForm';
+import DeviceLinks from './DeviceLinks';
 import EmailField from './EmailField';
 import PasswordField from './PasswordField';
 import returnKey from './returnKey';
-import type { StepProps } from './welcomeSteps';
 
-type Props = StepProps & { way: 'signIn' | 'signUp' };
+const ENDINGS = {
+  expired:
+    'You were signed out. Sign in again, and any changes that were waiting will be sent.',
+  deleted:
+    'The account was deleted, and its entries are gone from this device.',
+};
 
 const WAYS = {
-  signIn: {
+  SignIn: {
     title: 'Welcome',
     action: 'Sign in',
     schema: signInSchema,
     command: signIn,
     other: {
-      step: 'signUp',
+      step: 'SignUp',
       question: 'New here?',
       label: 'Create an account',
     },
   },
-  signUp: {
+  SignUp: {
     title: 'Create your account',
     action: 'Sign up',
     schema: signUpSchema,
     command: signUp,
-    other: { step: 'signIn', question: 'Have an account?', label: 'Sign in' },
+    other: { step: 'SignIn', question: 'Have an account?', label: 'Sign in' },
   },
 } as const;
 
@@ -44,21 +50,31 @@ const styles = StyleSheet.create({
 
 /** Signs in or up: the two ways in that take an email and a password. */
 export default function SignInOrUpForm({
-  way,
-  email,
-  onStep,
-}: Props): ReactNode {
+  route,
+  navigation,
+}: WelcomeProps<'SignIn' | 'SignUp'>): ReactNode {
   const dispatch = useAppDispatch();
-  const { title, action, schema, command, other } = WAYS[way];
+  const ended = useAppSelector(({ session }) => session.stored?.ended);
+  const expiredEmail = ended?.reason === 'expired' ? ended.email : '';
+  const { title, action, schema, command, other } = WAYS[route.name];
   const { control, submit, busy, problem, getValues, setFocus } = useSavingForm(
     {
       schema,
-      initial: { email, password: '' },
+      initial: { email: route.params?.email ?? expiredEmail, password: '' },
       save: typed => dispatch(command(typed)),
     },
   );
+  const goTo = (step: 'SignIn' | 'SignUp' | 'ResetPassword'): void => {
+    const typed = { email: getValues('email') };
+    // The system's Back button returns to this step with its own params.
+    navigation.setParams(typed);
+    navigation.navigate(step, typed, { pop: true });
+  };
   return (
     <>
+      {route.name === 'SignIn' && (
+        <Notice message={ended && ENDINGS[ended.reason]} />
+      )}
       <Card title={title}>
         <CredentialsForm onSubmit={submit}>
           <EmailField
@@ -71,17 +87,17 @@ export default function SignInOrUpForm({
             control={control}
             name="password"
             label="Password"
-            isNew={way === 'signUp'}
+            isNew={route.name === 'SignUp'}
             {...returnKey('go', submit)}
           />
           <Notice tone="error" message={problem} />
           <Button label={action} busy={busy} onPress={submit} />
-          {way === 'signIn' && (
+          {route.name === 'SignIn' && (
             <View style={styles.forgot}>
               <Button
                 kind="link"
                 label="Forgot your password?"
-                onPress={() => onStep('reset', getValues('email'))}
+                onPress={() => goTo('ResetPassword')}
               />
             </View>
           )}
@@ -92,9 +108,10 @@ export default function SignInOrUpForm({
         <Button
           kind="link"
           label={other.label}
-          onPress={() => onStep(other.step, getValues('email'))}
+          onPress={() => goTo(other.step)}
         />
       </View>
+      <DeviceLinks onChooseServer={() => navigation.navigate('Server')} />
     </>
   );
 }

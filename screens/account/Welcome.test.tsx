@@ -12,7 +12,13 @@ import {
   EMAIL,
   PASSWORD,
 } from '../../tests/support/localDevice';
-import { meanwhile, openApp, tap, typeInto } from '../../tests/support/openApp';
+import {
+  goBack,
+  meanwhile,
+  openApp,
+  tap,
+  typeInto,
+} from '../../tests/support/openApp';
 import { selectPhase, selectServer } from '../../store/account/selectors';
 
 const openWelcome = options => openApp({ signedIn: false, ...options });
@@ -165,6 +171,16 @@ describe('resetting', () => {
     await other.foreground();
     expect(other.select(selectPhase)).toBe('signedOut');
     other.close();
+  });
+
+  test("the system's Back returns to signing in, with the email and without the password", async () => {
+    await openWelcome();
+    await typeInto('Email', EMAIL);
+    await typeInto('Password', PASSWORD);
+    await tap('Forgot your password?');
+    await goBack();
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
   });
 
   test('a code outlives closing the app', async () => {

@@ -6,7 +6,7 @@ import Field from '../../components/forms/Field';
 import TextField from '../../components/forms/TextField';
 import Toggle from '../../components/forms/Toggle';
 import DateCalendar from '../../components/meals/DateCalendar';
-import TimeField from '../../components/meals/TimeField';
+import TimeField from '../../components/forms/TimeField';
 import WeekdayPicker from '../../components/meals/WeekdayPicker';
 import Segments from '../../components/Segments';
 import useFormats from '../../context/useFormats';

@@ -3,7 +3,7 @@ import TextField from '../../components/forms/TextField';
 import useSavingForm from '../../components/forms/useSavingForm';
 import FormSheet from '../../components/forms/FormSheet';
 import ReminderFields from '../../components/meals/ReminderFields';
-import TimeField from '../../components/meals/TimeField';
+import TimeField from '../../components/forms/TimeField';
 import { showFailure } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import { localTime, MINUTE_MS } from '../../core/data/time/calendar';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import useSavingForm from '../../components/forms/useSavingForm';
 import FormSheet from '../../components/forms/FormSheet';
-import TimeField from '../../components/meals/TimeField';
+import TimeField from '../../components/forms/TimeField';
 import useFormats from '../../context/useFormats';
 import { localTime } from '../../core/data/time/calendar';
 import { timeFormSchema } from '../../core/data/meals/mealForms';

@@ -3,10 +3,10 @@ import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 import Button from '../../components/Button';
 import Field from '../../components/forms/Field';
-import PickerField from '../../components/forms/PickerField';
+import FormSheet from '../../components/forms/FormSheet';
 import TextField from '../../components/forms/TextField';
 import useSavingForm from '../../components/forms/useSavingForm';
-import Notice from '../../components/Notice';
+import TimeField from '../../components/forms/TimeField';
 import DrinkChoice from '../../components/water/DrinkChoice';
 import useFormats from '../../context/useFormats';
 import { localTime } from '../../core/data/time/calendar';
@@ -15,7 +15,6 @@ import { clockTimeSchema } from '../../core/models/fields';
 import LIMITS from '../../core/models/limits';
 import { useAppDispatch } from '../../store/hooks';
 import { editDrink } from '../../store/water/commands';
-import Sheet from '../../components/Sheet';
 import useVolumeField from './useVolumeField';
 
 type Props = { log: DrinkLog; onDelete: () => void; onClose: () => void };
@@ -48,7 +47,14 @@ export default function EditDrinkSheet({
   });
 
   return (
-    <Sheet title="Edit drink" dirty={form.formState.isDirty} onClose={onClose}>
+    <FormSheet
+      title="Edit drink"
+      form={form}
+      footer={
+        <Button kind="dangerLink" label="Delete drink" onPress={onDelete} />
+      }
+      onClose={onClose}
+    >
       <Controller
         control={form.control}
         name="iconId"
@@ -65,24 +71,12 @@ export default function EditDrinkSheet({
         label="Amount"
         onSubmitEditing={form.submit}
       />
-      <Controller
-        control={form.control}
+      <TimeField
         name="time"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <PickerField
-            mode="time"
-            label="Time"
-            hint={formats.longDate(log.date)}
-            error={error?.message}
-            value={value}
-            onChange={onChange}
-            formats={formats}
-          />
-        )}
+        label="Time"
+        hint={formats.longDate(log.date)}
+        formats={formats}
       />
-      <Notice tone="error" message={form.problem} />
-      <Button label="Save" busy={form.busy} onPress={form.submit} />
-      <Button kind="dangerLink" label="Delete drink" onPress={onDelete} />
-    </Sheet>
+    </FormSheet>
   );
 }

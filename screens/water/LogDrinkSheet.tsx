@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { z } from 'zod';
 import Button from '../../components/Button';
 import { mayDiscard } from '../../components/forms/discarding';
+import FormSheet from '../../components/forms/FormSheet';
 import TextField from '../../components/forms/TextField';
 import useSavingForm from '../../components/forms/useSavingForm';
 import Notice from '../../components/Notice';
@@ -19,7 +20,6 @@ import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { selectSizeSources } from '../../store/water/selectors';
 import { layout, space, text } from '../../styles/theme';
-import Sheet from '../../components/Sheet';
 import useDrinkLogger from './useDrinkLogger';
 import useVolumeField from './useVolumeField';
 
@@ -61,10 +61,11 @@ export default function LogDrinkSheet({
   const { isDirty } = form.formState;
 
   return (
-    <Sheet
+    <FormSheet
       title={DRINKS[drink].name}
       icon={<DrinkCircle drink={drink} />}
-      dirty={isDirty}
+      form={form}
+      saveButton={{ kind: 'secondary', label: 'Log this amount' }}
       onClose={onClose}
     >
       <Notice
@@ -98,13 +99,6 @@ export default function LogDrinkSheet({
         label="Other amount"
         onSubmitEditing={form.submit}
       />
-      <Notice tone="error" message={form.problem} />
-      <Button
-        kind="secondary"
-        label="Log this amount"
-        busy={form.busy}
-        onPress={form.submit}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

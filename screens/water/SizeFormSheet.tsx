@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import Button from '../../components/Button';
+import FormSheet from '../../components/forms/FormSheet';
 import TextField from '../../components/forms/TextField';
 import useSavingForm from '../../components/forms/useSavingForm';
-import Notice from '../../components/Notice';
 import DrinkCircle from '../../components/water/DrinkCircle';
 import {
   drinkSizeSchema,
@@ -13,7 +12,6 @@ import {
 import LIMITS from '../../core/models/limits';
 import { useAppDispatch } from '../../store/hooks';
 import { saveSize } from '../../store/water/commands';
-import Sheet from '../../components/Sheet';
 import useVolumeField from './useVolumeField';
 
 type Props = {
@@ -40,10 +38,10 @@ export default function SizeFormSheet({
       dispatch(saveSize(drink, { ...fields, id: size?.id })).then(onClose),
   });
   return (
-    <Sheet
+    <FormSheet
       title={size ? 'Edit size' : 'New size'}
       icon={<DrinkCircle drink={drink} />}
-      dirty={form.formState.isDirty}
+      form={form}
       onClose={onClose}
     >
       <TextField
@@ -62,8 +60,6 @@ export default function SizeFormSheet({
         label="Volume"
         onSubmitEditing={form.submit}
       />
-      <Notice tone="error" message={form.problem} />
-      <Button label="Save" busy={form.busy} onPress={form.submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import BlueCard from '../../components/water/BlueCard';
+import LeadCard from '../../components/LeadCard';
 import PillButton from '../../components/water/PillButton';
 import Ring from '../../components/water/Ring';
 import PeriodStepper from '../../components/water/PeriodStepper';
@@ -36,8 +36,8 @@ export default function WaterDayCard({ date }: Props): ReactNode {
   const ringSize = Math.min(Math.max(width - BESIDE_RING, 72), 116);
   const [settingGoal, setSettingGoal] = useState(false);
   return (
-    <BlueCard
-      head={
+    <LeadCard
+      stepper={
         <PeriodStepper
           label={dayWords(date, today, formats)}
           step="day"
@@ -72,6 +72,6 @@ export default function WaterDayCard({ date }: Props): ReactNode {
         )}
       </View>
       {settingGoal && <WaterGoalSheet onClose={() => setSettingGoal(false)} />}
-    </BlueCard>
+    </LeadCard>
   );
 }

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Text } from 'react-native';
 import { z } from 'zod';
-import Button from '../../components/Button';
+import FormSheet from '../../components/forms/FormSheet';
 import TextField from '../../components/forms/TextField';
 import useSavingForm from '../../components/forms/useSavingForm';
-import Notice from '../../components/Notice';
 import Segments from '../../components/Segments';
 import LIMITS from '../../core/models/limits';
 import type { VolumeUnit } from '../../core/models/settings';
@@ -13,7 +12,6 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/selectors';
 import { setWaterGoal } from '../../store/water/commands';
 import { text } from '../../styles/theme';
-import Sheet from '../../components/Sheet';
 import useVolumeField from './useVolumeField';
 
 type Props = { onClose: () => void };
@@ -38,11 +36,7 @@ export default function WaterGoalSheet({ onClose }: Props): ReactNode {
   const typed = useWatch({ control: form.control, name: 'goalMl' });
 
   return (
-    <Sheet
-      title="Daily water goal"
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title="Daily water goal" form={form} onClose={onClose}>
       <Segments
         name="Common goals"
         options={COMMON_GOALS[goal.props.unit].map(value => ({
@@ -67,8 +61,6 @@ export default function WaterGoalSheet({ onClose }: Props): ReactNode {
       <Text style={text.muted}>
         It counts from today. Earlier days keep the goal that they had.
       </Text>
-      <Notice tone="error" message={form.problem} />
-      <Button label="Save" busy={form.busy} onPress={form.submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,9 +1,8 @@
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import LeadCard from '../../components/LeadCard';
 import Page from '../../components/Page';
 import Segments from '../../components/Segments';
-import BlueCard from '../../components/water/BlueCard';
 import DrinkSharesCard from '../../components/water/DrinkSharesCard';
 import PeriodStepper from '../../components/water/PeriodStepper';
 import { rangeWords } from '../../components/water/waterWords';
@@ -20,7 +19,6 @@ import { selectToday } from '../../store/device/selectors';
 import { liveIn } from '../../store/records/liveIn';
 import { selectSettings } from '../../store/settings/selectors';
 import { selectDrinkShards } from '../../store/water/selectors';
-import { colors, text } from '../../styles/theme';
 import counted from '../../core/data/counted';
 import DayBars from './DayBars';
 import PreloadHistory from './PreloadHistory';
@@ -32,10 +30,6 @@ const SPANS = [
 ] as const;
 
 const NO_SHARES: DrinkShare[] = [];
-
-const styles = StyleSheet.create({
-  figure: { ...text.figure, color: colors.onColor },
-});
 
 export default function WaterHistory(): ReactNode {
   const formats = useFormats();
@@ -74,8 +68,8 @@ export default function WaterHistory(): ReactNode {
   return (
     <Page>
       <Segments name="Period" options={SPANS} value={span} onChange={setSpan} />
-      <BlueCard
-        head={
+      <LeadCard
+        stepper={
           <PeriodStepper
             label={label}
             step={span}
@@ -84,11 +78,7 @@ export default function WaterHistory(): ReactNode {
           />
         }
         title="Daily average"
-        figure={
-          <Text style={styles.figure}>
-            {loaded && loggedDays > 0 ? formats.volume(averageMl) : '–'}
-          </Text>
-        }
+        figure={loaded && loggedDays > 0 ? formats.volume(averageMl) : '–'}
         line={loaded ? standing : 'Loading…'}
       />
       <StreakCards />

@@ -1,13 +1,11 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { ask } from '../../components/ask';
-import Button from '../../components/Button';
+import FormSheet from '../../components/forms/FormSheet';
 import PickerField from '../../components/forms/PickerField';
 import TextField from '../../components/forms/TextField';
 import useSavingForm from '../../components/forms/useSavingForm';
 import GlyphButton from '../../components/GlyphButton';
-import Notice from '../../components/Notice';
-import Sheet from '../../components/Sheet';
 import { showToast } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import {
@@ -96,7 +94,6 @@ export default function WeighInSheet({ date, onClose }: Props): ReactNode {
     },
   });
   const { control, submit } = form;
-  const { isDirty } = form.formState;
   const day = useController({ control, name: 'date' });
 
   const remove = (id: string): Promise<void> =>
@@ -106,9 +103,9 @@ export default function WeighInSheet({ date, onClose }: Props): ReactNode {
     );
 
   return (
-    <Sheet
+    <FormSheet
       title={editing ? 'Edit weigh-in' : 'New weigh-in'}
-      dirty={isDirty}
+      form={form}
       onClose={onClose}
       action={
         editing && (
@@ -146,8 +143,6 @@ export default function WeighInSheet({ date, onClose }: Props): ReactNode {
         multiline={editing?.note.includes('\n')}
         onSubmitEditing={submit}
       />
-      <Notice tone="error" message={form.problem} />
-      <Button label="Save" busy={form.busy} onPress={submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import Button from '../../components/Button';
+import FormSheet from '../../components/forms/FormSheet';
 import useSavingForm from '../../components/forms/useSavingForm';
-import Notice from '../../components/Notice';
-import Sheet from '../../components/Sheet';
 import { showToast } from '../../components/toast';
 import { weightSchema, weightText } from '../../core/data/weighIns/weighInForm';
 import { messageOf } from '../../core/models/errors';
@@ -32,7 +31,6 @@ export default function WeightGoalSheet({
     initial: { goal: weightText(goalWeightKg ?? latestKg, notation) },
     save: ({ goal }) => dispatch(setGoalWeight(goal)).then(onClose),
   });
-  const { isDirty } = form.formState;
 
   const remove = async (): Promise<void> => {
     await dispatch(setGoalWeight(null));
@@ -43,7 +41,24 @@ export default function WeightGoalSheet({
   };
 
   return (
-    <Sheet title="Goal" dirty={isDirty} onClose={onClose}>
+    <FormSheet
+      title="Goal"
+      form={form}
+      footer={
+        Boolean(goalWeightKg) && (
+          <Button
+            kind="dangerLink"
+            label="Remove goal"
+            onPress={() =>
+              remove().catch(error =>
+                form.setError('root', { message: messageOf(error) }),
+              )
+            }
+          />
+        )
+      }
+      onClose={onClose}
+    >
       <WeightField
         control={form.control}
         name="goal"
@@ -52,19 +67,6 @@ export default function WeightGoalSheet({
         notation={notation}
         onSubmitEditing={form.submit}
       />
-      <Notice tone="error" message={form.problem} />
-      <Button label="Save" busy={form.busy} onPress={form.submit} />
-      {Boolean(goalWeightKg) && (
-        <Button
-          kind="dangerLink"
-          label="Remove goal"
-          onPress={() =>
-            remove().catch(error =>
-              form.setError('root', { message: messageOf(error) }),
-            )
-          }
-        />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 }

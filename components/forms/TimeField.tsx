@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { Formats } from '../../utils/formats';
-import PickerField from '../forms/PickerField';
+import PickerField from './PickerField';
 
 type Props = { name: string; label: string; hint?: string; formats: Formats };
 
