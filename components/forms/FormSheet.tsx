@@ -23,12 +23,13 @@ export default function FormSheet<Typed extends FieldValues, Valid>({
   ...sheet
 }: Props<Typed, Valid>): ReactNode {
   const { isDirty } = form.formState;
-  const close = async (): Promise<void> => {
+  const close = (): void => {
     // A save that is on its way cannot be discarded, and its answer must be seen.
-    if (!form.busy && (await mayDiscard(isDirty))) onClose();
+    if (form.busy) return;
+    void mayDiscard(isDirty).then(mayClose => mayClose && onClose());
   };
   return (
-    <Sheet {...sheet} onClose={() => void close()}>
+    <Sheet {...sheet} onClose={close}>
       <FormProvider {...form}>{children}</FormProvider>
       <Notice tone="error" message={form.problem} />
       <Button {...saveButton} busy={form.busy} onPress={form.submit} />

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { selectServer } from '../../store/account/selectors';
 import { useAppSelector } from '../../store/hooks';
 import type { WelcomeRoutes } from '../routes';
@@ -10,6 +10,10 @@ import SignInOrUpForm from './SignInOrUpForm';
 import WelcomePage from './WelcomePage';
 
 const Stack = createNativeStackNavigator<WelcomeRoutes>();
+
+const inPage = ({ children }: { children: ReactNode }): ReactElement => (
+  <WelcomePage>{children}</WelcomePage>
+);
 
 export default function Welcome(): ReactNode {
   const hasServer = useAppSelector(selectServer) !== '';
@@ -22,7 +26,7 @@ export default function Welcome(): ReactNode {
           animation: 'none',
           gestureEnabled: false,
         }}
-        screenLayout={({ children }) => <WelcomePage>{children}</WelcomePage>}
+        screenLayout={inPage}
       >
         <Stack.Screen name="SignIn" component={SignInOrUpForm} />
         <Stack.Screen name="SignUp" component={SignInOrUpForm} />
