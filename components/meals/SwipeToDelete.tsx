@@ -34,6 +34,10 @@ export default function SwipeToDelete({
 }: Props): ReactNode {
   const row = useRef<SwipeableMethods>(null);
   const [swiping, setSwiping] = useState(false);
+  // After the click that ends the drag, and long before the row's spring has come to rest.
+  const endSwipe = (): void => {
+    setTimeout(() => setSwiping(false));
+  };
   return (
     <Swipeable
       ref={row}
@@ -42,7 +46,8 @@ export default function SwipeToDelete({
       renderRightActions={renderAction}
       onSwipeableOpenStartDrag={() => setSwiping(true)}
       onSwipeableOpen={() => onSwiped().finally(() => row.current?.close())}
-      onSwipeableClose={() => setSwiping(false)}
+      onSwipeableWillOpen={endSwipe}
+      onSwipeableWillClose={endSwipe}
     >
       {renderRow(swiping)}
     </Swipeable>

@@ -78,10 +78,8 @@ test('a swipe deletes after a question, and opens or switches nothing', async ({
   await swipeFrom(toggle);
   await tap(page, 'Cancel');
   await expect(toggle).toBeChecked();
-  await expect(async () => {
-    await toggle.click();
-    await expect(toggle).not.toBeChecked({ timeout: 3000 });
-  }).toPass();
+  await toggle.click();
+  await expect(toggle).not.toBeChecked();
 
   await swipeFrom(page.getByRole('button', { name: /^Work/ }));
   await tap(page, 'Delete');

@@ -238,11 +238,8 @@ test('of ten years only the rows near the view are drawn, and the first entry ca
 }) => {
   await openWith(page, api, dailyLog(3650, today()));
   const log = page.getByTestId('log');
-  await expect(async () => {
-    await log.evaluate(list => list.scrollTo(0, list.scrollHeight));
-    await expect(log.getByText('First entry')).toBeInViewport({
-      timeout: 1000,
-    });
-  }).toPass();
+  await expect(rowsOf(page).first()).toBeAttached();
+  await log.evaluate(list => list.scrollTo(0, list.scrollHeight));
+  await expect(log.getByText('First entry')).toBeInViewport();
   await expect.poll(() => rowsOf(page).count()).toBeLessThan(60);
 });
