@@ -101,8 +101,9 @@ function Stretch({
 const WIDEST_SPAN = BRANCHES ** 9;
 
 /**
- * FlashList measures every row again for each one that it recycles, which drops frames in a browser
- * and leaves the rows out of Tab order. Here the browser itself reports what nears the view.
+ * In a browser FlashList 2.0 drops several times as many frames, and its recycled rows stand out of
+ * order in the page, so Tab jumps back and then leaves the list.
+ * Here the browser itself reports what nears the view.
  */
 export default function LongList({
   items,
