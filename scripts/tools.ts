@@ -5,7 +5,7 @@ import {
   type SpawnOptions,
 } from 'node:child_process';
 
-type ExpoOptions = { cwd?: string; env?: Record<string, string> };
+type ExpoOptions = { env?: Record<string, string> };
 
 const EXPO_CLI = require.resolve('expo/bin/cli');
 

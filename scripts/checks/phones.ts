@@ -1,5 +1,6 @@
 // Checks all that can be checked of the phone builds without Xcode or Android's SDK.
 import assert from 'node:assert/strict';
+import { execSync } from 'node:child_process';
 import {
   cpSync,
   existsSync,
@@ -21,6 +22,7 @@ const CONFIG_FILES = [
   'app.config.js',
   'assets',
   'plugins',
+  'scripts',
 ];
 
 function checkBundles(folder: string): void {
@@ -79,7 +81,7 @@ function checkIos(target: string): void {
 }
 
 runScript(async () => {
-  // Prebuild rewrites package.json, so it runs in a copy.
+  // In a copy, so that the checkout keeps its own ios/ and android/.
   const copy = mkdtempSync(join(tmpdir(), 'meal-reminder-'));
   try {
     CONFIG_FILES.forEach(file => {
@@ -90,7 +92,11 @@ runScript(async () => {
       join(copy, 'node_modules'),
       'junction',
     );
-    runExpo(['prebuild', '--no-install'], { cwd: copy });
+    execSync('npm run -s phone:projects', { cwd: copy, stdio: 'inherit' });
+    assert.equal(
+      readFileSync(join(copy, 'package.json'), 'utf8'),
+      readFileSync('package.json', 'utf8'),
+    );
     await checkAndroid(join(copy, 'android'));
     checkIos(join(copy, 'ios/MealReminder'));
     checkBundles(copy);
