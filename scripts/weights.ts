@@ -5,7 +5,7 @@ import { localDate } from '../core/data/time/calendar';
 import { readWeightFile } from '../core/data/importing/readWeights';
 import { runAtOnce } from '../core/data/importing/slices';
 import { refuseSize } from '../core/data/importing/table';
-import type { Answers, Outcome } from '../core/data/importing/types';
+import type { Answers, ReadResult } from '../core/data/importing/types';
 import { trendOf } from '../core/data/weighIns/trend';
 
 function parseColumns(text: string): Answers['columns'] {
@@ -15,7 +15,7 @@ function parseColumns(text: string): Answers['columns'] {
   return { date: Number(date) - 1, weight: Number(weight) - 1 };
 }
 
-function read(file: string, answers: Answers): Outcome {
+function read(file: string, answers: Answers): ReadResult {
   // npm runs scripts from the package's root, and names the caller's folder in INIT_CWD.
   const path = resolve(process.env.INIT_CWD ?? '', file);
   let bytes: Uint8Array;
@@ -35,7 +35,7 @@ function read(file: string, answers: Answers): Outcome {
   );
 }
 
-function report(outcome: Outcome): object {
+function report(outcome: ReadResult): object {
   if ('error' in outcome) return outcome;
   if ('ask' in outcome) return { ask: Object.keys(outcome.ask) };
   const { entries, skipped, cautions } = outcome;

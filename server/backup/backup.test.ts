@@ -16,7 +16,7 @@ import { startTestServer } from '../../tests/support/testServer';
 import { openDatabase } from '../db/database';
 import { readSettings } from '../settings';
 import { backUp } from './backup';
-import { KEPT_TABLES, ROWS_AT_ONCE } from './format';
+import { BACKUP_TABLES, ROWS_AT_ONCE } from './format';
 import { restore } from './restore';
 
 const FIXTURE = path.join(__dirname, '../../tests/fixtures/backup-v1.jsonl');
@@ -46,7 +46,7 @@ async function serving(kind?) {
   return { api, operator, db: operator.db };
 }
 
-const contentsOf = (db, tables: string[] = KEPT_TABLES) =>
+const contentsOf = (db, tables: string[] = BACKUP_TABLES) =>
   Promise.all(
     tables.map(async table =>
       (await db.selectFrom(table).selectAll().execute())
@@ -178,7 +178,7 @@ test.each([
 ])('a file %s is refused, and changes nothing', async (_, reason, bytes) => {
   const { api, operator, db } = await serving();
   await api.seed(await api.signUp(), 'weighIn', [weighIn()]);
-  const tables = [...KEPT_TABLES, 'tokens', 'meta'];
+  const tables = [...BACKUP_TABLES, 'tokens', 'meta'];
   const before = await contentsOf(db, tables);
   if (bytes) writeFileSync(file, bytes());
   await expect(restore(operator, file, REPLACE)).rejects.toThrow(reason);

@@ -8,16 +8,20 @@ import type { Db } from '../db/tables';
 import {
   emptyTally,
   HEADER,
-  KEPT,
-  KEPT_TABLES,
+  BACKED_UP,
+  BACKUP_TABLES,
   ROWS_AT_ONCE,
-  type Kept,
+  type BackupTable,
   type Row,
   type Tally,
 } from './format';
 
-async function pageAfter(trx: Db, table: Kept, last?: Row): Promise<Row[]> {
-  const key = KEPT[table].key as (keyof Row)[];
+async function pageAfter(
+  trx: Db,
+  table: BackupTable,
+  last?: Row,
+): Promise<Row[]> {
+  const key = BACKED_UP[table].key as (keyof Row)[];
   const columns = sql.join(key.map(column => sql.ref(column)));
   const onward = last
     ? sql`where (${columns}) > (${sql.join(key.map(column => last[column]))})`
@@ -34,7 +38,7 @@ async function writeRows(trx: Db, file: string): Promise<Tally> {
   const tally = emptyTally();
   async function* lines(): AsyncGenerator<string> {
     yield toLine(HEADER);
-    for (const table of KEPT_TABLES) {
+    for (const table of BACKUP_TABLES) {
       let rows = await pageAfter(trx, table);
       while (rows.length > 0) {
         tally[table] += rows.length;

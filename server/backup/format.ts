@@ -11,7 +11,7 @@ export const headerSchema = z.object({
 });
 
 /** Tokens, reset codes and rate counters are left out, as is what names the database itself. */
-export type Kept = Exclude<
+export type BackupTable = Exclude<
   keyof Tables,
   'meta' | 'tokens' | 'resetCodes' | 'counters'
 >;
@@ -23,8 +23,8 @@ const whole = z.int();
  * Owners come before what they own. A new table or column fails to compile here, and calls for a
  * new version that still reads the old one.
  */
-export const KEPT: {
-  [Table in Kept]: {
+export const BACKED_UP: {
+  [Table in BackupTable]: {
     key: (keyof Tables[Table] & string)[];
     row: z.ZodType<Tables[Table]>;
   };
@@ -66,15 +66,15 @@ export const KEPT: {
   },
 };
 
-export const KEPT_TABLES = Object.keys(KEPT) as Kept[];
+export const BACKUP_TABLES = Object.keys(BACKED_UP) as BackupTable[];
 
-export type Row = Tables[Kept];
+export type Row = Tables[BackupTable];
 
 /** Few enough that the largest records still fit in memory together. */
 export const ROWS_AT_ONCE = 200;
 
-export type Tally = Record<Kept, number>;
+export type Tally = Record<BackupTable, number>;
 
 export function emptyTally(): Tally {
-  return Object.fromEntries(KEPT_TABLES.map(table => [table, 0])) as Tally;
+  return Object.fromEntries(BACKUP_TABLES.map(table => [table, 0])) as Tally;
 }

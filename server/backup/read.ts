@@ -8,16 +8,16 @@ import { SERVER_LIMITS } from '../limits';
 import {
   HEADER,
   headerSchema,
-  KEPT,
-  KEPT_TABLES,
+  BACKED_UP,
+  BACKUP_TABLES,
   ROWS_AT_ONCE,
-  type Kept,
+  type BackupTable,
   type Row,
 } from './format';
 
-export type Batch = { table: Kept; rows: Row[] };
+export type Batch = { table: BackupTable; rows: Row[] };
 
-const lineSchema = z.tuple([z.enum(KEPT_TABLES), z.unknown()]);
+const lineSchema = z.tuple([z.enum(BACKUP_TABLES), z.unknown()]);
 
 function checkHeader(line: unknown): void {
   const { data } = headerSchema.safeParse(line);
@@ -39,7 +39,7 @@ async function* batchesIn(lines: AsyncIterable<string>): AsyncGenerator<Batch> {
         if (batch) yield batch;
         batch = { table, rows: [] };
       }
-      batch.rows.push(KEPT[table].row.parse(row));
+      batch.rows.push(BACKED_UP[table].row.parse(row));
     } else {
       checkHeader(JSON.parse(line));
       headed = true;

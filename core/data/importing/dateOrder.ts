@@ -4,7 +4,7 @@ import type { DateOrder, Questions } from './types';
 
 const ORDERS: DateOrder[] = ['dmy', 'mdy', 'ymd'];
 
-type Span = { count: number; first: string; last: string };
+type DatesSeen = { count: number; first: string; last: string };
 
 export type OrderEvidence = {
   note: (date: WrittenDate, cell: string) => void;
@@ -14,7 +14,7 @@ export type OrderEvidence = {
 
 /** Gathers what a file's dates show about the order of day, month and year. */
 export function createOrderEvidence(): OrderEvidence {
-  const spans: Partial<Record<DateOrder, Span>> = {};
+  const spans: Partial<Record<DateOrder, DatesSeen>> = {};
   /** For each set of orders that a date can be read in differently, the first such date. */
   const examples = new Map<
     string,

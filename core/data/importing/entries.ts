@@ -4,10 +4,10 @@ import { byText } from '../lists';
 import { shownRange } from '../units/units';
 import { isInRange, toKg } from './masses';
 import { fitNote } from './notes';
-import { aside, fault, type Draft } from './rows';
+import { ignored, faulty, type RawEntry } from './rows';
 import { forEachSliced, type Sliced } from './slices';
 import { fold, quoted } from './text';
-import type { Answers, FileContent, Here, Skipped } from './types';
+import type { Answers, FileContent, LocalDay, Skipped } from './types';
 
 type Dated = {
   line: number;
@@ -32,16 +32,16 @@ function inZone(
 }
 
 function settle(
-  draft: Draft,
+  draft: RawEntry,
   answers: Answers,
-  { zone, today }: Here,
+  { zone, today }: LocalDay,
 ): Dated | Skipped {
   const { line, note, timeMs } = draft;
   if (
     answers.person !== undefined &&
     fold(draft.person) !== fold(answers.person)
   )
-    return { line, ...aside('The row is another person’s.') };
+    return { line, ...ignored('The row is another person’s.') };
   const written =
     typeof draft.date === 'string'
       ? draft.date
@@ -49,7 +49,7 @@ function settle(
   if (!written)
     return {
       line,
-      ...fault(
+      ...faulty(
         'The date has its day and month in another order than the rest.',
       ),
     };
@@ -58,7 +58,10 @@ function settle(
       ? inZone(written, timeMs, zone)
       : { date: written, timeMs };
   if (when.date > today)
-    return { line, ...fault(`The date ${when.date} is in the future.`) };
+    return {
+      line,
+      ...faulty(`The date ${when.date} is in the future.`),
+    };
   const unit = draft.unit ?? answers.unit;
   const weightKg = unit ? toKg(draft.amount, unit) : NaN;
   const shown = unit === 'lb' || unit === 'st' ? 'lb' : 'kg';
@@ -67,7 +70,7 @@ function settle(
     ? { line, ...when, weightKg, note }
     : {
         line,
-        ...fault(
+        ...faulty(
           `The weight ${quoted(draft.written)} is outside ${min} to ${max} ${shown}.`,
         ),
       };
@@ -96,9 +99,9 @@ function cautionsFor(kept: readonly Dated[]): string[] {
 
 /** One entry for each date: its earliest reading, else its first row. */
 export function* settleEntries(
-  drafts: readonly Draft[],
+  drafts: readonly RawEntry[],
   answers: Answers,
-  here: Here,
+  here: LocalDay,
 ): Sliced<FileContent> {
   const byDate = new Map<string, Dated>();
   const skipped: Skipped[] = [];
@@ -114,7 +117,7 @@ export function* settleEntries(
     if (held)
       skipped.push({
         line: earlier ? held.line : next.line,
-        ...aside('The date has an earlier weigh-in in this file.'),
+        ...ignored('The date has an earlier weigh-in in this file.'),
       });
   });
   const kept = [...byDate.values()].sort(byText(({ date }) => date));

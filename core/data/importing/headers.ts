@@ -14,7 +14,7 @@ import {
   WEIGHT_VARIANT,
 } from './vocabulary';
 
-export type Role = keyof typeof ROLES;
+export type ColumnRole = keyof typeof ROLES;
 
 /** Longer text is prose, not a name. */
 const LONGEST_NAME = 100;
@@ -59,7 +59,7 @@ export function unitNamed(text: string): FileUnit | undefined {
   return UNIT_OF_WORD.get(squeeze(text));
 }
 
-export function hasRole(name: string, role: Role): boolean {
+export function hasRole(name: string, role: ColumnRole): boolean {
   return ROLES[role].includes(withoutBrackets(name));
 }
 

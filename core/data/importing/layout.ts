@@ -11,7 +11,7 @@ import {
   unitMentioned,
   unitNamed,
   UNNAMED_DATE_RANK,
-  type Role,
+  type ColumnRole,
 } from './headers';
 import { plausibleUnits, POUNDS_PER_STONE, readMass } from './masses';
 import { readMoment } from './moments';
@@ -27,7 +27,7 @@ import type {
 
 /** Where a section keeps each thing, as column indexes. */
 export type Layout = Partial<
-  Record<Role | 'time' | 'kind' | 'extraPounds', number>
+  Record<ColumnRole | 'time' | 'kind' | 'extraPounds', number>
 > & {
   date: number;
   /** The same weight in one or more units. A row's first filled one counts. */
@@ -60,7 +60,7 @@ function columnsOf({ names, units, rows }: Section): Column[] {
   });
 }
 
-const indexOf = (columns: Column[], role: Role): number | undefined =>
+const indexOf = (columns: Column[], role: ColumnRole): number | undefined =>
   columns.find(({ name }) => hasRole(name, role))?.index;
 
 function lowest(

@@ -8,7 +8,11 @@ import { DATE_FILLER, MONTHS, WEEKDAYS } from './vocabulary';
 export type WrittenDate = string | Partial<Record<DateOrder, string>>;
 
 /** A date, a time of day, or both. */
-export type Moment = { date?: WrittenDate; timeMs?: number; utc: boolean };
+export type DateOrTime = {
+  date?: WrittenDate;
+  timeMs?: number;
+  utc: boolean;
+};
 
 const LONGEST_SPELLING = 100;
 const FIRST_YEAR = 1900;
@@ -88,13 +92,13 @@ function readDate(text: string): WrittenDate | undefined {
   return (dates.dmy ?? dates.mdy ?? dates.ymd) ? dates : undefined;
 }
 
-function atInstant(ms: number, utc: boolean): Moment {
+function atInstant(ms: number, utc: boolean): DateOrTime {
   const date = new Date(ms).toISOString().slice(0, 10);
   return { date, timeMs: ms % DAY_MS, utc };
 }
 
 /** 20250131, a spreadsheet's serial number, or Unix time in seconds down to nanoseconds. */
-function readNumeric(whole: string, amount: number): Moment | undefined {
+function readNumeric(whole: string, amount: number): DateOrTime | undefined {
   if (whole === '0') return { timeMs: amount * DAY_MS, utc: false };
   if (whole.length === 8 || whole.length === 14) {
     const date = realDate(
@@ -116,7 +120,7 @@ function readNumeric(whole: string, amount: number): Moment | undefined {
     : undefined;
 }
 
-function readClock(match: RegExpExecArray): Moment | undefined {
+function readClock(match: RegExpExecArray): DateOrTime | undefined {
   const [, before, hour, colon, second, french, dot, after, zone, offset] =
     match;
   const half = before ?? after;
@@ -131,7 +135,7 @@ function readClock(match: RegExpExecArray): Moment | undefined {
 }
 
 /** Reads a cell as a date, a time or both. Every word in it must be accounted for. */
-export function readMoment(cell: string): Moment | undefined {
+export function readMoment(cell: string): DateOrTime | undefined {
   if (cell.length > LONGEST_SPELLING || !/[\d０-９]/.test(cell))
     return undefined;
   const text = fold(cell)

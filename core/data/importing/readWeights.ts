@@ -3,7 +3,7 @@ import { createOrderEvidence } from './dateOrder';
 import { settleEntries } from './entries';
 import { columnChoices, layoutOf, type Layout } from './layout';
 import { plausibleUnits } from './masses';
-import { createRowReader, NOT_ABOUT_WEIGHT, type Draft } from './rows';
+import { createRowReader, NOT_ABOUT_WEIGHT, type RawEntry } from './rows';
 import { splitSections, type Section } from './sections';
 import { forEachSliced, type Sliced } from './slices';
 import { readTable } from './table';
@@ -11,10 +11,10 @@ import { fold, quoted } from './text';
 import type {
   Answers,
   FileUnit,
-  Here,
-  Outcome,
+  LocalDay,
+  ReadResult,
   Questions,
-  Refusal,
+  FileError,
   Skipped,
   Table,
 } from './types';
@@ -22,7 +22,7 @@ import type {
 /** More names than a household has are labels of some other kind. */
 const MOST_PEOPLE = 50;
 
-function askColumns(section: Section): Outcome {
+function askColumns(section: Section): ReadResult {
   const columns = columnChoices(section);
   if (section.rows.length === 0)
     return { error: 'The file has a header but no rows under it.' };
@@ -39,7 +39,7 @@ function askColumns(section: Section): Outcome {
       };
 }
 
-function* askPerson(drafts: readonly Draft[]): Sliced<Questions['person']> {
+function* askPerson(drafts: readonly RawEntry[]): Sliced<Questions['person']> {
   const people = new Map<string, { name: string; count: number }>();
   yield* forEachSliced(drafts, ({ person }) => {
     const { name, count } = people.get(fold(person)) ?? {
@@ -51,7 +51,7 @@ function* askPerson(drafts: readonly Draft[]): Sliced<Questions['person']> {
   return people.size > 1 ? [...people.values()] : undefined;
 }
 
-function* askUnit(drafts: readonly Draft[]): Sliced<Questions['unit']> {
+function* askUnit(drafts: readonly RawEntry[]): Sliced<Questions['unit']> {
   const units = new Set<FileUnit>();
   let example: number | undefined;
   yield* forEachSliced(drafts, draft => {
@@ -64,7 +64,7 @@ function* askUnit(drafts: readonly Draft[]): Sliced<Questions['unit']> {
   return example ? { example, units: ['kg', 'lb', ...rare] } : undefined;
 }
 
-function nothingUsable(skipped: readonly Skipped[]): Refusal {
+function nothingUsable(skipped: readonly Skipped[]): FileError {
   const first = skipped.find(({ fault }) => fault) ?? skipped[0];
   return {
     error: first
@@ -77,8 +77,8 @@ function nothingUsable(skipped: readonly Skipped[]): Refusal {
 export function* readWeights(
   { rows, delimiter }: Table,
   answers: Answers,
-  here: Here,
-): Sliced<Outcome> {
+  here: LocalDay,
+): Sliced<ReadResult> {
   const sections = yield* splitSections(rows);
   const layouts = new Map<Section, Layout | undefined>();
   for (const section of sections) {
@@ -97,7 +97,7 @@ export function* readWeights(
     layouts.set(largest, chosen);
   }
 
-  const drafts: Draft[] = [];
+  const drafts: RawEntry[] = [];
   const skipped: Skipped[] = [];
   const evidence = createOrderEvidence();
   for (const [section, layout] of layouts) {
@@ -156,8 +156,8 @@ export function* readWeights(
 export function* readWeightFile(
   bytes: Uint8Array,
   answers: Answers,
-  here: Here,
-): Sliced<Outcome> {
+  here: LocalDay,
+): Sliced<ReadResult> {
   const table = yield* readTable(bytes);
   return 'error' in table ? table : yield* readWeights(table, answers, here);
 }

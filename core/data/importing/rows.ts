@@ -2,7 +2,7 @@ import { filledCount, isValue } from './cells';
 import { readWeightMetric, unitNamed } from './headers';
 import type { Layout } from './layout';
 import { POUNDS_PER_STONE, readMass, type Mass } from './masses';
-import { readMoment, type Moment, type WrittenDate } from './moments';
+import { readMoment, type DateOrTime, type WrittenDate } from './moments';
 import { readNote } from './notes';
 import type { Section } from './sections';
 import { fold, isBlank, quoted } from './text';
@@ -10,8 +10,8 @@ import type { Row, Skipped } from './types';
 import { NO, PLANNED } from './vocabulary';
 
 /** A weigh-in as its row gives it. Its unit and date order may still be open. */
-export type Draft = Mass &
-  Moment & {
+export type RawEntry = Mass &
+  DateOrTime & {
     line: number;
     date: WrittenDate;
     /** The weight's cell, for messages. */
@@ -20,15 +20,21 @@ export type Draft = Mass &
     person: string;
   };
 
-type Why = Omit<Skipped, 'line'>;
+type SkipReason = Omit<Skipped, 'line'>;
 
-export const fault = (reason: string): Why => ({ reason, fault: true });
-export const aside = (reason: string): Why => ({ reason, fault: false });
+export const faulty = (reason: string): SkipReason => ({
+  reason,
+  fault: true,
+});
+export const ignored = (reason: string): SkipReason => ({
+  reason,
+  fault: false,
+});
 
-export const NOT_ABOUT_WEIGHT = aside(
+export const NOT_ABOUT_WEIGHT = ignored(
   'The row is about something other than weight.',
 );
-const NO_WEIGHT = aside('The row has no weight.');
+const NO_WEIGHT = ignored('The row has no weight.');
 
 function cellAt({ cells }: Row, index: number | undefined): string {
   return index === undefined ? '' : (cells[index] ?? '');
@@ -62,7 +68,7 @@ function shiftIn(
   row: Row,
   weightAt: number,
   { section, layout, delimiter }: Context,
-): Why | undefined {
+): SkipReason | undefined {
   const { names } = section;
   const extra = names.length > 0 ? row.cells.slice(names.length) : [];
   const [whole, next] = [cellAt(row, weightAt), cellAt(row, weightAt + 1)];
@@ -70,27 +76,27 @@ function shiftIn(
     delimiter === ',' && /^\d+,\d\d?\s*$/.test(`${whole.trim()},${next}`);
   const noteTakesExtra = layout.note === names.length - 1;
   if (looksSplit && (extra.length > 0 || !names[weightAt + 1]?.trim()))
-    return fault(
+    return faulty(
       `${quoted(`${whole},${next}`)} may be one weight or two cells. Write it with a point.`,
     );
   return !noteTakesExtra && extra.some(isValue)
-    ? fault('The row has more cells than the header has names.')
+    ? faulty('The row has more cells than the header has names.')
     : undefined;
 }
 
 function weightIn(
   row: Row,
   context: Context,
-): (Mass & { written: string }) | Why {
+): (Mass & { written: string }) | SkipReason {
   const { layout, section } = context;
   const metric = readWeightMetric(cellAt(row, layout.metric));
   if (layout.metric !== undefined && !metric) return NOT_ABOUT_WEIGHT;
   if (section.planned || PLANNED.test(cellAt(row, layout.kind)))
-    return aside('The row is a goal or a trend, not a reading.');
+    return ignored('The row is a goal or a trend, not a reading.');
   if (isTicked(cellAt(row, layout.deleted)))
-    return aside('The row is marked as deleted.');
+    return ignored('The row is marked as deleted.');
   if (isTicked(cellAt(row, layout.estimated)))
-    return aside('The weight was estimated by the other app, not measured.');
+    return ignored('The weight was estimated by the other app, not measured.');
   const column = layout.weights.find(
     ({ index }) => !isBlank(cellAt(row, index)),
   );
@@ -101,14 +107,14 @@ function weightIn(
   const unit = stated ?? section.declaredUnit;
   const written = cellAt(row, column.index);
   const mass = readMass(written, unit);
-  if (!mass) return fault(`The weight ${quoted(written)} is not a number.`);
+  if (!mass) return faulty(`The weight ${quoted(written)} is not a number.`);
   if (mass.amount === 0) return NO_WEIGHT;
   if (!mass.unit && !stated && !isBlank(unitCell))
-    return fault(`${quoted(unitCell)} is not a unit of weight.`);
+    return faulty(`${quoted(unitCell)} is not a unit of weight.`);
   const inTwoParts =
     unit === 'st' && /lb/i.test(section.names[column.index] ?? '');
   if (inTwoParts && !mass.unit && /[.,]/.test(written))
-    return fault(
+    return faulty(
       `${quoted(written)} may be stones and pounds, or decimal stones. Write it as 12 st 10 lb.`,
     );
   const pounds = cellAt(row, layout.extraPounds);
@@ -116,7 +122,7 @@ function weightIn(
     const left = readMass(pounds)?.amount ?? Infinity;
     return left < POUNDS_PER_STONE
       ? { amount: mass.amount * POUNDS_PER_STONE + left, unit: 'lb', written }
-      : fault(`The pounds ${quoted(pounds)} are not a number below 14.`);
+      : faulty(`The pounds ${quoted(pounds)} are not a number below 14.`);
   }
   return (
     shiftIn(row, column.index, context) ?? {
@@ -138,7 +144,7 @@ function noteIn(row: Row, { section, layout, delimiter }: Context): string {
 /** Reads a section's rows in order. It returns nothing for a title or a date that heads a group. */
 export function createRowReader(
   context: Context,
-): (row: Row) => Draft | Skipped | undefined {
+): (row: Row) => RawEntry | Skipped | undefined {
   const { section, layout, onDate } = context;
   /** A date with no weight beside it stands for the rows of times below it. */
   let heading: WrittenDate | undefined;
@@ -162,7 +168,7 @@ export function createRowReader(
     if (alone && !moment && row.cells.length === 1)
       return {
         line,
-        ...fault(
+        ...faulty(
           `${quoted(row.cells.join(''))} is not a date and a weight in separate cells.`,
         ),
       };
@@ -173,7 +179,7 @@ export function createRowReader(
     if (!moment || !date)
       return {
         line,
-        ...fault(
+        ...faulty(
           isBlank(cell)
             ? 'The row has no date.'
             : `${quoted(cell)} is not a date with a day, a month and a year.`,

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { isDate, isHeader, isValue } from './cells';
 import type { Sliced } from './slices';
-import type { Refusal, Row, Table } from './types';
+import type { FileError, Row, Table } from './types';
 
 export const IMPORT_LIMITS = { megabytes: 20, rows: 100_000 };
 
@@ -19,7 +19,7 @@ const DELIMITERS = [',', ';', '\t', '|', ', ', '; ', ' '];
 type Dialect = { delimiter: string; newline: '\n' | '\r' };
 type Parsed = { cells: string[]; raw: string; strayQuote: boolean };
 
-export function refuseSize(byteCount: number): Refusal | undefined {
+export function refuseSize(byteCount: number): FileError | undefined {
   return byteCount > IMPORT_LIMITS.megabytes * 2 ** 20
     ? {
         error: `The file is larger than ${IMPORT_LIMITS.megabytes} MB. Export only the weights, or a shorter period.`,
@@ -101,7 +101,7 @@ function tidy({ cells, raw }: Parsed, { delimiter }: Dialect): string[] {
     : cells;
 }
 
-function refuseKind(text: string): Refusal | undefined {
+function refuseKind(text: string): FileError | undefined {
   const start = text.slice(0, 16);
   if (!/\S/.test(text)) return { error: 'The file is empty.' };
   if (start.includes('\0') || /^(PK\W|%PDF)/.test(start))
@@ -115,7 +115,7 @@ function refuseKind(text: string): Refusal | undefined {
 }
 
 /** Splits a file into its rows that are not empty, each with the line that it starts on. */
-export function* readTable(bytes: Uint8Array): Sliced<Table | Refusal> {
+export function* readTable(bytes: Uint8Array): Sliced<Table | FileError> {
   const tooLarge = refuseSize(bytes.length);
   if (tooLarge) return tooLarge;
   const text = new TextDecoder().decode(bytes);

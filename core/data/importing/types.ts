@@ -38,8 +38,8 @@ export type FileContent = {
   cautions: string[];
 };
 
-export type Refusal = { error: string };
-export type Outcome = FileContent | { ask: Questions } | Refusal;
+export type FileError = { error: string };
+export type ReadResult = FileContent | { ask: Questions } | FileError;
 
 /** The phone's zone, and the date there. */
-export type Here = { zone: string; today: string };
+export type LocalDay = { zone: string; today: string };

@@ -6,7 +6,7 @@ import { toStamp } from '../sync/stamps';
 /** A drink and how much of it. */
 export type Serving = Pick<DrinkLog, 'iconId' | 'volumeMl'>;
 
-type Moment = { now: number; zone: string };
+type LocalNow = { now: number; zone: string };
 
 /** Where a drink that was forgotten on an earlier day is put, until its time is edited. */
 const FORGOTTEN_AT = '12:00';
@@ -50,7 +50,7 @@ export function distinctServings(
 
 /** When a new drink counts as drunk: now, or on an earlier day. */
 export function placeDrink(
-  { now, zone }: Moment,
+  { now, zone }: LocalNow,
   day?: string,
 ): Pick<DrinkLog, 'date' | 'at'> {
   const today = localDate(now, zone);
@@ -64,7 +64,7 @@ export function placeDrink(
 export function stampWithin(
   date: string,
   time: string,
-  { now, zone }: Moment,
+  { now, zone }: LocalNow,
 ): string {
   const at = instantOf(date, time, zone);
   if (at > now) throw new Error('time: That time has not come yet.');

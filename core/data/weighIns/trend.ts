@@ -4,7 +4,7 @@ import {
   estimateOf,
   observe,
   startAt,
-  type Belief,
+  type FilterState,
 } from './trendFilter';
 
 export type Reading = { date: string; weightKg: number };
@@ -19,7 +19,7 @@ export type Trend = {
 type Point = { day: number; kg: number };
 
 /** Readings that follow on from each other, with no long gap or step between them. */
-type Run = { belief: Belief; firstDay: number; last: Point };
+type Run = { belief: FilterState; firstDay: number; last: Point };
 
 /** After this long without a reading, what came before says nothing about today. */
 const FRESH_START_DAYS = 120;

@@ -35,7 +35,7 @@ type Track = Record<
   number
 >;
 
-export type Belief = { holding: Track; moving: Track };
+export type FilterState = { holding: Track; moving: Track };
 
 /** The same level and water, with a pace that owes nothing to the past. */
 function withFreshPace(track: Track, deviation: number): Track {
@@ -105,7 +105,7 @@ function correct(track: Track, kg: number): Track {
   };
 }
 
-export function startAt(kg: number): Belief {
+export function startAt(kg: number): FilterState {
   const water = MODEL.water ** 2;
   const holding = {
     chance: 0.5,
@@ -122,7 +122,7 @@ export function startAt(kg: number): Belief {
   return { holding, moving: withFreshPace(holding, MODEL.newPace) };
 }
 
-export function advanceDay({ holding, moving }: Belief): Belief {
+export function advanceDay({ holding, moving }: FilterState): FilterState {
   const { startsMoving, stopsMoving } = MODEL;
   const stopped = withFreshPace(moving, 0);
   const started = withFreshPace(holding, MODEL.newPace);
@@ -135,7 +135,7 @@ export function advanceDay({ holding, moving }: Belief): Belief {
   };
 }
 
-export function observe(belief: Belief, kg: number): Belief {
+export function observe(belief: FilterState, kg: number): FilterState {
   const holding = correct(belief.holding, kg);
   const moving = correct(belief.moving, kg);
   const total = holding.chance + moving.chance;
@@ -144,7 +144,7 @@ export function observe(belief: Belief, kg: number): Belief {
   return { holding, moving };
 }
 
-export function estimateOf({ holding, moving }: Belief): {
+export function estimateOf({ holding, moving }: FilterState): {
   kg: number;
   kgPerDay: number;
 } {

@@ -3,7 +3,7 @@ import { dateOfDay, dayNumber } from '../time/calendar';
 import type { Reading } from './trend';
 import { toShown } from '../units/units';
 
-type Standing = {
+type GoalFacts = {
   goalKg: number;
   /** The weight when the goal was set. */
   startKg: number;
@@ -32,9 +32,9 @@ const FURTHEST_DAYS = 3 * 365;
 /** A pace this old says nothing about today. */
 export const STALE_DAYS = 30;
 
-function forecastOf(standing: Standing, sign: number): Forecast {
-  const { goalKg, trendKg, weeklyRateKg, latest } = standing;
-  const [today, last] = [dayNumber(standing.today), dayNumber(latest.date)];
+function forecastOf(facts: GoalFacts, sign: number): Forecast {
+  const { goalKg, trendKg, weeklyRateKg, latest } = facts;
+  const [today, last] = [dayNumber(facts.today), dayNumber(latest.date)];
   if (today - last > STALE_DAYS) return { kind: 'stale' };
   if (weeklyRateKg === null) return { kind: 'early' };
   if (Math.abs(weeklyRateKg) < FLAT_KG_A_WEEK) return { kind: 'flat' };
@@ -45,13 +45,13 @@ function forecastOf(standing: Standing, sign: number): Forecast {
 }
 
 /** What remains counts from the latest weigh-in, which people can check. The date follows the trend. */
-export function goalProgress(standing: Standing): GoalProgress {
-  const { goalKg, startKg, latest, unit } = standing;
+export function goalProgress(facts: GoalFacts): GoalProgress {
+  const { goalKg, startKg, latest, unit } = facts;
   const sign = Math.sign(goalKg - startKg || goalKg - latest.weightKg) || -1;
   const aim = sign > 0 ? 'gain' : 'lose';
   const remainingKg = sign * (goalKg - latest.weightKg);
   if (toShown(remainingKg, unit) <= 0)
     return { aim, remainingKg: 0, share: 1, forecast: { kind: 'reached' } };
   const share = Math.max(0, 1 - remainingKg / Math.abs(goalKg - startKg));
-  return { aim, remainingKg, share, forecast: forecastOf(standing, sign) };
+  return { aim, remainingKg, share, forecast: forecastOf(facts, sign) };
 }
