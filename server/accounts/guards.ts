@@ -81,7 +81,7 @@ async function countUp(trx: Db, counter: Counter, limit: Limit, now: number) {
 }
 
 /** Notes that this account was signed in to from this address. */
-export async function markFamiliar(
+export async function rememberAddress(
   db: Db,
   asker: Asker,
   now: number,

@@ -8,7 +8,7 @@ import type { Db } from '../db/tables';
 import { SERVER_LIMITS } from '../limits';
 import { fingerprint } from './hashing';
 
-export type Session = {
+export type ValidToken = {
   hash: string;
   userId: string;
   lastUsedAt: number;
@@ -68,11 +68,11 @@ export async function endTokens(
 export function createAuthenticator(
   { db, engine }: Database,
   now: () => number,
-): (authorization?: string) => Promise<Session> {
+): (authorization?: string) => Promise<ValidToken> {
   const findSessions = compileOnce(
     db,
     ['hashes'],
-    ({ hashes }) => sql<Session>`
+    ({ hashes }) => sql<ValidToken>`
       select t.hash, t."userId", t."lastUsedAt", u."lastStamp",
         (select value from meta where name = 'generation') as generation
       from ${engine.elementsOf(hashes)} as given
@@ -80,7 +80,7 @@ export function createAuthenticator(
       join users as u on u.id = t."userId"`,
   );
 
-  const lookUp = grouped<string, Session | undefined>(
+  const lookUp = grouped<string, ValidToken | undefined>(
     async hashes => {
       const rows = await findSessions(db, {
         hashes: JSON.stringify(hashes.map(hash => [hash])),

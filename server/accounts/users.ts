@@ -10,7 +10,7 @@ import {
 import { Refusal } from '../../core/models/refusals';
 import type { Database } from '../db/database';
 import { PREMIUM_FOREVER, type Db, type UserRow } from '../db/tables';
-import { markScrubDue } from '../db/upkeep';
+import { requestScrub } from '../db/upkeep';
 import { fingerprint } from './hashing';
 import { endResetCodes } from './resetCodes';
 
@@ -139,7 +139,7 @@ export async function eraseUser(
     .deleteFrom('counters')
     .where('emailHash', '=', fingerprint(id))
     .execute();
-  await markScrubDue(trx);
+  await requestScrub(trx);
 }
 
 export async function describeUser(

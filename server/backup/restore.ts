@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import type { Db } from '../db/tables';
-import { markScrubDue } from '../db/upkeep';
+import { requestScrub } from '../db/upkeep';
 import { emptyTally, type Row, type Tally } from './format';
 import { readBackup } from './read';
 
@@ -28,7 +28,7 @@ async function clear(trx: Db, replace: boolean): Promise<void> {
       'This database holds accounts, and is unchanged. Add --replace to put the backup in their place.',
     );
   }
-  if (user) await markScrubDue(trx);
+  if (user) await requestScrub(trx);
   for (const table of REPLACED) await trx.deleteFrom(table).execute();
 }
 

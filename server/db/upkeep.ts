@@ -4,7 +4,7 @@ import type { Database } from './database';
 import type { Db } from './tables';
 
 /** Call it in the transaction that deletes, so that a crash cannot skip the scrub. */
-export async function markScrubDue(trx: Db): Promise<void> {
+export async function requestScrub(trx: Db): Promise<void> {
   const value = randomUUID();
   await trx
     .insertInto('meta')

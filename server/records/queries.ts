@@ -11,7 +11,7 @@ export type Usage = Pick<
 export type RecordKey = [userId: string, type: string, id: string];
 export type RecordRow = [...RecordKey, stamp: number, body: string];
 /** `body` is null for a large record. */
-export type Found = {
+export type FoundRecord = {
   userId: string;
   type: string;
   id: string;
@@ -21,7 +21,7 @@ export type Found = {
 
 export type WriteQueries = {
   lockUsers(trx: Db, ids: string[]): Promise<Usage[]>;
-  findRecords(trx: Db, keys: RecordKey[]): Promise<Found[]>;
+  findRecords(trx: Db, keys: RecordKey[]): Promise<FoundRecord[]>;
   /** For keys that are known to be new, which PostgreSQL stores a quarter faster. */
   addRecords(trx: Db, rows: RecordRow[]): Promise<unknown>;
   replaceRecords(trx: Db, rows: RecordRow[]): Promise<unknown>;
@@ -68,7 +68,7 @@ export function writeQueries({ db, engine }: Database): WriteQueries {
         ids.map(id => [id]),
       ),
     findRecords: overRows(
-      given => sql<Found>`
+      given => sql<FoundRecord>`
         select r."userId", r.type, r.id, octet_length(r.body) as bytes,
           case when octet_length(r.body) <= ${sql.lit(SERVER_LIMITS.largeRecordBytes)} then r.body end as body
         from ${given}

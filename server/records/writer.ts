@@ -16,8 +16,8 @@ import {
 
 export type WriteJob = { userId: string; writes: Envelope[] };
 /** The record that stands after a write, with its JSON. */
-export type Standing = { record: AnyRecord; json: string };
-export type Outcome = Standing | Refusal;
+export type WrittenRecord = { record: AnyRecord; json: string };
+export type WriteResult = WrittenRecord | Refusal;
 
 type Stored = { bytes: number; body: string | null };
 /** What one transaction knows, by `nameOf` a record's key. */
@@ -56,11 +56,11 @@ async function settleJob(
   owner: Usage,
   writes: Envelope[],
   now: number,
-): Promise<Outcome[]> {
+): Promise<WriteResult[]> {
   const user = owner;
   let largeBytes = 0;
 
-  function settle(name: string, write: Envelope, body?: string): Outcome {
+  function settle(name: string, write: Envelope, body?: string): WriteResult {
     const before = body ? (JSON.parse(body) as AnyRecord) : undefined;
     const settled = settleWrite(before, write, now);
     if ('fault' in settled)
@@ -82,7 +82,7 @@ async function settleJob(
     return { record, json };
   }
 
-  const outcomes: Outcome[] = [];
+  const outcomes: WriteResult[] = [];
   for (const write of writes) {
     const name = nameOf(user.id, write.type, write.record.id);
     const found = stored.get(name);
@@ -107,7 +107,7 @@ async function settleJob(
 export function createWriter(
   database: Database,
   now: () => number,
-): (job: WriteJob) => Promise<Outcome[]> {
+): (job: WriteJob) => Promise<WriteResult[]> {
   const queries = writeQueries(database);
 
   async function store(trx: Db, jobs: WriteJob[]) {
@@ -129,7 +129,7 @@ export function createWriter(
       replaced: new Map(),
     };
     const usersById = new Map(users.map(user => [user.id, user]));
-    const results: (Outcome[] | Error)[] = [];
+    const results: (WriteResult[] | Error)[] = [];
     for (const { userId, writes } of jobs) {
       const user = usersById.get(userId);
       results.push(
@@ -146,7 +146,7 @@ export function createWriter(
     return results;
   }
 
-  async function commit(jobs: WriteJob[]): Promise<(Outcome[] | Error)[]> {
+  async function commit(jobs: WriteJob[]): Promise<(WriteResult[] | Error)[]> {
     try {
       return await database.db.transaction().execute(trx => store(trx, jobs));
     } catch (error) {

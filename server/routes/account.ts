@@ -2,7 +2,7 @@ import { toStamp } from '../../core/data/sync/stamps';
 import { idSchema } from '../../core/models/fields';
 import { Refusal } from '../../core/models/refusals';
 import { refuseCommonPassword } from '../accounts/commonPasswords';
-import { markFamiliar } from '../accounts/guards';
+import { rememberAddress } from '../accounts/guards';
 import { hashPassword, passwordMatches } from '../accounts/hashing';
 import { endResetCodes } from '../accounts/resetCodes';
 import { endTokens } from '../accounts/tokens';
@@ -101,7 +101,7 @@ export function accountRoutes(
       await guards.spend('emailChange', { userId: checked.id, address });
       const changed = await change(checked, async (trx, user) => {
         await forgetEmail(trx, user.email);
-        await markFamiliar(trx, { email, address }, now());
+        await rememberAddress(trx, { email, address }, now());
         return updateUser(trx, user.id, { email });
       }).catch(error => {
         throw UNIQUE_VIOLATIONS.includes(error.code)

@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { MINUTE_MS } from '../../core/data/time/calendar';
 import { CALLS, type Call, type CallName } from '../../core/models/calls';
 import { tooMany } from '../accounts/guards';
-import { createAuthenticator, type Session } from '../accounts/tokens';
+import { createAuthenticator, type ValidToken } from '../accounts/tokens';
 import { addressOf } from '../http/address';
 import { createBodyGate } from '../http/bodyGate';
 import { WORTH_COMPRESSING_BYTES, compressFor } from '../http/compress';
@@ -16,7 +16,7 @@ import { feedbackRoutes } from './feedback';
 import type { Handlers, Services } from './handlers';
 import { recordRoutes } from './records';
 
-type SignedRequest = FastifyRequest & { session?: Session };
+type SignedRequest = FastifyRequest & { session?: ValidToken };
 
 const BODY_LIMITS: Partial<Record<CallName, number>> = {
   putRecord: SERVER_LIMITS.recordBodyBytes,

@@ -1,7 +1,7 @@
 import type { SignedIn } from '../../core/models/account';
 import { Refusal } from '../../core/models/refusals';
 import { refuseCommonPassword } from '../accounts/commonPasswords';
-import { forgiveTries, markFamiliar } from '../accounts/guards';
+import { forgiveTries, rememberAddress } from '../accounts/guards';
 import { hashPassword, passwordMatches } from '../accounts/hashing';
 import {
   endResetCodes,
@@ -32,7 +32,7 @@ export function authRoutes(
     address: string,
     deviceName?: string,
   ): Promise<SignedIn> {
-    await markFamiliar(trx, { email: user.email, address }, now());
+    await rememberAddress(trx, { email: user.email, address }, now());
     return {
       token: await issueToken(trx, user.id, now(), deviceName),
       user: await describeUser(trx, user, now()),

@@ -6,7 +6,7 @@ import type {
   CallReply,
 } from '../../core/models/calls';
 import type { Guards } from '../accounts/guards';
-import type { Session } from '../accounts/tokens';
+import type { ValidToken } from '../accounts/tokens';
 import type { Database } from '../db/database';
 import type { Mailer } from '../mail';
 import type { ServerSettings } from '../settings';
@@ -23,7 +23,7 @@ export type CallInput<Name extends CallName> = {
   body: CallBody<Name>;
   query: { since?: string };
   params: { type?: string; id?: string };
-  session: (typeof CALLS)[Name] extends { open: true } ? undefined : Session;
+  session: (typeof CALLS)[Name] extends { open: true } ? undefined : ValidToken;
   address: () => string;
 };
 

@@ -3,11 +3,11 @@ import { NEVER, toStamp } from '../../core/data/sync/stamps';
 import type { Envelope } from '../../core/models/records';
 import { Refusal } from '../../core/models/refusals';
 import { createReader, type Page } from '../records/reader';
-import { createWriter, type Outcome } from '../records/writer';
+import { createWriter, type WriteResult } from '../records/writer';
 import { checkBatch, checkPut } from './checks';
 import type { Handlers, Services } from './handlers';
 
-function resultJson(outcome: Outcome, sent: unknown): string {
+function resultJson(outcome: WriteResult, sent: unknown): string {
   if (outcome instanceof Refusal) return JSON.stringify(outcome.toReply());
   return equal(outcome.record, sent)
     ? '{"status":200}'
@@ -25,7 +25,7 @@ export function recordRoutes(
     async putRecord({ body, params, session: { userId } }) {
       const checked = checkPut(params, body, now());
       const [outcome] = (await write({ userId, writes: [checked] })) as [
-        Outcome,
+        WriteResult,
       ];
       if (outcome instanceof Refusal) throw outcome;
       return `{"record":${outcome.json}}`;
@@ -40,7 +40,7 @@ export function recordRoutes(
         resultJson(
           checked instanceof Refusal
             ? checked
-            : (outcomes.next().value as Outcome),
+            : (outcomes.next().value as WriteResult),
           items[index]?.record,
         ),
       );
