@@ -1,6 +1,13 @@
 import { DEFAULT_PREFERENCES } from '../../core/models/settings';
 import { datesFrom, drinkOn } from '../support/drinks';
-import { openTab, syncNow, tap, typeInto, tabTo } from './support/app';
+import {
+  openSheets,
+  openTab,
+  syncNow,
+  tap,
+  typeInto,
+  tabTo,
+} from './support/app';
 import audit from './support/audit';
 import { expect, test } from './support/fixtures';
 import { passMinutes } from './support/meals';
@@ -177,10 +184,11 @@ test('a size is added, logged and deleted by keyboard alone', async ({
   await page.keyboard.type('Pot\n');
   await expect(page.getByLabel('Volume (ml)')).toBeFocused();
   await page.keyboard.type('900\n');
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(openSheets(page)).toHaveCount(0);
   await press('Back');
   await press('Tea');
   await press('Pot, 900 ml');
+  await expect(openSheets(page)).toHaveCount(0);
   await expectText(page, '900 / 2000 ml');
   await press('Delete Tea, 900 ml, 8:00 PM');
   await expectText(page, '0 / 2000 ml');

@@ -1,6 +1,6 @@
 import { localDate } from '../../core/data/time/calendar';
 import { dailyLog } from '../support/weighInLog';
-import { cloudBadge, syncNow, tap, typeInto } from './support/app';
+import { cloudBadge, openSheets, syncNow, tap, typeInto } from './support/app';
 import audit from './support/audit';
 import { expect, test } from './support/fixtures';
 import { METRIC, openLog, rowsOf, saveWeight } from './support/weighIns';
@@ -126,7 +126,7 @@ test('a keyboard logs a weight, steps the cursor and walks the list in order', a
   await expect(page.getByLabel('Weight (kg)')).toBeFocused();
   await page.keyboard.type('79,9');
   await page.keyboard.press('Enter');
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(openSheets(page)).toHaveCount(0);
 
   const slider = page.getByRole('slider');
   await expect(slider).toHaveAccessibleName(/61 weigh-ins.* to 79.9 kg/);
@@ -220,7 +220,7 @@ test('the tab and its forms pass axe, and fit a small phone with large text', as
   await typeInto(page, 'Goal weight (kg)', '79.5');
   await check('goal-form');
   await tap(page, 'Save');
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(openSheets(page)).toHaveCount(0);
   await page.getByRole('slider').press('ArrowLeft');
   await page.getByText('Goal', { exact: true }).scrollIntoViewIfNeeded();
   await check('weigh-in-cursor');

@@ -4,6 +4,9 @@ import { expect } from '@playwright/test';
 export const cloudBadge = (page, state = 'Saved') =>
   page.getByRole('button', { name: `Cloud sync: ${state}` });
 
+/** A sheet has the dialog role only once it has faded in, so that role cannot show that one has closed. */
+export const openSheets = page => page.locator('[aria-modal]');
+
 export const tap = (page, name, role = 'button') =>
   page.getByRole(role, { name, exact: true }).last().click();
 

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { openTab, signIn, tap, typeInto } from './app';
+import { openSheets, openTab, signIn, tap, typeInto } from './app';
 
 /** Signs in with the clock standing at that time, and opens the Water tab. */
 export async function openWater(page, account, at = '2026-03-02T20:00:00Z') {
@@ -30,7 +30,7 @@ export async function saveSize(page, label, volume, unit = 'ml') {
   await typeInto(page, 'Name', label);
   await typeInto(page, `Volume (${unit})`, volume);
   await tap(page, 'Save');
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(openSheets(page)).toHaveCount(0);
 }
 
 export async function logSize(page, drink, size) {
