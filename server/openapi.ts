@@ -14,8 +14,8 @@ import {
   rulesOf,
   recordTypeSchema,
 } from '../core/models/records';
+import { STATUS_OF } from '../core/models/refusals';
 import manifest from '../package.json';
-import { STATUS_OF } from './refusal';
 
 type Direction = 'input' | 'output';
 

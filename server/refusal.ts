@@ -1,1 +1,0 @@
-export { STATUS_OF } from '../core/models/refusals';
