@@ -41,6 +41,11 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['<rootDir>/**/*.test.tsx'],
       testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+      // Animations and navigators set timers. On real time they would fire between a test's steps.
+      fakeTimers: {
+        enableGlobally: true,
+        doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+      },
       resolver: 'react-native-worklets/jest/resolver.js',
       // Metro takes this source too. In the compiled copy the gesture's callbacks are not worklets.
       moduleNameMapper: {

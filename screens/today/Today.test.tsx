@@ -83,8 +83,8 @@ test('a refill that the system refuses is shown until one works', async () => {
 test('an action on a notification says what came of it', async () => {
   const { phone, pass } = await openMeals([WORK], { time: '11:49' });
   await pass(1);
-  const [alert] = phone.reminders.delivered;
-  const eat = () => phone.reminders.answer({ alert, action: 'eaten' });
+  const [notification] = phone.reminders.delivered;
+  const eat = () => phone.reminders.answer({ notification, action: 'eaten' });
   phone.switches.storageFull = true;
   await meanwhile(eat);
   expect(screen.getByRole('alert')).toHaveTextContent(/nothing was saved/);

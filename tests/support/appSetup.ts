@@ -2,6 +2,10 @@ import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 
+// A logged error, such as React's warning of an update outside act(), fails its test.
+const logged = jest.spyOn(console, 'error');
+afterEach(() => expect(logged.mock.calls.splice(0)).toEqual([]));
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

@@ -4,6 +4,9 @@ import { ScreenStackItem } from 'react-native-screens';
 import App from '../../App';
 import { createDevice, createWorld, settle } from './localDevice';
 
+/** How far the libraries' timers move at each step: a few frames. */
+const STEP_MS = 50;
+
 const alert = jest.spyOn(Alert, 'alert').mockImplementation(() => undefined);
 const devices = [];
 
@@ -19,7 +22,10 @@ export async function meanwhile(action = () => undefined) {
     await settle();
   });
   // Effects of that render may have asked for more data.
-  await act(() => settle());
+  await act(() => {
+    jest.advanceTimersByTime(STEP_MS);
+    return settle();
+  });
 }
 
 /** Shows the whole app on a local device, signed in unless told otherwise. */
