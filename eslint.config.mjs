@@ -26,6 +26,17 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
     .map(other => `./${other}`),
 }));
 
+const BANNED_SYNTAX = ['ForInStatement', 'LabeledStatement', 'WithStatement'];
+
+/** Node and browsers have these, so no test would find them. `Intl.Locale` is used behind a check. */
+const NOT_IN_HERMES = [
+  'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync)$/]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat|getCanonicalLocales|Locale)$/]',
+].map(selector => ({
+  selector,
+  message: 'Hermes, the engine on phones, lacks this.',
+}));
+
 const banned = group => ({
   'no-restricted-imports': ['error', { patterns: [{ regex: group }] }],
 });
@@ -70,23 +81,17 @@ export default [
       'react/jsx-props-no-spreading': 'off',
       // Storage writes and network pages are ordered on purpose.
       'no-await-in-loop': 'off',
-      'no-restricted-syntax': [
-        'error',
-        'ForInStatement',
-        'LabeledStatement',
-        'WithStatement',
-      ],
+      'no-restricted-syntax': ['error', ...BANNED_SYNTAX],
       // Reducers edit an Immer draft.
       'no-param-reassign': [
         'error',
         { props: true, ignorePropertyModificationsFor: ['state'] },
       ],
-      'no-void': ['error', { allowAsStatement: true }],
     },
   },
   {
     files: ['**/*.{ts,tsx}'],
-    // Types are the compiler's job, so the lint needs no type information.
+    // Reading types triples the time for one file, so those rules are in eslint.typed.mjs.
     languageOptions: { parserOptions: { projectService: false } },
     rules: {
       ...plugins.typescriptEslint.plugins['@typescript-eslint'].configs[
@@ -100,8 +105,19 @@ export default [
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
   // Node runs these as they are, and needs the extension.
   {
-    files: ['scripts/**/*.mjs'],
+    files: ['**/*.mjs'],
     rules: { 'import-x/extensions': ['error', 'ignorePackages'] },
+  },
+  {
+    files: [
+      'App.tsx',
+      'index.ts',
+      ...Object.keys(MAY_IMPORT).map(folder => `${folder}/**`),
+    ],
+    ignores: ['server/**', ...TESTS],
+    rules: {
+      'no-restricted-syntax': ['error', ...BANNED_SYNTAX, ...NOT_IN_HERMES],
+    },
   },
   { files: ['core/**'], rules: banned('^(react|expo|@expo|@react|node:)') },
   {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, Text } from 'react-native';
 import { colors, radius, space, text } from '../styles/theme';
+import type { Handler } from './handler';
 import Glyph, { type GlyphName } from './icons/Glyph';
 import Tappable from './Tappable';
 
@@ -14,7 +15,7 @@ const KINDS = {
 
 type Props = {
   label: string;
-  onPress: () => void;
+  onPress: Handler;
   kind?: keyof typeof KINDS;
   glyph?: GlyphName;
   /** A fuller name for a screen reader, where several buttons share a label. */

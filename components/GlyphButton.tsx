@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../styles/theme';
+import type { Handler } from './handler';
 import Glyph, { type GlyphName } from './icons/Glyph';
 import Tappable from './Tappable';
 
 type Props = {
   name: string;
   glyph: GlyphName;
-  onPress: () => void;
+  onPress: Handler;
   color?: string;
   disabled?: boolean;
 };

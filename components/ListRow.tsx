@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, layout, space, text } from '../styles/theme';
+import type { Handler } from './handler';
 import Glyph, { type GlyphName } from './icons/Glyph';
 import GlyphCircle from './icons/GlyphCircle';
 import Tappable from './Tappable';
@@ -14,7 +15,7 @@ type Props = {
   figureDetail?: string;
   /** Tags or more lines under the detail. */
   children?: ReactNode;
-  onPress?: () => void;
+  onPress?: Handler;
   /** A fuller name for a screen reader. Without it the row's texts are read. */
   name?: string;
   /** Shows that the row leads to another screen. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, radius, space, text } from '../styles/theme';
+import type { Handler } from './handler';
 import Tappable from './Tappable';
 
 type Props<Value extends string> = {
@@ -8,7 +9,7 @@ type Props<Value extends string> = {
   name: string;
   options: readonly { value: Value; label: string }[];
   value: Value | undefined;
-  onChange: (value: Value) => void;
+  onChange: Handler<[Value]>;
 };
 
 const styles = StyleSheet.create({

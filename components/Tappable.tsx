@@ -7,8 +7,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TOUCH_TARGET } from '../styles/theme';
+import { showingFailure, type Handler } from './handler';
 
-type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type Props = Omit<PressableProps, 'style' | 'onPress'> & {
+  style?: StyleProp<ViewStyle>;
+  onPress?: Handler;
+};
 
 const styles = StyleSheet.create({
   target: {
@@ -24,12 +28,14 @@ const styles = StyleSheet.create({
 export default function Tappable({
   style,
   disabled,
+  onPress,
   ...rest
 }: Props): ReactNode {
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={onPress && showingFailure(onPress)}
       style={({ pressed }) => [
         styles.target,
         style,

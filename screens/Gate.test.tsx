@@ -10,8 +10,9 @@ jest.mock('../components/ask', () =>
 test("in a browser, a question goes with its account, so the next person can't read or answer it", async () => {
   const { device, server } = await openApp();
   const title = 'Is 61.0 kg right?';
+  const answered = jest.fn();
   await meanwhile(() => {
-    void ask({ title, yes: 'Yes' });
+    ask({ title, yes: 'Yes' }).then(answered, answered);
   });
   expect(screen.getByText(title)).toBeTruthy();
 
@@ -19,4 +20,5 @@ test("in a browser, a question goes with its account, so the next person can't r
   await meanwhile(device.foreground);
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeTruthy();
   expect(screen.queryByText(title)).toBeNull();
+  expect(answered).not.toHaveBeenCalledWith(true);
 });

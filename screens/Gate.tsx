@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AskHost } from '../components/ask';
 import Spinner from '../components/Spinner';
-import { ToastHost } from '../components/toast';
+import ToastHost from '../components/ToastHost';
 import { useAppSelector } from '../store/hooks';
 import {
   selectAccountKey,

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Switch, View } from 'react-native';
 import { colors, space } from '../../styles/theme';
+import type { Handler } from '../handler';
 import Tappable from '../Tappable';
 
 type Props = {
   name: string;
   value: boolean;
-  onChange: (value: boolean) => void;
+  onChange: Handler<[boolean]>;
 };
 
 const styles = StyleSheet.create({

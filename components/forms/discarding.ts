@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { ask } from '../ask';
+import { showFailure } from '../toast';
 
 /** Whether a form may close. It asks only if something typed would be lost. */
 export async function mayDiscard(dirty: boolean): Promise<boolean> {
@@ -19,9 +20,10 @@ export async function mayDiscard(dirty: boolean): Promise<boolean> {
 export function useDiscardGuard(dirty: boolean): () => void {
   const navigation = useNavigation();
   const saved = useRef(false);
-  usePreventRemove(dirty, async ({ data }) => {
-    if (saved.current || (await mayDiscard(dirty)))
-      navigation.dispatch(data.action);
+  usePreventRemove(dirty, ({ data }) => {
+    mayDiscard(dirty && !saved.current)
+      .then(may => may && navigation.dispatch(data.action))
+      .catch(showFailure);
   });
   return () => {
     saved.current = true;

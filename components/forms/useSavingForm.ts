@@ -9,6 +9,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { messageOf } from '../../core/models/errors';
+import { showFailure } from '../toast';
 
 type Options<Typed extends FieldValues, Valid> = {
   schema: z.ZodType<Valid, Typed>;
@@ -58,8 +59,9 @@ export default function useSavingForm<
   const submit = (): void => {
     if (saving.current) return;
     saving.current = true;
-    void form
+    form
       .handleSubmit(trySave)()
+      .catch(showFailure)
       .finally(() => {
         saving.current = false;
       });

@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import type { DayMeal } from '../../core/models/meals';
 import { colors, layout, text } from '../../styles/theme';
 import GlyphButton from '../GlyphButton';
+import type { Handler } from '../handler';
 import ListRow from '../ListRow';
 import Tag from '../Tag';
 
@@ -21,7 +22,7 @@ type Props = {
   status: DayMeal['status'];
   extra: boolean;
   onEdit: () => void;
-  onMark: (status: 'eaten' | 'skipped' | 'upcoming') => void;
+  onMark: Handler<['eaten' | 'skipped' | 'upcoming']>;
 };
 
 const styles = StyleSheet.create({

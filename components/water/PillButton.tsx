@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, radius, space, text } from '../../styles/theme';
+import type { Handler } from '../handler';
 import Glyph, { type GlyphName } from '../icons/Glyph';
 import Tappable from '../Tappable';
 
@@ -9,7 +10,7 @@ type Props = {
   /** A fuller name for a screen reader. */
   name?: string;
   glyph: GlyphName;
-  onPress: () => void;
+  onPress: Handler;
 };
 
 const styles = StyleSheet.create({

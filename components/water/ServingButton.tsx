@@ -3,13 +3,14 @@ import { StyleSheet, Text, View } from 'react-native';
 import type { Serving } from '../../core/data/water/drinkLog';
 import { colors, layout, radius, space, text } from '../../styles/theme';
 import type { Formats } from '../../utils/formats';
+import type { Handler } from '../handler';
 import Glyph from '../icons/Glyph';
 import Tappable from '../Tappable';
 import DrinkCircle from './DrinkCircle';
 import DRINKS from './drinks';
 import { servingWords } from './waterWords';
 
-type Props = { serving: Serving; formats: Formats; onPress: () => void };
+type Props = { serving: Serving; formats: Formats; onPress: Handler };
 
 const styles = StyleSheet.create({
   button: {

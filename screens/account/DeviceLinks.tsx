@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import { ask } from '../../components/ask';
 import Tappable from '../../components/Tappable';
-import { showFailure, showToast } from '../../components/toast';
+import { showToast } from '../../components/toast';
 import { forgetDormantAccounts } from '../../store/account/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectServer } from '../../store/account/selectors';
@@ -44,7 +44,7 @@ export default function DeviceLinks({ onChooseServer }: Props): ReactNode {
         </Tappable>
       )}
       {keepsEntries && (
-        <Tappable onPress={() => forget().catch(showFailure)}>
+        <Tappable onPress={forget}>
           <Text style={styles.link}>Remove entries kept on this device</Text>
         </Tappable>
       )}

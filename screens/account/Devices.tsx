@@ -6,7 +6,7 @@ import GlyphButton from '../../components/GlyphButton';
 import ListRow from '../../components/ListRow';
 import Spinner from '../../components/Spinner';
 import Tag from '../../components/Tag';
-import { showFailure, showToast } from '../../components/toast';
+import { showToast } from '../../components/toast';
 import { byText } from '../../core/data/lists';
 import type { SignedInDevice } from '../../core/models/account';
 import { useAppDispatch } from '../../store/hooks';
@@ -71,7 +71,7 @@ export default function Devices(): ReactNode {
                 name={`Sign out ${nameOf(device)}`}
                 glyph="logout"
                 color={colors.text.red}
-                onPress={() => end(device).catch(showFailure)}
+                onPress={() => end(device)}
               />
             )
           }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { ask } from '../../components/ask';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
-import { showFailure } from '../../components/toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectFailed, selectWaiting } from '../../store/sync/selectors';
 import { signOut } from '../../store/account/commands';
@@ -42,7 +41,7 @@ export default function LeaveCard(): ReactNode {
         glyph="logout"
         color={colors.fill.grey}
         title="Sign out"
-        onPress={() => leave().catch(showFailure)}
+        onPress={leave}
       />
       <ListRow
         chevron

@@ -6,7 +6,6 @@ import Card from '../../components/Card';
 import TextField from '../../components/forms/TextField';
 import useSavingForm from '../../components/forms/useSavingForm';
 import Notice from '../../components/Notice';
-import { showFailure } from '../../components/toast';
 import { tryServer } from '../../store/account/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectServer } from '../../store/account/selectors';
@@ -60,9 +59,7 @@ export default function ServerForm({
           <Button
             kind="secondary"
             label="Use the standard server"
-            onPress={() =>
-              dispatch(chooseServer(undefined)).then(backToSignIn, showFailure)
-            }
+            onPress={() => dispatch(chooseServer(undefined)).then(backToSignIn)}
           />
         )}
       </Card>

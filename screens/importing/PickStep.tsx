@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
+import type { Handler } from '../../components/handler';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import { colors } from '../../styles/theme';
 
-type Props = { refusal?: string; onPick: () => void };
+type Props = { refusal?: string; onPick: Handler };
 
 export default function PickStep({ refusal, onPick }: Props): ReactNode {
   return (

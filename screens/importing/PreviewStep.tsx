@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Text } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import type { Handler } from '../../components/handler';
 import LeadCard from '../../components/LeadCard';
 import Notice from '../../components/Notice';
 import Segments from '../../components/Segments';
@@ -15,8 +16,8 @@ import PreviewLists from './PreviewLists';
 type Props = {
   fileName: string;
   preview: Preview;
-  onSave: (replace: boolean) => void;
-  onBack: () => void;
+  onSave: Handler<[boolean]>;
+  onBack: Handler;
   onLeave: () => void;
 };
 

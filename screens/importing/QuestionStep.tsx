@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import type { Handler } from '../../components/handler';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import useFormats from '../../context/useFormats';
@@ -13,8 +14,8 @@ type Props = {
   fileName: string;
   questions: Questions;
   refusal?: string;
-  onAnswer: (answer: Answers) => void;
-  onBack: () => void;
+  onAnswer: Handler<[Answers]>;
+  onBack: Handler;
 };
 
 export default function QuestionStep({

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import type { Handler } from '../../components/handler';
 import Notice from '../../components/Notice';
 import type { Receipt } from '../../store/importing/commands';
 import { colors } from '../../styles/theme';
@@ -9,8 +10,8 @@ import counted from '../../core/data/counted';
 type Props = {
   receipt: Receipt;
   undoing: boolean;
-  onUndo: () => void;
-  onRestart: () => void;
+  onUndo: Handler;
+  onRestart: Handler;
   onLeave: () => void;
 };
 

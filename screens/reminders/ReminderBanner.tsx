@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import { showFailure } from '../../components/toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   allowReminders,
@@ -32,16 +31,14 @@ export default function ReminderBanner(): ReactNode {
       <Button
         kind="link"
         label="Open settings"
-        onPress={() =>
-          dispatch(openReminderSettings('notifications')).catch(showFailure)
-        }
+        onPress={() => dispatch(openReminderSettings('notifications'))}
       />
       {mayAsk && (
         <Button
           kind="link"
           label="Allow"
           name="Allow notifications"
-          onPress={() => dispatch(allowReminders()).catch(showFailure)}
+          onPress={() => dispatch(allowReminders())}
         />
       )}
     </Notice>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import { showFailure } from '../../components/toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   allowReminders,
@@ -26,7 +25,7 @@ export default function ReminderCaveat(): ReactNode {
           <Button
             kind="link"
             label="Allow notifications"
-            onPress={() => dispatch(allowReminders()).catch(showFailure)}
+            onPress={() => dispatch(allowReminders())}
           />
         )}
       </Notice>
@@ -38,9 +37,7 @@ export default function ReminderCaveat(): ReactNode {
       <Button
         kind="link"
         label="Alarms & reminders"
-        onPress={() =>
-          dispatch(openReminderSettings('alarms')).catch(showFailure)
-        }
+        onPress={() => dispatch(openReminderSettings('alarms'))}
       />
     </Notice>
   );

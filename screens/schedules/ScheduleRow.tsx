@@ -4,7 +4,6 @@ import Toggle from '../../components/forms/Toggle';
 import ListRow from '../../components/ListRow';
 import SwipeToDelete from '../../components/meals/SwipeToDelete';
 import Tag from '../../components/Tag';
-import { showFailure } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import { hasPassed } from '../../core/data/meals/schedules';
 import type { Schedule } from '../../core/models/meals';
@@ -43,7 +42,7 @@ export default function ScheduleRow({ schedule }: Props): ReactNode {
         <Toggle
           name={name}
           value={enabled}
-          onChange={on => !swiping && turn(on).catch(showFailure)}
+          onChange={on => !swiping && turn(on)}
         />
       }
     >

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import Field from '../../components/forms/Field';
 import Segments from '../../components/Segments';
-import { showFailure } from '../../components/toast';
 import type { Settings } from '../../core/models/settings';
 import { editSettings } from '../../store/settings/commands';
 import { useAppDispatch } from '../../store/hooks';
@@ -30,9 +29,7 @@ export default function SettingSegments<Name extends Setting>({
         options={options}
         value={value}
         onChange={picked =>
-          dispatch(editSettings(() => ({ [setting]: picked }))).catch(
-            showFailure,
-          )
+          dispatch(editSettings(() => ({ [setting]: picked })))
         }
       />
     </Field>

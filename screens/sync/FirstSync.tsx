@@ -4,7 +4,6 @@ import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Spinner from '../../components/Spinner';
-import { showFailure } from '../../components/toast';
 import { useAppDispatch, useAppSelector, useRefresh } from '../../store/hooks';
 import { signOut } from '../../store/account/commands';
 import counted from '../../core/data/counted';
@@ -37,7 +36,7 @@ export default function FirstSync(): ReactNode {
             <Button
               kind="link"
               label="Sign out"
-              onPress={() => dispatch(signOut()).catch(showFailure)}
+              onPress={() => dispatch(signOut())}
             />
           </>
         ) : (

@@ -107,7 +107,7 @@ export default function DayMealsCard({ day, title, action }: Props): ReactNode {
               <Button
                 kind="dangerLink"
                 label="Delete meal"
-                onPress={() => remove(editing).catch(showFailure)}
+                onPress={() => remove(editing)}
               />
             )
           }

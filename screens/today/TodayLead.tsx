@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import LeadCard from '../../components/LeadCard';
-import { showFailure, showToast } from '../../components/toast';
+import { showToast } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import { MINUTE_MS } from '../../core/data/time/calendar';
 import {
@@ -60,7 +60,7 @@ export default function TodayLead({ day, otherDays }: Props): ReactNode {
         <Button
           kind="secondary"
           label={ACTION_LABELS.start}
-          onPress={() => dispatch(startDay()).then(hapticSaved, showFailure)}
+          onPress={() => dispatch(startDay()).then(hapticSaved)}
         />
       </LeadCard>
     );
@@ -95,7 +95,7 @@ export default function TodayLead({ day, otherDays }: Props): ReactNode {
         kind="secondary"
         glyph="check"
         label="Mark eaten"
-        onPress={() => markEaten().catch(showFailure)}
+        onPress={markEaten}
       />
     </LeadCard>
   );

@@ -7,7 +7,7 @@ import GlyphButton from '../../components/GlyphButton';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
-import { showFailure, showToast } from '../../components/toast';
+import { showToast } from '../../components/toast';
 import DRINKS from '../../components/water/drinks';
 import useFormats from '../../context/useFormats';
 import {
@@ -75,7 +75,7 @@ export default function DrinkSizes({
                   glyph="trash-can-outline"
                   color={colors.text.muted}
                   disabled={sizes.length === 1}
-                  onPress={() => remove(size).catch(showFailure)}
+                  onPress={() => remove(size)}
                 />
               }
             />
@@ -94,11 +94,7 @@ export default function DrinkSizes({
         onPress={() => setForm({})}
       />
       {!hasOnlyDefaults(source) && (
-        <Button
-          kind="link"
-          label="Restore the defaults"
-          onPress={() => restore().catch(showFailure)}
-        />
+        <Button kind="link" label="Restore the defaults" onPress={restore} />
       )}
       {form && (
         <SizeFormSheet

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { showFailure } from '../../components/toast';
 import ServingButton from '../../components/water/ServingButton';
 import useFormats from '../../context/useFormats';
 import { servingKey } from '../../core/data/water/drinkLog';
@@ -32,7 +31,7 @@ export default function RecentServings({ earlierDay }: Props): ReactNode {
           key={servingKey(serving)}
           serving={serving}
           formats={formats}
-          onPress={() => log(serving, earlierDay).catch(showFailure)}
+          onPress={() => log(serving, earlierDay)}
         />
       ))}
     </View>

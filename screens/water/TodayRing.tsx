@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Glyph from '../../components/icons/Glyph';
 import Tappable from '../../components/Tappable';
-import { showFailure } from '../../components/toast';
 import Ring from '../../components/water/Ring';
 import ServingButton from '../../components/water/ServingButton';
 import TotalOfGoal from '../../components/water/TotalOfGoal';
@@ -65,7 +64,7 @@ export default function TodayRing(): ReactNode {
         <ServingButton
           serving={serving}
           formats={formats}
-          onPress={() => log(serving).catch(showFailure)}
+          onPress={() => log(serving)}
         />
       )}
     </View>

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import Card from '../../components/Card';
 import Toggle from '../../components/forms/Toggle';
 import ListRow from '../../components/ListRow';
-import { showFailure } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import { editSettings } from '../../store/settings/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -28,9 +27,7 @@ export default function WaterSettings(): ReactNode {
             name="Water tracking"
             value={waterEnabled}
             onChange={on =>
-              dispatch(editSettings(() => ({ waterEnabled: on }))).catch(
-                showFailure,
-              )
+              dispatch(editSettings(() => ({ waterEnabled: on })))
             }
           />
         }

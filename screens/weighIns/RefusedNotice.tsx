@@ -40,7 +40,7 @@ export default function RefusedNotice({ date, why }: Props): ReactNode {
         <Button
           kind="link"
           label="Retry"
-          onPress={() => dispatch(retryFailed(addresses)).catch(showFailure)}
+          onPress={() => dispatch(retryFailed(addresses))}
         />
       </Notice>
     </View>

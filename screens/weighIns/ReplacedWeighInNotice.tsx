@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import { showFailure } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import type { WeighIn } from '../../core/models/weighIn';
 import { dismissLostWeighIns } from '../../store/records/commands';
@@ -30,17 +29,9 @@ export default function ReplacedWeighInNotice(): ReactNode {
       <Button
         kind="link"
         label={no}
-        onPress={() =>
-          dispatch(dismissLostWeighIns(mine.map(({ id }) => id))).catch(
-            showFailure,
-          )
-        }
+        onPress={() => dispatch(dismissLostWeighIns(mine.map(({ id }) => id)))}
       />
-      <Button
-        kind="link"
-        label={yes}
-        onPress={() => dispatch(putBack(mine)).catch(showFailure)}
-      />
+      <Button kind="link" label={yes} onPress={() => dispatch(putBack(mine))} />
     </>
   );
   return (

@@ -1,5 +1,6 @@
+import { runScript } from '../tools';
 import { writeChime } from './chime';
 import { writeIcons } from './icons';
 
 writeChime();
-void writeIcons();
+runScript(writeIcons);

@@ -34,29 +34,28 @@ export function grouped<Job, Result>(
   }
 
   async function serve(group: Waiter<Job, Result>[]) {
-    try {
-      const results = await run(group.map(({ job }) => job));
-      group.forEach(({ resolve, reject }, index) => {
-        const result = results[index];
-        if (result instanceof Error) reject(result);
-        else resolve(result as Result);
-      });
-    } catch (error) {
-      group.forEach(({ reject }) => reject(error));
-    }
+    const results = await run(group.map(({ job }) => job));
+    group.forEach(({ resolve, reject }, index) => {
+      const result = results[index];
+      if (result instanceof Error) reject(result);
+      else resolve(result as Result);
+    });
   }
 
   function schedule() {
     if (scheduled || running >= lanes || waiting.length === 0) return;
     scheduled = true;
     // By then every socket that was ready in this turn of the event loop has been read.
-    setImmediate(async () => {
+    setImmediate(() => {
       scheduled = false;
       running += 1;
-      const served = serve(nextGroup());
-      schedule();
-      await served;
-      running -= 1;
+      const group = nextGroup();
+      serve(group)
+        .catch(error => group.forEach(({ reject }) => reject(error)))
+        .finally(() => {
+          running -= 1;
+          schedule();
+        });
       schedule();
     });
   }

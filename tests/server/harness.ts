@@ -65,12 +65,13 @@ export async function mailbox() {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    async onData(stream, { envelope }, done) {
-      const body = await text(stream);
-      const to = envelope.rcptTo.map(({ address }) => address).join();
-      unread.push({ to, body, code: /code is (\d+)/.exec(body)?.[1] });
-      smtp.emit('letter');
-      done();
+    onData(stream, { envelope }, done) {
+      text(stream).then(body => {
+        const to = envelope.rcptTo.map(({ address }) => address).join();
+        unread.push({ to, body, code: /code is (\d+)/.exec(body)?.[1] });
+        smtp.emit('letter');
+        done();
+      }, done);
     },
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');

@@ -89,7 +89,7 @@ test('a token goes only to the server that gave it, though another is chosen dur
   phone = openPhone();
   await settle();
   const release = holdNextReply();
-  void phone.run(signIn({ email: EMAIL, password: PASSWORD }));
+  const signingIn = phone.run(signIn({ email: EMAIL, password: PASSWORD }));
   await phone.run(chooseServer('https://other.test'));
 
   const toldTheToken = new Set();
@@ -98,6 +98,7 @@ test('a token goes only to the server that gave it, though another is chosen dur
     return pass();
   };
   await release();
+  await signingIn;
   expect([...toldTheToken]).toEqual([SERVER]);
 });
 

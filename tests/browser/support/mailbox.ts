@@ -9,12 +9,11 @@ export default async function openMailbox() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    async onData(stream, { envelope }, done) {
-      letters.push({
-        to: envelope.rcptTo[0].address,
-        source: await text(stream),
-      });
-      done();
+    onData(stream, { envelope }, done) {
+      text(stream).then(source => {
+        letters.push({ to: envelope.rcptTo[0].address, source });
+        done();
+      }, done);
     },
   });
   const socket = smtp.listen(0, '127.0.0.1');
