@@ -44,7 +44,12 @@ module.exports = {
       // Animations and navigators set timers. On real time they would fire between a test's steps.
       fakeTimers: {
         enableGlobally: true,
-        doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+        doNotFake: [
+          'nextTick',
+          'queueMicrotask',
+          'setImmediate',
+          'clearImmediate',
+        ],
       },
       resolver: 'react-native-worklets/jest/resolver.js',
       // Metro takes this source too. In the compiled copy the gesture's callbacks are not worklets.

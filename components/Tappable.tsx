@@ -7,7 +7,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TOUCH_TARGET } from '../styles/theme';
-import { showingFailure, type Handler } from './handler';
+import type { Handler } from './handler';
+import { showFailure } from './toast';
 
 type Props = Omit<PressableProps, 'style' | 'onPress'> & {
   style?: StyleProp<ViewStyle>;
@@ -35,7 +36,9 @@ export default function Tappable({
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={onPress && showingFailure(onPress)}
+      onPress={() => {
+        Promise.resolve(onPress?.()).catch(showFailure);
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -3,6 +3,7 @@ import { FormProvider, type FieldValues } from 'react-hook-form';
 import Button from '../Button';
 import Notice from '../Notice';
 import Sheet from '../Sheet';
+import { showFailure } from '../toast';
 import { mayDiscard } from './discarding';
 import type { SavingForm } from './useSavingForm';
 
@@ -26,7 +27,9 @@ export default function FormSheet<Typed extends FieldValues, Valid>({
   const close = (): void => {
     // A save that is on its way cannot be discarded, and its answer must be seen.
     if (form.busy) return;
-    void mayDiscard(isDirty).then(mayClose => mayClose && onClose());
+    mayDiscard(isDirty)
+      .then(mayClose => mayClose && onClose())
+      .catch(showFailure);
   };
   return (
     <Sheet {...sheet} onClose={close}>

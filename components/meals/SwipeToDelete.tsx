@@ -5,6 +5,7 @@ import Swipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors } from '../../styles/theme';
 import Glyph from '../icons/Glyph';
+import { showFailure } from '../toast';
 
 type Props = {
   /** The row slides back when this settles. */
@@ -45,7 +46,11 @@ export default function SwipeToDelete({
       overshootRight={false}
       renderRightActions={renderAction}
       onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableOpen={() => onSwiped().finally(() => row.current?.close())}
+      onSwipeableOpen={() => {
+        onSwiped()
+          .catch(showFailure)
+          .finally(() => row.current?.close());
+      }}
       onSwipeableWillOpen={endSwipe}
       onSwipeableWillClose={endSwipe}
     >
