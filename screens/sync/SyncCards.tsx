@@ -5,7 +5,6 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
-import { showFailure } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import { localDate } from '../../core/data/time/calendar';
 import { addressOf } from '../../core/data/sync/shards';
@@ -48,9 +47,8 @@ export default function SyncCards(): ReactNode {
   const setAside = useAppSelector(({ sync }) => sync.progress?.setAside);
   const { refreshing, onRefresh } = useRefresh();
 
-  const retry = (entries: Entry[]): void => {
-    dispatch(retryFailed(entries.map(addressOf))).catch(showFailure);
-  };
+  const retry = (entries: Entry[]): Promise<unknown> =>
+    dispatch(retryFailed(entries.map(addressOf)));
   const discard = async (entry: Entry): Promise<void> => {
     const question = {
       title: 'Discard this change?',
@@ -58,8 +56,7 @@ export default function SyncCards(): ReactNode {
       yes: 'Discard',
       destructive: true,
     };
-    if (await ask(question))
-      await dispatch(discardFailed([addressOf(entry)])).catch(showFailure);
+    if (await ask(question)) await dispatch(discardFailed([addressOf(entry)]));
   };
 
   return (

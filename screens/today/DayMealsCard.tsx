@@ -4,7 +4,7 @@ import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import MealListRow from '../../components/meals/MealListRow';
 import Tag from '../../components/Tag';
-import { showFailure, showToast } from '../../components/toast';
+import { showToast } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import { localDate } from '../../core/data/time/calendar';
 import { formatDuration, statusOf, type Day } from '../../core/data/meals/days';
@@ -79,7 +79,6 @@ export default function DayMealsCard({ day, title, action }: Props): ReactNode {
           onMark={status =>
             dispatch(markMeal({ date, mealId: meal.id }, status)).then(
               hapticSaved,
-              showFailure,
             )
           }
         />

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { ask } from '../../components/ask';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import { showFailure } from '../../components/toast';
 import { discardFailed, retryFailed } from '../../store/records/commands';
 import { useAppDispatch } from '../../store/hooks';
 import { colors, space } from '../../styles/theme';
@@ -30,13 +29,7 @@ export default function RefusedNotice({ date, why }: Props): ReactNode {
   return (
     <View style={styles.box}>
       <Notice tone="error" message={why}>
-        <Button
-          kind="dangerLink"
-          label="Discard"
-          onPress={() => {
-            discard().catch(showFailure);
-          }}
-        />
+        <Button kind="dangerLink" label="Discard" onPress={discard} />
         <Button
           kind="link"
           label="Retry"
