@@ -3,6 +3,7 @@ import { feedbackSchema } from './feedback';
 import { idSchema } from './fields';
 import {
   checkRecord,
+  isVersion,
   recordTypeSchema,
   type AnyRecord,
   type RecordType,
@@ -13,6 +14,8 @@ type Unsent = {
   base?: AnyRecord;
   /** Why the server refused it. It is not sent again until the person retries or edits it. */
   failure?: string;
+  /** The `updatedAt` of the last version that the server has, or may have. */
+  tried?: string;
 };
 
 /** A record as a device keeps it. Its unsent flag is part of it, so one write saves both. */
@@ -20,10 +23,15 @@ export type RecordEntry = {
   type: RecordType;
   record: AnyRecord;
   unsent?: Unsent;
-  /** Set where the announced fields were entered on this device. */
+  /** Set where announced fields were entered on this device: those in `ownFields`, or all. */
   own?: true;
+  ownFields?: string[];
   /** This device's version that lost to another device's, until the person has seen the notice. */
   lost?: AnyRecord;
+  /** Another device's version that an edit made here beat unseen. Undo brings it back. */
+  covered?: AnyRecord;
+  /** The record has a value that this release cannot read. `readableRecord` gives what it can. */
+  newer?: true;
 };
 
 const feedbackEntrySchema = z.object({
@@ -40,17 +48,27 @@ const flagsSchema = z.object({
   type: recordTypeSchema,
   record: z.unknown(),
   unsent: z
-    .object({ base: z.unknown().optional(), failure: z.string().optional() })
+    .object({
+      base: z.unknown().optional(),
+      failure: z.string().optional(),
+      tried: z.string().optional(),
+    })
     .optional(),
   own: z.literal(true).optional(),
+  ownFields: z.array(z.string()).optional(),
   lost: z.unknown().optional(),
+  covered: z.unknown().optional(),
+  newer: z.literal(true).optional(),
 });
 
 export function isEntry(stored: unknown): stored is Entry {
   const { data } = flagsSchema.safeParse(stored);
   if (!data) return feedbackEntrySchema.safeParse(stored).success;
-  return [data.record ?? {}, data.unsent?.base, data.lost].every(
-    record => !record || 'record' in checkRecord(data.type, record),
+  const { type, record, unsent, lost, covered, newer } = data;
+  const others = [unsent?.base, lost, covered].filter(Boolean);
+  return (
+    (newer ? isVersion(record) : 'record' in checkRecord(type, record)) &&
+    others.every(isVersion)
   );
 }
 

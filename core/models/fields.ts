@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import LIMITS from './limits';
 
 /** A calendar date, YYYY-MM-DD. It is local to whoever logged it and never cut from a UTC stamp. */
 export const dateSchema = z.iso.date('Use a real date, as YYYY-MM-DD.');
@@ -44,11 +45,25 @@ export function rangeSchema(
   return z.number(message).min(min, message).max(max, message);
 }
 
-export const versionFields = { id: idSchema, updatedAt: stampSchema };
+const fieldNameSchema = z.string().regex(/^(\*|[a-zA-Z]{1,40})$/);
+
+export const versionFields = {
+  id: idSchema,
+  updatedAt: stampSchema,
+  /** When each field was set, where not all were at `updatedAt`. docs/api.md has the format. */
+  fieldStamps: z
+    .record(fieldNameSchema, stampSchema)
+    .refine(
+      stamps => Object.keys(stamps).length <= LIMITS.fieldStamps,
+      `Name at most ${LIMITS.fieldStamps} fields.`,
+    )
+    .optional(),
+};
 
 /** What is left of a deleted record, size or meal. */
 export const tombstoneSchema = z.object({
-  ...versionFields,
+  id: idSchema,
+  updatedAt: stampSchema,
   deletedAt: stampSchema,
 });
 

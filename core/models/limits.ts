@@ -20,6 +20,9 @@ const LIMITS = {
   partsPerRecord: 500,
   /** One for each day on which the goal changed. */
   earlierWaterGoals: 4000,
+  fieldStamps: 64,
+  /** A device whose value has dropped off a weigh-in's list is told of a loss, to be safe. */
+  replacedValues: 20,
   recordsPerBatch: 1000,
   recordsPerPage: 5000,
 } as const;

@@ -3,7 +3,7 @@ import { drinkIconSchema, drinkLogSchema } from './drinks';
 import { dateSchema, tombstoneSchema } from './fields';
 import LIMITS from './limits';
 import { dayPlanSchema, mealTemplateSchema, scheduleSchema } from './meals';
-import { settingsSchema } from './settings';
+import { DEFAULT_PREFERENCES, settingsSchema } from './settings';
 import { weighInSchema } from './weighIn';
 
 /** All that the sync engine, the device's storage and the server know of a type of record. */
@@ -15,11 +15,20 @@ export type RecordRules = {
   /** One stored value for all, or one for each start of a date: 7 letters are a month, 9 ten days. */
   shard: { name: string } | { dateLetters: number };
   /** A list whose items have ids and stamps, and merge one by one. */
-  parts?: { field: string; max: number };
-  /** Fields that merge by themselves, each with the field that holds its stamp. */
+  parts?: {
+    field: string;
+    max: number;
+    /** The field that tells them apart, if not `id`. */
+    key?: string;
+    /** An empty list is left out. */
+    optional?: true;
+  };
+  /** Every field merges by itself. These keep their stamp in a field of their own, not in `fieldStamps`. */
   stampFields?: Record<string, string>;
   /** Fields whose loss to an edit made without seeing them is told to the device that lost. */
-  announced?: string[];
+  announced?: readonly string[];
+  /** What to show for a field whose value came from a later release. */
+  standIns?: object;
   /** It logs what happened, so the server refuses a date that has come nowhere on earth. */
   neverAhead?: true;
 };
@@ -31,10 +40,19 @@ const RECORD_TABLE = {
     schema: settingsSchema,
     tombstone: tombstoneSchema.extend({ id: settingsSchema.shape.id }),
     shard: { name: 'settings' },
+    parts: {
+      field: 'earlierWaterGoals',
+      key: 'until',
+      optional: true,
+      max: LIMITS.earlierWaterGoals,
+    },
+    standIns: DEFAULT_PREFERENCES,
   },
   weighIn: {
     schema: weighInSchema,
-    tombstone: datedTombstone,
+    tombstone: datedTombstone.extend({
+      replaced: weighInSchema.shape.replaced,
+    }),
     idIsDate: true,
     shard: { dateLetters: 7 },
     announced: ['weightKg', 'note'],
@@ -50,6 +68,7 @@ const RECORD_TABLE = {
     schema: drinkLogSchema,
     tombstone: datedTombstone,
     shard: { dateLetters: 9 },
+    standIns: { iconId: 'water' },
     neverAhead: true,
   },
   schedule: {
@@ -71,6 +90,6 @@ const RECORD_TABLE = {
     parts: { field: 'meals', max: LIMITS.partsPerRecord },
     stampFields: { startedAt: 'startUpdatedAt' },
   },
-} satisfies Record<string, RecordRules>;
+} as const satisfies Record<string, RecordRules>;
 
 export default RECORD_TABLE;

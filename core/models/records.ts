@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { describeFault, type Tombstone } from './fields';
+import { describeFault, stampSchema, type Tombstone } from './fields';
 import RECORD_TABLE, { type RecordRules } from './recordTable';
 
 type Table = typeof RECORD_TABLE;
@@ -12,6 +12,13 @@ export type DatedType = {
     ? never
     : Type;
 }[RecordType];
+
+/** The field that lists a type's parts. */
+export type PartsField<Type extends RecordType> = Table[Type] extends {
+  parts: { field: infer Field extends string };
+}
+  ? Field
+  : never;
 
 export type LiveRecord<Type extends RecordType = RecordType> = z.infer<
   Table[Type]['schema']
@@ -38,6 +45,17 @@ export const recordTypeSchema = z.enum(RECORD_TYPES);
 
 export function rulesOf(type: RecordType): RecordRules {
   return RECORD_TABLE[type];
+}
+
+const versionSchema = z.object({
+  id: z.string(),
+  updatedAt: stampSchema,
+  date: z.string().nullish(),
+});
+
+/** Whether this has the form that a record of any release has. */
+export function isVersion(input: unknown): input is Version {
+  return versionSchema.safeParse(input).success;
 }
 
 /** Checks a record or tombstone, and drops fields that its type does not have. */

@@ -13,6 +13,15 @@ export const REMINDER_SOUNDS = ['default', 'chime', 'silent'] as const;
 const waterGoalSchema = rangeSchema(LIMITS.waterGoalMl, 'ml');
 const goalWeightSchema = rangeSchema(LIMITS.weightKg, 'kg').nullable();
 
+/** `goalMl` held for the days before `until`, and `nextGoalMl` from then on. */
+const goalChangeSchema = z.object({
+  until: dateSchema,
+  goalMl: waterGoalSchema,
+  nextGoalMl: waterGoalSchema.optional(),
+  updatedAt: versionFields.updatedAt.optional(),
+  fieldStamps: versionFields.fieldStamps,
+});
+
 /** The settings that the User carries too. A stored record has all five. */
 const PREFERENCES = {
   weightUnit: z.enum(['kg', 'lb']).default('kg'),
@@ -28,9 +37,9 @@ const OPTIONS = {
   goalWeightKg: goalWeightSchema.default(null),
   /** The weight when the goal was set. It tells a goal to lose from a goal to gain. */
   goalStartKg: goalWeightSchema.default(null),
-  /** Oldest first. Each held for the days before `until`, back to the entry before it. */
+  /** The days on which the goal changed, oldest first. */
   earlierWaterGoals: z
-    .array(z.object({ until: dateSchema, goalMl: waterGoalSchema }))
+    .array(goalChangeSchema)
     .max(LIMITS.earlierWaterGoals)
     .default([]),
 };

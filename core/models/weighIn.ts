@@ -12,11 +12,10 @@ export const weighInSchema = z.object({
   weightKg: rangeSchema(LIMITS.weightKg, 'kg'),
   note: noteSchema.default(''),
   createdAt: stampSchema,
-  /**
-   * The `updatedAt` of the synced version that this one knowingly replaced. A device whose value
-   * is newer than that lost to an edit made without seeing it, and says so.
-   */
+  /** The `updatedAt` of the synced version that its writer had before them. */
   basedOn: stampSchema.optional(),
+  /** The values that someone replaced while seeing them, each as "STAMP FIELD". Any other lost unseen. */
+  replaced: z.array(z.string().max(80)).max(LIMITS.replacedValues).optional(),
 });
 
 export type WeighIn = z.infer<typeof weighInSchema>;

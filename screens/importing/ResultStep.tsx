@@ -3,6 +3,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import type { Handler } from '../../components/handler';
 import Notice from '../../components/Notice';
+import { isLive } from '../../core/models/fields';
 import type { Receipt } from '../../store/importing/commands';
 import { colors } from '../../styles/theme';
 import counted from '../../core/data/counted';
@@ -15,16 +16,16 @@ type Props = {
   onLeave: () => void;
 };
 
-function summaryOf({ swapped, failure }: Receipt, undoing: boolean): string {
+function summaryOf({ edits, failure }: Receipt, undoing: boolean): string {
   if (failure)
     return undoing
       ? 'Some imported weigh-ins may still be in your log.'
       : 'Some weigh-ins may already be in your log. Import the file again to add the rest.';
-  const replaced = swapped.filter(({ from, to }) => from && to).length;
+  const replaced = edits.filter(({ before }) => isLive(before?.record)).length;
   const [whole, part] = undoing
     ? ['removed', 'put back']
     : ['added', 'replaced'];
-  const first = `${counted(swapped.length - replaced, 'weigh-in')} ${whole}`;
+  const first = `${counted(edits.length - replaced, 'weigh-in')} ${whole}`;
   return replaced > 0 ? `${first}, ${replaced} ${part}.` : `${first}.`;
 }
 
@@ -35,11 +36,11 @@ export default function ResultStep({
   onRestart,
   onLeave,
 }: Props): ReactNode {
-  const { swapped, changedMeanwhile, failure } = receipt;
+  const { edits, changedMeanwhile, failure } = receipt;
   const [done, stopped] = undoing
     ? ['Import undone', 'Undo stopped']
     : ['Import finished', 'Import stopped'];
-  const canUndo = undoing ? failure !== undefined : swapped.length > 0;
+  const canUndo = undoing ? failure !== undefined : edits.length > 0;
   return (
     <>
       <Notice tone="error" message={failure} />

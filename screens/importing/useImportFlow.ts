@@ -10,13 +10,13 @@ import {
   openTable,
   pickFile,
   previewImport,
-  swapsBack,
   swapsFor,
   swapWeighIns,
+  undoImport,
   type Preview,
   type Receipt,
-  type Swap,
 } from '../../store/importing/commands';
+import type { Command } from '../../store/types';
 
 /** The open file, and the answers given so far, one for each question. */
 type Source = { name: string; table: Table; answers: Answers[] };
@@ -27,7 +27,7 @@ export type Step =
   | { kind: 'question'; source: Source; questions: Questions; refusal?: string }
   | { kind: 'preview'; source: Source; preview: Preview }
   | { kind: 'saving'; undoing: boolean; done: number; total: number }
-  | { kind: 'saved'; undoing: boolean; swaps: Swap[]; receipt: Receipt };
+  | { kind: 'saved'; undoing: boolean; receipt: Receipt };
 
 type Flow = {
   step: Step;
@@ -54,12 +54,22 @@ export default function useImportFlow(): Flow {
     );
   }
 
-  async function swap(swaps: Swap[], undoing: boolean): Promise<void> {
+  async function saveAll<Item>(
+    command: (
+      items: Item[],
+      onProgress: (done: number) => void,
+    ) => Command<Promise<Receipt>>,
+    items: Item[],
+    undoing: boolean,
+  ): Promise<void> {
     const show = (done: number): void =>
-      setStep({ kind: 'saving', undoing, done, total: swaps.length });
+      setStep({ kind: 'saving', undoing, done, total: items.length });
     show(0);
-    const receipt = await dispatch(swapWeighIns(swaps, show));
-    setStep({ kind: 'saved', undoing, swaps, receipt });
+    setStep({
+      kind: 'saved',
+      undoing,
+      receipt: await dispatch(command(items, show)),
+    });
   }
 
   const refuse = (error: unknown): void =>
@@ -96,11 +106,11 @@ export default function useImportFlow(): Flow {
     },
     async save(replace) {
       if (step.kind === 'preview')
-        await swap(swapsFor(step.preview, replace), false);
+        await saveAll(swapWeighIns, swapsFor(step.preview, replace), false);
     },
     async undo() {
       if (step.kind === 'saved')
-        await swap(step.undoing ? step.swaps : swapsBack(step.receipt), true);
+        await saveAll(undoImport, step.receipt.edits, true);
     },
   };
 }

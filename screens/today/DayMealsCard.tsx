@@ -4,8 +4,8 @@ import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import MealListRow from '../../components/meals/MealListRow';
 import Tag from '../../components/Tag';
-import { showToast } from '../../components/toast';
 import useFormats from '../../context/useFormats';
+import useUndoToast from '../../context/useUndoToast';
 import { localDate } from '../../core/data/time/calendar';
 import { formatDuration, statusOf, type Day } from '../../core/data/meals/days';
 import type { DayMeal } from '../../core/models/meals';
@@ -15,7 +15,6 @@ import {
   deleteExtraMeal,
   markMeal,
   moveMeal,
-  restoreExtraMeal,
 } from '../../store/meals/commands';
 import { selectNow, selectToday } from '../../store/device/selectors';
 import { colors } from '../../styles/theme';
@@ -26,6 +25,7 @@ type Props = { day: Day; title: string; action?: ReactNode };
 
 export default function DayMealsCard({ day, title, action }: Props): ReactNode {
   const dispatch = useAppDispatch();
+  const offerUndo = useUndoToast();
   const formats = useFormats();
   const now = useAppSelector(selectNow);
   const today = useAppSelector(selectToday);
@@ -39,9 +39,9 @@ export default function DayMealsCard({ day, title, action }: Props): ReactNode {
       : formats.timeAt(time);
   const remove = async (meal: DayMeal): Promise<void> => {
     close();
-    await dispatch(deleteExtraMeal({ date, mealId: meal.id }));
-    showToast(`${meal.label} deleted`, () =>
-      dispatch(restoreExtraMeal(date, meal)),
+    offerUndo(
+      `${meal.label} deleted`,
+      await dispatch(deleteExtraMeal({ date, mealId: meal.id })),
     );
   };
 

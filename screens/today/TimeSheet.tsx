@@ -10,7 +10,7 @@ type Props = {
   title: string;
   hint: string;
   instant: string;
-  onSave: (time: string) => Promise<void>;
+  onSave: (time: string) => Promise<unknown>;
   onClose: () => void;
   footer?: ReactNode;
 };

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import LeadCard from '../../components/LeadCard';
-import { showToast } from '../../components/toast';
 import useFormats from '../../context/useFormats';
+import useUndoToast from '../../context/useUndoToast';
 import { MINUTE_MS } from '../../core/data/time/calendar';
 import {
   nextMealOf,
@@ -30,6 +30,7 @@ function distanceTo(time: string, nowMs: number): string {
 /** The one thing to do next. */
 export default function TodayLead({ day, otherDays }: Props): ReactNode {
   const dispatch = useAppDispatch();
+  const offerUndo = useUndoToast();
   const navigation = useAppNavigation();
   const formats = useFormats();
   const now = useAppSelector(selectNow);
@@ -79,11 +80,9 @@ export default function TodayLead({ day, otherDays }: Props): ReactNode {
   const address = { date: next.date, mealId: id };
   // The card moves on to the meal after, so a toast says which one was marked.
   const markEaten = async (): Promise<void> => {
-    await dispatch(markMeal(address, 'eaten'));
+    const receipts = await dispatch(markMeal(address, 'eaten'));
     hapticSaved();
-    showToast(`${label} marked eaten`, () =>
-      dispatch(markMeal(address, 'upcoming')),
-    );
+    offerUndo(`${label} marked eaten`, receipts);
   };
   return (
     <LeadCard

@@ -2,14 +2,15 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import Card from '../../components/Card';
-import { showFailure, showToast } from '../../components/toast';
+import { showFailure } from '../../components/toast';
 import DrinkRow from '../../components/water/DrinkRow';
 import { servingWords } from '../../components/water/waterWords';
 import useFormats from '../../context/useFormats';
+import useUndoToast from '../../context/useUndoToast';
 import type { DrinkLog } from '../../core/models/drinks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDrinksOn } from '../../store/water/selectors';
-import { deleteDrink, restoreDrink } from '../../store/water/commands';
+import { deleteDrink } from '../../store/water/commands';
 import { space, text } from '../../styles/theme';
 import counted from '../../core/data/counted';
 import EditDrinkSheet from './EditDrinkSheet';
@@ -24,6 +25,7 @@ const styles = StyleSheet.create({
 
 export default function DayLog({ date, isToday }: Props): ReactNode {
   const dispatch = useAppDispatch();
+  const offerUndo = useUndoToast();
   const formats = useFormats();
   const logs = useAppSelector(state => selectDrinksOn(state, date));
   // The rows start at the screen's foot, so the ring and the grid are drawn first.
@@ -32,10 +34,8 @@ export default function DayLog({ date, isToday }: Props): ReactNode {
   const remove = useLatestCallback((log: DrinkLog) => {
     setEditing(undefined);
     dispatch(deleteDrink(log))
-      .then(() =>
-        showToast(`Deleted ${servingWords(log, formats)}`, () =>
-          dispatch(restoreDrink(log)),
-        ),
+      .then(receipts =>
+        offerUndo(`Deleted ${servingWords(log, formats)}`, receipts),
       )
       .catch(showFailure);
   });

@@ -7,9 +7,9 @@ import GlyphButton from '../../components/GlyphButton';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
-import { showToast } from '../../components/toast';
 import DRINKS from '../../components/water/drinks';
 import useFormats from '../../context/useFormats';
+import useUndoToast from '../../context/useUndoToast';
 import {
   hasOnlyDefaults,
   LAST_SIZE,
@@ -20,11 +20,7 @@ import type { DrinkSize } from '../../core/models/drinks';
 import LIMITS from '../../core/models/limits';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSizeSources } from '../../store/water/selectors';
-import {
-  deleteSize,
-  restoreDefaultSizes,
-  saveSize,
-} from '../../store/water/commands';
+import { deleteSize, restoreDefaultSizes } from '../../store/water/commands';
 import { colors, text } from '../../styles/theme';
 import type { ScreenProps } from '../routes';
 import SizeFormSheet from './SizeFormSheet';
@@ -35,6 +31,7 @@ export default function DrinkSizes({
   const { drink } = route.params;
   const { name, glyph, color } = DRINKS[drink];
   const dispatch = useAppDispatch();
+  const offerUndo = useUndoToast();
   const formats = useFormats();
   const source = useAppSelector(selectSizeSources)(drink);
   const sizes = sizesOf(source);
@@ -42,8 +39,10 @@ export default function DrinkSizes({
   const [form, setForm] = useState<{ size?: DrinkSize }>();
 
   const remove = async (size: DrinkSize): Promise<void> => {
-    await dispatch(deleteSize(drink, size.id));
-    showToast(`Deleted ${size.label}`, () => dispatch(saveSize(drink, size)));
+    offerUndo(
+      `Deleted ${size.label}`,
+      await dispatch(deleteSize(drink, size.id)),
+    );
   };
   const restore = async (): Promise<void> => {
     const agreed = await ask({

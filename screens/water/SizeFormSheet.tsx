@@ -34,8 +34,7 @@ export default function SizeFormSheet({
       volumeMl: volume.schema,
     }),
     initial: { label: size?.label ?? '', volumeMl: volume.initial },
-    save: fields =>
-      dispatch(saveSize(drink, { ...fields, id: size?.id })).then(onClose),
+    save: fields => dispatch(saveSize(drink, fields, size)).then(onClose),
   });
   return (
     <FormSheet

@@ -1,10 +1,10 @@
-import { showToast } from '../../components/toast';
 import { dayWords, servingWords } from '../../components/water/waterWords';
 import useFormats from '../../context/useFormats';
+import useUndoToast from '../../context/useUndoToast';
 import type { Serving } from '../../core/data/water/drinkLog';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
-import { deleteDrink, logDrink } from '../../store/water/commands';
+import { logDrink } from '../../store/water/commands';
 import { hapticSaved } from '../../utils/haptics';
 
 type Logger = (serving: Serving, earlierDay?: string) => Promise<void>;
@@ -12,14 +12,13 @@ type Logger = (serving: Serving, earlierDay?: string) => Promise<void>;
 /** Logs a drink and, once it is saved, confirms with a haptic and an Undo. It rejects if it was not. */
 export default function useDrinkLogger(): Logger {
   const dispatch = useAppDispatch();
+  const offerUndo = useUndoToast();
   const formats = useFormats();
   const today = useAppSelector(selectToday);
   return async (serving, earlierDay) => {
     const logged = await dispatch(logDrink(serving, earlierDay));
     const day = earlierDay ? ` · ${dayWords(earlierDay, today, formats)}` : '';
     hapticSaved();
-    showToast(`Logged ${servingWords(serving, formats)}${day}`, () =>
-      dispatch(deleteDrink(logged)),
-    );
+    offerUndo(`Logged ${servingWords(serving, formats)}${day}`, logged);
   };
 }

@@ -6,8 +6,9 @@ import PickerField from '../../components/forms/PickerField';
 import TextField from '../../components/forms/TextField';
 import useSavingForm from '../../components/forms/useSavingForm';
 import GlyphButton from '../../components/GlyphButton';
-import { showToast } from '../../components/toast';
 import useFormats from '../../context/useFormats';
+import useUndoToast from '../../context/useUndoToast';
+import type { EditReceipt } from '../../core/data/sync/edits';
 import {
   slipAgainst,
   weighInFormSchema,
@@ -20,12 +21,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { selectRecord } from '../../store/records/selectors';
 import { selectReadings } from '../../store/weighIns/selectors';
-import {
-  deleteWeighIn,
-  saveWeighIn,
-  undoSteps,
-  type Step,
-} from '../../store/weighIns/commands';
+import { deleteWeighIn, saveWeighIn } from '../../store/weighIns/commands';
 import { colors } from '../../styles/theme';
 import { hapticSaved } from '../../utils/haptics';
 import useWeightNotation from './useWeightNotation';
@@ -40,6 +36,7 @@ type Props = {
 
 export default function WeighInSheet({ date, onClose }: Props): ReactNode {
   const dispatch = useAppDispatch();
+  const offerUndo = useUndoToast();
   const formats = useFormats();
   const notation = useWeightNotation();
   const today = useAppSelector(selectToday);
@@ -74,9 +71,9 @@ export default function WeighInSheet({ date, onClose }: Props): ReactNode {
     });
   };
 
-  const finish = (message: string, steps: Step[]): void => {
+  const finish = (message: string, receipts: EditReceipt[]): void => {
     onClose();
-    showToast(message, () => dispatch(undoSteps(steps)));
+    offerUndo(message, receipts);
   };
 
   const form = useSavingForm({
@@ -88,17 +85,17 @@ export default function WeighInSheet({ date, onClose }: Props): ReactNode {
     },
     async save(reading) {
       if (!(await isMeant(reading)) || !(await mayTakeDate(reading))) return;
-      const steps = await dispatch(saveWeighIn(reading, editing));
+      const receipts = await dispatch(saveWeighIn(reading, editing));
       hapticSaved();
-      finish('Weigh-in saved', steps);
+      finish('Weigh-in saved', receipts);
     },
   });
   const { control, submit } = form;
   const day = useController({ control, name: 'date' });
 
   const remove = (id: string): Promise<void> =>
-    dispatch(deleteWeighIn(id)).then(
-      steps => finish('Weigh-in deleted', steps),
+    dispatch(deleteWeighIn(id, editing)).then(
+      receipts => finish('Weigh-in deleted', receipts),
       error => form.setError('root', { message: messageOf(error) }),
     );
 

@@ -3,10 +3,9 @@ import { z } from 'zod';
 import Button from '../../components/Button';
 import FormSheet from '../../components/forms/FormSheet';
 import useSavingForm from '../../components/forms/useSavingForm';
-import { showToast } from '../../components/toast';
+import useUndoToast from '../../context/useUndoToast';
 import { weightSchema, weightText } from '../../core/data/weighIns/weighInForm';
 import { messageOf } from '../../core/models/errors';
-import { editSettings } from '../../store/settings/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/selectors';
 import { setGoalWeight } from '../../store/weighIns/commands';
@@ -20,10 +19,9 @@ export default function WeightGoalSheet({
   onClose,
 }: Props): ReactNode {
   const dispatch = useAppDispatch();
+  const offerUndo = useUndoToast();
   const notation = useWeightNotation();
-  const [{ goalWeightKg, goalStartKg }] = useState(
-    useAppSelector(selectSettings),
-  );
+  const [{ goalWeightKg }] = useState(useAppSelector(selectSettings));
   const form = useSavingForm({
     schema: z.object({
       goal: weightSchema(notation, goalWeightKg ?? undefined),
@@ -33,11 +31,9 @@ export default function WeightGoalSheet({
   });
 
   const remove = async (): Promise<void> => {
-    await dispatch(setGoalWeight(null));
+    const receipts = await dispatch(setGoalWeight(null));
     onClose();
-    showToast('Goal removed', () =>
-      dispatch(editSettings(() => ({ goalWeightKg, goalStartKg }))),
-    );
+    offerUndo('Goal removed', receipts);
   };
 
   return (

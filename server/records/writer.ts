@@ -1,6 +1,6 @@
-import { settleWrite } from '../../core/data/sync/writes';
+import { settleWrite, type Write } from '../../core/data/sync/writes';
 import LIMITS from '../../core/models/limits';
-import type { AnyRecord, Envelope } from '../../core/models/records';
+import type { AnyRecord } from '../../core/models/records';
 import { Refusal } from '../../core/models/refusals';
 import { refusalForMissing } from '../accounts/users';
 import type { Database } from '../db/database';
@@ -14,7 +14,7 @@ import {
   type Usage,
 } from './queries';
 
-export type WriteJob = { userId: string; writes: Envelope[] };
+export type WriteJob = { userId: string; writes: Write[] };
 /** The record that stands after a write, with its JSON. */
 export type WrittenRecord = { record: AnyRecord; json: string };
 export type WriteResult = WrittenRecord | Refusal;
@@ -30,7 +30,7 @@ type TransactionRecords = {
 const nameOf = (userId: string, type: string, id: string) =>
   `${userId} ${type} ${id}`;
 
-async function readLarge(trx: Db, userId: string, { type, record }: Envelope) {
+async function readLarge(trx: Db, userId: string, { type, record }: Write) {
   const { body } = await trx
     .selectFrom('records')
     .select('body')
@@ -54,13 +54,13 @@ async function settleJob(
   trx: Db,
   { stored, added, replaced }: TransactionRecords,
   owner: Usage,
-  writes: Envelope[],
+  writes: Write[],
   now: number,
 ): Promise<WriteResult[]> {
   const user = owner;
   let largeBytes = 0;
 
-  function settle(name: string, write: Envelope, body?: string): WriteResult {
+  function settle(name: string, write: Write, body?: string): WriteResult {
     const before = body ? (JSON.parse(body) as AnyRecord) : undefined;
     const settled = settleWrite(before, write, now);
     if ('fault' in settled)

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { checkWrite } from '../../core/data/sync/writes';
+import { checkWrite, type Write } from '../../core/data/sync/writes';
 import { describeFault } from '../../core/models/fields';
 import type { Envelope } from '../../core/models/records';
 import { Refusal } from '../../core/models/refusals';
@@ -32,7 +32,7 @@ export function checkPut(
   path: { type?: string; id?: string },
   body: unknown,
   now: number,
-): Envelope {
+): Write {
   const checked = checkWrite(path.type, asObject(body), now);
   if ('fault' in checked)
     throw new Refusal('invalidInput', { values: checked });
@@ -44,7 +44,7 @@ export function checkPut(
 export function checkBatch(
   items: Partial<Envelope>[],
   now: number,
-): (Envelope | Refusal)[] {
+): (Write | Refusal)[] {
   let faultyParts = 0;
   return items.map(({ type, record }) => {
     const input = asObject(record);

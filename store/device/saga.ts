@@ -1,7 +1,7 @@
 import { call, put, race, select, take } from 'typed-redux-saga';
 import type { Clock } from '../../clients/clock/clock';
 import { localDate, MINUTE_MS } from '../../core/data/time/calendar';
-import { sameContent } from '../../core/data/sync/merge';
+import { sameContent } from '../../core/data/sync/stampedItem';
 import { ticked, type DeviceState } from './slice';
 import { foregrounded } from '../events';
 import { selectLocale } from './selectors';

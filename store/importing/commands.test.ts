@@ -11,9 +11,9 @@ import {
   openTable,
   pickFile,
   previewImport,
-  swapsBack,
   swapsFor,
   swapWeighIns,
+  undoImport,
 } from './commands';
 
 const HEADER = 'Date,Weight (kg),Note';
@@ -45,6 +45,7 @@ const log = (date, weightKg, note = '') =>
       },
     ]),
   );
+const undo = ({ edits }) => device.run(undoImport(edits, () => undefined));
 const swap = (swaps, onProgress = () => undefined) =>
   device.run(swapWeighIns(swaps, onProgress));
 
@@ -95,7 +96,7 @@ describe('with a conflict', () => {
       '2026-01-01 81 mine',
       '2026-01-02 82 new',
     ]);
-    await swap(swapsBack(receipt));
+    await undo(receipt);
     expect(await onServer()).toEqual(['2026-01-01 90 mine']);
     await swap(swapsFor(await preview(FILE), true));
     expect(await onServer()).toHaveLength(2);
@@ -104,14 +105,14 @@ describe('with a conflict', () => {
   test('an entry made after the preview is not overwritten', async () => {
     const swaps = swapsFor(await preview(FILE), false);
     await log('2026-01-02', 70);
-    expect(await swap(swaps)).toEqual({ swapped: [], changedMeanwhile: 1 });
+    expect(await swap(swaps)).toEqual({ edits: [], changedMeanwhile: 1 });
     expect(await onServer()).toContain('2026-01-02 70');
   });
 
   test('Undo leaves an entry that was edited after the import', async () => {
     const receipt = await swap(swapsFor(await preview(FILE), true));
     await log('2026-01-02', 70);
-    await swap(swapsBack(receipt));
+    await undo(receipt);
     expect(await onServer()).toEqual(['2026-01-01 90 mine', '2026-01-02 70']);
   });
 });
@@ -124,7 +125,7 @@ test('an import that storage stops says so, and what it saved can be undone', as
   expect(receipt.failure).toMatch(/storage/);
   device.switches.storageFull = false;
   expect((await preview(daily(700))).identical).toHaveLength(300);
-  expect(await swap(swapsBack(receipt))).toMatchObject({ changedMeanwhile: 0 });
+  expect(await undo(receipt)).toMatchObject({ changedMeanwhile: 0 });
   expect((await preview(daily(700))).fresh).toHaveLength(700);
 });
 

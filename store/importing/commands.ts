@@ -1,5 +1,5 @@
 import type { PickedFile } from '../../clients/files/files';
-import type { Edit } from '../../core/data/sync/edits';
+import type { Edit, EditReceipt } from '../../core/data/sync/edits';
 import {
   compareEntries,
   type Comparison,
@@ -18,7 +18,7 @@ import { writeCsv } from '../../core/data/importing/writeCsv';
 import { byText, inSlices } from '../../core/data/lists';
 import { messageOf } from '../../core/models/errors';
 import type { WeighIn } from '../../core/models/weighIn';
-import { editRecords } from '../records/commands';
+import { editRecords, undoEdits } from '../records/commands';
 import { scanShards } from '../records/loading';
 import { liveIn } from '../records/liveIn';
 import { selectAccountKey } from '../account/selectors';
@@ -27,12 +27,12 @@ import type { Command } from '../types';
 
 export type Preview = FileContent & Comparison;
 
-/** What a date holds and what it is to hold. Undefined is no weigh-in. */
-export type Swap = { date: string; from?: FileEntry; to?: FileEntry };
+/** What a date holds and what it is to hold. */
+export type Swap = { date: string; from?: FileEntry; to: FileEntry };
 
 export type Receipt = {
-  /** Swapping these back undoes the work. */
-  swapped: Swap[];
+  /** The dates that were written. */
+  edits: EditReceipt[];
   /** Dates left alone, because they no longer held what was expected. */
   changedMeanwhile: number;
   /** Why the work stopped early. */
@@ -120,10 +120,6 @@ export function swapsFor(
   ];
 }
 
-export function swapsBack({ swapped }: Receipt): Swap[] {
-  return swapped.map(({ date, from, to }) => ({ date, from: to, to: from }));
-}
-
 function holds(
   logged: FileEntry | undefined,
   entry: FileEntry | undefined,
@@ -131,53 +127,76 @@ function holds(
   return logged?.weightKg === entry?.weightKg && logged?.note === entry?.note;
 }
 
-/**
- * Imports, or undoes an import, a few months at a time. A date that was edited or synced after the
- * swap was planned keeps its newer value.
- */
-export function swapWeighIns(
-  swaps: Swap[],
+/** Saves a few months at a time, and stops at the first failure, which it returns. */
+function saveInSlices<Item>(
+  items: Item[],
+  save: (slice: Item[]) => Command,
   onProgress: (done: number) => void,
-): Command<Promise<Receipt>> {
+): Command<Promise<string | undefined>> {
   return async (dispatch, getState, { clock }) => {
     const account = selectAccountKey(getState());
-    const receipt: Receipt = { swapped: [], changedMeanwhile: 0 };
-    const editFor = (swap: Swap): Edit => ({
-      type: 'weighIn',
-      id: swap.date,
-      change(logged, stamp) {
-        const { date, from, to } = swap;
-        if (holds(logged, to)) return undefined;
-        if (!holds(logged, from)) {
-          receipt.changedMeanwhile += 1;
-          return undefined;
-        }
-        // Listed before it is saved, since a save that fails may still have written some months.
-        receipt.swapped.push(swap);
-        return to
-          ? {
-              date,
-              weightKg: to.weightKg,
-              note: to.note,
-              createdAt: logged?.createdAt ?? stamp,
-            }
-          : null;
-      },
-    });
     let done = 0;
     try {
-      for (const slice of inSlices(swaps, ENTRIES_PER_SAVE)) {
+      for (const slice of inSlices(items, ENTRIES_PER_SAVE)) {
         if (selectAccountKey(getState()) !== account)
           throw new Error('You are signed out.');
-        await dispatch(editRecords(slice.map(editFor)));
+        await dispatch(save(slice));
         done += slice.length;
         onProgress(done);
         await clock.yieldToScreen();
       }
-      return receipt;
+      return undefined;
     } catch (error) {
-      return { ...receipt, failure: messageOf(error) };
+      return messageOf(error);
     }
+  };
+}
+
+/** A date that was edited or synced after the swap was planned keeps its newer value. */
+export function swapWeighIns(
+  swaps: Swap[],
+  onProgress: (done: number) => void,
+): Command<Promise<Receipt>> {
+  return async dispatch => {
+    const edits: EditReceipt[] = [];
+    let changedMeanwhile = 0;
+    const editFor = ({ date, from, to }: Swap): Edit => ({
+      type: 'weighIn',
+      id: date,
+      change(logged, stamp) {
+        if (holds(logged, to)) return undefined;
+        if (holds(logged, from))
+          return {
+            weightKg: to.weightKg,
+            note: to.note,
+            createdAt: logged?.createdAt ?? stamp,
+          };
+        changedMeanwhile += 1;
+        return undefined;
+      },
+    });
+    // Each is listed before it is saved, since a save that fails may still have written some months.
+    const save = (slice: Swap[]): Command =>
+      editRecords(slice.map(editFor), edit => edits.push(edit));
+    const failure = await dispatch(saveInSlices(swaps, save, onProgress));
+    return { edits, changedMeanwhile, failure };
+  };
+}
+
+export function undoImport(
+  edits: EditReceipt[],
+  onProgress: (done: number) => void,
+): Command<Promise<Receipt>> {
+  return async dispatch => {
+    const kept = new Set<EditReceipt>();
+    const save = (slice: EditReceipt[]): Command =>
+      undoEdits(slice, edit => kept.add(edit));
+    const failure = await dispatch(saveInSlices(edits, save, onProgress));
+    return {
+      edits: edits.filter(edit => !kept.has(edit)),
+      changedMeanwhile: kept.size,
+      failure,
+    };
   };
 }
 

@@ -4,7 +4,7 @@ import {
   localDate,
   MINUTE_MS,
 } from '../../core/data/time/calendar';
-import { dayEdit, type DayChange } from '../../core/data/meals/dayEdits';
+import { dayEdit, mealPatch } from '../../core/data/meals/dayEdits';
 import {
   isMealMarked,
   mealInstant,
@@ -12,11 +12,11 @@ import {
 } from '../../core/data/meals/days';
 import type { ExtraMeal } from '../../core/data/meals/mealForms';
 import { SNOOZE_MINUTES } from '../../core/data/reminders/notifications';
+import type { Patch } from '../../core/data/sync/patch';
 import { toStamp } from '../../core/data/sync/stamps';
 import type { DayMeal } from '../../core/models/meals';
-import { editRecords } from '../records/commands';
+import { editUndoably, type UndoableCommand } from '../records/commands';
 import { selectRoutine } from './selectors';
-import type { Command } from '../types';
 
 type MealAddress = { date: string; mealId: string };
 type Mark = Exclude<DayMeal['status'], 'missed'>;
@@ -25,34 +25,35 @@ const OLDEST_EXTRA_MS = HOUR_MS;
 
 function changeDay(
   date: string,
-  decide: (day: Day) => DayChange | undefined,
-): Command {
+  decide: (day: Day) => Patch<'dayPlan'> | undefined,
+): UndoableCommand {
   return (dispatch, getState, { clock }) => {
     const routine = { ...selectRoutine(getState()), zone: clock.zone() };
-    return dispatch(editRecords([dayEdit(date, routine, decide)]));
+    return dispatch(editUndoably([dayEdit(date, routine, decide)]));
   };
 }
 
 function changeMeal(
   { date, mealId }: MealAddress,
   change: (meal: DayMeal) => Partial<DayMeal> | undefined,
-): Command {
+): UndoableCommand {
   return changeDay(date, ({ meals }) => {
     const meal = meals.find(({ id }) => id === mealId);
     if (!meal) throw new Error('That meal is no longer planned.');
     const fields = change(meal);
-    return fields && { meal: { ...meal, snoozedUntil: undefined, ...fields } };
+    const unsnoozed = meal.snoozedUntil && { snoozedUntil: undefined };
+    return fields && { meals: [mealPatch(meal, { ...unsnoozed, ...fields })] };
   });
 }
 
 /** Marking a meal upcoming takes its mark away. */
-export function markMeal(address: MealAddress, status: Mark): Command {
+export function markMeal(address: MealAddress, status: Mark): UndoableCommand {
   return changeMeal(address, meal =>
     meal.status === status ? undefined : { status },
   );
 }
 
-export function moveMeal(address: MealAddress, time: string): Command {
+export function moveMeal(address: MealAddress, time: string): UndoableCommand {
   return (dispatch, _, { clock }) =>
     dispatch(
       changeMeal(address, meal => {
@@ -66,7 +67,7 @@ export function moveMeal(address: MealAddress, time: string): Command {
     );
 }
 
-export function snoozeMeal(address: MealAddress): Command {
+export function snoozeMeal(address: MealAddress): UndoableCommand {
   return (dispatch, _, { clock }) =>
     dispatch(
       changeMeal(address, meal => {
@@ -78,40 +79,45 @@ export function snoozeMeal(address: MealAddress): Command {
     );
 }
 
-export function addExtraMeal({ label, time, reminders }: ExtraMeal): Command {
+export function addExtraMeal({
+  label,
+  time,
+  reminders,
+}: ExtraMeal): UndoableCommand {
   return async (dispatch, _, { clock, newId }) => {
     const [nearMs, zone] = [clock.now(), clock.zone()];
     const date = localDate(nearMs, zone);
     const atMs = mealInstant(time, { date, nearMs, zone });
     if (atMs <= nearMs - OLDEST_EXTRA_MS)
       throw new Error('time: Choose a time less than an hour ago, or later.');
-    await dispatch(
+    return dispatch(
       changeDay(date, () => ({
-        meal: {
-          id: newId(),
-          label,
-          time: toStamp(atMs),
-          source: 'extra',
-          templateId: null,
-          status: 'upcoming',
-          reminders,
-          edited: false,
-        },
+        meals: [
+          {
+            id: newId(),
+            label,
+            time: toStamp(atMs),
+            source: 'extra',
+            templateId: null,
+            status: 'upcoming',
+            reminders,
+            edited: false,
+          },
+        ],
       })),
     );
   };
 }
 
-export function deleteExtraMeal({ date, mealId }: MealAddress): Command {
-  return changeDay(date, () => ({ deletedId: mealId }));
-}
-
-export function restoreExtraMeal(date: string, meal: DayMeal): Command {
-  return changeDay(date, () => ({ meal }));
+export function deleteExtraMeal({
+  date,
+  mealId,
+}: MealAddress): UndoableCommand {
+  return changeDay(date, () => ({ meals: [{ id: mealId, deleted: true }] }));
 }
 
 /** Starts an hour-based day at this minute. A day that has started keeps its start. */
-export function startDay(date?: string): Command {
+export function startDay(date?: string): UndoableCommand {
   return (dispatch, _, { clock }) => {
     const now = clock.now();
     return dispatch(
@@ -126,7 +132,7 @@ export function startDay(date?: string): Command {
   };
 }
 
-export function correctStart(date: string, time: string): Command {
+export function correctStart(date: string, time: string): UndoableCommand {
   return (dispatch, _, { clock }) =>
     dispatch(
       changeDay(date, ({ startedAt }) => {

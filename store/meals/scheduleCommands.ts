@@ -3,11 +3,11 @@ import { localDate } from '../../core/data/time/calendar';
 import type { Draft, Edit } from '../../core/data/sync/edits';
 import type { ScheduleDraft } from '../../core/data/meals/mealForms';
 import {
-  changedFields,
   scheduleEdits,
   templateDeletions,
   type Opened,
 } from '../../core/data/meals/scheduleEdits';
+import { changedFields } from '../../core/data/sync/patch';
 import { overlapFault, passesFreeLimit } from '../../core/data/meals/schedules';
 import type { Schedule } from '../../core/models/meals';
 import { editRecords } from '../records/commands';
@@ -77,7 +77,7 @@ export function switchSchedule(
         {
           type: 'schedule',
           id,
-          change: current => current && { ...current, enabled },
+          change: current => current && { enabled },
         },
       ],
     };

@@ -1,6 +1,11 @@
-import { applyEdit, type Edit } from '../../core/data/sync/edits';
+import {
+  applyEdit,
+  type Edit,
+  type EditReceipt,
+} from '../../core/data/sync/edits';
 import { discard, retry } from '../../core/data/sync/reconcile';
-import type { Address } from '../../core/data/sync/shards';
+import { addressOf, type Address } from '../../core/data/sync/shards';
+import { ChangedSince, undoEdit } from '../../core/data/sync/undo';
 import type { FeedbackEntry, RecordEntry } from '../../core/models/entries';
 import type { Feedback } from '../../core/models/feedback';
 import { syncRequested } from '../events';
@@ -11,13 +16,58 @@ import type { Command } from '../types';
  * Saves edits on the device and queues them for the server. It rejects if they were not saved.
  * Edits within one shard are saved together or not at all.
  */
-export function editRecords(edits: Edit[]): Command {
+export function editRecords(
+  edits: Edit[],
+  onEdit?: (receipt: EditReceipt) => void,
+): Command {
   return async (dispatch, getState, { clock }) => {
     const now = clock.now() + (getState().sync.progress?.clockOffsetMs ?? 0);
     await dispatch(openStorage()).update(
       edits.map(edit => ({
         address: edit,
-        apply: (entry?: RecordEntry) => applyEdit(entry, edit, now),
+        apply: (entry?: RecordEntry) => {
+          const receipt = applyEdit(entry, edit, now);
+          if (receipt) onEdit?.(receipt);
+          return receipt?.after ?? entry;
+        },
+      })),
+    );
+    dispatch(syncRequested());
+  };
+}
+
+/** A command that resolves to what `undoEdits` takes: nothing, if it changed nothing. */
+export type UndoableCommand = Command<Promise<EditReceipt[]>>;
+
+export function editUndoably(edits: Edit[]): UndoableCommand {
+  return async dispatch => {
+    const receipts: EditReceipt[] = [];
+    await dispatch(editRecords(edits, receipt => receipts.push(receipt)));
+    return receipts;
+  };
+}
+
+/**
+ * Takes back this device's edits and nothing else, last first. Where one's record has changed
+ * since, it rejects and takes back none, or with `onKept` passes that one over.
+ */
+export function undoEdits(
+  receipts: EditReceipt[],
+  onKept?: (receipt: EditReceipt) => void,
+): Command {
+  return async dispatch => {
+    await dispatch(openStorage()).update(
+      [...receipts].reverse().map(receipt => ({
+        address: addressOf(receipt.after),
+        apply: (entry?: RecordEntry) => {
+          try {
+            return undoEdit(entry, receipt);
+          } catch (error) {
+            if (!(onKept && error instanceof ChangedSince)) throw error;
+            onKept(receipt);
+            return entry;
+          }
+        },
       })),
     );
     dispatch(syncRequested());

@@ -1,27 +1,31 @@
+import { unlessEmpty, type Patch } from '../../core/data/sync/patch';
 import {
   DEFAULT_OPTIONS,
   SETTINGS_ID,
   type Settings,
 } from '../../core/models/settings';
-import { editRecords } from '../records/commands';
-import type { Command } from '../types';
+import { editUndoably, type UndoableCommand } from '../records/commands';
 import { selectDefaultPreferences } from './selectors';
 
-/** `change` gets the settings as they stand, defaults included, and returns the fields to set. */
+/** `change` gets the settings as they stand, defaults included, and returns those to set. */
 export function editSettings(
-  change: (current: Settings) => Partial<Settings>,
-): Command {
+  change: (current: Settings) => Patch<'settings'>,
+): UndoableCommand {
   return (dispatch, getState) => {
     const defaults = selectDefaultPreferences(getState());
     return dispatch(
-      editRecords([
+      editUndoably([
         {
           type: 'settings',
           id: SETTINGS_ID,
           change: stored => {
-            const current = stored ?? defaults;
-            const changes = change({ ...DEFAULT_OPTIONS, ...current });
-            return { ...current, ...changes, timezone: defaults.timezone };
+            const changes = unlessEmpty(
+              change({ ...defaults, ...DEFAULT_OPTIONS, ...stored }),
+            );
+            const generated = stored
+              ? { timezone: defaults.timezone }
+              : defaults;
+            return changes && { ...changes, generated };
           },
         },
       ]),

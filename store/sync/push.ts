@@ -1,5 +1,9 @@
 import { inSlices } from '../../core/data/lists';
-import { acknowledge, refuse, restamp } from '../../core/data/sync/reconcile';
+import {
+  acknowledge,
+  refuse,
+  readyToSend,
+} from '../../core/data/sync/reconcile';
 import { addressOf } from '../../core/data/sync/shards';
 import type { BatchResult } from '../../core/models/calls';
 import type {
@@ -112,7 +116,7 @@ export async function pushRecords(
       slice.map(known => ({
         address: addressOf(known),
         apply: (stored?: RecordEntry) => {
-          const entry = stored && restamp(stored, serverNowMs);
+          const entry = stored && readyToSend(stored, serverNowMs);
           if (entry?.unsent) batch.push(entry);
           return entry;
         },

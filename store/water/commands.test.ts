@@ -74,7 +74,8 @@ describe('days', () => {
   test('a drink goes by the clock when the screen has not yet seen midnight', async () => {
     const { device, clock } = await open();
     clock.set(clock.now() + DAY_MS);
-    expect(await device.run(logDrink(water(250)))).toMatchObject({
+    const [{ after }] = await device.run(logDrink(water(250)));
+    expect(after.record).toMatchObject({
       date: '2026-03-03',
     });
   });
@@ -206,9 +207,9 @@ describe('history', () => {
     expect(device.select(selectStreaks)).toEqual({ current: 3, best: 5 });
     await device.run(logDrink(water(2000), '2026-02-20'));
     expect(device.select(selectStreaks)).toEqual({ current: 3, best: 5 });
-    const joining = await device.run(logDrink(water(2000), '2026-02-28'));
+    const [joining] = await device.run(logDrink(water(2000), '2026-02-28'));
     expect(device.select(selectStreaks).best).toBe(6);
-    await device.run(deleteDrink(joining));
+    await device.run(deleteDrink(joining.after.record));
     await device.run(setWaterGoal(3000));
     expect(device.select(selectStreaks)).toEqual({ current: 2, best: 5 });
   });

@@ -3,17 +3,23 @@ import {
   stampWithin,
   type Serving,
 } from '../../core/data/water/drinkLog';
-import type { Draft } from '../../core/data/sync/edits';
 import {
-  withDefaultSizes,
-  withoutSize,
-  withSize,
+  changedFields,
+  unlessEmpty,
+  type Patch,
+} from '../../core/data/sync/patch';
+import {
+  addSizePatch,
+  defaultSizesPatch,
+  deleteSizePatch,
+  editSizePatch,
+  type SizePatch,
   type SizeFields,
   type SizeSource,
 } from '../../core/data/water/sizes';
-import { withWaterGoal } from '../../core/data/water/waterGoal';
+import { waterGoalPatch } from '../../core/data/water/waterGoal';
 import type { DrinkKey, DrinkLog } from '../../core/models/drinks';
-import { editRecords } from '../records/commands';
+import { editUndoably, type UndoableCommand } from '../records/commands';
 import { editSettings } from '../settings/commands';
 import { readTime } from '../device/saga';
 import { selectToday } from '../device/selectors';
@@ -25,67 +31,61 @@ type DrinkAddress = Pick<DrinkLog, 'id' | 'date'>;
 
 function changeDrink(
   { id, date }: DrinkAddress,
-  change: (current?: DrinkLog) => Draft<'drinkLog'> | null | undefined,
-): Command {
-  return editRecords([{ type: 'drinkLog', id, date, change }]);
+  change: (current?: DrinkLog) => Patch<'drinkLog'> | null | undefined,
+): UndoableCommand {
+  return editUndoably([{ type: 'drinkLog', id, date, change }]);
 }
 
 /** Logs a drink now, or on an earlier day. */
 export function logDrink(
-  serving: Serving,
+  { iconId, volumeMl }: Serving,
   earlierDay?: string,
-): Command<Promise<DrinkAddress>> {
+): UndoableCommand {
   return async (dispatch, _, { clock, newId }) => {
     const placed = placeDrink(readTime(clock), earlierDay);
     const address = { id: newId(), date: placed.date };
-    await dispatch(changeDrink(address, () => ({ ...serving, ...placed })));
-    return address;
-  };
-}
-
-/** Sets only the given fields, so that another device's edit of the others holds. */
-export function editDrink(
-  log: DrinkLog,
-  { time, ...fields }: Partial<Serving> & { time?: string },
-): Command {
-  return async (dispatch, _, { clock }) => {
-    const at = time && stampWithin(log.date, time, readTime(clock));
-    await dispatch(
-      changeDrink(log, (current = log) => ({
-        ...current,
-        ...fields,
-        ...(at && { at }),
-      })),
+    return dispatch(
+      changeDrink(address, () => ({ iconId, volumeMl, ...placed })),
     );
   };
 }
 
-export function deleteDrink(address: DrinkAddress): Command {
-  return changeDrink(address, () => null);
+/** `changes` has only what the person changed, so that another device's edit of the rest holds. */
+export function editDrink(
+  log: DrinkAddress,
+  { time, ...changes }: Partial<Serving> & { time?: string },
+): UndoableCommand {
+  return async (dispatch, _, { clock }) => {
+    const at = time && stampWithin(log.date, time, readTime(clock));
+    const patch = unlessEmpty({ ...changes, ...(at && { at }) });
+    return dispatch(
+      changeDrink(log, current => {
+        if (patch && !current)
+          throw new Error('That drink was deleted on another device.');
+        return patch;
+      }),
+    );
+  };
 }
 
-export function restoreDrink(log: DrinkLog): Command {
-  return changeDrink(log, current => (current ? undefined : log));
+export function deleteDrink(address: DrinkAddress): UndoableCommand {
+  return changeDrink(address, () => null);
 }
 
 function changeSizes(
   drink: DrinkKey,
-  change: (
-    source: SizeSource,
-    stamp: string,
-  ) => SizeSource['stored'] | undefined,
-): Command {
+  change: (source: SizeSource) => SizePatch[],
+): UndoableCommand {
   return (dispatch, getState) => {
     const unit = selectSettings(getState()).volumeUnit;
     return dispatch(
-      editRecords([
+      editUndoably([
         {
           type: 'drinkIcon',
           id: drink,
-          change: (icon, stamp) => {
-            const stored = icon?.sizes ?? [];
-            const sizes = change({ drink, stored, unit }, stamp);
-            return sizes && { sizes };
+          change: icon => {
+            const sizes = change({ drink, stored: icon?.sizes ?? [], unit });
+            return sizes.length > 0 ? { sizes, generated: {} } : undefined;
           },
         },
       ]),
@@ -93,32 +93,35 @@ function changeSizes(
   };
 }
 
-/** Adds a size, or changes the one with that id. */
+/** Adds a size, or saves what was changed in the one that the form opened with. */
 export function saveSize(
   drink: DrinkKey,
-  size: Omit<SizeFields, 'id'> & { id?: string },
-): Command {
+  typed: Omit<SizeFields, 'id'>,
+  opened?: SizeFields,
+): UndoableCommand {
   return (dispatch, _, { newId }) =>
     dispatch(
-      changeSizes(drink, (source, stamp) =>
-        withSize(source, { ...size, id: size.id ?? newId() }, stamp),
+      changeSizes(drink, source =>
+        opened
+          ? editSizePatch(source, opened.id, changedFields(opened, typed))
+          : addSizePatch(source, { ...typed, id: newId() }),
       ),
     );
 }
 
-export function deleteSize(drink: DrinkKey, id: string): Command {
-  return changeSizes(drink, (source, stamp) => withoutSize(source, id, stamp));
+export function deleteSize(drink: DrinkKey, id: string): UndoableCommand {
+  return changeSizes(drink, source => deleteSizePatch(source, id));
 }
 
-export function restoreDefaultSizes(drink: DrinkKey): Command {
-  return changeSizes(drink, withDefaultSizes);
+export function restoreDefaultSizes(drink: DrinkKey): UndoableCommand {
+  return changeSizes(drink, defaultSizesPatch);
 }
 
-export function setWaterGoal(goalMl: number): Command {
+export function setWaterGoal(goalMl: number): UndoableCommand {
   return (dispatch, _, { clock }) =>
     dispatch(
       editSettings(current =>
-        withWaterGoal(current, goalMl, readTime(clock).today),
+        waterGoalPatch(current, goalMl, readTime(clock).today),
       ),
     );
 }

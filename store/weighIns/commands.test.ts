@@ -6,10 +6,11 @@ import {
   LOCALE,
 } from '../../tests/support/localDevice';
 import { dailyLog, weighIn } from '../../tests/support/weighInLog';
+import { undoEdits } from '../records/commands';
 import { loadWeighIns } from '../records/loading';
 import { selectSettings } from '../settings/selectors';
 import { selectLogLines, selectReadings } from './selectors';
-import { saveWeighIn, setGoalWeight, undoSteps } from './commands';
+import { saveWeighIn, setGoalWeight } from './commands';
 
 const TODAY = '2026-03-02';
 const reading = (date, weightKg, note = '') => ({ date, weightKg, note });
@@ -65,7 +66,7 @@ test('Undo leaves a date that has changed since', async () => {
   const device = await deviceWith([]);
   const steps = await device.run(saveWeighIn(reading(TODAY, 80)));
   await device.run(saveWeighIn(reading(TODAY, 81)));
-  await expect(device.run(undoSteps(steps))).rejects.toThrow(/changed since/);
+  await expect(device.run(undoEdits(steps))).rejects.toThrow(/changed since/);
   expect(weights(device)).toEqual([81]);
 });
 

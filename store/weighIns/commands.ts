@@ -1,89 +1,58 @@
-import type { Draft } from '../../core/data/sync/edits';
 import { inSlices } from '../../core/data/lists';
+import { changedFields, unlessEmpty } from '../../core/data/sync/patch';
 import type { NotedReading } from '../../core/data/weighIns/weighInForm';
 import type { WeighIn } from '../../core/models/weighIn';
-import { editRecords } from '../records/commands';
+import {
+  editRecords,
+  editUndoably,
+  type UndoableCommand,
+} from '../records/commands';
+import { selectRecord } from '../records/selectors';
 import { editSettings } from '../settings/commands';
-import { selectReadings } from './selectors';
 import type { Command } from '../types';
-
-type Held = Draft<'weighIn'> | null;
-
-/** What one date held before and after a write. */
-export type Step = { date: string; before: Held; after: Held };
+import { selectReadings } from './selectors';
 
 const ENTRIES_PER_SAVE = 300;
 
-function write(
-  date: string,
-  change: (current: WeighIn | undefined, stamp: string) => Held,
-): Command<Promise<Step>> {
-  return async dispatch => {
-    const step: Step = { date, before: null, after: null };
-    await dispatch(
-      editRecords([
+export function deleteWeighIn(date: string, seen?: WeighIn): UndoableCommand {
+  return editUndoably([
+    { type: 'weighIn', id: date, seen, change: () => null },
+  ]);
+}
+
+/** Saves a new entry over whatever its date holds, or what was changed in `editing`. */
+export function saveWeighIn(
+  { date, ...typed }: NotedReading,
+  editing?: WeighIn,
+): UndoableCommand {
+  return async (dispatch, getState) => {
+    const changes = changedFields(editing, typed);
+    const inPlace = editing?.date === date;
+    if (inPlace && !unlessEmpty(changes)) return [];
+    // A field left alone keeps what another device saved while the form was open.
+    const source =
+      editing &&
+      selectRecord(getState(), { type: 'weighIn', id: editing.date });
+    if (!source && changes.weightKg === undefined)
+      throw new Error('That weigh-in was deleted on another device.');
+    const { weightKg, note } = { ...(source ?? typed), ...changes };
+    const saved = await dispatch(
+      editUndoably([
         {
           type: 'weighIn',
           id: date,
-          change: (current, stamp) => {
-            step.before = current ?? null;
-            step.after = change(current, stamp);
-            return step.after;
-          },
+          seen: inPlace ? editing : undefined,
+          change: (current, stamp) =>
+            inPlace && current
+              ? changes
+              : { weightKg, note, createdAt: editing?.createdAt ?? stamp },
         },
       ]),
     );
-    return step;
-  };
-}
-
-export function deleteWeighIn(date: string): Command<Promise<Step[]>> {
-  return async dispatch => [await dispatch(write(date, () => null))];
-}
-
-/** Saves a new entry, or a change to `editing`, over whatever its date holds. */
-export function saveWeighIn(
-  reading: NotedReading,
-  editing?: WeighIn,
-): Command<Promise<Step[]>> {
-  return async dispatch => {
-    const inPlace = editing?.date === reading.date;
-    const saved = await dispatch(
-      write(reading.date, (current, stamp) => {
-        // A field left alone keeps what another device saved while the form was open.
-        const field = <Name extends 'weightKg' | 'note'>(
-          name: Name,
-        ): NotedReading[Name] =>
-          (inPlace && current && reading[name] === editing[name]
-            ? current
-            : reading)[name];
-        return {
-          date: reading.date,
-          weightKg: field('weightKg'),
-          note: field('note'),
-          createdAt: editing?.createdAt ?? stamp,
-        };
-      }),
-    );
     // The two dates may be stored apart. In this order a failure between them loses nothing.
     return editing && !inPlace
-      ? [saved, ...(await dispatch(deleteWeighIn(editing.date)))]
-      : [saved];
-  };
-}
-
-/** Takes back a save or a deletion, unless its date has changed again since. */
-export function undoSteps(steps: Step[]): Command {
-  return async dispatch => {
-    for (const { date, before, after } of [...steps].reverse()) {
-      await dispatch(
-        write(date, now => {
-          if (now?.weightKg !== after?.weightKg || now?.note !== after?.note)
-            throw new Error('That weigh-in has changed since, so it was kept.');
-          return before;
-        }),
-      );
-    }
+      ? [...saved, ...(await dispatch(deleteWeighIn(editing.date, source)))]
+      : saved;
   };
 }
 
@@ -96,7 +65,14 @@ export function putBack(lost: WeighIn[]): Command {
           slice.map(mine => ({
             type: 'weighIn',
             id: mine.id,
-            change: () => mine,
+            change: current => {
+              const { weightKg, note, createdAt } = mine;
+              if (!current) return { weightKg, note, createdAt };
+              // Having written no note is no reason to erase the other device's.
+              return unlessEmpty(
+                changedFields(current, { weightKg, ...(note && { note }) }),
+              );
+            },
           })),
         ),
       );
@@ -106,7 +82,7 @@ export function putBack(lost: WeighIn[]): Command {
 }
 
 /** Null removes the goal. Progress toward a new goal counts from the latest weigh-in. */
-export function setGoalWeight(goalWeightKg: number | null): Command {
+export function setGoalWeight(goalWeightKg: number | null): UndoableCommand {
   return (dispatch, getState) => {
     const latestKg = selectReadings(getState()).at(-1)?.weightKg;
     return dispatch(

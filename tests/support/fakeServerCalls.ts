@@ -1,4 +1,4 @@
-import { sameContent } from '../../core/data/sync/merge';
+import { sameContent } from '../../core/data/sync/stampedItem';
 import { NEVER, nextStamp, toStamp } from '../../core/data/sync/stamps';
 import { settleWrite } from '../../core/data/sync/writes';
 import { RESET_CODE_DIGITS } from '../../core/models/account';

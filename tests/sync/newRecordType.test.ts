@@ -26,11 +26,7 @@ jest.mock('../../core/models/recordTable', () => {
 
 const editMenu = change =>
   editRecords([{ type: 'menu', id: 'sunday', change }]);
-const addDish = dish =>
-  editMenu((menu, updatedAt) => ({
-    ...menu,
-    meals: [...menu.meals, { id: dish, dish, updatedAt }],
-  }));
+const addDish = dish => editMenu(() => ({ meals: [{ id: dish, dish }] }));
 const menusOn = device => device.select(state => selectAll(state, 'menu'));
 
 test('a type with parts needs only its entry in the table to sync', async () => {

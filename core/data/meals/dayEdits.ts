@@ -1,54 +1,33 @@
-import type { Tombstone } from '../../models/fields';
-import type { DayMeal, DayPlan } from '../../models/meals';
-import { resolveDay, type Day, type Routine } from './days';
+import type { DayMeal } from '../../models/meals';
 import type { Edit } from '../sync/edits';
-import { NEVER } from '../sync/stamps';
+import type { PartPatch, Patch } from '../sync/patch';
+import { resolveDay, type Day, type Routine } from './days';
 
-/** One change to a day: a new start, a meal to store, or a meal to delete. */
-export type DayChange =
-  | { startedAt: string }
-  | { meal: Omit<DayMeal, 'updatedAt'> }
-  | { deletedId: string };
-
-function mealsAfter(
-  meals: DayPlan['meals'],
-  change: DayChange,
-  stamp: string,
-): DayPlan['meals'] {
-  if ('startedAt' in change) return meals;
-  const part: DayMeal | Tombstone =
-    'meal' in change
-      ? { ...change.meal, updatedAt: stamp }
-      : { id: change.deletedId, updatedAt: stamp, deletedAt: stamp };
-  return [...meals.filter(({ id }) => id !== part.id), part];
+/** Sets these fields of a meal. The rest of it is stored as it is shown, and beats no other device's edit. */
+export function mealPatch(
+  meal: DayMeal,
+  changes: Partial<DayMeal>,
+): PartPatch<DayMeal> {
+  return { ...changes, id: meal.id, generated: meal };
 }
 
-/** Only what `decide` changes is stored and stamped, so the rest cannot beat another device's edit. */
+/** `decide` gets the day as it stands, and returns its new start or the meals that change. */
 export function dayEdit(
   date: string,
   routine: Routine,
-  decide: (day: Day) => DayChange | undefined,
+  decide: (day: Day) => Patch<'dayPlan'> | undefined,
 ): Edit {
   return {
     type: 'dayPlan',
     id: date,
-    change: (plan, stamp) => {
+    change: plan => {
       const day = resolveDay(date, plan, routine);
-      const change = decide(day);
-      if (!change) return undefined;
-      const start =
-        'startedAt' in change
-          ? { startedAt: change.startedAt, startUpdatedAt: stamp }
-          : {
-              startedAt: plan?.startedAt ?? null,
-              startUpdatedAt: plan?.startUpdatedAt ?? NEVER,
-            };
-      return {
-        date,
+      const changes = decide(day);
+      const generated = {
         scheduleId: day.schedule?.id ?? null,
-        ...start,
-        meals: mealsAfter(plan?.meals ?? [], change, stamp),
+        startedAt: plan?.startedAt ?? null,
       };
+      return changes && { ...changes, generated };
     },
   };
 }

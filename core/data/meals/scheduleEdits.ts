@@ -1,32 +1,33 @@
 import type { MealTemplate, Schedule } from '../../models/meals';
 import type { Draft, Edit } from '../sync/edits';
 import type { ScheduleDraft } from './mealForms';
-import { sameContent } from '../sync/merge';
+import { changedFields, unlessEmpty } from '../sync/patch';
 
 /** A schedule as it stood when the editor opened. */
 export type Opened = { schedule: Schedule; templates: MealTemplate[] };
 
-/** The fields that were changed in the editor. The rest may have changed elsewhere meanwhile. */
-export function changedFields<Fields extends object>(
-  before: Fields | undefined,
-  after: Fields,
-): Partial<Fields> {
-  return Object.fromEntries(
-    Object.entries(after).filter(
-      ([key, value]) => !sameContent(before?.[key as keyof Fields], value),
-    ),
-  ) as Partial<Fields>;
-}
+/** Fields that make sense only together, so that a change to the first of a group sets them all. */
+const GROUPS = [
+  ['type', 'weekdays', 'date'],
+  ['time', 'offsetMin'],
+  ['offsetMin', 'time'],
+];
 
 function rewrite<Fields extends object>(
   before: Fields | undefined,
   after: Fields,
-): (current: Fields | undefined) => Fields | undefined {
-  const changes = changedFields(before, after);
+): (current: Fields | undefined) => Partial<Fields> | undefined {
+  const changed = Object.keys(changedFields(before, after));
+  const names = changed.flatMap(
+    name => GROUPS.find(([first]) => first === name) ?? name,
+  );
+  const changes = Object.entries(after).filter(([name]) =>
+    names.includes(name),
+  );
   return current =>
-    Object.keys(changes).length > 0
-      ? { ...(current ?? after), ...changes }
-      : undefined;
+    (current
+      ? unlessEmpty(Object.fromEntries(changes) as Partial<Fields>)
+      : undefined) ?? (before ? undefined : after);
 }
 
 export function templateDeletions(templates: MealTemplate[]): Edit[] {

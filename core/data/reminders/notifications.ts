@@ -8,7 +8,7 @@ import {
   type Day,
   type Routine,
 } from '../meals/days';
-import { sameContent } from '../sync/merge';
+import { sameContent } from '../sync/stampedItem';
 import { templatesOf } from '../meals/schedules';
 
 export const WINDOW_MS = 48 * HOUR_MS;

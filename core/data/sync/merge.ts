@@ -1,63 +1,46 @@
 import canonical from 'fast-json-stable-stringify';
-import { isLive } from '../../models/fields';
+import type { AnyRecord, RecordType } from '../../models/records';
+import { replacedIn } from './losses';
 import {
-  rulesOf,
-  type AnyRecord,
-  type RecordType,
-  type Version,
-} from '../../models/records';
-import { byText } from '../lists';
-import { NEVER, partsOf } from './stamps';
+  sameContent,
+  toItem,
+  toRecord,
+  type StampedField,
+  type StampedItem,
+} from './stampedItem';
+import { justAfter, laterStamp } from './stamps';
 
-export function sameContent(a: unknown, b: unknown): boolean {
-  return a === b || canonical(a) === canonical(b);
-}
-
-/** The later `updatedAt` wins. A tie goes to a deletion, then by content, alike everywhere. */
-function later<Item extends { updatedAt: string }>(a: Item, b: Item): Item {
-  if (a.updatedAt !== b.updatedAt) return a.updatedAt > b.updatedAt ? a : b;
-  if ('deletedAt' in a !== 'deletedAt' in b) return 'deletedAt' in a ? a : b;
-  return canonical(a) >= canonical(b) ? a : b;
-}
-
-function mergeParts(a: Version[], b: Version[]): Version[] {
-  const byId = new Map<string, Version>();
-  [...a, ...b].forEach(part => {
-    byId.set(part.id, later(byId.get(part.id) ?? part, part));
+function unite<Value>(
+  a: Map<string, Value>,
+  b: Map<string, Value>,
+  choose: (a: Value, b: Value) => Value,
+): Map<string, Value> {
+  const united = new Map(a);
+  b.forEach((value, key) => {
+    const other = a.get(key);
+    united.set(key, other ? choose(other, value) : value);
   });
-  return [...byId.values()].sort(byText(part => part.id));
+  return united;
 }
 
-/** A field without its stamp was set when its record was last written, or never. */
-export function withStampFields(type: RecordType, record: Version): Version {
-  const stamps = Object.entries(rulesOf(type).stampFields ?? {}).map(
-    ([field, stampField]) => [
-      stampField,
-      record[stampField] ?? (record[field] ? record.updatedAt : NEVER),
-    ],
-  );
-  return { ...record, ...Object.fromEntries(stamps) };
+/** A tie goes by content, alike everywhere. */
+function laterField(a: StampedField, b: StampedField): StampedField {
+  if (a.stamp !== b.stamp) return a.stamp > b.stamp ? a : b;
+  return canonical([a.value]) >= canonical([b.value]) ? a : b;
 }
 
-function mergeLive(type: RecordType, first: Version, second: Version): Version {
-  const { parts, stampFields = {} } = rulesOf(type);
-  const [a, b] = [withStampFields(type, first), withStampFields(type, second)];
-  const own = [parts?.field, ...Object.entries(stampFields).flat()];
-  const restOf = (side: Version): Version =>
-    Object.fromEntries(
-      Object.entries(side).filter(([field]) => !own.includes(field)),
-    ) as Version;
-  const merged = later(restOf(a), restOf(b));
-  Object.entries(stampFields).forEach(([field, stampField]) => {
-    const { value, updatedAt } = later(
-      { value: a[field], updatedAt: a[stampField] as string },
-      { value: b[field], updatedAt: b[stampField] as string },
-    );
-    Object.assign(merged, { [field]: value, [stampField]: updatedAt });
-  });
-  if (parts)
-    merged[parts.field] = mergeParts(partsOf(type, a), partsOf(type, b));
-  return merged;
+/** A deletion meets the item as a whole, and wins a tie. Otherwise each field and part stands alone. */
+export function mergeItems(a: StampedItem, b: StampedItem): StampedItem {
+  if (a.deletedAt || b.deletedAt) {
+    if (a.updatedAt !== b.updatedAt) return a.updatedAt > b.updatedAt ? a : b;
+    return (a.deletedAt ?? '') >= (b.deletedAt ?? '') ? a : b;
+  }
+  return {
+    identity: a.identity,
+    updatedAt: laterStamp(a.updatedAt, b.updatedAt),
+    fields: unite(a.fields, b.fields, laterField),
+    parts: unite(a.parts, b.parts, mergeItems),
+  };
 }
 
 /**
@@ -71,11 +54,52 @@ export function mergeRecords(
   incoming: AnyRecord,
 ): AnyRecord {
   if (!standing) return incoming;
-  if (!isLive(standing) || !isLive(incoming)) return later(standing, incoming);
-  const merged = mergeLive(type, standing, incoming);
-  return (
-    [standing, incoming].find(side =>
-      sameContent(mergeLive(type, side, side), merged),
-    ) ?? (merged as AnyRecord)
+  const [a, b] = [toItem(type, standing), toItem(type, incoming)];
+  const merged = toRecord(
+    type,
+    mergeItems(a, b),
+    replacedIn(standing, incoming),
+  );
+  if (sameContent(merged, toRecord(type, a, replacedIn(standing))))
+    return standing;
+  return sameContent(merged, toRecord(type, b, replacedIn(incoming)))
+    ? incoming
+    : merged;
+}
+
+function itemAfter(
+  item: StampedItem,
+  earlier: StampedItem | undefined,
+): StampedItem {
+  if (!earlier || item.deletedAt) return item;
+  const parts = new Map(
+    [...item.parts].map(([key, part]) => [
+      key,
+      itemAfter(part, earlier.parts.get(key)),
+    ]),
+  );
+  const differs =
+    [...item.fields].some(
+      ([name, field]) => !sameContent(field, earlier.fields.get(name)),
+    ) ||
+    [...parts].some(
+      ([key, part]) => part.updatedAt !== earlier.parts.get(key)?.updatedAt,
+    );
+  const updatedAt = differs
+    ? laterStamp(item.updatedAt, justAfter(earlier.updatedAt))
+    : item.updatedAt;
+  return { ...item, parts, updatedAt };
+}
+
+/** A merge that changed a version is a new one, so its `updatedAt` is later. Its fields keep their stamps. */
+export function asVersionAfter(
+  type: RecordType,
+  merged: AnyRecord,
+  earlier: AnyRecord,
+): AnyRecord {
+  return toRecord(
+    type,
+    itemAfter(toItem(type, merged), toItem(type, earlier)),
+    replacedIn(merged),
   );
 }

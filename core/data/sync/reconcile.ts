@@ -1,52 +1,57 @@
 import type { Entry, RecordEntry } from '../../models/entries';
-import { isLive } from '../../models/fields';
-import {
-  rulesOf,
-  type AnyRecord,
-  type Envelope,
-  type Version,
-} from '../../models/records';
-import { mergeRecords, sameContent } from './merge';
-import { NEVER, withoutFutureStamps } from './stamps';
+import type { AnyRecord, Envelope } from '../../models/records';
+import { withoutFutureStamps } from './futureStamps';
+import { lossFlags } from './losses';
+import { asVersionAfter, mergeRecords } from './merge';
+import { newerFlag } from './readable';
+import { sameContent } from './stampedItem';
 
-/** The entry once the server's `record` stands, noting a value of this device's that lost unseen. */
-function settled(entry: RecordEntry, record: AnyRecord): RecordEntry {
-  const { type, record: mine, own, lost } = entry;
-  const standing: Version = record;
-  const stands = (other: Version): boolean =>
-    (rulesOf(type).announced ?? []).every(
-      field => other[field] === standing[field],
-    );
-  if (own) {
-    if (stands(mine)) return { type, record, own };
-    const unseen = isLive(record)
-      ? (standing.basedOn ?? NEVER) < mine.updatedAt
-      : entry.unsent;
-    if (unseen) return { type, record, lost: mine };
-  }
-  return lost && !stands(lost) ? { type, record, lost } : { type, record };
+function holding(entry: RecordEntry, record: AnyRecord): RecordEntry {
+  const { type } = entry;
+  return {
+    type,
+    record,
+    ...lossFlags(entry, record),
+    ...newerFlag(type, record),
+  };
+}
+
+/** Of two versions that the server has held, the one that it held later. */
+function newerOnServer(
+  { type, record: remote }: Envelope,
+  known: AnyRecord | undefined,
+): AnyRecord {
+  if (!known || remote.updatedAt > known.updatedAt) return remote;
+  if (remote.updatedAt < known.updatedAt) return known;
+  // A copy without its fields' stamps was saved by a release that kept none.
+  const stampsOf = (record: AnyRecord): boolean =>
+    JSON.stringify(record).includes('"fieldStamps"');
+  return stampsOf(remote) && !stampsOf(known)
+    ? remote
+    : mergeRecords(type, known, remote);
 }
 
 /** The entry after a version of its record came from the server. */
 export function receive(
   entry: RecordEntry | undefined,
-  { type, record: remote }: Envelope,
+  envelope: Envelope,
 ): RecordEntry {
-  if (!entry) return { type, record: remote };
+  const { type, record: remote } = envelope;
+  if (!entry) return { type, record: remote, ...newerFlag(type, remote) };
   const { record: local, unsent } = entry;
   if (!unsent) {
-    const record =
-      remote.updatedAt > local.updatedAt
-        ? remote
-        : mergeRecords(type, local, remote);
-    return record === local ? entry : settled(entry, record);
+    const record = newerOnServer(envelope, local);
+    return record === local ? entry : holding(entry, record);
   }
-  const record = mergeRecords(type, remote, local);
-  if (record === remote) return settled(entry, record);
+  const base = newerOnServer(envelope, unsent.base);
+  const merged = mergeRecords(type, base, local);
+  if (merged === base)
+    return { ...holding(entry, base), covered: entry.covered };
+  if (base === unsent.base) return entry;
   return {
-    ...entry,
-    record,
-    unsent: { ...unsent, base: mergeRecords(type, unsent.base, remote) },
+    ...holding(entry, asVersionAfter(type, merged, base)),
+    unsent: { ...unsent, base },
+    covered: base,
   };
 }
 
@@ -56,9 +61,10 @@ export function acknowledge(
   sent: Envelope,
   standing: AnyRecord,
 ): RecordEntry {
-  if (entry && sameContent(entry.record, sent.record))
-    return settled(entry, standing);
-  return receive(entry, { type: sent.type, record: standing });
+  const envelope = { type: sent.type, record: standing };
+  if (!entry || !sameContent(entry.record, sent.record))
+    return receive(entry, envelope);
+  return { ...holding(entry, standing), covered: entry.covered };
 }
 
 /** The entry after the server refused `sent`. A newer edit gets its own try. */
@@ -81,25 +87,35 @@ export function retry(entry: Entry | undefined): Entry | undefined {
 export function discard(entry: Entry | undefined): Entry | undefined {
   if (!entry?.unsent?.failure) return entry;
   if (entry.type === 'feedback' || !entry.unsent.base) return undefined;
-  return { type: entry.type, record: entry.unsent.base };
+  const { base } = entry.unsent;
+  return { type: entry.type, record: base, ...newerFlag(entry.type, base) };
 }
 
 /** Flags an entry for a server that may lack it, as after a restore. */
 export function resend(entry: Entry): Entry {
-  return { ...entry, unsent: {} };
+  return entry.type === 'feedback'
+    ? { ...entry, unsent: {} }
+    : { ...entry, unsent: { tried: entry.record.updatedAt } };
 }
 
 /**
- * Corrects an unsent edit's stamps before it leaves. The server would correct them too, but anew
- * at each repeat of the request, and a repeat could then beat a later edit.
+ * An unsent entry as it is stored just before it leaves. Stamps ahead of the server's time are
+ * corrected here, since the server would correct them anew at each repeat of the request, and a
+ * repeat could then beat a later edit.
  */
-export function restamp(entry: RecordEntry, serverNowMs: number): RecordEntry {
-  if (!entry.unsent) return entry;
+export function readyToSend(
+  entry: RecordEntry,
+  serverNowMs: number,
+): RecordEntry {
+  const { type, unsent } = entry;
+  if (!unsent) return entry;
   const record = withoutFutureStamps(
-    entry.type,
+    type,
     entry.record,
-    entry.unsent.base,
+    unsent.base,
     serverNowMs,
   );
-  return record === entry.record ? entry : { ...entry, record };
+  if (record === entry.record && unsent.tried === record.updatedAt)
+    return entry;
+  return { ...entry, record, unsent: { ...unsent, tried: record.updatedAt } };
 }

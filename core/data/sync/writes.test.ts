@@ -1,3 +1,4 @@
+import { DEFAULT_PREFERENCES } from '../../models/settings';
 import { checkWrite, settleWrite } from './writes';
 
 const NOW = Date.parse('2026-03-02T10:00:00Z');
@@ -62,7 +63,7 @@ test('after a write from a year ahead, an edit a minute later wins', () => {
   const ahead = weighIn({ updatedAt: '2027-03-02T10:00:00.000Z' });
   const { record: stored } = settleWrite(
     undefined,
-    { type: 'weighIn', record: ahead },
+    checkWrite('weighIn', ahead, NOW),
     NOW,
   );
   const record = weighIn({
@@ -70,6 +71,62 @@ test('after a write from a year ahead, an edit a minute later wins', () => {
     updatedAt: '2026-03-02T10:01:00.000Z',
   });
   expect(
-    settleWrite(stored, { type: 'weighIn', record }, NOW + 60_000),
+    settleWrite(stored, checkWrite('weighIn', record, NOW), NOW + 60_000),
   ).toEqual({ record });
+});
+
+describe('a write sets the fields that it carries, at its updatedAt', () => {
+  const [EARLIER, LATER] = [
+    '2026-03-02T06:00:00.000Z',
+    '2026-03-02T08:00:00.000Z',
+  ];
+  const write = (stored, record, type = 'weighIn') =>
+    settleWrite(stored, checkWrite(type, record, NOW), NOW).record;
+
+  test('and leaves the rest', () => {
+    const { note, ...withoutNote } = weighIn({
+      weightKg: 83,
+      updatedAt: LATER,
+    });
+    expect(write(weighIn({ note: 'Ill' }), withoutNote)).toMatchObject({
+      weightKg: 83,
+      note: 'Ill',
+    });
+    const settings = { ...DEFAULT_PREFERENCES, id: 'me', updatedAt: EARLIER };
+    expect(
+      write(
+        { ...settings, goalWeightKg: 75 },
+        { ...settings, weightUnit: 'lb', updatedAt: LATER },
+        'settings',
+      ),
+    ).toMatchObject({ goalWeightKg: 75, weightUnit: 'lb', updatedAt: LATER });
+  });
+
+  test('also where it echoes the stamps of the version that it read', () => {
+    const read = weighIn({
+      fieldStamps: {
+        updatedAt: weighIn().updatedAt,
+        '*': EARLIER,
+        note: weighIn().updatedAt,
+      },
+    });
+    expect(
+      write(read, { ...read, weightKg: 70, updatedAt: LATER }).weightKg,
+    ).toBe(70);
+  });
+
+  test('and no field is stamped later than its record', () => {
+    const frozen = weighIn({
+      fieldStamps: {
+        updatedAt: weighIn().updatedAt,
+        '*': '2099-01-01T00:00:00.000Z',
+      },
+    });
+    expect(
+      write(
+        write(undefined, frozen),
+        weighIn({ weightKg: 70, updatedAt: LATER }),
+      ).weightKg,
+    ).toBe(70);
+  });
 });

@@ -11,17 +11,22 @@ import {
 } from '../../models/records';
 import { mergeRecords } from './merge';
 import { KEEPS_ITS_DATE } from './shards';
-import { partsOf, toStamp, withoutFutureStamps } from './stamps';
+import { withoutFutureStamps } from './futureStamps';
+import { layoutOf, partsIn } from './stampedItem';
+import { toStamp } from './stamps';
 
 /** Kiribati, at UTC+14, is the first to reach each date. */
 const FURTHEST_ZONE_MS = 14 * 3_600_000;
+
+/** A checked record. `sent` is what it was made from, without the defaults that the check fills in. */
+export type Write = Envelope & { sent: object };
 
 /** A server's check of one incoming record, before it looks at what is stored. */
 export function checkWrite(
   typeName: unknown,
   input: unknown,
   nowMs: number,
-): Envelope | { fault: string } {
+): Write | { fault: string } {
   const type = recordTypeSchema.safeParse(typeName).data;
   if (!type) return { fault: `type: Use one of ${RECORD_TYPES.join(', ')}.` };
   const checked = checkRecord(type, input);
@@ -32,13 +37,13 @@ export function checkWrite(
   if (rulesOf(type).neverAhead && isLive(record) && date && date > today) {
     return { fault: 'date: That day has not come yet.' };
   }
-  return { type, record };
+  return { type, record, sent: input as object };
 }
 
 /** What a server stores for a checked record. It is `stored` itself when nothing changes. */
 export function settleWrite(
   stored: AnyRecord | undefined,
-  { type, record }: Envelope,
+  { type, record, sent }: Write,
   nowMs: number,
 ): Checked {
   const { shard, parts } = rulesOf(type);
@@ -48,15 +53,22 @@ export function settleWrite(
     (stored as Version).date !== (record as Version).date
   )
     return { fault: KEEPS_ITS_DATE };
+  const corrected = withoutFutureStamps(type, record, stored, nowMs);
+  if (!stored) return { record: corrected };
+  const filledIn = Object.keys(record).filter(field => !(field in sent));
+  const carried = Object.entries(corrected).filter(
+    ([field]) => !filledIn.includes(field),
+  );
   const merged = mergeRecords(
     type,
     stored,
-    withoutFutureStamps(type, record, stored, nowMs),
+    Object.fromEntries(carried) as AnyRecord,
   );
-  if (parts && partsOf(type, merged).length > parts.max) {
+  if (merged === stored) return { record: stored };
+  if (parts && partsIn(layoutOf(type), merged).length > parts.max) {
     return {
       fault: `${parts.field}: A record holds at most ${parts.max}, deleted ones included.`,
     };
   }
-  return { record: merged };
+  return checkRecord(type, merged);
 }

@@ -1,26 +1,53 @@
 import fc from 'fast-check';
 import { DRINK_KEYS, drinkIconSchema } from '../../models/drinks';
+import { applyEdit } from '../sync/edits';
 import { mergeRecords } from '../sync/merge';
+import { changedFields } from '../sync/patch';
 import {
   hasOnlyDefaults,
   LAST_SIZE,
   SIZES_FULL,
   sizesOf,
-  withDefaultSizes,
-  withoutSize,
-  withSize,
+  addSizePatch,
+  defaultSizesPatch,
+  deleteSizePatch,
+  editSizePatch,
 } from './sizes';
-import { toStamp } from '../sync/stamps';
+import { NEVER, toStamp } from '../sync/stamps';
 import { toShown } from '../units/units';
 
 const at = second => toStamp(Date.UTC(2026, 2, 2, 7, 0, second));
 const tea = (stored, unit = 'ml') => ({ drink: 'tea', stored, unit });
 const shown = source =>
   sizesOf(source).map(s => `${s.label} ${toShown(s.volumeMl, source.unit)}`);
-const put = (stored, id, volumeMl, second = 1, label = id) =>
-  withSize(tea(stored), { id, label, volumeMl }, at(second));
+const patched = (stored, sizes, second) =>
+  applyEdit(
+    {
+      type: 'drinkIcon',
+      record: { id: 'tea', updatedAt: NEVER, sizes: stored },
+    },
+    {
+      type: 'drinkIcon',
+      id: 'tea',
+      change: () => (sizes.length > 0 ? { sizes } : undefined),
+    },
+    Date.parse(at(second)),
+  )?.after.record.sizes;
+function put(stored, id, volumeMl, second = 1, label = id) {
+  const opened = sizesOf(tea(stored)).find(size => size.id === id);
+  const typed = { label, volumeMl };
+  return patched(
+    stored,
+    opened
+      ? editSizePatch(tea(stored), id, changedFields(opened, typed))
+      : addSizePatch(tea(stored), { id, ...typed }),
+    second,
+  );
+}
 const drop = (stored, id, second = 1) =>
-  withoutSize(tea(stored), id, at(second));
+  patched(stored, deleteSizePatch(tea(stored), id), second);
+const restore = (source, second) =>
+  patched(source.stored, defaultSizesPatch(source), second) ?? source.stored;
 const merged = (...sides) =>
   sides
     .map(sizes => ({ id: 'tea', updatedAt: at(0), sizes }))
@@ -89,7 +116,7 @@ test('when a merge leaves none the defaults return, and they stay through the ne
 
 test('restored defaults beat the edits that they undo, and are round in either unit', () => {
   const edited = drop(put(put([], 'Pot', 900), 'tea-0', 200), 'tea-1');
-  const restored = merged(edited, withDefaultSizes(tea(edited), at(2)));
+  const restored = merged(edited, restore(tea(edited), 2));
   expect(shown(tea(restored))).toEqual(['Cup 250', 'Mug 350']);
   expect(shown(tea(restored, 'oz'))).toEqual(['Cup 8', 'Mug 12']);
   expect([edited, restored].map(s => hasOnlyDefaults(tea(s)))).toEqual([
@@ -120,7 +147,7 @@ test('edits on three devices merge to the same sizes in any order, and never to 
   const play = steps =>
     steps.reduce((stored, { kind, id, volumeMl, unit }, n) => {
       const count = sizesOf(tea(stored)).length;
-      if (kind === 'restore') return withDefaultSizes(tea(stored, unit), at(n));
+      if (kind === 'restore') return restore(tea(stored, unit), n);
       if (kind === 'put' && count < 6)
         return put(stored, id, volumeMl, n) ?? stored;
       return (count > 1 && drop(stored, id, n)) || stored;
@@ -128,7 +155,7 @@ test('edits on three devices merge to the same sizes in any order, and never to 
   const device = fc.array(step, { maxLength: 10 }).map(play);
   fc.assert(
     fc.property(device, device, device, (a, b, c) => {
-      const sizes = sizesOf(tea(merged(a, b, c)));
+      const sizes = shown(tea(merged(a, b, c)));
       expect(sizes.length).toBeGreaterThan(0);
       [
         merged(a, c, b),
@@ -137,7 +164,7 @@ test('edits on three devices merge to the same sizes in any order, and never to 
         merged(c, a, b),
         merged(c, b, a, c),
         merged(a, merged(b, c)),
-      ].forEach(other => expect(sizesOf(tea(other))).toEqual(sizes));
+      ].forEach(other => expect(shown(tea(other))).toEqual(sizes));
     }),
     { seed: 4, numRuns: 300 },
   );

@@ -4,10 +4,13 @@ import LIMITS from '../../models/limits';
 import type { VolumeUnit } from '../../models/settings';
 import DEFAULT_SIZES from './defaultSizes';
 import { byText } from '../lists';
+import { unlessEmpty, type PartPatch } from '../sync/patch';
 import { NEVER } from '../sync/stamps';
 import { toStored } from '../units/units';
 
 type Parts = DrinkIcon['sizes'];
+
+export type SizePatch = PartPatch<DrinkSize>;
 
 export type SizeFields = Pick<DrinkSize, 'id' | 'label' | 'volumeMl'>;
 
@@ -63,63 +66,54 @@ export function hasOnlyDefaults(source: SizeSource): boolean {
   );
 }
 
-function withParts(stored: Parts, parts: Parts): Parts {
-  const kept = stored.filter(({ id }) => !parts.some(part => part.id === id));
-  if (kept.length + parts.length > LIMITS.partsPerRecord) {
-    throw new Error(
-      'This drink has had too many sizes to take a new one. Change one that it has.',
-    );
-  }
-  return [...kept, ...parts];
-}
-
-const tombstone = (id: string, stamp: string): Parts[number] => ({
-  id,
-  updatedAt: stamp,
-  deletedAt: stamp,
-});
-
-/** The stored parts with every change undone. Only what differs from the defaults takes the stamp. */
-export function withDefaultSizes(source: SizeSource, stamp: string): Parts {
+/** Undoes every change. Only what differs from the defaults is set. */
+export function defaultSizesPatch(source: SizeSource): SizePatch[] {
   const defaults = defaultSizes(source.drink, source.unit);
-  return source.stored.map(part => {
-    if (isLive(part) && isDefault(source.drink, part)) return part;
+  return source.stored.flatMap((part): SizePatch[] => {
+    if (isLive(part) && isDefault(source.drink, part)) return [];
     const standard = defaults.find(({ id }) => id === part.id);
-    if (standard) return { ...standard, updatedAt: stamp };
-    return isLive(part) ? tombstone(part.id, stamp) : part;
+    if (standard) return [standard];
+    return isLive(part) ? [{ id: part.id, deleted: true }] : [];
   });
 }
 
 /** Defaults that returned after a merge would vanish again at the next edit, so it restores them. */
-function asShown(source: SizeSource, stamp: string): Parts {
+function onShownSizes(source: SizeSource, patch: SizePatch): SizePatch[] {
+  const isNew = !source.stored.some(({ id }) => id === patch.id);
+  if (isNew && source.stored.length >= LIMITS.partsPerRecord) {
+    throw new Error(
+      'This drink has had too many sizes to take a new one. Change one that it has.',
+    );
+  }
   return overlaid(source).length > 0
-    ? source.stored
-    : withDefaultSizes(source, stamp);
+    ? [patch]
+    : [...defaultSizesPatch(source), patch];
 }
 
-/** The stored parts with a size added or changed, or undefined if it is already so. */
-export function withSize(
+export function addSizePatch(
   source: SizeSource,
-  { id, label, volumeMl }: SizeFields,
-  stamp: string,
-): Parts | undefined {
-  const size = { id, label, volumeMl, updatedAt: stamp };
-  const sizes = sizesOf(source);
-  const before = sizes.find(other => other.id === id);
-  if (before && sameSize(before, size)) return undefined;
-  if (!before && sizes.length >= LIMITS.sizesPerDrink)
+  size: SizeFields,
+): SizePatch[] {
+  if (sizesOf(source).length >= LIMITS.sizesPerDrink)
     throw new Error(SIZES_FULL);
-  return withParts(asShown(source, stamp), [size]);
+  return onShownSizes(source, size);
 }
 
-/** The stored parts with a size deleted, or undefined if it is already gone. */
-export function withoutSize(
+export function editSizePatch(
   source: SizeSource,
   id: string,
-  stamp: string,
-): Parts | undefined {
+  changes: Partial<Omit<SizeFields, 'id'>>,
+): SizePatch[] {
+  if (!unlessEmpty(changes)) return [];
+  const generated = sizesOf(source).find(size => size.id === id);
+  if (!generated) throw new Error('That size was deleted on another device.');
+  return onShownSizes(source, { ...changes, id, generated });
+}
+
+export function deleteSizePatch(source: SizeSource, id: string): SizePatch[] {
   const sizes = sizesOf(source);
-  if (!sizes.some(size => size.id === id)) return undefined;
+  const generated = sizes.find(size => size.id === id);
+  if (!generated) return [];
   if (sizes.length === 1) throw new Error(LAST_SIZE);
-  return withParts(asShown(source, stamp), [tombstone(id, stamp)]);
+  return onShownSizes(source, { id, deleted: true, generated });
 }

@@ -1,5 +1,5 @@
-import LIMITS from '../../models/limits';
 import type { Settings } from '../../models/settings';
+import type { Patch } from '../sync/patch';
 import { shiftDate } from '../time/calendar';
 import { toShown, toStored } from '../units/units';
 
@@ -20,27 +20,33 @@ export type DayProgress = {
 };
 
 /** The goal that a day had. */
-export function goalOn(settings: GoalSettings, date: string): number {
-  return (
-    settings.earlierWaterGoals?.find(({ until }) => date < until)?.goalMl ??
-    settings.waterGoalMl
-  );
+export function goalOn(
+  { waterGoalMl, earlierWaterGoals: changes }: GoalSettings,
+  date: string,
+): number {
+  const next = changes.findIndex(({ until }) => date < until);
+  return changes[next - 1]?.nextGoalMl ?? changes[next]?.goalMl ?? waterGoalMl;
 }
 
-/** The settings that make a goal hold from today on, while each earlier day keeps its own. */
-export function withWaterGoal(
+/** Makes a goal hold from today on. Each day of change merges by itself, so earlier days keep theirs. */
+export function waterGoalPatch(
   settings: GoalSettings,
   goalMl: number,
   today: string,
-): Omit<GoalSettings, 'volumeUnit'> {
-  const earlier = (settings.earlierWaterGoals ?? []).filter(
-    ({ until }) => until < today,
-  );
+): Patch<'settings'> {
   const yesterdays = goalOn(settings, shiftDate(today, -1));
-  if (yesterdays !== goalMl) earlier.push({ until: today, goalMl: yesterdays });
+  const changes = settings.earlierWaterGoals;
+  const previous = changes.filter(({ until }) => until < today).slice(-1);
+  const ahead = changes.filter(({ until }) => until > today);
   return {
     waterGoalMl: goalMl,
-    earlierWaterGoals: earlier.slice(-LIMITS.earlierWaterGoals),
+    earlierWaterGoals: [
+      ...previous
+        .filter(({ nextGoalMl }) => nextGoalMl !== yesterdays)
+        .map(({ until }) => ({ until, generated: { nextGoalMl: yesterdays } })),
+      { until: today, nextGoalMl: goalMl, generated: { goalMl: yesterdays } },
+      ...ahead.map(({ until }) => ({ until, goalMl, nextGoalMl: goalMl })),
+    ],
   };
 }
 

@@ -1,7 +1,7 @@
 import { datesFrom, drinkOn } from '../../../tests/support/drinks';
 import { metDaysOf, rangeAround, streaksOf, summarise } from './waterHistory';
 
-const SETTINGS = { waterGoalMl: 2000, volumeUnit: 'ml' };
+const SETTINGS = { waterGoalMl: 2000, volumeUnit: 'ml', earlierWaterGoals: [] };
 const WEEK = { from: '2026-03-02', to: '2026-03-08' };
 
 const streaks = (dates, today, settings = SETTINGS) =>

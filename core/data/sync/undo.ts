@@ -1,0 +1,134 @@
+import type { RecordEntry } from '../../models/entries';
+import type { AnyRecord } from '../../models/records';
+import { baseOf, type EditReceipt } from './edits';
+import { lossFlags, replacedIn } from './losses';
+import { mergeItems, mergeRecords } from './merge';
+import { newerFlag } from './readable';
+import {
+  sameContent,
+  toItem,
+  tombstoneItem,
+  toRecord,
+  valuesOf,
+  type StampedItem,
+} from './stampedItem';
+import { justAfter, laterStamp } from './stamps';
+
+type Maybe = StampedItem | undefined;
+
+/** One record or part around an edit. `unseen` is another device's version, which the edit covered. */
+type Sides = { before: Maybe; after: StampedItem; now: Maybe; unseen: Maybe };
+
+/** Thrown where what was edited has changed again, so that the Undo would take more than its edit. */
+export class ChangedSince extends Error {
+  constructor() {
+    super('That has changed since, so it was kept.');
+  }
+}
+
+const shownOf = (item: Maybe): object | null =>
+  item && !item.deletedAt ? valuesOf(item) : null;
+const showAlike = (a: Maybe, b: Maybe): boolean =>
+  sameContent(shownOf(a), shownOf(b));
+
+function earlierOf({ before, after, unseen }: Sides): Maybe {
+  if (!unseen || showAlike(unseen, after)) return before;
+  return before ? mergeItems(before, unseen) : unseen;
+}
+
+/** The earlier values again, stamped to beat the edit that the server may hold and nothing later. */
+function writtenOver(now: StampedItem, earlier: Maybe): StampedItem {
+  const updatedAt = justAfter(now.updatedAt);
+  if (!earlier || earlier.deletedAt)
+    return tombstoneItem(now.identity, updatedAt);
+  const fields = new Map(earlier.fields);
+  now.fields.forEach((field, name) => {
+    const value = earlier.fields.get(name)?.value;
+    fields.set(
+      name,
+      sameContent(value, field.value)
+        ? field
+        : { value, stamp: justAfter(field.stamp) },
+    );
+  });
+  return { ...earlier, updatedAt, fields };
+}
+
+function takeBack(
+  sides: Sides,
+  hasLeft: (item: StampedItem) => boolean,
+): Maybe {
+  const { before, after, now, unseen } = sides;
+  const wholeItem = !shownOf(before) || !shownOf(after);
+  let item = now;
+  if (wholeItem || !showAlike(before, after)) {
+    if (now && showAlike(now, after))
+      item = hasLeft(now)
+        ? writtenOver(now, earlierOf(sides))
+        : earlierOf(sides);
+    else if (!showAlike(now, before)) throw new ChangedSince();
+  }
+  if (wholeItem || !item || item.deletedAt) return item;
+
+  const parts = new Map(now?.parts);
+  after.parts.forEach((part, key) => {
+    if (part.updatedAt !== after.updatedAt) return;
+    const taken = takeBack(
+      {
+        before: before?.parts.get(key),
+        after: part,
+        now: parts.get(key),
+        unseen: unseen?.parts.get(key),
+      },
+      hasLeft,
+    );
+    if (taken) parts.set(key, taken);
+    else parts.delete(key);
+  });
+  const updatedAt = [...parts.values()]
+    .map(part => part.updatedAt)
+    .reduce(laterStamp, item.updatedAt);
+  return { ...item, parts, updatedAt };
+}
+
+/**
+ * The entry without this device's edit. One that never left is dropped as if it had not been made,
+ * so that it covers nothing that another device saved.
+ */
+export function undoEdit(
+  entry: RecordEntry | undefined,
+  { before, after }: EditReceipt,
+): RecordEntry | undefined {
+  if (!entry) return undefined;
+  const { type, unsent } = entry;
+  const itemOf = (record: AnyRecord | undefined): Maybe =>
+    record && toItem(type, record);
+  const hasLeft = ({ updatedAt }: StampedItem): boolean =>
+    !unsent || (unsent.tried ?? '') >= updatedAt;
+  const now = toItem(type, entry.record);
+  const item = takeBack(
+    {
+      before: itemOf(before?.record),
+      after: toItem(type, after.record),
+      now,
+      unseen: itemOf(entry.covered),
+    },
+    hasLeft,
+  );
+  if (!item) return undefined;
+
+  const base = baseOf(entry);
+  const replaced = hasLeft(now)
+    ? replacedIn(entry.record)
+    : replacedIn(before?.record, base);
+  const record = mergeRecords(type, base, toRecord(type, item, replaced));
+  const tried = unsent ? unsent.tried : base?.updatedAt;
+  const waits = record !== base || (tried ?? '') > record.updatedAt;
+  return {
+    type,
+    record,
+    ...(waits && { unsent: { base, tried } }),
+    ...(before && lossFlags(before, record)),
+    ...newerFlag(type, record),
+  };
+}
