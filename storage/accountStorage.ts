@@ -15,6 +15,7 @@ import {
   withoutCursor,
   type Progress,
 } from './progress';
+import UnknownRecords from './unknownRecords';
 import {
   isDamagedCopy,
   keepDamagedCopy,
@@ -25,6 +26,8 @@ import {
 
 /** One account's stored values. The caller holds the storage lock. */
 export default class AccountStorage {
+  readonly unknown: UnknownRecords;
+
   private readonly prefix: string;
 
   private readonly shardPrefix: string;
@@ -35,6 +38,9 @@ export default class AccountStorage {
   ) {
     this.prefix = accountPrefix(accountKey);
     this.shardPrefix = this.prefix + SHARD_PREFIX;
+    this.unknown = new UnknownRecords(store, this.prefix, () =>
+      this.noteDamage(),
+    );
   }
 
   async progress(): Promise<Progress> {
@@ -121,25 +127,23 @@ export default class AccountStorage {
     );
   }
 
-  /** Removes what the server has. Returns whether anything is left. */
-  async keepOnlyUnsent(): Promise<boolean> {
+  /** Removes all but what waits for the server or for the person. Returns whether anything is left. */
+  async keepOnlyFlagged(): Promise<boolean> {
     await this.saveProgress({
       ...withoutCursor(await this.progress()),
       firstSyncDone: false,
       lastSyncAt: undefined,
     });
     const kept = Object.entries(await this.read(await this.flaggedNames()))
-      .map(
-        ([name, entries]) =>
-          [name, entries.filter(entry => entry.unsent)] as const,
-      )
+      .map(([name, entries]) => [name, entries.filter(isFlagged)] as const)
       .filter(([, entries]) => entries.length > 0);
     const shards = Object.fromEntries(kept);
     await this.write(shards);
     const others = (await this.shardNames()).filter(name => !(name in shards));
     await this.dropSummaries(others);
     await this.store.remove(others.map(name => this.shardPrefix + name));
-    return kept.length > 0 || (await this.progress()).setAside > 0;
+    const offers = await this.unknown.keepOnlyOffers();
+    return kept.length > 0 || offers || (await this.progress()).setAside > 0;
   }
 
   async wipe(): Promise<void> {
@@ -165,18 +169,22 @@ export default class AccountStorage {
     return writeValue(this.store, this.prefix + FLAGGED_SHARDS_KEY, names);
   }
 
+  private async noteDamage(): Promise<void> {
+    const progress = await this.progress();
+    await this.saveProgress({
+      ...withoutCursor(progress),
+      setAside: progress.setAside + 1,
+    });
+  }
+
   /** Keeps a copy of a damaged shard and its readable entries, and has the rest fetched again. */
   private async salvage(
     name: string,
     text: string,
     readable: Entry[],
   ): Promise<void> {
-    const progress = await this.progress();
     await keepDamagedCopy(this.store, this.shardPrefix + name, text);
-    await this.saveProgress({
-      ...withoutCursor(progress),
-      setAside: progress.setAside + 1,
-    });
+    await this.noteDamage();
     await this.dropSummaries([name]);
     await writeValue(this.store, this.shardPrefix + name, readable);
   }

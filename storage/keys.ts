@@ -17,3 +17,9 @@ export const PROGRESS_KEY = 'progress';
 export const FLAGGED_SHARDS_KEY = 'marked';
 export const SHARD_PREFIX = 'shard/';
 export const SUMMARY_PREFIX = 'summary/';
+export const UNKNOWN_PREFIX = 'unknown/';
+export const UNKNOWN_OFFERS_KEY = 'offers';
+
+/** An account is named by its server and its user id, neither of which has a slash. */
+export const isProgressKey = (key: string): boolean =>
+  key === accountPrefix(key.split('/').slice(1, 3).join('/')) + PROGRESS_KEY;

@@ -9,6 +9,7 @@ import type { KeyValue } from './keyValue';
 import type { Progress } from './progress';
 import { accountKeyOf, readSession } from './session';
 import AccountStorage from './accountStorage';
+import type UnknownRecords from './unknownRecords';
 
 /** Replaces the entry at an address. Returning the same entry writes nothing, and undefined removes it. */
 export type Change<Kind extends Entry = Entry> = {
@@ -89,7 +90,9 @@ export default class SignedInStorage {
     summaryOf: (entries: Entry[]) => unknown,
   ): Promise<void> {
     return this.locked(async () => {
-      const shards = Object.entries(await this.readAndTell(names));
+      const shards = Object.entries(await this.readAndTell(names))
+        // An upgrade reads more of a later release's record, without the shard changing.
+        .filter(([, entries]) => !entries.some(entry => 'newer' in entry));
       // A summary only saves time, so a full device does without.
       await this.accountStorage
         .saveSummaries(
@@ -126,6 +129,13 @@ export default class SignedInStorage {
       }
       this.listener.shards(changed);
     });
+  }
+
+  /** Works on the records of types that this release does not know. */
+  withUnknown<Result>(
+    work: (unknown: UnknownRecords) => Promise<Result>,
+  ): Promise<Result> {
+    return this.locked(() => work(this.accountStorage.unknown));
   }
 
   /** Reads the progress, and saves what `change` makes of it. */

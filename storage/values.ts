@@ -30,11 +30,13 @@ export async function readValue<Value>(
   store: KeyValue,
   key: string,
   schema: z.ZodType<Value>,
+  beforeSettingAside?: () => Promise<void>,
 ): Promise<Value | undefined> {
   const [text = null] = await store.read([key]);
   if (text === null) return undefined;
   const { data, success } = schema.safeParse(parseJson(text));
   if (!success) {
+    await beforeSettingAside?.();
     await keepDamagedCopy(store, key, text);
     await store.remove([key]);
   }

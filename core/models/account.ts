@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { idSchema, stampSchema, timeZoneSchema } from './fields';
 import LIMITS from './limits';
-import { preferencesSchema } from './settings';
+import {
+  DEFAULT_PREFERENCES,
+  preferencesSchema,
+  type Preferences,
+} from './settings';
 
 const { min, max } = LIMITS.passwordLength;
 
@@ -37,6 +41,8 @@ export const signUpSchema = z.object({
   email: emailSchema,
   password: newPasswordSchema,
   timezone: timeZoneSchema.optional(),
+  weightUnit: preferencesSchema.shape.weightUnit.optional(),
+  volumeUnit: preferencesSchema.shape.volumeUnit.optional(),
   deviceName: deviceNameSchema,
 });
 
@@ -75,14 +81,31 @@ export const deleteAccountSchema = z.object({
   password: currentPasswordSchema,
 });
 
+/** A value from a later release reads as the default. The settings record keeps the real one. */
+const shownPreferences = Object.fromEntries(
+  Object.entries(DEFAULT_PREFERENCES).map(([name, fallback]) => [
+    name,
+    z.catch(preferencesSchema.shape[name as keyof Preferences], fallback),
+  ]),
+) as unknown as {
+  [Name in keyof Preferences]: z.ZodCatch<z.ZodType<Preferences[Name]>>;
+};
+
 export const userSchema = z.object({
   id: idSchema,
   email: z.string(),
   createdAt: stampSchema,
-  ...preferencesSchema.shape,
+  ...shownPreferences,
   isPremium: z.boolean(),
   /** Null when there is no premium, or when it does not end. */
   premiumExpiresAt: stampSchema.nullable(),
+});
+
+/** What can change in an account without a record changing. */
+export const standingSchema = userSchema.pick({
+  email: true,
+  isPremium: true,
+  premiumExpiresAt: true,
 });
 
 export const signedInSchema = z.object({ token: z.string(), user: userSchema });
@@ -102,5 +125,6 @@ export type ResetConfirm = z.infer<typeof resetConfirmSchema>;
 export type ChangePassword = z.infer<typeof changePasswordSchema>;
 export type ChangeEmail = z.infer<typeof changeEmailSchema>;
 export type User = z.infer<typeof userSchema>;
+export type Standing = z.infer<typeof standingSchema>;
 export type SignedIn = z.infer<typeof signedInSchema>;
 export type SignedInDevice = z.infer<typeof deviceSchema>;

@@ -153,6 +153,23 @@ describe('signing out', () => {
     await enter();
     expect(weightsOn(server)).toEqual([61.3, 61.7]);
   });
+
+  test('warns of a weigh-in that can be put back, and offers it at the next sign-in', async () => {
+    const { device, server } = await openWith([weighIn('2026-02-01', 61.3)]);
+    device.goOffline();
+    await weigh('61.7');
+    server.put(EMAIL, 'weighIn', {
+      ...weighIn('2026-03-02', 62),
+      updatedAt: '2026-03-02T07:00:10.000Z',
+    });
+    await meanwhile(device.goOnline);
+    await signOut('Sign out anyway');
+    expect(lastQuestion().title).toBe('You can still put back 1 weigh-in');
+    await enter();
+    await tap('Weigh-ins');
+    await tap('Put mine back');
+    expect(weightsOn(server)).toEqual([61.3, 61.7]);
+  });
 });
 
 describe('deleting the account', () => {

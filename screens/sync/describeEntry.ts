@@ -1,3 +1,4 @@
+import { readableRecord } from '../../core/data/sync/readable';
 import { addressOf } from '../../core/data/sync/shards';
 import type { Entry } from '../../core/models/entries';
 import { isLive } from '../../core/models/fields';
@@ -25,13 +26,12 @@ const CONTENTS: {
   mealTemplate: ({ label }) => label,
 };
 
-function contentOf(
-  { type, record }: Entry,
-  formats: Formats,
-): string | undefined {
-  if (type === 'feedback') return undefined;
+function contentOf(entry: Entry, formats: Formats): string | undefined {
+  if (entry.type === 'feedback') return undefined;
+  const record = readableRecord(entry);
+  if (!record) return undefined;
   return isLive(record)
-    ? CONTENTS[type]?.(record as never, formats)
+    ? CONTENTS[entry.type]?.(record as never, formats)
     : 'deleted';
 }
 

@@ -1,3 +1,4 @@
+import signUpSettings from '../../core/data/signUpSettings';
 import type { SignedIn } from '../../core/models/account';
 import { Refusal } from '../../core/models/refusals';
 import { refuseCommonPassword } from '../accounts/commonPasswords';
@@ -18,6 +19,8 @@ import {
 } from '../accounts/users';
 import type { Db, UserRow } from '../db/tables';
 import { resetLetter } from '../mail';
+import { createWriter } from '../records/writer';
+import { checkPut } from './checks';
 import type { Handlers, Services } from './handlers';
 
 /** Signing in and resetting do the same work whether or not the email has an account. */
@@ -25,6 +28,7 @@ export function authRoutes(
   services: Services,
 ): Handlers<'signUp' | 'signIn' | 'requestReset' | 'confirmReset' | 'signOut'> {
   const { db, guards, mailer, now } = services;
+  const write = createWriter(services, now);
 
   async function admit(
     trx: Db,
@@ -40,18 +44,32 @@ export function authRoutes(
   }
 
   return {
-    async signUp({ body: { email, password, timezone, deviceName }, address }) {
+    async signUp({ body, address }) {
+      const { email, password, timezone, deviceName } = body;
       refuseCommonPassword('password', password);
       await guards.spend('signUp', { email, address: address() });
       const passwordHash = await hashPassword(password);
-      return db.transaction().execute(async trx => {
-        const user = await addUser(
-          trx,
-          { email, passwordHash, timezone },
-          now(),
-        );
-        return admit(trx, user, address(), deviceName);
+      const { token, user: made } = await db
+        .transaction()
+        .execute(async trx => {
+          const user = await addUser(
+            trx,
+            { email, passwordHash, timezone },
+            now(),
+          );
+          return admit(trx, user, address(), deviceName);
+        });
+      // Stored here and not by the device, which may never be heard from again.
+      const settings = signUpSettings(body, made);
+      if (!settings) return { token, user: made };
+      await write({
+        userId: made.id,
+        writes: [
+          checkPut({ type: 'settings', id: settings.id }, settings, now()),
+        ],
       });
+      const { weightUnit, volumeUnit } = settings;
+      return { token, user: { ...made, weightUnit, volumeUnit } };
     },
 
     async signIn({ body: { email, password, deviceName }, address }) {

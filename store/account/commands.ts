@@ -17,6 +17,7 @@ import {
   leaveAccount,
   rememberUser,
 } from './session';
+import { selectDefaultPreferences } from '../settings/selectors';
 import type { Command } from '../types';
 
 function enterBy(
@@ -40,8 +41,13 @@ export const resetPassword = (typed: ResetConfirm): Command =>
   enterBy('confirmReset', typed);
 
 export function signUp(typed: SignUp): Command {
-  return (dispatch, getState) =>
-    dispatch(enterBy('signUp', { ...typed, timezone: getState().device.zone }));
+  return (dispatch, getState) => {
+    const { weightUnit, volumeUnit, timezone } =
+      selectDefaultPreferences(getState());
+    return dispatch(
+      enterBy('signUp', { ...typed, weightUnit, volumeUnit, timezone }),
+    );
+  };
 }
 
 /** Signs out at once, online or not. A token that the server does not hear of expires unused. */

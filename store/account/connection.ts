@@ -1,8 +1,9 @@
 import { request, type CallInput } from '../../clients/api/request';
+import type { Standing } from '../../core/models/account';
 import { CALLS, type CallName, type CallReply } from '../../core/models/calls';
 import { ServerRefusal, ServerUnreachable } from '../../core/models/errors';
 import { readToken } from '../../storage/token';
-import { selectAccountKey, selectServer } from './selectors';
+import { selectAccountKey, selectServer, selectUser } from './selectors';
 import { leaveAccount, rememberUser } from './session';
 import type { Command } from '../types';
 
@@ -53,6 +54,21 @@ export function callServer<Name extends CallName>(
   input?: CallInput<Name>,
 ): Command<Promise<CallReply<Name>>> {
   return dispatch => dispatch(connect())(name, input);
+}
+
+/**
+ * Asks for the user if a sync says that the email or premium changed. What it says is not stored,
+ * since a slow reply may be older than a change made here. If the asking fails, the next sync tells again.
+ */
+export function followStanding(standing: Standing | undefined): Command<void> {
+  return (dispatch, getState) => {
+    const user = selectUser(getState());
+    if (!user || !standing) return;
+    const changed = Object.entries(standing).some(
+      ([name, value]) => user[name as keyof Standing] !== value,
+    );
+    if (changed) dispatch(refreshUser()).catch(() => undefined);
+  };
 }
 
 export function refreshUser(): Command {

@@ -1,4 +1,5 @@
 import { baseOf } from '../../core/data/sync/edits';
+import { newerFlag } from '../../core/data/sync/readable';
 import { resend } from '../../core/data/sync/reconcile';
 import { addressOf } from '../../core/data/sync/shards';
 import { mergeRecords } from '../../core/data/sync/merge';
@@ -7,6 +8,7 @@ import { keyOf, readSession, type Owner } from '../../storage/session';
 import AccountStorage from '../../storage/accountStorage';
 import { syncRequested } from '../events';
 import { openStorage } from '../records/storage';
+import { queueUnknown } from '../sync/unknownTypes';
 import { changeSession } from './session';
 import type { Command } from '../types';
 
@@ -55,7 +57,12 @@ function adopt(entry: Entry | undefined, earlier: Entry): Entry {
     return resend(earlier);
   const record = mergeRecords(entry.type, entry.record, earlier.record);
   if (record === entry.record) return entry;
-  return { ...earlier, record, unsent: { base: baseOf(entry) } };
+  return {
+    ...earlier,
+    record,
+    unsent: { base: baseOf(entry) },
+    ...newerFlag(entry.type, record),
+  };
 }
 
 /** Queues the earlier account's entries for this one. The old copy goes only once all are saved. */
@@ -76,6 +83,12 @@ export function uploadEarlierAccount(owner: Owner): Command {
         })),
       );
     }
+    const { unknown } = accountStorage;
+    for (const name of await keyValue.exclusive(() => unknown.shardNames()))
+      await queueUnknown(
+        storage,
+        await keyValue.exclusive(() => unknown.read(name)),
+      );
     await dispatch(forgetEarlierAccount(owner));
     dispatch(syncRequested());
   };

@@ -15,6 +15,7 @@ import { saveToken } from '../../storage/token';
 import { accountClosed, accountOpened } from '../events';
 import { openStorage } from '../records/storage';
 import { loadCurrentDays } from '../records/loading';
+import { fileKnownTypes } from '../sync/unknownTypes';
 import { selectAccountKey, selectServer } from './selectors';
 import { openingFailed, sessionRead } from './slice';
 import type { Command } from '../types';
@@ -41,6 +42,8 @@ export function changeSession(
     if (!accountKey || getState().session.open) return;
     try {
       const storage = dispatch(openStorage());
+      // On a full device they wait for the next launch.
+      await fileKnownTypes(storage).catch(() => undefined);
       await Promise.all([
         dispatch(loadCurrentDays()),
         storage.readFlagged(),
@@ -111,7 +114,7 @@ export function chooseServer(address: string | undefined): Command {
 
 /**
  * Ends the session on this device. An expired one keeps all its data, signing out keeps only what
- * is unsent, and a deleted account keeps nothing.
+ * the cloud lacks, and a deleted account keeps nothing.
  */
 export function leaveAccount(
   reason: 'expired' | 'signedOut' | 'deleted',
@@ -126,7 +129,7 @@ export function leaveAccount(
         const accountStorage = new AccountStorage(keyValue, accountKey);
         const keep =
           reason === 'expired' ||
-          (reason === 'signedOut' && (await accountStorage.keepOnlyUnsent()));
+          (reason === 'signedOut' && (await accountStorage.keepOnlyFlagged()));
         if (!keep) await accountStorage.wipe();
         if (reason === 'deleted') await removeDamagedSessions(keyValue);
         const ended = {

@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { DEVICE_FORMAT } from '../../storage/format';
+import createLocalKeyValue from '../../storage/localKeyValue';
 import { scanShards } from '../../store/records/loading';
 import { selectPhase, selectUser } from '../../store/account/selectors';
 import {
@@ -55,10 +57,46 @@ test('what format 1 stored opens whole', async () => {
   ).toEqual([2, 1, 1]);
 });
 
+test.each([0, 1, 2, 3])(
+  'leaving format 1, cut off after %i writes, drops each cursor and nothing else',
+  async writes => {
+    const before = storedBy(1);
+    const progressKey = keyEnding(before, '/progress');
+    const dormantKey = progressKey.replace('user-1', 'user-2');
+    before.set(dormantKey, before.get(progressKey));
+    const values = new Map(before);
+    let left = writes;
+    const dying = createLocalKeyValue(values, () => {
+      left -= 1;
+      if (left < 0) throw new Error('killed');
+    });
+    const first = newPhone(createWorld(), { keyValue: dying });
+    first.goOffline();
+    await settle();
+    first.close();
+    expect(values.get('format')).toBe(writes < 3 ? '1' : '2');
+
+    const phone = await openOffline(values);
+    expect(phone.select(selectPhase)).toBe('ready');
+    expect(values.get('format')).toBe('2');
+    [progressKey, dormantKey].forEach(key => {
+      const progress = JSON.parse(values.get(key));
+      expect(progress).toMatchObject({
+        firstSyncDone: true,
+        generation: 'first',
+      });
+      expect(progress.cursor).toBeUndefined();
+    });
+    [...before]
+      .filter(([key]) => /shard|marked/.test(key))
+      .forEach(([key, text]) => expect(values.get(key)).toBe(text));
+  },
+);
+
 test("a newer version's data is refused untouched", async () => {
   const values = new Map([
     ...storedBy(1),
-    ['format', '2'],
+    ['format', String(DEVICE_FORMAT + 1)],
     ['session', 'something new'],
   ]);
   const before = new Map(values);

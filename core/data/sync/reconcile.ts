@@ -16,6 +16,17 @@ function holding(entry: RecordEntry, record: AnyRecord): RecordEntry {
   };
 }
 
+/** Whether `copy` is `whole` with some fields left out, at any depth, as 1.0.0 stored what it did not know. */
+function isStrippedFrom(copy: unknown, whole: unknown): boolean {
+  if (!(copy && whole && typeof copy === 'object' && typeof whole === 'object'))
+    return copy === whole;
+  if (Array.isArray(copy) && copy.length !== (whole as unknown[]).length)
+    return false;
+  return Object.entries(copy).every(([name, value]) =>
+    isStrippedFrom(value, (whole as Record<string, unknown>)[name]),
+  );
+}
+
 /** Of two versions that the server has held, the one that it held later. */
 function newerOnServer(
   { type, record: remote }: Envelope,
@@ -23,6 +34,8 @@ function newerOnServer(
 ): AnyRecord {
   if (!known || remote.updatedAt > known.updatedAt) return remote;
   if (remote.updatedAt < known.updatedAt) return known;
+  if (sameContent(known, remote)) return known;
+  if (isStrippedFrom(known, remote)) return remote;
   // A copy without its fields' stamps was saved by a release that kept none.
   const stampsOf = (record: AnyRecord): boolean =>
     JSON.stringify(record).includes('"fieldStamps"');
