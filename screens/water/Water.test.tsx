@@ -128,7 +128,14 @@ describe('the log', () => {
     expectText('0 / 2000 ml');
     await tap('Undo');
     expect(stored('drinkLog')).toEqual([
-      { ...drinks[0], updatedAt: expect.any(String) },
+      {
+        ...drinks[0],
+        updatedAt: expect.any(String),
+        fieldStamps: {
+          '*': drinks[0].updatedAt,
+          updatedAt: expect.any(String),
+        },
+      },
     ]);
   });
 
