@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { stampSchema } from '../core/models/fields';
+import { dateSchema, stampSchema } from '../core/models/fields';
 
 export const progressSchema = z.object({
   /** Everything that the server received up to here is on the device. */
@@ -8,7 +8,12 @@ export const progressSchema = z.object({
   restarts: z.int(),
   /** The server database that the cursor belongs to. */
   generation: z.string().optional(),
+  /** The device has enough to open Today. */
   firstSyncDone: z.boolean(),
+  /** Set while the history is on its way: records of days before this one may be missing. */
+  recentFrom: dateSchema.optional(),
+  /** Meanwhile the recent days have a cursor of their own. */
+  recentCursor: stampSchema.optional(),
   lastSyncAt: stampSchema.optional(),
   /** The server's clock minus this device's. */
   clockOffsetMs: z.number(),
@@ -28,5 +33,10 @@ export const NO_PROGRESS: Progress = {
 
 /** Makes the next pull fetch everything. */
 export function withoutCursor(progress: Progress): Progress {
-  return { ...progress, cursor: undefined, restarts: progress.restarts + 1 };
+  return {
+    ...progress,
+    cursor: undefined,
+    recentCursor: undefined,
+    restarts: progress.restarts + 1,
+  };
 }

@@ -12,7 +12,7 @@ import {
   userSchema,
 } from './account';
 import { feedbackSchema } from './feedback';
-import { idSchema, stampSchema } from './fields';
+import { dateSchema, idSchema, stampSchema } from './fields';
 import LIMITS from './limits';
 
 const faultSchema = z.object({ code: z.string(), message: z.string() });
@@ -34,7 +34,13 @@ export const batchReplySchema = z.object({
   ),
 });
 
-export const syncQuerySchema = z.object({ since: stampSchema.optional() });
+export const syncQuerySchema = z.object({
+  since: stampSchema.optional(),
+  /** The most records that the page may hold. */
+  limit: z.coerce.number().int().min(1).max(LIMITS.recordsPerPage).optional(),
+  /** Leaves out records of earlier days, except the latest weigh-ins. */
+  from: dateSchema.optional(),
+});
 
 export const syncPageSchema = z.object({
   records: z.array(z.object({ type: z.string(), record: z.unknown() })),
@@ -223,5 +229,6 @@ export type CallReply<Name extends CallName> = (typeof CALLS)[Name] extends {
 }
   ? z.infer<Reply>
   : undefined;
+export type SyncQuery = z.infer<typeof syncQuerySchema>;
 export type SyncPage = z.infer<typeof syncPageSchema>;
 export type BatchResult = z.infer<typeof batchReplySchema>['results'][number];

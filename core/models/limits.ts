@@ -25,6 +25,8 @@ const LIMITS = {
   replacedValues: 20,
   recordsPerBatch: 1000,
   recordsPerPage: 5000,
+  /** The weigh-ins that come with the recent days, however old they are. */
+  latestWeighIns: 30,
 } as const;
 
 export default LIMITS;

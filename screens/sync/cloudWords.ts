@@ -11,6 +11,12 @@ const CLOUD_WORDS: Record<CloudState, Words> = {
     glyph: 'cloud-check-outline',
     color: colors.text.green,
   },
+  fetching: {
+    short: 'Fetching',
+    long: 'Fetching your earlier entries',
+    glyph: 'cloud-download-outline',
+    color: colors.text.blue,
+  },
   saving: {
     short: 'Saving',
     long: 'Saving to the cloud',

@@ -8,6 +8,8 @@ export type Engine = {
   dialect: Dialect;
   /** A table with a row for each element of a JSON array, in a column named `value`. */
   elementsOf(json: unknown): RawBuilder<unknown>;
+  /** The function that gives the place of a part in a text, counted from 1. */
+  findText: RawBuilder<unknown>;
   /** Ends a select so that no other transaction can change its rows before this one ends. */
   rowLock: RawBuilder<unknown>;
   /** The type of a text column that compares byte by byte. */

@@ -73,6 +73,7 @@ export function postgresEngine(url: string, timeoutMs?: number): Engine {
     kind: 'postgres',
     dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }),
     elementsOf: json => sql`jsonb_array_elements(${json})`,
+    findText: sql`strpos`,
     rowLock: sql`for no key update`,
     keyType: sql`text collate "C"`,
     tune: async () => undefined,

@@ -94,6 +94,7 @@ export function sqliteEngine(dataDir: string): Engine {
         }),
     },
     elementsOf: json => sql`jsonb_each(${json})`,
+    findText: sql`instr`,
     rowLock: sql``,
     keyType: sql`text`,
     async tune() {

@@ -4,6 +4,7 @@ import type {
   CallBody,
   CallName,
   CallReply,
+  SyncQuery,
 } from '../../core/models/calls';
 import type { Guards } from '../accounts/guards';
 import type { ValidToken } from '../accounts/tokens';
@@ -21,7 +22,7 @@ export type Services = Database & {
 
 export type CallInput<Name extends CallName> = {
   body: CallBody<Name>;
-  query: { since?: string };
+  query: SyncQuery;
   params: { type?: string; id?: string };
   session: (typeof CALLS)[Name] extends { open: true } ? undefined : ValidToken;
   address: () => string;

@@ -17,9 +17,9 @@ function resultJson(outcome: WriteResult, sent: unknown): string {
 export function recordRoutes(
   services: Services,
 ): Handlers<'putRecord' | 'putRecords' | 'sync'> {
-  const { db, now } = services;
+  const { now } = services;
   const write = createWriter(services, now);
-  const readPage = createReader(db);
+  const readPage = createReader(services);
 
   return {
     async putRecord({ body, params, session: { userId } }) {
@@ -47,11 +47,11 @@ export function recordRoutes(
       return `{"results":[${results.join(',')}]}`;
     },
 
-    async sync({ query: { since = NEVER }, session }) {
+    async sync({ query: { since = NEVER, limit, from }, session }) {
       const after = Date.parse(since);
       const { items, last, more }: Page =
         session.lastStamp > after
-          ? await readPage(session.userId, after)
+          ? await readPage(session, { after, limit, from })
           : { items: '', last: after, more: false };
       const cursor = last === after ? since : toStamp(last);
       const generation = JSON.stringify(session.generation);

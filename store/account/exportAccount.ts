@@ -5,12 +5,12 @@ import { isLive } from '../../core/models/fields';
 import type { Feedback } from '../../core/models/feedback';
 import { RECORD_TYPES, type Version } from '../../core/models/records';
 import { preferencesSchema } from '../../core/models/settings';
-import { openStorage } from '../records/storage';
 import { scanShards } from '../records/loading';
 import { selectAccountKey, selectUser } from './selectors';
 import { selectSettings } from '../settings/selectors';
-import { connect } from './connection';
+import { createPaces } from '../sync/pace';
 import pull from '../sync/pull';
+import { openLink } from '../sync/round';
 import type { Command } from '../types';
 
 const NO_LISTENER = { serverTime: () => undefined, received: () => undefined };
@@ -27,9 +27,8 @@ const inOrder = byText(({ record }: Entry) =>
 export default function exportAccount(): Command<Promise<boolean>> {
   return async (dispatch, getState, { clock, files, appVersion }) => {
     const accountKey = selectAccountKey(getState());
-    const call = dispatch(connect());
-    const storage = dispatch(openStorage());
-    const pulled = await pull({ storage, call, clock }, NO_LISTENER).then(
+    const link = dispatch(openLink(createPaces(clock)));
+    const pulled = await pull(link, NO_LISTENER).then(
       () => true,
       () => false,
     );
@@ -42,7 +41,7 @@ export default function exportAccount(): Command<Promise<boolean>> {
 
     // Asked after the scan, so that a message on its way is in one list or the other.
     const sent = pulled
-      ? await call('listFeedback').catch(() => undefined)
+      ? await link.call('listFeedback').catch(() => undefined)
       : undefined;
     const messages: Feedback[] = [
       ...entries.flatMap(entry =>

@@ -8,7 +8,9 @@ import { addressOf, type Address } from '../../core/data/sync/shards';
 import { ChangedSince, undoEdit } from '../../core/data/sync/undo';
 import type { FeedbackEntry, RecordEntry } from '../../core/models/entries';
 import type { Feedback } from '../../core/models/feedback';
+import { rulesOf } from '../../core/models/records';
 import { syncRequested } from '../events';
+import { selectAwaitsDay } from '../sync/selectors';
 import { openStorage } from './storage';
 import type { Command } from '../types';
 
@@ -26,6 +28,15 @@ export function editRecords(
       edits.map(edit => ({
         address: edit,
         apply: (entry?: RecordEntry) => {
+          // The day may have a record that the person has not been shown.
+          if (
+            !entry &&
+            rulesOf(edit.type).idIsDate &&
+            selectAwaitsDay(getState(), edit.id)
+          )
+            throw new Error(
+              'That day is still on its way from the cloud. Try again when it is here.',
+            );
           const receipt = applyEdit(entry, edit, now);
           if (receipt) onEdit?.(receipt);
           return receipt?.after ?? entry;

@@ -20,6 +20,7 @@ import { readTime } from '../device/saga';
 import { selectReminderInputs } from './selectors';
 import { selectAccountKey } from '../account/selectors';
 import { openSession } from '../account/session';
+import { createPaces } from '../sync/pace';
 import { syncRecords } from '../sync/round';
 import type { Command } from '../types';
 
@@ -141,7 +142,7 @@ export function refillInBackground(): Command {
     if (!getState().session.open) return;
     await dispatch(refillReminders());
     try {
-      await dispatch(syncRecords());
+      await dispatch(syncRecords(createPaces(clock)));
     } finally {
       await dispatch(refillReminders());
     }

@@ -1,15 +1,18 @@
+import equal from 'fast-deep-equal';
 import type { Clock } from '../../clients/clock/clock';
 import { byText, inSlices } from '../../core/data/lists';
 import { receive, resend } from '../../core/data/sync/reconcile';
 import { addressOf, shardOf } from '../../core/data/sync/shards';
 import { toStamp } from '../../core/data/sync/stamps';
+import { shiftDate } from '../../core/data/time/calendar';
 import type { SyncPage } from '../../core/models/calls';
 import type { Entry, RecordEntry } from '../../core/models/entries';
 import { checkRecord, recordTypeSchema } from '../../core/models/records';
 import type SignedInStorage from '../../storage/signedInStorage';
 import type { Change } from '../../storage/signedInStorage';
-import { withoutCursor } from '../../storage/progress';
+import { withoutCursor, type Progress } from '../../storage/progress';
 import type { Connection } from '../account/connection';
+import type { Paces } from './pace';
 
 /** Records checked or saved between two frames. */
 const RECORDS_PER_SLICE = 250;
@@ -17,7 +20,51 @@ const RECORDS_PER_SLICE = 250;
 /** A clock this close to the server's is taken as right. */
 const CLOCK_SLACK_MS = 2000;
 
-export type Link = { storage: SignedInStorage; call: Connection; clock: Clock };
+/** The days before today that a new device has when it opens: a week, in any time zone. */
+const RECENT_DAYS = 8;
+
+export type Link = {
+  storage: SignedInStorage;
+  call: Connection;
+  clock: Clock;
+  paces: Paces;
+};
+
+/** A way through the server's records: where it has got to, and what a page of it achieves. */
+type Stream = {
+  query: (progress: Progress) => { since?: string; from?: string };
+  advance: (progress: Progress, page: SyncPage, now: string) => Progress;
+};
+
+const EVERYTHING: Stream = {
+  query: ({ cursor }) => (cursor ? { since: cursor } : {}),
+  advance(progress, { cursor, more, now: serverNow }, now) {
+    if (!more)
+      return {
+        ...progress,
+        cursor,
+        firstSyncDone: true,
+        lastSyncAt: now,
+        recentFrom: undefined,
+        recentCursor: undefined,
+      };
+    if (progress.firstSyncDone) return { ...progress, cursor };
+    const recentFrom = shiftDate(serverNow.slice(0, 10), -RECENT_DAYS);
+    return { ...progress, cursor, recentFrom };
+  },
+};
+
+const RECENT: Stream = {
+  query: ({ recentCursor, recentFrom }) => ({
+    from: recentFrom,
+    ...(recentCursor && { since: recentCursor }),
+  }),
+  advance: (progress, { cursor, more }) => ({
+    ...progress,
+    recentCursor: cursor,
+    firstSyncDone: progress.firstSyncDone || !more,
+  }),
+};
 
 type PullListener = {
   serverTime: (ms: number) => void;
@@ -87,47 +134,69 @@ async function resendAll({ storage }: Link): Promise<void> {
   }
 }
 
-/** Fetches what the server has received since the cursor. Records are saved before the cursor is. */
+/** Fetches one page, and returns whether more follow. Records are saved before the cursor is. */
+async function pullPage(
+  link: Link,
+  listener: PullListener,
+  stream: Stream,
+  before: Progress,
+): Promise<boolean> {
+  const { storage, call, clock, paces } = link;
+  const { size } = paces.pages;
+  const query = stream.query(before);
+  const askedMs = clock.now();
+  const page = await paces.pages.time(
+    size,
+    () => call('sync', { query: { ...query, limit: `${size}` } }),
+    ({ records }) => records.length,
+  );
+  const clockOffsetMs = clockOffset(Date.parse(page.now), askedMs, clock.now());
+  listener.serverTime(Date.parse(page.now));
+
+  if (before.generation !== page.generation) {
+    if (before.generation) await resendAll(link);
+    await storage.progress(progress => ({
+      ...(before.cursor ? withoutCursor(progress) : progress),
+      generation: page.generation,
+    }));
+  }
+  await savePage(link, page, listener);
+  let overtaken = false;
+  await storage.progress(progress => {
+    // The page follows only the cursor that asked for it, which a sign-out or another tab may have changed.
+    overtaken =
+      progress.restarts !== before.restarts ||
+      !equal(stream.query(progress), query);
+    return overtaken
+      ? progress
+      : {
+          ...stream.advance(progress, page, toStamp(clock.now())),
+          clockOffsetMs,
+        };
+  });
+  return page.more || overtaken;
+}
+
+/**
+ * Fetches what the server has received, and returns whether some was left for a later turn. While
+ * the history is on its way, the recent days go first.
+ */
 export default async function pull(
   link: Link,
   listener: PullListener,
-): Promise<void> {
-  const { storage, call, clock } = link;
-  for (let more = true; more;) {
-    const { cursor, generation, restarts } = await storage.progress();
-    const askedMs = clock.now();
-    const page = await call('sync', { query: cursor ? { since: cursor } : {} });
-    const clockOffsetMs = clockOffset(
-      Date.parse(page.now),
-      askedMs,
-      clock.now(),
-    );
-    listener.serverTime(Date.parse(page.now));
-
-    if (generation !== page.generation) {
-      if (generation) await resendAll(link);
-      await storage.progress(progress => ({
-        ...(cursor ? withoutCursor(progress) : progress),
-        generation: page.generation,
-      }));
+  turnIsOver: () => boolean = () => false,
+): Promise<boolean> {
+  let recentIsIn = false;
+  for (;;) {
+    const progress = await link.storage.progress();
+    if (progress.cursor && progress.recentFrom && !recentIsIn) {
+      recentIsIn = !(await pullPage(link, listener, RECENT, progress));
+      // However long the asking took, the history gets a page too.
+      if (!recentIsIn && turnIsOver()) return true;
+    } else {
+      if (!(await pullPage(link, listener, EVERYTHING, progress))) return false;
+      if (turnIsOver()) return true;
+      recentIsIn &&= progress.firstSyncDone;
     }
-    await savePage(link, page, listener);
-    let overtaken = false;
-    await storage.progress(progress => {
-      // The page follows only the cursor that asked for it, which a sign-out or another tab may have changed.
-      overtaken = progress.restarts !== restarts || progress.cursor !== cursor;
-      return overtaken
-        ? progress
-        : {
-            ...progress,
-            cursor: page.cursor,
-            clockOffsetMs,
-            ...(!page.more && {
-              firstSyncDone: true,
-              lastSyncAt: toStamp(clock.now()),
-            }),
-          };
-    });
-    more = page.more || overtaken;
   }
 }

@@ -20,9 +20,6 @@ import { checkRecord } from '../../core/models/records';
 import type { Change } from '../../storage/signedInStorage';
 import type { Link } from './pull';
 
-/** Small enough to cross a slow connection within the timeout. */
-const BATCH_SIZE = 250;
-
 /** 401 waits for a sign-in, and 408 and 429 for a better moment. Any other 4xx is the last word. */
 function isFinal(status: number): boolean {
   return status >= 400 && status < 500 && ![401, 408, 429].includes(status);
@@ -61,9 +58,11 @@ function outcome(
 async function sendBatch(link: Link, batch: RecordEntry[]): Promise<void> {
   let results: BatchResult[];
   try {
-    ({ results } = await link.call('putRecords', {
-      body: { records: batch.map(({ type, record }) => ({ type, record })) },
-    }));
+    ({ results } = await link.paces.batches.time(batch.length, () =>
+      link.call('putRecords', {
+        body: { records: batch.map(({ type, record }) => ({ type, record })) },
+      }),
+    ));
   } catch (error) {
     if (!refusesForGood(error)) throw error;
     // Halving finds the record at fault, so that it holds no other back.
@@ -102,15 +101,20 @@ async function readWaiting({ storage }: Link): Promise<Entry[]> {
     .filter(({ unsent }) => unsent && !unsent.failure);
 }
 
-/** Sends the waiting records. One stamped ahead of the server's time is corrected on the device first. */
+/**
+ * Sends the waiting records, and returns whether some were left for a later turn. One stamped ahead
+ * of the server's time is corrected on the device first.
+ */
 export async function pushRecords(
   link: Link,
   serverNowMs: number,
-): Promise<void> {
+  turnIsOver: () => boolean,
+): Promise<boolean> {
   const waiting = (await readWaiting(link)).filter(
     entry => entry.type !== 'feedback',
   );
-  for (const slice of inSlices(waiting, BATCH_SIZE)) {
+  while (waiting.length > 0) {
+    const slice = waiting.splice(0, link.paces.batches.size);
     const batch: RecordEntry[] = [];
     await link.storage.update(
       slice.map(known => ({
@@ -123,7 +127,9 @@ export async function pushRecords(
       })),
     );
     if (batch.length > 0) await sendBatch(link, batch);
+    if (turnIsOver()) break;
   }
+  return waiting.length > 0;
 }
 
 export async function pushFeedback(

@@ -17,6 +17,7 @@ import {
 } from '../../core/models/errors';
 import { foregrounded, reconnected, syncRequested } from '../events';
 import type { Services } from '../services';
+import { createPaces } from './pace';
 import { syncFeedback, syncRecords } from './round';
 import { roundEnded, roundStarted, type SyncTrouble } from './slice';
 import { run, sleep } from '../sagaEffects';
@@ -45,6 +46,7 @@ export default function* keepSynced({ clock }: Services): Generator {
     [syncRequested.type, foregrounded.type, reconnected.type],
     buffers.sliding<Action>(1),
   );
+  const paces = createPaces(clock);
   let failures = 0;
   // A timer, since a time to wait for would move with the clock.
   let feedbackHold: Task | undefined;
@@ -54,9 +56,9 @@ export default function* keepSynced({ clock }: Services): Generator {
       yield* put(roundStarted());
       let waitMs = POLL_MS;
       try {
-        yield* run(syncRecords());
+        if (yield* run(syncRecords(paces))) waitMs = 0;
         if (!feedbackHold?.isRunning()) {
-          const holdMs = yield* run(syncFeedback());
+          const holdMs = yield* run(syncFeedback(paces));
           if (holdMs > 0)
             feedbackHold = yield* fork(sleep, clock, Math.min(holdMs, HOUR_MS));
         }

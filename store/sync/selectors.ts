@@ -36,12 +36,21 @@ export const selectLostWeighIns = createSelector([selectFlagged], flagged =>
   ),
 );
 
-export type CloudState = 'saved' | 'saving' | 'waiting' | 'failed' | 'offline';
+/** Whether this device is still fetching the account's earlier days. */
+export const selectAwaitsHistory = ({ sync }: RootState): boolean =>
+  sync.progress?.recentFrom !== undefined;
+
+export const selectAwaitsDay = ({ sync }: RootState, date: string): boolean =>
+  date < (sync.progress?.recentFrom ?? '');
+
+export type CloudState =
+  'saved' | 'fetching' | 'saving' | 'waiting' | 'failed' | 'offline';
 
 export function selectCloudState(state: RootState): CloudState {
   const { trouble } = state.sync;
   if (selectFailed(state).length > 0 || trouble?.kind === 'storage')
     return 'failed';
   if (selectWaiting(state).length > 0) return trouble ? 'waiting' : 'saving';
-  return trouble ? 'offline' : 'saved';
+  if (trouble) return 'offline';
+  return selectAwaitsHistory(state) ? 'fetching' : 'saved';
 }

@@ -22,6 +22,7 @@ import { selectToday } from '../device/selectors';
 import { selectAll, selectShard } from '../records/selectors';
 import { liveIn } from '../records/liveIn';
 import { selectSettings } from '../settings/selectors';
+import { selectAwaitsHistory } from '../sync/selectors';
 
 export const selectWaterEnabled = (state: RootState): boolean =>
   selectSettings(state).waterEnabled;
@@ -103,8 +104,19 @@ const metDaysIn = weakMapMemoize(
 
 /** Each is undefined until it is known. The scan goes newest first, so the current one comes early. */
 export const selectStreaks = createSelector(
-  [(state: RootState) => state.water, selectSettings, selectToday],
-  ({ summaries, scan, reached }, settings, today): Partial<Streaks> => {
+  [
+    (state: RootState) => state.water,
+    selectSettings,
+    selectToday,
+    selectAwaitsHistory,
+  ],
+  (
+    { summaries, scan, reached },
+    settings,
+    today,
+    awaitsHistory,
+  ): Partial<Streaks> => {
+    if (awaitsHistory) return {};
     const streaks = streaksOf(
       Object.values(summaries).flatMap(summary => metDaysIn(summary, settings)),
       today,

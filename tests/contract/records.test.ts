@@ -2,6 +2,7 @@ import { shiftDate } from '../../core/data/time/calendar';
 import LIMITS from '../../core/models/limits';
 import { DEFAULT_PREFERENCES } from '../../core/models/settings';
 import type { TestAccount } from '../support/apiDriver';
+import { mealRecords } from '../support/mealRecords';
 import { drink, weighIn } from './samples';
 import { onBothServers, refusal } from './servers';
 
@@ -157,6 +158,64 @@ onBothServers(server => {
     expect([...first.records, ...second.records].map(e => e.record)).toEqual(
       records,
     );
+  });
+
+  const idsIn = ({ records }) => records.map(({ record }) => record.id);
+
+  test('`limit` makes the pages smaller', async () => {
+    const records = [drink(), drink(), drink()];
+    await server.api.seed(account, 'drinkLog', records);
+    const ask = query =>
+      server.api.ok('sync', { ...account, query: { limit: '2', ...query } });
+    const first = await ask({});
+    const second = await ask({ since: first.cursor });
+    expect([first.more, second.more]).toEqual([true, false]);
+    expect([idsIn(first), idsIn(second)]).toEqual([
+      [records[0].id, records[1].id],
+      [records[2].id],
+    ]);
+  });
+
+  test('`from` leaves out earlier days, except the latest weigh-ins', async () => {
+    const weighIns = Array.from({ length: LIMITS.latestWeighIns + 2 }, (_, n) =>
+      weighIn({
+        date: shiftDate('2020-01-01', n),
+        note: '"date":"2026-03-02" \u0000',
+      }),
+    );
+    const [recent, gone] = [drink(), drink()];
+    const { schedule } = mealRecords('Weekdays', { Lunch: '12:30' });
+    await server.api.seed(account, 'weighIn', weighIns);
+    await server.api.seed(account, 'schedule', [schedule]);
+    await server.api.seed(account, 'drinkLog', [
+      recent,
+      { id: gone.id, date: gone.date, updatedAt: LATE, deletedAt: LATE },
+      drink({ date: '2026-03-01', at: '2026-03-01T07:00:00.000Z' }),
+    ]);
+    const ask = query =>
+      server.api.ok('sync', {
+        ...account,
+        query: { from: '2026-03-02', limit: '20', ...query },
+      });
+    const first = await ask({});
+    const second = await ask({ since: first.cursor });
+    expect([...idsIn(first), ...idsIn(second)]).toEqual(
+      [...weighIns.slice(2), schedule, recent, gone].map(({ id }) => id),
+    );
+    expect([first.more, second.more]).toEqual([true, false]);
+    expect(second.cursor).toBe((await sync()).cursor);
+  });
+
+  test.each([
+    ['limit', '0'],
+    ['limit', '1.5'],
+    ['limit', 'many'],
+    ['limit', `${LIMITS.recordsPerPage + 1}`],
+    ['from', 'yesterday'],
+  ])('`%s=%s` is refused', async (name, value) => {
+    expect(
+      await server.api.call('sync', { ...account, query: { [name]: value } }),
+    ).toEqual(refusal(400, 'invalid', name));
   });
 
   test('a bad cursor, a broken body and an unknown path get errors', async () => {

@@ -2,9 +2,18 @@ import { sameContent } from '../../core/data/sync/stampedItem';
 import { NEVER, nextStamp, toStamp } from '../../core/data/sync/stamps';
 import { settleWrite } from '../../core/data/sync/writes';
 import { RESET_CODE_DIGITS } from '../../core/models/account';
-import type { CallBody, CallName, CallReply } from '../../core/models/calls';
+import type {
+  CallBody,
+  CallName,
+  CallReply,
+  SyncQuery,
+} from '../../core/models/calls';
 import LIMITS from '../../core/models/limits';
-import type { Envelope } from '../../core/models/records';
+import {
+  rulesOf,
+  type Envelope,
+  type Version,
+} from '../../core/models/records';
 import { Refusal } from '../../core/models/refusals';
 import { refuseCommonPassword } from '../../server/accounts/commonPasswords';
 import { SERVER_LIMITS } from '../../server/limits';
@@ -22,7 +31,7 @@ import {
 type Handlers = {
   [Name in CallName]: (request: {
     body: CallBody<Name>;
-    query: { since?: string };
+    query: SyncQuery;
     params: Record<string, string>;
     session: Session;
     account: Account;
@@ -51,6 +60,17 @@ export function storeRecord(
     });
   }
   return settled;
+}
+
+function recentOnly(account: Account, from: string) {
+  const latestWeighIns = [...account.records.values()]
+    .filter(({ type }) => type === 'weighIn')
+    .sort((a, b) => (a.record.id < b.record.id ? 1 : -1))
+    .slice(0, LIMITS.latestWeighIns);
+  return stored =>
+    'name' in rulesOf(stored.type).shard ||
+    (stored.record as Version).date >= from ||
+    latestWeighIns.includes(stored);
 }
 
 function requirePassword(account: Account, password: string) {
@@ -183,15 +203,20 @@ export function handlersFor(state: FakeState): Handlers {
       });
       return { results };
     },
-    sync({ query: { since = NEVER }, account }) {
+    sync({
+      query: { since = NEVER, limit = LIMITS.recordsPerPage, from },
+      account,
+    }) {
       const newer = [...account.records.values()].filter(
         ({ receivedAt }) => receivedAt > since,
       );
-      const page = newer.slice(0, LIMITS.recordsPerPage);
+      const wanted = from ? newer.filter(recentOnly(account, from)) : newer;
+      const page = wanted.slice(0, limit);
+      const last = (page.length < limit ? newer : page).at(-1);
       return {
         records: page.map(({ type, record }) => ({ type, record })),
-        cursor: page.at(-1)?.receivedAt ?? since,
-        more: newer.length > page.length,
+        cursor: last?.receivedAt ?? since,
+        more: last !== newer.at(-1),
         now: stamp(),
         generation: state.generation,
       };
