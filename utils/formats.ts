@@ -1,4 +1,4 @@
-import { localTime } from '../core/data/time/calendar';
+import { localDate, localTime } from '../core/data/time/calendar';
 import { DECIMALS, toShown, type Unit } from '../core/data/units/units';
 import type { Locale } from '../core/models/locale';
 import type { VolumeUnit, WeightUnit } from '../core/models/settings';
@@ -38,6 +38,8 @@ export type Formats = Basis & {
   time: (clockTime: string) => string;
   /** The clock time of an instant, in the device's zone. */
   timeAt: (instant: string | number) => string;
+  /** The day that a stamp falls on in the device's zone, as a long date. */
+  dateAt: (stamp: string) => string;
 };
 
 export default function createFormats(basis: Basis): Formats {
@@ -62,6 +64,7 @@ export default function createFormats(basis: Basis): Formats {
     };
   };
 
+  const longDate = dateAs({ day: 'numeric', month: 'long', year: 'numeric' });
   const time: Formats['time'] = clockTime => {
     if (locale.uses24Hours) return clockTime;
     const hour = Number(clockTime.slice(0, 2));
@@ -83,10 +86,11 @@ export default function createFormats(basis: Basis): Formats {
     day: dateAs({ day: 'numeric', month: 'short' }),
     weekdayAndDay: dateAs({ weekday: 'short', day: 'numeric', month: 'short' }),
     shortDate: dateAs({ day: 'numeric', month: 'short', year: 'numeric' }),
-    longDate: dateAs({ day: 'numeric', month: 'long', year: 'numeric' }),
+    longDate,
     month: dateAs({ month: 'long', year: 'numeric' }),
     dateAs,
     time,
     timeAt: instant => time(localTime(new Date(instant).getTime(), zone)),
+    dateAt: stamp => longDate(localDate(Date.parse(stamp), zone)),
   };
 }

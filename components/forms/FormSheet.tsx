@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
-import Button from '../Button';
-import Notice from '../Notice';
+import type Button from '../Button';
 import Sheet from '../Sheet';
 import { showFailure } from '../toast';
 import { mayDiscard } from './discarding';
+import SaveButton from './SaveButton';
 import type { SavingForm } from './useSavingForm';
 
 type Props<Typed extends FieldValues, Valid> = ComponentProps<typeof Sheet> & {
@@ -34,8 +34,7 @@ export default function FormSheet<Typed extends FieldValues, Valid>({
   return (
     <Sheet {...sheet} onClose={close}>
       <FormProvider {...form}>{children}</FormProvider>
-      <Notice tone="error" message={form.problem} />
-      <Button {...saveButton} busy={form.busy} onPress={form.submit} />
+      <SaveButton form={form} {...saveButton} />
       {footer}
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect } from 'react';
 import { ask } from '../ask';
 import { showFailure } from '../toast';
 
@@ -16,17 +16,15 @@ export async function mayDiscard(dirty: boolean): Promise<boolean> {
   );
 }
 
-/** Asks before a screen with unsaved changes is left. Returns the way out for after a save. */
-export function useDiscardGuard(dirty: boolean): () => void {
+/** Asks before a screen with unsaved changes is left. Once `finished`, it leaves unasked. */
+export function useDiscardGuard(dirty: boolean, finished: boolean): void {
   const navigation = useNavigation();
-  const saved = useRef(false);
   usePreventRemove(dirty, ({ data }) => {
-    mayDiscard(dirty && !saved.current)
+    mayDiscard(dirty && !finished)
       .then(may => may && navigation.dispatch(data.action))
       .catch(showFailure);
   });
-  return () => {
-    saved.current = true;
-    navigation.goBack();
-  };
+  useEffect(() => {
+    if (finished) navigation.goBack();
+  }, [finished, navigation]);
 }

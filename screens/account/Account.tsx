@@ -4,6 +4,7 @@ import Card from '../../components/Card';
 import GlyphCircle from '../../components/icons/GlyphCircle';
 import ListRow from '../../components/ListRow';
 import Page from '../../components/Page';
+import useFormats from '../../context/useFormats';
 import { useAppSelector, useRefresh } from '../../store/hooks';
 import { selectServer, selectUser } from '../../store/account/selectors';
 import { colors, layout, space, text } from '../../styles/theme';
@@ -13,7 +14,6 @@ import ChangePassword from './ChangePassword';
 import Devices from './Devices';
 import ExportButton from './ExportButton';
 import LeaveCard from './LeaveCard';
-import useFormatStampDate from './useFormatStampDate';
 
 const styles = StyleSheet.create({
   who: { ...layout.card, ...layout.row, backgroundColor: colors.fill.blue },
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
 export default function Account(): ReactNode {
   const user = useAppSelector(selectUser);
   const server = useAppSelector(selectServer);
-  const dateOf = useFormatStampDate();
+  const { dateAt } = useFormats();
   const refresh = useRefresh();
   const [changing, setChanging] = useState<'email' | 'password'>();
   // A new password signs the other devices out, so their list starts afresh.
@@ -39,7 +39,7 @@ export default function Account(): ReactNode {
         <GlyphCircle name="account" color={colors.fill.darkBlue} size={56} />
         <View style={styles.words}>
           <Text style={styles.email}>{user.email}</Text>
-          <Text style={styles.line}>Since {dateOf(user.createdAt)}</Text>
+          <Text style={styles.line}>Since {dateAt(user.createdAt)}</Text>
           <Text style={styles.line}>On {new URL(server).host}</Text>
         </View>
       </View>

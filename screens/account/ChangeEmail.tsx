@@ -10,7 +10,6 @@ import { text } from '../../styles/theme';
 import CredentialsForm from './CredentialsForm';
 import EmailField from './EmailField';
 import PasswordField from './PasswordField';
-import returnKey from './returnKey';
 import useServerReply from './useServerReply';
 
 type Props = { email: string; onClose: () => void };
@@ -38,18 +37,13 @@ export default function ChangeEmail({ email, onClose }: Props): ReactNode {
       </Text>
       <CredentialsForm onSubmit={form.submit}>
         <EmailField
-          control={form.control}
+          form={form}
           name="email"
           label="New email"
           autoComplete="email"
-          {...returnKey('next', () => form.setFocus('password'))}
+          next="password"
         />
-        <PasswordField
-          control={form.control}
-          name="password"
-          label="Password"
-          {...returnKey('go', form.submit)}
-        />
+        <PasswordField form={form} name="password" label="Password" />
       </CredentialsForm>
     </FormSheet>
   );

@@ -9,7 +9,6 @@ import { callServer } from '../../store/account/connection';
 import { text } from '../../styles/theme';
 import CredentialsForm from './CredentialsForm';
 import PasswordField from './PasswordField';
-import returnKey from './returnKey';
 
 type Props = { email: string; onChanged: () => void; onClose: () => void };
 
@@ -34,17 +33,16 @@ export default function ChangePassword({
       <Text style={text.body}>This signs out your other devices.</Text>
       <CredentialsForm username={email} onSubmit={form.submit}>
         <PasswordField
-          control={form.control}
+          form={form}
           name="password"
           label="Current password"
-          {...returnKey('next', () => form.setFocus('newPassword'))}
+          next="newPassword"
         />
         <PasswordField
-          control={form.control}
+          form={form}
           name="newPassword"
           label="New password"
           isNew
-          {...returnKey('go', form.submit)}
         />
       </CredentialsForm>
     </FormSheet>

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../styles/theme';
-import type { CredentialsFormProps } from './credentialsFormProps';
+
+export type CredentialsFormProps = {
+  onSubmit: () => void;
+  /** Tells a browser's password manager whose password it is, where no field does. */
+  username?: string;
+  children: ReactNode;
+};
 
 /** A phone's password manager needs only the fields' hints. A browser's needs a form element. */
 export default function CredentialsForm({

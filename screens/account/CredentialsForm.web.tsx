@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../styles/theme';
-import type { CredentialsFormProps } from './credentialsFormProps';
+import type { CredentialsFormProps } from './CredentialsForm';
 
 export default function CredentialsForm({
   onSubmit,

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { ask } from '../../components/ask';
-import Button from '../../components/Button';
 import Card from '../../components/Card';
+import SaveButton from '../../components/forms/SaveButton';
 import useSavingForm from '../../components/forms/useSavingForm';
 import Glyph, { type GlyphName } from '../../components/icons/Glyph';
-import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import { deleteAccountSchema } from '../../core/models/account';
 import { deleteAccount } from '../../store/account/commands';
@@ -15,7 +14,6 @@ import { colors, layout, space, text } from '../../styles/theme';
 import CredentialsForm from './CredentialsForm';
 import ExportButton from './ExportButton';
 import PasswordField from './PasswordField';
-import returnKey from './returnKey';
 
 const WHAT_GOES: [GlyphName, string][] = [
   ['scale-bathroom', 'Every weigh-in, with its note'],
@@ -32,7 +30,7 @@ const styles = StyleSheet.create({
 export default function DeleteAccount(): ReactNode {
   const dispatch = useAppDispatch();
   const { id, email } = useAppSelector(selectUser) ?? {};
-  const { control, submit, busy, problem } = useSavingForm({
+  const form = useSavingForm({
     schema: deleteAccountSchema,
     initial: { password: '' },
     // A password manager may fill the field unasked, so the password alone does not show intent.
@@ -64,20 +62,9 @@ export default function DeleteAccount(): ReactNode {
         <ExportButton />
       </Card>
       <Card title="Confirm it is you">
-        <CredentialsForm username={email} onSubmit={submit}>
-          <PasswordField
-            control={control}
-            name="password"
-            label="Password"
-            {...returnKey('go', submit)}
-          />
-          <Notice tone="error" message={problem} />
-          <Button
-            kind="danger"
-            label="Delete my account"
-            busy={busy}
-            onPress={submit}
-          />
+        <CredentialsForm username={email} onSubmit={form.submit}>
+          <PasswordField form={form} name="password" label="Password" />
+          <SaveButton form={form} kind="danger" label="Delete my account" />
         </CredentialsForm>
       </Card>
     </Page>

@@ -7,13 +7,13 @@ import ListRow from '../../components/ListRow';
 import Spinner from '../../components/Spinner';
 import Tag from '../../components/Tag';
 import { showToast } from '../../components/toast';
+import useFormats from '../../context/useFormats';
 import { byText } from '../../core/data/lists';
 import type { SignedInDevice } from '../../core/models/account';
 import { useAppDispatch } from '../../store/hooks';
 import { callServer } from '../../store/account/connection';
 import { colors, space } from '../../styles/theme';
 import ServerProblem from './ServerProblem';
-import useFormatStampDate from './useFormatStampDate';
 import useServerReply from './useServerReply';
 
 const styles = StyleSheet.create({
@@ -30,13 +30,13 @@ const inOrder = (devices: SignedInDevice[]): SignedInDevice[] =>
 
 export default function Devices(): ReactNode {
   const dispatch = useAppDispatch();
-  const dateOf = useFormatStampDate();
+  const { dateAt } = useFormats();
   const { reply, problem, askAgain } = useServerReply('devices');
 
   const end = async (device: SignedInDevice): Promise<void> => {
     const sure = await ask({
       title: `Sign out ${nameOf(device)}?`,
-      message: `It signed in on ${dateOf(device.createdAt)}. It will need your password to open the account again.`,
+      message: `It signed in on ${dateAt(device.createdAt)}. It will need your password to open the account again.`,
       yes: 'Sign out',
       destructive: true,
     });
@@ -63,7 +63,7 @@ export default function Devices(): ReactNode {
           detail={
             device.current
               ? undefined
-              : `Last used ${dateOf(device.lastUsedAt)}`
+              : `Last used ${dateAt(device.lastUsedAt)}`
           }
           controls={
             !device.current && (

@@ -1,19 +1,11 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import TextField, {
-  type TextFieldProps,
-} from '../../components/forms/TextField';
+import CredentialField, { type CredentialProps } from './CredentialField';
 
 export default function EmailField<Values extends FieldValues>(
-  props: TextFieldProps<Values>,
+  props: CredentialProps<Values>,
 ): ReactNode {
   return (
-    <TextField
-      inputMode="email"
-      autoComplete="username"
-      autoCapitalize="none"
-      autoCorrect={false}
-      {...props}
-    />
+    <CredentialField inputMode="email" autoComplete="username" {...props} />
   );
 }

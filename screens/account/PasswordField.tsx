@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import TextField, {
-  type TextFieldProps,
-} from '../../components/forms/TextField';
 import GlyphButton from '../../components/GlyphButton';
 import LIMITS from '../../core/models/limits';
 import { colors } from '../../styles/theme';
+import CredentialField, { type CredentialProps } from './CredentialField';
 
-type Props<Values extends FieldValues> = TextFieldProps<Values> & {
+type Props<Values extends FieldValues> = CredentialProps<Values> & {
   /** For a password that is being chosen, which a password manager may then suggest. */
   isNew?: boolean;
 };
@@ -27,12 +25,10 @@ export default function PasswordField<Values extends FieldValues>({
 }: Props<Values>): ReactNode {
   const [shown, setShown] = useState(false);
   return (
-    <TextField
+    <CredentialField
       label={label}
       secureTextEntry={!shown}
       autoComplete="current-password"
-      autoCapitalize="none"
-      autoCorrect={false}
       spellCheck={false}
       after={
         <GlyphButton

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import TextField from '../../components/forms/TextField';
+import SaveButton from '../../components/forms/SaveButton';
 import useSavingForm from '../../components/forms/useSavingForm';
-import Notice from '../../components/Notice';
 import {
   RESET_CODE_DIGITS,
   resetConfirmSchema,
@@ -12,9 +11,9 @@ import {
 import { resetPassword } from '../../store/account/commands';
 import { useAppDispatch } from '../../store/hooks';
 import { text } from '../../styles/theme';
+import CredentialField from './CredentialField';
 import CredentialsForm from './CredentialsForm';
 import PasswordField from './PasswordField';
-import returnKey from './returnKey';
 
 export type CodeSource = {
   email: string;
@@ -31,7 +30,7 @@ export default function ResetCode({
   onAskAgain,
 }: Props): ReactNode {
   const dispatch = useAppDispatch();
-  const { control, submit, busy, problem, setFocus } = useSavingForm({
+  const form = useSavingForm({
     schema,
     initial: { code: '', password: '' },
     save: typed => dispatch(resetPassword({ ...typed, email })),
@@ -44,26 +43,19 @@ export default function ResetCode({
   return (
     <Card title="Choose a new password">
       <Text style={text.body}>{whereFrom[from]}</Text>
-      <CredentialsForm username={email} onSubmit={submit}>
-        <TextField
-          control={control}
+      <CredentialsForm username={email} onSubmit={form.submit}>
+        <CredentialField
+          form={form}
           name="code"
           label="Code"
           hint={`${RESET_CODE_DIGITS} digits`}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
-          {...returnKey('next', () => setFocus('password'))}
+          next="password"
         />
-        <PasswordField
-          control={control}
-          name="password"
-          label="New password"
-          isNew
-          {...returnKey('go', submit)}
-        />
-        <Notice tone="error" message={problem} />
-        <Button label="Save and sign in" busy={busy} onPress={submit} />
+        <PasswordField form={form} name="password" label="New password" isNew />
+        <SaveButton form={form} label="Save and sign in" />
       </CredentialsForm>
       <Text style={text.muted}>This signs out your other devices.</Text>
       <Button kind="link" label="Get a new code" onPress={onAskAgain} />

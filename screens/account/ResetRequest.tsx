@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { Text } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import SaveButton from '../../components/forms/SaveButton';
 import useSavingForm from '../../components/forms/useSavingForm';
-import Notice from '../../components/Notice';
 import { resetRequestSchema } from '../../core/models/account';
 import { useAppDispatch } from '../../store/hooks';
 import { callServer } from '../../store/account/connection';
@@ -12,7 +12,6 @@ import type { WelcomeProps } from '../routes';
 import CredentialsForm from './CredentialsForm';
 import EmailField from './EmailField';
 import ResetCode, { type CodeSource } from './ResetCode';
-import returnKey from './returnKey';
 
 export default function ResetRequest({
   route,
@@ -20,15 +19,14 @@ export default function ResetRequest({
 }: WelcomeProps<'ResetPassword'>): ReactNode {
   const dispatch = useAppDispatch();
   const [source, setSource] = useState<CodeSource>();
-  const { control, submit, busy, problem, getValues, handleSubmit } =
-    useSavingForm({
-      schema: resetRequestSchema,
-      initial: route.params,
-      save: async body => {
-        const { mail } = await dispatch(callServer('requestReset', { body }));
-        setSource({ email: body.email, from: mail ? 'mail' : 'operator' });
-      },
-    });
+  const form = useSavingForm({
+    schema: resetRequestSchema,
+    initial: route.params,
+    save: async body => {
+      const { mail } = await dispatch(callServer('requestReset', { body }));
+      setSource({ email: body.email, from: mail ? 'mail' : 'operator' });
+    },
+  });
   return (
     <>
       {source ? (
@@ -38,20 +36,14 @@ export default function ResetRequest({
           <Text style={text.body}>
             Enter your account&rsquo;s email to get a code.
           </Text>
-          <CredentialsForm onSubmit={submit}>
-            <EmailField
-              control={control}
-              name="email"
-              label="Email"
-              {...returnKey('go', submit)}
-            />
-            <Notice tone="error" message={problem} />
-            <Button label="Send a code" busy={busy} onPress={submit} />
+          <CredentialsForm onSubmit={form.submit}>
+            <EmailField form={form} name="email" label="Email" />
+            <SaveButton form={form} label="Send a code" />
             {/* Asking again would end the code that the person holds. */}
             <Button
               kind="secondary"
               label="I have a code"
-              onPress={handleSubmit(typed =>
+              onPress={form.handleSubmit(typed =>
                 setSource({ email: typed.email, from: 'earlier' }),
               )}
             />
@@ -61,7 +53,7 @@ export default function ResetRequest({
       <Button
         kind="link"
         label="Back to sign in"
-        onPress={() => navigation.popTo('SignIn', getValues())}
+        onPress={() => navigation.popTo('SignIn', form.getValues())}
       />
     </>
   );

@@ -3,16 +3,15 @@ import { Text } from 'react-native';
 import { z } from 'zod';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import TextField from '../../components/forms/TextField';
+import SaveButton from '../../components/forms/SaveButton';
 import useSavingForm from '../../components/forms/useSavingForm';
-import Notice from '../../components/Notice';
 import { tryServer } from '../../store/account/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectServer } from '../../store/account/selectors';
 import { chooseServer } from '../../store/account/session';
 import { text } from '../../styles/theme';
 import type { WelcomeProps } from '../routes';
-import returnKey from './returnKey';
+import CredentialField from './CredentialField';
 import serverAddressSchema from './serverAddress';
 
 export default function ServerForm({
@@ -23,7 +22,7 @@ export default function ServerForm({
   const builtIn = useAppSelector(({ session }) => session.defaultServer);
   const backToSignIn = (): void =>
     navigation.popTo('SignIn', undefined, { merge: true });
-  const { control, submit, busy, problem } = useSavingForm({
+  const form = useSavingForm({
     schema: z.object({ address: serverAddressSchema({ allowHttp: __DEV__ }) }),
     initial: { address: server },
     save: async ({ address }) => {
@@ -42,19 +41,15 @@ export default function ServerForm({
           Your account and its entries are kept on a Meal Reminder server.
           Whoever runs it can tell you its address.
         </Text>
-        <TextField
-          control={control}
+        <CredentialField
+          form={form}
           name="address"
           label="Server address"
           placeholder="https://meals.example.com"
           inputMode="url"
           autoComplete="off"
-          autoCapitalize="none"
-          autoCorrect={false}
-          {...returnKey('go', submit)}
         />
-        <Notice tone="error" message={problem} />
-        <Button label="Connect" busy={busy} onPress={submit} />
+        <SaveButton form={form} label="Connect" />
         {builtIn !== '' && builtIn !== server && (
           <Button
             kind="secondary"

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import SaveButton from '../../components/forms/SaveButton';
 import useSavingForm from '../../components/forms/useSavingForm';
 import Notice from '../../components/Notice';
 import { signInSchema, signUpSchema } from '../../core/models/account';
@@ -13,7 +14,6 @@ import CredentialsForm from './CredentialsForm';
 import DeviceLinks from './DeviceLinks';
 import EmailField from './EmailField';
 import PasswordField from './PasswordField';
-import returnKey from './returnKey';
 
 const ENDINGS = {
   expired:
@@ -57,15 +57,13 @@ export default function SignInOrUpForm({
   const ended = useAppSelector(({ session }) => session.stored?.ended);
   const expiredEmail = ended?.reason === 'expired' ? ended.email : '';
   const { title, action, schema, command, other } = WAYS[route.name];
-  const { control, submit, busy, problem, getValues, setFocus } = useSavingForm(
-    {
-      schema,
-      initial: { email: route.params?.email ?? expiredEmail, password: '' },
-      save: typed => dispatch(command(typed)),
-    },
-  );
+  const form = useSavingForm({
+    schema,
+    initial: { email: route.params?.email ?? expiredEmail, password: '' },
+    save: typed => dispatch(command(typed)),
+  });
   const goTo = (step: 'SignIn' | 'SignUp' | 'ResetPassword'): void => {
-    const typed = { email: getValues('email') };
+    const typed = { email: form.getValues('email') };
     // The system's Back button returns to this step with its own params.
     navigation.setParams(typed);
     navigation.navigate(step, typed, { pop: true });
@@ -76,22 +74,15 @@ export default function SignInOrUpForm({
         <Notice message={ended && ENDINGS[ended.reason]} />
       )}
       <Card title={title}>
-        <CredentialsForm onSubmit={submit}>
-          <EmailField
-            control={control}
-            name="email"
-            label="Email"
-            {...returnKey('next', () => setFocus('password'))}
-          />
+        <CredentialsForm onSubmit={form.submit}>
+          <EmailField form={form} name="email" label="Email" next="password" />
           <PasswordField
-            control={control}
+            form={form}
             name="password"
             label="Password"
             isNew={route.name === 'SignUp'}
-            {...returnKey('go', submit)}
           />
-          <Notice tone="error" message={problem} />
-          <Button label={action} busy={busy} onPress={submit} />
+          <SaveButton form={form} label={action} />
           {route.name === 'SignIn' && (
             <View style={styles.forgot}>
               <Button

@@ -1,6 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider, useFieldArray, useWatch } from 'react-hook-form';
-import useLatestCallback from 'use-latest-callback';
 import Button from '../../components/Button';
 import { useDiscardGuard } from '../../components/forms/discarding';
 import useSavingForm from '../../components/forms/useSavingForm';
@@ -46,7 +45,7 @@ export default function ScheduleEditor({
     );
   });
   const [overLimit, setOverLimit] = useState(false);
-  const [saved, setSaved] = useState(false);
+  const [finished, setFinished] = useState(false);
 
   const form = useSavingForm({
     schema: scheduleFormSchema,
@@ -58,16 +57,13 @@ export default function ScheduleEditor({
       setOverLimit(result === 'needsPremium');
       if (result === 'needsPremium') navigation.navigate('Paywall');
       else {
-        setSaved(true);
+        setFinished(true);
         dispatch(allowRemindersOnce()).catch(showFailure);
       }
     },
   });
   const { control, formState, getValues } = form;
-  const leave = useLatestCallback(useDiscardGuard(formState.isDirty));
-  useEffect(() => {
-    if (saved) leave();
-  }, [saved, leave]);
+  useDiscardGuard(formState.isDirty, finished);
   const { fields, append, remove } = useFieldArray({ control, name: 'meals' });
   const [type, enabled] = useWatch({ control, name: ['type', 'enabled'] });
   const { errors } = formState;
@@ -107,7 +103,7 @@ export default function ScheduleEditor({
         <Button
           kind="dangerLink"
           label="Delete schedule"
-          onPress={async () => (await askAndDelete(opened.schedule)) && leave()}
+          onPress={() => askAndDelete(opened.schedule).then(setFinished)}
         />
       )}
     </Page>

@@ -1,14 +1,12 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, Text } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
-import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { useDiscardGuard } from '../../components/forms/discarding';
 import Field from '../../components/forms/Field';
+import SaveButton from '../../components/forms/SaveButton';
 import TextField from '../../components/forms/TextField';
 import useSavingForm from '../../components/forms/useSavingForm';
-import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Segments from '../../components/Segments';
 import { showToast } from '../../components/toast';
@@ -40,7 +38,7 @@ export default function Feedback(): ReactNode {
   const dispatch = useAppDispatch();
   const cutOff = useAppSelector(({ sync }) => Boolean(sync.trouble));
   const [sent, setSent] = useState(false);
-  const { control, submit, busy, problem } = useSavingForm({
+  const form = useSavingForm({
     schema,
     initial: { category: 'idea' as const, message: '' },
     save: async typed => {
@@ -53,12 +51,10 @@ export default function Feedback(): ReactNode {
       setSent(true);
     },
   });
+  const { control } = form;
   const { field: category } = useController({ control, name: 'category' });
   const message = useWatch({ control, name: 'message' });
-  const leave = useLatestCallback(useDiscardGuard(message.trim() !== ''));
-  useEffect(() => {
-    if (sent) leave();
-  }, [sent, leave]);
+  useDiscardGuard(message.trim() !== '', sent);
 
   return (
     <Page>
@@ -80,8 +76,7 @@ export default function Feedback(): ReactNode {
           multiline
           style={styles.message}
         />
-        <Notice tone="error" message={problem} />
-        <Button label="Send" busy={busy || sent} onPress={submit} />
+        <SaveButton form={form} label="Send" busy={form.busy || sent} />
       </Card>
       <Text style={text.muted}>
         It goes to whoever runs your server, with your email and the app&rsquo;s

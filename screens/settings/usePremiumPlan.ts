@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { showToast } from '../../components/toast';
+import useFormats from '../../context/useFormats';
 import LIMITS from '../../core/models/limits';
 import { purchasePremium, restorePremium } from '../../store/account/billing';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsPremium, selectUser } from '../../store/account/selectors';
-import useFormatStampDate from '../account/useFormatStampDate';
 import useAsyncAction from '../account/useAsyncAction';
 
 type Way = 'purchase' | 'restore';
@@ -23,7 +23,7 @@ const COMMANDS = { purchase: purchasePremium, restore: restorePremium };
 /** The account's plan in words, and the two ways to get premium. */
 export default function usePremiumPlan(onObtained?: () => void): PremiumPlan {
   const dispatch = useAppDispatch();
-  const dateOf = useFormatStampDate();
+  const { dateAt } = useFormats();
   const isPremium = useAppSelector(selectIsPremium);
   const until = useAppSelector(selectUser)?.premiumExpiresAt;
   const [lastWay, setLastWay] = useState<Way>();
@@ -38,7 +38,7 @@ export default function usePremiumPlan(onObtained?: () => void): PremiumPlan {
     isPremium,
     name: isPremium ? 'Premium is on' : 'Free plan',
     terms: isPremium
-      ? `Any number of schedules${until ? `, until ${dateOf(until)}` : ''}`
+      ? `Any number of schedules${until ? `, until ${dateAt(until)}` : ''}`
       : `${LIMITS.freeEnabledSchedules} schedules on at once`,
     obtain: start,
     underWay: busy ? lastWay : undefined,
