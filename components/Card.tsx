@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout, space, text } from '../styles/theme';
+import Heading from './Heading';
 
 type Props = {
   title?: string;
@@ -38,9 +39,7 @@ export default function Card({
     <View style={styles.card}>
       {titled && (
         <View style={styles.head}>
-          <Text role="heading" aria-level={2} style={styles.title}>
-            {title}
-          </Text>
+          <Heading style={styles.title}>{title}</Heading>
           {action}
         </View>
       )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { layout, space, text } from '../styles/theme';
+import Heading from './Heading';
 import type { GlyphName } from './icons/Glyph';
 import GlyphCircle from './icons/GlyphCircle';
 
@@ -34,9 +35,9 @@ export default function EmptyState({
     <View style={styles.card}>
       <View style={styles.words}>
         <GlyphCircle name={glyph} color={color} size={64} />
-        <Text role="heading" aria-level={level} style={styles.title}>
+        <Heading level={level} style={styles.title}>
           {title}
-        </Text>
+        </Heading>
         {message !== undefined && <Text style={styles.message}>{message}</Text>}
       </View>
       {children}

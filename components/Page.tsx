@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, layout, space } from '../styles/theme';
+import { layout, space } from '../styles/theme';
 
 type Props = {
   children: ReactNode;
@@ -12,7 +12,6 @@ type Props = {
 };
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: colors.page },
   centred: { flexGrow: 1, justifyContent: 'center' },
   content: { ...layout.page, ...layout.stack, paddingTop: space.s },
 });
@@ -22,7 +21,7 @@ export default function Page({ children, refresh, bare }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
-      style={styles.page}
+      style={layout.screen}
       contentContainerStyle={[
         { paddingBottom: bottom },
         bare && [styles.centred, { paddingTop: top + space.l }],

@@ -1,12 +1,5 @@
 import type { ReactNode } from 'react';
-import {
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  Text,
-  View,
-} from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -18,6 +11,7 @@ import {
   text,
 } from '../styles/theme';
 import GlyphButton from './GlyphButton';
+import Heading from './Heading';
 
 type Props = {
   title: string;
@@ -79,9 +73,7 @@ export default function Sheet({
         >
           <View style={styles.head}>
             {icon}
-            <Text role="heading" aria-level={2} style={styles.title}>
-              {title}
-            </Text>
+            <Heading style={styles.title}>{title}</Heading>
             {action}
             <GlyphButton
               name="Close"

@@ -3,6 +3,7 @@ import { Modal, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { colors, layout, space, text } from '../styles/theme';
 import type * as Phone from './ask';
 import Button from './Button';
+import Heading from './Heading';
 
 type Asked = Phone.Question & { resolve: (answer: boolean) => void };
 
@@ -52,9 +53,7 @@ export function AskHost(): ReactNode {
     >
       <ScrollView contentContainerStyle={styles.scrim}>
         <View style={styles.dialog}>
-          <Text role="heading" aria-level={2} style={text.title}>
-            {asked.title}
-          </Text>
+          <Heading style={text.title}>{asked.title}</Heading>
           {asked.message !== undefined && (
             <Text style={text.body}>{asked.message}</Text>
           )}

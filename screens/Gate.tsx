@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AskHost } from '../components/ask';
 import Spinner from '../components/Spinner';
 import ToastHost from '../components/ToastHost';
@@ -9,7 +9,7 @@ import {
   selectPhase,
   type Phase,
 } from '../store/account/selectors';
-import { colors } from '../styles/theme';
+import { layout } from '../styles/theme';
 import Welcome from './account/Welcome';
 import StorageProblem from './StorageProblem';
 import RootNavigator from './RootNavigator';
@@ -31,16 +31,12 @@ const SCREENS: Record<Phase, ReactNode> = {
   ),
 };
 
-const styles = StyleSheet.create({
-  gate: { flex: 1, backgroundColor: colors.page },
-});
-
 /** Shows the screens that the session allows. Nothing on screen outlives a change of account. */
 export default function Gate(): ReactNode {
   const phase = useAppSelector(selectPhase);
   const accountKey = useAppSelector(selectAccountKey);
   return (
-    <View key={accountKey} role="main" style={styles.gate}>
+    <View key={accountKey} role="main" style={layout.screen}>
       {SCREENS[phase]}
       <ToastHost />
       <AskHost />

@@ -53,6 +53,17 @@ const OPTIONS: NativeStackNavigationOptions = {
   headerLeft: Platform.OS === 'web' ? () => <BackButton /> : undefined,
 };
 
+const TITLES: Partial<Record<keyof StackRoutes, string>> = {
+  CloudSync: 'Cloud sync',
+  DrinkSizes: 'Drink sizes',
+  WaterHistory: 'Water history',
+  Account: 'Account',
+  DeleteAccount: 'Delete',
+  Feedback: 'Feedback',
+  Paywall: 'Premium',
+  Import: 'Import',
+};
+
 export default function RootNavigator(): ReactNode {
   return (
     <NavigationContainer
@@ -62,13 +73,17 @@ export default function RootNavigator(): ReactNode {
         formatter: options => `${options?.title} · Meal Reminder`,
       }}
     >
-      <Stack.Navigator screenOptions={OPTIONS}>
+      <Stack.Navigator
+        screenOptions={({ route }) => ({
+          ...OPTIONS,
+          title: TITLES[route.name],
+        })}
+      >
         <Stack.Screen
           name="Tabs"
           component={TabNavigator}
           options={{ headerShown: false }}
         />
-
         <Stack.Screen
           name="ScheduleEditor"
           component={ScheduleEditor}
@@ -76,50 +91,14 @@ export default function RootNavigator(): ReactNode {
             title: route.params ? 'Edit schedule' : 'New schedule',
           })}
         />
-
-        <Stack.Screen
-          name="CloudSync"
-          component={CloudSync}
-          options={{ title: 'Cloud sync' }}
-        />
-
-        <Stack.Screen
-          name="DrinkSizes"
-          component={DrinkSizes}
-          options={{ title: 'Drink sizes' }}
-        />
-        <Stack.Screen
-          name="WaterHistory"
-          component={WaterHistory}
-          options={{ title: 'Water history' }}
-        />
-
-        <Stack.Screen
-          name="Account"
-          component={Account}
-          options={{ title: 'Account' }}
-        />
-        <Stack.Screen
-          name="DeleteAccount"
-          component={DeleteAccount}
-          options={{ title: 'Delete' }}
-        />
-        <Stack.Screen
-          name="Feedback"
-          component={Feedback}
-          options={{ title: 'Feedback' }}
-        />
-        <Stack.Screen
-          name="Paywall"
-          component={Paywall}
-          options={{ title: 'Premium' }}
-        />
-
-        <Stack.Screen
-          name="Import"
-          component={Import}
-          options={{ title: 'Import' }}
-        />
+        <Stack.Screen name="CloudSync" component={CloudSync} />
+        <Stack.Screen name="DrinkSizes" component={DrinkSizes} />
+        <Stack.Screen name="WaterHistory" component={WaterHistory} />
+        <Stack.Screen name="Account" component={Account} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccount} />
+        <Stack.Screen name="Feedback" component={Feedback} />
+        <Stack.Screen name="Paywall" component={Paywall} />
+        <Stack.Screen name="Import" component={Import} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Heading from '../components/Heading';
 import { layout, space, text } from '../styles/theme';
 import CloudBadge from './sync/CloudBadge';
 
@@ -20,9 +21,9 @@ export default function TabHeader({ title }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top + space.m }]}>
-      <Text role="heading" aria-level={1} style={text.header}>
+      <Heading level={1} style={text.header}>
         {title}
-      </Text>
+      </Heading>
       <CloudBadge />
     </View>
   );

@@ -35,7 +35,6 @@ export const colors = {
     green: '#008035',
     orange: '#B64E00',
     red: '#CA3000',
-    purple: '#7548F0',
     /** An action on the black of a toast. */
     paleBlue: '#A8C7FA',
   },
@@ -60,12 +59,14 @@ export const text = StyleSheet.create({
   body: { fontSize: 16, color: colors.text.secondary },
   label: { fontSize: 14, fontWeight: '500', color: colors.text.secondary },
   muted: { fontSize: 14, color: colors.text.muted },
+  footnote: { fontSize: 14, color: colors.text.muted, textAlign: 'center' },
   error: { fontSize: 14, color: colors.text.red },
   small: { fontSize: 12, color: colors.text.muted },
 });
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  screen: { flex: 1, backgroundColor: colors.page },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   wrap: {
     flexDirection: 'row',
@@ -80,6 +81,8 @@ export const layout = StyleSheet.create({
     borderRadius: radius.m,
     padding: space.l,
   },
+  /** What is not a row in a flush card, under its title or a row. */
+  inset: { padding: space.l, paddingTop: 0 },
   /** The content of a scrolling page or list. */
   page: {
     width: '100%',

@@ -1,7 +1,8 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { layout, space, text } from '../../styles/theme';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { layout, space } from '../../styles/theme';
 import { BAR_COLORS, barShapes, type Bar } from './bars';
+import Legend from './Legend';
 import type { Frame } from './shapes';
 import Plot, { type Scene } from './Plot';
 import roundTicks from './ticks';
@@ -17,17 +18,14 @@ type Props = {
 
 const styles = StyleSheet.create({
   slots: { ...StyleSheet.absoluteFill, flexDirection: 'row' },
-  legend: { ...layout.wrap, columnGap: space.l, marginTop: space.m },
-  key: { ...layout.row, gap: space.xs },
-  swatch: { width: 10, height: 10, borderRadius: 3 },
-  dash: { width: 14, height: 2 },
+  chart: { gap: space.m },
 });
 
 const LEGEND = [
-  { label: 'Goal met', color: BAR_COLORS.met, shape: styles.swatch },
-  { label: 'Under the goal', color: BAR_COLORS.unmet, shape: styles.swatch },
-  { label: 'Goal', color: BAR_COLORS.goal, shape: styles.dash },
-];
+  { label: 'Goal met', color: BAR_COLORS.met, sample: 'square' },
+  { label: 'Under the goal', color: BAR_COLORS.unmet, sample: 'square' },
+  { label: 'Goal', color: BAR_COLORS.goal, sample: 'line' },
+] as const;
 
 /** Bars against a goal. A tap chooses one: offer a keyboard and a screen reader another way beside it. */
 export default function GoalBars({
@@ -75,16 +73,9 @@ export default function GoalBars({
     [bars, chosen, onChoose],
   );
   return (
-    <View accessible role="img" aria-label={summary}>
+    <View accessible role="img" aria-label={summary} style={styles.chart}>
       <Plot ticks={ticks} sceneOf={sceneOf} height={170} />
-      <View style={styles.legend}>
-        {LEGEND.map(({ label, color, shape }) => (
-          <View key={label} style={styles.key}>
-            <View style={[shape, { backgroundColor: color }]} />
-            <Text style={text.small}>{label}</Text>
-          </View>
-        ))}
-      </View>
+      <Legend items={LEGEND} />
     </View>
   );
 }

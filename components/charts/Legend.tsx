@@ -2,10 +2,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { layout, space, text } from '../../styles/theme';
 
-const SAMPLES = { dot: [7], line: [16], dashes: [6, 6] };
+const SAMPLES = StyleSheet.create({
+  dot: { width: 7, height: 7, borderRadius: 7 },
+  square: { width: 10, height: 10, borderRadius: 3 },
+  line: { width: 16, height: 2.5, borderRadius: 2.5 },
+  dashes: { width: 6, height: 2.5, borderRadius: 2.5 },
+});
 
 type Props = {
-  items: { label: string; color: string; sample: keyof typeof SAMPLES }[];
+  items: readonly {
+    label: string;
+    color: string;
+    sample: keyof typeof SAMPLES;
+  }[];
 };
 
 const styles = StyleSheet.create({
@@ -18,13 +27,11 @@ export default function Legend({ items }: Props): ReactNode {
   return (
     <View style={styles.legend}>
       {items.map(({ label, color, sample }) => {
-        const height = sample === 'dot' ? 7 : 2.5;
-        const ink = { height, borderRadius: height, backgroundColor: color };
-        const [width, second] = SAMPLES[sample];
+        const ink = [SAMPLES[sample], { backgroundColor: color }];
         return (
-          <View key={sample} style={styles.item}>
-            <View style={[ink, { width }]} />
-            {second !== undefined && <View style={[ink, { width: second }]} />}
+          <View key={label} style={styles.item}>
+            <View style={ink} />
+            {sample === 'dashes' && <View style={ink} />}
             <Text style={styles.label}>{label}</Text>
           </View>
         );

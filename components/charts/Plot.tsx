@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, space, text } from '../../styles/theme';
+import { colors, layout, space, text } from '../../styles/theme';
 import Drawing from './Drawing';
 import FootAxis, { type FootLabel } from './FootAxis';
-import type { Frame, Shape } from './shapes';
+import { across, type Frame, type Shape } from './shapes';
 
 export type Scene = {
   shapes: Shape[];
@@ -27,15 +27,12 @@ const SIDE_DIGITS = 5;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.xs },
-  plot: { flex: 1 },
   sizer: { ...text.small, opacity: 0 },
   side: { ...text.small, position: 'absolute', right: 0 },
 });
 
 function gridOf(frame: Frame, ticks: Props['ticks']): Shape {
-  const runs = ticks.map(({ value }) =>
-    [0, frame.width].map(x => ({ x, y: frame.y(value) })),
-  );
+  const runs = ticks.map(({ value }) => across(frame, value));
   return { kind: 'line', runs, color: colors.line, width: 1, dash: [4, 4] };
 }
 
@@ -66,7 +63,7 @@ export default function Plot({
       <View style={[styles.row, { height }]}>
         <View
           testID="plot"
-          style={styles.plot}
+          style={layout.fill}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
           {laidOut && (

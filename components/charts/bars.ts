@@ -1,5 +1,5 @@
 import { colors } from '../../styles/theme';
-import type { Frame, Shape } from './shapes';
+import { goalLine, type Frame, type Shape } from './shapes';
 
 export type Bar = {
   value: number;
@@ -44,15 +44,5 @@ export function barShapes(bars: Bar[], chosen: number, frame: Frame): Shape[] {
   const steps = bars.flatMap(({ goal }, index) =>
     [index, index + 1].map(edge => ({ x: edge * slot, y: frame.y(goal) })),
   );
-  return [
-    band,
-    ...boxes,
-    {
-      kind: 'line',
-      runs: [steps],
-      color: BAR_COLORS.goal,
-      width: 1.5,
-      dash: [6, 6],
-    },
-  ];
+  return [band, ...boxes, goalLine(steps, BAR_COLORS.goal)];
 }

@@ -21,9 +21,11 @@ export type Frame = {
   textHeight: number;
 };
 
-/** A dashed line across the plot at a value, as for a goal. */
-export function levelLine(frame: Frame, value: number, color: string): Shape {
-  const y = frame.y(value);
-  const run = [0, frame.width].map(x => ({ x, y }));
+export function goalLine(run: Spot[], color: string): Shape {
   return { kind: 'line', runs: [run], color, width: 1.5, dash: [6, 6] };
+}
+
+/** The two ends of a line across the plot at a value. */
+export function across(frame: Frame, value: number): Spot[] {
+  return [0, frame.width].map(x => ({ x, y: frame.y(value) }));
 }

@@ -10,7 +10,7 @@ import { colors } from '../../styles/theme';
 import type { Formats } from '../../utils/formats';
 import dateTicks from './dateTicks';
 import type { FootLabel } from './FootAxis';
-import { levelLine, type Frame, type Shape, type Spot } from './shapes';
+import { across, goalLine, type Frame, type Shape, type Spot } from './shapes';
 import roundTicks from './ticks';
 
 type TrendPoint = Pick<ChartPoint, 'day' | 'trendKg'>;
@@ -127,7 +127,9 @@ export function trendShapes(
       color: colors.fill.blue,
       opacity: 0.16,
     },
-    ...(goal?.lies === 'within' ? [levelLine(frame, goal.kg, INK.goal)] : []),
+    ...(goal?.lies === 'within'
+      ? [goalLine(across(frame, goal.kg), INK.goal)]
+      : []),
     { kind: 'line', runs: gaps, color: INK.trend, width: 1.5, opacity: 0.3 },
     { kind: 'dots', spots, size, color: INK.reading },
     { kind: 'line', runs, color: INK.trend, width: size > 3 ? 2.5 : 2 },

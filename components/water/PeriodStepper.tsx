@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, space, text } from '../../styles/theme';
 import GlyphButton from '../GlyphButton';
+import Heading from '../Heading';
 
 type Props = {
   label: string;
@@ -37,14 +38,9 @@ export default function PeriodStepper({
         color={colors.onColor}
         onPress={() => onStep(-1)}
       />
-      <Text
-        role="heading"
-        aria-level={2}
-        aria-live="polite"
-        style={styles.label}
-      >
+      <Heading aria-live="polite" style={styles.label}>
         {label}
-      </Text>
+      </Heading>
       <GlyphButton
         name={`Next ${step}`}
         glyph="chevron-right"

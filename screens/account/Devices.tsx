@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ask } from '../../components/ask';
 import Card from '../../components/Card';
 import GlyphButton from '../../components/GlyphButton';
@@ -12,13 +12,9 @@ import { byText } from '../../core/data/lists';
 import type { SignedInDevice } from '../../core/models/account';
 import { useAppDispatch } from '../../store/hooks';
 import { callServer } from '../../store/account/connection';
-import { colors, space } from '../../styles/theme';
+import { colors, layout } from '../../styles/theme';
 import ServerProblem from './ServerProblem';
 import useServerReply from './useServerReply';
-
-const styles = StyleSheet.create({
-  problem: { padding: space.l, paddingTop: 0 },
-});
 
 const nameOf = ({ name }: SignedInDevice): string => name || 'Unnamed device';
 
@@ -50,7 +46,7 @@ export default function Devices(): ReactNode {
     <Card flush title="Signed-in devices">
       {!reply && !problem && <Spinner name="Loading devices" />}
       {problem !== undefined && (
-        <View style={styles.problem}>
+        <View style={layout.inset}>
           <ServerProblem problem={problem} onRetry={askAgain} />
         </View>
       )}

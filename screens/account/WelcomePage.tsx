@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, Text, View } from 'react-native';
 import icon from '../../assets/icon.png';
+import Heading from '../../components/Heading';
 import Page from '../../components/Page';
 import { useAppSelector } from '../../store/hooks';
 import { colors, layout, space, text } from '../../styles/theme';
@@ -39,9 +40,9 @@ export default function WelcomePage({ children }: Props): ReactNode {
       <View style={styles.column}>
         <View style={styles.card}>
           <Image aria-hidden source={icon} style={styles.icon} />
-          <Text role="heading" aria-level={1} style={styles.name}>
+          <Heading level={1} style={styles.name}>
             Meal Reminder
-          </Text>
+          </Heading>
           <Text style={styles.line}>
             Eat on time.{'\n'}Track your weight and water.
           </Text>

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import Page from '../../components/Page';
 import { showToast } from '../../components/toast';
@@ -10,9 +10,7 @@ import ResultStep from './ResultStep';
 import useImportFlow from './useImportFlow';
 
 export default function Import(): ReactNode {
-  const navigation = useNavigation();
-  const { step, pick, answer, back, save, undo } = useImportFlow();
-  const leave = (): void => navigation.goBack();
+  const { step, ...actions } = useImportFlow();
   // Leaving would hide a failure, and the way to undo.
   usePreventRemove(step.kind === 'saving', () =>
     showToast('Still saving. This takes a moment.'),
@@ -21,30 +19,12 @@ export default function Import(): ReactNode {
   // The key starts each step at the top of the page.
   return (
     <Page key={step.kind}>
-      {step.kind === 'pick' && (
-        <PickStep refusal={step.refusal} onPick={pick} />
-      )}
+      {step.kind === 'pick' && <PickStep step={step} {...actions} />}
       {step.kind === 'reading' && (
         <ProgressStep title="Reading the file" message={step.name} />
       )}
-      {step.kind === 'question' && (
-        <QuestionStep
-          fileName={step.source.name}
-          questions={step.questions}
-          refusal={step.refusal}
-          onAnswer={answer}
-          onBack={back}
-        />
-      )}
-      {step.kind === 'preview' && (
-        <PreviewStep
-          fileName={step.source.name}
-          preview={step.preview}
-          onSave={save}
-          onBack={back}
-          onLeave={leave}
-        />
-      )}
+      {step.kind === 'question' && <QuestionStep step={step} {...actions} />}
+      {step.kind === 'preview' && <PreviewStep step={step} {...actions} />}
       {step.kind === 'saving' && (
         <ProgressStep
           title={step.undoing ? 'Undoing the import' : 'Importing'}
@@ -52,15 +32,7 @@ export default function Import(): ReactNode {
           share={step.done / step.total}
         />
       )}
-      {step.kind === 'saved' && (
-        <ResultStep
-          receipt={step.receipt}
-          undoing={step.undoing}
-          onUndo={undo}
-          onRestart={back}
-          onLeave={leave}
-        />
-      )}
+      {step.kind === 'saved' && <ResultStep step={step} {...actions} />}
     </Page>
   );
 }

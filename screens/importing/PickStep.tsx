@@ -2,19 +2,17 @@ import type { ReactNode } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
-import type { Handler } from '../../components/handler';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import { colors } from '../../styles/theme';
+import type { StepProps } from './useImportFlow';
 
-type Props = { refusal?: string; onPick: Handler };
-
-export default function PickStep({ refusal, onPick }: Props): ReactNode {
+export default function PickStep({ step, pick }: StepProps<'pick'>): ReactNode {
   return (
     <>
       <Notice
         tone="error"
-        message={refusal && `${refusal} Nothing was changed.`}
+        message={step.refusal && `${step.refusal} Nothing was changed.`}
       />
       <EmptyState
         glyph="file-import-outline"
@@ -24,7 +22,7 @@ export default function PickStep({ refusal, onPick }: Props): ReactNode {
         <Button
           label="Choose a file"
           glyph="folder-open-outline"
-          onPress={onPick}
+          onPress={pick}
         />
       </EmptyState>
       <Card title="Where to get one" flush>

@@ -2,24 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { Text } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import type { Handler } from '../../components/handler';
 import LeadCard from '../../components/LeadCard';
 import Notice from '../../components/Notice';
 import Segments from '../../components/Segments';
 import SummaryCards from '../../components/SummaryCards';
 import useFormats from '../../context/useFormats';
-import type { Preview } from '../../store/importing/commands';
 import { text } from '../../styles/theme';
 import counted from '../../core/data/counted';
 import PreviewLists from './PreviewLists';
-
-type Props = {
-  fileName: string;
-  preview: Preview;
-  onSave: Handler<[boolean]>;
-  onBack: Handler;
-  onLeave: () => void;
-};
+import type { StepProps } from './useImportFlow';
 
 const ON_CONFLICT = [
   { value: 'keep', label: 'Keep mine' },
@@ -27,12 +18,11 @@ const ON_CONFLICT = [
 ] as const;
 
 export default function PreviewStep({
-  fileName,
-  preview,
-  onSave,
-  onBack,
-  onLeave,
-}: Props): ReactNode {
+  step: { source, preview },
+  save,
+  back,
+  leave,
+}: StepProps<'preview'>): ReactNode {
   const { longDate } = useFormats();
   const [choice, setChoice] = useState<'keep' | 'replace'>('keep');
   const { entries, fresh, identical, conflicts, skipped, cautions } = preview;
@@ -41,10 +31,11 @@ export default function PreviewStep({
   );
   const toSave = fresh.length + (choice === 'replace' ? conflicts.length : 0);
   const unread = skipped.filter(({ fault }) => fault).length;
+  const unreadWords = `${counted(unread, 'row')} could not be read. See “Skipped rows” below.`;
   return (
     <>
       <LeadCard
-        title={fileName}
+        title={source.name}
         figure={counted(entries.length, 'weigh-in')}
         line={[...ends].join(' to ')}
       />
@@ -58,14 +49,9 @@ export default function PreviewStep({
       />
       <Notice
         tone="warning"
-        message={[
-          ...(unread > 0
-            ? [
-                `${counted(unread, 'row')} could not be read. See “Skipped rows” below.`,
-              ]
-            : []),
-          ...cautions,
-        ].join('\n')}
+        message={(unread > 0 ? [unreadWords, ...cautions] : cautions).join(
+          '\n',
+        )}
       />
       {conflicts.length > 0 && (
         <Card>
@@ -89,16 +75,16 @@ export default function PreviewStep({
       {toSave > 0 ? (
         <Button
           label={`Import ${counted(toSave, 'weigh-in')}`}
-          onPress={() => onSave(choice === 'replace')}
+          onPress={() => save(choice === 'replace')}
         />
       ) : (
         <Button
           kind="secondary"
           label="Close without changes"
-          onPress={onLeave}
+          onPress={leave}
         />
       )}
-      <Button kind="link" label="Previous step" onPress={onBack} />
+      <Button kind="link" label="Previous step" onPress={back} />
       <PreviewLists preview={preview} />
     </>
   );

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
+import ProgressBar from '../../components/ProgressBar';
 import Spinner from '../../components/Spinner';
-import { colors, radius, space } from '../../styles/theme';
+import { colors } from '../../styles/theme';
 
 type Props = {
   title: string;
@@ -10,17 +10,6 @@ type Props = {
   /** From 0 to 1, where it is known. */
   share?: number;
 };
-
-const styles = StyleSheet.create({
-  track: {
-    height: space.s,
-    borderRadius: radius.round,
-    backgroundColor: colors.line,
-    overflow: 'hidden',
-    marginBottom: space.l,
-  },
-  done: { height: '100%', backgroundColor: colors.fill.blue },
-});
 
 export default function ProgressStep({
   title,
@@ -33,17 +22,7 @@ export default function ProgressStep({
       {share === undefined ? (
         <Spinner name={title} />
       ) : (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={title}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={styles.track}
-        >
-          <View style={[styles.done, { width: `${percent}%` }]} />
-        </View>
+        <ProgressBar name={title} percent={percent} color={colors.fill.blue} />
       )}
     </EmptyState>
   );

@@ -2,29 +2,19 @@ import { useState, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import type { Handler } from '../../components/handler';
+import Heading from '../../components/Heading';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import useFormats from '../../context/useFormats';
-import type { Answers, Questions } from '../../core/data/importing/types';
 import { space, text } from '../../styles/theme';
 import { promptFor, type Prompt } from './prompts';
-
-type Props = {
-  fileName: string;
-  questions: Questions;
-  refusal?: string;
-  onAnswer: Handler<[Answers]>;
-  onBack: Handler;
-};
+import type { StepProps } from './useImportFlow';
 
 export default function QuestionStep({
-  fileName,
-  questions,
-  refusal,
-  onAnswer,
-  onBack,
-}: Props): ReactNode {
+  step: { source, questions, refusal },
+  answer,
+  back,
+}: StepProps<'question'>): ReactNode {
   const formats = useFormats();
   const [secondHalf, setSecondHalf] = useState<Prompt>();
   const prompt = secondHalf ?? promptFor(questions, formats);
@@ -33,10 +23,8 @@ export default function QuestionStep({
     <>
       <Notice tone="error" message={refusal} />
       <View style={{ gap: space.xs }}>
-        <Text style={text.muted}>{fileName}</Text>
-        <Text role="heading" aria-level={2} style={text.heading}>
-          {prompt.title}
-        </Text>
+        <Text style={text.muted}>{source.name}</Text>
+        <Heading style={text.heading}>{prompt.title}</Heading>
         <Text style={text.body}>{prompt.message}</Text>
       </View>
       <Card flush>
@@ -49,7 +37,7 @@ export default function QuestionStep({
             onPress={() =>
               'next' in option
                 ? setSecondHalf(option.next)
-                : onAnswer(option.answer)
+                : answer(option.answer)
             }
           />
         ))}
@@ -57,7 +45,7 @@ export default function QuestionStep({
       <Button
         kind="link"
         label="Previous step"
-        onPress={secondHalf ? () => setSecondHalf(undefined) : onBack}
+        onPress={secondHalf ? () => setSecondHalf(undefined) : back}
       />
     </>
   );

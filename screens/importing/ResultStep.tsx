@@ -1,20 +1,12 @@
 import type { ReactNode } from 'react';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import type { Handler } from '../../components/handler';
 import Notice from '../../components/Notice';
 import { isLive } from '../../core/models/fields';
 import type { Receipt } from '../../store/importing/commands';
 import { colors } from '../../styles/theme';
 import counted from '../../core/data/counted';
-
-type Props = {
-  receipt: Receipt;
-  undoing: boolean;
-  onUndo: Handler;
-  onRestart: Handler;
-  onLeave: () => void;
-};
+import type { StepProps } from './useImportFlow';
 
 function summaryOf({ edits, failure }: Receipt, undoing: boolean): string {
   if (failure)
@@ -30,12 +22,11 @@ function summaryOf({ edits, failure }: Receipt, undoing: boolean): string {
 }
 
 export default function ResultStep({
-  receipt,
-  undoing,
-  onUndo,
-  onRestart,
-  onLeave,
-}: Props): ReactNode {
+  step: { receipt, undoing },
+  undo,
+  back,
+  leave,
+}: StepProps<'saved'>): ReactNode {
   const { edits, changedMeanwhile, failure } = receipt;
   const [done, stopped] = undoing
     ? ['Import undone', 'Undo stopped']
@@ -57,16 +48,16 @@ export default function ResultStep({
         title={failure ? stopped : done}
         message={summaryOf(receipt, undoing)}
       >
-        <Button label="Done" onPress={onLeave} />
+        <Button label="Done" onPress={leave} />
         {canUndo && (
           <Button
             kind="secondary"
             glyph="undo"
             label="Undo import"
-            onPress={onUndo}
+            onPress={undo}
           />
         )}
-        <Button kind="link" label="Choose another file" onPress={onRestart} />
+        <Button kind="link" label="Choose another file" onPress={back} />
       </EmptyState>
     </>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type {
   Answers,
@@ -37,10 +38,16 @@ type Flow = {
   back: () => Promise<void>;
   save: (replace: boolean) => Promise<void>;
   undo: () => Promise<void>;
+  leave: () => void;
+};
+
+export type StepProps<Kind extends Step['kind']> = Omit<Flow, 'step'> & {
+  step: Extract<Step, { kind: Kind }>;
 };
 
 export default function useImportFlow(): Flow {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const [step, setStep] = useState<Step>({ kind: 'pick' });
 
   async function read(source: Source): Promise<void> {
@@ -77,6 +84,7 @@ export default function useImportFlow(): Flow {
 
   return {
     step,
+    leave: () => navigation.goBack(),
     async pick() {
       try {
         const file = await dispatch(pickFile());

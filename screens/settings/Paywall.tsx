@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Text } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import GlyphCircle from '../../components/icons/GlyphCircle';
@@ -14,10 +14,6 @@ import ServerProblem from '../account/ServerProblem';
 import useServerReply from '../account/useServerReply';
 import type { ScreenProps } from '../routes';
 import usePremiumPlan from './usePremiumPlan';
-
-const styles = StyleSheet.create({
-  footnote: { ...text.muted, textAlign: 'center' },
-});
 
 export default function Paywall({
   navigation,
@@ -78,7 +74,7 @@ export default function Paywall({
           />
         </>
       )}
-      <Text style={styles.footnote}>
+      <Text style={text.footnote}>
         Reminders, weigh-ins, water tracking and all fourteen drinks are always
         free. If premium ends, you keep every schedule.
       </Text>

@@ -13,7 +13,7 @@ import type { DayProgress } from '../../core/data/water/waterGoal';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { showWaterDay } from '../../store/water/commands';
-import { colors, space, text } from '../../styles/theme';
+import { colors, layout, text } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
 
 type Props = {
@@ -26,7 +26,6 @@ type Props = {
 const WEEK = 7;
 
 const styles = StyleSheet.create({
-  chart: { padding: space.l, paddingTop: 0 },
   link: { ...text.label, color: colors.text.blue },
 });
 
@@ -66,7 +65,7 @@ export default function DayBars({
 
   return (
     <Card flush title={`Each day, in ${formats.volumeUnit}`}>
-      <View style={styles.chart}>
+      <View style={layout.inset}>
         <GoalBars
           bars={bars}
           chosen={index}

@@ -1,5 +1,5 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Text } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import Card from '../../components/Card';
 import { showFailure } from '../../components/toast';
@@ -11,17 +11,13 @@ import type { DrinkLog } from '../../core/models/drinks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDrinksOn } from '../../store/water/selectors';
 import { deleteDrink } from '../../store/water/commands';
-import { space, text } from '../../styles/theme';
+import { layout, text } from '../../styles/theme';
 import counted from '../../core/data/counted';
 import EditDrinkSheet from './EditDrinkSheet';
 
 type Props = { date: string; isToday: boolean };
 
 const NO_LOGS: DrinkLog[] = [];
-
-const styles = StyleSheet.create({
-  empty: { ...text.muted, padding: space.l, paddingTop: 0 },
-});
 
 export default function DayLog({ date, isToday }: Props): ReactNode {
   const dispatch = useAppDispatch();
@@ -60,7 +56,7 @@ export default function DayLog({ date, isToday }: Props): ReactNode {
         />
       ))}
       {logs.length === 0 && (
-        <Text style={styles.empty}>
+        <Text style={[text.muted, layout.inset]}>
           {isToday
             ? 'No drinks yet. Tap one above to log it, or hold it to edit its sizes.'
             : 'No drinks on this day. Tap one above to add what you forgot.'}

@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
+import ProgressBar from '../../components/ProgressBar';
 import useFormats from '../../context/useFormats';
 import type { Series } from '../../core/data/weighIns/weightChart';
 import {
@@ -12,7 +13,7 @@ import {
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { selectSettings } from '../../store/settings/selectors';
-import { colors, layout, radius, space, text } from '../../styles/theme';
+import { colors, layout, space, text } from '../../styles/theme';
 import WeightGoalSheet from './WeightGoalSheet';
 
 type Props = { series: Series };
@@ -28,17 +29,6 @@ const UNDATED: Record<Exclude<Forecast['kind'], 'dated'>, string> = {
 
 const styles = StyleSheet.create({
   body: { gap: space.s },
-  track: {
-    height: 10,
-    borderRadius: radius.round,
-    backgroundColor: colors.line,
-  },
-  done: {
-    height: 10,
-    minWidth: 10,
-    borderRadius: radius.round,
-    backgroundColor: colors.fill.green,
-  },
   ends: { ...layout.wrap, justifyContent: 'space-between' },
 });
 
@@ -80,17 +70,11 @@ export default function GoalCard({ series }: Props): ReactNode {
               ? 'You reached your goal'
               : `${formats.weight(remainingKg)} to ${aim}`}
           </Text>
-          <View
-            accessible
-            role="progressbar"
-            aria-label="Progress toward the goal"
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={percent}
-            style={styles.track}
-          >
-            <View style={[styles.done, { width: `${percent}%` }]} />
-          </View>
+          <ProgressBar
+            name="Progress toward the goal"
+            percent={percent}
+            color={colors.fill.green}
+          />
           <View style={styles.ends}>
             <Text style={text.muted}>From {formats.weight(startKg)}</Text>
             <Text style={text.muted}>To {formats.weight(kg)}</Text>

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
+import Heading from '../../components/Heading';
 import { showFailure } from '../../components/toast';
 import { useAppDispatch } from '../../store/hooks';
 import { exportWeighIns } from '../../store/importing/commands';
@@ -28,9 +29,7 @@ export default function HistoryHeading(): ReactNode {
   };
   return (
     <View style={styles.heading}>
-      <Text role="heading" aria-level={2} style={styles.title}>
-        History
-      </Text>
+      <Heading style={styles.title}>History</Heading>
       <Button
         kind="link"
         glyph="tray-arrow-down"

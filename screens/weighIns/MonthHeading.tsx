@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import Heading from '../../components/Heading';
 import type { MonthLine } from '../../store/weighIns/selectors';
 import { layout, space, text } from '../../styles/theme';
 import type { Formats } from '../../utils/formats';
@@ -23,9 +24,9 @@ const styles = StyleSheet.create({
 export default function MonthHeading({ line, formats }: Props): ReactNode {
   return (
     <View style={styles.heading}>
-      <Text role="heading" aria-level={3} style={[text.strong, styles.words]}>
+      <Heading level={3} style={[text.strong, styles.words]}>
         {formats.month(line.date)}
-      </Text>
+      </Heading>
       <Text style={[text.muted, styles.words]}>
         Average {formats.weight(line.averageKg)}
       </Text>
