@@ -3,11 +3,10 @@ import { FormProvider, useFieldArray, useWatch } from 'react-hook-form';
 import Button from '../../components/Button';
 import { useDiscardGuard } from '../../components/forms/discarding';
 import useSavingForm from '../../components/forms/useSavingForm';
-import MealFields from '../../components/meals/MealFields';
+import MealFields from './MealFields';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import { showFailure } from '../../components/toast';
-import useFormats from '../../context/useFormats';
 import {
   NEW_SCHEDULE,
   nextMealRow,
@@ -33,7 +32,6 @@ export default function ScheduleEditor({
   navigation,
 }: ScreenProps<'ScheduleEditor'>): ReactNode {
   const dispatch = useAppDispatch();
-  const formats = useFormats();
   const askAndDelete = useDeleteSchedule();
   const premium = useAppSelector(selectIsPremium);
   const { schedules, templates } = useAppSelector(selectRoutine);
@@ -82,7 +80,6 @@ export default function ScheduleEditor({
             key={id}
             index={index}
             hourly={type === 'hourly'}
-            formats={formats}
             onRemove={fields.length > 1 ? () => remove(index) : undefined}
           />
         ))}

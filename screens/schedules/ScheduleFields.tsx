@@ -5,15 +5,13 @@ import Card from '../../components/Card';
 import Field from '../../components/forms/Field';
 import TextField from '../../components/forms/TextField';
 import Toggle from '../../components/forms/Toggle';
-import DateCalendar from '../../components/meals/DateCalendar';
+import DateCalendar from './DateCalendar';
 import TimeField from '../../components/forms/TimeField';
-import WeekdayPicker from '../../components/meals/WeekdayPicker';
+import WeekdayPicker from './WeekdayPicker';
 import Segments from '../../components/Segments';
 import useFormats from '../../context/useFormats';
 import type { ScheduleForm } from '../../core/data/meals/mealForms';
 import { scheduleSchema } from '../../core/models/meals';
-import { useAppSelector } from '../../store/hooks';
-import { selectToday } from '../../store/device/selectors';
 import { layout, text } from '../../styles/theme';
 import { TYPE_WORDS } from './scheduleWords';
 
@@ -37,7 +35,6 @@ function switchRow(
 /** The fields of the surrounding form that are not about one meal. */
 export default function ScheduleFields(): ReactNode {
   const formats = useFormats();
-  const today = useAppSelector(selectToday);
   const { control } = useFormContext<ScheduleForm>();
   const { field: type } = useController({ control, name: 'type' });
   const weekdays = useController({ control, name: 'weekdays' });
@@ -66,8 +63,6 @@ export default function ScheduleFields(): ReactNode {
             <DateCalendar
               value={date.field.value}
               onChange={date.field.onChange}
-              today={today}
-              formats={formats}
             />
           </Field>
         ) : (
@@ -75,7 +70,6 @@ export default function ScheduleFields(): ReactNode {
             <WeekdayPicker
               value={weekdays.field.value}
               onChange={weekdays.field.onChange}
-              firstWeekday={formats.locale.firstWeekday}
             />
           </Field>
         )}

@@ -2,23 +2,19 @@ import { useState, type ReactNode } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
-import MealListRow from '../../components/meals/MealListRow';
+import MealListRow from './MealListRow';
 import Tag from '../../components/Tag';
 import useFormats from '../../context/useFormats';
 import useUndoToast from '../../context/useUndoToast';
-import { localDate } from '../../core/data/time/calendar';
-import { formatDuration, statusOf, type Day } from '../../core/data/meals/days';
+import { formatDuration, type Day } from '../../core/data/meals/days';
 import type { DayMeal } from '../../core/models/meals';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import {
   correctStart,
   deleteExtraMeal,
-  markMeal,
   moveMeal,
 } from '../../store/meals/commands';
-import { selectNow, selectToday } from '../../store/device/selectors';
 import { colors } from '../../styles/theme';
-import { hapticSaved } from '../../utils/haptics';
 import TimeSheet from './TimeSheet';
 
 type Props = { day: Day; title: string; action?: ReactNode };
@@ -27,16 +23,10 @@ export default function DayMealsCard({ day, title, action }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const offerUndo = useUndoToast();
   const formats = useFormats();
-  const now = useAppSelector(selectNow);
-  const today = useAppSelector(selectToday);
   const [editing, setEditing] = useState<DayMeal | 'start'>();
   const { date, startedAt, meals, waiting } = day;
   const close = (): void => setEditing(undefined);
 
-  const timeOf = ({ time }: DayMeal): string =>
-    localDate(Date.parse(time), formats.zone) > today
-      ? `${formats.timeAt(time)} tomorrow`
-      : formats.timeAt(time);
   const remove = async (meal: DayMeal): Promise<void> => {
     close();
     offerUndo(
@@ -71,16 +61,9 @@ export default function DayMealsCard({ day, title, action }: Props): ReactNode {
       {meals.map(meal => (
         <MealListRow
           key={meal.id}
-          label={meal.label}
-          time={timeOf(meal)}
-          status={statusOf(meal, now)}
-          extra={meal.source === 'extra'}
+          date={date}
+          meal={meal}
           onEdit={() => setEditing(meal)}
-          onMark={status =>
-            dispatch(markMeal({ date, mealId: meal.id }, status)).then(
-              hapticSaved,
-            )
-          }
         />
       ))}
       {editing === 'start' && startedAt && (

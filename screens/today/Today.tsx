@@ -7,7 +7,8 @@ import {
   selectDaysReachingIn,
   selectThisDay,
 } from '../../store/meals/selectors';
-import WaterToday from '../water/WaterToday';
+import { selectWaterEnabled } from '../../store/water/selectors';
+import TodayRing from '../water/TodayRing';
 import AddMealSheet from './AddMealSheet';
 import DayMealsCard from './DayMealsCard';
 import ReminderBanner from '../reminders/ReminderBanner';
@@ -18,6 +19,7 @@ export default function Today(): ReactNode {
   const formats = useFormats();
   const day = useAppSelector(selectThisDay);
   const otherDays = useAppSelector(selectDaysReachingIn);
+  const waterEnabled = useAppSelector(selectWaterEnabled);
   const [adding, setAdding] = useState(false);
   return (
     <Page refresh={useRefresh()}>
@@ -43,7 +45,7 @@ export default function Today(): ReactNode {
           />
         }
       />
-      <WaterToday />
+      {waterEnabled && <TodayRing />}
       <ReminderCaveat />
       {adding && <AddMealSheet onClose={() => setAdding(false)} />}
     </Page>

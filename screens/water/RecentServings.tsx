@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ServingButton from '../../components/water/ServingButton';
-import useFormats from '../../context/useFormats';
+import ServingButton from './ServingButton';
 import { servingKey } from '../../core/data/water/drinkLog';
 import { DRINK_KEYS } from '../../core/models/drinks';
 import { space } from '../../styles/theme';
-import useDrinkLogger from './useDrinkLogger';
 import useRecentServings from './useRecentServings';
 
 type Props = { earlierDay: string | undefined };
@@ -15,8 +13,6 @@ const styles = StyleSheet.create({
 });
 
 export default function RecentServings({ earlierDay }: Props): ReactNode {
-  const formats = useFormats();
-  const log = useDrinkLogger();
   // In the grid's order, not by time, so that a button stays under the finger for a second tap.
   const servings = [...useRecentServings()].sort(
     (a, b) =>
@@ -30,8 +26,7 @@ export default function RecentServings({ earlierDay }: Props): ReactNode {
         <ServingButton
           key={servingKey(serving)}
           serving={serving}
-          formats={formats}
-          onPress={() => log(serving, earlierDay)}
+          earlierDay={earlierDay}
         />
       ))}
     </View>

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import Glyph from '../../components/icons/Glyph';
 import Tappable from '../../components/Tappable';
 import Ring from '../../components/water/Ring';
-import ServingButton from '../../components/water/ServingButton';
+import ServingButton from './ServingButton';
 import TotalOfGoal from '../../components/water/TotalOfGoal';
 import { standingWords, totalWords } from '../../components/water/waterWords';
 import useFormats from '../../context/useFormats';
@@ -17,7 +17,6 @@ import {
 import { showWaterDay } from '../../store/water/commands';
 import { colors, layout, space, text } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
-import useDrinkLogger from './useDrinkLogger';
 import useRecentServings from './useRecentServings';
 
 const styles = StyleSheet.create({
@@ -31,7 +30,6 @@ export default function TodayRing(): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const formats = useFormats();
-  const log = useDrinkLogger();
   const today = useAppSelector(selectToday);
   const day = useAppSelector(state => selectProgressOn(state, today));
   const [glass] = sizesOf(useAppSelector(selectSizeSources)('water'));
@@ -60,13 +58,7 @@ export default function TodayRing(): ReactNode {
           <Text style={text.muted}>{standing}</Text>
         </View>
       </Tappable>
-      {serving && (
-        <ServingButton
-          serving={serving}
-          formats={formats}
-          onPress={() => log(serving)}
-        />
-      )}
+      {serving && <ServingButton serving={serving} />}
     </View>
   );
 }

@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
+import useFormats from '../../context/useFormats';
 import { colors } from '../../styles/theme';
-import type { Formats } from '../../utils/formats';
-import Card from '../Card';
-import TextField from '../forms/TextField';
-import GlyphButton from '../GlyphButton';
-import ReminderFields from './ReminderFields';
-import TimeField from '../forms/TimeField';
+import Card from '../../components/Card';
+import TextField from '../../components/forms/TextField';
+import GlyphButton from '../../components/GlyphButton';
+import ReminderFields from '../../components/meals/ReminderFields';
+import TimeField from '../../components/forms/TimeField';
 
 type Props = {
   index: number;
   hourly: boolean;
-  formats: Formats;
   /** Missing for a schedule's only meal. */
   onRemove?: () => void;
 };
@@ -20,9 +19,9 @@ type Props = {
 export default function MealFields({
   index,
   hourly,
-  formats,
   onRemove,
 }: Props): ReactNode {
+  const formats = useFormats();
   const { control } = useFormContext();
   const [path, meal] = [`meals.${index}`, `Meal ${index + 1}`];
   return (

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import useFormats from '../../context/useFormats';
 import type { Serving } from '../../core/data/water/drinkLog';
 import { colors, layout, radius, space, text } from '../../styles/theme';
-import type { Formats } from '../../utils/formats';
-import type { Handler } from '../handler';
-import Glyph from '../icons/Glyph';
-import Tappable from '../Tappable';
-import DrinkCircle from './DrinkCircle';
-import DRINKS from './drinks';
-import { servingWords } from './waterWords';
+import Glyph from '../../components/icons/Glyph';
+import Tappable from '../../components/Tappable';
+import DrinkCircle from '../../components/water/DrinkCircle';
+import DRINKS from '../../components/water/drinks';
+import { servingWords } from '../../components/water/waterWords';
+import useDrinkLogger from './useDrinkLogger';
 
-type Props = { serving: Serving; formats: Formats; onPress: Handler };
+type Props = { serving: Serving; earlierDay?: string };
 
 const styles = StyleSheet.create({
   button: {
@@ -32,13 +32,14 @@ const styles = StyleSheet.create({
 /** Logs a drink of one size in one tap. Two share a row where they fit. */
 export default function ServingButton({
   serving,
-  formats,
-  onPress,
+  earlierDay,
 }: Props): ReactNode {
+  const formats = useFormats();
+  const log = useDrinkLogger();
   return (
     <Tappable
       aria-label={`Log ${servingWords(serving, formats)}`}
-      onPress={() => onPress()}
+      onPress={() => log(serving, earlierDay)}
       style={styles.button}
     >
       <DrinkCircle drink={serving.iconId} size={28} />

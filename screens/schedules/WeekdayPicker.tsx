@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import useFormats from '../../context/useFormats';
 import { WEEKDAY_NAMES, weekFrom } from '../../core/data/meals/schedules';
 import { colors, layout, radius, text } from '../../styles/theme';
-import Tappable from '../Tappable';
+import Tappable from '../../components/Tappable';
 
-type Props = {
-  value: number[];
-  onChange: (weekdays: number[]) => void;
-  firstWeekday: number;
-};
+type Props = { value: number[]; onChange: (weekdays: number[]) => void };
 
 /** The narrowest screen on which seven thumb-sized days fit in a row. */
 const ONE_ROW_WIDTH = 390;
@@ -27,11 +24,8 @@ const styles = StyleSheet.create({
   chosenLabel: { color: colors.onColor, fontWeight: '700' },
 });
 
-export default function WeekdayPicker({
-  value,
-  onChange,
-  firstWeekday,
-}: Props): ReactNode {
+export default function WeekdayPicker({ value, onChange }: Props): ReactNode {
+  const { firstWeekday } = useFormats().locale;
   const narrow = useWindowDimensions().width < ONE_ROW_WIDTH;
   return (
     <View role="group" aria-label="Days" style={styles.days}>

@@ -1,20 +1,20 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import type { DateData } from 'react-native-calendars/src/types';
+import useFormats from '../../context/useFormats';
 import { shiftDate } from '../../core/data/time/calendar';
 import { WEEKDAY_NAMES, weekFrom } from '../../core/data/meals/schedules';
+import { selectToday } from '../../store/device/selectors';
+import { useAppSelector } from '../../store/hooks';
 import { colors, layout, radius, space, text } from '../../styles/theme';
-import type { Formats } from '../../utils/formats';
-import GlyphButton from '../GlyphButton';
-import Tappable from '../Tappable';
+import GlyphButton from '../../components/GlyphButton';
+import Tappable from '../../components/Tappable';
 
 type Props = {
   /** YYYY-MM-DD, or empty. */
   value: string;
   onChange: (date: string) => void;
-  today: string;
-  formats: Formats;
 };
 
 type DayProps = {
@@ -47,35 +47,28 @@ function NoHeader(): null {
 }
 const monthOf = (date: string): string => `${date.slice(0, 7)}-01`;
 
-function dayButton({ longDate }: Formats): (props: DayProps) => ReactNode {
-  return function DayButton({ date, state, marking, onPress }: DayProps) {
-    const chosen = Boolean(marking?.selected);
-    return (
-      <Tappable
-        role="radio"
-        aria-label={date && longDate(date.dateString)}
-        aria-checked={chosen}
-        disabled={state === 'disabled'}
-        onPress={() => onPress?.(date)}
-        style={[styles.day, chosen && styles.chosen]}
-      >
-        <Text style={[text.name, chosen && styles.chosenLabel]}>
-          {date?.day}
-        </Text>
-      </Tappable>
-    );
-  };
+function DayButton({ date, state, marking, onPress }: DayProps): ReactNode {
+  const { longDate } = useFormats();
+  const chosen = Boolean(marking?.selected);
+  return (
+    <Tappable
+      role="radio"
+      aria-label={date && longDate(date.dateString)}
+      aria-checked={chosen}
+      disabled={state === 'disabled'}
+      onPress={() => onPress?.(date)}
+      style={[styles.day, chosen && styles.chosen]}
+    >
+      <Text style={[text.name, chosen && styles.chosenLabel]}>{date?.day}</Text>
+    </Tappable>
+  );
 }
 
 /** The library's own arrows have no names and its days are smaller than a thumb, so both are ours. */
-export default function DateCalendar({
-  value,
-  onChange,
-  today,
-  formats,
-}: Props): ReactNode {
+export default function DateCalendar({ value, onChange }: Props): ReactNode {
+  const formats = useFormats();
+  const today = useAppSelector(selectToday);
   const [month, setMonth] = useState(monthOf(value || today));
-  const day = useMemo(() => dayButton(formats), [formats]);
   const { firstWeekday } = formats.locale;
   return (
     <View style={styles.frame}>
@@ -109,7 +102,7 @@ export default function DateCalendar({
           markedDates={{ [value]: { selected: true } }}
           onDayPress={({ dateString }) => onChange(dateString)}
           customHeader={NoHeader}
-          dayComponent={day}
+          dayComponent={DayButton}
           theme={THEME}
           style={styles.calendar}
         />

@@ -1,11 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import useFormats from '../../context/useFormats';
+import { statusOf } from '../../core/data/meals/days';
+import { localDate } from '../../core/data/time/calendar';
 import type { DayMeal } from '../../core/models/meals';
+import { selectNow, selectToday } from '../../store/device/selectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { markMeal } from '../../store/meals/commands';
 import { colors, layout, text } from '../../styles/theme';
-import GlyphButton from '../GlyphButton';
-import type { Handler } from '../handler';
-import ListRow from '../ListRow';
-import Tag from '../Tag';
+import GlyphButton from '../../components/GlyphButton';
+import ListRow from '../../components/ListRow';
+import Tag from '../../components/Tag';
+import { hapticSaved } from '../../utils/haptics';
 
 const { fill } = colors;
 
@@ -16,28 +22,24 @@ const LOOKS = {
   missed: { glyph: 'clock-outline', color: fill.grey, tone: 'orange' },
 } as const;
 
-type Props = {
-  label: string;
-  time: string;
-  status: DayMeal['status'];
-  extra: boolean;
-  onEdit: () => void;
-  onMark: Handler<['eaten' | 'skipped' | 'upcoming']>;
-};
+type Props = { date: string; meal: DayMeal; onEdit: () => void };
 
 const styles = StyleSheet.create({
   facts: { ...layout.wrap, columnGap: 6, rowGap: 2 },
   time: { ...text.label, fontWeight: '600', color: colors.text.blue },
 });
 
-export default function MealListRow({
-  label,
-  time,
-  status,
-  extra,
-  onEdit,
-  onMark,
-}: Props): ReactNode {
+export default function MealListRow({ date, meal, onEdit }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const { timeAt, zone } = useFormats();
+  const status = statusOf(meal, useAppSelector(selectNow));
+  const today = useAppSelector(selectToday);
+  const { id, label, source } = meal;
+  const extra = source === 'extra';
+  const tomorrow = localDate(Date.parse(meal.time), zone) > today;
+  const time = `${timeAt(meal.time)}${tomorrow ? ' tomorrow' : ''}`;
+  const mark = (as: 'eaten' | 'skipped' | 'upcoming'): Promise<void> =>
+    dispatch(markMeal({ date, mealId: id }, as)).then(hapticSaved);
   const { glyph, color, tone } = LOOKS[status];
   const controls =
     status === 'eaten' || status === 'skipped' ? (
@@ -45,7 +47,7 @@ export default function MealListRow({
         name={`Undo ${label} ${status}`}
         glyph="undo"
         color={colors.text.muted}
-        onPress={() => onMark('upcoming')}
+        onPress={() => mark('upcoming')}
       />
     ) : (
       <>
@@ -53,13 +55,13 @@ export default function MealListRow({
           name={`Skip ${label}`}
           glyph="close-circle-outline"
           color={colors.text.muted}
-          onPress={() => onMark('skipped')}
+          onPress={() => mark('skipped')}
         />
         <GlyphButton
           name={`Mark ${label} eaten`}
           glyph="check-circle-outline"
           color={colors.text.green}
-          onPress={() => onMark('eaten')}
+          onPress={() => mark('eaten')}
         />
       </>
     );
