@@ -37,12 +37,10 @@ runScript(async () => {
   );
   const reach = address === '127.0.0.1' ? ['--localhost'] : [];
   const expo = startExpo(['start', ...reach], {
-    env: {
-      // Expo Go on iOS opens only a project whose tools are signed in, which they are not offline.
-      ...(iphone && { EXPO_OFFLINE: '0' }),
-      EXPO_PUBLIC_SERVER_URL: `http://${address}:${PORT}`,
-      REACT_NATIVE_PACKAGER_HOSTNAME: address,
-    },
+    // Expo Go on iOS opens only a project whose tools are signed in, which they are not offline.
+    ...(iphone && { EXPO_OFFLINE: '0' }),
+    EXPO_PUBLIC_SERVER_URL: `http://${address}:${PORT}`,
+    REACT_NATIVE_PACKAGER_HOSTNAME: address,
   });
 
   // Neither is of use without the other.

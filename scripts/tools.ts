@@ -1,34 +1,25 @@
-import {
-  spawn,
-  spawnSync,
-  type ChildProcess,
-  type SpawnOptions,
-} from 'node:child_process';
-
-type ExpoOptions = { env?: Record<string, string> };
+import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
 
 const EXPO_CLI = require.resolve('expo/bin/cli');
 
 /** Expo's tools need none of Expo's services here. */
-function withoutServices(options: ExpoOptions): SpawnOptions {
-  const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  return {
+const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+export function startExpo(
+  args: string[],
+  env: Record<string, string>,
+): ChildProcess {
+  return spawn(process.execPath, [EXPO_CLI, ...args], {
     stdio: 'inherit',
-    ...options,
-    env: { ...process.env, ...env, ...options.env },
-  };
+    env: { ...EXPO_ENV, ...env },
+  });
 }
 
-export function startExpo(args: string[], options: ExpoOptions): ChildProcess {
-  return spawn(process.execPath, [EXPO_CLI, ...args], withoutServices(options));
-}
-
-export function runExpo(args: string[], options: ExpoOptions = {}): void {
-  const { status } = spawnSync(
-    process.execPath,
-    [EXPO_CLI, ...args],
-    withoutServices(options),
-  );
+export function runExpo(args: string[]): void {
+  const { status } = spawnSync(process.execPath, [EXPO_CLI, ...args], {
+    stdio: 'inherit',
+    env: EXPO_ENV,
+  });
   if (status !== 0) throw new Error(`"expo ${args.join(' ')}" failed.`);
 }
 

@@ -29,6 +29,7 @@ type Picture = {
 };
 
 const ICON = { strokes: PLACE_SETTING, share: 0.74, corner: 0 };
+const SMALL = { strokes: CLOCK_PLATE, size: 96 };
 
 const PICTURES: Record<string, Picture> = {
   'assets/icon.png': { ...ICON, size: 1024 },
@@ -38,17 +39,8 @@ const PICTURES: Record<string, Picture> = {
     strokes: PLACE_SETTING,
     share: 0.54,
   },
-  'assets/notification-icon.png': {
-    size: 96,
-    strokes: CLOCK_PLATE,
-    share: 1.55,
-  },
-  'assets/favicon.png': {
-    size: 96,
-    strokes: CLOCK_PLATE,
-    share: 1.3,
-    corner: 0.22,
-  },
+  'assets/notification-icon.png': { ...SMALL, share: 1.55 },
+  'assets/favicon.png': { ...SMALL, share: 1.3, corner: 0.22 },
   'public/icon-192.png': { ...ICON, size: 192 },
   'public/icon-512.png': { ...ICON, size: 512 },
 };

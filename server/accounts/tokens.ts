@@ -69,7 +69,7 @@ export function createAuthenticator(
   { db, engine }: Database,
   now: () => number,
 ): (authorization?: string) => Promise<ValidToken> {
-  const findSessions = compileOnce(
+  const findTokens = compileOnce(
     db,
     ['hashes'],
     ({ hashes }) => sql<ValidToken>`
@@ -82,7 +82,7 @@ export function createAuthenticator(
 
   const lookUp = grouped<string, ValidToken | undefined>(
     async hashes => {
-      const rows = await findSessions(db, {
+      const rows = await findTokens(db, {
         hashes: JSON.stringify(hashes.map(hash => [hash])),
       });
       const byHash = new Map(rows.map(row => [row.hash, row]));
@@ -104,9 +104,9 @@ export function createAuthenticator(
     const token = BEARER.exec(authorization)?.[1];
     if (!token) throw new Refusal('unauthorized');
     const hash = fingerprint(token);
-    const session = await lookUp(hash);
-    if (!session) throw await refusalFor(hash);
-    const idleMs = now() - session.lastUsedAt;
+    const found = await lookUp(hash);
+    if (!found) throw await refusalFor(hash);
+    const idleMs = now() - found.lastUsedAt;
     if (idleMs >= SERVER_LIMITS.tokenIdleMs) throw new Refusal('unauthorized');
     if (idleMs >= SERVER_LIMITS.tokenTouchMs) {
       await db
@@ -119,6 +119,6 @@ export function createAuthenticator(
           if (!(error instanceof Refusal)) throw error;
         });
     }
-    return session;
+    return found;
   };
 }

@@ -14,17 +14,11 @@ import { requestScrub } from '../db/upkeep';
 import { fingerprint } from './hashing';
 import { endResetCodes } from './resetCodes';
 
+type NewUser = { email: string; passwordHash: string; timezone?: string };
+
 export async function addUser(
   db: Db,
-  {
-    email,
-    passwordHash,
-    timezone = DEFAULT_PREFERENCES.timezone,
-  }: {
-    email: string;
-    passwordHash: string;
-    timezone?: string;
-  },
+  { email, passwordHash, timezone = DEFAULT_PREFERENCES.timezone }: NewUser,
   now: number,
 ): Promise<UserRow> {
   const user = await db

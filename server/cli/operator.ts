@@ -30,7 +30,7 @@ export async function printFeedback(db: Db): Promise<void> {
     console.log(
       line.replace(
         TERMINAL_CONTROLS,
-        mark => `\\u${mark.charCodeAt(0).toString(16).padStart(4, '0')}`,
+        char => `\\u${char.charCodeAt(0).toString(16).padStart(4, '0')}`,
       ),
     );
   });
