@@ -1,5 +1,5 @@
 import { ask } from '../../components/ask';
-import { showFailure, showToast } from '../../components/toast';
+import { showToast } from '../../components/toast';
 import type { Schedule } from '../../core/models/meals';
 import { useAppDispatch } from '../../store/hooks';
 import { deleteSchedule } from '../../store/meals/scheduleCommands';
@@ -17,13 +17,8 @@ export default function useDeleteSchedule(): (
       destructive: true,
     });
     if (!sure) return false;
-    try {
-      await dispatch(deleteSchedule(id));
-      showToast(`'${name}' deleted`);
-      return true;
-    } catch (error) {
-      showFailure(error);
-      return false;
-    }
+    await dispatch(deleteSchedule(id));
+    showToast(`'${name}' deleted`);
+    return true;
   };
 }

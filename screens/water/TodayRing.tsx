@@ -4,7 +4,7 @@ import Glyph from '../../components/icons/Glyph';
 import Tappable from '../../components/Tappable';
 import Ring from '../../components/water/Ring';
 import ServingButton from './ServingButton';
-import TotalOfGoal from '../../components/water/TotalOfGoal';
+import TotalOfGoal from './TotalOfGoal';
 import { standingWords, totalWords } from '../../components/water/waterWords';
 import useFormats from '../../context/useFormats';
 import { sizesOf } from '../../core/data/water/sizes';
@@ -54,7 +54,7 @@ export default function TodayRing(): ReactNode {
             <Text style={text.label}>Water</Text>
             <Glyph name="chevron-right" color={colors.text.muted} size={18} />
           </View>
-          <TotalOfGoal day={day} formats={formats} />
+          <TotalOfGoal day={day} />
           <Text style={text.muted}>{standing}</Text>
         </View>
       </Tappable>

@@ -4,7 +4,7 @@ import LeadCard from '../../components/LeadCard';
 import PillButton from '../../components/water/PillButton';
 import Ring from '../../components/water/Ring';
 import PeriodStepper from '../../components/water/PeriodStepper';
-import TotalOfGoal from '../../components/water/TotalOfGoal';
+import TotalOfGoal from './TotalOfGoal';
 import { dayWords, standingWords } from '../../components/water/waterWords';
 import useFormats from '../../context/useFormats';
 import { shiftDate } from '../../core/data/time/calendar';
@@ -46,7 +46,7 @@ export default function WaterDayCard({ date }: Props): ReactNode {
         />
       }
       ring={<Ring percent={day.percent} size={ringSize} tone="onBlue" />}
-      figure={<TotalOfGoal onBlue day={day} formats={formats} />}
+      figure={<TotalOfGoal onBlue day={day} />}
       line={standingWords(day, today, formats)}
     >
       <View style={styles.pills}>

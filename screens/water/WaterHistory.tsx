@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 import LeadCard from '../../components/LeadCard';
 import Page from '../../components/Page';
 import Segments from '../../components/Segments';
-import DrinkSharesCard from '../../components/water/DrinkSharesCard';
+import DrinkSharesCard from './DrinkSharesCard';
 import PeriodStepper from '../../components/water/PeriodStepper';
 import { rangeWords } from '../../components/water/waterWords';
 import useFormats from '../../context/useFormats';
@@ -88,9 +88,7 @@ export default function WaterHistory(): ReactNode {
         onChoose={setPicked}
         summary={`Bar chart of daily totals, ${label}. ${standing}.`}
       />
-      {shares.length > 0 && (
-        <DrinkSharesCard shares={shares} formats={formats} />
-      )}
+      {shares.length > 0 && <DrinkSharesCard shares={shares} />}
       {drawn ? <PreloadHistory date={drawn} /> : null}
     </Page>
   );

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useFormats from '../../context/useFormats';
 import type { DrinkShare } from '../../core/data/water/waterHistory';
 import { radius, space } from '../../styles/theme';
-import type { Formats } from '../../utils/formats';
-import Card from '../Card';
-import ListRow from '../ListRow';
-import DRINKS from './drinks';
+import Card from '../../components/Card';
+import ListRow from '../../components/ListRow';
+import DRINKS from '../../components/water/drinks';
 
-type Props = { shares: DrinkShare[]; formats: Formats };
+type Props = { shares: DrinkShare[] };
 
 const styles = StyleSheet.create({
   bar: {
@@ -21,7 +21,8 @@ const styles = StyleSheet.create({
   },
 });
 
-export default function DrinkSharesCard({ shares, formats }: Props): ReactNode {
+export default function DrinkSharesCard({ shares }: Props): ReactNode {
+  const formats = useFormats();
   return (
     <Card title="What you drank" flush>
       <View style={styles.bar}>
