@@ -1,13 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../styles/theme';
-
-export type CredentialsFormProps = {
-  onSubmit: () => void;
-  /** Tells a browser's password manager whose password it is, where no field does. */
-  username?: string;
-  children: ReactNode;
-};
+import type { CredentialsFormProps } from './credentialsFormProps';
 
 /** A phone's password manager needs only the fields' hints. A browser's needs a form element. */
 export default function CredentialsForm({

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../styles/theme';
-import type { CredentialsFormProps } from './CredentialsForm';
+import type { CredentialsFormProps } from './credentialsFormProps';
 
 export default function CredentialsForm({
   onSubmit,
