@@ -9,6 +9,7 @@ import {
   signInSchema,
   signUpSchema,
   signedInSchema,
+  standingSchema,
   userSchema,
 } from './account';
 import { feedbackSchema } from './feedback';
@@ -50,13 +51,21 @@ export const syncPageSchema = z.object({
   now: stampSchema,
   /** Names this database. A restore changes it, and devices then sync everything afresh. */
   generation: z.string(),
+  /** The email and premium as they stand. A 1.0.0 server leaves it out. */
+  account: standingSchema.optional().catch(undefined),
 });
+
+/** A value from a later release reads as "not offered". */
+const offeredSchema = z.preprocess(
+  value => (value === undefined ? value : value === true),
+  z.boolean(),
+);
 
 export const healthSchema = z.object({
   ok: z.literal(true),
   /** Whether reset codes go out by mail. */
-  mail: z.boolean(),
-  testPurchases: z.boolean(),
+  mail: offeredSchema,
+  testPurchases: offeredSchema,
 });
 
 const accountSchema = z.object({ user: userSchema });
@@ -213,7 +222,14 @@ export const CALLS = {
     summary: 'The feedback that this account sent',
     status: 200,
     reply: z.object({
-      feedback: z.array(feedbackSchema.extend({ createdAt: stampSchema })),
+      feedback: z.array(
+        feedbackSchema.extend({
+          // A later release may have more categories and longer messages.
+          category: z.string(),
+          message: z.string(),
+          createdAt: stampSchema,
+        }),
+      ),
     }),
   },
 } as const satisfies Record<string, Call>;

@@ -12,9 +12,11 @@ export type ValidToken = {
   hash: string;
   userId: string;
   lastUsedAt: number;
-  /** These two come with the token, so an empty poll needs no query of its own. */
+  /** These come with the token, so an empty poll needs no query of its own. */
   lastStamp: number;
   generation: string;
+  email: string;
+  premiumUntil: number;
 };
 
 const BEARER = /^Bearer +([\w-]{43})$/i;
@@ -73,7 +75,7 @@ export function createAuthenticator(
     db,
     ['hashes'],
     ({ hashes }) => sql<ValidToken>`
-      select t.hash, t."userId", t."lastUsedAt", u."lastStamp",
+      select t.hash, t."userId", t."lastUsedAt", u."lastStamp", u.email, u."premiumUntil",
         (select value from meta where name = 'generation') as generation
       from ${engine.elementsOf(hashes)} as given
       join tokens as t on t.hash = given.value ->> 0

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import { toStamp } from '../../core/data/sync/stamps';
-import type { User } from '../../core/models/account';
+import type { Standing, User } from '../../core/models/account';
 import {
   DEFAULT_PREFERENCES,
   SETTINGS_ID,
@@ -136,6 +136,19 @@ export async function eraseUser(
   await requestScrub(trx);
 }
 
+export function standingOf(
+  { email, premiumUntil }: Pick<UserRow, 'email' | 'premiumUntil'>,
+  now: number,
+): Standing {
+  const isPremium = premiumUntil > now;
+  const ends = isPremium && premiumUntil !== PREMIUM_FOREVER;
+  return {
+    email,
+    isPremium,
+    premiumExpiresAt: ends ? toStamp(premiumUntil) : null,
+  };
+}
+
 export async function describeUser(
   db: Db,
   { id, email, createdAt, timezone, premiumUntil }: UserRow,
@@ -150,16 +163,10 @@ export async function describeUser(
     .executeTakeFirst();
   const chosen =
     settings && preferencesSchema.safeParse(JSON.parse(settings.body)).data;
-  const isPremium = premiumUntil > now;
   return {
     id,
-    email,
     createdAt: toStamp(createdAt),
     ...(chosen ?? { ...DEFAULT_PREFERENCES, timezone }),
-    isPremium,
-    premiumExpiresAt:
-      isPremium && premiumUntil !== PREMIUM_FOREVER
-        ? toStamp(premiumUntil)
-        : null,
+    ...standingOf({ email, premiumUntil }, now),
   };
 }

@@ -2,6 +2,7 @@ import equal from 'fast-deep-equal';
 import { NEVER, toStamp } from '../../core/data/sync/stamps';
 import type { Envelope } from '../../core/models/records';
 import { Refusal } from '../../core/models/refusals';
+import { standingOf } from '../accounts/users';
 import { createReader, type Page } from '../records/reader';
 import { createWriter, type WriteResult } from '../records/writer';
 import { checkBatch, checkPut } from './checks';
@@ -55,7 +56,8 @@ export function recordRoutes(
           : { items: '', last: after, more: false };
       const cursor = last === after ? since : toStamp(last);
       const generation = JSON.stringify(session.generation);
-      return `{"records":[${items}],"cursor":"${cursor}","more":${more},"now":"${toStamp(now())}","generation":${generation}}`;
+      const account = JSON.stringify(standingOf(session, now()));
+      return `{"records":[${items}],"cursor":"${cursor}","more":${more},"now":"${toStamp(now())}","generation":${generation},"account":${account}}`;
     },
   };
 }

@@ -2,7 +2,6 @@ import { byText } from '../../core/data/lists';
 import { toStamp } from '../../core/data/sync/stamps';
 import type { Entry } from '../../core/models/entries';
 import { isLive } from '../../core/models/fields';
-import type { Feedback } from '../../core/models/feedback';
 import { RECORD_TYPES, type Version } from '../../core/models/records';
 import { preferencesSchema } from '../../core/models/settings';
 import { scanShards } from '../records/loading';
@@ -11,6 +10,7 @@ import { selectSettings } from '../settings/selectors';
 import { createPaces } from '../sync/pace';
 import pull from '../sync/pull';
 import { openLink } from '../sync/round';
+import { readUnknown } from '../sync/unknownTypes';
 import type { Command } from '../types';
 
 const NO_LISTENER = { serverTime: () => undefined, received: () => undefined };
@@ -38,12 +38,17 @@ export default function exportAccount(): Command<Promise<boolean>> {
       scanShards(undefined, shards => stored.push(...Object.values(shards))),
     );
     const entries = stored.flat().sort(inOrder);
+    const unknown = await readUnknown(link.storage);
+    const types = new Set([
+      ...RECORD_TYPES,
+      ...unknown.map(({ type }) => type),
+    ]);
 
     // Asked after the scan, so that a message on its way is in one list or the other.
     const sent = pulled
       ? await link.call('listFeedback').catch(() => undefined)
       : undefined;
-    const messages: Feedback[] = [
+    const messages = [
       ...entries.flatMap(entry =>
         entry.type === 'feedback' ? [entry.record] : [],
       ),
@@ -62,9 +67,9 @@ export default function exportAccount(): Command<Promise<boolean>> {
         ...preferencesSchema.parse(selectSettings(state)),
       },
       records: Object.fromEntries(
-        RECORD_TYPES.map(type => [
+        [...types].map(type => [
           type,
-          entries.flatMap(entry =>
+          [...entries, ...unknown].flatMap(entry =>
             entry.type === type && isLive(entry.record) ? [entry.record] : [],
           ),
         ]),

@@ -7,12 +7,17 @@ import { toStamp } from '../../core/data/sync/stamps';
 import { shiftDate } from '../../core/data/time/calendar';
 import type { SyncPage } from '../../core/models/calls';
 import type { Entry, RecordEntry } from '../../core/models/entries';
-import { checkRecord, recordTypeSchema } from '../../core/models/records';
+import {
+  isVersion,
+  recordTypeSchema,
+  type AnyRecord,
+} from '../../core/models/records';
 import type SignedInStorage from '../../storage/signedInStorage';
 import type { Change } from '../../storage/signedInStorage';
 import { withoutCursor, type Progress } from '../../storage/progress';
 import type { Connection } from '../account/connection';
 import type { Paces } from './pace';
+import { keepUnknown, resendUnknown } from './unknownTypes';
 
 /** Records checked or saved between two frames. */
 const RECORDS_PER_SLICE = 250;
@@ -69,6 +74,7 @@ const RECENT: Stream = {
 type PullListener = {
   serverTime: (ms: number) => void;
   received: (count: number) => void;
+  account?: (standing: SyncPage['account']) => void;
 };
 
 /** The server read its clock at some moment between the asking and the answer. */
@@ -85,13 +91,11 @@ function clockOffset(
 
 function toChanges({
   type: typeName,
-  record: input,
+  record,
 }: SyncPage['records'][number]): Change<RecordEntry>[] {
-  // What this version cannot read came from a later one, and stays on the server.
   const type = recordTypeSchema.safeParse(typeName).data;
-  const checked = type && checkRecord(type, input);
-  if (!type || !checked || 'fault' in checked) return [];
-  const envelope = { type, record: checked.record };
+  if (!type || !isVersion(record)) return [];
+  const envelope = { type, record: record as AnyRecord };
   return [
     { address: addressOf(envelope), apply: entry => receive(entry, envelope) },
   ];
@@ -111,6 +115,7 @@ async function savePage(
         .map(change => ({ ...change, shard: shardOf(change.address) })),
     );
   }
+  await keepUnknown(storage, page.records);
   // In shard order, so that a slice rewrites few shards.
   for (const slice of inSlices(
     changes.sort(byText(({ shard }) => shard)),
@@ -123,6 +128,7 @@ async function savePage(
 
 /** The server went back to a backup. Everything here is offered again, and the merge keeps the latest. */
 async function resendAll({ storage }: Link): Promise<void> {
+  await resendUnknown(storage);
   for (const name of await storage.shardNames()) {
     const entries = (await storage.read([name]))[name] ?? [];
     await storage.update(
@@ -152,6 +158,7 @@ async function pullPage(
   );
   const clockOffsetMs = clockOffset(Date.parse(page.now), askedMs, clock.now());
   listener.serverTime(Date.parse(page.now));
+  listener.account?.(page.account);
 
   if (before.generation !== page.generation) {
     if (before.generation) await resendAll(link);

@@ -16,7 +16,7 @@ import {
   ServerRefusal,
   ServerUnreachable,
 } from '../../core/models/errors';
-import { checkRecord } from '../../core/models/records';
+import { isVersion, type AnyRecord } from '../../core/models/records';
 import type { Change } from '../../storage/signedInStorage';
 import type { Link } from './pull';
 
@@ -26,7 +26,7 @@ function isFinal(status: number): boolean {
 }
 
 /** A proxy's 413 counts too, since the same body would meet it again. */
-function refusesForGood(error: unknown): boolean {
+export function refusesForGood(error: unknown): boolean {
   if (error instanceof ServerUnreachable) return error.status === 413;
   return error instanceof ServerRefusal && isFinal(error.status);
 }
@@ -45,12 +45,13 @@ function outcome(
   if (result && isFinal(result.status))
     return [refusal(sent, result.error?.message ?? 'The server refused it.')];
   if (result?.status !== 200) return [];
-  const standing = result.record ? checkRecord(sent.type, result.record) : sent;
-  if ('fault' in standing) return [];
+  const standing = result.record ?? sent.record;
+  if (!isVersion(standing)) return [];
   return [
     {
       address: addressOf(sent),
-      apply: (entry?: RecordEntry) => acknowledge(entry, sent, standing.record),
+      apply: (entry?: RecordEntry) =>
+        acknowledge(entry, sent, standing as AnyRecord),
     },
   ];
 }

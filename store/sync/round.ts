@@ -5,12 +5,13 @@ import {
 } from '../../core/models/errors';
 import { openStorage } from '../records/storage';
 import { selectWaiting } from './selectors';
-import { connect } from '../account/connection';
+import { connect, followStanding } from '../account/connection';
 import { recordsReceived } from './slice';
 import type { Command } from '../types';
 import { startTurn, type Paces } from './pace';
 import pull, { type Link } from './pull';
 import { pushFeedback, pushRecords } from './push';
+import { pushUnknown } from './unknownTypes';
 
 export function openLink(paces: Paces): Command<Link> {
   return (dispatch, _, { clock }) => ({
@@ -46,13 +47,16 @@ export function syncRecords(paces: Paces): Command<Promise<boolean>> {
           serverNowMs = ms;
         },
         received: count => dispatch(recordsReceived(count)),
+        account: standing => dispatch(followStanding(standing)),
       },
       startTurn(clock),
     ).catch(async (error: unknown) => {
       if (allowsPush(error)) await push();
       throw error;
     });
-    return (await push()) || moreToPull;
+    if ((await push()) || moreToPull) return true;
+    await pushUnknown(link.storage, link.call);
+    return false;
   };
 }
 

@@ -1,4 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { readableRecord } from '../../core/data/sync/readable';
 import { isFlagged, type Entry } from '../../core/models/entries';
 import type { AnyRecord } from '../../core/models/records';
 import type { WeighIn } from '../../core/models/weighIn';
@@ -24,16 +25,11 @@ export const selectWaiting = createSelector([selectFlagged], flagged =>
 
 /** Weigh-ins where this device's value lost: `lost` is that value, and `record` what stands. */
 export const selectLostWeighIns = createSelector([selectFlagged], flagged =>
-  flagged.flatMap(entry =>
-    entry.type === 'weighIn' && entry.lost
-      ? [
-          {
-            lost: entry.lost as WeighIn,
-            record: entry.record as AnyRecord<'weighIn'>,
-          },
-        ]
-      : [],
-  ),
+  flagged.flatMap(entry => {
+    if (entry.type !== 'weighIn' || !entry.lost) return [];
+    const record = readableRecord(entry) as AnyRecord<'weighIn'> | undefined;
+    return record ? [{ lost: entry.lost as WeighIn, record }] : [];
+  }),
 );
 
 /** Whether this device is still fetching the account's earlier days. */

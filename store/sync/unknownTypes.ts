@@ -6,7 +6,7 @@ import {
   receiveUnknown,
   type UnknownEntry,
 } from '../../core/data/sync/unknownTypes';
-import type { SyncPage } from '../../core/models/calls';
+import type { BatchResult, SyncPage } from '../../core/models/calls';
 import type { RecordEntry } from '../../core/models/entries';
 import {
   isVersion,
@@ -15,6 +15,7 @@ import {
 } from '../../core/models/records';
 import type SignedInStorage from '../../storage/signedInStorage';
 import type { Connection } from '../account/connection';
+import { refusesForGood } from './push';
 
 /** Their size is not known, so few enough for the slowest link. */
 const OFFERS_PER_BATCH = 25;
@@ -80,7 +81,12 @@ export async function pushUnknown(
       ({ type, offer }) => (offer ? [{ type, record: offer }] : []),
     );
     for (const records of inSlices(offers, OFFERS_PER_BATCH)) {
-      const { results } = await call('putRecords', { body: { records } });
+      const { results } = await call('putRecords', { body: { records } }).catch(
+        (error: unknown) => {
+          if (!refusesForGood(error)) throw error;
+          return { results: [] as BatchResult[] };
+        },
+      );
       const taken = records.flatMap((sent, index) => {
         const { status, record } = results[index] ?? {};
         if (status !== 200) return [];

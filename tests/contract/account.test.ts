@@ -29,6 +29,43 @@ onBothServers(server => {
     expect((await accountOf({ token })).body).toEqual({ user });
   });
 
+  test('the units of a sign-up are a settings record that any edit beats', async () => {
+    const units = { weightUnit: 'lb', volumeUnit: 'oz' };
+    const { token, user } = await server.api.ok('signUp', {
+      body: { email: 'units@example.com', password: PASSWORD, ...units },
+    });
+    expect(user).toMatchObject(units);
+    expect((await accountOf({ token })).body).toEqual({ user });
+    expect((await server.api.ok('sync', { token })).records).toMatchObject([
+      { type: 'settings', record: units },
+    ]);
+    const { record } = await server.api.ok('putRecord', {
+      token,
+      params: { type: 'settings', id: 'me' },
+      body: {
+        ...DEFAULT_PREFERENCES,
+        id: 'me',
+        updatedAt: '2001-01-01T00:00:00Z',
+      },
+    });
+    expect(record.weightUnit).toBe('kg');
+  });
+
+  test('an empty sync names the email and premium as they stand', async () => {
+    const { token } = await server.api.signUp();
+    const email = 'renamed@example.com';
+    await server.api.ok('changeEmail', {
+      token,
+      body: { email, password: PASSWORD },
+    });
+    const { user } = await server.api.ok('testPurchase', { token });
+    expect((await server.api.ok('sync', { token })).account).toEqual({
+      email,
+      isPremium: true,
+      premiumExpiresAt: user.premiumExpiresAt,
+    });
+  });
+
   test('an email has one account, whatever its case', async () => {
     const account = await server.api.signUp('Sam@example.com');
     const email = 'sam@EXAMPLE.com';

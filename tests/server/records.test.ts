@@ -32,6 +32,7 @@ test('an empty account answers with the cursor it was given, the time and the ge
     more: false,
     now: new Date(START).toISOString(),
     generation: expect.any(String),
+    account: expect.objectContaining({ isPremium: false }),
   });
   await server.db.updateTable('meta').set({ value: 'restored' }).execute();
   expect(await sync(LATER)).toMatchObject({

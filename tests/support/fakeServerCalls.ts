@@ -1,7 +1,8 @@
+import signUpSettings from '../../core/data/signUpSettings';
 import { sameContent } from '../../core/data/sync/stampedItem';
 import { NEVER, nextStamp, toStamp } from '../../core/data/sync/stamps';
 import { settleWrite } from '../../core/data/sync/writes';
-import { RESET_CODE_DIGITS } from '../../core/models/account';
+import { RESET_CODE_DIGITS, standingSchema } from '../../core/models/account';
 import type {
   CallBody,
   CallName,
@@ -108,7 +109,19 @@ export function handlersFor(state: FakeState): Handlers {
     signUp({ body }) {
       refuseCommonPassword('password', body.password);
       requireFreeEmail(body.email);
-      return openSession(addAccount(state, body), body.deviceName);
+      const account = addAccount(state, body);
+      const settings = signUpSettings(body, userOf(state, account));
+      if (settings)
+        storeRecord(
+          state,
+          account,
+          checkPut(
+            { type: 'settings', id: settings.id },
+            settings,
+            state.now(),
+          ),
+        );
+      return openSession(account, body.deviceName);
     },
     signIn({ body }) {
       const account = accountWith(state, body.email);
@@ -219,6 +232,7 @@ export function handlersFor(state: FakeState): Handlers {
         more: last !== newer.at(-1),
         now: stamp(),
         generation: state.generation,
+        account: standingSchema.parse(userOf(state, account)),
       };
     },
     sendFeedback({ body, account }) {
