@@ -56,6 +56,11 @@ export function callServer<Name extends CallName>(
   return dispatch => dispatch(connect())(name, input);
 }
 
+export function refreshUser(): Command {
+  return async dispatch =>
+    dispatch(rememberUser((await dispatch(callServer('account'))).user));
+}
+
 /**
  * Asks for the user if a sync says that the email or premium changed. What it says is not stored,
  * since a slow reply may be older than a change made here. If the asking fails, the next sync tells again.
@@ -69,9 +74,4 @@ export function followStanding(standing: Standing | undefined): Command<void> {
     );
     if (changed) dispatch(refreshUser()).catch(() => undefined);
   };
-}
-
-export function refreshUser(): Command {
-  return async dispatch =>
-    dispatch(rememberUser((await dispatch(callServer('account'))).user));
 }

@@ -1,4 +1,4 @@
-/* eslint-disable global-require, @typescript-eslint/no-require-imports */
+/* eslint-disable @typescript-eslint/no-require-imports */
 
 /** The table of a later release: more fields, values and types than this one's. */
 function laterTable() {
