@@ -1,20 +1,10 @@
 import fc from 'fast-check';
+import SUBJECTS from './subjects';
 
 export const DEVICES = 3;
 export const ACCOUNTS = 2;
 
-/** What can be edited. Sizes, meals and a day's start count each by itself inside their record. */
-export const SUBJECTS = [
-  'weighIn',
-  'drinkLog',
-  'settings',
-  'schedule',
-  'mealTemplate',
-  'size',
-  'meal',
-  'start',
-  'feedback',
-];
+const TOPICS = [...Object.keys(SUBJECTS), 'feedback'];
 
 const device = fc.nat(DEVICES - 1);
 const step = (weight, does, fields = {}) => ({
@@ -40,18 +30,30 @@ const fate = fc.oneof(
   },
 );
 
-const stepsOn = subjects =>
+/** `choice` picks among what can be done to the thing as it stands: a field, a deletion, a move. */
+const choice = fc.nat(59);
+const thing = topics => ({
+  topic: fc.constantFrom(...topics),
+  slot: fc.constantFrom(0, 0, 1),
+});
+
+const stepsOn = topics =>
   fc.array(
     fc.oneof(
       step(14, 'edit', {
         device,
-        subject: fc.constantFrom(...subjects),
-        slot: fc.nat(1),
-        deletes: fc.nat(3).map(n => n === 0),
+        ...thing(topics),
+        choice,
+        undoneAtOnce: fc.nat(7).map(n => n === 7),
       }),
+      step(3, 'undo', { device }),
+      step(3, 'openForm', { device, ...thing(topics) }),
+      step(5, 'saveForm', { device, choice }),
+      step(1, 'oldClientPulls'),
+      step(1, 'oldClientEdits', { ...thing(topics), choice }),
       step(18, 'route', { device, fate }),
       step(2, 'replay', { which: fc.nat(20) }),
-      step(5, 'sync', { device }),
+      step(7, 'sync', { device }),
       step(4, 'wait', { seconds: fc.constantFrom(5, 25, 90) }),
       step(1, 'setClock', {
         device,
@@ -67,7 +69,7 @@ const stepsOn = subjects =>
       }),
       step(2, 'kill', { device, after: fc.nat(4) }),
     ),
-    { maxLength: 150, size: 'max' },
+    { maxLength: 120, size: 'max' },
   );
 
 /** A history keeps to a few subjects, so that its edits collide. */
@@ -76,5 +78,10 @@ export const histories = fc.record({
     fc.oneof(fc.constant(0), fc.integer({ min: -1440, max: 1440 })),
     { minLength: DEVICES, maxLength: DEVICES },
   ),
-  steps: fc.subarray(SUBJECTS, { minLength: 1, maxLength: 4 }).chain(stepsOn),
+  steps: fc
+    .uniqueArray(fc.constantFrom('weighIn', 'weighIn', ...TOPICS), {
+      minLength: 1,
+      maxLength: 3,
+    })
+    .chain(stepsOn),
 });

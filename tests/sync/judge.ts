@@ -1,17 +1,20 @@
 import assert from 'node:assert/strict';
-import { checkFeedback, checkOutcome } from './promise';
+import { checkFeedback, checkNotices, checkOutcome } from './promise';
+import { seedOf, START_MS } from './seeds';
+import { THINGS } from './things';
 
 const nameOf = ({ type, record }) => `${type}/${record.id}`;
 const sorted = entries =>
   entries.toSorted((a, b) => nameOf(a).localeCompare(nameOf(b)));
 
+const describeEdit = ({ thing, at, ...edit }) =>
+  `${(at - START_MS) / 1000} s ${thing.part} ${JSON.stringify(edit)}`;
+
 /** Checks the promise for one account, once every phone has synced. */
 export default async function judge(server, { token, user }, phones, edits) {
   const { records } = (await server.call('GET', '/sync', { token })).body;
-  phones.forEach(({ disk }, device) => {
-    const entries = [...disk]
-      .filter(([key]) => key.includes(`${user.id}/shard/`))
-      .flatMap(([, text]) => JSON.parse(text));
+  const held = phones.map(phone => phone.entriesOf(user));
+  held.forEach((entries, device) => {
     assert.deepEqual(
       entries.filter(({ unsent }) => unsent),
       [],
@@ -24,34 +27,35 @@ export default async function judge(server, { token, user }, phones, edits) {
     );
   });
 
-  const made = edits.filter(edit => edit.target);
+  const made = edits.filter(edit => edit.thing);
+  const isOf =
+    ({ type, id }) =>
+    entry =>
+      nameOf(entry) === `${type}/${id}`;
   records.forEach(stored =>
     assert.ok(
-      made.some(
-        ({ target }) => nameOf(stored) === `${target.type}/${target.id}`,
-      ),
+      made.some(({ thing }) => isOf(thing)(stored)) ||
+        seedOf(stored.type, stored.record.id),
       `Leaked: ${nameOf(stored)}`,
     ),
   );
-  for (const target of new Map(
-    made.map(edit => [
-      `${edit.target.type}/${edit.target.id}/${edit.target.partId}`,
-      edit.target,
-    ]),
-  ).values()) {
-    const { type, id, partId } = target;
+  THINGS.forEach(thing => {
     const ofRecord = made.filter(
-      edit => edit.target.type === type && edit.target.id === id,
+      edit => edit.thing.type === thing.type && edit.thing.id === thing.id,
     );
-    checkOutcome(
-      `${type}/${id} ${partId ?? ''}`,
-      ofRecord.filter(edit => edit.target.partId === partId),
-      target.read(
-        records.find(stored => nameOf(stored) === `${type}/${id}`)?.record,
-      ),
-      ofRecord.every(edit => edit.clockKnown),
-    );
-  }
+    const ofThing = ofRecord.filter(edit => edit.thing.name === thing.name);
+    const record = records.find(isOf(thing))?.record;
+    try {
+      const timed = ofRecord.every(edit => edit.clockKnown);
+      checkOutcome(thing, ofThing, thing.read(record), timed);
+      if (thing.type !== 'weighIn') return;
+      const offers = held.map(entries => entries.find(isOf(thing))?.lost);
+      checkNotices(thing, ofThing, thing.read(record), offers);
+    } catch (error) {
+      const lines = [...ofRecord.map(describeEdit), JSON.stringify(record)];
+      throw new Error([error.message, ...lines].join('\n'));
+    }
+  });
   const { feedback } = (await server.call('GET', '/feedback', { token })).body;
   checkFeedback(
     edits.filter(edit => edit.feedback),

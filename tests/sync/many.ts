@@ -1,10 +1,11 @@
-// npm run simulate -- [HISTORIES] [SEED]: the sync simulation at length, shared among the cores.
+// npm run simulate -- [HISTORIES] [SEED] [PROCESSES]: the sync simulation at length.
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import simulate from './simulate';
 
-const [runs = 10_000, seed = 1] = process.argv.slice(2).map(Number);
+const [runs = 10_000, seed = 1, processes = availableParallelism()] =
+  process.argv.slice(2).map(Number);
 
 async function share(workerRuns, workerSeed) {
   const worker = fork(__filename, [workerRuns, workerSeed].map(String));
@@ -20,7 +21,7 @@ async function main() {
     process.send(await simulate({ runs, seed }), () => process.disconnect());
     return;
   }
-  const workers = Math.min(availableParallelism(), runs);
+  const workers = Math.min(processes, runs);
   const shares = await Promise.all(
     Array.from({ length: workers }, (_, index) =>
       share(Math.floor((runs + index) / workers), seed * 1000 + index),
@@ -28,7 +29,7 @@ async function main() {
   );
   const total = field => shares.reduce((sum, counts) => sum + counts[field], 0);
   process.stdout.write(
-    `${total('histories')} histories and ${total('confirmedEdits')} confirmed edits: no loss, double, leak or disagreement.\n`,
+    `${total('histories')} histories and ${total('confirmedEdits')} confirmed edits: no loss, wrong Undo, missing notice, double, leak or disagreement.\n`,
   );
 }
 

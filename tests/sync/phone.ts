@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import createLocalClock from '../../clients/clock/localClock';
 import { withPlainFailures } from '../../storage/keyValue';
 import createLocalKeyValue from '../../storage/localKeyValue';
@@ -18,12 +19,25 @@ export default function createPhone(startMs) {
     inTransit: [],
     /** What happens at each of the next writes: 'ok', 'full' or 'kill'. */
     comingWrites: [],
+    /** Counts its uploads and the replies that let it upload. */
+    contacts: 0,
+    /** Ids for the next records, so that phones can make the same one. */
+    comingIds: [],
+    /** The form that is open, and the edit that can be undone. */
+    screen: {},
     dead: false,
     app: undefined,
+
+    /** What it has stored of an account. */
+    entriesOf: user =>
+      [...disk]
+        .filter(([key]) => key.includes(`${user.id}/shard/`))
+        .flatMap(([, text]) => JSON.parse(text)),
 
     launch() {
       phone.app?.close();
       phone.dead = false;
+      phone.screen = {};
       let alive = true;
       const keyValue = createLocalKeyValue(disk, async (_, value) => {
         const luck = alive ? phone.comingWrites.shift() : 'kill';
@@ -38,12 +52,18 @@ export default function createPhone(startMs) {
         new Promise((resolve, reject) => {
           if (!alive) return;
           init.signal.addEventListener('abort', reject);
-          phone.inTransit.push({ url, init, resolve, reject });
+          if (init.body) phone.contacts += 1;
+          const answer = reply => {
+            if (reply.status === 200) phone.contacts += 1;
+            resolve(reply);
+          };
+          phone.inTransit.push({ url, init, resolve: answer, reject });
         });
       phone.app = createDevice(
         { clock: phone.clock },
         {
           fetch,
+          newId: () => phone.comingIds.shift() ?? randomUUID(),
           keyValue: withPlainFailures(keyValue),
           vault: vaultIn(keyValue),
         },

@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
-import { editRecords, queueFeedback } from '../../store/records/commands';
 import { syncRequested } from '../../store/events';
 import { selectPhase, selectUser } from '../../store/account/selectors';
 import { signOut } from '../../store/account/commands';
 import { enterAccount } from '../../store/account/session';
 import { settle } from '../support/localDevice';
 import { ACCOUNTS } from './history';
+import createJournal from './journal';
 import createNetwork from './network';
+import createOldClient from './oldClient';
+import createPerson from './person';
 import createPhone from './phone';
-import SUBJECTS from './subjects';
+import { SEEDS } from './seeds';
 
 const MINUTE = 60_000;
 const ignore = () => undefined;
@@ -18,6 +20,10 @@ export default async function play(server, time, { minutesOff, steps }, judge) {
   const accounts = await Promise.all(
     Array.from({ length: ACCOUNTS }, async () => {
       const { token } = await server.addAccount();
+      await server.call('POST', '/records', {
+        token,
+        body: { records: SEEDS },
+      });
       return {
         token,
         user: (await server.call('GET', '/account', { token })).body.user,
@@ -28,8 +34,10 @@ export default async function play(server, time, { minutesOff, steps }, judge) {
     createPhone(time.now + minutes * MINUTE),
   );
   const network = createNetwork(server);
-  const edits = [];
+  const journal = createJournal(time);
+  const oldClient = createOldClient(server, accounts[0], time, journal);
   const tokens = [];
+  const entered = new Set();
   /** For each phone, the accounts whose edits rest on a clock that has changed since it was measured. */
   const misled = phones.map(() => new Set());
 
@@ -61,40 +69,38 @@ export default async function play(server, time, { minutesOff, steps }, judge) {
     }
   }
 
-  const ACTIONS = {
-    async edit({ device, subject, slot, deletes }) {
-      if (phones[device].app.select(selectPhase) === 'signedOut')
-        await ACTIONS.signIn({ device, account: 0 });
+  /** The person who holds a phone, signed in first if need be. Undefined while the app is not ready. */
+  async function personAt(device) {
+    const phone = phones[device];
+    await rest();
+    if (phone.app.select(selectPhase) === 'signedOut') {
+      await ACTIONS.signIn({ device, account: 0 });
       await rest();
-      if (phones[device].app.select(selectPhase) === 'firstSync')
-        await drain(device);
-      if (phones[device].app.select(selectPhase) !== 'ready') return;
-      const [serial, account] = [edits.length, accountOn(device)];
-      const edit = {
-        serial,
+    }
+    if (phone.app.select(selectPhase) === 'firstSync') await drain(device);
+    if (phone.app.select(selectPhase) !== 'ready') return undefined;
+    const account = accountOn(device);
+    const note = fields =>
+      journal.note({
         account,
         device,
-        at: time.now,
-        value: deletes ? null : serial,
-        saw: null,
         clockKnown: !misled[device].has(account),
-      };
-      edits.push(edit);
-      const target = SUBJECTS[subject]?.(slot);
-      const change = (current, stamp) => {
-        Object.assign(edit, { target, saw: target.read(current) });
-        // Deleting what is not there is no edit.
-        if (deletes && edit.saw === null) edit.target = undefined;
-        return edit.target && target.write(current, edit.value, stamp);
-      };
-      edit.feedback = !target;
-      dispatch(
-        device,
-        target
-          ? editRecords([{ ...target, change }])
-          : queueFeedback({ category: 'idea', message: String(serial) }),
-      ).then(() => Object.assign(edit, { confirmed: true }), ignore);
+        ...fields,
+      });
+    return createPerson(phone, { journal, note, rest });
+  }
+
+  const ACTIONS = {
+    async edit(step) {
+      const person = await personAt(step.device);
+      await person?.edit(step);
+      if (step.undoneAtOnce) await ACTIONS.undo(step);
     },
+    undo: async ({ device }) => (await personAt(device))?.undo(),
+    openForm: async step => (await personAt(step.device))?.openForm(step),
+    saveForm: async step => (await personAt(step.device))?.saveForm(step),
+    oldClientPulls: () => oldClient.pull(),
+    oldClientEdits: step => oldClient.edit(step),
     route: ({ device, fate }) => network.route(phones[device], fate),
     replay: ({ which }) => network.replay(which),
     wait: ({ seconds }) => pass(seconds * 1000),
@@ -114,10 +120,14 @@ export default async function play(server, time, { minutesOff, steps }, judge) {
     endToken: ({ device }) =>
       server.call('POST', '/auth/logout', { token: tokens[device] }),
     signOut({ device }) {
+      phones[device].screen = {};
+      journal.signedOut(device, accountOn(device));
       dispatch(device, signOut()).catch(ignore);
     },
     async signIn({ device, account }) {
       const { user } = accounts[account];
+      entered.add(account);
+      phones[device].screen = {};
       tokens[device] = await server.addToken(user.id);
       dispatch(device, enterAccount({ token: tokens[device], user })).catch(
         ignore,
@@ -142,6 +152,7 @@ export default async function play(server, time, { minutesOff, steps }, judge) {
   try {
     await rest();
     for (const device of phones.keys()) await syncAs(device, 0);
+    await oldClient.pull();
     for (const step of steps) {
       await ACTIONS[step.does](step);
       await rest();
@@ -149,7 +160,7 @@ export default async function play(server, time, { minutesOff, steps }, judge) {
     }
 
     phones.forEach(phone => phone.comingWrites.splice(0));
-    for (const account of accounts.keys()) {
+    for (const account of entered) {
       for (const device of phones.keys()) await syncAs(device, account);
       await network.replayAll();
       // Long enough for any Retry-After, and for every phone to poll after the last one has sent.
@@ -161,10 +172,10 @@ export default async function play(server, time, { minutesOff, steps }, judge) {
         server,
         accounts[account],
         phones,
-        edits.filter(edit => edit.account === account),
+        journal.edits.filter(edit => edit.account === account),
       );
     }
-    return edits;
+    return journal.edits;
   } finally {
     phones.forEach(phone => phone.app.close());
   }

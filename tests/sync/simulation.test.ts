@@ -1,6 +1,11 @@
 import * as edits from '../../core/data/sync/edits';
+import * as losses from '../../core/data/sync/losses';
+import * as merge from '../../core/data/sync/merge';
 import * as reconcile from '../../core/data/sync/reconcile';
+import { addressOf } from '../../core/data/sync/shards';
+import { isLive } from '../../core/models/fields';
 import * as queries from '../../server/records/queries';
+import * as commands from '../../store/records/commands';
 import simulate from './simulate';
 
 const LONG_ENOUGH_MS = 600_000;
@@ -40,11 +45,16 @@ const FAULTS = {
       };
     });
   },
-  'tombstones, so that a deletion just removes the entry': () => {
+  'tombstones, so that a deletion stays on its device': () => {
     const { applyEdit } = edits;
     jest.spyOn(edits, 'applyEdit').mockImplementation((...input) => {
-      const entry = applyEdit(...input);
-      return entry?.record.deletedAt ? undefined : entry;
+      const receipt = applyEdit(...input);
+      return receipt?.after.record.deletedAt
+        ? {
+            ...receipt,
+            after: { type: receipt.after.type, record: receipt.after.record },
+          }
+        : receipt;
     });
   },
   'the in-flight check, so that a reply clears a newer edit': () => {
@@ -54,13 +64,72 @@ const FAULTS = {
   },
 };
 
+/** The rules of 1.0.0, each with the failure that it must cause. */
+const OLD_RULES = [
+  [
+    'whole records merge, so that the later takes every field',
+    /Lost: /,
+    () => {
+      const { mergeRecords } = merge;
+      const whole = record =>
+        JSON.parse(JSON.stringify(record), (field, value) =>
+          field === 'fieldStamps' ? undefined : value,
+        );
+      jest
+        .spyOn(merge, 'mergeRecords')
+        .mockImplementation((type, standing, incoming) => {
+          if (!standing) return incoming;
+          const sides = [whole(standing), whole(incoming)];
+          const merged = mergeRecords(type, ...sides);
+          return [standing, incoming][sides.indexOf(merged)] ?? merged;
+        });
+    },
+  ],
+  [
+    'Undo is a new edit that writes the earlier record again',
+    /Lost or not undone: /,
+    () =>
+      jest.spyOn(commands, 'undoEdits').mockImplementation(receipts =>
+        commands.editRecords(
+          receipts.map(({ before, after }) => ({
+            ...addressOf(after),
+            change: () => (isLive(before?.record) ? before.record : null),
+          })),
+        ),
+      ),
+  ],
+  [
+    'a notice goes by `basedOn` alone',
+    /Unannounced: /,
+    () => {
+      const { lossFlags } = losses;
+      jest.spyOn(losses, 'lossFlags').mockImplementation((entry, record) => {
+        const unseen = isLive(record)
+          ? (record.basedOn ?? '') < entry.record.updatedAt
+          : entry.unsent;
+        const flags = lossFlags(entry, record);
+        return unseen ? flags : { ...flags, lost: flags.lost && entry.lost };
+      });
+    },
+  ],
+];
+
 test.each(Object.entries(FAULTS))(
   'the simulation fails without %s',
   async (_, takeOut) => {
     takeOut();
     await expect(simulate({ runs: 200, seed: 1 })).rejects.toThrow(
-      /(Lost|Disagreement): /,
+      /(Lost|Lost or not undone|Disagreement): /,
     );
+  },
+  LONG_ENOUGH_MS,
+);
+
+test.each(OLD_RULES)(
+  'the simulation fails where %s',
+  async (_, failure, putBack) => {
+    putBack();
+    await expect(simulate({ runs: 200, seed: 1 })).rejects.toThrow(failure);
   },
   LONG_ENOUGH_MS,
 );

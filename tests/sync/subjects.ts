@@ -1,134 +1,236 @@
-/** How each subject's value, a serial number, is written into a record and read back. */
+/**
+ * What a person can do, by the app's own commands. A subject lists the deeds that a thing allows.
+ * A deed is a command with its effects, each { thing, sets }, where `sets` has the fields that the
+ * person means to set, or is null for a deletion. Values come from a serial number where they can,
+ * so that the judge can tell whose they are.
+ */
+import { SNOOZE_MINUTES } from '../../core/data/reminders/notifications';
+import { DRINK_KEYS } from '../../core/models/drinks';
+import { REMINDER_SOUNDS } from '../../core/models/settings';
+import {
+  correctStart,
+  deleteExtraMeal,
+  markMeal,
+  moveMeal,
+  snoozeMeal,
+} from '../../store/meals/commands';
+import { saveSchedule } from '../../store/meals/scheduleCommands';
+import { editSettings } from '../../store/settings/commands';
+import {
+  deleteDrink,
+  deleteSize,
+  editDrink,
+  logDrink,
+  saveSize,
+  setWaterGoal,
+} from '../../store/water/commands';
+import {
+  deleteWeighIn,
+  saveWeighIn,
+  setGoalWeight,
+} from '../../store/weighIns/commands';
+import { DAYS, TODAY } from './seeds';
+import * as things from './things';
 
-const DATES = ['2026-01-31', '2026-02-20'];
-const AT = '2026-01-01T08:00:00.000Z';
-const startAt = serial =>
-  new Date(Date.parse(AT) + serial * 1000).toISOString();
-const live = item => (item && !item.deletedAt ? item : undefined);
+const MINUTE = 60_000;
 
-function whole(type, { id, date = () => undefined, write, read }) {
-  return slot => ({
-    type,
-    id: id(slot),
-    date: date(slot),
-    write: (_, serial) => (serial === null ? null : write(serial, slot)),
-    read: record => (live(record) ? read(record) : null),
-  });
+const stamp = ms => new Date(ms).toISOString();
+const timeOf = serial => stamp((13 * 60 + serial) * MINUTE).slice(11, 16);
+const instant = (date, time) => `${date}T${time}:00.000Z`;
+const after = (value, values) =>
+  values[(values.indexOf(value) + 1) % values.length];
+const deed = (thing, sets, command, more = {}) => ({
+  effects: [{ thing, sets }],
+  command,
+  ...more,
+});
+const oneEach = values =>
+  Object.entries(values).map(([field, value]) => ({ [field]: value }));
+
+/** `shown` is the thing on the person's screen. In a form that was left open, `current` may differ. */
+function weighInDeeds({ thing, slot, shown, current, serial }) {
+  const date = thing.id;
+  const fresh = { weightKg: 50 + serial, note: `note ${serial}` };
+  if (!shown)
+    return [fresh, { ...fresh, note: '' }].map(sets =>
+      deed(thing, sets, saveWeighIn({ date, ...sets })),
+    );
+  const typed = { date, weightKg: shown.weightKg, note: shown.note };
+  const changes = [...oneEach(fresh), ...oneEach(fresh)].map(sets =>
+    deed(
+      thing,
+      current || !sets.weightKg ? sets : { note: typed.note, ...sets },
+      saveWeighIn({ ...typed, ...sets }, shown),
+    ),
+  );
+  const other = things.weighIn(1 - slot);
+  const move = current && {
+    effects: [
+      { thing: other, sets: thing.read(current) },
+      { thing, sets: null, knew: thing.read(current) },
+    ],
+    command: saveWeighIn({ ...typed, date: other.id }, shown),
+  };
+  const deletion = current && deed(thing, null, deleteWeighIn(date, shown));
+  return [...changes, deletion, move];
 }
 
-function part(type, id, list, empty, fields) {
-  return slot => {
-    const partId = `part-${slot}`;
-    return {
-      type,
-      id,
-      partId,
-      write(stored, serial, updatedAt) {
-        const current = stored ?? empty;
-        const content =
-          serial === null
-            ? { deletedAt: updatedAt }
-            : { ...fields, label: String(serial) };
-        const others = current[list].filter(other => other.id !== partId);
-        return {
-          ...current,
-          [list]: [...others, { id: partId, updatedAt, ...content }],
-        };
-      },
-      read(record) {
-        const found = live(record?.[list].find(other => other.id === partId));
-        return found ? Number(found.label) : null;
-      },
-    };
+function drinkDeeds({ thing, shown, current, serial }) {
+  const serving = {
+    iconId: DRINK_KEYS[serial % DRINK_KEYS.length],
+    volumeMl: 50 + serial,
+  };
+  if (!shown) {
+    const sets = { ...serving, at: instant(thing.date, '12:00') };
+    const command = logDrink(serving, thing.date);
+    return [deed(thing, sets, command, { newId: thing.id })];
+  }
+  const time = timeOf(serial);
+  return [
+    ...oneEach({ ...serving, iconId: after(shown.iconId, DRINK_KEYS) }).map(
+      sets => deed(thing, sets, editDrink(shown, sets)),
+    ),
+    deed(thing, { at: instant(thing.date, time) }, editDrink(shown, { time })),
+    current && deed(thing, null, deleteDrink(shown)),
+  ];
+}
+
+function settingsDeeds({ thing, shown, serial }) {
+  const switches = {
+    weightUnit: after(shown.weightUnit, ['kg', 'lb']),
+    volumeUnit: after(shown.volumeUnit, ['ml', 'oz']),
+    waterEnabled: !shown.waterEnabled,
+    reminderSound: after(shown.reminderSound, REMINDER_SOUNDS),
+  };
+  const goalWeightKg = 50 + serial;
+  return [
+    ...oneEach(switches).map(sets =>
+      deed(
+        thing,
+        sets,
+        editSettings(() => sets),
+      ),
+    ),
+    deed(thing, { goalWeightKg }, setGoalWeight(goalWeightKg)),
+  ];
+}
+
+/** A goal holds from the phone's today on, until a later day's own goal. */
+function waterGoalDeeds({ serial, clockMs }) {
+  const [today, goalMl] = [stamp(clockMs).slice(0, 10), 1000 + serial];
+  const effects = DAYS.filter(date => date >= today).map(date => ({
+    thing: things.waterGoal(date),
+    sets: { goalMl },
+    perhaps: date > today,
+  }));
+  return [{ effects, command: setWaterGoal(goalMl), final: true }];
+}
+
+function sizeDeeds({ thing, slot, shown, current, serial }) {
+  const fresh = { label: `size ${serial}`, volumeMl: 500 + serial };
+  if (!shown)
+    return slot === 0
+      ? []
+      : [deed(thing, fresh, saveSize('tea', fresh), { newId: thing.part })];
+  const typed = { label: shown.label, volumeMl: shown.volumeMl };
+  return [
+    ...[...oneEach(fresh), ...oneEach(fresh)].map(sets =>
+      deed(thing, sets, saveSize('tea', { ...typed, ...sets }, shown)),
+    ),
+    current && deed(thing, null, deleteSize('tea', thing.part)),
+  ];
+}
+
+/** Marking or moving a meal ends the snooze that the person sees on it. */
+function mealDeeds({ thing, slot, current, serial, clockMs }) {
+  if (!current) return [];
+  const address = { date: TODAY, mealId: thing.part };
+  const unsnoozed = current.snoozedUntil && { snoozedUntil: null };
+  const status = after(current.status, ['upcoming', 'eaten', 'skipped']);
+  const time = timeOf(serial);
+  const snoozedUntil = stamp(clockMs + SNOOZE_MINUTES * MINUTE);
+  const changes = [
+    deed(thing, { ...unsnoozed, status }, markMeal(address, status)),
+    deed(
+      thing,
+      { ...unsnoozed, time: instant(TODAY, time) },
+      moveMeal(address, time),
+    ),
+    current.status === 'upcoming' &&
+      deed(thing, { snoozedUntil }, snoozeMeal(address)),
+  ];
+  const deletion = slot === 1 && deed(thing, null, deleteExtraMeal(address));
+  return [...changes, ...changes, deletion];
+}
+
+function startDeeds({ thing, serial }) {
+  const time = timeOf(serial);
+  const sets = { startedAt: instant(TODAY, time) };
+  return [deed(thing, sets, correctStart(TODAY, time))];
+}
+
+/** The editor saves the whole schedule as it opened, with one field of it or of a meal changed. */
+function editorDeeds(valuesFor) {
+  return ({ thing, recordOf, serial }) => {
+    const schedule = recordOf(things.schedule());
+    const templates = [0, 1].map(slot => recordOf(things.template(slot)));
+    const pick = (record, fields, sets) => ({
+      ...Object.fromEntries(fields.map(field => [field, record[field]])),
+      ...(record.id === thing.id && sets),
+    });
+    const draftWith = sets => ({
+      schedule: pick(
+        schedule,
+        ['name', 'type', 'weekdays', 'date', 'enabled', 'firstMealReminder'],
+        sets,
+      ),
+      meals: templates.map(meal =>
+        pick(
+          meal,
+          ['id', 'label', 'time', 'offsetMin', 'order', 'reminders'],
+          sets,
+        ),
+      ),
+    });
+    return oneEach(valuesFor(serial, recordOf(thing))).map(sets =>
+      deed(
+        thing,
+        sets,
+        saveSchedule(draftWith(sets), { schedule, templates }),
+        { final: true },
+      ),
+    );
   };
 }
 
-const EMPTY_PLAN = {
-  date: DATES[0],
-  scheduleId: null,
-  startedAt: null,
-  startUpdatedAt: '1970-01-01T00:00:00.000Z',
-  meals: [],
-};
-
+/** One with `form` can be left open while other devices change it. A `final` deed has no Undo. */
 export default {
-  weighIn: whole('weighIn', {
-    id: slot => DATES[slot],
-    write: (serial, slot) => ({
-      date: DATES[slot],
-      weightKg: 50 + serial,
-      note: '',
-      createdAt: AT,
-    }),
-    read: ({ weightKg }) => weightKg - 50,
-  }),
-  drinkLog: whole('drinkLog', {
-    id: slot => `drink-${slot}`,
-    date: slot => DATES[slot],
-    write: (serial, slot) => ({
-      date: DATES[slot],
-      at: AT,
-      iconId: 'tea',
-      volumeMl: 50 + serial,
-    }),
-    read: ({ volumeMl }) => volumeMl - 50,
-  }),
-  settings: whole('settings', {
-    id: () => 'me',
-    write: serial => ({
-      weightUnit: 'kg',
-      volumeUnit: 'ml',
-      waterEnabled: true,
-      timezone: 'UTC',
-      waterGoalMl: 1000 + serial,
-    }),
-    read: ({ waterGoalMl }) => waterGoalMl - 1000,
-  }),
-  schedule: whole('schedule', {
-    id: slot => `schedule-${slot}`,
-    write: serial => ({
-      name: String(serial),
-      type: 'weekly',
-      weekdays: [1],
-      date: null,
-      enabled: false,
-      firstMealReminder: { enabled: false, time: '07:00' },
-    }),
-    read: ({ name }) => Number(name),
-  }),
-  mealTemplate: whole('mealTemplate', {
-    id: slot => `template-${slot}`,
-    write: (serial, order) => ({
-      scheduleId: 'schedule-0',
-      label: String(serial),
-      time: '12:00',
-      offsetMin: null,
-      order,
-      reminders: [],
-    }),
-    read: ({ label }) => Number(label),
-  }),
-  size: part('drinkIcon', 'tea', 'sizes', { sizes: [] }, { volumeMl: 250 }),
-  meal: part('dayPlan', DATES[0], 'meals', EMPTY_PLAN, {
-    time: AT,
-    source: 'extra',
-    templateId: null,
-    status: 'eaten',
-    reminders: [],
-    edited: false,
-  }),
-  start: () => ({
-    type: 'dayPlan',
-    id: DATES[0],
-    partId: 'start',
-    write: (current, serial, startUpdatedAt) => ({
-      ...(current ?? EMPTY_PLAN),
-      startedAt: serial === null ? null : startAt(serial),
-      startUpdatedAt,
-    }),
-    read: record =>
-      record?.startedAt
-        ? (Date.parse(record.startedAt) - Date.parse(AT)) / 1000
-        : null,
-  }),
+  weighIn: { thingAt: things.weighIn, deeds: weighInDeeds, form: true },
+  drink: { thingAt: things.drink, deeds: drinkDeeds, form: true },
+  settings: { thingAt: things.settings, deeds: settingsDeeds },
+  waterGoal: {
+    thingAt: () => things.waterGoal(TODAY),
+    deeds: waterGoalDeeds,
+  },
+  size: { thingAt: things.size, deeds: sizeDeeds, form: true },
+  meal: { thingAt: things.meal, deeds: mealDeeds },
+  start: { thingAt: things.start, deeds: startDeeds },
+  schedule: {
+    thingAt: things.schedule,
+    form: true,
+    deeds: editorDeeds((serial, { weekdays }) => ({
+      name: `schedule ${serial}`,
+      weekdays: [(weekdays[0] + 1) % 7],
+      firstMealReminder: { enabled: true, time: timeOf(serial) },
+    })),
+  },
+  template: {
+    thingAt: things.template,
+    form: true,
+    deeds: editorDeeds(serial => ({
+      label: `meal ${serial}`,
+      time: timeOf(serial),
+      reminders: [{ direction: 'before', minutes: 5 + (serial % 200) }],
+    })),
+  },
 };

@@ -1,0 +1,75 @@
+/** Every history starts at noon, so that a clock that is a day out shows one of three dates. */
+export const START_MS = Date.parse('2026-03-02T12:00:00Z');
+export const TODAY = '2026-03-02';
+export const DAYS = ['2026-03-01', TODAY, '2026-03-03'];
+export const PAST_DATES = ['2026-01-31', '2026-02-20'];
+
+const updatedAt = '2026-01-01T08:00:00.000Z';
+
+const schedule = (id, enabled) => ({
+  id,
+  updatedAt,
+  name: id,
+  type: 'weekly',
+  weekdays: [0, 1, 2, 3, 4, 5, 6],
+  date: null,
+  enabled,
+  firstMealReminder: { enabled: false, time: '07:00' },
+});
+
+const template = (id, scheduleId, order) => ({
+  id,
+  updatedAt,
+  scheduleId,
+  label: id,
+  time: '12:30',
+  offsetMin: null,
+  order,
+  reminders: [],
+});
+
+/** What today's meals come from. No history edits it. */
+export const ROUTINE = {
+  schedules: [schedule('daily', true)],
+  templates: [template('lunch', 'daily', 0)],
+  zone: 'UTC',
+};
+
+const EXTRA_MEAL = {
+  id: 'snack',
+  updatedAt,
+  label: 'Snack',
+  time: `${TODAY}T12:30:00.000Z`,
+  source: 'extra',
+  templateId: null,
+  status: 'upcoming',
+  reminders: [],
+  edited: false,
+};
+
+const RECORDS = {
+  schedule: [...ROUTINE.schedules, schedule('spare', false)],
+  mealTemplate: [
+    ...ROUTINE.templates,
+    template('spare-0', 'spare', 0),
+    template('spare-1', 'spare', 1),
+  ],
+  dayPlan: [
+    {
+      id: TODAY,
+      date: TODAY,
+      updatedAt,
+      scheduleId: 'daily',
+      startedAt: null,
+      meals: [EXTRA_MEAL],
+    },
+  ],
+};
+
+/** What each account holds before its history. */
+export const SEEDS = Object.entries(RECORDS).flatMap(([type, records]) =>
+  records.map(record => ({ type, record })),
+);
+
+export const seedOf = (type, id) =>
+  SEEDS.find(seed => seed.type === type && seed.record.id === id)?.record;
