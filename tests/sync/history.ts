@@ -72,16 +72,19 @@ const stepsOn = topics =>
     { maxLength: 120, size: 'max' },
   );
 
-/** A history keeps to a few subjects, so that its edits collide. */
-export const histories = fc.record({
-  minutesOff: fc.array(
-    fc.oneof(fc.constant(0), fc.integer({ min: -1440, max: 1440 })),
-    { minLength: DEVICES, maxLength: DEVICES },
-  ),
-  steps: fc
-    .uniqueArray(fc.constantFrom('weighIn', 'weighIn', ...TOPICS), {
-      minLength: 1,
-      maxLength: 3,
-    })
-    .chain(stepsOn),
-});
+export const historiesOn = topics =>
+  fc.record({
+    minutesOff: fc.array(
+      fc.oneof(fc.constant(0), fc.integer({ min: -1440, max: 1440 })),
+      { minLength: DEVICES, maxLength: DEVICES },
+    ),
+    steps: topics.chain(stepsOn),
+  });
+
+/** A history keeps to a few topics, so that its edits collide. */
+export const histories = historiesOn(
+  fc.uniqueArray(fc.constantFrom('weighIn', 'weighIn', ...TOPICS), {
+    minLength: 1,
+    maxLength: 3,
+  }),
+);

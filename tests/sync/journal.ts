@@ -17,9 +17,19 @@ export default function createJournal(time) {
       edits.push(edit);
       return edit;
     },
-    signedOut(device, account) {
+    /** Signing out forgets which values were the phone's own, but not the `offers` that it has made. */
+    signedOut(device, account, offers) {
+      const isOffered = ({ thing, sets }) =>
+        offers.some(
+          offer =>
+            offer.id === thing?.id &&
+            Object.entries(sets ?? {}).every(
+              ([field, value]) => offer[field] === value,
+            ),
+        );
       edits
         .filter(edit => edit.device === device && edit.account === account)
+        .filter(edit => !isOffered(edit))
         .forEach(edit => Object.assign(edit, { signedOutSince: true }));
     },
   };

@@ -121,7 +121,10 @@ export default async function play(server, time, { minutesOff, steps }, judge) {
       server.call('POST', '/auth/logout', { token: tokens[device] }),
     signOut({ device }) {
       phones[device].screen = {};
-      journal.signedOut(device, accountOn(device));
+      const user = phones[device].app.select(selectUser);
+      const held = user ? phones[device].entriesOf(user) : [];
+      const offers = held.flatMap(({ lost }) => lost ?? []);
+      journal.signedOut(device, accountOn(device), offers);
       dispatch(device, signOut()).catch(ignore);
     },
     async signIn({ device, account }) {

@@ -7,7 +7,7 @@ import play from './player';
 import { START_MS } from './seeds';
 
 /** Runs seeded histories, and throws at the first that breaks the promise. */
-export default async function simulate({ runs, seed }) {
+export default async function simulate({ runs, seed, from = histories }) {
   const time = {
     now: START_MS,
     advance(ms) {
@@ -20,7 +20,7 @@ export default async function simulate({ runs, seed }) {
   const counts = { histories: 0, confirmedEdits: 0 };
   try {
     await fc.assert(
-      fc.asyncProperty(histories, async history => {
+      fc.asyncProperty(from, async history => {
         time.now = START_MS;
         const edits = await play(server, time, history, judge);
         counts.histories += 1;

@@ -40,14 +40,15 @@ export function ownFlags(
 
 /** A version written whole says in `basedOn` which one its writer had before them. */
 function wasSeen(
-  { type, record: mine }: RecordEntry,
+  { type, record: mine, unsent }: RecordEntry,
   field: string,
   standing: Version,
 ): boolean {
   const { stamp } = toItem(type, mine).fields.get(field) ?? {};
+  const hasLeft = !unsent || unsent.tried === mine.updatedAt;
   return (
     replacedIn(standing).includes(valueName(field, stamp)) ||
-    (!standing.fieldStamps && standing.basedOn === mine.updatedAt)
+    (hasLeft && !standing.fieldStamps && standing.basedOn === mine.updatedAt)
   );
 }
 

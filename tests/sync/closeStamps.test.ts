@@ -1,0 +1,20 @@
+import { applyEdit } from '../../core/data/sync/edits';
+import { receive } from '../../core/data/sync/reconcile';
+
+const DATE = '2026-03-02';
+const AT = Date.parse(`${DATE}T07:00:00Z`);
+const stamp = ms => new Date(AT + ms).toISOString();
+const edited = (entry, changes, ms) =>
+  applyEdit(
+    entry,
+    { type: 'weighIn', id: DATE, change: () => changes },
+    AT + ms,
+  );
+const logged = (weightKg, ms) =>
+  edited(undefined, { weightKg, note: '', createdAt: stamp(ms) }, ms).after;
+
+test('a weigh-in that never left was not seen, whatever `basedOn` says', () => {
+  const theirs = { ...logged(91, 5000).record, basedOn: stamp(0) };
+  const entry = receive(logged(90, 0), { type: 'weighIn', record: theirs });
+  expect(entry.lost).toMatchObject({ weightKg: 90 });
+});
