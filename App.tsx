@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
@@ -7,12 +8,24 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import CrashBoundary from './context/CrashBoundary';
+import ProblemPage from './components/ProblemPage';
+import { messageOf } from './core/models/errors';
 import Gate from './screens/Gate';
 import type { AppStore } from './store/createStore';
 import { layout } from './styles/theme';
 
 type Props = { store: AppStore };
+
+function renderCrash({ error, resetErrorBoundary }: FallbackProps): ReactNode {
+  return (
+    <ProblemPage
+      glyph="alert-outline"
+      title="This screen could not be shown"
+      message={`What you saved is safe. ${messageOf(error)}`}
+      onRetry={resetErrorBoundary}
+    />
+  );
+}
 
 export default function App({ store }: Props): ReactNode {
   return (
@@ -20,9 +33,9 @@ export default function App({ store }: Props): ReactNode {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider preload={false}>
           <Provider store={store}>
-            <CrashBoundary>
+            <ErrorBoundary fallbackRender={renderCrash}>
               <Gate />
-            </CrashBoundary>
+            </ErrorBoundary>
           </Provider>
           {/* eslint-disable-next-line react/style-prop-object -- this `style` is the bar's ink */}
           <StatusBar style="dark" />

@@ -75,6 +75,8 @@ export const layout = StyleSheet.create({
     alignItems: 'center',
     gap: space.s,
   },
+  /** Wrapping rows whose items are as tall as the tallest. */
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   stack: { gap: space.l },
   card: {
     backgroundColor: colors.card,

@@ -45,19 +45,16 @@ export default function GoalBars({
   );
   const sceneOf = useCallback(
     (frame: Frame): Scene => {
-      const slots = bars.map(({ label }, index) => ({
-        index,
-        label,
-        x: ((index + 0.5) * frame.width) / bars.length,
-      }));
+      const middleOf = (index: number): number =>
+        ((index + 0.5) * frame.width) / bars.length;
       return {
         shapes: barShapes(bars, chosen, frame),
-        footLabels: slots.flatMap(({ x, label }) =>
-          label ? { x, label } : [],
+        footLabels: bars.flatMap(({ label }, index) =>
+          label ? { x: middleOf(index), label } : [],
         ),
         overlay: (
           <View aria-hidden style={styles.slots}>
-            {slots.map(({ index }) => (
+            {[...bars.keys()].map(index => (
               <Pressable
                 key={index}
                 testID={`bar-${index}`}

@@ -19,7 +19,8 @@ export type TextFieldProps<Values extends FieldValues> = Omit<
   TextInputProps,
   'value' | 'onChangeText' | 'onBlur' | 'onFocus'
 > & {
-  control: Control<Values, unknown, FieldValues>;
+  /** Without it, the field belongs to the surrounding form. */
+  control?: Control<Values, unknown, FieldValues>;
   name: FieldPath<Values>;
   label: string;
   hint?: string;

@@ -24,15 +24,14 @@ const styles = StyleSheet.create({
 });
 
 export default function ReminderFields({ name, meal }: Props): ReactNode {
-  const { control, getValues } = useFormContext();
-  const { fields, append, remove } = useFieldArray({ control, name });
+  const { getValues } = useFormContext();
+  const { fields, append, remove } = useFieldArray({ name });
   const rows = fields as (ReminderRow & { id: string })[];
   return (
     <View style={styles.list}>
       {rows.map(({ id, direction }, index) => (
         <TextField
           key={id}
-          control={control}
           name={`${name}.${index}.minutes`}
           label={`Reminder ${direction} the meal`}
           aria-label={`${meal} reminder ${index + 1}, minutes ${direction}`}

@@ -3,13 +3,14 @@ import { Platform, StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   ReduceMotion,
+  useAnimatedProps,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { colors, radius } from '../../styles/theme';
-import RingLap, { RING, RING_BOX } from './RingLap';
 
 const TONES = {
   onBlue: {
@@ -57,6 +58,45 @@ const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center' },
   bowl: { borderRadius: radius.round, overflow: 'hidden' },
 });
+
+type LapProps = {
+  /** How far the ring has come, in laps. */
+  laps: SharedValue<number>;
+  /** The lap that this arc draws, from 0. */
+  lap: number;
+  color: string;
+};
+
+const RING_BOX = 100;
+const RING = { cx: 50, cy: 50, r: 45, strokeWidth: 9, fill: 'none' };
+
+const LENGTH = 2 * Math.PI * RING.r;
+const CLOCKWISE_FROM_TOP = 'M50 5A45 45 0 0 1 50 95A45 45 0 0 1 50 5';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+function RingLap({ laps, lap, color }: LapProps): ReactNode {
+  const drawn = useAnimatedProps(() => {
+    const share = Math.min(Math.max(laps.get() - lap, 0), 1);
+    return {
+      strokeDashoffset: LENGTH * (1 - share),
+      // An arc of no length would still show its round cap.
+      strokeOpacity: share > 0 ? 1 : 0,
+    };
+  });
+  return (
+    <AnimatedPath
+      testID={`lap-${lap}`}
+      d={CLOCKWISE_FROM_TOP}
+      fill="none"
+      stroke={color}
+      strokeWidth={RING.strokeWidth}
+      strokeLinecap="round"
+      strokeDasharray={[LENGTH, LENGTH * 2]}
+      animatedProps={drawn}
+    />
+  );
+}
 
 /** A ring around a bowl that fills with it. */
 export default function Ring({ percent, size, tone }: Props): ReactNode {

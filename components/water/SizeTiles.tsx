@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import type { DrinkKey, DrinkSize } from '../../core/models/drinks';
-import { colors, radius, space, text } from '../../styles/theme';
+import { colors, layout, radius, space, text } from '../../styles/theme';
 import type { Formats } from '../../utils/formats';
 import Glyph from '../icons/Glyph';
 import Tappable from '../Tappable';
@@ -18,7 +18,6 @@ type Props = {
 const GLYPH = { least: 26, most: 44 };
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   tile: {
     flexGrow: 1,
     minWidth: '31.4%',
@@ -53,7 +52,7 @@ export default function SizeTiles({
   const step = (GLYPH.most - GLYPH.least) / Math.max(sizes.length - 1, 2);
   const ground = { backgroundColor: `${color}14` };
   return (
-    <View style={styles.tiles}>
+    <View style={layout.tiles}>
       {sizes.map((size, rank) => {
         const amount = formats.volume(size.volumeMl);
         return (

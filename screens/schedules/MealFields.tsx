@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
 import useFormats from '../../context/useFormats';
 import { colors } from '../../styles/theme';
 import Card from '../../components/Card';
@@ -22,7 +21,6 @@ export default function MealFields({
   onRemove,
 }: Props): ReactNode {
   const formats = useFormats();
-  const { control } = useFormContext();
   const [path, meal] = [`meals.${index}`, `Meal ${index + 1}`];
   return (
     <Card
@@ -39,7 +37,6 @@ export default function MealFields({
       }
     >
       <TextField
-        control={control}
         name={`${path}.label`}
         label="Label"
         aria-label={`${meal} label`}
@@ -47,7 +44,6 @@ export default function MealFields({
       />
       {hourly ? (
         <TextField
-          control={control}
           name={`${path}.offset`}
           label="Time after the first meal"
           aria-label={`${meal} minutes after the first meal`}

@@ -44,12 +44,7 @@ export default function ScheduleFields(): ReactNode {
   return (
     <>
       <Card>
-        <TextField
-          control={control}
-          name="name"
-          label="Name"
-          placeholder="Such as Work week"
-        />
+        <TextField name="name" label="Name" placeholder="Such as Work week" />
         <Field label="Type" hint={TYPE_WORDS[type.value].hint}>
           <Segments
             name="Type"

@@ -40,12 +40,7 @@ export default function AddMealSheet({ onClose }: Props): ReactNode {
   });
   return (
     <FormSheet title="Add meal" form={form} onClose={onClose}>
-      <TextField
-        control={form.control}
-        name="label"
-        label="Label"
-        placeholder="Such as Snack"
-      />
+      <TextField name="label" label="Label" placeholder="Such as Snack" />
       <TimeField name="time" label="Time" formats={formats} />
       <ReminderFields name="reminders" meal="this meal" />
     </FormSheet>

@@ -1,16 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import ServingButton from './ServingButton';
 import { servingKey } from '../../core/data/water/drinkLog';
 import { DRINK_KEYS } from '../../core/models/drinks';
-import { space } from '../../styles/theme';
+import { layout } from '../../styles/theme';
 import useRecentServings from './useRecentServings';
 
 type Props = { earlierDay: string | undefined };
-
-const styles = StyleSheet.create({
-  servings: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-});
 
 export default function RecentServings({ earlierDay }: Props): ReactNode {
   // In the grid's order, not by time, so that a button stays under the finger for a second tap.
@@ -21,7 +17,7 @@ export default function RecentServings({ earlierDay }: Props): ReactNode {
   );
   if (servings.length === 0) return null;
   return (
-    <View role="group" aria-label="Recent drinks" style={styles.servings}>
+    <View role="group" aria-label="Recent drinks" style={layout.tiles}>
       {servings.map(serving => (
         <ServingButton
           key={servingKey(serving)}

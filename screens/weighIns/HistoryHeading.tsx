@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Heading from '../../components/Heading';
-import { showFailure } from '../../components/toast';
 import { useAppDispatch } from '../../store/hooks';
 import { exportWeighIns } from '../../store/importing/commands';
 import { layout, space, text } from '../../styles/theme';
@@ -24,8 +23,7 @@ export default function HistoryHeading(): ReactNode {
   const [exporting, setExporting] = useState(false);
   const exportAll = async (): Promise<void> => {
     setExporting(true);
-    await dispatch(exportWeighIns()).catch(showFailure);
-    setExporting(false);
+    await dispatch(exportWeighIns()).finally(() => setExporting(false));
   };
   return (
     <View style={styles.heading}>

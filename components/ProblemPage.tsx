@@ -1,0 +1,18 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { colors } from '../styles/theme';
+import Button from './Button';
+import EmptyState from './EmptyState';
+import type { Handler } from './handler';
+import Page from './Page';
+
+type Props = ComponentProps<typeof EmptyState> & { onRetry: Handler };
+
+export default function ProblemPage({ onRetry, ...words }: Props): ReactNode {
+  return (
+    <Page bare>
+      <EmptyState level={1} color={colors.fill.orange} {...words}>
+        <Button label="Try again" onPress={onRetry} />
+      </EmptyState>
+    </Page>
+  );
+}
