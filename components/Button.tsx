@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, Text } from 'react-native';
-import { colors, radius, space, text } from '../styles/theme';
+import { colors, layout, radius, space, text } from '../styles/theme';
 import type { Handler } from './handler';
 import Glyph, { type GlyphName } from './icons/Glyph';
 import Tappable from './Tappable';
@@ -26,8 +26,7 @@ type Props = {
 
 const styles = StyleSheet.create({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...layout.row,
     gap: space.s,
     borderRadius: radius.m,
     paddingHorizontal: space.s,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, radius, space, text } from '../../styles/theme';
+import { colors, layout, radius, space, text } from '../../styles/theme';
 import type { Handler } from '../handler';
 import Glyph, { type GlyphName } from '../icons/Glyph';
 import Tappable from '../Tappable';
@@ -16,8 +16,7 @@ type Props = {
 const styles = StyleSheet.create({
   target: { maxWidth: '100%', paddingVertical: space.xs },
   pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...layout.row,
     gap: space.xs,
     borderRadius: radius.round,
     paddingHorizontal: 10,

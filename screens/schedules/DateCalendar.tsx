@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import type { DateData } from 'react-native-calendars/src/types';
+import Field from '../../components/forms/Field';
 import useFormats from '../../context/useFormats';
 import { shiftDate } from '../../core/data/time/calendar';
 import { WEEKDAY_NAMES, weekFrom } from '../../core/data/meals/schedules';
@@ -10,12 +12,6 @@ import { useAppSelector } from '../../store/hooks';
 import { colors, layout, radius, space, text } from '../../styles/theme';
 import GlyphButton from '../../components/GlyphButton';
 import Tappable from '../../components/Tappable';
-
-type Props = {
-  /** YYYY-MM-DD, or empty. */
-  value: string;
-  onChange: (date: string) => void;
-};
 
 type DayProps = {
   date?: DateData;
@@ -65,48 +61,51 @@ function DayButton({ date, state, marking, onPress }: DayProps): ReactNode {
 }
 
 /** The library's own arrows have no names and its days are smaller than a thumb, so both are ours. */
-export default function DateCalendar({ value, onChange }: Props): ReactNode {
+export default function DateCalendar(): ReactNode {
+  const { field, fieldState } = useController({ name: 'date' });
   const formats = useFormats();
   const today = useAppSelector(selectToday);
-  const [month, setMonth] = useState(monthOf(value || today));
+  const [month, setMonth] = useState(monthOf(field.value || today));
   const { firstWeekday } = formats.locale;
   return (
-    <View style={styles.frame}>
-      <View style={styles.head}>
-        <GlyphButton
-          name="Previous month"
-          glyph="chevron-left"
-          disabled={month <= today}
-          onPress={() => setMonth(monthOf(shiftDate(month, -1)))}
-        />
-        <Text style={text.strong}>{formats.month(month)}</Text>
-        <GlyphButton
-          name="Next month"
-          glyph="chevron-right"
-          onPress={() => setMonth(monthOf(shiftDate(month, 31)))}
-        />
+    <Field label="Date" error={fieldState.error?.message}>
+      <View style={styles.frame}>
+        <View style={styles.head}>
+          <GlyphButton
+            name="Previous month"
+            glyph="chevron-left"
+            disabled={month <= today}
+            onPress={() => setMonth(monthOf(shiftDate(month, -1)))}
+          />
+          <Text style={text.strong}>{formats.month(month)}</Text>
+          <GlyphButton
+            name="Next month"
+            glyph="chevron-right"
+            onPress={() => setMonth(monthOf(shiftDate(month, 31)))}
+          />
+        </View>
+        <View aria-hidden style={styles.week}>
+          {weekFrom(firstWeekday).map(weekday => (
+            <Text key={weekday} style={styles.weekday}>
+              {WEEKDAY_NAMES[weekday]?.slice(0, 2)}
+            </Text>
+          ))}
+        </View>
+        <View role="radiogroup" aria-label="Date">
+          <Calendar
+            initialDate={month}
+            minDate={today}
+            firstDay={firstWeekday}
+            hideExtraDays
+            markedDates={{ [field.value]: { selected: true } }}
+            onDayPress={({ dateString }) => field.onChange(dateString)}
+            customHeader={NoHeader}
+            dayComponent={DayButton}
+            theme={THEME}
+            style={styles.calendar}
+          />
+        </View>
       </View>
-      <View aria-hidden style={styles.week}>
-        {weekFrom(firstWeekday).map(weekday => (
-          <Text key={weekday} style={styles.weekday}>
-            {WEEKDAY_NAMES[weekday]?.slice(0, 2)}
-          </Text>
-        ))}
-      </View>
-      <View role="radiogroup" aria-label="Date">
-        <Calendar
-          initialDate={month}
-          minDate={today}
-          firstDay={firstWeekday}
-          hideExtraDays
-          markedDates={{ [value]: { selected: true } }}
-          onDayPress={({ dateString }) => onChange(dateString)}
-          customHeader={NoHeader}
-          dayComponent={DayButton}
-          theme={THEME}
-          style={styles.calendar}
-        />
-      </View>
-    </View>
+    </Field>
   );
 }

@@ -37,8 +37,6 @@ export default function ScheduleFields(): ReactNode {
   const formats = useFormats();
   const { control } = useFormContext<ScheduleForm>();
   const { field: type } = useController({ control, name: 'type' });
-  const weekdays = useController({ control, name: 'weekdays' });
-  const date = useController({ control, name: 'date' });
   const enabled = useController({ control, name: 'enabled' });
   const prompt = useController({ control, name: 'firstMealReminder.enabled' });
   return (
@@ -53,21 +51,7 @@ export default function ScheduleFields(): ReactNode {
             onChange={type.onChange}
           />
         </Field>
-        {type.value === 'date' ? (
-          <Field label="Date" error={date.fieldState.error?.message}>
-            <DateCalendar
-              value={date.field.value}
-              onChange={date.field.onChange}
-            />
-          </Field>
-        ) : (
-          <Field label="Days" error={weekdays.fieldState.error?.message}>
-            <WeekdayPicker
-              value={weekdays.field.value}
-              onChange={weekdays.field.onChange}
-            />
-          </Field>
-        )}
+        {type.value === 'date' ? <DateCalendar /> : <WeekdayPicker />}
       </Card>
       <Card>
         <View>

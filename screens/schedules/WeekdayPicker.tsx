@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import Field from '../../components/forms/Field';
 import useFormats from '../../context/useFormats';
 import { WEEKDAY_NAMES, weekFrom } from '../../core/data/meals/schedules';
 import { colors, layout, radius, text } from '../../styles/theme';
 import Tappable from '../../components/Tappable';
-
-type Props = { value: number[]; onChange: (weekdays: number[]) => void };
 
 /** The narrowest screen on which seven thumb-sized days fit in a row. */
 const ONE_ROW_WIDTH = 390;
@@ -24,36 +24,40 @@ const styles = StyleSheet.create({
   chosenLabel: { color: colors.onColor, fontWeight: '700' },
 });
 
-export default function WeekdayPicker({ value, onChange }: Props): ReactNode {
+export default function WeekdayPicker(): ReactNode {
+  const { field, fieldState } = useController({ name: 'weekdays' });
+  const days: number[] = field.value;
   const { firstWeekday } = useFormats().locale;
   const narrow = useWindowDimensions().width < ONE_ROW_WIDTH;
+  const toggle = (day: number): void =>
+    field.onChange(
+      days.includes(day) ? days.filter(other => other !== day) : [...days, day],
+    );
   return (
-    <View role="group" aria-label="Days" style={styles.days}>
-      {weekFrom(firstWeekday).map(day => {
-        const chosen = value.includes(day);
-        return (
-          <Tappable
-            key={day}
-            role="checkbox"
-            aria-label={WEEKDAY_NAMES[day]}
-            aria-checked={chosen}
-            onPress={() =>
-              onChange(
-                chosen ? value.filter(other => other !== day) : [...value, day],
-              )
-            }
-            style={[
-              styles.day,
-              narrow && styles.fourToARow,
-              chosen && styles.chosen,
-            ]}
-          >
-            <Text style={[text.label, chosen && styles.chosenLabel]}>
-              {WEEKDAY_NAMES[day]?.slice(0, 3)}
-            </Text>
-          </Tappable>
-        );
-      })}
-    </View>
+    <Field label="Days" error={fieldState.error?.message}>
+      <View role="group" aria-label="Days" style={styles.days}>
+        {weekFrom(firstWeekday).map(day => {
+          const chosen = days.includes(day);
+          return (
+            <Tappable
+              key={day}
+              role="checkbox"
+              aria-label={WEEKDAY_NAMES[day]}
+              aria-checked={chosen}
+              onPress={() => toggle(day)}
+              style={[
+                styles.day,
+                narrow && styles.fourToARow,
+                chosen && styles.chosen,
+              ]}
+            >
+              <Text style={[text.label, chosen && styles.chosenLabel]}>
+                {WEEKDAY_NAMES[day]?.slice(0, 3)}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </Field>
   );
 }

@@ -1,11 +1,7 @@
 import './tuning';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import manifest from '../../package.json';
-import {
-  backupCommand,
-  requireDatabase,
-  restoreCommand,
-} from '../backup/commands';
+import { backupCommand, requireDatabase, restoreCommand } from './backups';
 import { openDatabase, type Database } from '../db/database';
 import { readSettings } from '../settings';
 import { printFeedback, printResetCode, setPremium } from './operator';
@@ -56,9 +52,7 @@ program
   .option('--replace', 'overwrite the file if it exists')
   .action(async (file, options) => {
     requireDatabase(readSettings(process.env));
-    await withDatabase(async database =>
-      console.log(await backupCommand(database, file, options)),
-    );
+    await withDatabase(database => backupCommand(database, file, options));
   });
 
 program
@@ -67,9 +61,7 @@ program
   .argument('<file>')
   .option('--replace', 'discard the accounts that the database holds')
   .action((file, options) =>
-    withDatabase(async database =>
-      console.log(await restoreCommand(database, file, options)),
-    ),
+    withDatabase(database => restoreCommand(database, file, options)),
   );
 
 program

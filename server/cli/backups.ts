@@ -5,9 +5,9 @@ import type { Database } from '../db/database';
 import { SQLITE_FILE } from '../db/sqlite';
 import { scrubIfDue } from '../db/upkeep';
 import type { ServerSettings } from '../settings';
-import { backUp } from './backup';
-import type { Tally } from './format';
-import { restore } from './restore';
+import { backUp } from '../backup/backup';
+import type { Tally } from '../backup/format';
+import { restore } from '../backup/restore';
 
 type Options = { replace?: boolean };
 
@@ -26,20 +26,19 @@ export function requireDatabase({
   }
 }
 
-/** These two resolve to what the operator is told. */
 export async function backupCommand(
   { db }: Database,
   file: string,
   options: Options,
-): Promise<string> {
-  return `Saved ${describe(await backUp(db, file, options))} to ${file}.`;
+): Promise<void> {
+  console.log(`Saved ${describe(await backUp(db, file, options))} to ${file}.`);
 }
 
 export async function restoreCommand(
   database: Database,
   file: string,
   options: Options,
-): Promise<string> {
+): Promise<void> {
   const restored = await restore(database, file, options);
   // The restore stands either way, and the server's upkeep tries a failed scrub again.
   await scrubIfDue(database).catch(() => undefined);
@@ -47,5 +46,7 @@ export async function restoreCommand(
   const leftOut = keptDeleted
     ? `, without ${counted(keptDeleted, 'account')} deleted since`
     : '';
-  return `Restored ${describe(restored)}${leftOut}. Everyone signs in again, with the email and password that they had at the backup.`;
+  console.log(
+    `Restored ${describe(restored)}${leftOut}. Everyone signs in again, with the email and password that they had at the backup.`,
+  );
 }
