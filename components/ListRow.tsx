@@ -53,11 +53,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     marginLeft: 'auto',
   },
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: space.s,
-  },
+  controls: { ...layout.row, gap: 0, paddingRight: space.s },
 });
 
 export default function ListRow({

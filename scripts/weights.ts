@@ -48,24 +48,19 @@ function report(outcome: ReadResult): object {
   };
 }
 
+const unit = new Option('--unit <unit>', 'where the file names none');
+const order = new Option(
+  '--date-order <order>',
+  'where the dates leave it open',
+);
+
 new Command('npm run -s weights --')
   .description(
     'Reads weight exports as the app does, and prints one line of JSON for each.',
   )
   .argument('<file...>')
-  .addOption(
-    new Option('--unit <unit>', 'where the file names none').choices([
-      'kg',
-      'lb',
-      'st',
-      'g',
-    ]),
-  )
-  .addOption(
-    new Option('--date-order <order>', 'where the dates leave it open').choices(
-      ['dmy', 'mdy', 'ymd'],
-    ),
-  )
+  .addOption(unit.choices(['kg', 'lb', 'st', 'g']))
+  .addOption(order.choices(['dmy', 'mdy', 'ymd']))
   .option('--person <name>', 'whose rows to take from a shared scale')
   .option(
     '--columns <date,weight>',

@@ -20,17 +20,15 @@ export default function PickerField({
   value,
   onChange,
   maxDate,
-  label,
-  hint,
-  error,
+  ...words
 }: PickerFieldProps): ReactNode {
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field {...words}>
       <input
         type={mode}
         required
-        aria-label={label}
-        aria-invalid={Boolean(error)}
+        aria-label={words.label}
+        aria-invalid={Boolean(words.error)}
         value={value}
         max={maxDate}
         onChange={event => onChange(event.target.value)}

@@ -8,10 +8,9 @@ import type {
 import counted from '../../core/data/counted';
 import type { Formats } from '../../utils/formats';
 
+type Words = { title: string; detail: string };
 /** An option either answers the question, or leads to its second half. */
-export type Option = { title: string; detail: string } & (
-  { answer: Answers } | { next: Prompt }
-);
+export type Option = Words & ({ answer: Answers } | { next: Prompt });
 export type Prompt = { title: string; message: string; options: Option[] };
 
 const UNIT_NAMES: Record<FileUnit, string> = {
@@ -27,10 +26,7 @@ const ORDER_NAMES: Record<DateOrder, string> = {
   ymd: 'Year first',
 };
 
-const describe = ({
-  name,
-  example,
-}: ColumnChoice): { title: string; detail: string } => ({
+const describe = ({ name, example }: ColumnChoice): Words => ({
   title: name,
   detail: `For example ${example}`,
 });

@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import Card from '../../components/Card';
 import { showFailure } from '../../components/toast';
-import DrinkRow from '../../components/water/DrinkRow';
+import DrinkRow from './DrinkRow';
 import { servingWords } from '../../components/water/waterWords';
 import useFormats from '../../context/useFormats';
 import useUndoToast from '../../context/useUndoToast';
@@ -47,13 +47,7 @@ export default function DayLog({ date, isToday }: Props): ReactNode {
       }
     >
       {rows.map(log => (
-        <DrinkRow
-          key={log.id}
-          {...log}
-          formats={formats}
-          onEdit={setEditing}
-          onDelete={remove}
-        />
+        <DrinkRow key={log.id} {...log} onEdit={setEditing} onDelete={remove} />
       ))}
       {logs.length === 0 && (
         <Text style={[text.muted, layout.inset]}>

@@ -5,7 +5,7 @@ import type { Tables } from '../db/tables';
 /** A backup is gzipped JSON lines: this header, then `[table, row]` for each row. */
 export const HEADER = { format: 'meal-reminder backup', version: 1 } as const;
 
-export const headerSchema = z.object({
+const headerSchema = z.object({
   format: z.literal(HEADER.format),
   version: z.int().min(1),
 });
@@ -77,4 +77,23 @@ export type Tally = Record<BackupTable, number>;
 
 export function emptyTally(): Tally {
   return Object.fromEntries(BACKUP_TABLES.map(table => [table, 0])) as Tally;
+}
+
+export type Batch = { table: BackupTable; rows: Row[] };
+
+const lineSchema = z.tuple([z.enum(BACKUP_TABLES), z.unknown()]);
+
+export function parseRow(line: unknown): [BackupTable, Row] {
+  const [table, row] = lineSchema.parse(line);
+  return [table, BACKED_UP[table].row.parse(row)];
+}
+
+export function checkHeader(line: unknown): void {
+  const { data } = headerSchema.safeParse(line);
+  if (!data) throw new Error('It is not a Meal Reminder backup.');
+  if (data.version > HEADER.version) {
+    throw new Error(
+      `It is version ${data.version}, from a newer release. This one reads up to version ${HEADER.version}.`,
+    );
+  }
 }

@@ -5,41 +5,19 @@ import split from 'split2';
 import { z } from 'zod';
 import { describeFault } from '../../core/models/fields';
 import { SERVER_LIMITS } from '../limits';
-import {
-  HEADER,
-  headerSchema,
-  BACKED_UP,
-  BACKUP_TABLES,
-  ROWS_AT_ONCE,
-  type BackupTable,
-  type Row,
-} from './format';
-
-export type Batch = { table: BackupTable; rows: Row[] };
-
-const lineSchema = z.tuple([z.enum(BACKUP_TABLES), z.unknown()]);
-
-function checkHeader(line: unknown): void {
-  const { data } = headerSchema.safeParse(line);
-  if (!data) throw new Error('It is not a Meal Reminder backup.');
-  if (data.version > HEADER.version) {
-    throw new Error(
-      `It is version ${data.version}, from a newer release. This one reads up to version ${HEADER.version}.`,
-    );
-  }
-}
+import { checkHeader, parseRow, ROWS_AT_ONCE, type Batch } from './format';
 
 async function* batchesIn(lines: AsyncIterable<string>): AsyncGenerator<Batch> {
   let headed = false;
   let batch: Batch | undefined;
   for await (const line of lines) {
     if (headed) {
-      const [table, row] = lineSchema.parse(JSON.parse(line));
+      const [table, row] = parseRow(JSON.parse(line));
       if (batch?.table !== table || batch.rows.length === ROWS_AT_ONCE) {
         if (batch) yield batch;
         batch = { table, rows: [] };
       }
-      batch.rows.push(BACKED_UP[table].row.parse(row));
+      batch.rows.push(row);
     } else {
       checkHeader(JSON.parse(line));
       headed = true;

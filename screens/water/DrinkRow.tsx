@@ -1,20 +1,20 @@
 import { memo, type ReactNode } from 'react';
+import useFormats from '../../context/useFormats';
 import type { DrinkLog } from '../../core/models/drinks';
 import { colors } from '../../styles/theme';
-import type { Formats } from '../../utils/formats';
-import GlyphButton from '../GlyphButton';
-import ListRow from '../ListRow';
-import DRINKS from './drinks';
-import { servingWords } from './waterWords';
+import GlyphButton from '../../components/GlyphButton';
+import ListRow from '../../components/ListRow';
+import DRINKS from '../../components/water/drinks';
+import { servingWords } from '../../components/water/waterWords';
 
 /** The drink comes as flat fields: a save reads its whole shard anew, and only changed rows should draw. */
 type Props = DrinkLog & {
-  formats: Formats;
   onEdit: (log: DrinkLog) => void;
   onDelete: (log: DrinkLog) => void;
 };
 
-function DrinkRow({ formats, onEdit, onDelete, ...log }: Props): ReactNode {
+function DrinkRow({ onEdit, onDelete, ...log }: Props): ReactNode {
+  const formats = useFormats();
   const { name, glyph, color } = DRINKS[log.iconId];
   const time = formats.timeAt(log.at);
   const words = `${servingWords(log, formats)}, ${time}`;
