@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -8,14 +8,20 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { changedFields } from '../../core/data/sync/patch';
 import { messageOf } from '../../core/models/errors';
 import { showFailure } from '../toast';
 
 type Options<Typed extends FieldValues, Valid> = {
   schema: z.ZodType<Valid, Typed>;
+  /** Read once, as the form opens. */
   initial: DefaultValues<Typed>;
-  /** If it throws "name: message" and the form has a field of that name, the message shows there. */
-  save: (values: Valid) => Promise<unknown>;
+  /**
+   * `changes` has the values that differ from those that the form opened with. An edit saves only
+   * these, since another device may have changed the rest meanwhile.
+   * If it throws "name: message" and the form has a field of that name, the message shows there.
+   */
+  save: (values: Valid, changes: Partial<Valid>) => Promise<unknown>;
 };
 
 export type SavingForm<Typed extends FieldValues, Valid> = UseFormReturn<
@@ -34,19 +40,21 @@ export default function useSavingForm<
   Typed extends FieldValues,
   Valid extends FieldValues,
 >({ schema, initial, save }: Options<Typed, Valid>): SavingForm<Typed, Valid> {
+  const [opened] = useState(initial);
   const form = useForm<Typed, unknown, Valid>({
     resolver: zodResolver(schema),
-    defaultValues: initial,
+    defaultValues: opened,
   });
   const saving = useRef(false);
 
   const trySave = async (values: Valid): Promise<void> => {
     try {
-      await save(values);
+      const before = await schema.safeParseAsync(opened);
+      await save(values, changedFields(before.data, values));
     } catch (error) {
       const [, name = '', message] =
         /^(\w+): (.+)$/s.exec(messageOf(error)) ?? [];
-      if (name in initial)
+      if (name in opened)
         form.setError(
           name as FieldPath<Typed>,
           { message },

@@ -23,7 +23,9 @@ export default function DayMealsCard({ day, title, action }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const offerUndo = useUndoToast();
   const formats = useFormats();
-  const [editing, setEditing] = useState<DayMeal | 'start'>();
+  const [editing, setEditing] = useState<DayMeal>();
+  // Held here, so that its form outlasts a sync that takes the start away.
+  const [openedStart, setOpenedStart] = useState<string>();
   const { date, startedAt, meals, waiting } = day;
   const close = (): void => setEditing(undefined);
 
@@ -44,7 +46,7 @@ export default function DayMealsCard({ day, title, action }: Props): ReactNode {
           color={colors.fill.purple}
           chevron
           name={`Started at ${formats.timeAt(startedAt)}. Change start`}
-          onPress={() => setEditing('start')}
+          onPress={() => setOpenedStart(startedAt)}
         />
       )}
       {waiting.map(({ id, label, offsetMin }) => (
@@ -66,16 +68,16 @@ export default function DayMealsCard({ day, title, action }: Props): ReactNode {
           onEdit={() => setEditing(meal)}
         />
       ))}
-      {editing === 'start' && startedAt && (
+      {openedStart && (
         <TimeSheet
           title="Start of the day"
           hint="Meals that you have not marked or moved follow it."
-          instant={startedAt}
+          instant={openedStart}
           onSave={time => dispatch(correctStart(date, time))}
-          onClose={close}
+          onClose={() => setOpenedStart(undefined)}
         />
       )}
-      {typeof editing === 'object' && (
+      {editing && (
         <TimeSheet
           title={editing.label}
           hint="This changes today only."

@@ -27,9 +27,9 @@ export default function TimeSheet({
   const form = useSavingForm({
     schema: timeFormSchema,
     initial: { time: shown },
-    async save({ time }) {
+    async save(_, { time }) {
       // An untouched time is not an edit, and may be the second of two that read alike.
-      if (form.formState.isDirty) await onSave(time);
+      if (time) await onSave(time);
       sheet.onClose();
     },
   });

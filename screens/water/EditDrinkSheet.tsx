@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 import Button from '../../components/Button';
@@ -28,22 +28,15 @@ export default function EditDrinkSheet({
   const dispatch = useAppDispatch();
   const formats = useFormats();
   const amount = useVolumeField(LIMITS.drinkMl, log.volumeMl);
-  const [loggedAt] = useState(localTime(Date.parse(log.at), formats.zone));
+  const time = localTime(Date.parse(log.at), formats.zone);
   const form = useSavingForm({
     schema: z.object({
       volumeMl: amount.schema,
       time: clockTimeSchema,
       iconId: drinkLogSchema.shape.iconId,
     }),
-    initial: { volumeMl: amount.initial, time: loggedAt, iconId: log.iconId },
-    save: ({ volumeMl, time, iconId }) =>
-      dispatch(
-        editDrink(log, {
-          ...(volumeMl !== log.volumeMl && { volumeMl }),
-          ...(time !== loggedAt && { time }),
-          ...(iconId !== log.iconId && { iconId }),
-        }),
-      ).then(onClose),
+    initial: { volumeMl: amount.initial, time, iconId: log.iconId },
+    save: (_, changes) => dispatch(editDrink(log, changes)).then(onClose),
   });
 
   return (

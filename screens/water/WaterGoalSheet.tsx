@@ -28,8 +28,8 @@ export default function WaterGoalSheet({ onClose }: Props): ReactNode {
   const form = useSavingForm({
     schema: z.object({ goalMl: goal.schema }),
     initial: { goalMl: goal.initial },
-    save: async ({ goalMl }) => {
-      if (goalMl !== waterGoalMl) await dispatch(setWaterGoal(goalMl));
+    save: async (_, { goalMl }) => {
+      if (goalMl) await dispatch(setWaterGoal(goalMl));
       onClose();
     },
   });

@@ -21,13 +21,19 @@ export default function WeightGoalSheet({
   const dispatch = useAppDispatch();
   const offerUndo = useUndoToast();
   const notation = useWeightNotation();
-  const [{ goalWeightKg }] = useState(useAppSelector(selectSettings));
+  const standingKg = useAppSelector(selectSettings).goalWeightKg;
+  const [goalWeightKg] = useState(standingKg);
   const form = useSavingForm({
     schema: z.object({
       goal: weightSchema(notation, goalWeightKg ?? undefined),
     }),
     initial: { goal: weightText(goalWeightKg ?? latestKg, notation) },
-    save: ({ goal }) => dispatch(setGoalWeight(goal)).then(onClose),
+    async save({ goal }, changes) {
+      // A first goal may be accepted as it was filled in, unless another device has set one since.
+      if (changes.goal || !(goalWeightKg ?? standingKg))
+        await dispatch(setGoalWeight(goal));
+      onClose();
+    },
   });
 
   const remove = async (): Promise<void> => {

@@ -22,6 +22,7 @@ type MealAddress = { date: string; mealId: string };
 type Mark = Exclude<DayMeal['status'], 'missed'>;
 
 const OLDEST_EXTRA_MS = HOUR_MS;
+const NOT_HOURLY = 'No hour-based schedule applies today.';
 
 function changeDay(
   date: string,
@@ -122,8 +123,7 @@ export function startDay(date?: string): UndoableCommand {
     const now = clock.now();
     return dispatch(
       changeDay(date ?? localDate(now, clock.zone()), day => {
-        if (day.schedule?.type !== 'hourly')
-          throw new Error('No hour-based schedule applies today.');
+        if (day.schedule?.type !== 'hourly') throw new Error(NOT_HOURLY);
         return day.startedAt
           ? undefined
           : { startedAt: toStamp(now - (now % MINUTE_MS)) };
@@ -135,7 +135,8 @@ export function startDay(date?: string): UndoableCommand {
 export function correctStart(date: string, time: string): UndoableCommand {
   return (dispatch, _, { clock }) =>
     dispatch(
-      changeDay(date, ({ startedAt }) => {
+      changeDay(date, ({ schedule, startedAt }) => {
+        if (schedule?.type !== 'hourly') throw new Error(NOT_HOURLY);
         const zone = clock.zone();
         // A start that was made after midnight is corrected there.
         const nearMs = Date.parse(startedAt ?? '');
