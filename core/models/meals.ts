@@ -7,6 +7,7 @@ import {
   partsSchema,
   rangeSchema,
   stampSchema,
+  tombstoneSchema,
   versionFields,
 } from './fields';
 import LIMITS from './limits';
@@ -53,6 +54,11 @@ export const mealTemplateSchema = z.object({
   reminders: remindersSchema,
 });
 
+export const mealTombstoneSchema = tombstoneSchema.extend({
+  /** The schedule that it was deleted with. That one stays gone while this tombstone stands. */
+  deletedWith: idSchema.optional(),
+});
+
 export const dayMealSchema = z.object({
   ...versionFields,
   label: labelSchema(LIMITS.mealLabelLength),
@@ -81,5 +87,6 @@ export const dayPlanSchema = z.object({
 export type Reminder = z.infer<typeof reminderSchema>;
 export type Schedule = z.infer<typeof scheduleSchema>;
 export type MealTemplate = z.infer<typeof mealTemplateSchema>;
+export type MealTombstone = z.infer<typeof mealTombstoneSchema>;
 export type DayMeal = z.infer<typeof dayMealSchema>;
 export type DayPlan = z.infer<typeof dayPlanSchema>;

@@ -2,7 +2,12 @@ import type { z } from 'zod';
 import { drinkIconSchema, drinkLogSchema } from './drinks';
 import { dateSchema, tombstoneSchema } from './fields';
 import LIMITS from './limits';
-import { dayPlanSchema, mealTemplateSchema, scheduleSchema } from './meals';
+import {
+  dayPlanSchema,
+  mealTemplateSchema,
+  mealTombstoneSchema,
+  scheduleSchema,
+} from './meals';
 import { DEFAULT_PREFERENCES, settingsSchema } from './settings';
 import { weighInSchema } from './weighIn';
 
@@ -10,6 +15,8 @@ import { weighInSchema } from './weighIn';
 export type RecordRules = {
   schema: z.ZodType;
   tombstone: z.ZodType;
+  /** What a tombstone says beside when it was made. */
+  tombstoneFields?: readonly string[];
   /** There is one a day, and its id is its date. */
   idIsDate?: true;
   /** One stored value for all, or one for each start of a date: 7 letters are a month, 9 ten days. */
@@ -79,7 +86,8 @@ const RECORD_TABLE = {
   // In its schedule's shard, so that the two are saved together.
   mealTemplate: {
     schema: mealTemplateSchema,
-    tombstone: tombstoneSchema,
+    tombstone: mealTombstoneSchema,
+    tombstoneFields: ['deletedWith'],
     shard: { name: 'schedule' },
   },
   dayPlan: {

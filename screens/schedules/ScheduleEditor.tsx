@@ -13,15 +13,15 @@ import {
   scheduleFormOf,
   scheduleFormSchema,
 } from '../../core/data/meals/mealForms';
-import { templatesOf } from '../../core/data/meals/schedules';
 import LIMITS from '../../core/models/limits';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { allowRemindersOnce } from '../../store/reminders/commands';
 import { saveSchedule } from '../../store/meals/scheduleCommands';
-import { selectRoutine } from '../../store/meals/selectors';
+import { selectWholeSchedule } from '../../store/meals/selectors';
 import { selectIsPremium } from '../../store/account/selectors';
 import type { ScreenProps } from '../routes';
 import ScheduleFields from './ScheduleFields';
+import { changeElsewhereWords } from './scheduleWords';
 import useDeleteSchedule from './useDeleteSchedule';
 
 const OVER_LIMIT = `Not saved yet. A free account can have ${LIMITS.freeEnabledSchedules} schedules on at once: switch this one off to save it, or get Premium.`;
@@ -34,14 +34,11 @@ export default function ScheduleEditor({
   const dispatch = useAppDispatch();
   const askAndDelete = useDeleteSchedule();
   const premium = useAppSelector(selectIsPremium);
-  const { schedules, templates } = useAppSelector(selectRoutine);
+  const standing = useAppSelector(state =>
+    selectWholeSchedule(state, route.params?.id),
+  );
   // What arrives by sync while the editor is open must not change the form under the person.
-  const [opened] = useState(() => {
-    const schedule = schedules.find(({ id }) => id === route.params?.id);
-    return (
-      schedule && { schedule, templates: templatesOf(schedule, templates) }
-    );
-  });
+  const [opened] = useState(standing);
   const [overLimit, setOverLimit] = useState(false);
   const [finished, setFinished] = useState(false);
 
@@ -91,6 +88,12 @@ export default function ScheduleEditor({
         disabled={fields.length >= LIMITS.mealsPerSchedule}
         onPress={() => append(nextMealRow(getValues('meals').at(-1)))}
       />
+      {opened && !form.busy && !finished && (
+        <Notice
+          tone="warning"
+          message={changeElsewhereWords(opened.schedule, standing?.schedule)}
+        />
+      )}
       <Notice tone="error" message={fault} />
       {overLimit && enabled && !premium && (
         <Notice tone="warning" message={OVER_LIMIT} />

@@ -6,11 +6,17 @@ import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import { byText } from '../../core/data/lists';
-import { overlapNotices } from '../../core/data/meals/schedules';
+import {
+  overlapNotices,
+  surplusNotices,
+} from '../../core/data/meals/schedules';
 import type { Schedule } from '../../core/models/meals';
 import { useAppSelector, useRefresh } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
-import { selectRoutine } from '../../store/meals/selectors';
+import {
+  selectRoutine,
+  selectWholeSchedules,
+} from '../../store/meals/selectors';
 import { text } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
 import ScheduleRow from './ScheduleRow';
@@ -23,6 +29,7 @@ const listOrder = byText<Schedule>(
 export default function Schedules(): ReactNode {
   const navigation = useAppNavigation();
   const { schedules } = useAppSelector(selectRoutine);
+  const wholes = useAppSelector(selectWholeSchedules);
   const today = useAppSelector(selectToday);
   const newButton = (
     <Button
@@ -35,7 +42,10 @@ export default function Schedules(): ReactNode {
     <Page refresh={useRefresh()}>
       <Notice
         tone="warning"
-        message={overlapNotices(schedules, today).join('\n')}
+        message={[
+          ...overlapNotices(schedules, today),
+          ...surplusNotices(wholes),
+        ].join('\n')}
       />
       {schedules.length === 0 ? (
         <EmptyState

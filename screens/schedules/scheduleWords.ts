@@ -38,3 +38,14 @@ export function daysOf(
     .map(day => WEEKDAY_NAMES[day]?.slice(0, 3));
   return names.length === 7 ? 'Every day' : names.join(', ');
 }
+
+/** What an open editor must say of another device's change, since it bears on what saving does. */
+export function changeElsewhereWords(
+  opened: Schedule,
+  standing: Schedule | undefined,
+): string | undefined {
+  if (!standing)
+    return 'This schedule was deleted on another device. Saving a change brings it back.';
+  if (standing.type === opened.type) return undefined;
+  return `Another device made this schedule ${TYPE_WORDS[standing.type].label.toLowerCase()}. Days and times set here may not apply, so check them after saving.`;
+}

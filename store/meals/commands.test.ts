@@ -107,16 +107,21 @@ describe('a day that was lived in', () => {
   });
 
   test.each([
-    ['switched off', switchSchedule('work', false)],
-    ['deleted', deleteSchedule('work')],
-    ['overridden', switchSchedule('feast', true)],
-  ])('loses its unmarked meals when the schedule is %s', async (_, command) => {
-    const feast = { date: '2026-03-02', enabled: false };
-    const phone = await livedIn(mealRecords('Feast', {}, feast));
-    await phone.run(command);
-    expect(phone.rows()).toEqual(KEPT);
-    expect(await phone.pending()).toEqual(['03-02 14:50 Snack']);
-  });
+    ['switched off', switchSchedule('work', false), []],
+    ['deleted', deleteSchedule('work'), []],
+    ['overridden', switchSchedule('feast', true), ['Roast 20:00 upcoming']],
+  ])(
+    'loses its unmarked meals when the schedule is %s',
+    async (_, command, instead) => {
+      const feast = { date: '2026-03-02', enabled: false, reminders: [] };
+      const phone = await livedIn(
+        mealRecords('Feast', { Roast: '20:00' }, feast),
+      );
+      await phone.run(command);
+      expect(phone.rows()).toEqual([...KEPT, ...instead]);
+      expect(await phone.pending()).toEqual(['03-02 14:50 Snack']);
+    },
+  );
 
   test('is not rewritten by a later edit, and passes nothing on to next week', async () => {
     const world = worldWith([WORK]);

@@ -3,17 +3,26 @@ import { localDate } from '../../core/data/time/calendar';
 import type { Draft, Edit } from '../../core/data/sync/edits';
 import type { ScheduleDraft } from '../../core/data/meals/mealForms';
 import {
-  scheduleEdits,
-  templateDeletions,
-  type Opened,
+  changedScheduleEdits,
+  isUntouched,
+  scheduleChanges,
+  scheduleDeletion,
+  wholeScheduleEdits,
+  withIds,
 } from '../../core/data/meals/scheduleEdits';
-import { changedFields } from '../../core/data/sync/patch';
 import { overlapFault, passesFreeLimit } from '../../core/data/meals/schedules';
-import type { Schedule } from '../../core/models/meals';
+import {
+  storedMealsOf,
+  type WholeSchedule,
+} from '../../core/data/meals/wholeSchedules';
 import { editRecords } from '../records/commands';
-import { selectAll, selectRecord } from '../records/selectors';
 import { selectIsPremium } from '../account/selectors';
 import type { Command } from '../types';
+import {
+  selectRoutine,
+  selectStoredMeals,
+  selectWholeSchedule,
+} from './selectors';
 
 /** With `needsPremium` nothing was saved. An overlap rejects, with its message. */
 export type SaveResult = 'saved' | 'needsPremium';
@@ -25,20 +34,22 @@ type Proposal = { after: Draft<'schedule'>; edits: Edit[] };
 
 function checkAndSave(
   id: string,
-  propose: (before: Schedule | undefined) => Proposal,
+  propose: (standing: WholeSchedule | undefined) => Proposal,
 ): Command<Promise<SaveResult>> {
   return (dispatch, getState, { clock }) =>
     oneAtATime.runExclusive(async () => {
       const state = getState();
-      const before = selectRecord(state, { type: 'schedule', id });
-      const { after, edits } = propose(before);
-      const others = selectAll(state, 'schedule').filter(one => one.id !== id);
+      const standing = selectWholeSchedule(state, id);
+      const { after, edits } = propose(standing);
+      const others = selectRoutine(state).schedules.filter(
+        one => one.id !== id,
+      );
       const fault = overlapFault(after, others);
       if (fault) throw new Error(fault);
       const today = localDate(clock.now(), clock.zone());
       if (
         !selectIsPremium(state) &&
-        passesFreeLimit({ before, after }, others, today)
+        passesFreeLimit({ before: standing?.schedule, after }, others, today)
       )
         return 'needsPremium';
       await dispatch(editRecords(edits));
@@ -46,21 +57,35 @@ function checkAndSave(
     });
 }
 
+/** Saves a new schedule, or what was changed since the editor `opened`. */
 export function saveSchedule(
   draft: ScheduleDraft,
-  opened?: Opened,
+  opened?: WholeSchedule,
 ): Command<Promise<SaveResult>> {
-  return (dispatch, _, { newId }) => {
-    const id = opened?.schedule.id ?? newId();
+  return async (dispatch, getState, { newId }) => {
+    const typed = withIds(draft, opened?.schedule.id ?? newId(), newId);
+    if (opened && isUntouched(typed, opened)) return 'saved';
     return dispatch(
-      checkAndSave(id, before => ({
-        after: {
-          ...(before ?? draft.schedule),
-          ...changedFields(opened?.schedule, draft.schedule),
-        },
-        // One that was deleted elsewhere meanwhile is saved whole again.
-        edits: scheduleEdits(id, draft, { opened: before && opened, newId }),
-      })),
+      checkAndSave(typed.id, standing => {
+        if (!opened || !standing) {
+          const remains = storedMealsOf(
+            typed.id,
+            selectStoredMeals(getState()),
+          );
+          return {
+            after: typed.schedule,
+            edits: wholeScheduleEdits(typed, remains),
+          };
+        }
+        const { schedule } = standing;
+        return {
+          after: {
+            ...schedule,
+            ...scheduleChanges(typed, opened.schedule, schedule),
+          },
+          edits: changedScheduleEdits(typed, opened, standing),
+        };
+      }),
     );
   };
 }
@@ -69,10 +94,10 @@ export function switchSchedule(
   id: string,
   enabled: boolean,
 ): Command<Promise<SaveResult>> {
-  return checkAndSave(id, before => {
-    if (!before) throw new Error('That schedule was deleted.');
+  return checkAndSave(id, standing => {
+    if (!standing) throw new Error('That schedule was deleted.');
     return {
-      after: { ...before, enabled },
+      after: { ...standing.schedule, enabled },
       edits: [
         {
           type: 'schedule',
@@ -85,15 +110,8 @@ export function switchSchedule(
 }
 
 export function deleteSchedule(id: string): Command {
-  return (dispatch, getState) => {
-    const templates = selectAll(getState(), 'mealTemplate').filter(
-      ({ scheduleId }) => scheduleId === id,
-    );
-    return dispatch(
-      editRecords([
-        { type: 'schedule', id, change: () => null },
-        ...templateDeletions(templates),
-      ]),
-    );
+  return async (dispatch, getState) => {
+    const standing = selectWholeSchedule(getState(), id);
+    if (standing) await dispatch(editRecords(scheduleDeletion(standing)));
   };
 }

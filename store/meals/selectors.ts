@@ -6,21 +6,52 @@ import {
   type Day,
   type Routine,
 } from '../../core/data/meals/days';
+import {
+  wholeSchedules,
+  type StoredMeal,
+  type WholeSchedule,
+} from '../../core/data/meals/wholeSchedules';
+import { readableRecord } from '../../core/data/sync/readable';
+import { shardOf } from '../../core/data/sync/shards';
 import type { DayPlan } from '../../core/models/meals';
 import type { RootState } from '../types';
 import { selectToday, selectZone } from '../device/selectors';
-import { selectAll, selectRecord } from '../records/selectors';
+import { selectAll, selectRecord, selectShard } from '../records/selectors';
 
 /** A late start and a reminder before a small-hours meal both reach into the 48 hours from outside. */
 const DAYS_AROUND = [-2, -1, 0, 1, 2, 3];
 
-export const selectRoutine = createSelector(
+/** Every schedule's meals as they are stored, deleted ones included. */
+export const selectStoredMeals = createSelector(
   [
-    (state: RootState) => selectAll(state, 'schedule'),
-    (state: RootState) => selectAll(state, 'mealTemplate'),
-    selectZone,
+    (state: RootState) =>
+      selectShard(state, shardOf({ type: 'mealTemplate', id: '' })),
   ],
-  (schedules, templates, zone): Routine => ({ schedules, templates, zone }),
+  entries =>
+    entries.flatMap(entry =>
+      entry.type === 'mealTemplate' ? (readableRecord(entry) ?? []) : [],
+    ) as StoredMeal[],
+);
+
+export const selectWholeSchedules = createSelector(
+  [(state: RootState) => selectAll(state, 'schedule'), selectStoredMeals],
+  wholeSchedules,
+);
+
+export function selectWholeSchedule(
+  state: RootState,
+  id: string | undefined,
+): WholeSchedule | undefined {
+  return selectWholeSchedules(state).find(({ schedule }) => schedule.id === id);
+}
+
+export const selectRoutine = createSelector(
+  [selectWholeSchedules, selectZone],
+  (wholes, zone): Routine => ({
+    schedules: wholes.map(({ schedule }) => schedule),
+    templates: wholes.flatMap(({ templates }) => templates),
+    zone,
+  }),
 );
 
 function selectDayAt(distance: number): (state: RootState) => Day {

@@ -1,4 +1,4 @@
-import { mealRecords, scheduleRecord } from '../support/mealRecords';
+import { mealRecords } from '../support/mealRecords';
 import { cloudBadge, openTab, tap, typeInto } from './support/app';
 import { expect, test } from './support/fixtures';
 import {
@@ -132,13 +132,13 @@ test('check 7: overlapping weekdays are blocked', async ({ page, api }) => {
 
 test('check 10: a third schedule opens the paywall', async ({ page, api }) => {
   await openMeals(page, api, {
-    plans: [1, 2, 3].map(day => ({
-      schedule: scheduleRecord(`Day ${day}`, {
-        weekdays: [day],
-        enabled: day < 3,
-      }),
-      templates: [],
-    })),
+    plans: [1, 2, 3].map(day =>
+      mealRecords(
+        `Day ${day}`,
+        { Lunch: '12:00' },
+        { weekdays: [day], enabled: day < 3 },
+      ),
+    ),
   });
   await openTab(page, 'Schedules');
   await tap(page, 'Day 3', 'switch');

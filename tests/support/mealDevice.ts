@@ -4,12 +4,11 @@ import {
   scheduleFormOf,
   scheduleFormSchema,
 } from '../../core/data/meals/mealForms';
-import { templatesOf } from '../../core/data/meals/schedules';
 import { saveSchedule } from '../../store/meals/scheduleCommands';
 import {
   selectDaysReachingIn,
-  selectRoutine,
   selectThisDay,
+  selectWholeSchedule,
 } from '../../store/meals/selectors';
 import { createDevice, createWorld, EMAIL } from './localDevice';
 
@@ -66,11 +65,9 @@ export function mealPhoneOf(device) {
       reminders.delivered.map(({ at, title }) => `${timeAt(at)} ${title}`),
     /** Opens the editor. Returns its Save, which takes what to do to the form. */
     openEditor(id) {
-      const { schedules, templates } = device.select(selectRoutine);
-      const schedule = schedules.find(one => one.id === id);
-      const opened = { schedule, templates: templatesOf(schedule, templates) };
+      const opened = device.select(state => selectWholeSchedule(state, id));
       return change => {
-        const form = scheduleFormOf(schedule, opened.templates);
+        const form = scheduleFormOf(opened.schedule, opened.templates);
         const draft = scheduleFormSchema.parse({ ...form, ...change(form) });
         return device.run(saveSchedule(draft, opened));
       };

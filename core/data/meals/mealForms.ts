@@ -9,9 +9,14 @@ import {
   type Reminder,
   type Schedule,
 } from '../../models/meals';
-import { localTime, MINUTE_MS } from '../time/calendar';
 import type { Draft } from '../sync/edits';
 import { byText } from '../lists';
+import {
+  clockTimeAt,
+  FIRST_MEAL_TIME,
+  MEAL_GAP_MINUTES,
+  minuteOfDay,
+} from './mealPlaces';
 
 /** A schedule with its meals in order. A meal has no id until it is first saved. */
 export type ScheduleDraft = {
@@ -170,8 +175,6 @@ export function nextReminderRow(
   return { direction, minutes: minutes ?? '' };
 }
 
-const MEAL_GAP_MINUTES = 180;
-
 /** The row of a new meal, three hours after the one before it where the day has room. */
 export function nextMealRow(previous?: MealRow): MealRow {
   const row = {
@@ -179,13 +182,12 @@ export function nextMealRow(previous?: MealRow): MealRow {
     label: '',
     reminders: [nextReminderRow('before')],
   };
-  if (!previous) return { ...row, time: '08:00', offset: '0' };
+  if (!previous) return { ...row, time: FIRST_MEAL_TIME, offset: '0' };
   const later = (minutes: number): number =>
     Math.min((minutes || 0) + MEAL_GAP_MINUTES, LIMITS.offsetMinutes.max);
-  const minuteOfDay = Date.parse(`1970-01-01T${previous.time}Z`) / MINUTE_MS;
   return {
     ...row,
-    time: localTime(later(minuteOfDay) * MINUTE_MS, 'UTC'),
+    time: clockTimeAt(later(minuteOfDay(previous.time))),
     offset: String(later(Number(previous.offset))),
   };
 }

@@ -3,6 +3,7 @@ import type { MealTemplate, Schedule } from '../../models/meals';
 import { weekdayOf } from '../time/calendar';
 import type { Draft } from '../sync/edits';
 import { byText } from '../lists';
+import type { WholeSchedule } from './wholeSchedules';
 
 type Cover = Pick<Schedule, 'type' | 'weekdays' | 'date' | 'enabled'>;
 
@@ -42,16 +43,24 @@ export function scheduleOn(
   );
 }
 
-/** A schedule's meals in order. Two devices' edits can leave `order` stale, so the time decides. */
+/** The meals that apply, out of those in order. Edits on two devices can leave more. */
 export function templatesOf(
-  { id, type }: Schedule,
+  { id }: Schedule,
   templates: MealTemplate[],
 ): MealTemplate[] {
-  const placeOf = ({ time, offsetMin }: MealTemplate): string =>
-    String(type === 'hourly' ? offsetMin : time).padStart(5, '0');
   return templates
     .filter(({ scheduleId }) => scheduleId === id)
-    .sort(byText(template => placeOf(template) + template.id));
+    .slice(0, LIMITS.mealsPerSchedule);
+}
+
+export function surplusNotices(wholes: WholeSchedule[]): string[] {
+  const most = LIMITS.mealsPerSchedule;
+  return wholes
+    .filter(({ templates }) => templates.length > most)
+    .map(
+      ({ schedule, templates }) =>
+        `'${schedule.name}' has ${templates.length} meals after edits on two devices. The first ${most} apply. Open it to choose which stay.`,
+    );
 }
 
 /** The name of the first day that two schedules both claim. */

@@ -33,7 +33,9 @@ function laterField(a: StampedField, b: StampedField): StampedField {
 export function mergeItems(a: StampedItem, b: StampedItem): StampedItem {
   if (a.deletedAt || b.deletedAt) {
     if (a.updatedAt !== b.updatedAt) return a.updatedAt > b.updatedAt ? a : b;
-    return (a.deletedAt ?? '') >= (b.deletedAt ?? '') ? a : b;
+    if (a.deletedAt !== b.deletedAt)
+      return (a.deletedAt ?? '') > (b.deletedAt ?? '') ? a : b;
+    return { ...a, fields: unite(a.fields, b.fields, laterField) };
   }
   return {
     identity: a.identity,

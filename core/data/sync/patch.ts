@@ -1,5 +1,6 @@
 import type { Tombstone } from '../../models/fields';
 import type { LiveRecord, PartsField, RecordType } from '../../models/records';
+import type RECORD_TABLE from '../../models/recordTable';
 import {
   identityOf,
   isEditable,
@@ -7,7 +8,7 @@ import {
   partLayoutOf,
   partsIn,
   sameContent,
-  tombstoneItem,
+  tombstoneOf,
   type Layout,
   type StampedItem,
 } from './stampedItem';
@@ -25,6 +26,13 @@ type FieldPatch<Item> = Fields<Item> & {
 /** A part's id with the fields to set in it. */
 export type PartPatch<Part> = FieldPatch<Part> & { deleted?: true };
 
+type TombstoneField<Type extends RecordType> =
+  (typeof RECORD_TABLE)[Type] extends {
+    tombstoneFields: readonly (infer Field extends string)[];
+  }
+    ? Field
+    : never;
+
 /** The fields that an edit sets, and no others. Undefined clears one. Its list of parts has those that change. */
 export type Patch<Type extends RecordType> = FieldPatch<
   Omit<LiveRecord<Type>, PartsField<Type>>
@@ -34,7 +42,10 @@ export type Patch<Type extends RecordType> = FieldPatch<
   > extends (infer Part)[]
     ? PartPatch<Exclude<Part, Tombstone>>[]
     : never;
-};
+} & {
+  /** Writes a tombstone, even over one, with the `tombstoneFields` that the patch has. */
+  deleted?: true;
+} & Partial<Record<TombstoneField<Type>, string>>;
 
 export type AnyPatch = Record<string, unknown>;
 
@@ -97,7 +108,7 @@ export function applyPatch(
   stamp: string,
 ): StampedItem {
   const identity = identityOf(layout, patch);
-  if (patch.deleted) return tombstoneItem(identity, stamp);
+  if (patch.deleted) return tombstoneOf(layout, patch, stamp);
   const item =
     withGenerated(layout, stored?.deletedAt ? undefined : stored, patch) ??
     blankItem(identity);

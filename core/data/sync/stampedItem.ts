@@ -24,7 +24,10 @@ export type StampedItem = {
 };
 
 /** Where an item keeps its identity, parts and stamps. */
-export type Layout = Pick<RecordRules, 'parts' | 'stampFields'> & {
+export type Layout = Pick<
+  RecordRules,
+  'parts' | 'stampFields' | 'tombstoneFields'
+> & {
   identity: string[];
 };
 
@@ -38,11 +41,12 @@ export function sameContent(a: unknown, b: unknown): boolean {
 }
 
 export function layoutOf(type: RecordType): Layout {
-  const { shard, parts, stampFields } = rulesOf(type);
+  const { shard, parts, stampFields, tombstoneFields } = rulesOf(type);
   return {
     identity: 'name' in shard ? ['id'] : ['id', 'date'],
     parts,
     stampFields,
+    tombstoneFields,
   };
 }
 
@@ -95,6 +99,22 @@ export function tombstoneItem(
   };
 }
 
+/** The tombstone of a deleted record, or of a patch that deletes. */
+export function tombstoneOf(
+  layout: Layout,
+  source: Record<string, unknown>,
+  updatedAt: string,
+  deletedAt?: string,
+): StampedItem {
+  const fields = (layout.tombstoneFields ?? [])
+    .filter(name => source[name] !== undefined)
+    .map(name => [name, { value: source[name], stamp: updatedAt }] as const);
+  return {
+    ...tombstoneItem(identityOf(layout, source), updatedAt, deletedAt),
+    fields: new Map(fields),
+  };
+}
+
 export function valuesOf({ fields }: StampedItem): Record<string, unknown> {
   return Object.fromEntries(
     [...fields]
@@ -140,8 +160,9 @@ function readItem(
   const updatedAt = (item.updatedAt as string | undefined) ?? parentUpdatedAt;
   const identity = identityOf(layout, item);
   if (!isLive(item))
-    return tombstoneItem(
-      identity,
+    return tombstoneOf(
+      layout,
+      item,
       updatedAt,
       (item as Version).deletedAt as string,
     );
@@ -190,7 +211,8 @@ function writeStamps(
 
 function writeItem(layout: Layout, item: StampedItem): object {
   const { identity, updatedAt, deletedAt } = item;
-  if (deletedAt) return { ...identity, updatedAt, deletedAt };
+  if (deletedAt)
+    return { ...identity, updatedAt, deletedAt, ...valuesOf(item) };
   const parts = [...item.parts]
     .sort(byText(([key]) => key))
     .map(([, part]) => writeItem(partLayoutOf(layout), part));
