@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
+import { Platform } from 'react-native';
+import guardIosStorage from './iosKeyValue';
 import type { KeyValue } from './keyValue';
 
 // The background task runs in the app's own JavaScript runtime, so one mutex covers both.
 const mutex = new Mutex();
 
-const deviceKeyValue: KeyValue = {
+const asyncStorage: KeyValue = {
   async read(keys) {
     const values = new Map(await AsyncStorage.multiGet(keys));
     return keys.map(key => values.get(key) ?? null);
@@ -20,4 +22,7 @@ const deviceKeyValue: KeyValue = {
   onForeignChange: () => () => undefined,
 };
 
-export default deviceKeyValue;
+// On Android each call is one SQLite transaction, which needs no guard.
+export default Platform.OS === 'ios'
+  ? guardIosStorage(asyncStorage)
+  : asyncStorage;
