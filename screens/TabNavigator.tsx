@@ -11,6 +11,7 @@ import { colors, SYSTEM_FONT, text } from '../styles/theme';
 import type { TabRoutes } from './routes';
 import Schedules from './schedules/Schedules';
 import Settings from './settings/Settings';
+import DeviceNotices from './sync/DeviceNotices';
 import TabHeader from './TabHeader';
 import Today from './today/Today';
 import Water from './water/Water';
@@ -35,7 +36,12 @@ function optionsOf(
   const { title, glyph } = TABS[tab];
   return {
     title,
-    header: () => <TabHeader title={title} />,
+    header: () => (
+      <>
+        <TabHeader title={title} />
+        <DeviceNotices />
+      </>
+    ),
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ color }) => <Glyph name={glyph} color={color} size={24} />,
     tabBarInactiveTintColor: colors.text.muted,

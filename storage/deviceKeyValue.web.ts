@@ -5,14 +5,29 @@ import type { KeyValue } from './keyValue';
 type Database = IDBPDatabase<{ [TABLE]: { key: string; value: string } }>;
 
 let opening: Promise<Database> | undefined;
+/** The connection that the lock's holder began with. If it is lost, the rest of that work fails. */
+let inUse: Promise<Database> | undefined;
+const listeners = new Set<(keys: string[]) => void>();
+const tell = (keys: string[]): void =>
+  listeners.forEach(listener => listener(keys));
 const otherTabs = new BroadcastChannel(BROWSER_DATABASE);
+otherTabs.onmessage = ({ data }: MessageEvent<string[]>) => tell(data);
+
+/** Clearing a site's storage ends its connections. No key is known, but listeners look again. */
+function connectionLost(): void {
+  opening = undefined;
+  tell([]);
+}
 
 // IndexedDB, because localStorage holds only about four years of entries.
 function database(): Promise<Database> {
+  if (inUse) return inUse;
   opening ??= openDB(BROWSER_DATABASE, 1, {
     upgrade: (db: Database) => db.createObjectStore(TABLE),
-    terminated: () => {
-      opening = undefined;
+    terminated: connectionLost,
+    blocking(_current, _wanted, { target }) {
+      (target as IDBDatabase).close();
+      connectionLost();
     },
   }).catch((error: unknown) => {
     opening = undefined;
@@ -48,12 +63,22 @@ const deviceKeyValue: KeyValue = {
         'Open this page over HTTPS. Over plain HTTP a browser cannot keep your entries safe.',
       );
     }
-    return navigator.locks.request(BROWSER_DATABASE, work);
+    return navigator.locks.request(BROWSER_DATABASE, async () => {
+      inUse = database();
+      try {
+        return await work();
+      } finally {
+        inUse = undefined;
+      }
+    });
+  },
+  askToPersist() {
+    if ('storage' in navigator)
+      navigator.storage.persist().catch(() => undefined);
   },
   onForeignChange(listener) {
-    const notify = ({ data }: MessageEvent<string[]>): void => listener(data);
-    otherTabs.addEventListener('message', notify);
-    return () => otherTabs.removeEventListener('message', notify);
+    listeners.add(listener);
+    return () => listeners.delete(listener);
   },
 };
 

@@ -9,7 +9,9 @@ export type KeyValue = {
   keys: () => Promise<readonly string[]>;
   /** Runs `work` while no other caller, in this tab or another, does. */
   exclusive: <Result>(work: () => Promise<Result>) => Promise<Result>;
-  /** Tells of keys that another browser tab changed. */
+  /** Asks a browser not to clear the storage when it runs short of space. It awaits no answer. */
+  askToPersist?: () => void;
+  /** Tells of keys that another tab, or the browser itself, changed. */
   onForeignChange: (listener: (keys: string[]) => void) => () => void;
 };
 

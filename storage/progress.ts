@@ -17,6 +17,8 @@ export const progressSchema = z.object({
   lastSyncAt: stampSchema.optional(),
   /** The server's clock minus this device's. */
   clockOffsetMs: z.number(),
+  /** What this device's clock showed when that was measured. */
+  clockMeasuredAtMs: z.number().optional(),
   /** How many unreadable shards were set aside. */
   setAside: z.int(),
 });

@@ -22,6 +22,10 @@ const sessionSchema = z.object({
       z.object({ reason: z.literal('deleted') }),
     ])
     .optional(),
+  /** When the person said that the clock is right, and its distance from the server's then. */
+  clockVouched: z.object({ atMs: z.number(), offsetMs: z.number() }).optional(),
+  /** The browser cleared its storage under an open page, and the person has yet to read so. */
+  wasCleared: z.boolean().optional(),
   /** Accounts that are signed out but still have entries on this device. */
   dormant: z.array(ownerSchema),
 });

@@ -1,5 +1,6 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 import createSagaMiddleware, { type Task } from 'redux-saga';
+import { outlastingClearing } from './account/clearedStorage';
 import rootReducer from './rootReducer';
 import rootSaga from './rootSaga';
 import { readTime } from './device/saga';
@@ -9,12 +10,16 @@ import type { AppDispatch, RootState } from './types';
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 /** Makes the store and starts its sagas, which open the stored session and keep it synced. */
-export default function createStore(services: Services): {
+export default function createStore(given: Services): {
   store: AppStore;
   sagas: Task;
 } {
   const sagaMiddleware = createSagaMiddleware();
-  const store = configureStore({
+  const services = outlastingClearing(given, command =>
+    // eslint-disable-next-line @typescript-eslint/no-use-before-define -- each needs the other
+    store.dispatch(command),
+  );
+  const store: AppStore = configureStore({
     reducer: rootReducer,
     preloadedState: {
       device: { ...readTime(services.clock), locale: services.readLocale() },

@@ -5,6 +5,7 @@ import {
   accountOpened,
   foregrounded,
   reconnected,
+  syncRequested,
 } from './events';
 import { openStorage } from './records/storage';
 import type { Services } from './services';
@@ -46,8 +47,15 @@ function followOtherTab(keys: string[]): Generator {
   return attempt(async dispatch => dispatch(openStorage()).reread(keys));
 }
 
+/** Some browsers put the question to the person, so it waits until they have saved something. */
+function* askToPersist({ keyValue }: Services): Generator {
+  yield* take(syncRequested);
+  keyValue.askToPersist?.();
+}
+
 export default function* rootSaga(services: Services): Generator {
   yield* fork(serveAccounts, services);
+  yield* fork(askToPersist, services);
   yield* fork(silenceClosedAccounts);
   yield* fork(clearCopiesOnLeaving);
   yield* fork(revive, services.clock, () => keepTime(services));

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { isLeap } from '../../core/data/time/wrongClock';
 import type { Locale } from '../../core/models/locale';
 
 /** The device's time, to the minute, and its region settings. */
@@ -7,6 +8,8 @@ export type DeviceState = {
   zone: string;
   today: string;
   locale: Locale;
+  /** Where the clock landed when it last leapt ahead. */
+  leapedToMs?: number;
 };
 
 const deviceSlice = createSlice({
@@ -17,6 +20,9 @@ const deviceSlice = createSlice({
     ticked: (state, { payload }: PayloadAction<Partial<DeviceState>>) => ({
       ...state,
       ...payload,
+      ...(isLeap(state.now, payload.now ?? state.now) && {
+        leapedToMs: payload.now,
+      }),
     }),
   },
 });

@@ -9,6 +9,7 @@ import { ChangedSince, undoEdit } from '../../core/data/sync/undo';
 import type { FeedbackEntry, RecordEntry } from '../../core/models/entries';
 import type { Feedback } from '../../core/models/feedback';
 import { rulesOf } from '../../core/models/records';
+import { checkClock } from '../device/wrongClock';
 import { syncRequested } from '../events';
 import { selectAwaitsDay } from '../sync/selectors';
 import { openStorage } from './storage';
@@ -38,8 +39,10 @@ export function editRecords(
               'That day is still on its way from the cloud. Try again when it is here.',
             );
           const receipt = applyEdit(entry, edit, now);
-          if (receipt) onEdit?.(receipt);
-          return receipt?.after ?? entry;
+          if (!receipt) return entry;
+          dispatch(checkClock(receipt.after));
+          onEdit?.(receipt);
+          return receipt.after;
         },
       })),
     );

@@ -179,6 +179,7 @@ async function pullPage(
       : {
           ...stream.advance(progress, page, toStamp(clock.now())),
           clockOffsetMs,
+          clockMeasuredAtMs: askedMs,
         };
   });
   return page.more || overtaken;

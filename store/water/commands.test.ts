@@ -241,9 +241,10 @@ describe('history', () => {
           .find(({ date }) => date === '2025-03-31'),
       ),
     );
-    await device.relaunch();
-
     const read = jest.spyOn(device.services.keyValue, 'read');
+    await device.relaunch();
+    read.mockClear();
+
     await device.run(loadDayTotals());
     expect(device.select(selectStreaks)).toEqual({ current: 0, best: 90 });
     expect(
@@ -288,6 +289,8 @@ describe('history', () => {
       ],
     });
     const read = jest.spyOn(device.services.keyValue, 'read');
+    await device.relaunch();
+    read.mockClear();
     await device.run(loadRecentDrinks());
     expect(device.select(selectRecentServings)).toEqual([
       { iconId: 'tea', volumeMl: 330 },

@@ -1,6 +1,7 @@
 import createLocalClock from '../../clients/clock/localClock';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/data/time/calendar';
 import { dismissLostWeighIns } from '../../store/records/commands';
+import { vouchForClock } from '../../store/device/wrongClock';
 import { editSettings } from '../../store/settings/commands';
 import { selectSettings } from '../../store/settings/selectors';
 import { selectLostWeighIns } from '../../store/sync/selectors';
@@ -93,6 +94,7 @@ test("after a write from a phone set a year ahead, another phone's edit a minute
   const clock = createLocalClock(world.clock.now());
   const ahead = await newPhone(world, { clock }).signIn();
   clock.set(clock.now() + 365 * DAY_MS);
+  await ahead.run(vouchForClock());
   await ahead.run(weigh(70));
   later(MINUTE_MS);
   await b.run(weigh(82.9));

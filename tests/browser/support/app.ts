@@ -23,6 +23,14 @@ export async function signIn(page, { email, password }) {
   await expect(cloudBadge(page)).toBeVisible({ timeout: 60_000 });
 }
 
+/** Signs in with the clock standing at that time, far from the server's, and vouches for it. */
+export async function signInAt(page, account, at) {
+  await page.clock.setFixedTime(at);
+  await signIn(page, account);
+  await tap(page, 'My clock is right');
+  await expect(page.getByText('My clock is right')).toHaveCount(0);
+}
+
 /** Makes the app sync at once, as coming to the foreground does. */
 export async function syncNow(page) {
   const pulled = page.waitForResponse(/\/sync/);

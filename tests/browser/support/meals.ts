@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { openTab, signIn, tap, typeInto } from './app';
+import { openTab, signInAt, tap, typeInto } from './app';
 
 /** Signs in to a new account that has these schedules, on Monday 2 March 2026. */
 export async function openMeals(page, api, { time = '07:00', plans = [] }) {
@@ -9,8 +9,7 @@ export async function openMeals(page, api, { time = '07:00', plans = [] }) {
     await api.seed(account, 'mealTemplate', templates);
   }
   // The date stands still, however slow the machine, while timers run.
-  await page.clock.setFixedTime(`2026-03-02T${time}:00Z`);
-  await signIn(page, account);
+  await signInAt(page, account, `2026-03-02T${time}:00Z`);
   return account;
 }
 

@@ -1,10 +1,9 @@
 import { expect } from '@playwright/test';
-import { openSheets, openTab, signIn, tap, typeInto } from './app';
+import { openSheets, openTab, signInAt, tap, typeInto } from './app';
 
 /** Signs in with the clock standing at that time, and opens the Water tab. */
 export async function openWater(page, account, at = '2026-03-02T20:00:00Z') {
-  await page.clock.setFixedTime(at);
-  await signIn(page, account);
+  await signInAt(page, account, at);
   await openTab(page, 'Water');
 }
 

@@ -1,0 +1,46 @@
+import { findClockError, isLeap } from '../../core/data/time/wrongClock';
+import type { RecordEntry } from '../../core/models/entries';
+import { isLive } from '../../core/models/fields';
+import { rulesOf } from '../../core/models/records';
+import { changeSession } from '../account/session';
+import type { Command, RootState } from '../types';
+import { ticked } from './slice';
+import { readTime } from './saga';
+
+export function selectClockError(
+  { device, session, sync: { progress } }: RootState,
+  nowMs: number = device.now,
+): ReturnType<typeof findClockError> {
+  if (progress?.clockMeasuredAtMs === undefined) return undefined;
+  return findClockError(nowMs, {
+    measured: {
+      atMs: progress.clockMeasuredAtMs,
+      offsetMs: progress.clockOffsetMs,
+    },
+    vouched: session.stored?.clockVouched,
+    leapedToMs: isLeap(device.now, nowMs) ? nowMs : device.leapedToMs,
+  });
+}
+
+/** Throws rather than let a dated record be saved while the clock is wrong. Deleting one is allowed. */
+export function checkClock({ type, record }: RecordEntry): Command<void> {
+  return (dispatch, getState, { clock }) => {
+    if (!isLive(record) || 'name' in rulesOf(type).shard) return;
+    const error = selectClockError(getState(), clock.now());
+    if (!error) return;
+    // The notice must not wait for the next minute.
+    dispatch(ticked(readTime(clock)));
+    throw new Error(
+      `This device's clock looks wrong, so nothing was saved. Correct its date, or choose "My clock is right" at the top of Today.`,
+    );
+  };
+}
+
+/** The way on when the server's clock is the wrong one. It holds until either clock moves. */
+export function vouchForClock(): Command {
+  return (dispatch, getState, { clock }) => {
+    const offsetMs = getState().sync.progress?.clockOffsetMs ?? 0;
+    const clockVouched = { atMs: clock.now(), offsetMs };
+    return dispatch(changeSession(session => ({ ...session, clockVouched })));
+  };
+}
