@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import useFormats from '../../context/useFormats';
+import { isLive } from '../../core/models/fields';
 import type { WeighIn } from '../../core/models/weighIn';
 import { dismissLostWeighIns } from '../../store/records/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -20,10 +21,9 @@ export default function ReplacedWeighInNotice(): ReactNode {
   const { lost, record } = cases.reduce((a, b) =>
     a.lost.date > b.lost.date ? a : b,
   );
-  const fate =
-    'weightKg' in record
-      ? `replaced by ${withNote(record, formats)} from another device`
-      : 'deleted on another device';
+  const fate = isLive(record)
+    ? `replaced by ${withNote(record, formats)} from another device`
+    : 'deleted on another device';
   const choices = (mine: WeighIn[], no: string, yes: string): ReactNode => (
     <>
       <Button
