@@ -27,6 +27,7 @@ export const SERVER_LIMITS = {
   largeRecordBytesPerBatch: 4 * MB,
   requestsPerMinute: 3000,
   devicesPerAccount: 100,
+  familiarDevicesPerAccount: 20,
   hashesAtOnce: 1,
   hashesWaiting: 200,
   tokenIdleMs: 90 * DAY_MS,

@@ -34,6 +34,8 @@ export async function addUser(
       lastStamp: 0,
       recordCount: 0,
       recordBytes: 0,
+      emailConfirmedAt: 0,
+      lastUsedAt: 0,
     })
     .onConflict(conflict => conflict.column('email').doNothing())
     .returningAll()

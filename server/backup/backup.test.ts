@@ -172,7 +172,7 @@ test.each([
   ['not gzipped', 'not a backup', () => Buffer.from('date,weight\n')],
   ['empty', 'empty', () => gzipSync('')],
   ['of another program', 'not a Meal', edited('meal-reminder', 'other')],
-  ['from a newer release', 'newer', edited('"version":1', '"version":2')],
+  ['from a newer release', 'newer', edited('"version":1', '"version":99')],
   ['with a bad row', 'type', edited('"weighIn"', '"recipe"')],
   ['that is missing', 'no such file', undefined],
 ])('a file %s is refused, and changes nothing', async (_, reason, bytes) => {

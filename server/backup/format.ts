@@ -3,7 +3,7 @@ import { recordTypeSchema } from '../../core/models/records';
 import type { Tables } from '../db/tables';
 
 /** A backup is gzipped JSON lines: this header, then `[table, row]` for each row. */
-export const HEADER = { format: 'meal-reminder backup', version: 1 } as const;
+export const HEADER = { format: 'meal-reminder backup', version: 2 } as const;
 
 const headerSchema = z.object({
   format: z.literal(HEADER.format),
@@ -18,6 +18,7 @@ export type BackupTable = Exclude<
 
 const text = z.string();
 const whole = z.int();
+const sinceVersion2 = whole.default(0);
 
 /**
  * Owners come before what they own. A new table or column fails to compile here, and calls for a
@@ -43,7 +44,17 @@ export const BACKED_UP: {
       lastStamp: whole,
       recordCount: whole,
       recordBytes: whole,
+      emailConfirmedAt: sinceVersion2,
+      lastUsedAt: sinceVersion2,
     }),
+  },
+  familiarDevices: {
+    key: ['userId', 'hash'],
+    row: z.strictObject({ userId: text, hash: text, lastUsedAt: whole }),
+  },
+  endedTokens: {
+    key: ['hash'],
+    row: z.strictObject({ hash: text, userId: text, endedAt: whole }),
   },
   records: {
     key: ['userId', 'type', 'id'],

@@ -5,7 +5,7 @@ import type { Db } from './tables';
 
 type Column = 'key' | 'text' | 'number' | 'owner';
 
-async function firstTables(db: Db, { keyType }: Engine): Promise<void> {
+function buildersFor(db: Db, { keyType }: Engine) {
   const types = {
     key: keyType,
     owner: keyType,
@@ -31,7 +31,19 @@ async function firstTables(db: Db, { keyType }: Engine): Promise<void> {
       .execute();
   const index = (name: string, on: string, columns: string[]) =>
     db.schema.createIndex(name).on(on).columns(columns);
+  /** The rows that are there get 0 or ''. */
+  const column = (on: string, name: string, kind: Exclude<Column, 'owner'>) =>
+    db.schema
+      .alterTable(on)
+      .addColumn(name, types[kind], definition =>
+        definition.notNull().defaultTo(kind === 'number' ? 0 : ''),
+      )
+      .execute();
+  return { table, index, column };
+}
 
+async function firstTables(db: Db, engine: Engine): Promise<void> {
+  const { table, index } = buildersFor(db, engine);
   await table('meta', ['name'], { name: 'key', value: 'text' });
   await table('users', ['id'], {
     id: 'key',
@@ -91,8 +103,25 @@ async function firstTables(db: Db, { keyType }: Engine): Promise<void> {
     .execute();
 }
 
+async function secondVersion(db: Db, engine: Engine): Promise<void> {
+  const { table, index, column } = buildersFor(db, engine);
+  await column('users', 'emailConfirmedAt', 'number');
+  await column('users', 'lastUsedAt', 'number');
+  await table('familiarDevices', ['userId', 'hash'], {
+    userId: 'owner',
+    hash: 'key',
+    lastUsedAt: 'number',
+  });
+  await table('endedTokens', ['hash'], {
+    hash: 'key',
+    userId: 'owner',
+    endedAt: 'number',
+  });
+  await index('endedTokensByUser', 'endedTokens', ['userId']).execute();
+}
+
 /** A released step never changes. Add the next one to the end. */
-const STEPS = [firstTables];
+const STEPS = [firstTables, secondVersion];
 
 export const DATABASE_VERSION = STEPS.length;
 

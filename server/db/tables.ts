@@ -17,6 +17,10 @@ export type Tables = {
     lastStamp: number;
     recordCount: number;
     recordBytes: number;
+    /** 0 until a code has shown that the user reads this email. */
+    emailConfirmedAt: number;
+    /** 0 when it is not known. */
+    lastUsedAt: number;
   };
   records: {
     userId: string;
@@ -35,6 +39,10 @@ export type Tables = {
     createdAt: number;
     lastUsedAt: number;
   };
+  /** Tokens that were ended from elsewhere, whose devices may still hold entries. */
+  endedTokens: { hash: string; userId: string; endedAt: number };
+  /** The devices that have been signed in, by the hash of the account's id and their secret. */
+  familiarDevices: { userId: string; hash: string; lastUsedAt: number };
   resetCodes: {
     emailHash: string;
     hash: string;

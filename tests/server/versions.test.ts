@@ -10,7 +10,7 @@ import { afterTest, drink, serve, times } from './harness';
 
 const KIND = POSTGRES_URL ? 'postgres' : 'sqlite';
 
-/** Dumps of a database as each version left it. They never change. */
+/** Dumps of a database as each earlier version left it. They never change. */
 const fixture = name =>
   readFileSync(path.join(__dirname, '../fixtures', name), 'utf8');
 
@@ -29,7 +29,7 @@ async function databaseFrom(dump) {
   return env;
 }
 
-test.each(times(DATABASE_VERSION, index => index + 1))(
+test.each(times(DATABASE_VERSION - 1, index => index + 1))(
   'a database of version %d opens with all that it held',
   async version => {
     const {
