@@ -3,6 +3,7 @@ import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import exportAccount from '../../store/account/exportAccount';
 import { useAppDispatch } from '../../store/hooks';
+import HistoryNotice from '../sync/HistoryNotice';
 import useAsyncAction from './useAsyncAction';
 
 export default function ExportButton(): ReactNode {
@@ -21,11 +22,12 @@ export default function ExportButton(): ReactNode {
         busy={busy}
         onPress={start}
       />
+      <HistoryNotice meanwhile="An export made now will lack some of them." />
       <Notice tone="error" message={problem} />
       {partial && (
         <Notice
           tone="warning"
-          message="The export holds all that is on this device. It could not sync, so it lacks feedback that you sent and the latest from your other devices."
+          message="The export holds all that is on this device. It could not finish syncing, so it lacks feedback that you sent and the latest from your other devices."
         />
       )}
     </>

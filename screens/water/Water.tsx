@@ -12,6 +12,7 @@ import { selectToday } from '../../store/device/selectors';
 import { selectEarlierDay } from '../../store/water/selectors';
 import { showWaterDay } from '../../store/water/commands';
 import type { TabRoutes } from '../routes';
+import HistoryNotice from '../sync/HistoryNotice';
 import AddDrink from './AddDrink';
 import WaterDayCard from './WaterDayCard';
 import DayLog from './DayLog';
@@ -34,6 +35,7 @@ export default function Water({ navigation }: Props): ReactNode {
   return (
     <Page refresh={refresh}>
       <WaterDayCard date={date} />
+      <HistoryNotice from={date} meanwhile="This day may lack some drinks." />
       <AddDrink earlierDay={earlierDay} />
       <DayLog date={date} isToday={date === today} />
     </Page>

@@ -20,6 +20,7 @@ import { liveIn } from '../../store/records/liveIn';
 import { selectSettings } from '../../store/settings/selectors';
 import { selectDrinkShards } from '../../store/water/selectors';
 import counted from '../../core/data/counted';
+import HistoryNotice from '../sync/HistoryNotice';
 import DayBars from './DayBars';
 import PreloadHistory from './PreloadHistory';
 import StreakCards from './StreakCards';
@@ -68,6 +69,7 @@ export default function WaterHistory(): ReactNode {
   return (
     <Page>
       <Segments name="Period" options={SPANS} value={span} onChange={setSpan} />
+      <HistoryNotice meanwhile="Until then some days may lack drinks, and the streaks wait." />
       <LeadCard
         stepper={
           <PeriodStepper

@@ -3,6 +3,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import { useRefresh } from '../../store/hooks';
+import HistoryNotice from '../sync/HistoryNotice';
 import useAppNavigation from '../useAppNavigation';
 import ReplacedWeighInNotice from './ReplacedWeighInNotice';
 
@@ -13,6 +14,7 @@ export default function FirstWeighIn({ onAdd }: Props): ReactNode {
   return (
     <Page refresh={useRefresh()}>
       <ReplacedWeighInNotice />
+      <HistoryNotice meanwhile="Any weigh-ins among them will show here." />
       <EmptyState
         glyph="scale-bathroom"
         title="Log your first weigh-in."

@@ -6,8 +6,10 @@ import Tappable from '../../components/Tappable';
 import useFormats from '../../context/useFormats';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
+import { selectAwaitsHistory } from '../../store/sync/selectors';
 import { selectReadings } from '../../store/weighIns/selectors';
 import { colors, layout, radius, space, text } from '../../styles/theme';
+import HistoryNotice from '../sync/HistoryNotice';
 import HistoryHeading from './HistoryHeading';
 import ReplacedWeighInNotice from './ReplacedWeighInNotice';
 import TrendCards from './TrendCards';
@@ -32,6 +34,7 @@ export default function WeighInListHeader({ onAdd, onEdit }: Props): ReactNode {
   const formats = useFormats();
   const today = useAppSelector(selectToday);
   const readings = useAppSelector(selectReadings);
+  const awaitsHistory = useAppSelector(selectAwaitsHistory);
   // The trend and the chart follow once the figure and the list show a save.
   const settled = useDeferredValue(readings);
   const progress = useMemo(
@@ -42,6 +45,10 @@ export default function WeighInListHeader({ onAdd, onEdit }: Props): ReactNode {
   const [first, latest] = [readings[0], readings.at(-1)];
   if (!first || !latest) return null;
   const brief = (date: string): string => briefDate(date, today, formats);
+  const change =
+    first === latest
+      ? 'Your first weigh-in'
+      : `${formats.weightChange(latest.weightKg - first.weightKg)} since ${brief(first.date)}`;
   return (
     <View style={layout.stack}>
       <ReplacedWeighInNotice />
@@ -50,11 +57,7 @@ export default function WeighInListHeader({ onAdd, onEdit }: Props): ReactNode {
           latest.date === today ? 'Today' : `Latest, ${brief(latest.date)}`
         }
         figure={formats.weight(latest.weightKg)}
-        line={
-          first === latest
-            ? 'Your first weigh-in'
-            : `${formats.weightChange(latest.weightKg - first.weightKg)} since ${brief(first.date)}`
-        }
+        line={awaitsHistory ? 'Fetching earlier weigh-ins…' : change}
         aside={
           <Tappable
             aria-label="Add weigh-in"
@@ -66,7 +69,8 @@ export default function WeighInListHeader({ onAdd, onEdit }: Props): ReactNode {
           </Tappable>
         }
       />
-      {progress}
+      <HistoryNotice meanwhile="The list has gaps until then, and the trend, chart and goal will follow." />
+      {!awaitsHistory && progress}
       <HistoryHeading />
     </View>
   );

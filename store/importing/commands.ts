@@ -23,6 +23,7 @@ import { scanShards } from '../records/loading';
 import { liveIn } from '../records/liveIn';
 import { selectAccountKey } from '../account/selectors';
 import { selectSettings } from '../settings/selectors';
+import { selectAwaitsHistory } from '../sync/selectors';
 import type { Command } from '../types';
 
 export type Preview = FileContent & Comparison;
@@ -59,7 +60,11 @@ function runBetweenFrames<Result>(
 }
 
 function readLog(): Command<Promise<Map<string, WeighIn>>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
+    if (selectAwaitsHistory(getState()))
+      throw new Error(
+        'Your earlier weigh-ins are still on their way. Try again when they are here.',
+      );
     const log = new Map<string, WeighIn>();
     await dispatch(
       scanShards('weighIn', shards =>
