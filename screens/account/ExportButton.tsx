@@ -27,7 +27,7 @@ export default function ExportButton(): ReactNode {
       {partial && (
         <Notice
           tone="warning"
-          message="The export holds all that is on this device. It could not finish syncing, so it lacks feedback that you sent and the latest from your other devices."
+          message="The export holds all that is on this device. It could not sync everything, so it lacks feedback that you sent and the latest from your other devices."
         />
       )}
     </>

@@ -69,7 +69,7 @@ export default function WaterHistory(): ReactNode {
   return (
     <Page>
       <Segments name="Period" options={SPANS} value={span} onChange={setSpan} />
-      <HistoryNotice meanwhile="Until then some days may lack drinks, and the streaks wait." />
+      <HistoryNotice meanwhile="Some days may lack drinks for now, and the streaks will follow." />
       <LeadCard
         stepper={
           <PeriodStepper

@@ -69,7 +69,7 @@ export default function WeighInListHeader({ onAdd, onEdit }: Props): ReactNode {
           </Tappable>
         }
       />
-      <HistoryNotice meanwhile="The list has gaps until then, and the trend, chart and goal will follow." />
+      <HistoryNotice meanwhile="The list has gaps for now, and the trend, chart and goal will follow." />
       {!awaitsHistory && progress}
       <HistoryHeading />
     </View>

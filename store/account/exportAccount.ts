@@ -10,6 +10,7 @@ import { selectSettings } from '../settings/selectors';
 import { createPaces } from '../sync/pace';
 import pull from '../sync/pull';
 import { openLink } from '../sync/round';
+import { selectAwaitsHistory } from '../sync/selectors';
 import { readUnknown } from '../sync/unknownTypes';
 import type { Command } from '../types';
 
@@ -28,10 +29,13 @@ export default function exportAccount(): Command<Promise<boolean>> {
   return async (dispatch, getState, { clock, files, appVersion }) => {
     const accountKey = selectAccountKey(getState());
     const link = dispatch(openLink(createPaces(clock)));
-    const pulled = await pull(link, NO_LISTENER).then(
-      () => true,
-      () => false,
-    );
+    // A second fetch of the history would only share the link with the first.
+    const pulled =
+      !selectAwaitsHistory(getState()) &&
+      (await pull(link, NO_LISTENER).then(
+        () => true,
+        () => false,
+      ));
 
     const stored: Entry[][] = [];
     await dispatch(

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { MINUTE_MS, shiftDate } from '../../core/data/time/calendar';
 import { selectPhase } from '../../store/account/selectors';
+import exportAccount from '../../store/account/exportAccount';
 import { editRecords } from '../../store/records/commands';
 import { selectAll } from '../../store/records/selectors';
 import { selectCloudState } from '../../store/sync/selectors';
@@ -106,6 +107,14 @@ test('a weigh-in that has not arrived cannot be saved over', async () => {
   await catchesUp(phone);
   await phone.run(weigh(90, date));
   expect((await weightsOn(phone)).filter(kg => kg === 90)).toHaveLength(2);
+});
+
+test('an export made before the history has arrived says that it is not complete', async () => {
+  seed(365);
+  const { phone } = await phoneOn({ downKbit: 10 });
+  await opens(phone);
+  expect(await phone.run(exportAccount())).toBe(false);
+  expect(JSON.parse(phone.services.files.shared[0].text).complete).toBe(false);
 });
 
 test('history goes on from its last page after a restart', async () => {
