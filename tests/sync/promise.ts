@@ -20,10 +20,13 @@ const isCertain = edit => edit.confirmed && !edit.perhaps && !edit.undo;
  * An edit that may have left its device cannot be unmade. Its Undo is an edit as of the same
  * moment, which puts back what was there before, or what another device had set meanwhile.
  */
-function undosOf(edit, edits) {
+function undosOf(edit, edits, past) {
   if (!edit.undo?.hadLeft) return [];
   const others = edits.filter(
-    ({ serial, device }) => device !== edit.device && serial < edit.undo.serial,
+    other =>
+      other.device !== edit.device &&
+      other.serial < edit.undo.serial &&
+      !past.has(other),
   );
   const earlier = [edit.saw, ...others.map(({ sets }) => sets)];
   return earlier.map(fields => ({
@@ -68,9 +71,10 @@ function pastsOf(edits, unedited) {
 /** `timed` says that no edit of the record came from a clock that was changed since its last sync. */
 export function checkOutcome({ name, unedited }, made, outcome, timed) {
   const happened = made.filter(edit => !neverHappened(edit));
+  const known = pastsOf(happened, unedited);
   const edits = [
     ...happened,
-    ...happened.flatMap(edit => undosOf(edit, happened)),
+    ...happened.flatMap(edit => undosOf(edit, happened, known.get(edit))),
   ].sort((a, b) => a.serial - b.serial);
   const pasts = pastsOf(edits, unedited);
   const isLater = (a, b) =>
@@ -96,12 +100,12 @@ export function checkOutcome({ name, unedited }, made, outcome, timed) {
     );
   });
 
-  const known = [...unedited, ...made.map(({ sets }) => sets)];
+  const entered = [...unedited, ...made.map(({ sets }) => sets)];
   made
     .flatMap(({ saw }) => Object.entries(saw ?? {}))
     .forEach(([field, value]) =>
       assert.ok(
-        known.some(fields => same(fields?.[field], value)),
+        entered.some(fields => same(fields?.[field], value)),
         `Leaked: ${name} showed ${field} ${JSON.stringify(value)}`,
       ),
     );
