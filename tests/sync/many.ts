@@ -29,7 +29,7 @@ async function main() {
   );
   const total = field => shares.reduce((sum, counts) => sum + counts[field], 0);
   process.stdout.write(
-    `${total('histories')} histories and ${total('confirmedEdits')} confirmed edits: no loss, wrong Undo, missing notice, double, leak or disagreement.\n`,
+    `${total('histories')} histories, ${total('confirmedEdits')} confirmed edits and ${total('undos')} Undos: no loss, wrong Undo, missing notice, double, leak or disagreement.\n`,
   );
 }
 

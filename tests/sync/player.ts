@@ -69,12 +69,22 @@ export default async function play(server, time, { minutesOff, steps }, judge) {
     }
   }
 
+  async function signIn({ device, account }) {
+    const { user } = accounts[account];
+    entered.add(account);
+    phones[device].screen = {};
+    tokens[device] = await server.addToken(user.id);
+    dispatch(device, enterAccount({ token: tokens[device], user })).catch(
+      ignore,
+    );
+  }
+
   /** The person who holds a phone, signed in first if need be. Undefined while the app is not ready. */
   async function personAt(device) {
     const phone = phones[device];
     await rest();
     if (phone.app.select(selectPhase) === 'signedOut') {
-      await ACTIONS.signIn({ device, account: 0 });
+      await signIn({ device, account: 0 });
       await rest();
     }
     if (phone.app.select(selectPhase) === 'firstSync') await drain(device);
@@ -127,15 +137,7 @@ export default async function play(server, time, { minutesOff, steps }, judge) {
       journal.signedOut(device, accountOn(device), offers);
       dispatch(device, signOut()).catch(ignore);
     },
-    async signIn({ device, account }) {
-      const { user } = accounts[account];
-      entered.add(account);
-      phones[device].screen = {};
-      tokens[device] = await server.addToken(user.id);
-      dispatch(device, enterAccount({ token: tokens[device], user })).catch(
-        ignore,
-      );
-    },
+    signIn,
     fillStorage({ device, after, writes }) {
       phones[device].comingWrites = [
         ...Array(after).fill('ok'),
@@ -148,7 +150,7 @@ export default async function play(server, time, { minutesOff, steps }, judge) {
   };
 
   async function syncAs(device, account) {
-    await ACTIONS.signIn({ device, account });
+    await signIn({ device, account });
     await drain(device);
   }
 

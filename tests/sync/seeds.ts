@@ -22,7 +22,7 @@ const template = (id, scheduleId, order) => ({
   updatedAt,
   scheduleId,
   label: id,
-  time: '12:30',
+  time: `12:3${order}`,
   offsetMin: null,
   order,
   reminders: [],

@@ -17,14 +17,25 @@ export default async function simulate({ runs, seed, from = histories }) {
   const server = await startTestServer({ now: () => time.now, kind: 'sqlite' });
   // The server is never killed here, so it need not wait for the disk.
   await sql`pragma synchronous = off`.execute(server.db);
-  const counts = { histories: 0, confirmedEdits: 0 };
+  const counts = { histories: 0, confirmedEdits: 0, undos: 0 };
+  /** The fields that a phone was seen to save alone, so that a command that always fails shows. */
+  const savedAlone = new Set();
   try {
     await fc.assert(
       fc.asyncProperty(from, async history => {
         time.now = START_MS;
         const edits = await play(server, time, history, judge);
         counts.histories += 1;
-        counts.confirmedEdits += edits.filter(edit => edit.confirmed).length;
+        const confirmed = edits.filter(edit => edit.confirmed && !edit.perhaps);
+        counts.confirmedEdits += confirmed.length;
+        counts.undos += confirmed.filter(({ undo }) => undo?.done).length;
+        confirmed
+          .filter(({ device }) => Number.isInteger(device))
+          .forEach(({ thing, sets }) => {
+            const [field, ...others] = Object.keys(sets ?? {});
+            if (field && others.length === 0)
+              savedAlone.add(`${thing.type}.${field}`);
+          });
       }),
       // Shrinking a history of 120 steps takes many minutes. The seed replays it.
       { numRuns: runs, seed, endOnFailure: true, includeErrorInReport: true },
@@ -32,5 +43,5 @@ export default async function simulate({ runs, seed, from = histories }) {
   } finally {
     await server.close();
   }
-  return counts;
+  return { ...counts, savedAlone: [...savedAlone] };
 }

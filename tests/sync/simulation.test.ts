@@ -9,6 +9,7 @@ import * as queries from '../../server/records/queries';
 import * as commands from '../../store/records/commands';
 import { historiesOn } from './history';
 import simulate from './simulate';
+import { THINGS } from './things';
 
 const LONG_ENOUGH_MS = 600_000;
 
@@ -17,12 +18,20 @@ afterEach(() => jest.restoreAllMocks());
 test(
   '120 histories end with nothing lost or doubled, and every phone the same',
   async () => {
-    const { histories, confirmedEdits } = await simulate({
+    const { histories, confirmedEdits, undos, savedAlone } = await simulate({
       runs: 120,
       seed: 1,
     });
     expect(histories).toBe(120);
     expect(confirmedEdits).toBeGreaterThan(1000);
+    expect(undos).toBeGreaterThan(100);
+    expect(new Set(savedAlone)).toEqual(
+      new Set(
+        THINGS.flatMap(({ type, fields }) =>
+          fields.map(field => `${type}.${field}`),
+        ),
+      ),
+    );
   },
   LONG_ENOUGH_MS,
 );

@@ -25,6 +25,7 @@ function thing(address, fields, { part = '', find = record => record } = {}) {
     ...address,
     name: `${address.type}/${address.id} ${part}`.trim(),
     part,
+    fields,
     find: found,
     read,
     unedited: [read(seedOf(address.type, address.id))],
