@@ -67,6 +67,7 @@ export default function createOldClient(server, { token }, time, journal) {
       );
     [0, 1]
       .flatMap(slot => PARTS[edited.type]?.(slot) ?? [])
+      .filter(thing => thing.id === edited.id)
       .filter(thing => thing.name !== edited.name && thing.read(record))
       .forEach(thing =>
         note({

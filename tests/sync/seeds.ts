@@ -1,7 +1,8 @@
 /** Every history starts at noon, so that a clock that is a day out shows one of three dates. */
 export const START_MS = Date.parse('2026-03-02T12:00:00Z');
 export const TODAY = '2026-03-02';
-export const DAYS = ['2026-03-01', TODAY, '2026-03-03'];
+export const SUNDAY = '2026-03-01';
+export const DAYS = [SUNDAY, TODAY, '2026-03-03'];
 export const PAST_DATES = ['2026-01-31', '2026-02-20'];
 
 const updatedAt = '2026-01-01T08:00:00.000Z';
@@ -11,7 +12,7 @@ const schedule = (id, enabled) => ({
   updatedAt,
   name: id,
   type: 'weekly',
-  weekdays: [0, 1, 2, 3, 4, 5, 6],
+  weekdays: [1, 2, 3, 4, 5, 6],
   date: null,
   enabled,
   firstMealReminder: { enabled: false, time: '07:00' },
@@ -48,9 +49,14 @@ const EXTRA_MEAL = {
 };
 
 const RECORDS = {
-  schedule: [...ROUTINE.schedules, schedule('spare', false)],
+  schedule: [
+    ...ROUTINE.schedules,
+    schedule('spare', false),
+    { ...schedule('sunday', true), type: 'hourly', weekdays: [0] },
+  ],
   mealTemplate: [
     ...ROUTINE.templates,
+    { ...template('brunch', 'sunday', 0), time: null, offsetMin: 0 },
     template('spare-0', 'spare', 0),
     template('spare-1', 'spare', 1),
   ],

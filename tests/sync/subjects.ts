@@ -165,8 +165,8 @@ function mealDeeds({ thing, slot, current, serial, clockMs }) {
 
 function startDeeds({ thing, serial }) {
   const time = timeOf(serial);
-  const sets = { startedAt: instant(TODAY, time) };
-  return [deed(thing, sets, correctStart(TODAY, time))];
+  const sets = { startedAt: instant(thing.id, time) };
+  return [deed(thing, sets, correctStart(thing.id, time))];
 }
 
 /** The editor saves the whole schedule as it opened, with one field of it or of a meal changed. */

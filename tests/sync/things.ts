@@ -6,7 +6,7 @@ import {
   DEFAULT_OPTIONS,
   DEFAULT_PREFERENCES,
 } from '../../core/models/settings';
-import { DAYS, PAST_DATES, ROUTINE, seedOf, TODAY } from './seeds';
+import { DAYS, PAST_DATES, ROUTINE, seedOf, SUNDAY, TODAY } from './seeds';
 
 /**
  * A thing is what a person edits as one: a record, a size, a meal, a day's goal. `find` gets it from
@@ -95,7 +95,11 @@ export function meal(slot) {
   });
 }
 
-export const start = () => thing(DAY_PLAN, ['startedAt'], { part: 'start' });
+export const start = () =>
+  thing({ type: 'dayPlan', id: SUNDAY }, ['startedAt'], {
+    part: 'start',
+    find: plan => plan ?? {},
+  });
 
 export const schedule = () =>
   thing({ type: 'schedule', id: 'spare' }, [
