@@ -43,6 +43,10 @@ export function keyOf({ server, id }: Owner): string {
   return `${encodeURIComponent(server)}/${id}`;
 }
 
+export function serverOf(accountKey: string): string {
+  return decodeURIComponent(accountKey.split('/')[0] ?? '');
+}
+
 export function accountKeyOf({ account }: Session): string | undefined {
   return account && keyOf(ownerOf(account));
 }

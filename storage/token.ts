@@ -17,19 +17,63 @@ export function vaultIn(store: KeyValue): Vault {
   };
 }
 
-/** The token is kept with its account's key, so it can never be sent for another account. */
-export function saveToken(
+/** A token is kept with its account's key, so it can never be sent for another account. */
+export type HeldToken = {
+  accountKey: string;
+  token: string;
+  /** Its session is over on this device. It serves only to tell the server so, and to hear of a deletion. */
+  former: boolean;
+};
+
+/** Some keychains take only 2 KB. */
+const MOST_TOKENS = 12;
+const FORMER = 'former';
+
+/** Oldest first. */
+export async function readTokens(vault: Vault): Promise<HeldToken[]> {
+  const lines = (await vault.read())?.split('\n') ?? [];
+  return lines.map(line => {
+    const [accountKey = '', token = '', mark] = line.split(' ');
+    return { accountKey, token, former: mark === FORMER };
+  });
+}
+
+/** The caller holds the storage lock. */
+export function writeTokens(vault: Vault, tokens: HeldToken[]): Promise<void> {
+  if (tokens.length === 0) return vault.remove();
+  const lines = tokens
+    .slice(-MOST_TOKENS)
+    .map(({ accountKey, token, former }) =>
+      [accountKey, token, ...(former ? [FORMER] : [])].join(' '),
+    );
+  return vault.write(lines.join('\n'));
+}
+
+const retired = (held: HeldToken): HeldToken => ({ ...held, former: true });
+
+export async function saveToken(
   vault: Vault,
   accountKey: string,
   token: string,
 ): Promise<void> {
-  return vault.write(`${accountKey} ${token}`);
+  // A keychain that can no longer read its value must not stop a sign-in.
+  const earlier = await readTokens(vault).catch(() => []);
+  await writeTokens(vault, [
+    ...earlier.map(retired),
+    { accountKey, token, former: false },
+  ]);
+}
+
+export async function retireToken(vault: Vault): Promise<void> {
+  const tokens = await readTokens(vault);
+  if (tokens.some(({ former }) => !former))
+    await writeTokens(vault, tokens.map(retired));
 }
 
 export async function readToken(
   vault: Vault,
   accountKey: string,
 ): Promise<string | undefined> {
-  const [owner, token] = (await vault.read())?.split(' ') ?? [];
-  return owner === accountKey ? token : undefined;
+  const current = (await readTokens(vault)).find(({ former }) => !former);
+  return current?.accountKey === accountKey ? current.token : undefined;
 }

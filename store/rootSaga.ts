@@ -10,7 +10,7 @@ import {
 import { openStorage } from './records/storage';
 import type { Services } from './services';
 import { openSession } from './account/session';
-import { keepUserFresh } from './account/saga';
+import { keepEndingFormerSessions, keepUserFresh } from './account/saga';
 import { keepDaysLoaded } from './records/saga';
 import { attempt, follow, revive, run } from './sagaEffects';
 import clearCopiesOnLeaving from './account/fileCopies';
@@ -58,6 +58,7 @@ export default function* rootSaga(services: Services): Generator {
   yield* fork(askToPersist, services);
   yield* fork(silenceClosedAccounts);
   yield* fork(clearCopiesOnLeaving);
+  yield* fork(keepEndingFormerSessions, services);
   yield* fork(revive, services.clock, () => keepTime(services));
   yield* fork(() => follow(services.onForeground, () => put(foregrounded())));
   yield* fork(() => follow(services.onReconnect, () => put(reconnected())));

@@ -1,9 +1,12 @@
 export type BillingStatus = { isPremium: boolean; expiresAt: string | null };
 
-/** The app store's billing. What it reports counts only once the server has recorded it. */
+/**
+ * The app store's billing. What it reports counts only once the server has recorded it.
+ * A purchase belongs to the account that made it, which `buyer` names.
+ */
 export type Billing = {
-  getStatus: () => Promise<BillingStatus>;
+  getStatus: (buyer?: string) => Promise<BillingStatus>;
   /** A cancelled purchase gives the status unchanged, and a failed one rejects. */
-  purchase: () => Promise<BillingStatus>;
-  restore: () => Promise<BillingStatus>;
+  purchase: (buyer?: string) => Promise<BillingStatus>;
+  restore: (buyer?: string) => Promise<BillingStatus>;
 };

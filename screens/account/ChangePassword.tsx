@@ -5,7 +5,7 @@ import useSavingForm from '../../components/forms/useSavingForm';
 import { showToast } from '../../components/toast';
 import { changePasswordSchema } from '../../core/models/account';
 import { useAppDispatch } from '../../store/hooks';
-import { callServer } from '../../store/account/connection';
+import { changePassword } from '../../store/account/commands';
 import { text } from '../../styles/theme';
 import CredentialsForm from './CredentialsForm';
 import PasswordField from './PasswordField';
@@ -22,7 +22,7 @@ export default function ChangePassword({
     schema: changePasswordSchema,
     initial: { password: '', newPassword: '' },
     save: async body => {
-      await dispatch(callServer('changePassword', { body }));
+      await dispatch(changePassword(body));
       onChanged();
       onClose();
       showToast('Your password is changed.');

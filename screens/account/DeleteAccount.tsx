@@ -57,7 +57,7 @@ export default function DeleteAccount(): ReactNode {
         </View>
         <Text style={text.muted}>
           They go from the cloud and this device at once, and from your other
-          signed-in devices when those next connect. You can keep a copy first.
+          devices when those next connect. You can keep a copy first.
         </Text>
         <ExportButton />
       </Card>

@@ -1,12 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
-import { ask } from '../../components/ask';
 import Tappable from '../../components/Tappable';
-import { showToast } from '../../components/toast';
-import { forgetDormantAccounts } from '../../store/account/commands';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectServer } from '../../store/account/selectors';
 import { text } from '../../styles/theme';
+import KeptAccounts from './KeptAccounts';
 
 type Props = { onChooseServer: () => void };
 
@@ -16,23 +14,11 @@ const styles = StyleSheet.create({
 
 /** The quiet links at the foot of Welcome, which concern the device and not an account. */
 export default function DeviceLinks({ onChooseServer }: Props): ReactNode {
-  const dispatch = useAppDispatch();
+  const [choosing, setChoosing] = useState(false);
   const server = useAppSelector(selectServer);
   const keepsEntries = useAppSelector(({ session }) =>
     Boolean(session.stored?.dormant.length),
   );
-  const forget = async (): Promise<void> => {
-    const sure = await ask({
-      title: 'Remove the entries kept here?',
-      message:
-        'This device keeps entries of an account that is signed out. Any that never reached the cloud will be lost for good. To save them, sign in to that account instead.',
-      yes: 'Remove',
-      destructive: true,
-    });
-    if (!sure) return;
-    await dispatch(forgetDormantAccounts());
-    showToast('They are removed from this device.');
-  };
   return (
     <View>
       {/* A browser talks only to the server that it got the app from. */}
@@ -44,10 +30,11 @@ export default function DeviceLinks({ onChooseServer }: Props): ReactNode {
         </Tappable>
       )}
       {keepsEntries && (
-        <Tappable onPress={forget}>
+        <Tappable onPress={() => setChoosing(true)}>
           <Text style={styles.link}>Remove entries kept on this device</Text>
         </Tappable>
       )}
+      {choosing && <KeptAccounts onClose={() => setChoosing(false)} />}
     </View>
   );
 }

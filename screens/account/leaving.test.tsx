@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import { TIMEOUT_MS } from '../../clients/api/request';
+import { deleteAccount } from '../../store/account/commands';
 import { selectPhase } from '../../store/account/selectors';
 import { saveWeighIn } from '../../store/weighIns/commands';
 import {
@@ -91,12 +92,48 @@ describe('an expired token', () => {
     const app = await openWith([weighIn('2026-03-01', 61.3)]);
     await expireWhileOffline(app, () => undefined);
     await tap('Remove entries kept on this device');
+    await tap(`Remove the entries of ${EMAIL}`);
     await answer('Cancel');
     expect(storedOn(app.device)).toContain('61.3');
-    await tap('Remove entries kept on this device');
+    await tap(`Remove the entries of ${EMAIL}`);
     await answer('Remove');
     expect(storedOn(app.device)).not.toMatch(/61\.3|example\.com/);
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('');
+    expect(await app.device.services.vault.read()).toBeNull();
+  });
+
+  test('names each of two accounts with what is unsent, and removes only the chosen one', async () => {
+    const app = await openWith([weighIn('2026-03-01', 61.3)]);
+    await expireWhileOffline(app, () => undefined);
+    await signUpAs(OTHER);
+    app.device.goOffline();
+    await weigh('74.6');
+    await signOut('Sign out anyway');
+    await meanwhile(app.device.goOnline);
+
+    await tap('Remove entries kept on this device');
+    expect(screen.getByText(EMAIL)).toBeVisible();
+    expect(screen.getByText('Nothing is waiting to be sent.')).toBeVisible();
+    await tap(`Remove the entries of ${OTHER}`);
+    await answer('Cancel');
+    expect(lastQuestion().message).toContain('1 change has not reached');
+    await tap(`Remove the entries of ${EMAIL}`);
+    await answer('Remove');
+    expect(storedOn(app.device)).not.toMatch(/61\.3|name@example/);
+    await enter(OTHER);
+    expect(weightsOn(app.server, OTHER)).toEqual([74.6]);
+  });
+
+  test('says so on Welcome when the account is then deleted', async () => {
+    const app = await openApp();
+    await expireWhileOffline(app, () => weigh('61.3'));
+    const other = await createDevice(app.world).signIn();
+    await other.run(deleteAccount(app.server.user(EMAIL).id, PASSWORD));
+    other.close();
+    await meanwhile(app.device.foreground);
+    expect(screen.getByText(/The account was deleted/)).toBeVisible();
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('');
+    expect(screen.queryByText(/Remove entries/)).toBeNull();
   });
 });
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../core/data/time/calendar';
-import { alerts, callsTo } from '../../tests/support/accountSteps';
+import { alerts, callsTo, signUpAs } from '../../tests/support/accountSteps';
 import { createWorld, EMAIL } from '../../tests/support/localDevice';
-import { meanwhile, openApp, tap } from '../../tests/support/openApp';
+import { answer, meanwhile, openApp, tap } from '../../tests/support/openApp';
 
 async function openPaywall(options) {
   const app = await openApp(options);
@@ -51,6 +51,19 @@ test('a lapsed subscription is not restored, and can be bought again', async () 
   await tap('Purchase');
   await tap('Purchase');
   expect(screen.getByText(UNTIL_APRIL)).toBeVisible();
+});
+
+test("another account on the device cannot restore the first one's purchase", async () => {
+  const { server } = await openPaywall();
+  await tap('Purchase');
+  await tap('Sign out');
+  await answer('Sign out');
+  await signUpAs('sam@example.com');
+  await tap('Settings');
+  await tap('Restore');
+  expect(alerts()).toEqual(['There is no purchase to restore.']);
+  expect(server.user('sam@example.com').isPremium).toBe(false);
+  expect(server.user(EMAIL).isPremium).toBe(true);
 });
 
 test('premium ends on time while offline', async () => {

@@ -1,17 +1,16 @@
 import { request } from '../../clients/api/request';
+import type { CallBody } from '../../core/models/calls';
 import type {
   ChangeEmail,
   ResetConfirm,
   SignIn,
   SignUp,
 } from '../../core/models/account';
-import { keyOf } from '../../storage/session';
-import AccountStorage from '../../storage/accountStorage';
-import { readToken } from '../../storage/token';
-import { selectAccountKey, selectServer, selectUser } from './selectors';
-import { callServer } from './connection';
+import { ServerRefusal } from '../../core/models/errors';
+import { selectServer, selectUser } from './selectors';
+import { callServer, connect } from './connection';
+import despiteLostReply from './lostReplies';
 import {
-  changeSession,
   chooseServer,
   enterAccount,
   leaveAccount,
@@ -37,36 +36,73 @@ function enterBy(
 
 export const signIn = (typed: SignIn): Command => enterBy('signIn', typed);
 
+/** A reset or a sign-up has worked if its password signs in. */
+function enterWithNewPassword(
+  call: 'signUp' | 'confirmReset',
+  typed: SignUp | ResetConfirm,
+): Command {
+  const { email, password } = typed;
+  return despiteLostReply(call, enterBy(call, typed), async dispatch => {
+    await dispatch(signIn({ email, password }));
+    return true;
+  });
+}
+
 export const resetPassword = (typed: ResetConfirm): Command =>
-  enterBy('confirmReset', typed);
+  enterWithNewPassword('confirmReset', typed);
 
 export function signUp(typed: SignUp): Command {
   return (dispatch, getState) => {
     const { weightUnit, volumeUnit, timezone } =
       selectDefaultPreferences(getState());
     return dispatch(
-      enterBy('signUp', { ...typed, weightUnit, volumeUnit, timezone }),
+      enterWithNewPassword('signUp', {
+        ...typed,
+        weightUnit,
+        volumeUnit,
+        timezone,
+      }),
     );
   };
 }
 
-/** Signs out at once, online or not. A token that the server does not hear of expires unused. */
-export function signOut(): Command {
-  return async (dispatch, getState, { fetch, clock, vault }) => {
-    const server = selectServer(getState());
-    const token = await readToken(
-      vault,
-      selectAccountKey(getState()) ?? '',
-    ).catch(() => undefined);
-    await dispatch(leaveAccount('signedOut'));
-    request({ fetch, clock, server, token }, 'signOut').catch(() => undefined);
+/** Signs out at once, online or not. `endFormerSessions` tells the server. */
+export const signOut = (): Command => leaveAccount('signedOut');
+
+export function changePassword(body: CallBody<'changePassword'>): Command {
+  return (dispatch, getState, { deviceName }) => {
+    const call = dispatch(connect());
+    const { id, email = '' } = selectUser(getState()) ?? {};
+    const signsIn = async (): Promise<boolean> => {
+      const signedIn = await call('signIn', {
+        body: { email, password: body.newPassword, deviceName },
+      });
+      // The new session takes the old one's place, so that the device is listed once.
+      if (signedIn.user.id === selectUser(getState())?.id)
+        await dispatch(enterAccount(signedIn));
+      return signedIn.user.id === id;
+    };
+    return dispatch(
+      despiteLostReply(
+        'changePassword',
+        () => call('changePassword', { body }),
+        signsIn,
+      ),
+    );
   };
 }
 
 export function changeEmail(body: ChangeEmail): Command {
-  return async dispatch => {
-    const { user } = await dispatch(callServer('changeEmail', { body }));
-    await dispatch(rememberUser(user));
+  return dispatch => {
+    const call = dispatch(connect());
+    const change = async (): Promise<void> =>
+      dispatch(rememberUser((await call('changeEmail', { body })).user));
+    const isChanged = async (): Promise<boolean> => {
+      const { user } = await call('account');
+      await dispatch(rememberUser(user));
+      return user.email === body.email;
+    };
+    return dispatch(despiteLostReply('changeEmail', change, isChanged));
   };
 }
 
@@ -79,7 +115,20 @@ export function deleteAccount(
     // Another tab can change the account while the question or the call is open.
     const stillSignedIn = (): boolean => selectUser(getState())?.id === userId;
     if (!stillSignedIn()) throw new Error('You are signed out.');
-    await dispatch(callServer('deleteAccount', { body: { password } }));
+    const call = dispatch(connect());
+    const isGone = (): Promise<boolean> =>
+      call('account').then(
+        () => false,
+        error =>
+          error instanceof ServerRefusal && error.code === 'account_deleted',
+      );
+    await dispatch(
+      despiteLostReply(
+        'deleteAccount',
+        () => call('deleteAccount', { body: { password } }),
+        isGone,
+      ),
+    );
     if (stillSignedIn()) await dispatch(leaveAccount('deleted'));
   };
 }
@@ -93,18 +142,6 @@ export function tryServer(server: string): Command<Promise<boolean>> {
     if (health) await dispatch(chooseServer(server));
     return Boolean(health);
   };
-}
-
-/** Removes all that signed-out accounts left on this device, which may be their only copy. */
-export function forgetDormantAccounts(): Command {
-  return (dispatch, _, { keyValue }) =>
-    dispatch(
-      changeSession(async session => {
-        for (const owner of session.dormant)
-          await new AccountStorage(keyValue, keyOf(owner)).wipe();
-        return { ...session, dormant: [], ended: undefined };
-      }),
-    );
 }
 
 export function readAppVersion(): Command<string> {

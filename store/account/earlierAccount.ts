@@ -9,7 +9,7 @@ import AccountStorage from '../../storage/accountStorage';
 import { syncRequested } from '../events';
 import { openStorage } from '../records/storage';
 import { queueUnknown } from '../sync/unknownTypes';
-import { changeSession } from './session';
+import { removeKeptAccount } from './keptAccounts';
 import type { Command } from '../types';
 
 export type EarlierAccount = Owner;
@@ -38,19 +38,8 @@ export function findEarlierAccount(): Command<Promise<Owner | undefined>> {
     });
 }
 
-export function forgetEarlierAccount(owner: Owner): Command {
-  return (dispatch, _, { keyValue }) =>
-    dispatch(
-      changeSession(async session => {
-        const dormant = session.dormant.filter(
-          other => keyOf(other) !== keyOf(owner),
-        );
-        if (dormant.length < session.dormant.length)
-          await new AccountStorage(keyValue, keyOf(owner)).wipe();
-        return { ...session, dormant };
-      }),
-    );
-}
+export const forgetEarlierAccount = (owner: Owner): Command =>
+  removeKeptAccount(keyOf(owner));
 
 function adopt(entry: Entry | undefined, earlier: Entry): Entry {
   if (!entry || entry.type === 'feedback' || earlier.type === 'feedback')

@@ -11,7 +11,7 @@ import {
   type Session,
 } from '../../storage/session';
 import AccountStorage from '../../storage/accountStorage';
-import { saveToken } from '../../storage/token';
+import { retireToken, saveToken } from '../../storage/token';
 import { accountClosed, accountOpened } from '../events';
 import { openStorage } from '../records/storage';
 import { loadCurrentDays } from '../records/loading';
@@ -30,9 +30,9 @@ export function changeSession(
       const before = await readSession(keyValue);
       const stored = await change(before);
       if (stored !== before) await writeSession(keyValue, stored);
-      // The token goes last, since it is what finishes a deletion that was cut off. One that a
-      // keychain kept back, or kept through a reinstall, goes at the next launch.
-      if (!stored.account) await vault.remove().catch(() => undefined);
+      // The token is retired last, since it is what finishes a deletion that was cut off. One that
+      // a keychain kept back, or kept through a reinstall, is retired at the next launch.
+      if (!stored.account) await retireToken(vault).catch(() => undefined);
       const openKey = selectAccountKey(getState());
       if (openKey && openKey !== accountKeyOf(stored))
         dispatch(accountClosed());

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { CallName } from '../../core/models/calls';
 import type { Session } from '../../storage/session';
 import { accountClosed, accountOpened } from '../events';
 
@@ -10,6 +11,8 @@ type SessionState = {
   open: boolean;
   /** Why the app cannot open its storage. */
   problem?: string;
+  /** The last change to an account that may or may not have been made. */
+  inDoubt?: CallName;
 };
 
 const initialState: SessionState = { defaultServer: '', open: false };
@@ -24,6 +27,9 @@ const sessionSlice = createSlice({
     ) {
       Object.assign(state, payload, { problem: undefined });
     },
+    doubtChanged(state, { payload }: PayloadAction<CallName | undefined>) {
+      state.inDoubt = payload;
+    },
     openingFailed(state, { payload }: PayloadAction<string>) {
       state.problem = payload;
     },
@@ -34,5 +40,6 @@ const sessionSlice = createSlice({
       .addCase(accountClosed, state => ({ ...state, open: false })),
 });
 
-export const { sessionRead, openingFailed } = sessionSlice.actions;
+export const { sessionRead, doubtChanged, openingFailed } =
+  sessionSlice.actions;
 export default sessionSlice.reducer;

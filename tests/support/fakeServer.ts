@@ -57,6 +57,7 @@ export function createFakeServer({
     generation: 'first',
     accounts: new Set(),
     sessions: new Map(),
+    endedTokens: new Map(),
   };
   const { switches } = state;
   const handlers = handlersFor(state);
@@ -65,10 +66,13 @@ export function createFakeServer({
 
   function sessionOf(headers: RequestInit['headers']) {
     const bearer = new Headers(headers).get('authorization') ?? '';
-    const session = state.sessions.get(/^Bearer (.+)/.exec(bearer)?.[1]);
-    if (!session || switches.unauthorized) throw new Refusal('unauthorized');
-    if (!state.accounts.has(session.account))
+    const token = /^Bearer (.+)/.exec(bearer)?.[1];
+    const session = state.sessions.get(token);
+    const owner = session?.account ?? state.endedTokens.get(token);
+    if (!owner || switches.unauthorized) throw new Refusal('unauthorized');
+    if (![...state.accounts].some(({ id }) => id === owner.id))
       throw new Refusal('accountDeleted');
+    if (!session) throw new Refusal('unauthorized');
     session.lastUsedAt = toStamp(now());
     return session;
   }
@@ -186,6 +190,9 @@ export function createFakeServer({
       return () => {
         const alive = new Set([...state.accounts].map(({ id }) => id));
         endSessions(state, ({ account }) => alive.has(account.id));
+        state.endedTokens.forEach(({ id }, token) => {
+          if (alive.has(id)) state.endedTokens.delete(token);
+        });
         state.accounts = new Set(
           saved.filter(({ id }) => alive.has(id)).map(copyOf),
         );

@@ -45,6 +45,8 @@ export type FakeState = {
   accounts: Set<Account>;
   /** By token. */
   sessions: Map<string, Session>;
+  /** Whose each ended token was, so that its device hears of a deletion. */
+  endedTokens: Map<string, Account>;
 };
 
 export function accountWith(state: FakeState, email: string) {
@@ -75,7 +77,9 @@ export function endSessions(
   ends: (session: Session) => boolean,
 ) {
   state.sessions.forEach((session, token) => {
-    if (ends(session)) state.sessions.delete(token);
+    if (!ends(session)) return;
+    state.sessions.delete(token);
+    state.endedTokens.set(token, session.account);
   });
 }
 
