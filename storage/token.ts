@@ -64,10 +64,15 @@ export async function saveToken(
   ]);
 }
 
-export async function retireToken(vault: Vault): Promise<void> {
+/** A deleted account's token has nothing more to tell or to hear, so it is dropped. */
+export async function retireToken(
+  vault: Vault,
+  { wasDeleted }: { wasDeleted: boolean },
+): Promise<void> {
   const tokens = await readTokens(vault);
-  if (tokens.some(({ former }) => !former))
-    await writeTokens(vault, tokens.map(retired));
+  const earlier = tokens.filter(({ former }) => former);
+  if (earlier.length < tokens.length)
+    await writeTokens(vault, wasDeleted ? earlier : tokens.map(retired));
 }
 
 export async function readToken(

@@ -1,3 +1,4 @@
+import type { Action } from '@reduxjs/toolkit';
 import { buffers } from 'redux-saga';
 import { actionChannel, race, take } from 'typed-redux-saga';
 import { MINUTE_MS } from '../../core/data/time/calendar';
@@ -22,7 +23,7 @@ export function* keepUserFresh(): Generator {
 export function* keepEndingFormerSessions({ clock }: Services): Generator {
   const occasions = yield* actionChannel(
     [sessionRead.type, foregrounded.type, reconnected.type],
-    buffers.sliding(1),
+    buffers.sliding<Action>(1),
   );
   yield* take(occasions);
   while (true) {

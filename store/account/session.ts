@@ -32,7 +32,9 @@ export function changeSession(
       if (stored !== before) await writeSession(keyValue, stored);
       // The token is retired last, since it is what finishes a deletion that was cut off. One that
       // a keychain kept back, or kept through a reinstall, is retired at the next launch.
-      if (!stored.account) await retireToken(vault).catch(() => undefined);
+      const wasDeleted = stored.ended?.reason === 'deleted';
+      if (!stored.account)
+        await retireToken(vault, { wasDeleted }).catch(() => undefined);
       const openKey = selectAccountKey(getState());
       if (openKey && openKey !== accountKeyOf(stored))
         dispatch(accountClosed());
