@@ -11,6 +11,7 @@ import { Refusal } from '../../core/models/refusals';
 import type { Database } from '../db/database';
 import { PREMIUM_FOREVER, type Db, type UserRow } from '../db/tables';
 import { requestScrub } from '../db/upkeep';
+import { markTokensDeleted } from './endedTokens';
 import { fingerprint } from './hashing';
 import { endResetCodes } from './resetCodes';
 
@@ -121,13 +122,7 @@ export async function eraseUser(
   { id, email }: UserRow,
 ): Promise<void> {
   await trx.insertInto('deletedAccounts').values({ id }).execute();
-  await trx
-    .insertInto('deletedTokens')
-    .columns(['hash'])
-    .expression(
-      trx.selectFrom('tokens').select('hash').where('userId', '=', id),
-    )
-    .execute();
+  await markTokensDeleted(trx, id);
   await trx.deleteFrom('records').where('userId', '=', id).execute();
   await trx.deleteFrom('users').where('id', '=', id).execute();
   await forgetEmail(trx, email);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SERVER_LIMITS } from '../limits';
+import { endIdleTokens } from '../accounts/endedTokens';
 import type { Database } from './database';
 import type { Db } from './tables';
 
@@ -31,8 +31,5 @@ export async function scrubIfDue({ db, engine }: Database): Promise<void> {
 export async function dropExpired(db: Db, now: number): Promise<void> {
   await db.deleteFrom('counters').where('expiresAt', '<=', now).execute();
   await db.deleteFrom('resetCodes').where('expiresAt', '<=', now).execute();
-  await db
-    .deleteFrom('tokens')
-    .where('lastUsedAt', '<=', now - SERVER_LIMITS.tokenIdleMs)
-    .execute();
+  await endIdleTokens(db, now);
 }
