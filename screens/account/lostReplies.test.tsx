@@ -42,6 +42,8 @@ async function fill(fields) {
     await typeInto(label, value);
 }
 
+const hasNoForm = () => screen.queryByRole('button', { name: 'Save' }) === null;
+
 const CHANGES = {
   signUp: {
     async prepare() {
@@ -57,7 +59,7 @@ const CHANGES = {
       await signOut();
       await typeInto('Email', EMAIL);
       await tap('Forgot your password?');
-      await tap(/^(Send|Get|Mail).* code$/);
+      await tap('Send a code');
       await fill({
         Code: server.resetCode(EMAIL),
         'New password': NEW_PASSWORD,
@@ -76,7 +78,8 @@ const CHANGES = {
       });
     },
     send: () => tap('Save'),
-    isDone: () => screen.queryByText('Your password is changed.') !== null,
+    isDone: hasNoForm,
+    toasts: ['Your password is changed.'],
   },
   changeEmail: {
     async prepare() {
@@ -85,7 +88,8 @@ const CHANGES = {
       await fill({ 'New email': NEW_EMAIL, Password: PASSWORD });
     },
     send: () => tap('Save'),
-    isDone: () => screen.queryByText('Your email is changed.') !== null,
+    isDone: hasNoForm,
+    toasts: ['Your email is changed.'],
   },
   deleteAccount: {
     async prepare() {
@@ -102,14 +106,14 @@ const CHANGES = {
 };
 
 describe.each(Object.keys(CHANGES))('when the reply to %s is lost', name => {
-  const { prepare, send, isDone } = CHANGES[name];
+  const { prepare, send, isDone, toasts = [] } = CHANGES[name];
 
   test('the app finds out', async () => {
     const app = await openOnBadLink();
     await prepare(app);
     app.lose(name, false);
     await send();
-    expect([isDone(), alerts()]).toEqual([true, []]);
+    expect([isDone(), alerts()]).toEqual([true, toasts]);
   });
 
   test('with the link, it says that it may have worked, and a second try finds out', async () => {
@@ -123,7 +127,7 @@ describe.each(Object.keys(CHANGES))('when the reply to %s is lost', name => {
     ]);
     app.server.switches.offline = false;
     await send();
-    expect([isDone(), alerts()]).toEqual([true, []]);
+    expect([isDone(), alerts()]).toEqual([true, toasts]);
   });
 });
 
