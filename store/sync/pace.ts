@@ -46,7 +46,7 @@ export type Paces = { pages: Pace; batches: Pace };
 /** A first page is small, since a new device that has more to fetch turns to the recent days. */
 export function createPaces(clock: Clock): Paces {
   return {
-    pages: new Pace(clock, 200, LIMITS.recordsPerPage),
+    pages: new Pace(clock, 100, LIMITS.recordsPerPage),
     batches: new Pace(clock, 250, 250),
   };
 }

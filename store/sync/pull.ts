@@ -201,6 +201,8 @@ export default async function pull(
       recentIsIn = !(await pullPage(link, listener, RECENT, progress));
       // However long the asking took, the history gets a page too.
       if (!recentIsIn && turnIsOver()) return true;
+      // Today is drawn before the history competes with it.
+      await link.clock.yieldToScreen();
     } else {
       if (!(await pullPage(link, listener, EVERYTHING, progress))) return false;
       if (turnIsOver()) return true;
