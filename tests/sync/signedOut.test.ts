@@ -33,13 +33,13 @@ beforeEach(async () => {
 
 /** Each ends the phone's session, and gives the password that then stands. */
 const ENDINGS = {
-  async 'a new password'() {
+  'a new password': async () => {
     await laptop.run(
       changePassword({ password: PASSWORD, newPassword: NEW_PASSWORD }),
     );
     return NEW_PASSWORD;
   },
-  async 'a reset'() {
+  'a reset': async () => {
     await laptop.run(callServer('requestReset', { body: { email: EMAIL } }));
     const code = world.server.resetCode(EMAIL);
     await laptop.run(
@@ -47,7 +47,7 @@ const ENDINGS = {
     );
     return NEW_PASSWORD;
   },
-  async 'the device list'() {
+  'the device list': async () => {
     const { id } = (await devices()).find(({ current }) => !current);
     await laptop.run(callServer('signOutDevice', { params: { id } }));
     return PASSWORD;
