@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { createTransport } from 'nodemailer';
 import { MINUTE_MS } from '../core/data/time/calendar';
+import type { ResetCodes } from './accounts/resetCodes';
 import { SERVER_LIMITS } from './limits';
 import type { ServerSettings } from './settings';
 
@@ -17,13 +18,14 @@ export type Mailer = {
 const SMTP_TIMEOUT_MS = 20_000;
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 
-export function resetLetter(code: string): Letter {
+export function resetLetter({ short, long }: ResetCodes): Letter {
+  const fallback = short ? `\nIf it is refused, use this one: ${long}\n` : '';
   return {
     subject: 'Your Meal Reminder reset code',
-    text: `Your code is ${code}
+    text: `Your code is ${short ?? long}
 
 Type it into Meal Reminder within ${SERVER_LIMITS.resetCodeMs / MINUTE_MS} minutes to choose a new password.
-
+${fallback}
 If you did not ask for it, ignore this mail. Your password has not changed.
 `,
   };

@@ -1,5 +1,9 @@
 import { z } from 'zod';
 import {
+  DEVICE_SECRET_HEADER,
+  deviceSecretSchema,
+} from '../core/models/account';
+import {
   CALLS,
   batchReplySchema,
   errorReplySchema,
@@ -80,7 +84,12 @@ function parametersOf({ path, query }: Call): object[] {
     in: 'query',
     schema: jsonSchema(schema, 'input'),
   }));
-  return [...inPath, ...inQuery];
+  const inHeader = {
+    name: DEVICE_SECRET_HEADER,
+    in: 'header',
+    schema: jsonSchema(deviceSecretSchema, 'input'),
+  };
+  return [...inPath, ...inQuery, inHeader];
 }
 
 function operation(name: CallName): object {

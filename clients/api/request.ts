@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { DEVICE_SECRET_HEADER } from '../../core/models/account';
 import {
   CALLS,
   errorReplySchema,
@@ -20,7 +21,13 @@ export type CallInput<Name extends CallName> = {
   query?: Record<string, string>;
 };
 
-type Route = { fetch: Fetch; clock: Clock; server: string; token?: string };
+type Route = {
+  fetch: Fetch;
+  clock: Clock;
+  server: string;
+  token?: string;
+  deviceSecret?: string;
+};
 
 function urlOf(
   server: string,
@@ -47,7 +54,7 @@ async function readAs(response: Response, schema: z.ZodType): Promise<unknown> {
 }
 
 async function exchange(
-  { fetch, clock, server, token }: Route,
+  { fetch, clock, server, token, deviceSecret }: Route,
   call: Call,
   input: CallInput<CallName>,
   signal: AbortSignal,
@@ -59,6 +66,7 @@ async function exchange(
     headers: {
       ...(body && { 'content-type': 'application/json' }),
       ...(token && { authorization: `Bearer ${token}` }),
+      ...(deviceSecret && { [DEVICE_SECRET_HEADER]: deviceSecret }),
     },
     body,
     signal,

@@ -33,6 +33,18 @@ const currentPasswordSchema = z
   .max(max * 2, `A password has at most ${max} characters.`);
 
 export const RESET_CODE_DIGITS = 8;
+export const LONG_RESET_CODE_DIGITS = 20;
+
+export const DEVICE_SECRET_HEADER = 'device-secret';
+
+/** A random value that a device makes up and keeps, so that a server knows it again. */
+export const deviceSecretSchema = z
+  .string()
+  .regex(/^[\w-]{22,128}$/, 'Use 22 to 128 letters, digits, - or _.');
+
+export const deviceHeadersSchema = z.object({
+  [DEVICE_SECRET_HEADER]: deviceSecretSchema.optional(),
+});
 
 /** Shown in the list of signed-in devices. */
 const deviceNameSchema = z.string().trim().max(60).optional();
@@ -60,8 +72,10 @@ export const resetConfirmSchema = z.object({
     .string('Enter the code.')
     .overwrite(text => text.replace(/[\s-]/g, ''))
     .regex(
-      new RegExp(`^\\d{${RESET_CODE_DIGITS}}$`),
-      `The code has ${RESET_CODE_DIGITS} digits.`,
+      new RegExp(
+        `^(\\d{${RESET_CODE_DIGITS}}|\\d{${LONG_RESET_CODE_DIGITS}})$`,
+      ),
+      `The code has ${RESET_CODE_DIGITS} or ${LONG_RESET_CODE_DIGITS} digits.`,
     ),
   password: newPasswordSchema,
   deviceName: deviceNameSchema,

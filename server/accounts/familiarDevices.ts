@@ -22,7 +22,7 @@ export async function isFamiliarDevice(
   return found !== undefined;
 }
 
-/** Past the limit, the device that was unused for longest is forgotten. */
+/** Call it with the user locked. Past the limit, the device that was unused for longest is forgotten. */
 export async function rememberDevice(
   trx: Db,
   userId: string,
@@ -45,5 +45,12 @@ export async function rememberDevice(
   await trx
     .insertInto('familiarDevices')
     .values({ userId, hash, lastUsedAt: now })
+    .execute();
+}
+
+export async function forgetDevices(trx: Db, userId: string): Promise<void> {
+  await trx
+    .deleteFrom('familiarDevices')
+    .where('userId', '=', userId)
     .execute();
 }

@@ -2,45 +2,41 @@ import { sql } from 'kysely';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/data/time/calendar';
 import { Refusal } from '../../core/models/refusals';
 import type { Db } from '../db/tables';
-import { SERVER_LIMITS } from '../limits';
+import type { Asker } from './askers';
 import { fingerprint } from './hashing';
 
-/** Who is asking, and about which account. The email need not have one. */
-export type Asker = { address: string; email: string };
 /** A signed-in asker is counted by id, so that a change of email does not reset the count. */
 type Counted = Asker | { address: string; userId: string };
 
 type Limit = {
-  per: 'address' | 'account' | 'pair';
+  /** A `pair` is one address and one account, and a `device` is one secret within a pair. */
+  per: 'device' | 'pair' | 'address' | 'account';
   max: number;
   windowMs: number;
-  /** Whom a spent limit lets through, so that strangers cannot lock the owner out. */
-  spares?: ('familiar' | 'firstTry')[];
+  /** A spent limit still lets through a pair's first try, so the pair's limit must come before it. */
+  sparesFirstTry?: true;
 };
 
 const QUARTER_MS = 15 * MINUTE_MS;
 
-/** A `pair` is one address and one account. It comes first, as `firstTry` reads its count. */
 export const GUARDS = {
   password: [
-    { per: 'pair', max: 10, windowMs: QUARTER_MS },
+    { per: 'device', max: 10, windowMs: QUARTER_MS },
+    { per: 'pair', max: 30, windowMs: QUARTER_MS },
     { per: 'address', max: 100, windowMs: QUARTER_MS },
-    {
-      per: 'account',
-      max: 50,
-      windowMs: QUARTER_MS,
-      spares: ['familiar', 'firstTry'],
-    },
+    { per: 'account', max: 50, windowMs: QUARTER_MS, sparesFirstTry: true },
   ],
   resetCode: [
-    { per: 'pair', max: 10, windowMs: QUARTER_MS },
+    { per: 'device', max: 10, windowMs: QUARTER_MS },
     { per: 'address', max: 50, windowMs: QUARTER_MS },
   ],
-  resetMail: [
-    { per: 'pair', max: 5, windowMs: HOUR_MS },
-    { per: 'address', max: 30, windowMs: HOUR_MS },
-    { per: 'account', max: 20, windowMs: DAY_MS, spares: ['familiar'] },
+  resetRequest: [
+    { per: 'device', max: 5, windowMs: HOUR_MS },
+    { per: 'address', max: 50, windowMs: QUARTER_MS },
   ],
+  resetMail: [{ per: 'account', max: 20, windowMs: DAY_MS }],
+  /** Its window is shorter than a code's life, so while it refuses, the last mail's code is good. */
+  spareMail: [{ per: 'account', max: 1, windowMs: 10 * MINUTE_MS }],
   signUp: [{ per: 'address', max: 60, windowMs: HOUR_MS }],
   emailChange: [
     { per: 'address', max: 30, windowMs: HOUR_MS },
@@ -53,16 +49,41 @@ export const GUARDS = {
 } satisfies Record<string, Limit[]>;
 
 type GuardName = keyof typeof GUARDS;
+
+/** A familiar device is held to these instead, wherever it is. Nobody else can spend them. */
+const FAMILIAR_GUARDS: Partial<Record<GuardName, Omit<Limit, 'per'>[]>> = {
+  password: [
+    { max: 10, windowMs: QUARTER_MS },
+    { max: 50, windowMs: DAY_MS },
+  ],
+  resetCode: [{ max: 10, windowMs: QUARTER_MS }],
+  resetRequest: [{ max: 5, windowMs: HOUR_MS }],
+  resetMail: [{ max: 10, windowMs: DAY_MS }],
+};
+
 type Counter = { emailHash: string; key: string };
 
-function counterOf(name: string, per: Limit['per'], asker: Counted): Counter {
+function countersOf(name: GuardName, asker: Counted): [Counter, Limit][] {
   const account = 'email' in asker ? asker.email : asker.userId;
-  const subject = per === 'address' ? '' : account;
-  const address = per === 'account' ? '' : asker.address;
-  return {
+  const { address, deviceSecret = '', familiar } = asker as Partial<Asker>;
+  const counter = (subject: string, ...parts: unknown[]): Counter => ({
     emailHash: subject && fingerprint(subject),
-    key: fingerprint(`${name} ${subject} ${address}`),
+    key: fingerprint([name, subject, ...parts].join(' ')),
+  });
+  const own = familiar && FAMILIAR_GUARDS[name];
+  if (own) {
+    return own.map(limit => [
+      counter(account, 'familiar', deviceSecret, limit.windowMs),
+      { ...limit, per: 'device' },
+    ]);
+  }
+  const counters = {
+    device: counter(account, address, deviceSecret),
+    pair: counter(account, address),
+    address: counter('', address),
+    account: counter(account, ''),
   };
+  return GUARDS[name].map(limit => [counters[limit.per], limit]);
 }
 
 async function countUp(trx: Db, counter: Counter, limit: Limit, now: number) {
@@ -80,47 +101,6 @@ async function countUp(trx: Db, counter: Counter, limit: Limit, now: number) {
     .executeTakeFirstOrThrow();
 }
 
-/** Notes that this account was signed in to from this address. */
-export async function rememberAddress(
-  db: Db,
-  asker: Asker,
-  now: number,
-): Promise<void> {
-  const expiresAt = now + SERVER_LIMITS.tokenIdleMs;
-  await db
-    .insertInto('counters')
-    .values({ ...counterOf('familiar', 'pair', asker), count: 1, expiresAt })
-    .onConflict(conflict =>
-      conflict.columns(['emailHash', 'key']).doUpdateSet({ expiresAt }),
-    )
-    .execute();
-}
-
-export async function isFamiliar(
-  db: Db,
-  asker: Counted,
-  now: number,
-): Promise<boolean> {
-  const found = await db
-    .selectFrom('counters')
-    .select('key')
-    .where(row => row.and(counterOf('familiar', 'pair', asker)))
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
-  return found !== undefined;
-}
-
-export async function forgiveTries(
-  db: Db,
-  name: GuardName,
-  asker: Asker,
-): Promise<void> {
-  await db
-    .deleteFrom('counters')
-    .where(row => row.and(counterOf(name, 'pair', asker)))
-    .execute();
-}
-
 export function tooMany(retryAfterMs: number): Refusal {
   const count = Math.ceil(retryAfterMs / MINUTE_MS);
   if (count === 1) return new Refusal('waitAMinute', { retryAfterMs });
@@ -130,48 +110,65 @@ export function tooMany(retryAfterMs: number): Refusal {
 export type Guards = {
   /** Counts a try before it is made, so that parallel tries cannot pass a limit. A refused one is not counted. */
   spend(name: GuardName, asker: Counted): Promise<void>;
+  /** Like `spend`, but resolves to false where that refuses. */
+  allows(name: GuardName, asker: Counted): Promise<boolean>;
   /** Takes back a try that turned out right. */
   refund(name: GuardName, asker: Asker): Promise<void>;
+  /** Starts the counts afresh, but for the address's, which other accounts share. */
+  forgive(name: GuardName, asker: Asker): Promise<void>;
 };
 
 /** The counts live in the database, so they hold across processes and restarts. */
 export function createGuards(db: Db, now: () => number, on: boolean): Guards {
+  async function spend(name: GuardName, asker: Counted): Promise<void> {
+    if (!on) return;
+    await db.transaction().execute(async trx => {
+      let firstTry = false;
+      for (const [counter, limit] of countersOf(name, asker)) {
+        const { count, expiresAt } = await countUp(trx, counter, limit, now());
+        if (limit.per === 'pair') firstTry = count === 1;
+        const spared = limit.sparesFirstTry && firstTry;
+        if (count > limit.max && !spared) throw tooMany(expiresAt - now());
+      }
+    });
+  }
+
   return {
-    async spend(name, asker) {
-      if (!on) return;
-      await db.transaction().execute(async trx => {
-        let firstTry = false;
-        for (const limit of GUARDS[name] as Limit[]) {
-          const counter = counterOf(name, limit.per, asker);
-          const { count, expiresAt } = await countUp(
-            trx,
-            counter,
-            limit,
-            now(),
-          );
-          if (limit.per === 'pair') firstTry = count === 1;
-          const allowed =
-            count <= limit.max ||
-            (limit.spares?.includes('firstTry') && firstTry) ||
-            (limit.spares?.includes('familiar') &&
-              (await isFamiliar(trx, asker, now())));
-          if (!allowed) throw tooMany(expiresAt - now());
-        }
-      });
+    spend,
+
+    async allows(name, asker) {
+      try {
+        await spend(name, asker);
+        return true;
+      } catch (error) {
+        if (error instanceof Refusal && error.code === 'too_many') return false;
+        throw error;
+      }
     },
 
     async refund(name, asker) {
       if (!on) return;
       await db.transaction().execute(async trx => {
-        for (const { per } of GUARDS[name]) {
+        for (const [counter] of countersOf(name, asker)) {
           await trx
             .updateTable('counters')
             .set({ count: sql`count - 1` })
-            .where(row => row.and(counterOf(name, per, asker)))
+            .where(row => row.and(counter))
             .where('count', '>', 0)
             .execute();
         }
       });
+    },
+
+    async forgive(name, asker) {
+      for (const [counter, { per }] of countersOf(name, asker)) {
+        if (per !== 'address') {
+          await db
+            .deleteFrom('counters')
+            .where(row => row.and(counter))
+            .execute();
+        }
+      }
     },
   };
 }

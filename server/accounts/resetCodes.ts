@@ -1,66 +1,116 @@
 import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
-import { RESET_CODE_DIGITS } from '../../core/models/account';
+import {
+  LONG_RESET_CODE_DIGITS,
+  RESET_CODE_DIGITS,
+} from '../../core/models/account';
 import type { Db } from '../db/tables';
 import { SERVER_LIMITS } from '../limits';
-import { isFamiliar, type Asker } from './guards';
+import { laneOf, type Asker } from './askers';
 import { fingerprint, hashResetCode } from './hashing';
 
-function originOf({ email, address }: Asker): string {
-  return address && fingerprint(`${email} ${address}`);
+/** A short code is easy to type. A long one cannot be guessed, so no wrong try needs to end it. */
+export type ResetCodes = { short?: string; long: string };
+
+const randomDigits = (length: number): string =>
+  Array.from({ length }, () => randomInt(10)).join('');
+
+const longHash = (email: string, code: string): string =>
+  fingerprint(`${email} ${code}`);
+
+function originOf({ email, address, deviceSecret }: Asker): string {
+  return address && fingerprint(`${email} ${deviceSecret ?? address}`);
+}
+
+async function store(
+  trx: Db,
+  code: { emailHash: string; askedFrom: string; hash: string },
+  now: number,
+): Promise<void> {
+  const expiresAt = now + SERVER_LIMITS.resetCodeMs;
+  await trx
+    .insertInto('resetCodes')
+    .values({ ...code, expiresAt, tries: 0, ownTries: 0 })
+    .execute();
 }
 
 /**
- * Makes a code, and ends the last one that this address asked for. Codes asked for elsewhere stay
- * good, so a stranger cannot end the owner's. The operator's address is ''.
+ * Makes both codes, and ends the last that this asker got. Codes asked for elsewhere stay good, so
+ * a stranger cannot end the owner's. The operator's address is ''.
  */
-export async function issueResetCode(
+export async function issueResetCodes(
   db: Db,
   asker: Asker,
   now: number,
-): Promise<string> {
-  const code = `${randomInt(10 ** RESET_CODE_DIGITS)}`.padStart(
-    RESET_CODE_DIGITS,
-    '0',
-  );
+): Promise<Required<ResetCodes>> {
+  const short = randomDigits(RESET_CODE_DIGITS);
+  const long = randomDigits(LONG_RESET_CODE_DIGITS);
   const owner = {
     emailHash: fingerprint(asker.email),
     askedFrom: originOf(asker),
   };
-  const hash = await hashResetCode(code, owner.emailHash);
+  const hash = await hashResetCode(short, owner.emailHash, laneOf(asker));
   await db.transaction().execute(async trx => {
     await trx
       .deleteFrom('resetCodes')
       .where(row => row.and(owner))
       .execute();
-    await trx
-      .insertInto('resetCodes')
-      .values({
-        ...owner,
-        hash,
-        expiresAt: now + SERVER_LIMITS.resetCodeMs,
-        tries: 0,
-        ownTries: 0,
-      })
-      .execute();
+    await store(trx, { ...owner, hash }, now);
+    await store(trx, { ...owner, hash: longHash(asker.email, long) }, now);
   });
-  return code;
+  return { short, long };
+}
+
+/** A long code alone. It waits for no hash, gives nobody more guesses, and no request ends it. */
+export async function issueSpareCode(
+  db: Db,
+  email: string,
+  now: number,
+): Promise<ResetCodes> {
+  const long = randomDigits(LONG_RESET_CODE_DIGITS);
+  const hash = longHash(email, long);
+  const emailHash = fingerprint(email);
+  await store(db, { emailHash, askedFrom: 'spare', hash }, now);
+  return { long };
+}
+
+async function useUp(
+  db: Db,
+  code: { emailHash: string; hash: string },
+  now: number,
+): Promise<boolean> {
+  const used = await db
+    .deleteFrom('resetCodes')
+    .where(row => row.and(code))
+    .where('expiresAt', '>', now)
+    .returning('hash')
+    .execute();
+  return used.length > 0;
+}
+
+export function redeemLongCode(
+  db: Db,
+  email: string,
+  code: string,
+  now: number,
+): Promise<boolean> {
+  const hash = longHash(email, code);
+  return useUp(db, { emailHash: fingerprint(email), hash }, now);
 }
 
 /**
  * Spends a try on each of the email's codes, and uses up the one that matches. Five tries end a
- * code, but strangers' tries do not count against the address that asked for it, or a familiar one.
+ * short code, but others' tries do not count against whoever asked for it.
  */
-export async function redeemResetCode(
+export async function redeemShortCode(
   db: Db,
   asker: Asker,
   code: string,
   now: number,
 ): Promise<boolean> {
   const emailHash = fingerprint(asker.email);
-  const hash = await hashResetCode(code, emailHash);
-  const familiar = await isFamiliar(db, asker, now);
-  const own = sql`(${sql.lit(familiar)} or "askedFrom" = ${originOf(asker)})`;
+  const hash = await hashResetCode(code, emailHash, laneOf(asker));
+  const own = sql`"askedFrom" = ${originOf(asker)}`;
   const tried = await db
     .updateTable('resetCodes')
     .set({
@@ -77,12 +127,7 @@ export async function redeemResetCode(
     .returning('hash')
     .execute();
   if (!tried.some(row => row.hash === hash)) return false;
-  const used = await db
-    .deleteFrom('resetCodes')
-    .where(row => row.and({ emailHash, hash }))
-    .returning('hash')
-    .execute();
-  return used.length > 0;
+  return useUp(db, { emailHash, hash }, now);
 }
 
 export async function endResetCodes(trx: Db, email: string): Promise<void> {

@@ -6,12 +6,15 @@ import type { Database } from '../db/database';
 import { grouped } from '../db/grouped';
 import type { Db } from '../db/tables';
 import { SERVER_LIMITS } from '../limits';
+import { rememberDevice } from './familiarDevices';
 import { fingerprint } from './hashing';
+import { withUserLocked } from './users';
 
 export type ValidToken = {
   hash: string;
   userId: string;
   lastUsedAt: number;
+  deviceSeenAt: number;
   /** These come with the token, so an empty poll needs no query of its own. */
   lastStamp: number;
   generation: string;
@@ -49,6 +52,7 @@ export async function issueToken(
       nameJson: JSON.stringify(deviceName),
       createdAt: now,
       lastUsedAt: now,
+      deviceSeenAt: 0,
     })
     .execute();
   return token;
@@ -66,16 +70,22 @@ export async function endTokens(
     .execute();
 }
 
+/** Reads go on while the disk is full. */
+function ignoreRefusal(error: unknown): void {
+  if (!(error instanceof Refusal)) throw error;
+}
+
 /** Nothing is cached, so a sign-out or a restore holds at once in every process. */
 export function createAuthenticator(
   { db, engine }: Database,
   now: () => number,
-): (authorization?: string) => Promise<ValidToken> {
+): (authorization?: string, deviceSecret?: string) => Promise<ValidToken> {
   const findTokens = compileOnce(
     db,
     ['hashes'],
     ({ hashes }) => sql<ValidToken>`
-      select t.hash, t."userId", t."lastUsedAt", u."lastStamp", u.email, u."premiumUntil",
+      select t.hash, t."userId", t."lastUsedAt", t."deviceSeenAt",
+        u."lastStamp", u.email, u."premiumUntil",
         (select value from meta where name = 'generation') as generation
       from ${engine.elementsOf(hashes)} as given
       join tokens as t on t.hash = given.value ->> 0
@@ -102,7 +112,21 @@ export function createAuthenticator(
     return new Refusal(deleted ? 'accountDeleted' : 'unauthorized');
   }
 
-  return async (authorization = '') => {
+  /** This is how a device that signed in without a secret becomes familiar, and how any stays so. */
+  function noteDevice({ hash, userId }: ValidToken, deviceSecret: string) {
+    return withUserLocked({ db, engine }, userId, async trx => {
+      const { numUpdatedRows } = await trx
+        .updateTable('tokens')
+        .set({ deviceSeenAt: now() })
+        .where('hash', '=', hash)
+        .executeTakeFirstOrThrow();
+      // A reset may have ended the token meanwhile.
+      if (numUpdatedRows > 0)
+        await rememberDevice(trx, userId, deviceSecret, now());
+    });
+  }
+
+  return async (authorization = '', deviceSecret = undefined) => {
     const token = BEARER.exec(authorization)?.[1];
     if (!token) throw new Refusal('unauthorized');
     const hash = fingerprint(token);
@@ -116,11 +140,11 @@ export function createAuthenticator(
         .set({ lastUsedAt: now() })
         .where('hash', '=', hash)
         .execute()
-        .catch(error => {
-          // Reads go on while the disk is full.
-          if (!(error instanceof Refusal)) throw error;
-        });
+        .catch(ignoreRefusal);
     }
+    const unseenMs = now() - found.deviceSeenAt;
+    if (deviceSecret && unseenMs >= SERVER_LIMITS.tokenTouchMs)
+      await noteDevice(found, deviceSecret).catch(ignoreRefusal);
     return found;
   };
 }

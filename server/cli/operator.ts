@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '../../core/data/time/calendar';
 import { toStamp } from '../../core/data/sync/stamps';
 import { emailSchema } from '../../core/models/account';
-import { issueResetCode } from '../accounts/resetCodes';
+import { issueResetCodes } from '../accounts/resetCodes';
 import { findUser, updateUser } from '../accounts/users';
 import { PREMIUM_FOREVER, type Db, type UserRow } from '../db/tables';
 import { SERVER_LIMITS } from '../limits';
@@ -48,11 +48,13 @@ export async function setPremium(
   console.log(`${user.email} has ${end ? 'no premium' : `premium ${term}`}.`);
 }
 
-/** The code alone goes to standard output. */
+/** The long code, which no stranger can spoil, alone goes to standard output. */
 export async function printResetCode(db: Db, typed: string): Promise<void> {
   const { email } = await accountOf(db, typed);
-  console.log(await issueResetCode(db, { email, address: '' }, Date.now()));
+  const asker = { email, address: '' };
+  const { short, long } = await issueResetCodes(db, asker, Date.now());
+  console.log(long);
   console.error(
-    `${email} can use this code once, within ${SERVER_LIMITS.resetCodeMs / MINUTE_MS} minutes.`,
+    `${email} can use this code once, within ${SERVER_LIMITS.resetCodeMs / MINUTE_MS} minutes. ${short} works too, unless wrong tries end it.`,
   );
 }

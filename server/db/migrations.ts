@@ -112,6 +112,9 @@ async function secondVersion(db: Db, engine: Engine): Promise<void> {
     hash: 'key',
     lastUsedAt: 'number',
   });
+  await column('tokens', 'deviceSeenAt', 'number');
+  // Version 1 kept hashes of sign-in addresses here, in rows that look like any count.
+  await db.deleteFrom('counters').execute();
   await table('endedTokens', ['hash'], {
     hash: 'key',
     userId: 'owner',

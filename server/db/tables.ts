@@ -36,6 +36,8 @@ export type Tables = {
     id: string;
     userId: string;
     nameJson: string;
+    /** When the secret that comes with it was last noted as a familiar device's, or 0. */
+    deviceSeenAt: number;
     createdAt: number;
     lastUsedAt: number;
   };
@@ -46,7 +48,7 @@ export type Tables = {
   resetCodes: {
     emailHash: string;
     hash: string;
-    /** The hashed network address that asked for it, or '' for an operator's code. */
+    /** The hashed device or address that asked for it, '' for the operator, or 'spare'. */
     askedFrom: string;
     expiresAt: number;
     tries: number;

@@ -1,10 +1,9 @@
 import { toStamp } from '../../core/data/sync/stamps';
 import { idSchema } from '../../core/models/fields';
 import { Refusal } from '../../core/models/refusals';
+import { identify, laneOf } from '../accounts/askers';
 import { refuseCommonPassword } from '../accounts/commonPasswords';
-import { rememberAddress } from '../accounts/guards';
 import { hashPassword, passwordMatches } from '../accounts/hashing';
-import { endResetCodes } from '../accounts/resetCodes';
 import { endTokens } from '../accounts/tokens';
 import {
   describeUser,
@@ -40,18 +39,17 @@ export function accountRoutes(
     user: await describeUser(db, user, now()),
   });
 
-  async function checkPassword({
-    body,
-    session,
-    address,
-  }: CallInput<'deleteAccount' | 'changePassword' | 'changeEmail'>) {
-    const user = await userById(db, session.userId);
-    const asker = { email: user.email, address: address() };
+  async function checkPassword(
+    input: CallInput<'deleteAccount' | 'changePassword' | 'changeEmail'>,
+  ) {
+    const user = await userById(db, input.session.userId);
+    const asker = await identify(db, user.email, input);
+    const lane = laneOf(asker);
     await guards.spend('password', asker);
-    if (!(await passwordMatches(user.passwordHash, body.password)))
+    if (!(await passwordMatches(user.passwordHash, input.body.password, lane)))
       throw new Refusal('wrongPassword');
     await guards.refund('password', asker);
-    return user;
+    return { ...user, lane };
   }
 
   /** Acts only if the password that was checked is still the account's. */
@@ -85,10 +83,13 @@ export function accountRoutes(
     async changePassword(input) {
       refuseCommonPassword('newPassword', input.body.newPassword);
       const checked = await checkPassword(input);
-      const passwordHash = await hashPassword(input.body.newPassword);
-      await change(checked, async (trx, { id, email }) => {
+      const passwordHash = await hashPassword(
+        input.body.newPassword,
+        checked.lane,
+      );
+      // Reset codes stay good: whoever reads the email outranks whoever knows the password.
+      await change(checked, async (trx, { id }) => {
         await updateUser(trx, id, { passwordHash });
-        await endResetCodes(trx, email);
         await endTokens(trx, id, input.session.hash);
       });
     },
@@ -101,7 +102,6 @@ export function accountRoutes(
       await guards.spend('emailChange', { userId: checked.id, address });
       const changed = await change(checked, async (trx, user) => {
         await forgetEmail(trx, user.email);
-        await rememberAddress(trx, { email, address }, now());
         return updateUser(trx, user.id, { email });
       }).catch(error => {
         throw UNIQUE_VIOLATIONS.includes(error.code)

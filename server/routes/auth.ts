@@ -1,13 +1,20 @@
 import signUpSettings from '../../core/data/signUpSettings';
-import type { SignedIn } from '../../core/models/account';
+import {
+  LONG_RESET_CODE_DIGITS,
+  type SignedIn,
+} from '../../core/models/account';
 import { Refusal } from '../../core/models/refusals';
+import { identify, laneOf, type Asker } from '../accounts/askers';
 import { refuseCommonPassword } from '../accounts/commonPasswords';
-import { forgiveTries, rememberAddress } from '../accounts/guards';
+import { forgetDevices, rememberDevice } from '../accounts/familiarDevices';
 import { hashPassword, passwordMatches } from '../accounts/hashing';
 import {
   endResetCodes,
-  issueResetCode,
-  redeemResetCode,
+  issueResetCodes,
+  issueSpareCode,
+  redeemLongCode,
+  redeemShortCode,
+  type ResetCodes,
 } from '../accounts/resetCodes';
 import { endTokens, issueToken } from '../accounts/tokens';
 import {
@@ -33,22 +40,39 @@ export function authRoutes(
   async function admit(
     trx: Db,
     user: UserRow,
-    address: string,
+    { deviceSecret }: Asker,
     deviceName?: string,
   ): Promise<SignedIn> {
-    await rememberAddress(trx, { email: user.email, address }, now());
+    if (deviceSecret) await rememberDevice(trx, user.id, deviceSecret, now());
     return {
       token: await issueToken(trx, user.id, now(), deviceName),
       user: await describeUser(trx, user, now()),
     };
   }
 
+  /** Past the day's mails, it keeps one good code in the mailbox, whoever asks and however often. */
+  async function codesToMail(asker: Asker): Promise<ResetCodes | undefined> {
+    if (await guards.allows('resetMail', asker))
+      return issueResetCodes(db, asker, now());
+    if (await guards.allows('spareMail', asker))
+      return issueSpareCode(db, asker.email, now());
+    return undefined;
+  }
+
+  async function redeem(asker: Asker, code: string): Promise<boolean> {
+    if (code.length === LONG_RESET_CODE_DIGITS)
+      return redeemLongCode(db, asker.email, code, now());
+    await guards.spend('resetCode', asker);
+    return redeemShortCode(db, asker, code, now());
+  }
+
   return {
-    async signUp({ body, address }) {
+    async signUp({ body, address, deviceSecret }) {
       const { email, password, timezone, deviceName } = body;
       refuseCommonPassword('password', password);
-      await guards.spend('signUp', { email, address: address() });
-      const passwordHash = await hashPassword(password);
+      const asker = { email, address: address(), deviceSecret };
+      await guards.spend('signUp', asker);
+      const passwordHash = await hashPassword(password, laneOf(asker));
       const { token, user: made } = await db
         .transaction()
         .execute(async trx => {
@@ -57,7 +81,7 @@ export function authRoutes(
             { email, passwordHash, timezone },
             now(),
           );
-          return admit(trx, user, address(), deviceName);
+          return admit(trx, user, asker, deviceName);
         });
       // Stored here and not by the device, which may never be heard from again.
       const settings = signUpSettings(body, made);
@@ -72,48 +96,56 @@ export function authRoutes(
       return { token, user: { ...made, weightUnit, volumeUnit } };
     },
 
-    async signIn({ body: { email, password, deviceName }, address }) {
-      const asker = { email, address: address() };
+    async signIn({ body: { email, password, deviceName }, ...caller }) {
+      const asker = await identify(db, email, caller);
       await guards.spend('password', asker);
       const found = await findUser(db, email);
-      const right = await passwordMatches(found?.passwordHash, password);
+      const right = await passwordMatches(
+        found?.passwordHash,
+        password,
+        laneOf(asker),
+      );
       if (!found || !right) throw new Refusal('wrongCredentials');
       await guards.refund('password', asker);
       return withUserLocked(services, found.id, async (trx, user) => {
         // A reset may have landed while the hash was checked.
         if (user.passwordHash !== found.passwordHash)
           throw new Refusal('wrongCredentials');
-        return admit(trx, user, asker.address, deviceName);
+        return admit(trx, user, asker, deviceName);
       });
     },
 
-    async requestReset({ body: { email }, address }) {
+    async requestReset({ body: { email }, ...caller }) {
       if (!mailer.enabled) return { mail: false };
-      const asker = { email, address: address() };
-      await guards.spend('resetMail', asker);
-      const code = await issueResetCode(db, asker, now());
-      if (await findUser(db, email)) mailer.post(email, resetLetter(code));
+      const asker = await identify(db, email, caller);
+      await guards.spend('resetRequest', asker);
+      const codes = await codesToMail(asker);
+      if (codes && (await findUser(db, email)))
+        mailer.post(email, resetLetter(codes));
       return { mail: true };
     },
 
     async confirmReset({
       body: { email, code, password, deviceName },
-      address,
+      ...caller
     }) {
       refuseCommonPassword('password', password);
-      const asker = { email, address: address() };
-      await guards.spend('resetCode', asker);
-      const right = await redeemResetCode(db, asker, code, now());
-      const found = right && (await findUser(db, email));
+      const asker = await identify(db, email, caller);
+      const found = (await redeem(asker, code)) && (await findUser(db, email));
       if (!found) throw new Refusal('wrongCode');
-      const passwordHash = await hashPassword(password);
+      // The code has shown who is asking, so this hash does not wait among strangers.
+      const owner = { ...asker, familiar: true };
+      const passwordHash = await hashPassword(password, laneOf(owner));
+      await guards.forgive('password', asker);
+      await guards.forgive('spareMail', asker);
       return withUserLocked(services, found.id, async (trx, user) => {
         if (user.email !== email) throw new Refusal('wrongCode');
         await updateUser(trx, user.id, { passwordHash });
         await endResetCodes(trx, email);
         await endTokens(trx, user.id);
-        await forgiveTries(trx, 'password', asker);
-        return admit(trx, user, asker.address, deviceName);
+        // The devices that the account knows may be a squatter's.
+        if (!asker.familiar) await forgetDevices(trx, user.id);
+        return admit(trx, user, asker, deviceName);
       });
     },
 

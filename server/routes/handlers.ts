@@ -26,6 +26,7 @@ export type CallInput<Name extends CallName> = {
   params: { type?: string; id?: string };
   session: (typeof CALLS)[Name] extends { open: true } ? undefined : ValidToken;
   address: () => string;
+  deviceSecret?: string;
 };
 
 /** A handler answers with its reply, or with the reply's JSON. */
