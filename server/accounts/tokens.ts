@@ -6,6 +6,7 @@ import type { Database } from '../db/database';
 import { grouped } from '../db/grouped';
 import type { Db } from '../db/tables';
 import { SERVER_LIMITS } from '../limits';
+import { endTokens } from './endedTokens';
 import { rememberDevice } from './familiarDevices';
 import { fingerprint } from './hashing';
 import { withUserLocked } from './users';
@@ -38,11 +39,7 @@ export async function issueToken(
     .where('userId', '=', userId)
     .orderBy('lastUsedAt', 'desc')
     .limit(SERVER_LIMITS.devicesPerAccount - 1);
-  await trx
-    .deleteFrom('tokens')
-    .where('userId', '=', userId)
-    .where('hash', 'not in', kept)
-    .execute();
+  await endTokens(trx, userId, now, held => held('hash', 'not in', kept));
   await trx
     .insertInto('tokens')
     .values({
@@ -56,18 +53,6 @@ export async function issueToken(
     })
     .execute();
   return token;
-}
-
-export async function endTokens(
-  trx: Db,
-  userId: string,
-  exceptHash = '',
-): Promise<void> {
-  await trx
-    .deleteFrom('tokens')
-    .where('userId', '=', userId)
-    .where('hash', '!=', exceptHash)
-    .execute();
 }
 
 /** Reads go on while the disk is full. */

@@ -4,7 +4,7 @@ import { Refusal } from '../../core/models/refusals';
 import { identify, laneOf } from '../accounts/askers';
 import { refuseCommonPassword } from '../accounts/commonPasswords';
 import { hashPassword, passwordMatches } from '../accounts/hashing';
-import { endTokens } from '../accounts/tokens';
+import { endTokens } from '../accounts/endedTokens';
 import {
   describeUser,
   eraseUser,
@@ -90,7 +90,9 @@ export function accountRoutes(
       // Reset codes stay good: whoever reads the email outranks whoever knows the password.
       await change(checked, async (trx, { id }) => {
         await updateUser(trx, id, { passwordHash });
-        await endTokens(trx, id, input.session.hash);
+        await endTokens(trx, id, now(), token =>
+          token('hash', '!=', input.session.hash),
+        );
       });
     },
 
@@ -137,9 +139,10 @@ export function accountRoutes(
       const id = idSchema.safeParse(params.id).data;
       if (!id) throw new Refusal('notDeviceId');
       await db
-        .deleteFrom('tokens')
-        .where(row => row.and({ userId, id }))
-        .execute();
+        .transaction()
+        .execute(trx =>
+          endTokens(trx, userId, now(), token => token('id', '=', id)),
+        );
     },
 
     async deleteAccount(input) {

@@ -16,7 +16,8 @@ import {
   redeemShortCode,
   type ResetCodes,
 } from '../accounts/resetCodes';
-import { endTokens, issueToken } from '../accounts/tokens';
+import { endTokens } from '../accounts/endedTokens';
+import { issueToken } from '../accounts/tokens';
 import {
   addUser,
   describeUser,
@@ -142,15 +143,19 @@ export function authRoutes(
         if (user.email !== email) throw new Refusal('wrongCode');
         await updateUser(trx, user.id, { passwordHash });
         await endResetCodes(trx, email);
-        await endTokens(trx, user.id);
+        await endTokens(trx, user.id, now());
         // The devices that the account knows may be a squatter's.
         if (!asker.familiar) await forgetDevices(trx, user.id);
         return admit(trx, user, asker, deviceName);
       });
     },
 
-    async signOut({ session }) {
-      await db.deleteFrom('tokens').where('hash', '=', session.hash).execute();
+    async signOut({ session: { userId, hash } }) {
+      await db
+        .transaction()
+        .execute(trx =>
+          endTokens(trx, userId, now(), token => token('hash', '=', hash)),
+        );
     },
   };
 }
