@@ -33,7 +33,12 @@ export async function buildServer(
     logger: { level: 'warn', stream: logTo },
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     bodyLimit: SERVER_LIMITS.bodyBytes,
-    requestTimeout: 2 * MINUTE_MS,
+    requestTimeout: SERVER_LIMITS.requestMs,
+    connectionTimeout: SERVER_LIMITS.silenceMs,
+    http: {
+      headersTimeout: SERVER_LIMITS.silenceMs,
+      connectionsCheckingInterval: 1000,
+    },
     // While it closes, a request on an open connection is served, and the connection then ends.
     return503OnClosing: false,
     frameworkErrors: sendError,
@@ -63,7 +68,11 @@ export async function buildServer(
   app.register(api, {
     services: { ...database, settings, now, guards, mailer, log },
   });
-  if (settings.webDir) app.register(webApp, { root: settings.webDir });
+  if (settings.webDir)
+    app.register(webApp, {
+      root: settings.webDir,
+      limited: settings.rateLimits,
+    });
   await Promise.all([app.ready(), lastUpkeep]);
   return { ...database, app };
 }

@@ -8,9 +8,25 @@ export const SERVER_LIMITS = {
   bodyBytes: 16 * KB,
   recordBodyBytes: 512 * KB,
   batchBodyBytes: 8 * MB,
-  /** An account may have only so many bodies above this size under way in one process. */
-  largeBodyBytes: MB,
-  largeBodiesAtOnce: 2,
+  /** What may be under way in one process. A visitor is an address's calls without a token. */
+  shares: {
+    account: { requests: 64, bytes: 16 * MB },
+    address: { requests: 1000, bytes: 24 * MB },
+    all: { requests: 1500, bytes: 32 * MB },
+    visitor: { requests: 250, bytes: 4 * MB },
+    visitors: { requests: 1000, bytes: 4 * MB },
+  },
+  /** A body or reply up to this size counts only as a request. */
+  smallBytes: 16 * KB,
+  /** Beyond its address's bytes and everyone's, a reserve is kept for an account that holds this little. */
+  modestBytes: 512 * KB,
+  reserveBytes: 16 * MB,
+  pagesAtOnce: 4,
+  /** How long a connection may neither send nor read in the middle of a call. */
+  silenceMs: 30_000,
+  requestMs: 2 * MINUTE_MS,
+  /** The largest page takes under six minutes at 50 kbit/s, uncompressed. */
+  replyMs: 10 * MINUTE_MS,
   jsonDepth: 16,
   /** Entries in one array or object. */
   jsonWidth: 5000,

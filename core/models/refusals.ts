@@ -47,7 +47,7 @@ const REFUSALS = {
   accountFull: ['account_full', 'This account holds as many records as the server allows.'],
   waitAMinute: ['too_many', 'Too many tries. Try again in a minute.'],
   waitMinutes: ['too_many', 'Too many tries. Try again in {{count}} minutes.'],
-  largeBatchesAtOnce: ['too_many', 'Send large batches one at a time.'],
+  tooMuchAtOnce: ['too_many', 'Too much is under way at once. Try again shortly.'],
   busy: ['too_many', 'The server is busy. Try again shortly.'],
   failed: ['internal', 'The server failed. Try again.'],
   databaseDown: ['unavailable', 'The server cannot use its database just now. Try again shortly.'],

@@ -1,6 +1,7 @@
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { createShares } from './shares';
 
 /** Expo puts a hash of the content in the name of every file under these. */
 const HASHED = /^\/(_expo\/static|assets)\//;
@@ -8,7 +9,7 @@ const HASHED = /^\/(_expo\/static|assets)\//;
 /** Serves the web build, from its .br and .gz files where they exist. */
 export default async function webApp(
   app: FastifyInstance,
-  { root }: { root: string },
+  { root, limited }: { root: string; limited: boolean },
 ): Promise<void> {
   await app.register(helmet, {
     contentSecurityPolicy: {
@@ -30,6 +31,12 @@ export default async function webApp(
     },
     strictTransportSecurity: { includeSubDomains: false },
   });
+  if (limited) {
+    const admit = createShares();
+    app.addHook('onRequest', async (_, reply) => {
+      admit(reply);
+    });
+  }
   app.addHook('onSend', async (request, reply) => {
     const lasting = HASHED.test(request.url) && reply.statusCode < 400;
     reply.header('vary', 'accept-encoding');

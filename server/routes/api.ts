@@ -5,9 +5,9 @@ import { CALLS, type Call, type CallName } from '../../core/models/calls';
 import { tooMany } from '../accounts/guards';
 import { createAuthenticator, type ValidToken } from '../accounts/tokens';
 import { addressOf } from '../http/address';
-import { createBodyGate } from '../http/bodyGate';
 import { WORTH_COMPRESSING_BYTES, compressFor } from '../http/compress';
 import { parseJson } from '../http/json';
+import { createShares, type Place } from '../http/shares';
 import { SERVER_LIMITS } from '../limits';
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
@@ -16,7 +16,7 @@ import { feedbackRoutes } from './feedback';
 import type { Handlers, Services } from './handlers';
 import { recordRoutes } from './records';
 
-type SignedRequest = FastifyRequest & { session?: ValidToken };
+type SignedRequest = FastifyRequest & { session?: ValidToken; place?: Place };
 
 const BODY_LIMITS: Partial<Record<CallName, number>> = {
   putRecord: SERVER_LIMITS.recordBodyBytes,
@@ -55,9 +55,10 @@ export default async function api(
 ): Promise<void> {
   const handlers = allHandlers(services);
   const authenticate = createAuthenticator(services, services.now);
-  const admitBody = createBodyGate();
+  const admit = services.settings.rateLimits ? createShares() : undefined;
 
   app.decorateRequest('session');
+  app.decorateRequest('place');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser(
     'application/json',
@@ -77,36 +78,44 @@ export default async function api(
     });
   }
 
-  // It runs after the rate limit and before the body is read.
+  // These run after the rate limit and before the body is read.
   async function requireToken(request: SignedRequest, reply: FastifyReply) {
     const session = await authenticate(request.headers.authorization);
-    Object.assign(request, { session });
-    if (services.settings.rateLimits) admitBody(session.userId, reply);
+    Object.assign(request, { session, place: admit?.(reply, session.userId) });
+  }
+  async function admitVisitor(request: SignedRequest, reply: FastifyReply) {
+    // A call that takes no body holds nothing, and /health must always answer.
+    if (request.method !== 'GET')
+      Object.assign(request, { place: admit?.(reply) });
   }
 
   (Object.entries(CALLS) as [CallName, Call][]).forEach(([name, call]) => {
     const handle = handlers[name] as (input: object) => Promise<unknown>;
+    async function respond(request: SignedRequest, reply: FastifyReply) {
+      const answer = await handle({
+        body: checkInput(call.body, request.body),
+        query: checkInput(call.query, request.query),
+        params: request.params,
+        session: request.session,
+        address: () => addressOf(request),
+      });
+      reply.code(call.status);
+      if (!call.reply) return undefined;
+      const json = typeof answer === 'string' ? answer : JSON.stringify(answer);
+      reply.type('application/json; charset=utf-8');
+      if (json.length < WORTH_COMPRESSING_BYTES) return json;
+      const payload = await compressFor(reply, json);
+      request.place?.holdReply(Buffer.byteLength(payload));
+      return payload;
+    }
     app.route({
       method: call.method,
       url: call.path,
       bodyLimit: BODY_LIMITS[name] ?? SERVER_LIMITS.bodyBytes,
-      preParsing: call.open ? undefined : requireToken,
+      preParsing: call.open ? admitVisitor : requireToken,
       async handler(request: SignedRequest, reply) {
-        const answer = await handle({
-          body: checkInput(call.body, request.body),
-          query: checkInput(call.query, request.query),
-          params: request.params,
-          session: request.session,
-          address: () => addressOf(request),
-        });
-        reply.code(call.status);
-        if (!call.reply) return reply.send();
-        const json =
-          typeof answer === 'string' ? answer : JSON.stringify(answer);
-        reply.type('application/json; charset=utf-8');
-        return json.length < WORTH_COMPRESSING_BYTES
-          ? json
-          : compressFor(reply, json);
+        const work = () => respond(request, reply);
+        return (await (request.place?.during(work) ?? work())) ?? reply.send();
       },
     });
   });

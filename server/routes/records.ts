@@ -3,6 +3,7 @@ import { NEVER, toStamp } from '../../core/data/sync/stamps';
 import type { Envelope } from '../../core/models/records';
 import { Refusal } from '../../core/models/refusals';
 import { standingOf } from '../accounts/users';
+import { createTurns } from '../http/turns';
 import { createReader, type Page } from '../records/reader';
 import { createWriter, type WriteResult } from '../records/writer';
 import { checkBatch, checkPut } from './checks';
@@ -20,7 +21,11 @@ export function recordRoutes(
 ): Handlers<'putRecord' | 'putRecords' | 'sync'> {
   const { now } = services;
   const write = createWriter(services, now);
-  const readPage = createReader(services);
+  const read = createReader(services);
+  const inTurn = createTurns<Page>();
+  const readPage: typeof read = services.settings.rateLimits
+    ? (session, query) => inTurn(session.userId, () => read(session, query))
+    : read;
 
   return {
     async putRecord({ body, params, session: { userId } }) {

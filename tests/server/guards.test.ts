@@ -175,11 +175,11 @@ test('changes of email count on, whatever the email becomes', async () => {
   expect(statuses(replies)).toEqual([...times(10, () => 200), 429]);
 });
 
-test('an account sends only two large bodies at once', async () => {
+test('an account sends only two of the largest bodies at once', async () => {
   const { server, token } = await guarded();
   const other = await server.addAccount();
   const body = Buffer.from(
-    `{"records":[]}${' '.repeat(SERVER_LIMITS.largeBodyBytes)}`,
+    '{"records":[]}'.padEnd(SERVER_LIMITS.batchBodyBytes),
   );
   const send = (bearer = token) =>
     server.call('POST', '/records', { token: bearer, body });

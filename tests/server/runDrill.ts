@@ -2,17 +2,21 @@ import { Argument, Command } from 'commander';
 import { runScript } from '../../scripts/tools';
 import { startPostgresCluster } from '../support/postgresCluster';
 import { killDrill, postgresDrill, termDrill } from './drills';
+import { floodDrill } from './floodDrill';
 
 const DRILLS = {
   kill: settings => killDrill(settings, 50),
   term: settings => termDrill(settings, 20),
   restart: () => postgresDrill(10),
+  flood: floodDrill,
 };
 
 const program = new Command('npm run drill --')
-  .description('Causes faults under load, and checks that no write is lost.')
+  .description(
+    'Causes faults under load, and checks that no write is lost and memory stays bounded.',
+  )
   .addArgument(new Argument('<drill>').choices(Object.keys(DRILLS)))
-  .option('--postgres', 'run kill or term on PostgreSQL')
+  .option('--postgres', 'run kill, term or flood on PostgreSQL')
   .parse();
 
 runScript(async () => {

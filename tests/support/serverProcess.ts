@@ -34,6 +34,7 @@ export function createServerProcess(
     /** Known once it has started, and the same after a restart. */
     url: '',
     output: '',
+    pid: () => child?.pid,
 
     /** Settings given here hold from now on. */
     async start(changes: Record<string, string> = {}) {
