@@ -2,7 +2,12 @@ import { z } from 'zod';
 import type { Shards } from '../core/data/sync/shards';
 import { isEntry, isFlagged, type Entry } from '../core/models/entries';
 import {
+  feedbackDraftSchema,
+  type FeedbackDraft,
+} from '../core/models/feedback';
+import {
   accountPrefix,
+  FEEDBACK_DRAFT_KEY,
   FLAGGED_SHARDS_KEY,
   PROGRESS_KEY,
   SHARD_PREFIX,
@@ -50,6 +55,21 @@ export default class AccountStorage {
 
   saveProgress(progress: Progress): Promise<void> {
     return writeValue(this.store, this.prefix + PROGRESS_KEY, progress);
+  }
+
+  feedbackDraft(): Promise<FeedbackDraft | undefined> {
+    return readValue(
+      this.store,
+      this.prefix + FEEDBACK_DRAFT_KEY,
+      feedbackDraftSchema,
+    );
+  }
+
+  saveFeedbackDraft(draft: FeedbackDraft | undefined): Promise<void> {
+    const key = this.prefix + FEEDBACK_DRAFT_KEY;
+    return draft
+      ? writeValue(this.store, key, draft)
+      : this.store.remove([key]);
   }
 
   shardsAmong(keys: readonly string[]): string[] {
@@ -143,7 +163,13 @@ export default class AccountStorage {
     await this.dropSummaries(others);
     await this.store.remove(others.map(name => this.shardPrefix + name));
     const offers = await this.unknown.keepOnlyOffers();
-    return kept.length > 0 || offers || (await this.progress()).setAside > 0;
+    const drafted = (await this.feedbackDraft()) !== undefined;
+    return (
+      kept.length > 0 ||
+      offers ||
+      drafted ||
+      (await this.progress()).setAside > 0
+    );
   }
 
   async wipe(): Promise<void> {

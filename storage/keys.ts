@@ -15,6 +15,7 @@ export const accountPrefix = (account: string): string => `account/${account}/`;
 // These follow an account's prefix.
 export const PROGRESS_KEY = 'progress';
 export const FLAGGED_SHARDS_KEY = 'marked';
+export const FEEDBACK_DRAFT_KEY = 'feedbackDraft';
 export const SHARD_PREFIX = 'shard/';
 export const SUMMARY_PREFIX = 'summary/';
 export const UNKNOWN_PREFIX = 'unknown/';

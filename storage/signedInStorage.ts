@@ -5,6 +5,7 @@ import {
   type Shards,
 } from '../core/data/sync/shards';
 import type { Entry, FeedbackEntry, RecordEntry } from '../core/models/entries';
+import type { FeedbackDraft } from '../core/models/feedback';
 import type { KeyValue } from './keyValue';
 import type { Progress } from './progress';
 import { accountKeyOf, readSession } from './session';
@@ -136,6 +137,14 @@ export default class SignedInStorage {
     work: (unknown: UnknownRecords) => Promise<Result>,
   ): Promise<Result> {
     return this.locked(() => work(this.accountStorage.unknown));
+  }
+
+  feedbackDraft(): Promise<FeedbackDraft | undefined> {
+    return this.locked(() => this.accountStorage.feedbackDraft());
+  }
+
+  saveFeedbackDraft(draft: FeedbackDraft | undefined): Promise<void> {
+    return this.locked(() => this.accountStorage.saveFeedbackDraft(draft));
   }
 
   /** Reads the progress, and saves what `change` makes of it. */

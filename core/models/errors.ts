@@ -2,13 +2,20 @@
 
 /** No usable answer came: no network, a timeout, or a reply from something other than our server. */
 export class ServerUnreachable extends Error {
+  /** A proxy answered that the server is down or busy, so the device itself is online. */
+  readonly serverIsDown: boolean;
+
   constructor(
     readonly status = 0,
     readonly retryAfterMs = 0,
   ) {
+    const serverIsDown = status >= 500 || status === 429;
     super(
-      'You are offline, or the server is not answering. Try again in a moment.',
+      serverIsDown
+        ? 'The server is not available just now. Try again in a moment.'
+        : 'You are offline, or the server is not answering. Try again in a moment.',
     );
+    this.serverIsDown = serverIsDown;
   }
 }
 

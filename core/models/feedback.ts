@@ -19,4 +19,11 @@ export const feedbackSchema = z.object({
   appVersion: z.string().min(1).max(40),
 });
 
+/** What is typed so far, which may be too long to send. */
+export const feedbackDraftSchema = z.object({
+  category: feedbackSchema.shape.category.catch('other'),
+  message: z.string(),
+});
+
+export type FeedbackDraft = z.infer<typeof feedbackDraftSchema>;
 export type Feedback = z.infer<typeof feedbackSchema>;

@@ -83,6 +83,36 @@ test('a new password needs the current one, and signs out only the other devices
   await tablet.run(signIn({ email: EMAIL, password: 'another long phrase' }));
 });
 
+test('the list of devices follows each sync, and tells two of one name apart', async () => {
+  const { world, device } = await openWithTablet();
+  await meanwhile(() => device.advance(60_000));
+  const twin = createDevice(world, { deviceName: 'Kitchen tablet' });
+  await settle();
+  await twin.run(signIn({ email: EMAIL, password: PASSWORD }));
+  await tap('Sync now');
+  expect(screen.getByText('Kitchen tablet (1)')).toBeVisible();
+  expect(screen.getByText(/Signed in .* at 07:01/)).toBeVisible();
+  await tap('Sign out Kitchen tablet (2)');
+  await answer('Sign out');
+  await Promise.all([twin.foreground(), tablet.foreground()]);
+  expect([twin, tablet].map(one => one.select(selectPhase))).toEqual([
+    'signedOut',
+    'ready',
+  ]);
+  twin.close();
+});
+
+test('a new password differs from the old', async () => {
+  const { server } = await openApp();
+  await openAccount();
+  await tap('Change password');
+  await fill({ 'Current password': PASSWORD, 'New password': PASSWORD });
+  expect(alerts()).toEqual([
+    'Choose a password that differs from your current one.',
+  ]);
+  expect(callsTo(server, 'changePassword')).toBe(0);
+});
+
 test('a new email must be free, and shows at once', async () => {
   const { server } = await openApp();
   server.addUser('taken@example.com', PASSWORD);

@@ -10,13 +10,24 @@ import { showToast } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import { byText } from '../../core/data/lists';
 import type { SignedInDevice } from '../../core/models/account';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { callServer } from '../../store/account/connection';
 import { colors, layout } from '../../styles/theme';
 import ServerProblem from './ServerProblem';
 import useServerReply from './useServerReply';
 
-const nameOf = ({ name }: SignedInDevice): string => name || 'Unnamed device';
+/** Devices of one name are numbered in the order that they signed in. */
+function nameAmong(
+  devices: SignedInDevice[],
+  { id, name }: SignedInDevice,
+): string {
+  const shown = name || 'Unnamed device';
+  const alike = devices
+    .filter(device => device.name === name)
+    .sort(byText(device => `${device.createdAt} ${device.id}`));
+  const number = alike.findIndex(device => device.id === id) + 1;
+  return alike.length > 1 ? `${shown} (${number})` : shown;
+}
 
 /** This device comes first, then the one that was used last. */
 const inOrder = (devices: SignedInDevice[]): SignedInDevice[] =>
@@ -26,8 +37,19 @@ const inOrder = (devices: SignedInDevice[]): SignedInDevice[] =>
 
 export default function Devices(): ReactNode {
   const dispatch = useAppDispatch();
-  const { dateAt } = useFormats();
-  const { reply, problem, askAgain } = useServerReply('devices');
+  const { dateAt, timeAt } = useFormats();
+  const syncRounds = useAppSelector(({ sync }) => sync.rounds);
+  const { reply, problem, askAgain } = useServerReply('devices', syncRounds);
+  const devices = reply?.devices ?? [];
+  const nameOf = (device: SignedInDevice): string => nameAmong(devices, device);
+  const detailOf = ({
+    current,
+    createdAt,
+    lastUsedAt,
+  }: SignedInDevice): string =>
+    current
+      ? `Signed in ${dateAt(createdAt)} at ${timeAt(createdAt)}`
+      : `Signed in ${dateAt(createdAt)} at ${timeAt(createdAt)}\nLast used ${dateAt(lastUsedAt)}`;
 
   const end = async (device: SignedInDevice): Promise<void> => {
     const sure = await ask({
@@ -50,17 +72,13 @@ export default function Devices(): ReactNode {
           <ServerProblem problem={problem} onRetry={askAgain} />
         </View>
       )}
-      {inOrder(reply?.devices ?? []).map(device => (
+      {inOrder(devices).map(device => (
         <ListRow
           key={device.id}
           glyph={device.name.startsWith('Browser') ? 'web' : 'cellphone'}
           color={device.current ? colors.fill.blue : colors.fill.grey}
           title={nameOf(device)}
-          detail={
-            device.current
-              ? undefined
-              : `Last used ${dateAt(device.lastUsedAt)}`
-          }
+          detail={detailOf(device)}
           controls={
             !device.current && (
               <GlyphButton

@@ -13,6 +13,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { text } from '../../styles/theme';
 import CredentialField from './CredentialField';
 import CredentialsForm from './CredentialsForm';
+import NewCode from './NewCode';
 import PasswordField from './PasswordField';
 
 export type CodeSource = {
@@ -20,14 +21,14 @@ export type CodeSource = {
   from: 'mail' | 'operator' | 'earlier';
 };
 
-type Props = CodeSource & { onAskAgain: () => void };
+type Props = CodeSource & { onOtherEmail: () => void };
 
 const schema = resetConfirmSchema.pick({ code: true, password: true });
 
 export default function ResetCode({
   email,
   from,
-  onAskAgain,
+  onOtherEmail,
 }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const form = useSavingForm({
@@ -58,7 +59,17 @@ export default function ResetCode({
         <SaveButton form={form} label="Save and sign in" />
       </CredentialsForm>
       <Text style={text.muted}>This signs out your other devices.</Text>
-      <Button kind="link" label="Get a new code" onPress={onAskAgain} />
+      {from !== 'operator' && (
+        <>
+          <Text style={text.muted}>
+            If no code comes in a few minutes, look in your spam folder and
+            check the email above. Whoever runs your server can also make you a
+            code.
+          </Text>
+          <NewCode email={email} />
+        </>
+      )}
+      <Button kind="link" label="Use another email" onPress={onOtherEmail} />
     </Card>
   );
 }

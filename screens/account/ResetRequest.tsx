@@ -30,7 +30,7 @@ export default function ResetRequest({
   return (
     <>
       {source ? (
-        <ResetCode {...source} onAskAgain={() => setSource(undefined)} />
+        <ResetCode {...source} onOtherEmail={() => setSource(undefined)} />
       ) : (
         <Card title="Reset your password">
           <Text style={text.body}>

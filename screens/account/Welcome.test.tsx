@@ -183,6 +183,22 @@ describe('resetting', () => {
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
   });
 
+  test('"Get a new code" sends one, and the screen says what to do if none comes', async () => {
+    const { server, device } = await openWelcome();
+    await askForCode(EMAIL);
+    const first = server.resetCode(EMAIL);
+    expect(screen.getByText(/look in your spam folder/)).toBeVisible();
+    device.switches.offline = true;
+    await tap('Get a new code');
+    expect(alerts()).toEqual([expect.stringMatching(/offline/)]);
+    device.switches.offline = false;
+    await tap('Get a new code');
+    expect(screen.getByText(/a new code is on its way/)).toBeVisible();
+    expect(server.resetCode(EMAIL)).not.toBe(first);
+    await resetWith(server.resetCode(EMAIL));
+    expect(isInside()).toBe(true);
+  });
+
   test('a code outlives closing the app', async () => {
     const { world, server } = await openWelcome();
     await askForCode(EMAIL);

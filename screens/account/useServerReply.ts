@@ -10,9 +10,13 @@ type Answer<Name extends CallName> = {
   problem?: string;
 };
 
-/** Asks the server for something that is not kept on the device, and again when it comes or goes. */
+/**
+ * Asks the server for something that is not kept on the device. It asks again when the server comes
+ * or goes, and when `version` changes.
+ */
 export default function useServerReply<Name extends CallName>(
   name: Name,
+  version = 0,
 ): Answer<Name> & { askAgain: () => void } {
   const dispatch = useAppDispatch();
   const troubled = useAppSelector(({ sync }) => Boolean(sync.trouble));
@@ -27,7 +31,7 @@ export default function useServerReply<Name extends CallName>(
     return () => {
       latest = false;
     };
-  }, [dispatch, name, round, troubled]);
+  }, [dispatch, name, round, troubled, version]);
   return {
     ...answer,
     askAgain: () => {

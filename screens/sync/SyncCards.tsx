@@ -21,6 +21,7 @@ import { layout } from '../../styles/theme';
 import counted from '../../core/data/counted';
 import CLOUD_WORDS from './cloudWords';
 import describeEntry from './describeEntry';
+import refusalReason from './refusalReason';
 
 /** An import can queue thousands. */
 const ROWS_SHOWN = 20;
@@ -94,7 +95,7 @@ export default function SyncCards(): ReactNode {
             <ListRow
               key={keyOf(entry)}
               title={describeEntry(entry, formats)}
-              detail={entry.unsent?.failure}
+              detail={refusalReason(entry.unsent?.failure)}
             >
               <View style={layout.wrap}>
                 <Button

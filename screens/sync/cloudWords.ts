@@ -35,6 +35,12 @@ const CLOUD_WORDS: Record<CloudState, Words> = {
     glyph: 'cloud-off-outline',
     color: colors.text.muted,
   },
+  unavailable: {
+    short: 'Unavailable',
+    long: 'The server is unavailable. Nothing is waiting',
+    glyph: 'server-network-off',
+    color: colors.text.orange,
+  },
   failed: {
     short: 'Failed',
     long: 'Something could not be synced',

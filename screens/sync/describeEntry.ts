@@ -1,3 +1,4 @@
+import DRINKS from '../../components/water/drinks';
 import { readableRecord } from '../../core/data/sync/readable';
 import { addressOf } from '../../core/data/sync/shards';
 import type { Entry } from '../../core/models/entries';
@@ -17,21 +18,36 @@ const NAMES: Record<Entry['type'], string> = {
 };
 
 const CONTENTS: {
-  [Type in RecordType]?: (record: LiveRecord<Type>, formats: Formats) => string;
+  [Type in RecordType]: (record: LiveRecord<Type>, formats: Formats) => string;
 } = {
+  settings: ({ weightUnit, volumeUnit, waterGoalMl }, formats) =>
+    `${weightUnit}, ${volumeUnit}, ${formats.volume(waterGoalMl)}`,
   weighIn: ({ weightKg }, formats) => formats.weight(weightKg),
   drinkLog: ({ volumeMl }, formats) => formats.volume(volumeMl),
-  drinkIcon: ({ id }) => id,
+  drinkIcon: ({ id }) => DRINKS[id].name,
   schedule: ({ name }) => name,
   mealTemplate: ({ label }) => label,
+  dayPlan: ({ meals }) =>
+    meals
+      .filter(isLive)
+      .map(({ label }) => label)
+      .join(', '),
 };
 
+const EXCERPT_LENGTH = 80;
+
+function shortened(message: string): string {
+  const letters = [...message.replace(/\s+/g, ' ')];
+  const excerpt = letters.slice(0, EXCERPT_LENGTH).join('');
+  return letters.length > EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
+}
+
 function contentOf(entry: Entry, formats: Formats): string | undefined {
-  if (entry.type === 'feedback') return undefined;
+  if (entry.type === 'feedback') return shortened(entry.record.message);
   const record = readableRecord(entry);
   if (!record) return undefined;
   return isLive(record)
-    ? CONTENTS[entry.type]?.(record as never, formats)
+    ? CONTENTS[entry.type](record as never, formats)
     : 'deleted';
 }
 

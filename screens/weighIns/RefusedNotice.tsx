@@ -6,6 +6,7 @@ import Notice from '../../components/Notice';
 import { discardFailed, retryFailed } from '../../store/records/commands';
 import { useAppDispatch } from '../../store/hooks';
 import { colors, space } from '../../styles/theme';
+import refusalReason from '../sync/refusalReason';
 
 type Props = { date: string; why: string };
 
@@ -28,7 +29,7 @@ export default function RefusedNotice({ date, why }: Props): ReactNode {
   };
   return (
     <View style={styles.box}>
-      <Notice tone="error" message={why}>
+      <Notice tone="error" message={refusalReason(why)}>
         <Button kind="dangerLink" label="Discard" onPress={discard} />
         <Button
           kind="link"

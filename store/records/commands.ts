@@ -88,10 +88,11 @@ export function undoEdits(
   };
 }
 
+/** Resolves to the feedback's id. */
 export function queueFeedback({
   category,
   message,
-}: Pick<Feedback, 'category' | 'message'>): Command {
+}: Pick<Feedback, 'category' | 'message'>): Command<Promise<string>> {
   return async (dispatch, _, { newId, appVersion }) => {
     const entry: FeedbackEntry = {
       type: 'feedback',
@@ -105,6 +106,7 @@ export function queueFeedback({
       },
     ]);
     dispatch(syncRequested());
+    return entry.record.id;
   };
 }
 

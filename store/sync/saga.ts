@@ -27,7 +27,8 @@ const FIRST_RETRY_MS = 1000;
 
 function troubleOf(error: unknown): SyncTrouble {
   const message = messageOf(error);
-  if (error instanceof ServerUnreachable) return { kind: 'offline', message };
+  if (error instanceof ServerUnreachable)
+    return { kind: error.serverIsDown ? 'server' : 'offline', message };
   return {
     kind: error instanceof ServerRefusal ? 'server' : 'storage',
     message,

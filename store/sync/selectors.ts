@@ -40,13 +40,19 @@ export const selectAwaitsDay = ({ sync }: RootState, date: string): boolean =>
   date < (sync.progress?.recentFrom ?? '');
 
 export type CloudState =
-  'saved' | 'fetching' | 'saving' | 'waiting' | 'failed' | 'offline';
+  | 'saved'
+  | 'fetching'
+  | 'saving'
+  | 'waiting'
+  | 'failed'
+  | 'offline'
+  | 'unavailable';
 
 export function selectCloudState(state: RootState): CloudState {
   const { trouble } = state.sync;
   if (selectFailed(state).length > 0 || trouble?.kind === 'storage')
     return 'failed';
   if (selectWaiting(state).length > 0) return trouble ? 'waiting' : 'saving';
-  if (trouble) return 'offline';
+  if (trouble) return trouble.kind === 'server' ? 'unavailable' : 'offline';
   return selectAwaitsHistory(state) ? 'fetching' : 'saved';
 }

@@ -25,7 +25,7 @@ test('check 12: feedback goes through', async () => {
   const { server } = await openFeedback();
   await tap('Bug', 'radio');
   await send('The chime is too quiet.');
-  expect(alerts()).toEqual(['Thank you. Your feedback is on its way.']);
+  expect(alerts()).toEqual(['Thank you. Your feedback was sent.']);
   expect(screen.getByRole('button', { name: 'Send feedback' })).toBeVisible();
   expect(lastQuestion().count).toBe(0);
   expect(server.feedback(EMAIL)).toMatchObject([
@@ -40,9 +40,10 @@ test('check 12: feedback goes through', async () => {
 test('feedback written offline waits, and is sent once', async () => {
   const { server, device } = await openFeedback();
   device.goOffline();
-  await meanwhile(device.foreground);
   await send('A widget, please.');
-  expect(alerts()).toEqual([expect.stringMatching(/when you are back online/)]);
+  expect(alerts()).toEqual([
+    expect.stringMatching(/is waiting on this device/),
+  ]);
   expect(server.feedback(EMAIL)).toEqual([]);
   await meanwhile(device.goOnline);
   await meanwhile(device.foreground);

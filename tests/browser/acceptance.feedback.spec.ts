@@ -11,7 +11,7 @@ test('check 12: feedback goes through', async ({ page, api, server }) => {
   await typeInto(page, 'Message', message);
 
   await tap(page, 'Back');
-  await tap(page, 'Keep editing');
+  await tap(page, 'Send feedback');
   await page.getByRole('button', { name: 'Send', exact: true }).dblclick();
 
   await expect(page.getByRole('alert')).toHaveText(/^Thank you/);
