@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import { deleteAccount } from '../../store/account/commands';
 import {
   alerts,
@@ -107,6 +108,10 @@ test('leaving asks first where the device could not keep the draft', async () =>
   const { device } = await openAndType();
   device.switches.storageFull = true;
   await typeInto('Message', 'More than was kept');
-  await goBack();
+  // The system reports a guarded screen's Back as cancelled.
+  const top = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
+  await meanwhile(() =>
+    top.props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } }),
+  );
   expect(lastQuestion().title).toBe('Discard your changes?');
 });
