@@ -81,10 +81,20 @@ export const resetConfirmSchema = z.object({
   deviceName: deviceNameSchema,
 });
 
-export const changePasswordSchema = z.object({
-  password: currentPasswordSchema,
-  newPassword: newPasswordSchema,
-});
+export const changePasswordSchema = z
+  .object({
+    password: currentPasswordSchema,
+    newPassword: newPasswordSchema,
+  })
+  .refine(
+    // Passwords are hashed in this form.
+    ({ password, newPassword }) =>
+      password.normalize('NFKC') !== newPassword.normalize('NFKC'),
+    {
+      path: ['newPassword'],
+      error: 'Choose a password that differs from your current one.',
+    },
+  );
 
 export const changeEmailSchema = z.object({
   email: emailSchema,

@@ -9,6 +9,7 @@ import Tag from '../../components/Tag';
 import { showToast } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import { byText } from '../../core/data/lists';
+import { localDate } from '../../core/data/time/calendar';
 import type { SignedInDevice } from '../../core/models/account';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { callServer } from '../../store/account/connection';
@@ -37,19 +38,21 @@ const inOrder = (devices: SignedInDevice[]): SignedInDevice[] =>
 
 export default function Devices(): ReactNode {
   const dispatch = useAppDispatch();
-  const { dateAt, timeAt } = useFormats();
+  const { dateAt, shortDate, timeAt, zone } = useFormats();
   const syncRounds = useAppSelector(({ sync }) => sync.rounds);
   const { reply, problem, askAgain } = useServerReply('devices', syncRounds);
   const devices = reply?.devices ?? [];
   const nameOf = (device: SignedInDevice): string => nameAmong(devices, device);
+  const dayAt = (instant: string): string =>
+    shortDate(localDate(Date.parse(instant), zone));
   const detailOf = ({
     current,
     createdAt,
     lastUsedAt,
-  }: SignedInDevice): string =>
-    current
-      ? `Signed in ${dateAt(createdAt)} at ${timeAt(createdAt)}`
-      : `Signed in ${dateAt(createdAt)} at ${timeAt(createdAt)}\nLast used ${dateAt(lastUsedAt)}`;
+  }: SignedInDevice): string => {
+    const signedIn = `Signed in ${dayAt(createdAt)} at ${timeAt(createdAt)}`;
+    return current ? signedIn : `${signedIn}\nLast used ${dayAt(lastUsedAt)}`;
+  };
 
   const end = async (device: SignedInDevice): Promise<void> => {
     const sure = await ask({

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { deleteAccount } from '../../store/account/commands';
+import { listKeptAccounts } from '../../store/account/keptAccounts';
 import {
   alerts,
   enter,
@@ -90,6 +91,7 @@ test('a draft belongs to its account, and goes when that is deleted', async () =
   const { device, server } = await openAndType();
   await goBack();
   await signOut();
+  expect(await device.run(listKeptAccounts())).toMatchObject([{ unsent: 1 }]);
   await signUpAs('sam@example.com');
   await openFeedback();
   expectMessage('');

@@ -12,7 +12,7 @@ import type { Command } from '../types';
 /** A signed-out account that has entries on this device. */
 export type KeptAccount = Owner & {
   accountKey: string;
-  /** Changes that never reached the server, and versions that lost to another device's. */
+  /** Changes that never reached the server, versions that lost to another device's, and a feedback draft. */
   unsent: number;
 };
 
@@ -25,7 +25,8 @@ export function listKeptAccounts(): Command<Promise<KeptAccount[]>> {
         const storage = new AccountStorage(keyValue, accountKey);
         const shards = await storage.read(await storage.flaggedNames());
         const unsent = Object.values(shards).flat().filter(isFlagged).length;
-        kept.push({ ...owner, accountKey, unsent });
+        const drafts = (await storage.feedbackDraft()) ? 1 : 0;
+        kept.push({ ...owner, accountKey, unsent: unsent + drafts });
       }
       return kept;
     });

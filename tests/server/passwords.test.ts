@@ -106,3 +106,16 @@ test('the old address hears of a change of email, and its reset code ends', asyn
   });
   expect((await server.dump()).resetCodes).toEqual([]);
 });
+
+test('a new password differs from the old, however its letters are written', async () => {
+  const server = await serve();
+  const { token } = await server.addAccount();
+  for (const newPassword of [PASSWORD, PASSWORD.replace('p', '\uff50')]) {
+    const { status, body } = await server.call('POST', '/account/password', {
+      token,
+      body: { password: PASSWORD, newPassword },
+    });
+    expect(status).toBe(400);
+    expect(body.error.message).toMatch(/^newPassword: .*differs/);
+  }
+});
