@@ -85,7 +85,7 @@ export default async function api(
   }
   async function admitVisitor(request: SignedRequest, reply: FastifyReply) {
     // A call that takes no body holds nothing, and /health must always answer.
-    if (request.method !== 'GET')
+    if (!['GET', 'HEAD'].includes(request.method))
       Object.assign(request, { place: admit?.(reply) });
   }
 
