@@ -63,6 +63,8 @@ const offeredSchema = z.preprocess(
 
 export const healthSchema = z.object({
   ok: z.literal(true),
+  /** False when writes cannot be stored. Release 1.0.0 does not say. */
+  writable: z.boolean().optional(),
   /** Whether reset codes go out by mail. */
   mail: offeredSchema,
   testPurchases: offeredSchema,
@@ -87,7 +89,8 @@ export const CALLS = {
   health: {
     method: 'GET',
     path: '/health',
-    summary: 'Whether the database answers, and what this server offers',
+    summary:
+      'Whether the database answers and stores writes, and what this server offers',
     open: true,
     status: 200,
     reply: healthSchema,

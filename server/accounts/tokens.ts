@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { Refusal } from '../../core/models/refusals';
 import { compileOnce } from '../db/compiled';
@@ -24,6 +25,29 @@ export type ValidToken = {
 };
 
 const BEARER = /^Bearer +([\w-]{43})$/i;
+
+/** Reads go on while the disk is full. */
+function ignoreRefusal(error: unknown): void {
+  if (!(error instanceof Refusal)) throw error;
+}
+
+/** A read does not wait longer for its use to be written down, as behind a compaction. */
+const TOUCH_WAIT_MS = 1000;
+
+const inPassing = (write: Promise<unknown>) =>
+  Promise.race([
+    write.catch(ignoreRefusal),
+    pause(TOUCH_WAIT_MS, undefined, { ref: false }),
+  ]);
+
+/** It is kept with the user too, since tokens end. */
+async function noteUse(db: Db, id: string, lastUsedAt: number): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({ lastUsedAt })
+    .where('id', '=', id)
+    .execute();
+}
 
 /** Past the limit on devices, the one that was unused for longest is signed out. */
 export async function issueToken(
@@ -52,12 +76,8 @@ export async function issueToken(
       deviceSeenAt: 0,
     })
     .execute();
+  await noteUse(trx, userId, now);
   return token;
-}
-
-/** Reads go on while the disk is full. */
-function ignoreRefusal(error: unknown): void {
-  if (!(error instanceof Refusal)) throw error;
 }
 
 /** Nothing is cached, so a sign-out or a restore holds at once in every process. */
@@ -111,6 +131,15 @@ export function createAuthenticator(
     });
   }
 
+  async function touch({ hash, userId }: ValidToken): Promise<void> {
+    await db
+      .updateTable('tokens')
+      .set({ lastUsedAt: now() })
+      .where('hash', '=', hash)
+      .execute();
+    await noteUse(db, userId, now());
+  }
+
   return async (authorization = '', deviceSecret = undefined) => {
     const token = BEARER.exec(authorization)?.[1];
     if (!token) throw new Refusal('unauthorized');
@@ -119,17 +148,10 @@ export function createAuthenticator(
     if (!found) throw await refusalFor(hash);
     const idleMs = now() - found.lastUsedAt;
     if (idleMs >= SERVER_LIMITS.tokenIdleMs) throw new Refusal('unauthorized');
-    if (idleMs >= SERVER_LIMITS.tokenTouchMs) {
-      await db
-        .updateTable('tokens')
-        .set({ lastUsedAt: now() })
-        .where('hash', '=', hash)
-        .execute()
-        .catch(ignoreRefusal);
-    }
+    if (idleMs >= SERVER_LIMITS.tokenTouchMs) await inPassing(touch(found));
     const unseenMs = now() - found.deviceSeenAt;
     if (deviceSecret && unseenMs >= SERVER_LIMITS.tokenTouchMs)
-      await noteDevice(found, deviceSecret).catch(ignoreRefusal);
+      await inPassing(noteDevice(found, deviceSecret));
     return found;
   };
 }

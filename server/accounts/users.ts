@@ -10,7 +10,7 @@ import {
 import { Refusal } from '../../core/models/refusals';
 import type { Database } from '../db/database';
 import { PREMIUM_FOREVER, type Db, type UserRow } from '../db/tables';
-import { requestScrub } from '../db/upkeep';
+import { requestScrub } from '../db/scrub';
 import { markTokensDeleted } from './endedTokens';
 import { fingerprint } from './hashing';
 import { endResetCodes } from './resetCodes';
@@ -116,14 +116,16 @@ export async function forgetEmail(trx: Db, email: string): Promise<void> {
     .execute();
 }
 
-/** Leaves only the account's random id, for a restore, and its tokens' hashes, for its devices. */
+/**
+ * Leaves the account's random id, for a restore, and its tokens' hashes, for its devices. Its
+ * records can no longer be reached, and `eraseRecords` removes them after the commit.
+ */
 export async function eraseUser(
   trx: Db,
   { id, email }: UserRow,
 ): Promise<void> {
   await trx.insertInto('deletedAccounts').values({ id }).execute();
   await markTokensDeleted(trx, id);
-  await trx.deleteFrom('records').where('userId', '=', id).execute();
   await trx.deleteFrom('users').where('id', '=', id).execute();
   await forgetEmail(trx, email);
   await trx

@@ -24,10 +24,15 @@ async function pageAfter(
   const key = BACKED_UP[table].key as (keyof Row)[];
   const columns = sql.join(key.map(column => sql.ref(column)));
   const onward = last
-    ? sql`where (${columns}) > (${sql.join(key.map(column => last[column]))})`
-    : sql``;
+    ? sql`(${columns}) > (${sql.join(key.map(column => last[column]))})`
+    : sql`true`;
+  // A deletion under way has records left, but no user.
+  const owned =
+    table === 'records'
+      ? sql`(select true from users where users.id = records."userId")`
+      : sql`true`;
   const { rows } = await sql<Row>`
-    select * from ${sql.table(table)} ${onward}
+    select * from ${sql.table(table)} where ${onward} and ${owned}
     order by ${columns} limit ${ROWS_AT_ONCE}`.execute(trx);
   return rows;
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import type { Db } from '../db/tables';
-import { requestScrub } from '../db/upkeep';
+import { requestScrub } from '../db/scrub';
 import { emptyTally, type Row, type Tally } from './format';
 import { readBackup } from './read';
 

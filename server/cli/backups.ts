@@ -3,7 +3,6 @@ import path from 'node:path';
 import counted from '../../core/data/counted';
 import type { Database } from '../db/database';
 import { SQLITE_FILE } from '../db/sqlite';
-import { scrubIfDue } from '../db/upkeep';
 import type { ServerSettings } from '../settings';
 import { backUp } from '../backup/backup';
 import type { Tally } from '../backup/format';
@@ -40,8 +39,8 @@ export async function restoreCommand(
   options: Options,
 ): Promise<void> {
   const restored = await restore(database, file, options);
-  // The restore stands either way, and the server's upkeep tries a failed scrub again.
-  await scrubIfDue(database).catch(() => undefined);
+  // The restore stands either way, and the server's upkeep tries again.
+  await database.engine.flushLog().catch(() => undefined);
   const { keptDeleted } = restored;
   const leftOut = keptDeleted
     ? `, without ${counted(keptDeleted, 'account')} deleted since`

@@ -4,7 +4,13 @@ import manifest from '../../package.json';
 import { backupCommand, requireDatabase, restoreCommand } from './backups';
 import { openDatabase, type Database } from '../db/database';
 import { readSettings } from '../settings';
-import { printFeedback, printResetCode, setPremium } from './operator';
+import {
+  deleteUser,
+  printFeedback,
+  printResetCode,
+  printUsers,
+  setPremium,
+} from './operator';
 import { serve } from './serve';
 
 const SETTINGS_HELP = `
@@ -63,6 +69,17 @@ program
   .action((file, options) =>
     withDatabase(database => restoreCommand(database, file, options)),
   );
+
+program
+  .command('users')
+  .description('list accounts, oldest first, a JSON line each')
+  .action(() => withDatabase(({ db }) => printUsers(db)));
+
+program
+  .command('delete-user')
+  .description('delete an account and all that it holds, after asking')
+  .argument('<email>')
+  .action(email => withDatabase(database => deleteUser(database, email)));
 
 program
   .command('feedback')

@@ -2,8 +2,19 @@ import type { Dialect, RawBuilder } from 'kysely';
 import { Refusal } from '../../core/models/refusals';
 import type { Db } from './tables';
 
+/** Work on a database's files. None of it holds up the request thread. */
+export type FileCare = {
+  /** False when writes are sure to fail, or about to. */
+  acceptsWrites(db: Db): Promise<boolean>;
+  /** Overwrites deleted rows in the file and its log, and tells whether it could. A backup prevents it. */
+  flushLog(): Promise<boolean>;
+  hasRoomToCompact(): Promise<boolean>;
+  /** Removes the copies that rows left as they moved between pages, and tells whether it could. Writes wait. */
+  compact(): Promise<boolean>;
+};
+
 /** All that differs between SQLite and PostgreSQL. */
-export type Engine = {
+export type Engine = FileCare & {
   kind: 'sqlite' | 'postgres';
   dialect: Dialect;
   /** A table with a row for each element of a JSON array, in a column named `value`. */
@@ -16,8 +27,6 @@ export type Engine = {
   keyType: RawBuilder<unknown>;
   /** Sets the database up for writing, once its version is known to fit. */
   tune(db: Db): Promise<void>;
-  /** Erases what deleted rows left in the files, and tells whether it could. */
-  scrub(db: Db): Promise<boolean>;
 };
 
 export function outage(cause: unknown): Refusal {

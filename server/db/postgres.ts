@@ -78,6 +78,14 @@ export function postgresEngine(url: string, timeoutMs?: number): Engine {
     keyType: sql`text collate "C"`,
     tune: async () => undefined,
     // Dead rows are autovacuum's to remove.
-    scrub: async () => true,
+    flushLog: async () => true,
+    hasRoomToCompact: async () => true,
+    compact: async () => true,
+    async acceptsWrites(db) {
+      const { rows } = await sql<{
+        transaction_read_only: string;
+      }>`show transaction_read_only`.execute(db);
+      return rows[0]?.transaction_read_only === 'off';
+    },
   };
 }

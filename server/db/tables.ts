@@ -3,7 +3,7 @@ import type { RecordType } from '../../core/models/records';
 
 /** Times are milliseconds since 1970. Free text is stored as JSON, since PostgreSQL's text cannot hold a NUL. */
 export type Tables = {
-  meta: { name: 'generation' | 'scrubDue'; value: string };
+  meta: { name: 'generation' | 'scrubDue' | 'compactedAt'; value: string };
   users: {
     id: string;
     email: string;
@@ -15,6 +15,7 @@ export type Tables = {
     premiumUntil: number;
     /** The highest `stamp` among the user's records. */
     lastStamp: number;
+    /** Tombstones are left out, except those that version 1 stored. */
     recordCount: number;
     recordBytes: number;
     /** 0 until a code has shown that the user reads this email. */

@@ -1,4 +1,5 @@
 import { settleWrite, type Write } from '../../core/data/sync/writes';
+import { isLive } from '../../core/models/fields';
 import LIMITS from '../../core/models/limits';
 import type { AnyRecord } from '../../core/models/records';
 import { Refusal } from '../../core/models/refusals';
@@ -30,6 +31,8 @@ type TransactionRecords = {
 const nameOf = (userId: string, type: string, id: string) =>
   `${userId} ${type} ${id}`;
 
+const countOf = (record?: AnyRecord) => (record && isLive(record) ? 1 : 0);
+
 async function readLarge(trx: Db, userId: string, { type, record }: Write) {
   const { body } = await trx
     .selectFrom('records')
@@ -39,8 +42,12 @@ async function readLarge(trx: Db, userId: string, { type, record }: Write) {
   return body;
 }
 
-/** A deletion always fits, and so does an edit that makes nothing larger. */
+/**
+ * Deleting a stored record always fits, and so does an edit that makes nothing larger. Tombstones
+ * are bounded by their bytes alone.
+ */
 function fits(user: Usage, addedRecords: number, addedBytes: number): boolean {
+  if (addedRecords < 0) return true;
   return (
     (addedRecords === 0 ||
       user.recordCount < SERVER_LIMITS.recordsPerAccount) &&
@@ -69,7 +76,7 @@ async function settleJob(
     if (body && record === before) return { record, json: body };
     const json = JSON.stringify(record);
     const bytes = Buffer.byteLength(json);
-    const addedRecords = before ? 0 : 1;
+    const addedRecords = countOf(record) - countOf(before);
     const addedBytes = bytes - (stored.get(name)?.bytes ?? 0);
     if (!fits(user, addedRecords, addedBytes))
       return new Refusal('accountFull');

@@ -3,6 +3,7 @@ import { idSchema } from '../../core/models/fields';
 import { Refusal } from '../../core/models/refusals';
 import { identify, laneOf } from '../accounts/askers';
 import { refuseCommonPassword } from '../accounts/commonPasswords';
+import { eraseRecords } from '../accounts/deletion';
 import { hashPassword, passwordMatches } from '../accounts/hashing';
 import { endTokens } from '../accounts/endedTokens';
 import {
@@ -14,7 +15,6 @@ import {
   withUserLocked,
 } from '../accounts/users';
 import type { Db, UserRow } from '../db/tables';
-import { scrubIfDue } from '../db/upkeep';
 import { traceOf } from '../http/errors';
 import { SERVER_LIMITS } from '../limits';
 import { emailChangedLetter } from '../mail';
@@ -147,8 +147,8 @@ export function accountRoutes(
 
     async deleteAccount(input) {
       await change(await checkPassword(input), eraseUser);
-      // The account is gone either way. Upkeep tries a failed scrub again.
-      await scrubIfDue(services).catch(error =>
+      // The account is gone either way. Upkeep finishes what fails here.
+      await eraseRecords(services, input.session.userId).catch(error =>
         log.error(
           traceOf(error),
           'A deletion is not yet erased from the files.',

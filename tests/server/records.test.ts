@@ -135,6 +135,33 @@ test('a full account refuses new records, and still takes edits and deletions', 
   });
 });
 
+test('deleting a record makes room for one more, however often it is sent', async () => {
+  lower('recordsPerAccount', 1);
+  const { server, token } = await signedIn();
+  const tombstone = weighIn({ deletedAt: LATER, updatedAt: LATER });
+  const revived = weighIn({ updatedAt: '2026-03-04T00:00:00.000Z' });
+  const reply = await server.upload(token, [
+    weighIn(),
+    drink(),
+    tombstone,
+    tombstone,
+    drink(),
+    drink(),
+    revived,
+  ]);
+  expect(statusesOf(reply)).toEqual([200, 413, 200, 200, 200, 413, 413]);
+});
+
+test("tombstones cannot grow past an account's bytes", async () => {
+  lower('bytesPerAccount', 400);
+  const { server, token } = await signedIn();
+  const reply = await server.upload(
+    token,
+    times(4, () => drink({ deletedAt: LATER, updatedAt: LATER })),
+  );
+  expect(statusesOf(reply)).toEqual([200, 200, 413, 413]);
+});
+
 test("a deletion frees an account's bytes", async () => {
   lower('bytesPerAccount', 400);
   const { server, token } = await signedIn();

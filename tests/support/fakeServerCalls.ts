@@ -103,6 +103,7 @@ export function handlersFor(state: FakeState): Handlers {
   return {
     health: () => ({
       ok: true,
+      writable: true,
       mail: switches.mail,
       testPurchases: switches.testPurchases,
     }),
