@@ -4,6 +4,7 @@ import { Refusal } from '../core/models/refusals';
 import { createGuards } from './accounts/guards';
 import { openDatabase, type Database } from './db/database';
 import { dropExpired, scrubIfDue } from './db/upkeep';
+import { proxyTrust } from './http/address';
 import { sendError, traceOf } from './http/errors';
 import webApp from './http/webApp';
 import { SERVER_LIMITS } from './limits';
@@ -31,7 +32,7 @@ export async function buildServer(
   const database = await openDatabase(settings, QUERY_TIMEOUT_MS);
   const app = fastify({
     logger: { level: 'warn', stream: logTo },
-    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    trustProxy: proxyTrust(settings),
     bodyLimit: SERVER_LIMITS.bodyBytes,
     requestTimeout: SERVER_LIMITS.requestMs,
     connectionTimeout: SERVER_LIMITS.silenceMs,

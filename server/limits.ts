@@ -21,6 +21,9 @@ export const SERVER_LIMITS = {
   /** Beyond its address's bytes and everyone's, a reserve is kept for an account that holds this little. */
   modestBytes: 512 * KB,
   reserveBytes: 16 * MB,
+  /** So is one of requests, for a caller with this few open, or four addresses could stop every sign-in. */
+  modestRequests: 2,
+  reserveRequests: 400,
   pagesAtOnce: 4,
   /** How long a connection may neither send nor read in the middle of a call. */
   silenceMs: 30_000,

@@ -25,11 +25,12 @@ const proxiesSchema = z
   .string()
   .transform(text => {
     if (text === 'off') return [];
-    if (text === 'on') return NEARBY_NETWORKS;
+    if (text === 'on') return 'nearest';
     return text.split(',').map(entry => entry.trim());
   })
   .refine(
     entries =>
+      entries === 'nearest' ||
       entries.every(
         entry =>
           NEARBY_NETWORKS.includes(entry) ||
@@ -81,7 +82,8 @@ export type ServerSettings = {
   databaseUrl?: string;
   smtpUrl?: string;
   mailFrom?: string;
-  trustedProxies: string[];
+  /** `nearest` is whichever machine of a private network makes the connection. */
+  trustedProxies: string[] | 'nearest';
   testPurchases: boolean;
   rateLimits: boolean;
   webDir?: string;

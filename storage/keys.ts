@@ -7,6 +7,8 @@ export const FORMAT_KEY = 'format';
 export const SESSION_KEY = 'session';
 export const TOKEN_KEY = 'token';
 
+export const deviceSecretKey = (server: string): string => `secret/${server}`;
+
 /** Stands between a key and a number, in the key of an unreadable value's copy. */
 export const DAMAGED_COPY = '#aside';
 

@@ -5,6 +5,7 @@ import Card from '../../components/Card';
 import SaveButton from '../../components/forms/SaveButton';
 import useSavingForm from '../../components/forms/useSavingForm';
 import {
+  LONG_RESET_CODE_DIGITS,
   RESET_CODE_DIGITS,
   resetConfirmSchema,
 } from '../../core/models/account';
@@ -49,7 +50,7 @@ export default function ResetCode({
           form={form}
           name="code"
           label="Code"
-          hint={`${RESET_CODE_DIGITS} digits`}
+          hint={`${RESET_CODE_DIGITS} or ${LONG_RESET_CODE_DIGITS} digits`}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus

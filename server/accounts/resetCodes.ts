@@ -74,7 +74,7 @@ export async function issueSpareCode(
   return { long };
 }
 
-async function useUp(
+async function consume(
   db: Db,
   code: { emailHash: string; hash: string },
   now: number,
@@ -95,7 +95,7 @@ export function redeemLongCode(
   now: number,
 ): Promise<boolean> {
   const hash = longHash(email, code);
-  return useUp(db, { emailHash: fingerprint(email), hash }, now);
+  return consume(db, { emailHash: fingerprint(email), hash }, now);
 }
 
 /**
@@ -127,7 +127,7 @@ export async function redeemShortCode(
     .returning('hash')
     .execute();
   if (!tried.some(row => row.hash === hash)) return false;
-  return useUp(db, { emailHash, hash }, now);
+  return consume(db, { emailHash, hash }, now);
 }
 
 export async function endResetCodes(trx: Db, email: string): Promise<void> {

@@ -17,7 +17,14 @@ export type Place = {
 
 type Admit = (reply: FastifyReply, userId?: string) => Place;
 
-const { shares, smallBytes, modestBytes, reserveBytes } = SERVER_LIMITS;
+const {
+  shares,
+  smallBytes,
+  modestBytes,
+  reserveBytes,
+  modestRequests,
+  reserveRequests,
+} = SERVER_LIMITS;
 const RETRY = { retryAfterMs: 1000 };
 
 /** A body without a declared length may be as long as its route allows. A longer one is never read. */
@@ -36,11 +43,16 @@ const counted = (bytes: number): number => (bytes > smallBytes ? bytes : 0);
 
 /** The first tally is the caller's own. One who holds little may use the others' reserve. */
 function checkRoom([own, ...wider]: Tally[], more: Amount): void {
-  const exceeds = (tally: Tally, reserve: number) =>
-    tally.requests + more.requests > tally.limit.requests ||
-    (more.bytes > 0 && tally.bytes + more.bytes > tally.limit.bytes + reserve);
-  if (!own || exceeds(own, 0)) throw new Refusal('tooMuchAtOnce', RETRY);
-  const reserve = own.bytes + more.bytes <= modestBytes ? reserveBytes : 0;
+  const exceeds = ({ requests, bytes, limit }: Tally, reserve: Amount) =>
+    (more.requests > 0 &&
+      requests + more.requests > limit.requests + reserve.requests) ||
+    (more.bytes > 0 && bytes + more.bytes > limit.bytes + reserve.bytes);
+  if (!own || exceeds(own, { requests: 0, bytes: 0 }))
+    throw new Refusal('tooMuchAtOnce', RETRY);
+  const reserve = {
+    requests: own.requests < modestRequests ? reserveRequests : 0,
+    bytes: own.bytes + more.bytes <= modestBytes ? reserveBytes : 0,
+  };
   if (wider.some(tally => exceeds(tally, reserve)))
     throw new Refusal('busy', RETRY);
 }

@@ -11,7 +11,7 @@ import { createShares, type Place } from '../http/shares';
 import { SERVER_LIMITS } from '../limits';
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
-import { checkInput } from './checks';
+import { checkInput, deviceSecretIn } from './checks';
 import { feedbackRoutes } from './feedback';
 import type { Handlers, Services } from './handlers';
 import { recordRoutes } from './records';
@@ -80,7 +80,11 @@ export default async function api(
 
   // These run after the rate limit and before the body is read.
   async function requireToken(request: SignedRequest, reply: FastifyReply) {
-    const session = await authenticate(request.headers.authorization);
+    const { headers } = request;
+    const session = await authenticate(
+      headers.authorization,
+      deviceSecretIn(headers),
+    );
     Object.assign(request, { session, place: admit?.(reply, session.userId) });
   }
   async function admitVisitor(request: SignedRequest, reply: FastifyReply) {
@@ -98,6 +102,7 @@ export default async function api(
         params: request.params,
         session: request.session,
         address: () => addressOf(request),
+        deviceSecret: deviceSecretIn(request.headers),
       });
       reply.code(call.status);
       if (!call.reply) return undefined;

@@ -1,5 +1,9 @@
 import type { z } from 'zod';
 import { checkWrite, type Write } from '../../core/data/sync/writes';
+import {
+  DEVICE_SECRET_HEADER,
+  deviceHeadersSchema,
+} from '../../core/models/account';
 import { describeFault } from '../../core/models/fields';
 import type { Envelope } from '../../core/models/records';
 import { Refusal } from '../../core/models/refusals';
@@ -19,6 +23,11 @@ export function checkInput(
     field: issue?.path.length ? undefined : 'body',
     values: { fault: describeFault(error) },
   });
+}
+
+export function deviceSecretIn(headers: object): string | undefined {
+  const checked = checkInput(deviceHeadersSchema, headers);
+  return (checked as z.infer<typeof deviceHeadersSchema>)[DEVICE_SECRET_HEADER];
 }
 
 /** What is no object has no field to blame, so it is checked as an empty one. */

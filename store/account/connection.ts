@@ -2,6 +2,7 @@ import { request, type CallInput } from '../../clients/api/request';
 import type { Standing } from '../../core/models/account';
 import { CALLS, type CallName, type CallReply } from '../../core/models/calls';
 import { ServerRefusal, ServerUnreachable } from '../../core/models/errors';
+import readDeviceSecret from '../../storage/secret';
 import { readToken } from '../../storage/token';
 import { selectAccountKey, selectServer, selectUser } from './selectors';
 import { leaveAccount, rememberUser } from './session';
@@ -14,8 +15,8 @@ export type Connection = <Name extends CallName>(
 
 /** Calls made as the account that is signed in now, and never as a later one. */
 export function connect(): Command<Connection> {
-  return (dispatch, getState, { fetch, clock, vault }) => {
-    const route = { fetch, clock, server: selectServer(getState()) };
+  return (dispatch, getState, { fetch, clock, vault, keyValue, newId }) => {
+    const server = selectServer(getState());
     const accountKey = selectAccountKey(getState()) ?? '';
     // A locked keychain is a reason to try later, never to sign out.
     const currentToken = (): Promise<string | undefined> =>
@@ -24,6 +25,13 @@ export function connect(): Command<Connection> {
       });
 
     return async (name, input) => {
+      // A call works without it, so failing storage does not stop one.
+      const deviceSecret = await readDeviceSecret(
+        keyValue,
+        server,
+        newId,
+      ).catch(() => undefined);
+      const route = { fetch, clock, server, deviceSecret };
       if ('open' in CALLS[name]) return request(route, name, input);
       const token = await currentToken();
       try {

@@ -124,6 +124,30 @@ onBothServers(server => {
     expect((await accountOf(second)).status).toBe(200);
   });
 
+  test('a reset code outlasts a change of password', async () => {
+    const account = await server.api.signUp();
+    const { email } = account;
+    const code = await server.resetCode(email);
+    await server.api.ok('changePassword', {
+      ...account,
+      body: { password: PASSWORD, newPassword: 'a squatter chose this' },
+    });
+    const body = { email, code, password: NEW_PASSWORD };
+    expect((await server.api.call('confirmReset', { body })).status).toBe(200);
+  });
+
+  test.each([
+    ['a'.repeat(22), 200],
+    ['a'.repeat(21), 400],
+  ])('the device secret %s gets %d', async (secret, status) => {
+    const { token } = await server.api.signUp();
+    const headers = {
+      authorization: `Bearer ${token}`,
+      'device-secret': secret,
+    };
+    expect((await server.raw('/account', { headers })).status).toBe(status);
+  });
+
   test('a reset code works once, and signs other devices out', async () => {
     const account = await server.api.signUp();
     const { email } = account;

@@ -4,7 +4,11 @@ import { CALLS, type Call, type CallName } from '../../core/models/calls';
 import type { AnyRecord, RecordType } from '../../core/models/records';
 import { Refusal } from '../../core/models/refusals';
 import { parseJson } from '../../server/http/json';
-import { checkInput, checkPut } from '../../server/routes/checks';
+import {
+  checkInput,
+  deviceSecretIn,
+  checkPut,
+} from '../../server/routes/checks';
 import { handlersFor, storeRecord } from './fakeServerCalls';
 import {
   accountWith,
@@ -85,6 +89,7 @@ export function createFakeServer({
     if (!route) throw new Refusal('notFound');
     const { name, call, pattern } = route;
     calls.push(name);
+    deviceSecretIn(Object.fromEntries(new Headers(headers)));
     const session = call.open ? undefined : sessionOf(headers);
     const params = Object.entries(pattern.exec(url.pathname).groups ?? {});
     const reply = handlers[name]({

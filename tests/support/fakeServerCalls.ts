@@ -160,10 +160,7 @@ export function handlersFor(state: FakeState): Handlers {
     changePassword({ body, account, session }) {
       refuseCommonPassword('newPassword', body.newPassword);
       requirePassword(account, body.password);
-      Object.assign(account, {
-        password: body.newPassword,
-        resetCode: undefined,
-      });
+      Object.assign(account, { password: body.newPassword });
       endSessions(
         state,
         other => other.account === account && other !== session,
