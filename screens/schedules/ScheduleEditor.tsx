@@ -17,7 +17,7 @@ import LIMITS from '../../core/models/limits';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { allowRemindersOnce } from '../../store/reminders/commands';
 import { saveSchedule } from '../../store/meals/scheduleCommands';
-import { selectWholeSchedule } from '../../store/meals/selectors';
+import { selectEditableSchedule } from '../../store/meals/selectors';
 import { selectIsPremium } from '../../store/account/selectors';
 import type { ScreenProps } from '../routes';
 import ScheduleFields from './ScheduleFields';
@@ -35,7 +35,7 @@ export default function ScheduleEditor({
   const askAndDelete = useDeleteSchedule();
   const premium = useAppSelector(selectIsPremium);
   const standing = useAppSelector(state =>
-    selectWholeSchedule(state, route.params?.id),
+    selectEditableSchedule(state, route.params?.id),
   );
   // What arrives by sync while the editor is open must not change the form under the person.
   const [opened] = useState(standing);

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { EMAIL } from '../../tests/support/localDevice';
 import { mealRecords } from '../../tests/support/mealRecords';
-import { addSchedule, openMeals } from '../../tests/support/mealScreens';
+import {
+  addSchedule,
+  mealRows,
+  openMeals,
+} from '../../tests/support/mealScreens';
 import { answer, tap, typeInto } from '../../tests/support/openApp';
 
 const WORK = mealRecords('Work', { Lunch: '12:00' });
@@ -97,4 +101,17 @@ test('an overlap from another device shows a notice until one is off', async () 
   expect(screen.queryByText(/overlap/)).toBeNull();
   await tap('Work', 'switch');
   expect(faults()).toEqual(["Monday is already covered by 'Fast'."]);
+});
+
+test('a schedule with no meals left says so, and applies again once it has one', async () => {
+  await openMeals([{ ...WORK, templates: [] }]);
+  await tap('Schedules');
+  expect(screen.getByText(/^'Work' has no meals left/)).toBeVisible();
+  await tap('Edit Work');
+  await tap('Add another meal');
+  await typeInto('Meal 1 label', 'Tea');
+  await tap('Save');
+  expect(screen.queryByText(/has no meals left/)).toBeNull();
+  await tap('Today');
+  expect(mealRows()).toEqual(['Tea, 08:00, upcoming']);
 });

@@ -14,6 +14,7 @@ import type { Schedule } from '../../core/models/meals';
 import { useAppSelector, useRefresh } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import {
+  selectEmptiedSchedules,
   selectRoutine,
   selectWholeSchedules,
 } from '../../store/meals/selectors';
@@ -30,6 +31,7 @@ export default function Schedules(): ReactNode {
   const navigation = useAppNavigation();
   const { schedules } = useAppSelector(selectRoutine);
   const wholes = useAppSelector(selectWholeSchedules);
+  const emptied = useAppSelector(selectEmptiedSchedules);
   const today = useAppSelector(selectToday);
   const newButton = (
     <Button
@@ -47,6 +49,20 @@ export default function Schedules(): ReactNode {
           ...surplusNotices(wholes),
         ].join('\n')}
       />
+      {emptied.map(({ schedule: { id, name } }) => (
+        <Notice
+          key={id}
+          tone="warning"
+          message={`'${name}' has no meals left after a change on another device, so it does not apply.`}
+        >
+          <Button
+            kind="link"
+            label="Edit"
+            name={`Edit ${name}`}
+            onPress={() => navigation.navigate('ScheduleEditor', { id })}
+          />
+        </Notice>
+      ))}
       {schedules.length === 0 ? (
         <EmptyState
           glyph="calendar-clock"

@@ -19,6 +19,7 @@ import { editRecords } from '../records/commands';
 import { selectIsPremium } from '../account/selectors';
 import type { Command } from '../types';
 import {
+  selectEditableSchedule,
   selectRoutine,
   selectStoredMeals,
   selectWholeSchedule,
@@ -111,7 +112,7 @@ export function switchSchedule(
 
 export function deleteSchedule(id: string): Command {
   return async (dispatch, getState) => {
-    const standing = selectWholeSchedule(getState(), id);
+    const standing = selectEditableSchedule(getState(), id);
     if (standing) await dispatch(editRecords(scheduleDeletion(standing)));
   };
 }

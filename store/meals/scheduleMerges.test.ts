@@ -10,7 +10,11 @@ import { EMAIL } from '../../tests/support/localDevice';
 import { mealPhone, worldWith } from '../../tests/support/mealDevice';
 import { mealRecords } from '../../tests/support/mealRecords';
 import { deleteSchedule } from './scheduleCommands';
-import { selectWholeSchedule, selectWholeSchedules } from './selectors';
+import {
+  selectEmptiedSchedules,
+  selectWholeSchedule,
+  selectWholeSchedules,
+} from './selectors';
 
 const MEALS = { Breakfast: '08:00', Lunch: '12:00', Dinner: '18:00' };
 const WORK = mealRecords('Work', MEALS);
@@ -78,6 +82,7 @@ describe.each(['A', 'B'])('when %s syncs first', first => {
   ])('a deleted schedule stays gone if %s', async (_, change) => {
     const phone = await merged(deletion, inEditor(change), first);
     expect(phone.select(selectWholeSchedules)).toEqual([]);
+    expect(phone.select(selectEmptiedSchedules)).toEqual([]);
     expect(await phone.pending()).toEqual([]);
   });
 
@@ -136,6 +141,17 @@ describe.each(['A', 'B'])('when %s syncs first', first => {
       plan,
     );
     expect(mealsOn(phone)).toEqual(['Lunch 12:00']);
+  });
+
+  test('a schedule that loses all its meals between them is told of, and can be deleted', async () => {
+    const keepLast = ({ meals }) => ({ meals: meals.slice(-1) });
+    const phone = await merged(inEditor(keepLast), inEditor(remove(2)), first);
+    expect(wholeOn(phone)).toBeUndefined();
+    expect(phone.select(selectEmptiedSchedules)).toMatchObject([
+      { schedule: { name: 'Work' } },
+    ]);
+    await deletion(phone);
+    expect(phone.select(selectEmptiedSchedules)).toEqual([]);
   });
 
   test('of thirteen meals twelve apply, and none is lost', async () => {

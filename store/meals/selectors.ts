@@ -7,6 +7,7 @@ import {
   type Routine,
 } from '../../core/data/meals/days';
 import {
+  emptiedSchedules,
   wholeSchedules,
   type StoredMeal,
   type WholeSchedule,
@@ -43,6 +44,26 @@ export function selectWholeSchedule(
   id: string | undefined,
 ): WholeSchedule | undefined {
   return selectWholeSchedules(state).find(({ schedule }) => schedule.id === id);
+}
+
+export const selectEmptiedSchedules = createSelector(
+  [(state: RootState) => selectAll(state, 'schedule'), selectStoredMeals],
+  (schedules, meals): WholeSchedule[] =>
+    emptiedSchedules(schedules, meals).map(schedule => ({
+      schedule,
+      templates: [],
+    })),
+);
+
+/** One that has no meals left does not apply, but can be given some or be deleted. */
+export function selectEditableSchedule(
+  state: RootState,
+  id: string | undefined,
+): WholeSchedule | undefined {
+  return (
+    selectWholeSchedule(state, id) ??
+    selectEmptiedSchedules(state).find(({ schedule }) => schedule.id === id)
+  );
 }
 
 export const selectRoutine = createSelector(

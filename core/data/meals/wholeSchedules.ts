@@ -29,3 +29,11 @@ export function wholeSchedules(
     return { schedule, templates: placeMeals(schedule.type, live) };
   });
 }
+
+/** Schedules that nobody deleted, whose meals were all removed, some here and the rest elsewhere. */
+export function emptiedSchedules(
+  schedules: Schedule[],
+  meals: StoredMeal[],
+): Schedule[] {
+  return schedules.filter(({ id }) => storedMealsOf(id, meals).length === 0);
+}
