@@ -3,11 +3,8 @@ import { ask } from '../../components/ask';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import {
-  selectFailed,
-  selectLostWeighIns,
-  selectWaiting,
-} from '../../store/sync/selectors';
+import { selectFailed, selectWaiting } from '../../store/sync/selectors';
+import { selectLostWeighIns } from '../../store/weighIns/selectors';
 import { signOut } from '../../store/account/commands';
 import { colors } from '../../styles/theme';
 import counted from '../../core/data/counted';

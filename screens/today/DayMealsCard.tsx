@@ -1,42 +1,28 @@
-import { useState, type ReactNode } from 'react';
-import Button from '../../components/Button';
+import type { ReactNode } from 'react';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import MealListRow from './MealListRow';
 import Tag from '../../components/Tag';
 import useFormats from '../../context/useFormats';
-import useUndoToast from '../../context/useUndoToast';
 import { formatDuration, type Day } from '../../core/data/meals/days';
-import type { DayMeal } from '../../core/models/meals';
-import { useAppDispatch } from '../../store/hooks';
-import {
-  correctStart,
-  deleteExtraMeal,
-  moveMeal,
-} from '../../store/meals/commands';
 import { colors } from '../../styles/theme';
-import TimeSheet from './TimeSheet';
+import type { DayTime } from './DayTimeSheet';
 
-type Props = { day: Day; title: string; action?: ReactNode };
+type Props = {
+  day: Day;
+  title: string;
+  action?: ReactNode;
+  onEdit: (time: DayTime) => void;
+};
 
-export default function DayMealsCard({ day, title, action }: Props): ReactNode {
-  const dispatch = useAppDispatch();
-  const offerUndo = useUndoToast();
+export default function DayMealsCard({
+  day,
+  title,
+  action,
+  onEdit,
+}: Props): ReactNode {
   const formats = useFormats();
-  const [editing, setEditing] = useState<DayMeal>();
-  // Held here, so that its form outlasts a sync that takes the start away.
-  const [openedStart, setOpenedStart] = useState<string>();
   const { date, startedAt, meals, waiting } = day;
-  const close = (): void => setEditing(undefined);
-
-  const remove = async (meal: DayMeal): Promise<void> => {
-    close();
-    offerUndo(
-      `${meal.label} deleted`,
-      await dispatch(deleteExtraMeal({ date, mealId: meal.id })),
-    );
-  };
-
   return (
     <Card flush title={title} action={action}>
       {startedAt && (
@@ -46,7 +32,7 @@ export default function DayMealsCard({ day, title, action }: Props): ReactNode {
           color={colors.fill.purple}
           chevron
           name={`Started at ${formats.timeAt(startedAt)}. Change start`}
-          onPress={() => setOpenedStart(startedAt)}
+          onPress={() => onEdit({ date, startedAt })}
         />
       )}
       {waiting.map(({ id, label, offsetMin }) => (
@@ -65,38 +51,9 @@ export default function DayMealsCard({ day, title, action }: Props): ReactNode {
           key={meal.id}
           date={date}
           meal={meal}
-          onEdit={() => setEditing(meal)}
+          onEdit={() => onEdit({ date, meal })}
         />
       ))}
-      {openedStart && (
-        <TimeSheet
-          title="Start of the day"
-          hint="Meals that you have not marked or moved follow it."
-          instant={openedStart}
-          onSave={time => dispatch(correctStart(date, time))}
-          onClose={() => setOpenedStart(undefined)}
-        />
-      )}
-      {editing && (
-        <TimeSheet
-          title={editing.label}
-          hint="This changes today only."
-          instant={editing.time}
-          onSave={time =>
-            dispatch(moveMeal({ date, mealId: editing.id }, time))
-          }
-          onClose={close}
-          footer={
-            editing.source === 'extra' && (
-              <Button
-                kind="dangerLink"
-                label="Delete meal"
-                onPress={() => remove(editing)}
-              />
-            )
-          }
-        />
-      )}
     </Card>
   );
 }

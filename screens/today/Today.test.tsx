@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { selectRecord } from '../../store/records/selectors';
 import { mealRecords } from '../../tests/support/mealRecords';
 import { mealRows, openMeals } from '../../tests/support/mealScreens';
 import { meanwhile, pick, tap, typeInto } from '../../tests/support/openApp';
@@ -44,6 +45,23 @@ test('a late start is corrected, and its meals lead Today after midnight', async
   await pass(2);
   expect(mealRows()).toEqual(['Second, 01:00, upcoming']);
   expect(screen.getByText('01:00, in 1 h')).toBeVisible();
+});
+
+test("a meal's form outlasts its day's card", async () => {
+  const { pass, phone } = await openMeals([WORK], { time: '23:58' });
+  await tap(/^Dinner, 18:00/);
+  await pick('Time', '19:00');
+  await pass(3);
+  await tap('Save');
+  const { meals } = phone.select(state =>
+    selectRecord(state, { type: 'dayPlan', id: '2026-03-02' }),
+  );
+  expect(meals).toContainEqual(
+    expect.objectContaining({
+      label: 'Dinner',
+      time: '2026-03-02T19:00:00.000Z',
+    }),
+  );
 });
 
 test('denied notifications show a banner with the way to the settings', async () => {

@@ -11,6 +11,7 @@ import { selectWaterEnabled } from '../../store/water/selectors';
 import TodayRing from '../water/TodayRing';
 import AddMealSheet from './AddMealSheet';
 import DayMealsCard from './DayMealsCard';
+import DayTimeSheet, { type DayTime } from './DayTimeSheet';
 import ReminderBanner from '../reminders/ReminderBanner';
 import ReminderCaveat from '../reminders/ReminderCaveat';
 import TodayLead from './TodayLead';
@@ -21,6 +22,8 @@ export default function Today(): ReactNode {
   const otherDays = useAppSelector(selectDaysReachingIn);
   const waterEnabled = useAppSelector(selectWaterEnabled);
   const [adding, setAdding] = useState(false);
+  // Held here, so that its form outlasts the card that midnight or a sync takes away.
+  const [editing, setEditing] = useState<DayTime>();
   return (
     <Page refresh={useRefresh()}>
       <ReminderBanner />
@@ -30,12 +33,14 @@ export default function Today(): ReactNode {
           key={other.date}
           day={other}
           title={`From ${formats.weekdayAndDay(other.date)}`}
+          onEdit={setEditing}
         />
       ))}
       <DayMealsCard
         key={day.date}
         day={day}
         title={day.schedule?.name ?? 'Meals'}
+        onEdit={setEditing}
         action={
           <Button
             kind="link"
@@ -48,6 +53,9 @@ export default function Today(): ReactNode {
       {waterEnabled && <TodayRing />}
       <ReminderCaveat />
       {adding && <AddMealSheet onClose={() => setAdding(false)} />}
+      {editing && (
+        <DayTimeSheet opened={editing} onClose={() => setEditing(undefined)} />
+      )}
     </Page>
   );
 }

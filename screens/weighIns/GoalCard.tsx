@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -14,9 +14,8 @@ import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { selectSettings } from '../../store/settings/selectors';
 import { colors, layout, space, text } from '../../styles/theme';
-import WeightGoalSheet from './WeightGoalSheet';
 
-type Props = { series: Series };
+type Props = { series: Series; onEdit: (latestKg: number) => void };
 
 const UNDATED: Record<Exclude<Forecast['kind'], 'dated'>, string> = {
   reached: 'Keep it as a line to stay near, or set a new one.',
@@ -32,13 +31,13 @@ const styles = StyleSheet.create({
   ends: { ...layout.wrap, justifyContent: 'space-between' },
 });
 
-export default function GoalCard({ series }: Props): ReactNode {
+export default function GoalCard({ series, onEdit }: Props): ReactNode {
   const formats = useFormats();
   const today = useAppSelector(selectToday);
   const { goalWeightKg: goalKg, goalStartKg } = useAppSelector(selectSettings);
-  const [editing, setEditing] = useState(false);
   const [first, latest] = [series.points[0], series.points.at(-1)];
   if (!first || !latest) return null;
+  const edit = (): void => onEdit(latest.weightKg);
 
   const renderProgress = (kg: number): ReactNode => {
     const startKg = goalStartKg ?? first.weightKg;
@@ -56,12 +55,7 @@ export default function GoalCard({ series }: Props): ReactNode {
       <Card
         title="Goal"
         action={
-          <Button
-            kind="link"
-            label="Edit"
-            name="Edit goal"
-            onPress={() => setEditing(true)}
-          />
+          <Button kind="link" label="Edit" name="Edit goal" onPress={edit} />
         }
       >
         <View style={styles.body}>
@@ -89,28 +83,17 @@ export default function GoalCard({ series }: Props): ReactNode {
     );
   };
 
+  if (goalKg) return renderProgress(goalKg);
   return (
-    <>
-      {goalKg ? (
-        renderProgress(goalKg)
-      ) : (
-        <Card flush>
-          <ListRow
-            chevron
-            glyph="flag-checkered"
-            color={colors.fill.green}
-            title="Set a goal weight"
-            name="Set a goal weight"
-            onPress={() => setEditing(true)}
-          />
-        </Card>
-      )}
-      {editing && (
-        <WeightGoalSheet
-          latestKg={latest.weightKg}
-          onClose={() => setEditing(false)}
-        />
-      )}
-    </>
+    <Card flush>
+      <ListRow
+        chevron
+        glyph="flag-checkered"
+        color={colors.fill.green}
+        title="Set a goal weight"
+        name="Set a goal weight"
+        onPress={edit}
+      />
+    </Card>
   );
 }

@@ -4,10 +4,9 @@ import Notice from '../../components/Notice';
 import useFormats from '../../context/useFormats';
 import { isLive } from '../../core/models/fields';
 import type { WeighIn } from '../../core/models/weighIn';
-import { dismissLostWeighIns } from '../../store/records/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectLostWeighIns } from '../../store/sync/selectors';
-import { putBack } from '../../store/weighIns/commands';
+import { selectLostWeighIns } from '../../store/weighIns/selectors';
+import { dismissLostWeighIns, putBack } from '../../store/weighIns/commands';
 import counted from '../../core/data/counted';
 import { withNote } from './weighInWords';
 
@@ -21,9 +20,11 @@ export default function ReplacedWeighInNotice(): ReactNode {
   const { lost, record } = cases.reduce((a, b) =>
     a.lost.date > b.lost.date ? a : b,
   );
-  const fate = isLive(record)
-    ? `replaced by ${withNote(record, formats)} from another device`
-    : 'deleted on another device';
+  let fate =
+    'replaced from another device by an entry that needs an app update to show';
+  if (isLive(record))
+    fate = `replaced by ${withNote(record, formats)} from another device`;
+  else if (record) fate = 'deleted on another device';
   const choices = (mine: WeighIn[], no: string, yes: string): ReactNode => (
     <>
       <Button

@@ -11,10 +11,18 @@ import ChartCard from './ChartCard';
 import GoalCard from './GoalCard';
 import { briefDate } from './weighInWords';
 
-type Props = { readings: Reading[]; onEdit: (date: string) => void };
+type Props = {
+  readings: Reading[];
+  onEdit: (date: string) => void;
+  onEditGoal: (latestKg: number) => void;
+};
 
 /** All that rests on the trend. */
-export default function TrendCards({ readings, onEdit }: Props): ReactNode {
+export default function TrendCards({
+  readings,
+  onEdit,
+  onEditGoal,
+}: Props): ReactNode {
   const formats = useFormats();
   const today = useAppSelector(selectToday);
   const series = seriesFor(readings);
@@ -44,7 +52,7 @@ export default function TrendCards({ readings, onEdit }: Props): ReactNode {
         ]}
       />
       <ChartCard points={points} onEdit={onEdit} />
-      <GoalCard series={series} />
+      <GoalCard series={series} onEdit={onEditGoal} />
     </>
   );
 }

@@ -15,7 +15,11 @@ import ReplacedWeighInNotice from './ReplacedWeighInNotice';
 import TrendCards from './TrendCards';
 import { briefDate } from './weighInWords';
 
-type Props = { onAdd: () => void; onEdit: (date: string) => void };
+type Props = {
+  onAdd: () => void;
+  onEdit: (date: string) => void;
+  onEditGoal: (latestKg: number) => void;
+};
 
 const styles = StyleSheet.create({
   add: {
@@ -30,7 +34,11 @@ const styles = StyleSheet.create({
 });
 
 /** All that stands above the list. */
-export default function WeighInListHeader({ onAdd, onEdit }: Props): ReactNode {
+export default function WeighInListHeader({
+  onAdd,
+  onEdit,
+  onEditGoal,
+}: Props): ReactNode {
   const formats = useFormats();
   const today = useAppSelector(selectToday);
   const readings = useAppSelector(selectReadings);
@@ -38,8 +46,10 @@ export default function WeighInListHeader({ onAdd, onEdit }: Props): ReactNode {
   // The trend and the chart follow once the figure and the list show a save.
   const settled = useDeferredValue(readings);
   const progress = useMemo(
-    () => <TrendCards readings={settled} onEdit={onEdit} />,
-    [settled, onEdit],
+    () => (
+      <TrendCards readings={settled} onEdit={onEdit} onEditGoal={onEditGoal} />
+    ),
+    [settled, onEdit, onEditGoal],
   );
 
   const [first, latest] = [readings[0], readings.at(-1)];

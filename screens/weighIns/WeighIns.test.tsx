@@ -5,6 +5,9 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import { receive } from '../../core/data/sync/reconcile';
+import { openStorage } from '../../store/records/storage';
+import { POLL_MS } from '../../store/sync/saga';
 import { createWorld, EMAIL } from '../../tests/support/localDevice';
 import { answer, meanwhile, tap, typeInto } from '../../tests/support/openApp';
 import { dailyLog, weighIn } from '../../tests/support/weighInLog';
@@ -132,6 +135,50 @@ test.each([
   await tap(choice);
   expect(screen.queryByText(notice)).toBeNull();
   expect(inCloud(server)).toEqual(cloud);
+});
+
+test('a value that lost to one from a later release is still offered back', async () => {
+  const { device, server } = await openLog();
+  await addWeighIn('82.4');
+  await meanwhile(() =>
+    device.run(dispatch =>
+      dispatch(openStorage()).update([
+        {
+          address: { type: 'weighIn', id: TODAY },
+          apply: entry =>
+            receive(entry, {
+              type: 'weighIn',
+              record: {
+                ...weighIn(TODAY, 450),
+                updatedAt: '2026-03-02T07:00:10.000Z',
+              },
+            }),
+        },
+      ]),
+    ),
+  );
+  shows(/^Your 82.4 kg for 2 March 2026 was replaced .* needs an app update/);
+  await tap('Put mine back');
+  expect(rows()).toEqual(['2 Mar, 82.4 kg, First entry']);
+  expect(inCloud(server)).toEqual({ [TODAY]: 82.4 });
+});
+
+test('the goal form outlasts the deletion of the last weigh-in elsewhere', async () => {
+  const { device, server } = await openLog([weighIn(TODAY, 80)]);
+  await tap('Set a goal weight');
+  await typeInto('Goal weight (kg)', '75');
+  const updatedAt = '2026-03-02T07:00:10.000Z';
+  server.put(EMAIL, 'weighIn', {
+    id: TODAY,
+    date: TODAY,
+    updatedAt,
+    deletedAt: updatedAt,
+  });
+  await meanwhile(() => device.advance(POLL_MS));
+  expect(rows()).toEqual([]);
+  await tap('Save');
+  await addWeighIn('80');
+  shows('5.0 kg to lose');
 });
 
 test('a refused entry stays in the list, with Retry and Discard', async () => {

@@ -6,20 +6,29 @@ import FirstWeighIn from './FirstWeighIn';
 import WeighInList from './WeighInList';
 import WeighInListHeader from './WeighInListHeader';
 import WeighInSheet from './WeighInSheet';
+import WeightGoalSheet from './WeightGoalSheet';
 
 export default function WeighIns(): ReactNode {
   const loaded = useWeighInsLoaded();
   const empty = useAppSelector(
     state => loaded && selectReadings(state).length === 0,
   );
+  // The forms are held here, so that they outlast a sync that empties the log.
   const [form, setForm] = useState<{ date?: string }>();
+  const [goalFromKg, setGoalFromKg] = useState<number>();
   const add = useCallback(() => setForm({}), []);
   const edit = useCallback((date: string) => setForm({ date }), []);
   // Kept, so that opening and closing the form renders nothing behind it.
   const log = useMemo(
     () => (
       <WeighInList
-        header={<WeighInListHeader onAdd={add} onEdit={edit} />}
+        header={
+          <WeighInListHeader
+            onAdd={add}
+            onEdit={edit}
+            onEditGoal={setGoalFromKg}
+          />
+        }
         onEdit={edit}
       />
     ),
@@ -32,6 +41,12 @@ export default function WeighIns(): ReactNode {
       {empty ? <FirstWeighIn onAdd={add} /> : log}
       {form && (
         <WeighInSheet date={form.date} onClose={() => setForm(undefined)} />
+      )}
+      {goalFromKg !== undefined && (
+        <WeightGoalSheet
+          latestKg={goalFromKg}
+          onClose={() => setGoalFromKg(undefined)}
+        />
       )}
     </>
   );

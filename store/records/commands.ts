@@ -126,12 +126,12 @@ export function discardFailed(addresses: Address[]): Command {
     );
 }
 
-/** Forgets the values of this device that lost on these dates. Editing a date forgets its value too. */
-export function dismissLostWeighIns(dates: string[]): Command {
+/** Forgets the values of this device that lost in these records. Editing a record forgets its value too. */
+export function dismissLosses(addresses: Address[]): Command {
   return async dispatch =>
     dispatch(openStorage()).update(
-      dates.map(id => ({
-        address: { type: 'weighIn', id },
+      addresses.map(address => ({
+        address,
         apply: (entry?: RecordEntry) =>
           entry?.lost ? { ...entry, lost: undefined } : entry,
       })),

@@ -1,8 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { readableRecord } from '../../core/data/sync/readable';
 import { isFlagged, type Entry } from '../../core/models/entries';
-import type { AnyRecord } from '../../core/models/records';
-import type { WeighIn } from '../../core/models/weighIn';
 import type { RootState } from '../types';
 import { selectShards } from '../records/selectors';
 
@@ -10,7 +7,7 @@ const flaggedIn = weakMapMemoize((entries: Entry[]) =>
   entries.filter(isFlagged),
 );
 
-const selectFlagged = createSelector([selectShards], shards =>
+export const selectFlagged = createSelector([selectShards], shards =>
   Object.values(shards).flatMap(entries => flaggedIn(entries)),
 );
 
@@ -21,15 +18,6 @@ export const selectFailed = createSelector([selectFlagged], flagged =>
 
 export const selectWaiting = createSelector([selectFlagged], flagged =>
   flagged.filter(entry => entry.unsent && !entry.unsent.failure),
-);
-
-/** Weigh-ins where this device's value lost: `lost` is that value, and `record` what stands. */
-export const selectLostWeighIns = createSelector([selectFlagged], flagged =>
-  flagged.flatMap(entry => {
-    if (entry.type !== 'weighIn' || !entry.lost) return [];
-    const record = readableRecord(entry) as AnyRecord<'weighIn'> | undefined;
-    return record ? [{ lost: entry.lost as WeighIn, record }] : [];
-  }),
 );
 
 /** Whether this device is still fetching the account's earlier days. */

@@ -3,6 +3,7 @@ import { changedFields, unlessEmpty } from '../../core/data/sync/patch';
 import type { NotedReading } from '../../core/data/weighIns/weighInForm';
 import type { WeighIn } from '../../core/models/weighIn';
 import {
+  dismissLosses,
   editRecords,
   editUndoably,
   type UndoableCommand,
@@ -79,6 +80,10 @@ export function putBack(lost: WeighIn[]): Command {
       await clock.yieldToScreen();
     }
   };
+}
+
+export function dismissLostWeighIns(dates: string[]): Command {
+  return dismissLosses(dates.map(id => ({ type: 'weighIn', id })));
 }
 
 /** Null removes the goal. Progress toward a new goal counts from the latest weigh-in. */

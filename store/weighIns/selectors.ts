@@ -1,13 +1,16 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { byText } from '../../core/data/lists';
+import { readableRecord } from '../../core/data/sync/readable';
 import { isShardOf } from '../../core/data/sync/shards';
 import type { Reading } from '../../core/data/weighIns/trend';
 import { seriesOf } from '../../core/data/weighIns/weightChart';
 import type { Entry, RecordEntry } from '../../core/models/entries';
+import type { AnyRecord } from '../../core/models/records';
 import type { WeighIn } from '../../core/models/weighIn';
 import { selectShards } from '../records/selectors';
 import { liveIn } from '../records/liveIn';
+import { selectFlagged } from '../sync/selectors';
 
 export type WeighInLine = {
   key: string;
@@ -92,3 +95,12 @@ export const selectReadings = createSelector(
 
 /** Not a selector, so that a screen can put it off until the list has updated. */
 export const seriesFor = weakMapMemoize(seriesOf);
+
+/** Where this device's value lost: `lost` is that value, and `record` what stands, if this release can read it. */
+export const selectLostWeighIns = createSelector([selectFlagged], flagged =>
+  flagged.flatMap(entry => {
+    if (entry.type !== 'weighIn' || !entry.lost) return [];
+    const record = readableRecord(entry) as AnyRecord<'weighIn'> | undefined;
+    return [{ lost: entry.lost as WeighIn, record }];
+  }),
+);

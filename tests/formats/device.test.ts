@@ -4,11 +4,8 @@ import { DEVICE_FORMAT } from '../../storage/format';
 import createLocalKeyValue from '../../storage/localKeyValue';
 import { scanShards } from '../../store/records/loading';
 import { selectPhase, selectUser } from '../../store/account/selectors';
-import {
-  selectFailed,
-  selectLostWeighIns,
-  selectWaiting,
-} from '../../store/sync/selectors';
+import { selectFailed, selectWaiting } from '../../store/sync/selectors';
+import { selectLostWeighIns } from '../../store/weighIns/selectors';
 import { leaveAccount } from '../../store/account/session';
 import { createWorld, EMAIL, settle } from '../support/localDevice';
 import { newPhone, weigh, weightsOn } from '../sync/phones';

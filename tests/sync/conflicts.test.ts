@@ -1,10 +1,10 @@
 import createLocalClock from '../../clients/clock/localClock';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/data/time/calendar';
-import { dismissLostWeighIns } from '../../store/records/commands';
+import { dismissLostWeighIns } from '../../store/weighIns/commands';
 import { vouchForClock } from '../../store/device/wrongClock';
 import { editSettings } from '../../store/settings/commands';
 import { selectSettings } from '../../store/settings/selectors';
-import { selectLostWeighIns } from '../../store/sync/selectors';
+import { selectLostWeighIns } from '../../store/weighIns/selectors';
 import { createWorld, EMAIL } from '../support/localDevice';
 import { newPhone, weigh, weightsOn } from './phones';
 

@@ -8,7 +8,8 @@ import { loadWeighIns } from '../../store/records/loading';
 import { selectRecord } from '../../store/records/selectors';
 import { editSettings } from '../../store/settings/commands';
 import { selectSettings } from '../../store/settings/selectors';
-import { selectLostWeighIns, selectWaiting } from '../../store/sync/selectors';
+import { selectWaiting } from '../../store/sync/selectors';
+import { selectLostWeighIns } from '../../store/weighIns/selectors';
 import {
   deleteSize,
   editDrink,

@@ -3,7 +3,7 @@ import { selectIsPremium, selectUser } from '../../store/account/selectors';
 import { editSettings } from '../../store/settings/commands';
 import { selectSettings } from '../../store/settings/selectors';
 import { POLL_MS } from '../../store/sync/saga';
-import { selectLostWeighIns } from '../../store/sync/selectors';
+import { selectLostWeighIns } from '../../store/weighIns/selectors';
 import { putBack } from '../../store/weighIns/commands';
 import { createWorld, EMAIL, PASSWORD, settle } from '../support/localDevice';
 import { newPhone, weigh, weightsOn } from './phones';
