@@ -3,7 +3,8 @@ import { MINUTE_MS } from '../core/data/time/calendar';
 import { Refusal } from '../core/models/refusals';
 import { createGuards } from './accounts/guards';
 import { openDatabase, type Database } from './db/database';
-import { dropExpired, scrubIfDue } from './db/upkeep';
+import { scrubIfDue } from './db/scrub';
+import { dropExpired } from './db/upkeep';
 import { proxyTrust } from './http/address';
 import { sendError, traceOf } from './http/errors';
 import webApp from './http/webApp';
@@ -18,7 +19,11 @@ export type ServerOptions = {
   logTo?: { write(line: string): unknown };
 };
 
-export type Server = Database & { app: FastifyInstance };
+export type Server = Database & {
+  app: FastifyInstance;
+  /** Runs now what runs every ten minutes. */
+  upkeep: () => Promise<void>;
+};
 
 /** Under the app's own 15 seconds, so that it hears the 503. */
 const QUERY_TIMEOUT_MS = 10_000;
@@ -48,14 +53,18 @@ export async function buildServer(
   const mailer = createMailer(settings, log);
   const guards = createGuards(database.db, now, settings.rateLimits);
 
-  const upkeep = () =>
-    dropExpired(database.db, now())
-      .then(() => scrubIfDue(database))
-      .catch(error => log.error(traceOf(error), 'Upkeep failed.'));
-  let lastUpkeep = upkeep();
-  const timer = setInterval(() => {
-    lastUpkeep = upkeep();
-  }, UPKEEP_MS);
+  const logFailure = (error: unknown) =>
+    log.error(traceOf(error), 'Upkeep failed.');
+  const expire = () => dropExpired(database.db, now()).catch(logFailure);
+  const scrub = () => scrubIfDue(database, now()).catch(logFailure);
+  // A scrub can take long, so the server starts without waiting for it.
+  const firstExpiry = expire();
+  let lastUpkeep = firstExpiry.then(scrub);
+  function upkeep() {
+    lastUpkeep = lastUpkeep.then(expire).then(scrub);
+    return lastUpkeep;
+  }
+  const timer = setInterval(upkeep, UPKEEP_MS);
   app.addHook('onClose', async () => {
     clearInterval(timer);
     await Promise.all([lastUpkeep, mailer.drain()]);
@@ -74,6 +83,6 @@ export async function buildServer(
       root: settings.webDir,
       limited: settings.rateLimits,
     });
-  await Promise.all([app.ready(), lastUpkeep]);
-  return { ...database, app };
+  await Promise.all([app.ready(), firstExpiry]);
+  return { ...database, app, upkeep };
 }

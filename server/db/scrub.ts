@@ -36,7 +36,7 @@ async function takeTodaysTurn(db: Db, now: number): Promise<boolean> {
 /** Finishes deletions, and removes the stray copies that they left. What cannot be done stays due. */
 export async function scrubIfDue(
   database: Database,
-  now = Date.now(),
+  now: number,
 ): Promise<void> {
   const { db, engine } = database;
   const due = await db

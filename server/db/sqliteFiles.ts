@@ -39,10 +39,13 @@ const THREAD = `
   }
   parentPort.postMessage(emptied);`;
 
-/** Writers stay locked out while the log is copied, or the request thread's syncs would queue behind it. */
+/**
+ * Writers stay locked out while the log is copied, or the request thread's syncs would queue behind
+ * it. The last write changes nothing: the first sync after so much is slow, and falls to this thread.
+ */
 const COMPACTION = `
   pragma temp_store = file; pragma wal_autocheckpoint = 0; vacuum;
-  pragma busy_timeout = 1000; pragma wal_checkpoint(truncate);`;
+  pragma busy_timeout = 1000; pragma wal_checkpoint(truncate); pragma user_version = 0;`;
 
 /** Tells whether the log was emptied. */
 async function runInThread(filePath: string, work = ''): Promise<boolean> {

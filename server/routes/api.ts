@@ -14,6 +14,7 @@ import { authRoutes } from './auth';
 import { checkInput, deviceSecretIn } from './checks';
 import { feedbackRoutes } from './feedback';
 import type { Handlers, Services } from './handlers';
+import { healthRoutes } from './health';
 import { recordRoutes } from './records';
 
 type SignedRequest = FastifyRequest & { session?: ValidToken; place?: Place };
@@ -30,17 +31,9 @@ const API_HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
-function allHandlers(services: Services): Handlers {
-  const { db, mailer, settings } = services;
+function allHandlers(services: Services, app: FastifyInstance): Handlers {
   return {
-    async health() {
-      await db.selectFrom('meta').select('name').execute();
-      return {
-        ok: true,
-        mail: mailer.enabled,
-        testPurchases: settings.testPurchases,
-      };
-    },
+    ...healthRoutes(services, app),
     ...authRoutes(services),
     ...accountRoutes(services),
     ...recordRoutes(services),
@@ -53,7 +46,7 @@ export default async function api(
   app: FastifyInstance,
   { services }: { services: Services },
 ): Promise<void> {
-  const handlers = allHandlers(services);
+  const handlers = allHandlers(services, app);
   const authenticate = createAuthenticator(services, services.now);
   const admit = services.settings.rateLimits ? createShares() : undefined;
 

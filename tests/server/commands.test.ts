@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { version } from '../../package.json';
+import { toStamp } from '../../core/data/sync/stamps';
+import { DAY_MS } from '../../core/data/time/calendar';
 import { createServerProcess } from '../support/serverProcess';
-import { NEW_PASSWORD, afterTest, serve } from './harness';
+import { NEW_PASSWORD, START, afterTest, serve, weighIn } from './harness';
 
 jest.setTimeout(120_000);
 
@@ -98,4 +100,57 @@ test('feedback is listed as text that a terminal does not obey', async () => {
     category: 'idea',
     message,
   });
+});
+
+test('users lists each account, with a last use that outlasts a sign-out', async () => {
+  const server = await serve();
+  const { token, email } = await server.addAccount();
+  server.clock.ms += DAY_MS;
+  const later = await server.addAccount();
+  const { body } = await server.put(token, weighIn());
+  await server.call('POST', '/auth/logout', { token });
+  const run = program(server.env);
+  await run('premium', email);
+  const lines = (await run('users')).stdout.trim().split('\n');
+  const lastUsedAt = toStamp(START + DAY_MS);
+  expect(lines.map(line => JSON.parse(line))).toEqual([
+    {
+      email,
+      createdAt: toStamp(START),
+      lastUsedAt,
+      records: 1,
+      bytes: JSON.stringify(body.record).length,
+      isPremium: true,
+      premiumExpiresAt: null,
+    },
+    expect.objectContaining({
+      email: later.email,
+      lastUsedAt,
+      bytes: 0,
+      isPremium: false,
+    }),
+  ]);
+});
+
+test('delete-user asks, and deletes only on a yes', async () => {
+  const { server, run, token, email } = await running();
+  await server.put(token, weighIn());
+  const { commandWithInput, dispose } = createServerProcess(server.env);
+  afterTest(dispose);
+  const account = () => server.call('GET', '/account', { token });
+  const declined = {
+    code: 1,
+    stderr: expect.stringMatching(/its 1 record [^]*Nothing was deleted/),
+  };
+  expect(await run('delete-user', email)).toMatchObject(declined);
+  expect(await commandWithInput('no\n', 'delete-user', email)).toMatchObject(
+    declined,
+  );
+  expect((await account()).status).toBe(200);
+  expect(await commandWithInput('yes\n', 'delete-user', email)).toMatchObject({
+    code: 0,
+    stdout: `Deleted ${email}.\n`,
+  });
+  expect((await account()).body.error.code).toBe('account_deleted');
+  expect((await server.dump()).records).toEqual([]);
 });

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
-import { DAY_MS } from '../../core/data/time/calendar';
+import { DAY_MS, MINUTE_MS } from '../../core/data/time/calendar';
+import { FREE_BYTES } from '../../server/db/sqliteFiles';
 import { POSTGRES_URL, asAdministrator } from '../support/testDatabase';
-import { drink, serve, times } from './harness';
+import { afterTest, drink, serve, times } from './harness';
 
 const UNAVAILABLE = {
   status: 503,
@@ -40,6 +41,48 @@ test('a full disk is a 503 that stores nothing, reads go on, and writes resume b
   await free();
   expect((await server.upload(token, records)).status).toBe(200);
   expect(await count()).toBe(501);
+});
+
+test('/health says that writes cannot be stored, for a minute after one was refused', async () => {
+  const server = await serve();
+  const { token } = await server.addAccount();
+  const health = () => server.call('GET', '/health');
+  expect((await health()).body.writable).toBe(true);
+  const free = await FILL[server.engine.kind](server.db);
+  await server.upload(
+    token,
+    times(500, () => drink()),
+  );
+  expect(await health()).toMatchObject({
+    status: 200,
+    body: { writable: false },
+  });
+  await free();
+  server.clock.ms += MINUTE_MS;
+  expect((await health()).body.writable).toBe(true);
+});
+
+test('/health does not wait on a database that is silent', async () => {
+  const server = await serve();
+  jest
+    .spyOn(server.engine, 'acceptsWrites')
+    .mockReturnValue(new Promise(() => {}));
+  expect(await server.call('GET', '/health')).toMatchObject(UNAVAILABLE);
+});
+
+test('/health says so before any write, when the disk is nearly full or the database is read-only', async () => {
+  const first = await serve();
+  if (first.engine.kind === 'postgres') {
+    await asAdministrator(
+      `alter database ${first.databaseName} set default_transaction_read_only = on`,
+    );
+  } else {
+    afterTest(jest.replaceProperty(FREE_BYTES, 'toWrite', Infinity).restore);
+  }
+  expect(await (await serve(first.env)).call('GET', '/health')).toMatchObject({
+    status: 200,
+    body: { writable: false },
+  });
 });
 
 (POSTGRES_URL ? describe : describe.skip)('PostgreSQL', () => {

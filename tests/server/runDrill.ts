@@ -1,12 +1,14 @@
 import { Argument, Command } from 'commander';
 import { runScript } from '../../scripts/tools';
 import { startPostgresCluster } from '../support/postgresCluster';
+import { deletionDrill } from './deletionDrill';
 import { killDrill, postgresDrill, termDrill } from './drills';
 import { floodDrill } from './floodDrill';
 
 const DRILLS = {
   kill: settings => killDrill(settings, 50),
   term: settings => termDrill(settings, 20),
+  deletion: deletionDrill,
   restart: () => postgresDrill(10),
   flood: floodDrill,
 };

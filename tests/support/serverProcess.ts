@@ -70,7 +70,9 @@ export function createServerProcess(
     },
 
     /** Runs another of the program's commands on the same data, such as `reset-code`. */
-    command: (...args: string[]) =>
+    command: (...args: string[]) => server.commandWithInput('', ...args),
+
+    commandWithInput: (input: string, ...args: string[]) =>
       new Promise<{ code: unknown; stdout: string; stderr: string }>(
         resolve => {
           execFile(
@@ -79,7 +81,7 @@ export function createServerProcess(
             { cwd, env },
             (error, stdout, stderr) =>
               resolve({ code: error ? error.code : 0, stdout, stderr }),
-          );
+          ).stdin.end(input);
         },
       ),
 
