@@ -178,7 +178,7 @@ test("without mail, the operator's code resets the password", async ({
   await tap(page, 'Forgot your password?');
   await submit(page, { Email: email });
   await expect(page.getByText(/Ask its operator/)).toBeVisible();
-  const [code] = /\b\d{8}\b/.exec(
+  const [code] = /\b\d{20}\b/.exec(
     (await server.command('reset-code', email)).stdout,
   );
   await submit(page, { Code: code, 'New password': 'another long phrase' });
@@ -201,9 +201,13 @@ test('an email in use, no network and too many tries show inline', async ({
   await expect(alertOf(page)).toHaveText(/offline/);
   await page.context().setOffline(false);
 
-  for (let tries = 0; tries < 10; tries += 1)
-    await api.call('signIn', { body: { email, password: 'a wrong guess' } });
-  await tap(page, 'Sign in');
+  for (let count = 0; count < 10; count += 1) {
+    const refused = page.waitForResponse('**/auth/login');
+    await submit(page, { Password: `wrong guess ${count}` });
+    await refused;
+    await expect(alertOf(page)).toHaveText(/password is wrong/);
+  }
+  await submit(page, { Password: password });
   await expect(alertOf(page)).toHaveText(/^Too many tries\. Try again in/);
 });
 

@@ -59,6 +59,15 @@ test.each(times(DATABASE_VERSION - 1, index => index + 1))(
   },
 );
 
+test('the hashes of sign-in addresses that version 1 kept are dropped', async () => {
+  const expiresAt = Number.MAX_SAFE_INTEGER;
+  const server = await serve(
+    await databaseFrom(`${fixture(`database-v1.${KIND}.sql`)}
+      insert into ${POSTGRES_URL ? 'public.' : ''}counters values ('email', 'address', 1, ${expiresAt});`),
+  );
+  expect((await server.dump()).counters).toEqual([]);
+});
+
 test('a database from a newer release is refused untouched', async () => {
   const server = await serve();
   await server.addAccount();
