@@ -54,5 +54,7 @@ export const SERVER_LIMITS = {
   tokenTouchMs: HOUR_MS,
   resetCodeMs: 15 * MINUTE_MS,
   resetCodeTries: 5,
+  emailCodeMs: DAY_MS,
+  emailCodeTries: 5,
   testPremiumMs: 30 * DAY_MS,
 } as const;

@@ -1,6 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { createTransport } from 'nodemailer';
-import { MINUTE_MS } from '../core/data/time/calendar';
+import { HOUR_MS, MINUTE_MS } from '../core/data/time/calendar';
 import type { ResetCodes } from './accounts/resetCodes';
 import { SERVER_LIMITS } from './limits';
 import type { ServerSettings } from './settings';
@@ -27,6 +27,19 @@ export function resetLetter({ short, long }: ResetCodes): Letter {
 Type it into Meal Reminder within ${SERVER_LIMITS.resetCodeMs / MINUTE_MS} minutes to choose a new password.
 ${fallback}
 If you did not ask for it, ignore this mail. Your password has not changed.
+`,
+  };
+}
+
+export function confirmationLetter(code: string): Letter {
+  return {
+    subject: 'Confirm your email for Meal Reminder',
+    text: `Your code is ${code}
+
+Open Settings in Meal Reminder and type it in within ${SERVER_LIMITS.emailCodeMs / HOUR_MS} hours.
+
+If you did not ask for it, someone else typed your address.
+Give the code to nobody, and ignore this mail.
 `,
   };
 }

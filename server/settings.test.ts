@@ -6,6 +6,7 @@ test('the defaults are the safe ones, and an empty setting is unset', () => {
     port: 3000,
     dataDir: expect.stringContaining('meal-reminder'),
     trustedProxies: [],
+    signUps: 'open',
     testPurchases: false,
     rateLimits: true,
   });
@@ -19,6 +20,9 @@ test.each([
   ['MAIL_FROM', { SMTP_URL: 'smtp://mail.example.com' }],
   ['TRUST_PROXY', { TRUST_PROXY: '1' }],
   ['TRUST_PROXY', { TRUST_PROXY: '0.0.0.0/0' }],
+  ['SIGNUPS', { SIGNUPS: 'off' }],
+  ['SIGNUPS', { SIGNUPS: ',' }],
+  ['SIGNUPS', { SIGNUPS: 'sam@example.com,dana@gmail' }],
   ['TEST_PURCHASES', { TEST_PURCHASES: 'true' }],
 ])('a wrong %s is named (%j)', (name, env) => {
   expect(() => readSettings(env)).toThrow(new RegExp(`^${name}: `));

@@ -2,7 +2,9 @@ import path from 'node:path';
 import envPaths from 'env-paths';
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
+import { newEmailSchema } from '../core/models/account';
 import { describeFault } from '../core/models/fields';
+import type { SignUps } from './accounts/signUps';
 
 const switchSchema = z
   .enum(['on', 'off'], 'Use on or off.')
@@ -41,6 +43,23 @@ const proxiesSchema = z
     "Use off, on, or your proxies' addresses, such as 10.0.0.5,10.1.0.0/16.",
   );
 
+const signUpsSchema = z
+  .string()
+  .transform((text): SignUps => {
+    if (text === 'open' || text === 'closed') return text;
+    return text
+      .toLowerCase()
+      .split(',')
+      .map(entry => entry.trim())
+      .filter(Boolean);
+  })
+  .refine(
+    signUps =>
+      !Array.isArray(signUps) ||
+      z.array(newEmailSchema).min(1).safeParse(signUps).success,
+    'Use open, closed, or whole emails with commas between them.',
+  );
+
 const environmentSchema = z
   .object({
     HOST: z.string().default('127.0.0.1'),
@@ -66,6 +85,7 @@ const environmentSchema = z
       .regex(/^.+@.+$/, 'Use an address such as reminders@example.com.')
       .optional(),
     TRUST_PROXY: proxiesSchema.default([]),
+    SIGNUPS: signUpsSchema.default('open'),
     TEST_PURCHASES: switchSchema.default(false),
     RATE_LIMITS: switchSchema.default(true),
     WEB_DIR: z.string().optional(),
@@ -84,6 +104,7 @@ export type ServerSettings = {
   mailFrom?: string;
   /** `nearest` is whichever machine of a private network makes the connection. */
   trustedProxies: string[] | 'nearest';
+  signUps: SignUps;
   testPurchases: boolean;
   rateLimits: boolean;
   webDir?: string;
@@ -105,6 +126,7 @@ export function readSettings(
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
     trustedProxies: env.TRUST_PROXY,
+    signUps: env.SIGNUPS,
     testPurchases: env.TEST_PURCHASES,
     rateLimits: env.RATE_LIMITS,
     webDir: env.WEB_DIR && path.resolve(env.WEB_DIR),

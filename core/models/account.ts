@@ -21,6 +21,14 @@ export const emailSchema = z
     }),
   );
 
+/** Mail cannot reach name@gmail. An account that already has such an email still signs in with it. */
+export const newEmailSchema = emailSchema.refine(
+  email => /@.+\.[a-z][a-z\d-]+$/.test(email),
+  'Enter the whole address, such as name@example.com.',
+);
+
+export const signUpRuleSchema = z.enum(['open', 'listed', 'closed']);
+
 /** The server also refuses passwords on its list of common ones. */
 export const newPasswordSchema = z
   .string('Choose a password.')
@@ -33,6 +41,7 @@ const currentPasswordSchema = z
   .max(max * 2, `A password has at most ${max} characters.`);
 
 export const RESET_CODE_DIGITS = 8;
+export const EMAIL_CODE_DIGITS = 8;
 export const LONG_RESET_CODE_DIGITS = 20;
 
 export const DEVICE_SECRET_HEADER = 'device-secret';
@@ -49,12 +58,17 @@ export const deviceHeadersSchema = z.object({
 /** Shown in the list of signed-in devices. */
 const deviceNameSchema = z.string().trim().max(60).optional();
 
-export const signUpSchema = z.object({
-  email: emailSchema,
-  password: newPasswordSchema,
+/** What a new account takes from the device that makes it. */
+const startingPreferences = {
   timezone: timeZoneSchema.optional(),
   weightUnit: preferencesSchema.shape.weightUnit.optional(),
   volumeUnit: preferencesSchema.shape.volumeUnit.optional(),
+};
+
+export const signUpSchema = z.object({
+  email: newEmailSchema,
+  password: newPasswordSchema,
+  ...startingPreferences,
   deviceName: deviceNameSchema,
 });
 
@@ -66,18 +80,20 @@ export const signInSchema = z.object({
 
 export const resetRequestSchema = z.object({ email: emailSchema });
 
+const codeSchema = z
+  .string('Enter the code.')
+  .overwrite(text => text.replace(/[\s-]/g, ''));
+
 export const resetConfirmSchema = z.object({
   email: emailSchema,
-  code: z
-    .string('Enter the code.')
-    .overwrite(text => text.replace(/[\s-]/g, ''))
-    .regex(
-      new RegExp(
-        `^(\\d{${RESET_CODE_DIGITS}}|\\d{${LONG_RESET_CODE_DIGITS}})$`,
-      ),
-      `The code has ${RESET_CODE_DIGITS} or ${LONG_RESET_CODE_DIGITS} digits.`,
-    ),
+  code: codeSchema.regex(
+    new RegExp(`^(\\d{${RESET_CODE_DIGITS}}|\\d{${LONG_RESET_CODE_DIGITS}})$`),
+    `The code has ${RESET_CODE_DIGITS} or ${LONG_RESET_CODE_DIGITS} digits.`,
+  ),
   password: newPasswordSchema,
+  /** What to do if the email was never confirmed. Without it the account is kept. */
+  ifUnconfirmed: z.enum(['ask', 'keep', 'startEmpty']).optional(),
+  ...startingPreferences,
   deviceName: deviceNameSchema,
 });
 
@@ -96,8 +112,15 @@ export const changePasswordSchema = z
     },
   );
 
+export const confirmEmailSchema = z.object({
+  code: codeSchema.regex(
+    new RegExp(`^\\d{${EMAIL_CODE_DIGITS}}$`),
+    `The code has ${EMAIL_CODE_DIGITS} digits.`,
+  ),
+});
+
 export const changeEmailSchema = z.object({
-  email: emailSchema,
+  email: newEmailSchema,
   password: currentPasswordSchema,
 });
 
@@ -118,6 +141,8 @@ const shownPreferences = Object.fromEntries(
 export const userSchema = z.object({
   id: idSchema,
   email: z.string(),
+  /** A 1.0.0 server leaves it out. */
+  emailConfirmed: z.boolean().optional().catch(undefined),
   createdAt: stampSchema,
   ...shownPreferences,
   isPremium: z.boolean(),
@@ -128,6 +153,7 @@ export const userSchema = z.object({
 /** What can change in an account without a record changing. */
 export const standingSchema = userSchema.pick({
   email: true,
+  emailConfirmed: true,
   isPremium: true,
   premiumExpiresAt: true,
 });
@@ -144,6 +170,7 @@ export const deviceSchema = z.object({
 });
 
 export type SignUp = z.infer<typeof signUpSchema>;
+export type SignUpRule = z.infer<typeof signUpRuleSchema>;
 export type SignIn = z.infer<typeof signInSchema>;
 export type ResetConfirm = z.infer<typeof resetConfirmSchema>;
 export type ChangePassword = z.infer<typeof changePasswordSchema>;

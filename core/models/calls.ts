@@ -2,11 +2,13 @@ import { z } from 'zod';
 import {
   changeEmailSchema,
   changePasswordSchema,
+  confirmEmailSchema,
   deleteAccountSchema,
   deviceSchema,
   resetConfirmSchema,
   resetRequestSchema,
   signInSchema,
+  signUpRuleSchema,
   signUpSchema,
   signedInSchema,
   standingSchema,
@@ -65,9 +67,11 @@ export const healthSchema = z.object({
   ok: z.literal(true),
   /** False when writes cannot be stored. Release 1.0.0 does not say. */
   writable: z.boolean().optional(),
-  /** Whether reset codes go out by mail. */
+  /** Whether codes go out by mail. */
   mail: offeredSchema,
   testPurchases: offeredSchema,
+  /** Who may make an account. A 1.0.0 server leaves it out. */
+  signUps: signUpRuleSchema.optional().catch(undefined),
 });
 
 const accountSchema = z.object({ user: userSchema });
@@ -164,6 +168,21 @@ export const CALLS = {
     path: '/account/email',
     summary: 'Change the email, with a notice to the old address',
     body: changeEmailSchema,
+    status: 200,
+    reply: accountSchema,
+  },
+  requestEmailCode: {
+    method: 'POST',
+    path: '/account/email/code',
+    summary: 'Mail a new code that confirms the email',
+    status: 202,
+    reply: healthSchema.pick({ mail: true }),
+  },
+  confirmEmail: {
+    method: 'POST',
+    path: '/account/email/confirm',
+    summary: 'Confirm the email with its code',
+    body: confirmEmailSchema,
     status: 200,
     reply: accountSchema,
   },

@@ -11,6 +11,7 @@ import { colors, layout, space, text } from '../../styles/theme';
 import SyncCards from '../sync/SyncCards';
 import ChangeEmail from './ChangeEmail';
 import ChangePassword from './ChangePassword';
+import ConfirmEmailCard from './ConfirmEmailCard';
 import Devices from './Devices';
 import ExportButton from './ExportButton';
 import LeaveCard from './LeaveCard';
@@ -43,6 +44,7 @@ export default function Account(): ReactNode {
           <Text style={styles.line}>On {new URL(server).host}</Text>
         </View>
       </View>
+      <ConfirmEmailCard />
       <SyncCards />
       <Card flush title="Signing in">
         <ListRow

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Text } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -8,7 +8,9 @@ import {
   LONG_RESET_CODE_DIGITS,
   RESET_CODE_DIGITS,
   resetConfirmSchema,
+  type ResetConfirm,
 } from '../../core/models/account';
+import { ServerRefusal } from '../../core/models/errors';
 import { resetPassword } from '../../store/account/commands';
 import { useAppDispatch } from '../../store/hooks';
 import { text } from '../../styles/theme';
@@ -16,6 +18,7 @@ import CredentialField from './CredentialField';
 import CredentialsForm from './CredentialsForm';
 import NewCode from './NewCode';
 import PasswordField from './PasswordField';
+import UnconfirmedReset from './UnconfirmedReset';
 
 export type CodeSource = {
   email: string;
@@ -32,16 +35,36 @@ export default function ResetCode({
   onOtherEmail,
 }: Props): ReactNode {
   const dispatch = useAppDispatch();
+  const [undecided, setUndecided] = useState<ResetConfirm>();
   const form = useSavingForm({
     schema,
     initial: { code: '', password: '' },
-    save: typed => dispatch(resetPassword({ ...typed, email })),
+    save: async typed => {
+      const reset = { ...typed, email };
+      try {
+        await dispatch(resetPassword({ ...reset, ifUnconfirmed: 'ask' }));
+      } catch (error) {
+        if (
+          error instanceof ServerRefusal &&
+          error.code === 'email_unconfirmed'
+        )
+          setUndecided(reset);
+        else throw error;
+      }
+    },
   });
   const whereFrom = {
     mail: `If ${email} has an account, a code is on its way there.`,
     operator: `This server sends no mail. Ask its operator for a reset code for ${email}.`,
     earlier: `Enter the code that you got for ${email}.`,
   };
+  if (undecided)
+    return (
+      <UnconfirmedReset
+        reset={undecided}
+        onBack={() => setUndecided(undefined)}
+      />
+    );
   return (
     <Card title="Choose a new password">
       <Text style={text.body}>{whereFrom[from]}</Text>

@@ -14,12 +14,20 @@ import CredentialsForm from './CredentialsForm';
 import DeviceLinks from './DeviceLinks';
 import EmailField from './EmailField';
 import PasswordField from './PasswordField';
+import useServerReply from './useServerReply';
 
 const ENDINGS = {
   expired:
     'You were signed out. Sign in again, and any changes that were waiting will be sent.',
   deleted:
     'The account was deleted, and its entries are gone from this device.',
+};
+
+const SIGN_UP_RULES = {
+  open: undefined,
+  listed:
+    'Sign-up is by invitation. Use the email that you gave this server’s operator.',
+  closed: 'Sign-up is closed on this server. Ask its operator for an account.',
 };
 
 const WAYS = {
@@ -57,6 +65,7 @@ export default function SignInOrUpForm({
   const ended = useAppSelector(({ session }) => session.stored?.ended);
   const expiredEmail = ended?.reason === 'expired' ? ended.email : '';
   const { title, action, schema, command, other } = WAYS[route.name];
+  const signUps = useServerReply('health').reply?.signUps ?? 'open';
   const form = useSavingForm({
     schema,
     initial: { email: route.params?.email ?? expiredEmail, password: '' },
@@ -73,6 +82,7 @@ export default function SignInOrUpForm({
       {route.name === 'SignIn' && (
         <Notice message={ended && ENDINGS[ended.reason]} />
       )}
+      {route.name === 'SignUp' && <Notice message={SIGN_UP_RULES[signUps]} />}
       <Card title={title}>
         <CredentialsForm onSubmit={form.submit}>
           <EmailField form={form} name="email" label="Email" next="password" />
@@ -94,14 +104,18 @@ export default function SignInOrUpForm({
           )}
         </CredentialsForm>
       </Card>
-      <View style={styles.other}>
-        <Text style={text.body}>{other.question}</Text>
-        <Button
-          kind="link"
-          label={other.label}
-          onPress={() => goTo(other.step)}
-        />
-      </View>
+      {route.name === 'SignIn' && signUps === 'closed' ? (
+        <Text style={text.footnote}>{SIGN_UP_RULES.closed}</Text>
+      ) : (
+        <View style={styles.other}>
+          <Text style={text.body}>{other.question}</Text>
+          <Button
+            kind="link"
+            label={other.label}
+            onPress={() => goTo(other.step)}
+          />
+        </View>
+      )}
       <DeviceLinks onChooseServer={() => navigation.navigate('Server')} />
     </>
   );

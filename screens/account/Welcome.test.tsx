@@ -51,7 +51,7 @@ describe('signing in', () => {
       'Enter an email address, such as name@example.com.',
       'Enter your password.',
     ]);
-    expect(server.calls).toEqual([]);
+    expect(server.calls).toEqual(['health']);
   });
 
   test('a wrong password and no network show inline, and keep what was typed', async () => {
@@ -152,6 +152,7 @@ describe('signing up', () => {
     await tap('Sign in');
     await askForCode('sam@example.com');
     await resetWith(server.resetCode('sam@example.com'));
+    await tap('It is mine, keep my entries');
     expect(isInside()).toBe(true);
   });
 });
@@ -254,7 +255,7 @@ describe('the server address', () => {
     await connectTo('http://own.example.com');
     development.restore();
     expect(alerts()).toEqual([expect.stringMatching(/Use an https/)]);
-    expect(server.calls).toEqual([]);
+    expect(server.calls).toEqual(['health']);
 
     await connectTo(OWN);
     await tap('Server: own.example.com');

@@ -7,6 +7,7 @@ import { readAppVersion } from '../../store/account/commands';
 import { useAppDispatch, useAppSelector, useRefresh } from '../../store/hooks';
 import { selectUser } from '../../store/account/selectors';
 import { colors, text } from '../../styles/theme';
+import ConfirmEmailCard from '../account/ConfirmEmailCard';
 import LeaveCard from '../account/LeaveCard';
 import useAppNavigation from '../useAppNavigation';
 import WaterSettings from '../water/WaterSettings';
@@ -29,6 +30,7 @@ export default function Settings(): ReactNode {
           onPress={() => navigation.navigate('Account')}
         />
       </Card>
+      <ConfirmEmailCard />
       <Card title="Units">
         <SettingSegments setting="weightUnit" label="Weight unit" />
         <SettingSegments setting="volumeUnit" label="Drink unit" />

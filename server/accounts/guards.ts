@@ -42,6 +42,13 @@ export const GUARDS = {
     { per: 'address', max: 30, windowMs: HOUR_MS },
     { per: 'account', max: 10, windowMs: DAY_MS },
   ],
+  confirmationMail: [
+    { per: 'address', max: 60, windowMs: HOUR_MS },
+    { per: 'account', max: 10, windowMs: DAY_MS },
+  ],
+  // For these two, the address is the inbox that the mail goes to.
+  codeToInbox: [{ per: 'address', max: 5, windowMs: DAY_MS }],
+  noticeToInbox: [{ per: 'address', max: 5, windowMs: DAY_MS }],
   feedback: [
     { per: 'address', max: 100, windowMs: HOUR_MS },
     { per: 'account', max: 20, windowMs: HOUR_MS },

@@ -1,10 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { sql } from 'kysely';
+import { sql, type ExpressionBuilder } from 'kysely';
 import {
   LONG_RESET_CODE_DIGITS,
   RESET_CODE_DIGITS,
 } from '../../core/models/account';
-import type { Db } from '../db/tables';
+import type { Db, Tables } from '../db/tables';
 import { SERVER_LIMITS } from '../limits';
 import { laneOf, type Asker } from './askers';
 import { fingerprint, hashResetCode } from './hashing';
@@ -12,7 +12,7 @@ import { fingerprint, hashResetCode } from './hashing';
 /** A short code is easy to type. A long one cannot be guessed, so no wrong try needs to end it. */
 export type ResetCodes = { short?: string; long: string };
 
-const randomDigits = (length: number): string =>
+export const randomDigits = (length: number): string =>
   Array.from({ length }, () => randomInt(10)).join('');
 
 const longHash = (email: string, code: string): string =>
@@ -74,17 +74,27 @@ export async function issueSpareCode(
   return { long };
 }
 
+export type Redeeming = {
+  /** A right code stays good, with all its tries. */
+  keep?: boolean;
+};
+
 async function consume(
   db: Db,
   code: { emailHash: string; hash: string },
   now: number,
+  { keep }: Redeeming,
 ): Promise<boolean> {
-  const used = await db
-    .deleteFrom('resetCodes')
-    .where(row => row.and(code))
-    .where('expiresAt', '>', now)
-    .returning('hash')
-    .execute();
+  const good = (row: ExpressionBuilder<Tables, 'resetCodes'>) =>
+    row.and(code).and('expiresAt', '>', now);
+  const change = keep
+    ? db
+        .updateTable('resetCodes')
+        .set({ tries: 0, ownTries: 0 })
+        .where(good)
+        .returning('hash')
+    : db.deleteFrom('resetCodes').where(good).returning('hash');
+  const used = await change.execute();
   return used.length > 0;
 }
 
@@ -93,9 +103,10 @@ export function redeemLongCode(
   email: string,
   code: string,
   now: number,
+  options: Redeeming = {},
 ): Promise<boolean> {
   const hash = longHash(email, code);
-  return consume(db, { emailHash: fingerprint(email), hash }, now);
+  return consume(db, { emailHash: fingerprint(email), hash }, now, options);
 }
 
 /**
@@ -107,6 +118,7 @@ export async function redeemShortCode(
   asker: Asker,
   code: string,
   now: number,
+  options: Redeeming = {},
 ): Promise<boolean> {
   const emailHash = fingerprint(asker.email);
   const hash = await hashResetCode(code, emailHash, laneOf(asker));
@@ -127,7 +139,7 @@ export async function redeemShortCode(
     .returning('hash')
     .execute();
   if (!tried.some(row => row.hash === hash)) return false;
-  return consume(db, { emailHash, hash }, now);
+  return consume(db, { emailHash, hash }, now, options);
 }
 
 export async function endResetCodes(trx: Db, email: string): Promise<void> {

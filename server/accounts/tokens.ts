@@ -21,6 +21,7 @@ export type ValidToken = {
   lastStamp: number;
   generation: string;
   email: string;
+  emailConfirmedAt: number;
   premiumUntil: number;
 };
 
@@ -90,7 +91,7 @@ export function createAuthenticator(
     ['hashes'],
     ({ hashes }) => sql<ValidToken>`
       select t.hash, t."userId", t."lastUsedAt", t."deviceSeenAt",
-        u."lastStamp", u.email, u."premiumUntil",
+        u."lastStamp", u.email, u."emailConfirmedAt", u."premiumUntil",
         (select value from meta where name = 'generation') as generation
       from ${engine.elementsOf(hashes)} as given
       join tokens as t on t.hash = given.value ->> 0

@@ -136,13 +136,18 @@ export async function eraseUser(
 }
 
 export function standingOf(
-  { email, premiumUntil }: Pick<UserRow, 'email' | 'premiumUntil'>,
+  {
+    email,
+    emailConfirmedAt,
+    premiumUntil,
+  }: Pick<UserRow, 'email' | 'emailConfirmedAt' | 'premiumUntil'>,
   now: number,
 ): Standing {
   const isPremium = premiumUntil > now;
   const ends = isPremium && premiumUntil !== PREMIUM_FOREVER;
   return {
     email,
+    emailConfirmed: emailConfirmedAt > 0,
     isPremium,
     premiumExpiresAt: ends ? toStamp(premiumUntil) : null,
   };
@@ -150,9 +155,10 @@ export function standingOf(
 
 export async function describeUser(
   db: Db,
-  { id, email, createdAt, timezone, premiumUntil }: UserRow,
+  user: UserRow,
   now: number,
 ): Promise<User> {
+  const { id, createdAt, timezone } = user;
   const settings = await db
     .selectFrom('records')
     .select('body')
@@ -166,6 +172,6 @@ export async function describeUser(
     id,
     createdAt: toStamp(createdAt),
     ...(chosen ?? { ...DEFAULT_PREFERENCES, timezone }),
-    ...standingOf({ email, premiumUntil }, now),
+    ...standingOf(user, now),
   };
 }

@@ -10,10 +10,10 @@ const headerSchema = z.object({
   version: z.int().min(1),
 });
 
-/** Tokens, reset codes and rate counters are left out, as is what names the database itself. */
+/** Tokens, codes and rate counters are left out, as is what names the database itself. */
 export type BackupTable = Exclude<
   keyof Tables,
-  'meta' | 'tokens' | 'resetCodes' | 'counters'
+  'meta' | 'tokens' | 'resetCodes' | 'emailCodes' | 'counters'
 >;
 
 const text = z.string();

@@ -115,6 +115,12 @@ async function secondVersion(db: Db, engine: Engine): Promise<void> {
   await column('tokens', 'deviceSeenAt', 'number');
   // Version 1 kept hashes of sign-in addresses here, in rows that look like any count.
   await db.deleteFrom('counters').execute();
+  await table('emailCodes', ['userId'], {
+    userId: 'owner',
+    hash: 'key',
+    expiresAt: 'number',
+    tries: 'number',
+  });
   await table('endedTokens', ['hash'], {
     hash: 'key',
     userId: 'owner',

@@ -46,6 +46,13 @@ export type Tables = {
   endedTokens: { hash: string; userId: string; endedAt: number };
   /** The devices that have been signed in, by the hash of the account's id and their secret. */
   familiarDevices: { userId: string; hash: string; lastUsedAt: number };
+  /** The code that would confirm a user's email. */
+  emailCodes: {
+    userId: string;
+    hash: string;
+    expiresAt: number;
+    tries: number;
+  };
   resetCodes: {
     emailHash: string;
     hash: string;

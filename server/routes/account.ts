@@ -5,6 +5,7 @@ import { identify, laneOf } from '../accounts/askers';
 import { refuseCommonPassword } from '../accounts/commonPasswords';
 import { eraseRecords } from '../accounts/deletion';
 import { hashPassword, passwordMatches } from '../accounts/hashing';
+import { checkEmailChange } from '../accounts/signUps';
 import { endTokens } from '../accounts/endedTokens';
 import {
   describeUser,
@@ -17,10 +18,23 @@ import {
 import type { Db, UserRow } from '../db/tables';
 import { traceOf } from '../http/errors';
 import { SERVER_LIMITS } from '../limits';
-import { emailChangedLetter } from '../mail';
+import { noticeEmailChange, offerConfirmation } from './emailConfirmation';
 import type { CallInput, Handlers, Services } from './handlers';
 
 const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
+
+/** The account is gone either way. Upkeep finishes what fails here. */
+export function finishDeletion(
+  services: Services,
+  userId: string,
+): Promise<void> {
+  return eraseRecords(services, userId).catch(error =>
+    services.log.error(
+      traceOf(error),
+      'A deletion is not yet erased from the files.',
+    ),
+  );
+}
 
 export function accountRoutes(
   services: Services,
@@ -33,7 +47,7 @@ export function accountRoutes(
   | 'signOutDevice'
   | 'deleteAccount'
 > {
-  const { db, guards, mailer, settings, now, log } = services;
+  const { db, guards, settings, now } = services;
 
   const replyWith = async (user: UserRow) => ({
     user: await describeUser(db, user, now()),
@@ -103,14 +117,16 @@ export function accountRoutes(
       if (email === checked.email) return replyWith(checked);
       await guards.spend('emailChange', { userId: checked.id, address });
       const changed = await change(checked, async (trx, user) => {
+        checkEmailChange(settings.signUps, user.email, email);
         await forgetEmail(trx, user.email);
-        return updateUser(trx, user.id, { email });
+        return updateUser(trx, user.id, { email, emailConfirmedAt: 0 });
       }).catch(error => {
         throw UNIQUE_VIOLATIONS.includes(error.code)
           ? new Refusal('emailInUse')
           : error;
       });
-      mailer.post(checked.email, emailChangedLetter(email));
+      await noticeEmailChange(services, checked, email);
+      await offerConfirmation(services, changed, address);
       return replyWith(changed);
     },
 
@@ -147,13 +163,7 @@ export function accountRoutes(
 
     async deleteAccount(input) {
       await change(await checkPassword(input), eraseUser);
-      // The account is gone either way. Upkeep finishes what fails here.
-      await eraseRecords(services, input.session.userId).catch(error =>
-        log.error(
-          traceOf(error),
-          'A deletion is not yet erased from the files.',
-        ),
-      );
+      await finishDeletion(services, input.session.userId);
     },
   };
 }

@@ -12,6 +12,7 @@ import { SERVER_LIMITS } from '../limits';
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { checkInput, deviceSecretIn } from './checks';
+import { emailConfirmationRoutes } from './emailConfirmation';
 import { feedbackRoutes } from './feedback';
 import type { Handlers, Services } from './handlers';
 import { healthRoutes } from './health';
@@ -36,6 +37,7 @@ function allHandlers(services: Services, app: FastifyInstance): Handlers {
     ...healthRoutes(services, app),
     ...authRoutes(services),
     ...accountRoutes(services),
+    ...emailConfirmationRoutes(services),
     ...recordRoutes(services),
     ...feedbackRoutes(services),
   };

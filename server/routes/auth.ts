@@ -2,6 +2,7 @@ import signUpSettings from '../../core/data/signUpSettings';
 import {
   LONG_RESET_CODE_DIGITS,
   type SignedIn,
+  type SignUp,
 } from '../../core/models/account';
 import { Refusal } from '../../core/models/refusals';
 import { identify, laneOf, type Asker } from '../accounts/askers';
@@ -14,8 +15,10 @@ import {
   issueSpareCode,
   redeemLongCode,
   redeemShortCode,
+  type Redeeming,
   type ResetCodes,
 } from '../accounts/resetCodes';
+import { checkSignUp } from '../accounts/signUps';
 import { endTokens } from '../accounts/endedTokens';
 import { issueToken } from '../accounts/tokens';
 import {
@@ -28,7 +31,13 @@ import {
 import type { Db, UserRow } from '../db/tables';
 import { resetLetter } from '../mail';
 import { createWriter } from '../records/writer';
+import { finishDeletion } from './account';
 import { checkPut } from './checks';
+import {
+  accountAfterReset,
+  offerConfirmation,
+  resetMustAsk,
+} from './emailConfirmation';
 import type { Handlers, Services } from './handlers';
 
 /** Signing in and resetting do the same work whether or not the email has an account. */
@@ -60,11 +69,32 @@ export function authRoutes(
     return undefined;
   }
 
-  async function redeem(asker: Asker, code: string): Promise<boolean> {
+  async function redeem(
+    asker: Asker,
+    code: string,
+    options: Redeeming,
+  ): Promise<boolean> {
     if (code.length === LONG_RESET_CODE_DIGITS)
-      return redeemLongCode(db, asker.email, code, now());
+      return redeemLongCode(db, asker.email, code, now(), options);
     await guards.spend('resetCode', asker);
-    return redeemShortCode(db, asker, code, now());
+    return redeemShortCode(db, asker, code, now(), options);
+  }
+
+  /** They are stored here and not by the device, which may never be heard from again. */
+  async function withStartingUnits(
+    { token, user }: SignedIn,
+    body: SignUp,
+  ): Promise<SignedIn> {
+    const settings = signUpSettings(body, user);
+    if (!settings) return { token, user };
+    await write({
+      userId: user.id,
+      writes: [
+        checkPut({ type: 'settings', id: settings.id }, settings, now()),
+      ],
+    });
+    const { weightUnit, volumeUnit } = settings;
+    return { token, user: { ...user, weightUnit, volumeUnit } };
   }
 
   return {
@@ -73,28 +103,18 @@ export function authRoutes(
       refuseCommonPassword('password', password);
       const asker = { email, address: address(), deviceSecret };
       await guards.spend('signUp', asker);
+      checkSignUp(services.settings.signUps, email);
       const passwordHash = await hashPassword(password, laneOf(asker));
-      const { token, user: made } = await db
-        .transaction()
-        .execute(async trx => {
-          const user = await addUser(
-            trx,
-            { email, passwordHash, timezone },
-            now(),
-          );
-          return admit(trx, user, asker, deviceName);
-        });
-      // Stored here and not by the device, which may never be heard from again.
-      const settings = signUpSettings(body, made);
-      if (!settings) return { token, user: made };
-      await write({
-        userId: made.id,
-        writes: [
-          checkPut({ type: 'settings', id: settings.id }, settings, now()),
-        ],
+      const signedIn = await db.transaction().execute(async trx => {
+        const user = await addUser(
+          trx,
+          { email, passwordHash, timezone },
+          now(),
+        );
+        return admit(trx, user, asker, deviceName);
       });
-      const { weightUnit, volumeUnit } = settings;
-      return { token, user: { ...made, weightUnit, volumeUnit } };
+      await offerConfirmation(services, signedIn.user, address());
+      return withStartingUnits(signedIn, body);
     },
 
     async signIn({ body: { email, password, deviceName }, ...caller }) {
@@ -126,28 +146,37 @@ export function authRoutes(
       return { mail: true };
     },
 
-    async confirmReset({
-      body: { email, code, password, deviceName },
-      ...caller
-    }) {
+    async confirmReset({ body, ...caller }) {
+      const { email, code, password, deviceName } = body;
       refuseCommonPassword('password', password);
       const asker = await identify(db, email, caller);
-      const found = (await redeem(asker, code)) && (await findUser(db, email));
-      if (!found) throw new Refusal('wrongCode');
+      const found = await findUser(db, email);
+      const mustAsk = resetMustAsk(services, asker, found, body);
+      const right = await redeem(asker, code, { keep: mustAsk });
+      if (!found || !right) throw new Refusal('wrongCode');
+      if (mustAsk) throw new Refusal('emailUnconfirmed');
       // The code has shown who is asking, so this hash does not wait among strangers.
       const owner = { ...asker, familiar: true };
       const passwordHash = await hashPassword(password, laneOf(owner));
       await guards.forgive('password', asker);
       await guards.forgive('spareMail', asker);
-      return withUserLocked(services, found.id, async (trx, user) => {
-        if (user.email !== email) throw new Refusal('wrongCode');
-        await updateUser(trx, user.id, { passwordHash });
-        await endResetCodes(trx, email);
-        await endTokens(trx, user.id, now());
-        // The devices that the account knows may be a squatter's.
-        if (!asker.familiar) await forgetDevices(trx, user.id);
-        return admit(trx, user, asker, deviceName);
-      });
+      const signedIn = await withUserLocked(
+        services,
+        found.id,
+        async (trx, user) => {
+          if (user.email !== email) throw new Refusal('wrongCode');
+          const reset = await updateUser(trx, user.id, { passwordHash });
+          await endResetCodes(trx, email);
+          await endTokens(trx, user.id, now());
+          // The devices that the account knows may be a squatter's.
+          if (!asker.familiar) await forgetDevices(trx, user.id);
+          const entered = await accountAfterReset(services, trx, reset, body);
+          return admit(trx, entered, asker, deviceName);
+        },
+      );
+      if (signedIn.user.id === found.id) return signedIn;
+      await finishDeletion(services, found.id);
+      return withStartingUnits(signedIn, body);
     },
 
     async signOut({ session: { userId, hash } }) {

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { MINUTE_MS } from '../../core/data/time/calendar';
 import { Refusal } from '../../core/models/refusals';
+import { ruleOf } from '../accounts/signUps';
 import { outage } from '../db/engine';
 import type { Handlers, Services } from './handlers';
 
@@ -42,6 +43,7 @@ export function healthRoutes(
         now() - refusedAt >= REFUSAL_SHOWS_MS,
       mail: mailer.enabled,
       testPurchases: settings.testPurchases,
+      signUps: ruleOf(settings.signUps),
     }),
   };
 }

@@ -22,6 +22,7 @@ onBothServers(server => {
       id: expect.any(String),
       createdAt: expect.any(String),
       email: 'name@example.com',
+      emailConfirmed: false,
       timezone: 'Asia/Tokyo',
       isPremium: false,
       premiumExpiresAt: null,
@@ -61,6 +62,7 @@ onBothServers(server => {
     const { user } = await server.api.ok('testPurchase', { token });
     expect((await server.api.ok('sync', { token })).account).toEqual({
       email,
+      emailConfirmed: false,
       isPremium: true,
       premiumExpiresAt: user.premiumExpiresAt,
     });

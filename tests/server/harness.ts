@@ -138,6 +138,7 @@ export function goodRequests({ email, deviceId = 'some-device' }) {
     confirmReset: { email, password, code: '12345678' },
     changePassword: { password, newPassword: NEW_PASSWORD },
     changeEmail: { password, email: 'moved@example.com' },
+    confirmEmail: { code: '12345678' },
     deleteAccount: { password },
     putRecord: weighIn({ weightKg: 99, updatedAt: '2026-03-09T00:00:00.000Z' })
       .record,

@@ -57,6 +57,7 @@ export function createFakeServer({
       unauthorized: false,
       testPurchases: true,
       mail: true,
+      signUps: 'open',
     },
     generation: 'first',
     accounts: new Set(),
@@ -89,12 +90,15 @@ export function createFakeServer({
     if (!route) throw new Refusal('notFound');
     const { name, call, pattern } = route;
     calls.push(name);
-    deviceSecretIn(Object.fromEntries(new Headers(headers)));
+    const deviceSecret = deviceSecretIn(
+      Object.fromEntries(new Headers(headers)),
+    );
     const session = call.open ? undefined : sessionOf(headers);
     const params = Object.entries(pattern.exec(url.pathname).groups ?? {});
     const reply = handlers[name]({
       session,
       account: session?.account,
+      deviceSecret,
       body: checkInput(
         call.body,
         parseJson(Buffer.from((body ?? '') as string)),
@@ -104,6 +108,8 @@ export function createFakeServer({
         params.map(([key, value]) => [key, decodeURIComponent(value)]),
       ),
     });
+    const opened = state.sessions.get(Object(reply).token);
+    if (deviceSecret) opened?.account.deviceSecrets.add(deviceSecret);
     return jsonResponse(call.status, reply);
   }
 
@@ -143,8 +149,11 @@ export function createFakeServer({
       }),
 
     /** Makes an account that no device is signed in to. */
-    addUser: (email: string, password: string) =>
-      userOf(state, addAccount(state, { email, password })),
+    addUser: (
+      email: string,
+      password: string,
+      { emailConfirmed = true } = {},
+    ) => userOf(state, addAccount(state, { email, password, emailConfirmed })),
 
     user(email: string) {
       const account = accountWith(state, email);
@@ -169,6 +178,9 @@ export function createFakeServer({
 
     /** The code that was last mailed to an account, until it is used. */
     resetCode: (email: string) => accountOf(email).resetCode,
+
+    /** The code that would confirm an account's email. */
+    emailCode: (email: string) => accountOf(email).emailCode,
 
     /** Ends one account's tokens, or everyone's. */
     expireTokens(email?: string) {

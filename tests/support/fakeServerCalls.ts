@@ -17,6 +17,11 @@ import {
 } from '../../core/models/records';
 import { Refusal } from '../../core/models/refusals';
 import { refuseCommonPassword } from '../../server/accounts/commonPasswords';
+import {
+  checkEmailChange,
+  checkSignUp,
+  ruleOf,
+} from '../../server/accounts/signUps';
 import { SERVER_LIMITS } from '../../server/limits';
 import { checkBatch, checkPut } from '../../server/routes/checks';
 import {
@@ -36,6 +41,7 @@ type Handlers = {
     params: Record<string, string>;
     session: Session;
     account: Account;
+    deviceSecret?: string;
   }) => CallReply<Name>;
 };
 
@@ -100,28 +106,40 @@ export function handlersFor(state: FakeState): Handlers {
       throw new Refusal('emailInUse');
   }
 
+  function newAccount(body) {
+    const account = addAccount(state, body);
+    const settings = signUpSettings(body, userOf(state, account));
+    if (settings)
+      storeRecord(
+        state,
+        account,
+        checkPut({ type: 'settings', id: settings.id }, settings, state.now()),
+      );
+    return account;
+  }
+
+  const newCode = () => `${state.serial()}`.padStart(RESET_CODE_DIGITS, '7');
+
+  function mailEmailCode(account: Account) {
+    const mail = switches.mail && !account.emailConfirmed;
+    if (mail) Object.assign(account, { emailCode: newCode() });
+    return { mail };
+  }
+
   return {
     health: () => ({
       ok: true,
       writable: true,
       mail: switches.mail,
       testPurchases: switches.testPurchases,
+      signUps: ruleOf(switches.signUps),
     }),
     signUp({ body }) {
       refuseCommonPassword('password', body.password);
+      checkSignUp(switches.signUps, body.email);
       requireFreeEmail(body.email);
-      const account = addAccount(state, body);
-      const settings = signUpSettings(body, userOf(state, account));
-      if (settings)
-        storeRecord(
-          state,
-          account,
-          checkPut(
-            { type: 'settings', id: settings.id },
-            settings,
-            state.now(),
-          ),
-        );
+      const account = newAccount(body);
+      mailEmailCode(account);
       return openSession(account, body.deviceName);
     },
     signIn({ body }) {
@@ -132,17 +150,26 @@ export function handlersFor(state: FakeState): Handlers {
     },
     requestReset({ body }) {
       const account = accountWith(state, body.email);
-      if (account && switches.mail)
-        account.resetCode = `${state.serial()}`.padStart(
-          RESET_CODE_DIGITS,
-          '7',
-        );
+      if (account && switches.mail) account.resetCode = newCode();
       return { mail: switches.mail };
     },
-    confirmReset({ body }) {
+    confirmReset({ body, deviceSecret }) {
       refuseCommonPassword('password', body.password);
       const account = accountWith(state, body.email);
       if (account?.resetCode !== body.code) throw new Refusal('wrongCode');
+      const unconfirmed = switches.mail && !account.emailConfirmed;
+      if (
+        unconfirmed &&
+        body.ifUnconfirmed === 'ask' &&
+        !account.deviceSecrets.has(deviceSecret)
+      )
+        throw new Refusal('emailUnconfirmed');
+      if (unconfirmed && body.ifUnconfirmed === 'startEmpty') {
+        state.accounts.delete(account);
+        const empty = newAccount({ ...body, emailConfirmed: true });
+        return openSession(empty, body.deviceName);
+      }
+      if (unconfirmed) account.emailConfirmed = true;
       Object.assign(account, { password: body.password, resetCode: undefined });
       endSessions(state, other => other.account === account);
       return openSession(account, body.deviceName);
@@ -169,7 +196,22 @@ export function handlersFor(state: FakeState): Handlers {
     changeEmail({ body, account }) {
       requirePassword(account, body.password);
       requireFreeEmail(body.email, account);
-      Object.assign(account, { email: body.email, resetCode: undefined });
+      if (body.email !== account.email) {
+        checkEmailChange(switches.signUps, account.email, body.email);
+        Object.assign(account, {
+          email: body.email,
+          emailConfirmed: false,
+          resetCode: undefined,
+        });
+        mailEmailCode(account);
+      }
+      return { user: userOf(state, account) };
+    },
+    requestEmailCode: ({ account }) => mailEmailCode(account),
+    confirmEmail({ body, account }) {
+      if (!account.emailConfirmed && account.emailCode !== body.code)
+        throw new Refusal('wrongCode');
+      Object.assign(account, { emailConfirmed: true, emailCode: undefined });
       return { user: userOf(state, account) };
     },
     devices: ({ session }) => ({

@@ -8,6 +8,7 @@ import {
   preferencesSchema,
   SETTINGS_ID,
 } from '../../core/models/settings';
+import type { SignUps } from '../../server/accounts/signUps';
 
 export type Switches = {
   /** Every request fails as `fetch` does without a network. */
@@ -18,6 +19,7 @@ export type Switches = {
   unauthorized: boolean;
   testPurchases: boolean;
   mail: boolean;
+  signUps: SignUps;
 };
 
 export type Account = {
@@ -28,6 +30,10 @@ export type Account = {
   timezone: string;
   premium: { expiresAt: string | null } | null;
   resetCode?: string;
+  emailConfirmed: boolean;
+  emailCode?: string;
+  /** Of the devices that have been signed in. */
+  deviceSecrets: Set<string>;
   lastReceivedAt: string;
   /** By "type/id", in the order received. */
   records: Map<string, Envelope & { receivedAt: string }>;
@@ -55,15 +61,22 @@ export function accountWith(state: FakeState, email: string) {
 
 export function addAccount(
   state: FakeState,
-  { email, password, timezone = DEFAULT_PREFERENCES.timezone },
+  {
+    email,
+    password,
+    emailConfirmed = false,
+    timezone = DEFAULT_PREFERENCES.timezone,
+  },
 ) {
   const account: Account = {
     id: `user-${state.serial()}`,
     email,
+    emailConfirmed,
     password,
     timezone,
     createdAt: toStamp(state.now()),
     premium: null,
+    deviceSecrets: new Set(),
     lastReceivedAt: NEVER,
     records: new Map(),
     feedback: new Map(),
@@ -92,6 +105,7 @@ export function userOf(state: FakeState, account: Account): User {
   return {
     id,
     email,
+    emailConfirmed: account.emailConfirmed,
     createdAt,
     ...(isLive(settings)
       ? preferencesSchema.parse(settings)

@@ -11,7 +11,7 @@ const FROM_SOURCE = {
 
 /** The developer's own settings must not reach a test's server, least of all their database. */
 const OWN_SETTINGS =
-  /^(DATABASE_URL|SMTP_URL|MAIL_FROM|TRUST_PROXY|TEST_PURCHASES|RATE_LIMITS|WEB_DIR)$/;
+  /^(DATABASE_URL|SMTP_URL|MAIL_FROM|TRUST_PROXY|SIGNUPS|TEST_PURCHASES|RATE_LIMITS|WEB_DIR)$/;
 
 /** The real program as a process of its own, on loopback, with a data folder of its own. */
 export function createServerProcess(

@@ -1,0 +1,38 @@
+import { useState, type ReactNode } from 'react';
+import Card from '../../components/Card';
+import ListRow from '../../components/ListRow';
+import { selectUser } from '../../store/account/selectors';
+import { useAppSelector } from '../../store/hooks';
+import { colors } from '../../styles/theme';
+import ConfirmEmail from './ConfirmEmail';
+import useServerReply from './useServerReply';
+
+function Offer({ email }: { email: string }): ReactNode {
+  const sendsMail = useServerReply('health').reply?.mail;
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      {sendsMail && (
+        <Card flush>
+          <ListRow
+            chevron
+            glyph="email-outline"
+            color={colors.fill.grey}
+            title="Confirm your email"
+            detail="Check that a reset code can reach you"
+            name="Confirm your email"
+            onPress={() => setOpen(true)}
+          />
+        </Card>
+      )}
+      {open && <ConfirmEmail email={email} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+/** Shows while the email is unconfirmed, on a server that sends mail. */
+export default function ConfirmEmailCard(): ReactNode {
+  const user = useAppSelector(selectUser);
+  if (user?.emailConfirmed !== false) return null;
+  return <Offer key={user.email} email={user.email} />;
+}
