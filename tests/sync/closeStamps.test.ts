@@ -1,5 +1,5 @@
 import { applyEdit } from '../../core/data/sync/edits';
-import { receive } from '../../core/data/sync/reconcile';
+import { readyToSend, receive } from '../../core/data/sync/reconcile';
 
 const DATE = '2026-03-02';
 const AT = Date.parse(`${DATE}T07:00:00Z`);
@@ -13,8 +13,11 @@ const edited = (entry, changes, ms) =>
 const logged = (weightKg, ms) =>
   edited(undefined, { weightKg, note: '', createdAt: stamp(ms) }, ms).after;
 
-test('a weigh-in that never left was not seen, whatever `basedOn` says', () => {
+test.each([
+  ['never left', logged(90, 0)],
+  ['got no reply', readyToSend(logged(90, 0), AT)],
+])('a weigh-in that %s was not seen, whatever `basedOn` says', (_, mine) => {
   const theirs = { ...logged(91, 5000).record, basedOn: stamp(0) };
-  const entry = receive(logged(90, 0), { type: 'weighIn', record: theirs });
+  const entry = receive(mine, { type: 'weighIn', record: theirs });
   expect(entry.lost).toMatchObject({ weightKg: 90 });
 });

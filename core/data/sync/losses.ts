@@ -38,17 +38,19 @@ export function ownFlags(
     : { own: true, ownFields };
 }
 
-/** A version written whole says in `basedOn` which one its writer had before them. */
+/**
+ * A version written whole says in `basedOn` which one its writer had before them. Two versions can
+ * share a stamp, so that counts only once the server has confirmed this device's.
+ */
 function wasSeen(
   { type, record: mine, unsent }: RecordEntry,
   field: string,
   standing: Version,
 ): boolean {
   const { stamp } = toItem(type, mine).fields.get(field) ?? {};
-  const hasLeft = !unsent || unsent.tried === mine.updatedAt;
   return (
     replacedIn(standing).includes(valueName(field, stamp)) ||
-    (hasLeft && !standing.fieldStamps && standing.basedOn === mine.updatedAt)
+    (!unsent && !standing.fieldStamps && standing.basedOn === mine.updatedAt)
   );
 }
 
