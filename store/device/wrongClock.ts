@@ -1,7 +1,4 @@
 import { findClockError, isLeap } from '../../core/data/time/wrongClock';
-import type { RecordEntry } from '../../core/models/entries';
-import { isLive } from '../../core/models/fields';
-import { rulesOf } from '../../core/models/records';
 import { changeSession } from '../account/session';
 import type { Command, RootState } from '../types';
 import { ticked } from './slice';
@@ -22,10 +19,9 @@ export function selectClockError(
   });
 }
 
-/** Throws rather than let a dated record be saved while the clock is wrong. Deleting one is allowed. */
-export function checkClock({ type, record }: RecordEntry): Command<void> {
+/** Throws rather than let a wrong clock date what is saved. */
+export function checkClock(): Command<void> {
   return (dispatch, getState, { clock }) => {
-    if (!isLive(record) || 'name' in rulesOf(type).shard) return;
     const error = selectClockError(getState(), clock.now());
     if (!error) return;
     // The notice must not wait for the next minute.

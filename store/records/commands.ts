@@ -8,6 +8,7 @@ import { addressOf, type Address } from '../../core/data/sync/shards';
 import { ChangedSince, undoEdit } from '../../core/data/sync/undo';
 import type { FeedbackEntry, RecordEntry } from '../../core/models/entries';
 import type { Feedback } from '../../core/models/feedback';
+import { isLive } from '../../core/models/fields';
 import { rulesOf } from '../../core/models/records';
 import { checkClock } from '../device/wrongClock';
 import { syncRequested } from '../events';
@@ -40,7 +41,11 @@ export function editRecords(
             );
           const receipt = applyEdit(entry, edit, now);
           if (!receipt) return entry;
-          dispatch(checkClock(receipt.after));
+          if (
+            isLive(receipt.after.record) &&
+            'dateLetters' in rulesOf(edit.type).shard
+          )
+            dispatch(checkClock());
           onEdit?.(receipt);
           return receipt.after;
         },

@@ -23,6 +23,7 @@ import { editUndoably, type UndoableCommand } from '../records/commands';
 import { editSettings } from '../settings/commands';
 import { readTime } from '../device/saga';
 import { selectToday } from '../device/selectors';
+import { checkClock } from '../device/wrongClock';
 import { selectSettings } from '../settings/selectors';
 import type { Command } from '../types';
 import { dayPicked } from './slice';
@@ -118,12 +119,14 @@ export function restoreDefaultSizes(drink: DrinkKey): UndoableCommand {
 }
 
 export function setWaterGoal(goalMl: number): UndoableCommand {
-  return (dispatch, _, { clock }) =>
-    dispatch(
+  return async (dispatch, _, { clock }) => {
+    dispatch(checkClock());
+    return dispatch(
       editSettings(current =>
         waterGoalPatch(current, goalMl, readTime(clock).today),
       ),
     );
+  };
 }
 
 /** Puts a day on the Water tab. Without a date the tab follows today. */

@@ -3,7 +3,7 @@ import { DAY_MS } from '../../core/data/time/calendar';
 import { selectClockError, vouchForClock } from '../../store/device/wrongClock';
 import { addExtraMeal, markMeal, startDay } from '../../store/meals/commands';
 import { editSettings } from '../../store/settings/commands';
-import { logDrink } from '../../store/water/commands';
+import { logDrink, setWaterGoal } from '../../store/water/commands';
 import { createWorld, EMAIL } from '../support/localDevice';
 import { mealPhoneOf, putPlans } from '../support/mealDevice';
 import { EVERY_DAY, mealRecords } from '../support/mealRecords';
@@ -91,11 +91,12 @@ test.each(OUT)(
   },
 );
 
-test('a wrong clock stops a weigh-in, but no deletion or setting', async () => {
+test('a wrong clock stops a weigh-in and a water goal, but no deletion or other setting', async () => {
   await phone.run(weigh(80));
   setClockOut(-THREE_YEARS_MS);
   await phone.foreground();
   await expect(phone.run(weigh(81, '2023-03-02'))).rejects.toThrow(WRONG);
+  await expect(phone.run(setWaterGoal(3000))).rejects.toThrow(WRONG);
   await phone.run(weigh(null));
   await phone.run(editSettings(() => ({ goalWeightKg: 75 })));
   expect(world.server.records(EMAIL, 'settings')).toMatchObject([
