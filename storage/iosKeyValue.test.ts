@@ -4,9 +4,11 @@ import { selectWaiting } from '../store/sync/selectors';
 import storedByVersion1 from '../tests/fixtures/device-v1.json';
 import {
   createIosDisk,
+  GARBLED,
   launchIosStorage,
 } from '../tests/support/iosAsyncStorage';
 import { createDevice, createWorld } from '../tests/support/localDevice';
+import { weigh, weightsOn } from '../tests/sync/phones';
 import guardIosStorage from './iosKeyValue';
 import { withPlainFailures } from './keyValue';
 
@@ -113,6 +115,27 @@ test('a file that failed to be read never passes for absent, and is back at the 
   await expect(store.read(['long'])).rejects.toThrow('Failed');
   await expect(store.write([['new', '1']])).rejects.toThrow('Failed');
   expect(await launchIosStorage(disk).read(['long'])).toEqual([LONG]);
+});
+
+test('files that can never be read are set aside, and their entries are fetched again', async () => {
+  const disk = createIosDisk();
+  const launch = () =>
+    withPlainFailures(guardIosStorage(launchIosStorage(disk)));
+  const phone = await createDevice(createWorld(), {
+    keyValue: launch(),
+  }).signIn();
+  await phone.run(weigh(80, '2026-02-01'));
+  await phone.run(weigh(81, '2026-03-01'));
+  [...disk.files.keys()]
+    .filter(key => key.includes('/shard/weighIn'))
+    .forEach(key => disk.files.set(key, GARBLED));
+  phone.services.keyValue = launch();
+  await phone.relaunch();
+  await weightsOn(phone);
+  await phone.foreground();
+  expect(await weightsOn(phone)).toEqual([80, 81]);
+  expect(phone.select(({ sync }) => sync.progress.setAside)).toBe(2);
+  phone.close();
 });
 
 test('what 1.0.0 stored reads back as it was', async () => {

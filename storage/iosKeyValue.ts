@@ -7,6 +7,12 @@ const FILE_LENGTH = 1025;
 /** Writing this short value makes AsyncStorage save its manifest. It is never read. */
 const MANIFEST_KEY = 'manifest';
 
+/** How it reports a file that is corrupt or is not text, which no later launch would read either. */
+const DAMAGE = /^Incorrect encoding|NSCocoaErrorDomain Code=(259|261|264)\b/;
+
+/** Takes such a file's place. It is no JSON, so its reader sets it aside like any damaged value. */
+const DAMAGED_VALUE = 'This value could not be read.';
+
 /**
  * Makes AsyncStorage on iOS keep what it confirmed, and show nothing else. By itself it deletes a
  * shrinking value's file before it saves the manifest, so every value is padded to stay in its
@@ -24,22 +30,35 @@ export default function guardIosStorage(store: KeyValue): KeyValue {
     );
   }
 
-  async function read(keys: string[]): Promise<(string | null)[]> {
-    const values = await store.read(keys).catch((error: unknown) => {
-      // It forgets a file that it failed to read until the next launch, or for good at a write.
-      const failure = error as Error & { key?: string };
-      if (keys.some(key => key === failure.key)) unreadFile = failure;
-      throw error;
-    });
-    return keys.map((key, index) => {
-      const value = onDisk?.has(key) ? onDisk.get(key) : values[index];
-      return value?.trimEnd() ?? null;
-    });
-  }
-
   function put(key: string, value: string | null): Promise<void> {
     if (value === null) return store.remove([key]);
     return store.write([[key, value.padEnd(FILE_LENGTH)]]);
+  }
+
+  /** AsyncStorage forgets a file that it failed to read until the next launch, or for good at a write. */
+  async function readStored(key: string): Promise<string | null> {
+    try {
+      const [value = null] = await store.read([key]);
+      return value;
+    } catch (error) {
+      const failure = error as Error & { key?: string };
+      if (failure.key !== key) throw error;
+      unreadFile = failure;
+      if (!DAMAGE.test(failure.message)) throw error;
+      await put(key, DAMAGED_VALUE);
+      unreadFile = undefined;
+      return DAMAGED_VALUE;
+    }
+  }
+
+  /** One by one, since of several files that fail it names only the first. */
+  async function read(keys: string[]): Promise<(string | null)[]> {
+    const values = [];
+    for (const key of keys) {
+      const value = onDisk?.has(key) ? onDisk.get(key) : await readStored(key);
+      values.push(value?.trimEnd() ?? null);
+    }
+    return values;
   }
 
   async function takeBackFailedChange(): Promise<void> {

@@ -2,6 +2,11 @@ import createLocalKeyValue from '../../storage/localKeyValue';
 
 const LONGEST_INLINE = 1024;
 
+/** A file's content when it is not text. */
+export const GARBLED = Symbol('garbled');
+const NOT_TEXT =
+  'Failed to read storage file.Error Domain=NSCocoaErrorDomain Code=264';
+
 /** A manifest entry is a short value itself, or null for a value that has a file. */
 export const createIosDisk = (manifest = []) => ({
   manifest: new Map(manifest),
@@ -36,8 +41,10 @@ export function launchIosStorage(disk, luck = () => 'ok') {
     if (manifestChanged && works('writeManifest'))
       Object.assign(disk, { manifest: new Map(manifest) });
     else if (manifestChanged) failedKeys.push(undefined);
-    if (failedKeys.length > 0)
-      throw Object.assign(new Error('Failed'), { key: failedKeys[0] });
+    if (failedKeys.length === 0) return;
+    const [key] = failedKeys;
+    const message = disk.files.get(key) === GARBLED ? NOT_TEXT : 'Failed';
+    throw Object.assign(new Error(message), { key });
   }
 
   return {
@@ -48,7 +55,8 @@ export function launchIosStorage(disk, luck = () => 'ok') {
       const values = keys.map(key => {
         if (manifest.get(key) !== null) return manifest.get(key) ?? null;
         if (!cache.has(key) && disk.files.has(key)) {
-          if (works('readFile')) cache.set(key, disk.files.get(key));
+          if (works('readFile') && disk.files.get(key) !== GARBLED)
+            cache.set(key, disk.files.get(key));
           else failedKeys.push(key);
         }
         if (!cache.has(key)) manifest.delete(key);
