@@ -95,15 +95,18 @@ export default function createOldClient(server, { token }, time, journal) {
         thing,
         slot,
         recordOf,
+        currentOf: recordOf,
         shown,
         current: shown,
         serial: journal.edits.length,
         clockMs: time.now,
       });
-      const [{ sets }] = choose(
-        deeds.filter(deed => deed?.effects?.length === 1),
+      const deed = choose(
+        deeds.filter(one => one?.effects?.length === 1),
         choice,
-      ).effects;
+      );
+      if (!deed) return;
+      const [{ sets }] = deed.effects;
       const saw = thing.read(recordOf(thing));
       const record = rewritten(thing, sets);
       const { status, body } = await server.call(

@@ -41,13 +41,15 @@ export default function createPerson(phone, { journal, note, rest }) {
   async function save({ topic, slot, shards }, choice) {
     const thing = SUBJECTS[topic].thingAt(slot);
     const recordOf = one => entryIn(shards, one)?.record;
+    const currentOf = one => entryIn(look(), one)?.record;
     const deed = choose(
       SUBJECTS[topic].deeds({
         thing,
         slot,
         recordOf,
+        currentOf,
         shown: thing.find(recordOf(thing)),
-        current: thing.find(entryIn(look(), thing)?.record),
+        current: thing.find(currentOf(thing)),
         serial: journal.edits.length,
         clockMs: phone.clock.now(),
       }),

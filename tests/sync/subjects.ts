@@ -14,7 +14,6 @@ import {
   moveMeal,
   snoozeMeal,
 } from '../../store/meals/commands';
-import { saveSchedule } from '../../store/meals/scheduleCommands';
 import { editSettings } from '../../store/settings/commands';
 import {
   deleteDrink,
@@ -29,6 +28,7 @@ import {
   saveWeighIn,
   setGoalWeight,
 } from '../../store/weighIns/commands';
+import editorDeeds from './editorDeeds';
 import { DAYS, TODAY } from './seeds';
 import * as things from './things';
 
@@ -167,40 +167,6 @@ function startDeeds({ thing, serial }) {
   const time = timeOf(serial);
   const sets = { startedAt: instant(thing.id, time) };
   return [deed(thing, sets, correctStart(thing.id, time))];
-}
-
-/** The editor saves the whole schedule as it opened, with one field of it or of a meal changed. */
-function editorDeeds(valuesFor) {
-  return ({ thing, recordOf, serial }) => {
-    const schedule = recordOf(things.schedule());
-    const templates = [0, 1].map(slot => recordOf(things.template(slot)));
-    const pick = (record, fields, sets) => ({
-      ...Object.fromEntries(fields.map(field => [field, record[field]])),
-      ...(record.id === thing.id && sets),
-    });
-    const draftWith = sets => ({
-      schedule: pick(
-        schedule,
-        ['name', 'type', 'weekdays', 'date', 'enabled', 'firstMealReminder'],
-        sets,
-      ),
-      meals: templates.map(meal =>
-        pick(
-          meal,
-          ['id', 'label', 'time', 'offsetMin', 'order', 'reminders'],
-          sets,
-        ),
-      ),
-    });
-    return oneEach(valuesFor(serial, recordOf(thing))).map(sets =>
-      deed(
-        thing,
-        sets,
-        saveSchedule(draftWith(sets), { schedule, templates }),
-        { final: true },
-      ),
-    );
-  };
 }
 
 /** One with `form` can be left open while other devices change it. A `final` deed has no Undo. */
