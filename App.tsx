@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -37,8 +36,6 @@ export default function App({ store }: Props): ReactNode {
               <Gate />
             </ErrorBoundary>
           </Provider>
-          {/* eslint-disable-next-line react/style-prop-object -- this `style` is the bar's ink */}
-          <StatusBar style="dark" />
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

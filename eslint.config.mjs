@@ -1,5 +1,6 @@
 import { configs, plugins } from 'eslint-config-airbnb-extended';
 import prettier from 'eslint-config-prettier';
+import i18next from 'eslint-plugin-i18next';
 import globals from 'globals';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'bench/app/**'];
@@ -7,13 +8,14 @@ const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'bench/app/**'];
 /** The folders that each folder may import from, beside itself. */
 const MAY_IMPORT = {
   core: [],
-  server: ['core'],
+  locales: ['core'],
+  server: ['core', 'locales'],
   styles: ['core'],
   clients: ['core'],
   storage: ['core'],
-  utils: ['core'],
-  store: ['core', 'clients', 'storage'],
-  boot: ['core', 'clients', 'storage', 'store'],
+  utils: ['core', 'locales'],
+  store: ['core', 'locales', 'clients', 'storage'],
+  boot: ['core', 'locales', 'clients', 'storage', 'store'],
   components: ['core', 'styles', 'utils'],
   context: ['core', 'styles', 'utils', 'components', 'store'],
   screens: ['core', 'styles', 'utils', 'components', 'store', 'context'],
@@ -126,7 +128,73 @@ export default [
       '^(react-native|expo|@expo|@react)|/(clients|storage)/.*[dD]evice',
     ),
   },
-  { files: ['components/**'], rules: banned('^react-redux') },
+  {
+    files: ['{components,context,screens}/**'],
+    ignores: TESTS,
+    plugins: { i18next },
+    rules: {
+      // Anything with a capital, a space or a full stop after a letter is wording, and belongs in locales/.
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'all',
+          'should-validate-template': true,
+          'jsx-attributes': { exclude: ['testID', 'data-testid'] },
+          callees: {
+            exclude: [
+              't',
+              'navigate',
+              'popTo',
+              'replace',
+              'matches',
+              'closest',
+            ],
+          },
+          'object-properties': {
+            exclude: [
+              'screen',
+              'font',
+              'flex',
+              'overflow',
+              'border',
+              'padding',
+            ],
+          },
+          words: {
+            exclude: [
+              /^[^\p{L}]*$/u,
+              /^[a-z][\w.-]*(?<!\w\.)$/,
+              /^#[\dA-F]{6}$/,
+              /^\d+px$/,
+            ],
+          },
+        },
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'react-native',
+              importNames: ['Text'],
+              message: 'Use ThemedText.',
+            },
+          ],
+          patterns: [
+            {
+              regex: 'styles/(colors|theme)$',
+              importNames: ['COLORS', 'THEMES'],
+              message: 'Use useTheme.',
+            },
+            {
+              regex: '^react-redux',
+              importNames: ['useDispatch', 'useSelector'],
+            },
+          ],
+        },
+      ],
+    },
+  },
   {
     files: [
       'scripts/**',

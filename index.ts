@@ -1,4 +1,5 @@
 import './boot/validation';
+import './boot/pluralRules';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import App from './App';

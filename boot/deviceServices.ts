@@ -9,6 +9,7 @@ import deviceReminders from '../clients/reminders/deviceReminders';
 import { onForeground, onReconnect } from '../clients/signals/deviceSignals';
 import deviceFiles from '../clients/files/deviceFiles';
 import createLocalBilling from '../clients/billing/localBilling';
+import loadCatalogue from '../locales/loadCatalogue';
 import deviceKeyValue from '../storage/deviceKeyValue';
 import deviceVault from '../storage/deviceVault';
 import { withPlainFailures } from '../storage/keyValue';
@@ -30,6 +31,7 @@ const deviceServices: Services = {
   onReconnect,
   newId: randomUUID,
   readLocale: readDeviceLocale,
+  loadCatalogue,
   defaultServer: inBrowser
     ? window.location.origin
     : (process.env.EXPO_PUBLIC_SERVER_URL ?? ''),

@@ -1,17 +1,23 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, Text } from 'react-native';
-import { colors, layout, radius, space, text } from '../styles/theme';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { layout, radius, space } from '../styles/theme';
+import useTheme from '../styles/useTheme';
+import type { Colors, TextTone } from '../styles/colors';
 import type { Handler } from './handler';
 import Glyph, { type GlyphName } from './icons/Glyph';
 import Tappable from './Tappable';
+import ThemedText from './ThemedText';
 
 const KINDS = {
-  primary: { ground: colors.fill.blue, ink: colors.onColor },
-  secondary: { ground: colors.tint.blue, ink: colors.text.blue },
-  danger: { ground: colors.fill.red, ink: colors.onColor },
-  link: { ground: undefined, ink: colors.text.blue },
-  dangerLink: { ground: undefined, ink: colors.text.red },
-};
+  primary: { ground: ({ fill }) => fill.blue, tone: 'onColor' },
+  secondary: { ground: ({ tint }) => tint.blue, tone: 'blue' },
+  danger: { ground: ({ fill }) => fill.red, tone: 'onColor' },
+  link: { ground: () => undefined, tone: 'blue' },
+  dangerLink: { ground: () => undefined, tone: 'red' },
+} satisfies Record<
+  string,
+  { ground: (colors: Colors) => string | undefined; tone: TextTone }
+>;
 
 type Props = {
   label: string;
@@ -32,7 +38,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s,
   },
   filled: { paddingHorizontal: space.l, paddingVertical: space.l },
-  label: { ...text.strong, flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, textAlign: 'center' },
 });
 
 export default function Button({
@@ -44,7 +50,10 @@ export default function Button({
   busy,
   disabled,
 }: Props): ReactNode {
-  const { ground, ink } = KINDS[kind];
+  const { colors } = useTheme();
+  const { tone } = KINDS[kind];
+  const ground = KINDS[kind].ground(colors);
+  const ink = colors.text[tone];
   return (
     <Tappable
       aria-label={name}
@@ -61,7 +70,9 @@ export default function Button({
       ) : (
         glyph && <Glyph name={glyph} color={ink} size={20} />
       )}
-      <Text style={[styles.label, { color: ink }]}>{label}</Text>
+      <ThemedText variant="strong" tone={tone} style={styles.label}>
+        {label}
+      </ThemedText>
     </Tappable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { layout, space, text } from '../styles/theme';
+import { View } from 'react-native';
+import { layout, space } from '../styles/theme';
+import { themedStyles } from '../styles/useTheme';
 import Heading from './Heading';
 
 type Props = {
@@ -12,8 +13,8 @@ type Props = {
   children: ReactNode;
 };
 
-const styles = StyleSheet.create({
-  card: { ...layout.card, padding: 0, overflow: 'hidden' },
+const useStyles = themedStyles(({ surfaces }) => ({
+  card: { ...surfaces.card, padding: 0, overflow: 'hidden' },
   head: {
     ...layout.wrap,
     justifyContent: 'space-between',
@@ -21,12 +22,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: space.xs,
   },
-  title: { ...text.title, flexShrink: 1 },
+  title: { flexShrink: 1 },
   body: { ...layout.stack, padding: space.l },
   underTitle: { paddingTop: 0 },
   // Hides the hairline above a first row that has no title over it.
   rows: { marginTop: -1 },
-});
+}));
 
 export default function Card({
   title,
@@ -34,12 +35,15 @@ export default function Card({
   flush,
   children,
 }: Props): ReactNode {
+  const styles = useStyles();
   const titled = title !== undefined;
   return (
     <View style={styles.card}>
       {titled && (
         <View style={styles.head}>
-          <Heading style={styles.title}>{title}</Heading>
+          <Heading variant="title" style={styles.title}>
+            {title}
+          </Heading>
           {action}
         </View>
       )}

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { layout, space, text } from '../styles/theme';
+import { View } from 'react-native';
+import { space } from '../styles/theme';
+import { themedStyles } from '../styles/useTheme';
 import Heading from './Heading';
 import type { GlyphName } from './icons/Glyph';
 import GlyphCircle from './icons/GlyphCircle';
+import ThemedText from './ThemedText';
 
 type Props = {
   glyph: GlyphName;
@@ -16,12 +18,12 @@ type Props = {
   children?: ReactNode;
 };
 
-const styles = StyleSheet.create({
-  card: { ...layout.card, gap: space.m, paddingTop: space.xxl },
+const useStyles = themedStyles(({ surfaces }) => ({
+  card: { ...surfaces.card, gap: space.m, paddingTop: space.xxl },
   words: { alignItems: 'center', gap: space.s, paddingBottom: space.m },
-  title: { ...text.title, textAlign: 'center', marginTop: space.s },
-  message: { ...text.body, textAlign: 'center' },
-});
+  title: { textAlign: 'center', marginTop: space.s },
+  message: { textAlign: 'center' },
+}));
 
 export default function EmptyState({
   glyph,
@@ -31,14 +33,17 @@ export default function EmptyState({
   level = 2,
   children,
 }: Props): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.card}>
       <View style={styles.words}>
         <GlyphCircle name={glyph} color={color} size={64} />
-        <Heading level={level} style={styles.title}>
+        <Heading level={level} variant="title" style={styles.title}>
           {title}
         </Heading>
-        {message !== undefined && <Text style={styles.message}>{message}</Text>}
+        {message !== undefined && (
+          <ThemedText style={styles.message}>{message}</ThemedText>
+        )}
       </View>
       {children}
     </View>

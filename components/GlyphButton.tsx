@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors } from '../styles/theme';
+import useTheme from '../styles/useTheme';
 import type { Handler } from './handler';
 import Glyph, { type GlyphName } from './icons/Glyph';
 import Tappable from './Tappable';
@@ -19,9 +19,10 @@ export default function GlyphButton({
   name,
   glyph,
   onPress,
-  color = colors.text.blue,
+  color,
   disabled,
 }: Props): ReactNode {
+  const { colors } = useTheme();
   return (
     <Tappable
       aria-label={name}
@@ -29,7 +30,7 @@ export default function GlyphButton({
       disabled={disabled}
       style={styles.button}
     >
-      <Glyph name={glyph} color={color} size={24} />
+      <Glyph name={glyph} color={color ?? colors.text.blue} size={24} />
     </Tappable>
   );
 }

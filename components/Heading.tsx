@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import ThemedText from './ThemedText';
 
-type Props = TextProps & { level?: 1 | 2 | 3 };
+type Props = ComponentProps<typeof ThemedText> & { level?: 1 | 2 | 3 };
 
 export default function Heading({
   level = 2,
@@ -9,8 +9,8 @@ export default function Heading({
   ...rest
 }: Props): ReactNode {
   return (
-    <Text role="heading" aria-level={level} {...rest}>
+    <ThemedText role="heading" aria-level={level} {...rest}>
       {children}
-    </Text>
+    </ThemedText>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
-import { colors, layout, space, text } from '../styles/theme';
+import { useWindowDimensions, View } from 'react-native';
+import { layout, space } from '../styles/theme';
+import { themedStyles } from '../styles/useTheme';
+import ThemedText from './ThemedText';
 
 type Props = {
   title?: string;
@@ -17,19 +19,20 @@ type Props = {
 
 const WORDS_WIDTH = 160;
 
-const styles = StyleSheet.create({
-  card: { ...layout.card, ...layout.stack, backgroundColor: colors.fill.blue },
+const useStyles = themedStyles(({ colors, surfaces }) => ({
+  card: {
+    ...surfaces.card,
+    ...layout.stack,
+    backgroundColor: colors.fill.blue,
+  },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: WORDS_WIDTH, gap: space.xs },
-  title: { ...text.strong, color: colors.onColor },
-  figure: { ...text.figure, color: colors.onColor },
-  line: { ...text.label, color: colors.onColor },
   tightCard: { gap: space.m },
   tightBody: { justifyContent: 'center', columnGap: space.m },
   tightWords: { flexBasis: 'auto', minWidth: 'auto', gap: 2 },
   besideRing: { maxWidth: 280, paddingLeft: space.xs },
   centredWords: { alignItems: 'center' },
   centredLine: { textAlign: 'center' },
-});
+}));
 
 /** The blue card that opens a screen with its main figure. */
 export default function LeadCard({
@@ -41,6 +44,7 @@ export default function LeadCard({
   aside,
   children,
 }: Props): ReactNode {
+  const styles = useStyles();
   // Only the text size moves the words under the ring, so no drink shifts the page.
   const flexBasis = WORDS_WIDTH * useWindowDimensions().fontScale;
   const tight = Boolean(stepper);
@@ -60,13 +64,21 @@ export default function LeadCard({
           ]}
         >
           {title !== undefined && (
-            <Text style={tight ? styles.line : styles.title}>{title}</Text>
+            <ThemedText variant={tight ? 'label' : 'strong'} tone="onColor">
+              {title}
+            </ThemedText>
           )}
-          <Text style={styles.figure}>{figure}</Text>
+          <ThemedText variant="figure" tone="onColor">
+            {figure}
+          </ThemedText>
           {line !== undefined && (
-            <Text style={[styles.line, centred && styles.centredLine]}>
+            <ThemedText
+              variant="label"
+              tone="onColor"
+              style={centred && styles.centredLine}
+            >
               {line}
-            </Text>
+            </ThemedText>
           )}
           {tight && children}
         </View>

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { colors, layout, space, text } from '../styles/theme';
+import { View } from 'react-native';
+import { layout, space } from '../styles/theme';
+import useTheme, { themedStyles } from '../styles/useTheme';
 import type { Handler } from './handler';
 import Glyph, { type GlyphName } from './icons/Glyph';
 import GlyphCircle from './icons/GlyphCircle';
 import Tappable from './Tappable';
+import ThemedText from './ThemedText';
 
 type Props = {
   title: string;
@@ -24,9 +26,9 @@ type Props = {
   controls?: ReactNode;
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors, surfaces }) => ({
   row: {
-    ...layout.hairline,
+    ...surfaces.hairline,
     flexDirection: 'row',
     alignItems: 'center',
     backgroundColor: colors.card,
@@ -54,7 +56,7 @@ const styles = StyleSheet.create({
     marginLeft: 'auto',
   },
   controls: { ...layout.row, gap: 0, paddingRight: space.s },
-});
+}));
 
 export default function ListRow({
   title,
@@ -69,21 +71,23 @@ export default function ListRow({
   chevron,
   controls,
 }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const style = [styles.main, Boolean(controls) && styles.besideControls];
   const content = (
     <>
       {glyph && <GlyphCircle name={glyph} color={color} />}
       <View style={styles.content}>
         <View style={[styles.words, figure !== undefined && { flexBasis: 96 }]}>
-          <Text style={text.name}>{title}</Text>
-          {Boolean(detail) && <Text style={text.muted}>{detail}</Text>}
+          <ThemedText variant="name">{title}</ThemedText>
+          {Boolean(detail) && <ThemedText variant="muted">{detail}</ThemedText>}
           {children}
         </View>
         {figure !== undefined && (
           <View style={styles.figures}>
-            <Text style={text.strong}>{figure}</Text>
+            <ThemedText variant="strong">{figure}</ThemedText>
             {figureDetail !== undefined && (
-              <Text style={text.muted}>{figureDetail}</Text>
+              <ThemedText variant="muted">{figureDetail}</ThemedText>
             )}
           </View>
         )}

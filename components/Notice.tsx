@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { colors, layout, space, text } from '../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { layout, space } from '../styles/theme';
+import useTheme, { themedStyles } from '../styles/useTheme';
 import Glyph from './icons/Glyph';
 import useAnnounceError from './useAnnounceError';
+import ThemedText from './ThemedText';
 
 const TONES = {
   info: { shade: 'blue', glyph: 'information-outline' },
@@ -19,32 +21,28 @@ type Props = {
   children?: ReactNode;
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ surfaces }) => ({
   notice: {
-    ...layout.card,
+    ...surfaces.card,
     padding: space.m,
     borderWidth: StyleSheet.hairlineWidth,
   },
   line: { ...layout.row, alignItems: 'flex-start', gap: space.s },
-  message: {
-    ...text.label,
-    flex: 1,
-    minWidth: 0,
-    fontWeight: '400',
-    color: colors.text.primary,
-  },
+  message: { flex: 1, minWidth: 0, fontWeight: '400' },
   actions: {
     ...layout.wrap,
     justifyContent: 'flex-end',
     marginBottom: -space.s,
   },
-});
+}));
 
 export default function Notice({
   message,
   tone = 'info',
   children,
 }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
   useAnnounceError(tone === 'error' ? message : undefined);
   if (!message) return null;
   const { shade, glyph } = TONES[tone];
@@ -60,13 +58,15 @@ export default function Notice({
     >
       <View style={styles.line}>
         <Glyph name={glyph} color={colors.text[shade]} size={20} />
-        <Text
+        <ThemedText
           role={tone === 'error' ? 'alert' : undefined}
           aria-live="polite"
+          variant="label"
+          tone="primary"
           style={styles.message}
         >
           {message}
-        </Text>
+        </ThemedText>
       </View>
       {Boolean(children) && <View style={styles.actions}>{children}</View>}
     </View>

@@ -3,6 +3,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, space } from '../styles/theme';
+import useTheme from '../styles/useTheme';
 
 type Props = {
   children: ReactNode;
@@ -18,10 +19,11 @@ const styles = StyleSheet.create({
 
 /** A scrolling screen that keeps the focused field above the keyboard. */
 export default function Page({ children, refresh, bare }: Props): ReactNode {
+  const { surfaces } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
-      style={layout.screen}
+      style={surfaces.screen}
       contentContainerStyle={[
         { paddingBottom: bottom },
         bare && [styles.centred, { paddingTop: top + space.l }],

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { colors } from '../styles/theme';
+import useTheme from '../styles/useTheme';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import type { Handler } from './handler';
@@ -8,6 +8,7 @@ import Page from './Page';
 type Props = ComponentProps<typeof EmptyState> & { onRetry: Handler };
 
 export default function ProblemPage({ onRetry, ...words }: Props): ReactNode {
+  const { colors } = useTheme();
   return (
     <Page bare>
       <EmptyState level={1} color={colors.fill.orange} {...words}>

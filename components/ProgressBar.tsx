@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '../styles/theme';
+import { radius } from '../styles/theme';
+import useTheme from '../styles/useTheme';
 
 type Props = { name: string; percent: number; color: string };
 
@@ -13,6 +14,7 @@ export default function ProgressBar({
   percent,
   color,
 }: Props): ReactNode {
+  const { colors } = useTheme();
   return (
     <View
       accessible

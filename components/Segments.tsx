@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { colors, radius, space, text } from '../styles/theme';
+import { View } from 'react-native';
+import { radius, space } from '../styles/theme';
+import { themedStyles } from '../styles/useTheme';
 import type { Handler } from './handler';
 import Tappable from './Tappable';
+import ThemedText from './ThemedText';
 
 type Props<Value extends string> = {
   /** Names the group for a screen reader. */
@@ -12,7 +14,7 @@ type Props<Value extends string> = {
   onChange: Handler<[Value]>;
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -27,9 +29,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s,
   },
   active: { backgroundColor: colors.fill.darkBlue },
-  label: { ...text.label, color: colors.onColor },
   activeLabel: { fontWeight: '700' },
-});
+}));
 
 export default function Segments<Value extends string>({
   name,
@@ -37,6 +38,7 @@ export default function Segments<Value extends string>({
   value,
   onChange,
 }: Props<Value>): ReactNode {
+  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={name} style={styles.bar}>
       {options.map(option => {
@@ -49,9 +51,13 @@ export default function Segments<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, active && styles.active]}
           >
-            <Text style={[styles.label, active && styles.activeLabel]}>
+            <ThemedText
+              variant="label"
+              tone="onColor"
+              style={active && styles.activeLabel}
+            >
               {option.label}
-            </Text>
+            </ThemedText>
           </Tappable>
         );
       })}

@@ -2,14 +2,8 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  colors,
-  layout,
-  PAGE_WIDTH,
-  radius,
-  space,
-  text,
-} from '../styles/theme';
+import { layout, PAGE_WIDTH, radius, space } from '../styles/theme';
+import useTheme, { themedStyles } from '../styles/useTheme';
 import GlyphButton from './GlyphButton';
 import Heading from './Heading';
 
@@ -23,7 +17,7 @@ type Props = {
   children: ReactNode;
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   sheet: {
@@ -42,9 +36,9 @@ const styles = StyleSheet.create({
     paddingLeft: space.l,
     paddingTop: space.m,
   },
-  title: { ...text.heading, flex: 1 },
+  title: { flex: 1 },
   body: { ...layout.stack, padding: space.l, paddingTop: space.s },
-});
+}));
 
 /** A panel over the screen's foot, open while it is mounted. Toasts show only after it closes. */
 export default function Sheet({
@@ -54,6 +48,8 @@ export default function Sheet({
   onClose,
   children,
 }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -73,7 +69,9 @@ export default function Sheet({
         >
           <View style={styles.head}>
             {icon}
-            <Heading style={styles.title}>{title}</Heading>
+            <Heading variant="heading" style={styles.title}>
+              {title}
+            </Heading>
             {action}
             <GlyphButton
               name="Close"

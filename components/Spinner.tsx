@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, space } from '../styles/theme';
+import { space } from '../styles/theme';
+import useTheme from '../styles/useTheme';
 
 type Props = { name: string };
 
@@ -9,6 +10,7 @@ const styles = StyleSheet.create({
 });
 
 export default function Spinner({ name }: Props): ReactNode {
+  const { colors } = useTheme();
   return (
     <ActivityIndicator
       aria-label={name}

@@ -1,23 +1,28 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { layout, space, text } from '../styles/theme';
+import { View } from 'react-native';
+import { space } from '../styles/theme';
+import { themedStyles } from '../styles/useTheme';
+import ThemedText from './ThemedText';
 
 type Props = { cards: { label: string; figure: string; line?: string }[] };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ surfaces }) => ({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
-  card: { ...layout.card, flexGrow: 1, flexBasis: '40%', gap: space.xs },
-});
+  card: { ...surfaces.card, flexGrow: 1, flexBasis: '40%', gap: space.xs },
+}));
 
 /** Small figures, two to a row. */
 export default function SummaryCards({ cards }: Props): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.cards}>
       {cards.map(({ label, figure, line }) => (
         <View key={label} accessible style={styles.card}>
-          <Text style={text.label}>{label}</Text>
-          <Text style={text.heading}>{figure}</Text>
-          {line !== undefined && <Text style={text.muted}>{line}</Text>}
+          <ThemedText variant="label">{label}</ThemedText>
+          <ThemedText variant="heading">{figure}</ThemedText>
+          {line !== undefined && (
+            <ThemedText variant="muted">{line}</ThemedText>
+          )}
         </View>
       ))}
     </View>

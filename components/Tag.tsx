@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
-import { colors, radius, space, text } from '../styles/theme';
+import { radius, space } from '../styles/theme';
+import useTheme, { themedStyles } from '../styles/useTheme';
+import type { Colors } from '../styles/colors';
+import ThemedText from './ThemedText';
 
-type Props = { label: string; tone?: keyof typeof colors.tint | 'grey' };
+type Props = { label: string; tone?: keyof Colors['tint'] | 'grey' };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   tag: {
-    ...text.small,
     fontWeight: '600',
     alignSelf: 'flex-start',
     overflow: 'hidden',
@@ -15,12 +16,18 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
   },
   grey: { color: colors.text.secondary, backgroundColor: colors.page },
-});
+}));
 
 export default function Tag({ label, tone = 'grey' }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const toned =
     tone === 'grey'
       ? styles.grey
       : { color: colors.text[tone], backgroundColor: colors.tint[tone] };
-  return <Text style={[styles.tag, toned]}>{label}</Text>;
+  return (
+    <ThemedText variant="small" style={[styles.tag, toned]}>
+      {label}
+    </ThemedText>
+  );
 }

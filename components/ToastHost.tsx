@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { colors, layout, PAGE_WIDTH, space, text } from '../styles/theme';
+import { layout, PAGE_WIDTH, space } from '../styles/theme';
+import { themedStyles } from '../styles/useTheme';
 import Tappable from './Tappable';
 import type { Extras } from './toast';
+import ThemedText from './ThemedText';
 
 const ABOVE_TABS = 72;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors, surfaces }) => ({
   toast: {
-    ...layout.card,
+    ...surfaces.card,
     ...layout.row,
     width: '92%',
     maxWidth: PAGE_WIDTH - space.xxl,
@@ -19,28 +21,27 @@ const styles = StyleSheet.create({
     backgroundColor: colors.fill.black,
   },
   failed: { backgroundColor: colors.fill.red },
-  message: {
-    ...text.label,
-    flex: 1,
-    minWidth: 0,
-    color: colors.onColor,
-    paddingVertical: space.s,
-  },
-  undo: { ...text.strong, color: colors.text.paleBlue },
-});
+  message: { flex: 1, minWidth: 0, paddingVertical: space.s },
+}));
 
-function renderMessage({
+function Message({
   text1,
   props: { undo, failed },
   isVisible,
   hide,
 }: ToastConfigParams<Extras>): ReactNode {
+  const styles = useStyles();
   if (!isVisible) return null;
   return (
     <View style={[styles.toast, failed && styles.failed]}>
-      <Text role="alert" style={styles.message}>
+      <ThemedText
+        role="alert"
+        variant="label"
+        tone="onColor"
+        style={styles.message}
+      >
         {text1}
-      </Text>
+      </ThemedText>
       {undo && (
         <Tappable
           onPress={() => {
@@ -48,12 +49,18 @@ function renderMessage({
             return undo();
           }}
         >
-          <Text style={styles.undo}>Undo</Text>
+          <ThemedText variant="strong" tone="paleBlue">
+            Undo
+          </ThemedText>
         </Tappable>
       )}
     </View>
   );
 }
+
+const CONFIG = {
+  message: (toast: ToastConfigParams<Extras>) => <Message {...toast} />,
+};
 
 /** Mounted anew for each account, so that one person's message or Undo never reaches the next. */
 export default function ToastHost(): ReactNode {
@@ -63,7 +70,7 @@ export default function ToastHost(): ReactNode {
       type="message"
       position="bottom"
       bottomOffset={bottom + ABOVE_TABS}
-      config={{ message: renderMessage }}
+      config={CONFIG}
     />
   );
 }

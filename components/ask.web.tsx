@@ -1,13 +1,15 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, Text, View } from 'react-native';
-import { colors, layout, space, text } from '../styles/theme';
+import { Modal, ScrollView, View } from 'react-native';
+import { layout, space } from '../styles/theme';
+import { themedStyles } from '../styles/useTheme';
 import type * as Phone from './ask';
 import Button from './Button';
 import Heading from './Heading';
+import ThemedText from './ThemedText';
 
 type Asked = Phone.Question & { resolve: (answer: boolean) => void };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors, surfaces }) => ({
   scrim: {
     flexGrow: 1,
     alignItems: 'center',
@@ -16,7 +18,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
   },
   dialog: {
-    ...layout.card,
+    ...surfaces.card,
     width: '100%',
     maxWidth: 360,
     gap: space.m,
@@ -24,7 +26,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.m,
   },
   answers: { ...layout.wrap, justifyContent: 'flex-end' },
-});
+}));
 
 let show: ((asked: Asked) => void) | undefined;
 
@@ -34,6 +36,7 @@ export const ask: typeof Phone.ask = question =>
   });
 
 export function AskHost(): ReactNode {
+  const styles = useStyles();
   const [queue, setQueue] = useState<Asked[]>([]);
   useEffect(() => {
     show = asked => setQueue(waiting => [...waiting, asked]);
@@ -53,9 +56,9 @@ export function AskHost(): ReactNode {
     >
       <ScrollView contentContainerStyle={styles.scrim}>
         <View style={styles.dialog}>
-          <Heading style={text.title}>{asked.title}</Heading>
+          <Heading variant="title">{asked.title}</Heading>
           {asked.message !== undefined && (
-            <Text style={text.body}>{asked.message}</Text>
+            <ThemedText>{asked.message}</ThemedText>
           )}
           <View style={styles.answers}>
             <Button

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { messageOf } from '../core/models/errors';
+import errorText from '../utils/errorText';
 
 export type Extras = { undo?: () => Promise<unknown>; failed?: boolean };
 
@@ -23,5 +23,5 @@ export function showToast(message: string, undo?: Extras['undo']): void {
 
 /** The `catch` of any command that has no form to show its failure in. */
 export function showFailure(error: unknown): void {
-  show(messageOf(error), { failed: true });
+  show(errorText(error), { failed: true });
 }

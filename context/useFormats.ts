@@ -1,6 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useAppSelector } from '../store/hooks';
-import { selectLocale, selectZone } from '../store/device/selectors';
+import {
+  selectLanguage,
+  selectLocale,
+  selectZone,
+} from '../store/device/selectors';
 import { selectSettings } from '../store/settings/selectors';
 import type { RootState } from '../store/types';
 import createFormats, { type Formats } from '../utils/formats';
@@ -8,12 +12,13 @@ import createFormats, { type Formats } from '../utils/formats';
 const selectFormats = createSelector(
   [
     selectLocale,
+    selectLanguage,
     selectZone,
     (state: RootState) => selectSettings(state).weightUnit,
     (state: RootState) => selectSettings(state).volumeUnit,
   ],
-  (locale, zone, weightUnit, volumeUnit) =>
-    createFormats({ locale, zone, weightUnit, volumeUnit }),
+  (locale, language, zone, weightUnit, volumeUnit) =>
+    createFormats({ locale, language, zone, weightUnit, volumeUnit }),
 );
 
 export default function useFormats(): Formats {

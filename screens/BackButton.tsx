@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import GlyphButton from '../components/GlyphButton';
-import { colors, space } from '../styles/theme';
+import { space } from '../styles/theme';
+import useTheme from '../styles/useTheme';
 import useAppNavigation from './useAppNavigation';
 
 const styles = StyleSheet.create({ back: { marginLeft: space.xs } });
 
 /** For a browser, where the navigator's own is smaller than a thumb. */
 export default function BackButton(): ReactNode {
+  const { colors } = useTheme();
   const navigation = useAppNavigation();
   return (
     <View style={styles.back}>

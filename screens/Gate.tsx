@@ -9,7 +9,7 @@ import {
   selectPhase,
   type Phase,
 } from '../store/account/selectors';
-import { layout } from '../styles/theme';
+import useTheme from '../styles/useTheme';
 import Welcome from './account/Welcome';
 import StorageProblem from './StorageProblem';
 import RootNavigator from './RootNavigator';
@@ -33,10 +33,11 @@ const SCREENS: Record<Phase, ReactNode> = {
 
 /** Shows the screens that the session allows. Nothing on screen outlives a change of account. */
 export default function Gate(): ReactNode {
+  const { surfaces } = useTheme();
   const phase = useAppSelector(selectPhase);
   const accountKey = useAppSelector(selectAccountKey);
   return (
-    <View key={accountKey} role="main" style={layout.screen}>
+    <View key={accountKey} role="main" style={surfaces.screen}>
       {SCREENS[phase]}
       <ToastHost />
       <AskHost />

@@ -1,8 +1,6 @@
 import {
-  DefaultTheme,
   NavigationContainer,
   type LinkingOptions,
-  type Theme,
 } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
@@ -10,7 +8,8 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { colors, SYSTEM_FONT, text } from '../styles/theme';
+import { SYSTEM_FONT, type Theme } from '../styles/theme';
+import useTheme from '../styles/useTheme';
 import Account from './account/Account';
 import DeleteAccount from './account/DeleteAccount';
 import BackButton from './BackButton';
@@ -20,22 +19,12 @@ import Feedback from './settings/Feedback';
 import Paywall from './settings/Paywall';
 import ScheduleEditor from './schedules/ScheduleEditor';
 import CloudSync from './sync/CloudSync';
+import useNavigationTheme from './useNavigationTheme';
 import TabNavigator from './TabNavigator';
 import DrinkSizes from './water/DrinkSizes';
 import WaterHistory from './water/WaterHistory';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
-
-const THEME: Theme = {
-  ...DefaultTheme,
-  colors: {
-    ...DefaultTheme.colors,
-    primary: colors.text.blue,
-    background: colors.page,
-    text: colors.text.primary,
-    border: colors.line,
-  },
-};
 
 /** A browser's Back button steps through the screens, while the address stays the same. */
 const LINKING: LinkingOptions<StackRoutes> = {
@@ -45,13 +34,13 @@ const LINKING: LinkingOptions<StackRoutes> = {
   getStateFromPath: () => undefined,
 };
 
-const OPTIONS: NativeStackNavigationOptions = {
+const optionsIn = ({ colors, text }: Theme): NativeStackNavigationOptions => ({
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',
   headerStyle: { backgroundColor: colors.page },
   headerTitleStyle: { ...text.heading, fontFamily: SYSTEM_FONT },
   headerLeft: Platform.OS === 'web' ? () => <BackButton /> : undefined,
-};
+});
 
 const TITLES: Partial<Record<keyof StackRoutes, string>> = {
   CloudSync: 'Cloud sync',
@@ -65,9 +54,11 @@ const TITLES: Partial<Record<keyof StackRoutes, string>> = {
 };
 
 export default function RootNavigator(): ReactNode {
+  const theme = useTheme();
+  const navigationTheme = useNavigationTheme();
   return (
     <NavigationContainer
-      theme={THEME}
+      theme={navigationTheme}
       linking={LINKING}
       documentTitle={{
         formatter: options => `${options?.title} · Meal Reminder`,
@@ -75,7 +66,7 @@ export default function RootNavigator(): ReactNode {
     >
       <Stack.Navigator
         screenOptions={({ route }) => ({
-          ...OPTIONS,
+          ...optionsIn(theme),
           title: TITLES[route.name],
         })}
       >

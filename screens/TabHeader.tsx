@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Heading from '../components/Heading';
-import { layout, space, text } from '../styles/theme';
+import { layout, space } from '../styles/theme';
 import CloudBadge from './sync/CloudBadge';
 
 type Props = { title: string };
@@ -21,7 +21,7 @@ export default function TabHeader({ title }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top + space.m }]}>
-      <Heading level={1} style={text.header}>
+      <Heading level={1} variant="header">
         {title}
       </Heading>
       <CloudBadge />

@@ -7,7 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Glyph, { type GlyphName } from '../components/icons/Glyph';
 import { useAppSelector } from '../store/hooks';
 import { selectWaterEnabled } from '../store/water/selectors';
-import { colors, SYSTEM_FONT, text } from '../styles/theme';
+import { SYSTEM_FONT, type Theme } from '../styles/theme';
+import useTheme from '../styles/useTheme';
 import type { TabRoutes } from './routes';
 import Schedules from './schedules/Schedules';
 import Settings from './settings/Settings';
@@ -32,6 +33,7 @@ const TABS: Record<keyof TabRoutes, { title: string; glyph: GlyphName }> = {
 function optionsOf(
   tab: keyof TabRoutes,
   bottomInset: number,
+  { colors, text }: Theme,
 ): BottomTabNavigationOptions {
   const { title, glyph } = TABS[tab];
   return {
@@ -60,10 +62,13 @@ function optionsOf(
 }
 
 export default function TabNavigator(): ReactNode {
+  const theme = useTheme();
   const { bottom } = useSafeAreaInsets();
   const waterEnabled = useAppSelector(selectWaterEnabled);
   return (
-    <Tab.Navigator screenOptions={({ route }) => optionsOf(route.name, bottom)}>
+    <Tab.Navigator
+      screenOptions={({ route }) => optionsOf(route.name, bottom, theme)}
+    >
       <Tab.Screen name="Today" component={Today} />
 
       <Tab.Screen name="Schedules" component={Schedules} />

@@ -5,6 +5,7 @@ export const BROWSER_TABLE = 'values';
 
 export const FORMAT_KEY = 'format';
 export const SESSION_KEY = 'session';
+export const DEVICE_CHOICES_KEY = 'choices';
 export const TOKEN_KEY = 'token';
 
 export const deviceSecretKey = (server: string): string => `secret/${server}`;

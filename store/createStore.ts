@@ -1,6 +1,7 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 import createSagaMiddleware, { type Task } from 'redux-saga';
 import { outlastingClearing } from './account/clearedStorage';
+import { DEFAULT_CHOICES } from '../core/models/deviceChoices';
 import rootReducer from './rootReducer';
 import rootSaga from './rootSaga';
 import { readTime } from './device/saga';
@@ -22,7 +23,11 @@ export default function createStore(given: Services): {
   const store: AppStore = configureStore({
     reducer: rootReducer,
     preloadedState: {
-      device: { ...readTime(services.clock), locale: services.readLocale() },
+      device: {
+        ...readTime(services.clock),
+        locale: services.readLocale(),
+        choices: DEFAULT_CHOICES,
+      },
     },
     middleware: defaults =>
       // The two development checks would walk years of entries at every action.

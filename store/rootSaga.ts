@@ -1,5 +1,5 @@
 import { all, call, fork, put, race, take } from 'typed-redux-saga';
-import { SESSION_KEY } from '../storage/keys';
+import { DEVICE_CHOICES_KEY, SESSION_KEY } from '../storage/keys';
 import {
   accountClosed,
   accountOpened,
@@ -43,7 +43,8 @@ function* serveAccounts(services: Services): Generator {
 }
 
 function followOtherTab(keys: string[]): Generator {
-  if (keys.includes(SESSION_KEY)) return run(openSession());
+  if (keys.includes(SESSION_KEY) || keys.includes(DEVICE_CHOICES_KEY))
+    return run(openSession());
   return attempt(async dispatch => dispatch(openStorage()).reread(keys));
 }
 

@@ -4,7 +4,8 @@ import type { Clock } from '../clients/clock/clock';
 import type { Files } from '../clients/files/files';
 import type { Reminders } from '../clients/reminders/reminders';
 import type { Signal } from '../clients/signals/signal';
-import type { Locale } from '../core/models/locale';
+import type { Language, Locale } from '../core/models/locale';
+import type { Catalogue } from '../locales/language';
 import type { KeyValue } from '../storage/keyValue';
 import type { Vault } from '../storage/token';
 
@@ -22,6 +23,7 @@ export type Services = {
   onReconnect: Signal;
   newId: () => string;
   readLocale: () => Locale;
+  loadCatalogue: (language: Language) => Promise<Catalogue>;
   /** The server to use unless the person chooses another. Empty in a build that names none. */
   defaultServer: string;
   deviceName: string;

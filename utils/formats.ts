@@ -1,10 +1,11 @@
 import { localDate, localTime } from '../core/data/time/calendar';
 import { DECIMALS, toShown, type Unit } from '../core/data/units/units';
-import type { Locale } from '../core/models/locale';
+import type { Language, Locale } from '../core/models/locale';
 import type { VolumeUnit, WeightUnit } from '../core/models/settings';
 
 type Basis = {
   locale: Locale;
+  language: Language;
   zone: string;
   weightUnit: WeightUnit;
   volumeUnit: VolumeUnit;
@@ -43,7 +44,8 @@ export type Formats = Basis & {
 };
 
 export default function createFormats(basis: Basis): Formats {
-  const { locale, zone, weightUnit, volumeUnit } = basis;
+  const { locale, language, zone, weightUnit, volumeUnit } = basis;
+  const tag = locale.region ? `${language}-${locale.region}` : language;
   const number: Formats['number'] = (value, decimals) =>
     value.toFixed(decimals).replace('.', locale.separators.decimal);
   const amount = (stored: number, unit: Unit): string =>
@@ -56,7 +58,7 @@ export default function createFormats(basis: Basis): Formats {
   const dateAs: Formats['dateAs'] = options => {
     let format: Intl.DateTimeFormat | undefined;
     return date => {
-      format ??= new Intl.DateTimeFormat(locale.tag, {
+      format ??= new Intl.DateTimeFormat(tag, {
         ...options,
         timeZone: 'UTC',
       });

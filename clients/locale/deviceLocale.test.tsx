@@ -18,6 +18,7 @@ test('a German phone has commas, a 24-hour clock and weeks from Monday', () => {
   setPhone(
     {
       languageTag: 'de-DE',
+      languageCode: 'de',
       regionCode: 'DE',
       decimalSeparator: ',',
       digitGroupingSeparator: '.',
@@ -26,7 +27,8 @@ test('a German phone has commas, a 24-hour clock and weeks from Monday', () => {
     { uses24hourClock: true, firstWeekday: 2 },
   );
   expect(readDeviceLocale()).toEqual({
-    tag: 'en-DE',
+    language: 'de',
+    region: 'DE',
     separators: { decimal: ',', group: '.' },
     uses24Hours: true,
     firstWeekday: 1,

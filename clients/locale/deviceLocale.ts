@@ -1,5 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization';
-import type { Locale } from '../../core/models/locale';
+import { LANGUAGES, type Locale } from '../../core/models/locale';
 
 type WeekAware = Intl.Locale & { getWeekInfo?: () => { firstDay: number } };
 
@@ -19,7 +19,11 @@ export default function readDeviceLocale(): Locale {
     ? locale.measurementSystem === 'us'
     : locale.regionCode === 'US';
   return {
-    tag: locale.regionCode ? `en-${locale.regionCode}` : 'en',
+    language:
+      getLocales().flatMap(({ languageCode }) =>
+        LANGUAGES.filter(language => language === languageCode),
+      )[0] ?? 'en',
+    region: locale.regionCode ?? undefined,
     separators: {
       decimal: locale.decimalSeparator ?? '.',
       group: locale.digitGroupingSeparator ?? ',',

@@ -1,29 +1,32 @@
 import { lazy, Suspense, useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, Text, View } from 'react-native';
-import { colors, space, text } from '../../styles/theme';
+import { View } from 'react-native';
+import { space } from '../../styles/theme';
+import { themedStyles } from '../../styles/useTheme';
 import Spinner from '../Spinner';
 import loadSkiaWeb, { NO_WEBGL } from './loadSkiaWeb';
 import type { DrawingProps } from './shapes';
+import ThemedText from '../ThemedText';
 
 const RETRY_MS = 5000;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   failure: { flex: 1, justifyContent: 'center', padding: space.s },
-  message: { ...text.muted, textAlign: 'center', backgroundColor: colors.card },
-});
+  message: { textAlign: 'center', backgroundColor: colors.card },
+}));
 
 // Shared, so that a second chart draws at once.
 let Loaded = lazy(loadSkiaWeb);
 
-function renderFailure({ error }: { error: unknown }): ReactNode {
+function Failure({ error }: { error: unknown }): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.failure}>
-      <Text style={styles.message}>
+      <ThemedText variant="muted" style={styles.message}>
         {error === NO_WEBGL
           ? 'The chart needs WebGL, which is off in this browser.'
           : 'The chart will show once you are back online.'}
-      </Text>
+      </ThemedText>
     </View>
   );
 }
@@ -42,7 +45,7 @@ export default function Drawing(props: DrawingProps): ReactNode {
   return (
     <ErrorBoundary
       resetKeys={[tries]}
-      fallbackRender={renderFailure}
+      FallbackComponent={Failure}
       onError={error => error !== NO_WEBGL && setFailures(tries + 1)}
     >
       <Suspense fallback={<Spinner name="Loading the chart" />}>

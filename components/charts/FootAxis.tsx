@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { text } from '../../styles/theme';
+import { StyleSheet, View } from 'react-native';
 import type { Frame } from './shapes';
+import ThemedText from '../ThemedText';
 
 export type FootLabel = { x: number; label: string };
 
@@ -11,7 +11,7 @@ type Props = { labels: FootLabel[]; frame: Frame };
 const CHARACTER = 0.55;
 
 const styles = StyleSheet.create({
-  label: { ...text.small, position: 'absolute', textAlign: 'center' },
+  label: { position: 'absolute', textAlign: 'center' },
 });
 
 /** Labels centred under their places and kept inside the plot. Too many are thinned evenly. */
@@ -31,9 +31,13 @@ export default function FootAxis({ labels, frame }: Props): ReactNode {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       {thinned(1).map(({ x, label, left, width }) => (
-        <Text key={x} style={[styles.label, { left, width }]}>
+        <ThemedText
+          key={x}
+          variant="small"
+          style={[styles.label, { left, width }]}
+        >
           {label}
-        </Text>
+        </ThemedText>
       ))}
     </View>
   );

@@ -1,7 +1,8 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { layout, space } from '../../styles/theme';
-import { BAR_COLORS, barShapes, type Bar } from './bars';
+import useTheme from '../../styles/useTheme';
+import { barShapes, type Bar } from './bars';
 import Legend from './Legend';
 import type { Frame } from './shapes';
 import Plot, { type Scene } from './Plot';
@@ -21,12 +22,6 @@ const styles = StyleSheet.create({
   chart: { gap: space.m },
 });
 
-const LEGEND = [
-  { label: 'Goal met', color: BAR_COLORS.met, sample: 'square' },
-  { label: 'Under the goal', color: BAR_COLORS.unmet, sample: 'square' },
-  { label: 'Goal', color: BAR_COLORS.goal, sample: 'line' },
-] as const;
-
 /** Bars against a goal. A tap chooses one: offer a keyboard and a screen reader another way beside it. */
 export default function GoalBars({
   bars,
@@ -34,6 +29,7 @@ export default function GoalBars({
   onChoose,
   summary,
 }: Props): ReactNode {
+  const { colors } = useTheme();
   const highest = Math.max(...bars.flatMap(({ value, goal }) => [value, goal]));
   const ticks = useMemo(
     () =>
@@ -72,7 +68,17 @@ export default function GoalBars({
   return (
     <View accessible role="img" aria-label={summary} style={styles.chart}>
       <Plot ticks={ticks} sceneOf={sceneOf} height={170} />
-      <Legend items={LEGEND} />
+      <Legend
+        items={[
+          { label: 'Goal met', color: colors.chart.met, sample: 'square' },
+          {
+            label: 'Under the goal',
+            color: colors.chart.unmet,
+            sample: 'square',
+          },
+          { label: 'Goal', color: colors.text.primary, sample: 'line' },
+        ]}
+      />
     </View>
   );
 }

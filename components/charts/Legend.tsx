@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { layout, space, text } from '../../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { layout, space } from '../../styles/theme';
+import ThemedText from '../ThemedText';
 
 const SAMPLES = StyleSheet.create({
   dot: { width: 7, height: 7, borderRadius: 7 },
@@ -20,7 +21,7 @@ type Props = {
 const styles = StyleSheet.create({
   legend: { ...layout.wrap, columnGap: space.l, rowGap: space.xs },
   item: { ...layout.row, gap: 3, flexShrink: 1 },
-  label: { ...text.small, marginLeft: 3, flexShrink: 1 },
+  label: { marginLeft: 3, flexShrink: 1 },
 });
 
 export default function Legend({ items }: Props): ReactNode {
@@ -32,7 +33,9 @@ export default function Legend({ items }: Props): ReactNode {
           <View key={label} style={styles.item}>
             <View style={ink} />
             {sample === 'dashes' && <View style={ink} />}
-            <Text style={styles.label}>{label}</Text>
+            <ThemedText variant="small" style={styles.label}>
+              {label}
+            </ThemedText>
           </View>
         );
       })}

@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, type ReactNode } from 'react';
-import { Text } from 'react-native';
 import type { LiveTextProps } from './LiveText';
+import ThemedText from '../ThemedText';
 
 export default function LiveText({ ref, style }: LiveTextProps): ReactNode {
   const element = useRef<HTMLElement>(null);
@@ -10,8 +10,8 @@ export default function LiveText({ ref, style }: LiveTextProps): ReactNode {
     [],
   );
   return (
-    <Text style={style}>
+    <ThemedText style={style}>
       <span ref={element} />
-    </Text>
+    </ThemedText>
   );
 }

@@ -1,9 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { colors, layout, space, text } from '../../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { layout, space } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import Drawing from './Drawing';
 import FootAxis, { type FootLabel } from './FootAxis';
 import { across, type Frame, type Shape } from './shapes';
+import ThemedText from '../ThemedText';
 
 export type Scene = {
   shapes: Shape[];
@@ -27,13 +29,19 @@ const SIDE_DIGITS = 5;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.xs },
-  sizer: { ...text.small, opacity: 0 },
-  side: { ...text.small, position: 'absolute', right: 0 },
+  sizer: { opacity: 0 },
+  side: { position: 'absolute', right: 0 },
 });
 
 function gridOf(frame: Frame, ticks: Props['ticks']): Shape {
   const runs = ticks.map(({ value }) => across(frame, value));
-  return { kind: 'line', runs, color: colors.line, width: 1, dash: [4, 4] };
+  return {
+    kind: 'line',
+    runs,
+    color: frame.colors.line,
+    width: 1,
+    dash: [4, 4],
+  };
 }
 
 /** The base of every chart: dashed grid lines and shapes in Skia, and axis labels as text. */
@@ -42,6 +50,7 @@ export default function Plot({
   sceneOf,
   height = 200,
 }: Props): ReactNode {
+  const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const [textHeight, setTextHeight] = useState(14);
   const laidOut = useMemo(() => {
@@ -49,10 +58,10 @@ export default function Plot({
     const [low, high] = [ticks[0]?.value ?? 0, ticks.at(-1)?.value ?? 1];
     const y = (value: number): number =>
       INSET + ((high - value) / (high - low)) * (height - 2 * INSET);
-    const frame = { width, height, y, textHeight };
+    const frame = { colors, width, height, y, textHeight };
     const { shapes, ...rest } = sceneOf(frame);
     return { ...rest, frame, shapes: [gridOf(frame, ticks), ...shapes] };
-  }, [width, height, textHeight, ticks, sceneOf]);
+  }, [colors, width, height, textHeight, ticks, sceneOf]);
   const longest = Math.max(
     SIDE_DIGITS,
     ...ticks.map(({ label }) => label.length),
@@ -74,25 +83,27 @@ export default function Plot({
           {laidOut?.overlay}
         </View>
         <View aria-hidden>
-          <Text
+          <ThemedText
+            variant="small"
             style={styles.sizer}
             onLayout={({ nativeEvent }) =>
               setTextHeight(known => nativeEvent.layout.height || known)
             }
           >
             {'0'.repeat(longest)}
-          </Text>
+          </ThemedText>
           {laidOut &&
             ticks.map(({ value, label }) => (
-              <Text
+              <ThemedText
                 key={value}
+                variant="small"
                 style={[
                   styles.side,
                   { top: laidOut.frame.y(value) - textHeight / 2 },
                 ]}
               >
                 {label}
-              </Text>
+              </ThemedText>
             ))}
         </View>
       </View>

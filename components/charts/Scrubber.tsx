@@ -5,7 +5,8 @@ import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
-import { colors, radius } from '../../styles/theme';
+import { radius } from '../../styles/theme';
+import { themedStyles } from '../../styles/useTheme';
 import type { Frame } from './shapes';
 import { EDGE } from './trendScene';
 
@@ -27,7 +28,7 @@ const SLOP = 8;
 /** A browser then moves the cursor without painting the page again. */
 const OWN_LAYER = Platform.select<object>({ web: { willChange: 'transform' } });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   line: {
     ...OWN_LAYER,
     position: 'absolute',
@@ -49,7 +50,7 @@ const styles = StyleSheet.create({
     borderColor: colors.fill.blue,
     backgroundColor: colors.card,
   },
-});
+}));
 
 /** Follows a finger across a plot. The cursor moves over the canvas, which is not drawn again. */
 export default function Scrubber({
@@ -58,6 +59,7 @@ export default function Scrubber({
   onMove,
   onLift,
 }: Props): ReactNode {
+  const styles = useStyles();
   const span = frame.width - 2 * EDGE;
   const [yOfZero, yOfOne] = [frame.y(0), frame.y(1)];
   const gesture = useMemo(() => {

@@ -1,12 +1,13 @@
 import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 import { nearestTo, type Stretch } from '../../core/data/weighIns/weightChart';
-import { colors, space, text } from '../../styles/theme';
+import { space } from '../../styles/theme';
+import useTheme, { themedStyles } from '../../styles/useTheme';
 import counted from '../../core/data/counted';
 import type { Formats } from '../../utils/formats';
 import { hapticTick } from '../../utils/haptics';
@@ -18,12 +19,12 @@ import Scrubber, { type Cursor } from './Scrubber';
 import KeyboardStepper from './KeyboardStepper';
 import {
   dateLabels,
-  INK,
   shareOf,
   trendShapes,
   weightAxis,
   type WeightAxis,
 } from './trendScene';
+import ThemedText from '../ThemedText';
 
 type Props = {
   /** With one entry at least. */
@@ -41,25 +42,28 @@ type Props = {
 /** Over years of entries a finger passes several in each frame, too many to feel or read. */
 const TICK_MS = 100;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   chart: { gap: space.m },
   readout: {
     ...StyleSheet.absoluteFill,
     backgroundColor: colors.card,
     pointerEvents: 'none',
   },
-});
+}));
 
-function legendOf({ goal }: WeightAxis, formats: Formats): ReactNode {
+type LegendProps = Pick<WeightAxis, 'goal'> & { formats: Formats };
+
+function TrendLegend({ goal, formats }: LegendProps): ReactNode {
+  const { colors } = useTheme();
   const where = goal?.lies === 'within' ? '' : `, ${goal?.lies} the chart`;
   const label = goal && `Goal ${formats.weight(goal.kg)}${where}`;
   return (
     <Legend
       items={[
-        { label: 'Weigh-ins', color: INK.reading, sample: 'dot' },
-        { label: 'Trend', color: INK.trend, sample: 'line' },
+        { label: 'Weigh-ins', color: colors.chart.reading, sample: 'dot' },
+        { label: 'Trend', color: colors.chart.trend, sample: 'line' },
         ...(label
-          ? [{ label, color: INK.goal, sample: 'dashes' as const }]
+          ? [{ label, color: colors.chart.goal, sample: 'dashes' as const }]
           : []),
       ]}
     />
@@ -75,6 +79,8 @@ export default function TrendChart({
   chosen,
   onChoose,
 }: Props): ReactNode {
+  const styles = useStyles();
+  const { text } = useTheme();
   const { points, from, to } = stretch;
   const { weight, weightChange, shortDate, longDate } = formats;
   const monthName = useMemo(
@@ -151,10 +157,10 @@ export default function TrendChart({
   return (
     <View style={styles.chart}>
       <View>
-        <Text style={text.heading}>
+        <ThemedText variant="heading">
           {first === last ? weight(last.weightKg) : change}
-        </Text>
-        <Text style={text.muted}>{count}</Text>
+        </ThemedText>
+        <ThemedText variant="muted">{count}</ThemedText>
         <Animated.View aria-hidden style={[styles.readout, shown]}>
           <LiveText ref={figure} style={text.heading} />
           <LiveText ref={line} style={text.muted} />
@@ -169,7 +175,7 @@ export default function TrendChart({
       >
         <Plot ticks={axis.ticks} sceneOf={sceneOf} />
       </KeyboardStepper>
-      {legendOf(axis, formats)}
+      <TrendLegend goal={axis.goal} formats={formats} />
     </View>
   );
 }

@@ -1,6 +1,12 @@
-import { BAR_COLORS, barShapes } from './bars';
+import { COLORS } from '../../styles/colors';
+import { barShapes } from './bars';
 
-const FRAME = { width: 90, height: 100, y: value => 100 - value / 30 };
+const FRAME = {
+  colors: COLORS.light,
+  width: 90,
+  height: 100,
+  y: value => 100 - value / 30,
+};
 
 test('bars stand on the foot to scale, an empty day has none, and the goal line steps', () => {
   const [band, first, last, goal] = barShapes(
@@ -16,12 +22,12 @@ test('bars stand on the foot to scale, an empty day has none, and the goal line 
   expect(first).toMatchObject({
     at: { y: 50 },
     height: 50,
-    color: BAR_COLORS.met,
+    color: COLORS.light.chart.met,
   });
   expect(last).toMatchObject({
     at: { y: 97 },
     height: 3,
-    color: BAR_COLORS.unmet,
+    color: COLORS.light.chart.unmet,
   });
   expect(last.at.x + last.width / 2).toBeCloseTo(75);
   expect(goal.runs[0].map(({ y }) => y)).toEqual([50, 50, 50, 50, 0, 0]);

@@ -1,4 +1,3 @@
-import { colors } from '../../styles/theme';
 import { goalLine, type Frame, type Shape } from './shapes';
 
 export type Bar = {
@@ -10,18 +9,13 @@ export type Bar = {
   label?: string;
 };
 
-export const BAR_COLORS = {
-  met: colors.fill.blue,
-  unmet: '#8AB4F8',
-  goal: colors.fill.black,
-};
-
 const WIDEST = 28;
 /** The least amount still shows. */
 const LOWEST = 3;
 
 /** Bars in equal slots, a band behind the chosen one, and the goal as a line that steps where it changed. */
 export function barShapes(bars: Bar[], chosen: number, frame: Frame): Shape[] {
+  const { colors } = frame;
   const slot = frame.width / bars.length;
   const width = Math.min(slot * 0.68, WIDEST);
   const foot = frame.y(0);
@@ -38,11 +32,11 @@ export function barShapes(bars: Bar[], chosen: number, frame: Frame): Shape[] {
     if (value <= 0) return [];
     const height = Math.max(foot - frame.y(value), LOWEST);
     const at = { x: (index + 0.5) * slot - width / 2, y: foot - height };
-    const color = met ? BAR_COLORS.met : BAR_COLORS.unmet;
+    const color = met ? colors.chart.met : colors.chart.unmet;
     return [{ kind: 'box', at, width, height, radius: width / 4, color }];
   });
   const steps = bars.flatMap(({ goal }, index) =>
     [index, index + 1].map(edge => ({ x: edge * slot, y: frame.y(goal) })),
   );
-  return [band, ...boxes, goalLine(steps, BAR_COLORS.goal)];
+  return [band, ...boxes, goalLine(steps, colors.text.primary)];
 }

@@ -1,3 +1,5 @@
+import type { Colors } from '../../styles/colors';
+
 export type Spot = { x: number; y: number };
 
 /** What a chart draws, in pixels from the plot's top left. Plain data, so only one module needs Skia. */
@@ -11,8 +13,9 @@ export type Shape = { color: string; opacity?: number } & (
 
 export type DrawingProps = { shapes: Shape[]; width: number; height: number };
 
-/** The plot's measured size. */
+/** The plot's measured size, and the theme's colours. */
 export type Frame = {
+  colors: Colors;
   width: number;
   height: number;
   /** From a value on the side axis to its pixel. */

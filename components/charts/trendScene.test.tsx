@@ -2,6 +2,7 @@ import { seriesOf, stretchOf } from '../../core/data/weighIns/weightChart';
 import { LOCALE } from '../../tests/support/localDevice';
 import { dailyLog, weighIn } from '../../tests/support/weighInLog';
 import createFormats from '../../utils/formats';
+import { COLORS } from '../../styles/colors';
 import roundTicks from './ticks';
 import { dateLabels, trendShapes, weightAxis } from './trendScene';
 
@@ -13,7 +14,12 @@ function chart(log, period, { weightUnit = 'kg', goal } = {}) {
   const formats = createFormats({ locale: LOCALE, zone: 'UTC', weightUnit });
   const stretch = stretchOf(seriesOf(log).points, period, TODAY);
   const axis = weightAxis(stretch, formats, goal);
-  const frame = { width: WIDTH, height: 200, y: kg => kg };
+  const frame = {
+    colors: COLORS.light,
+    width: WIDTH,
+    height: 200,
+    y: kg => kg,
+  };
   const shapes = trendShapes(stretch, axis, frame);
   const monthName = formats.dateAs({ month: 'short' });
   return {

@@ -6,7 +6,6 @@ import {
   type ChartPoint,
   type Stretch,
 } from '../../core/data/weighIns/weightChart';
-import { colors } from '../../styles/theme';
 import type { Formats } from '../../utils/formats';
 import dateTicks from './dateTicks';
 import type { FootLabel } from './FootAxis';
@@ -19,12 +18,6 @@ export type WeightAxis = {
   /** Their values are kg, and round in the person's unit. */
   ticks: { value: number; label: string }[];
   goal?: { kg: number; lies: 'within' | 'above' | 'below' };
-};
-
-export const INK = {
-  reading: colors.fill.softBlue,
-  trend: colors.fill.darkBlue,
-  goal: colors.fill.green,
 };
 
 /** Keeps the first and last dots whole. */
@@ -124,15 +117,26 @@ export function trendShapes(
     {
       kind: 'wash',
       runs: [runs.flat()],
-      color: colors.fill.blue,
+      color: frame.colors.fill.blue,
       opacity: 0.16,
     },
     ...(goal?.lies === 'within'
-      ? [goalLine(across(frame, goal.kg), INK.goal)]
+      ? [goalLine(across(frame, goal.kg), frame.colors.chart.goal)]
       : []),
-    { kind: 'line', runs: gaps, color: INK.trend, width: 1.5, opacity: 0.3 },
-    { kind: 'dots', spots, size, color: INK.reading },
-    { kind: 'line', runs, color: INK.trend, width: size > 3 ? 2.5 : 2 },
+    {
+      kind: 'line',
+      runs: gaps,
+      color: frame.colors.chart.trend,
+      width: 1.5,
+      opacity: 0.3,
+    },
+    { kind: 'dots', spots, size, color: frame.colors.chart.reading },
+    {
+      kind: 'line',
+      runs,
+      color: frame.colors.chart.trend,
+      width: size > 3 ? 2.5 : 2,
+    },
   ];
 }
 

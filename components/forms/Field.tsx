@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { text } from '../../styles/theme';
+import { StyleSheet, View } from 'react-native';
 import useAnnounceError from '../useAnnounceError';
+import ThemedText from '../ThemedText';
 
 export type FieldWords = { label: string; hint?: string; error?: string };
 
@@ -19,14 +19,14 @@ export default function Field({
   useAnnounceError(error);
   return (
     <View style={styles.field}>
-      <Text style={text.label}>{label}</Text>
+      <ThemedText variant="label">{label}</ThemedText>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" style={text.error}>
+        <ThemedText role="alert" aria-live="polite" variant="error">
           {error}
-        </Text>
+        </ThemedText>
       ) : (
-        hint !== undefined && <Text style={text.muted}>{hint}</Text>
+        hint !== undefined && <ThemedText variant="muted">{hint}</ThemedText>
       )}
     </View>
   );

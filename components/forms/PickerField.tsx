@@ -1,12 +1,14 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, Platform, StyleSheet, Text } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { instantOf, localDate, localTime } from '../../core/data/time/calendar';
-import { colors, layout, space, text } from '../../styles/theme';
+import { space } from '../../styles/theme';
+import useTheme, { themedStyles } from '../../styles/useTheme';
 import type { Formats } from '../../utils/formats';
 import Tappable from '../Tappable';
 import Field, { type FieldWords } from './Field';
+import ThemedText from '../ThemedText';
 
 export type PickerFieldProps = FieldWords & {
   mode: 'date' | 'time';
@@ -18,10 +20,9 @@ export type PickerFieldProps = FieldWords & {
   formats: Formats;
 };
 
-const styles = StyleSheet.create({
-  box: { ...layout.input, paddingHorizontal: space.m },
-  value: { ...text.body, color: colors.text.primary },
-});
+const useStyles = themedStyles(({ surfaces }) => ({
+  box: { ...surfaces.input, paddingHorizontal: space.m },
+}));
 
 // The picker works in UTC, where every date and clock time exists once, whatever the phone's zone.
 const ZONE = 'UTC';
@@ -35,6 +36,8 @@ export default function PickerField({
   formats,
   ...words
 }: PickerFieldProps): ReactNode {
+  const { scheme } = useTheme();
+  const styles = useStyles();
   const [open, setOpen] = useState(false);
   const isDate = mode === 'date';
   const shown = isDate ? formats.longDate(value) : formats.time(value);
@@ -57,14 +60,14 @@ export default function PickerField({
           setOpen(!open);
         }}
       >
-        <Text style={styles.value}>{shown}</Text>
+        <ThemedText tone="primary">{shown}</ThemedText>
       </Tappable>
       {open && (
         <DateTimePicker
           testID="picker"
           mode={mode}
           display={Platform.OS === 'ios' ? 'spinner' : 'default'}
-          themeVariant="light"
+          themeVariant={scheme}
           is24Hour={formats.locale.uses24Hours}
           timeZoneName={ZONE}
           value={

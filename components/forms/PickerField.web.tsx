@@ -1,19 +1,22 @@
 import type { CSSProperties, ReactNode } from 'react';
-import { colors, layout, space, text } from '../../styles/theme';
+import { space } from '../../styles/theme';
+import type { Theme } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import Field from './Field';
 import type { PickerFieldProps } from './PickerField';
 
-const style: CSSProperties = {
-  minHeight: layout.input.minHeight,
+const styleIn = ({ scheme, colors, surfaces, text }: Theme): CSSProperties => ({
+  minHeight: surfaces.input.minHeight,
+  colorScheme: scheme,
   width: '100%',
   boxSizing: 'border-box',
   padding: `0 ${space.m}px`,
   border: `1px solid ${colors.outline}`,
-  borderRadius: layout.input.borderRadius,
+  borderRadius: surfaces.input.borderRadius,
   background: colors.card,
   color: colors.text.primary,
   font: `${text.body.fontSize}px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
-};
+});
 
 export default function PickerField({
   mode,
@@ -22,6 +25,7 @@ export default function PickerField({
   maxDate,
   ...words
 }: PickerFieldProps): ReactNode {
+  const theme = useTheme();
   return (
     <Field {...words}>
       <input
@@ -32,7 +36,7 @@ export default function PickerField({
         value={value}
         max={maxDate}
         onChange={event => onChange(event.target.value)}
-        style={style}
+        style={styleIn(theme)}
       />
     </Field>
   );

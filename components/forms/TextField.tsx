@@ -5,15 +5,11 @@ import {
   type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
-import {
-  StyleSheet,
-  Text,
-  TextInput,
-  View,
-  type TextInputProps,
-} from 'react-native';
-import { colors, layout, radius, space, text } from '../../styles/theme';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { radius, space } from '../../styles/theme';
+import useTheme, { themedStyles } from '../../styles/useTheme';
 import Field from './Field';
+import ThemedText from '../ThemedText';
 
 export type TextFieldProps<Values extends FieldValues> = Omit<
   TextInputProps,
@@ -31,8 +27,8 @@ export type TextFieldProps<Values extends FieldValues> = Omit<
   after?: ReactNode;
 };
 
-const styles = StyleSheet.create({
-  box: { ...layout.input, flexDirection: 'row', alignItems: 'center' },
+const useStyles = themedStyles(({ colors, surfaces, text }) => ({
+  box: { ...surfaces.input, flexDirection: 'row', alignItems: 'center' },
   focused: {
     borderColor: colors.fill.blue,
     outlineColor: colors.fill.blue,
@@ -52,8 +48,8 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  unit: { ...text.body, color: colors.text.muted, paddingRight: space.m },
-});
+  unit: { paddingRight: space.m },
+}));
 
 /** A text input bound to one field of a form. What was typed stays as typed. */
 export default function TextField<Values extends FieldValues>({
@@ -67,6 +63,8 @@ export default function TextField<Values extends FieldValues>({
   style,
   ...input
 }: TextFieldProps<Values>): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -95,9 +93,9 @@ export default function TextField<Values extends FieldValues>({
           {...input}
         />
         {unit !== undefined && (
-          <Text aria-hidden style={styles.unit}>
+          <ThemedText aria-hidden tone="muted" style={styles.unit}>
             {unit}
-          </Text>
+          </ThemedText>
         )}
         {after}
       </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, Switch, View } from 'react-native';
-import { colors, space } from '../../styles/theme';
+import { Platform, Switch, View } from 'react-native';
+import { space } from '../../styles/theme';
+import useTheme, { themedStyles } from '../../styles/useTheme';
 import type { Handler } from '../handler';
 import Tappable from '../Tappable';
 
@@ -10,7 +11,7 @@ type Props = {
   onChange: Handler<[boolean]>;
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   target: { alignItems: 'center', paddingHorizontal: space.s },
   track: {
     width: 48,
@@ -25,10 +26,12 @@ const styles = StyleSheet.create({
     borderRadius: 11,
     backgroundColor: colors.card,
   },
-});
+}));
 
 /** The system's switch inside a thumb-sized target. A browser has none, so it is drawn there. */
 export default function Toggle({ name, value, onChange }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <Tappable
       role="switch"

@@ -9,7 +9,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { changedFields } from '../../core/data/sync/patch';
-import { messageOf } from '../../core/models/errors';
+import errorText from '../../utils/errorText';
 import { showFailure } from '../toast';
 
 type Options<Typed extends FieldValues, Valid> = {
@@ -53,14 +53,14 @@ export default function useSavingForm<
       await save(values, changedFields(before.data, values));
     } catch (error) {
       const [, name = '', message] =
-        /^(\w+): (.+)$/s.exec(messageOf(error)) ?? [];
+        /^(\w+): (.+)$/s.exec(errorText(error)) ?? [];
       if (name in opened)
         form.setError(
           name as FieldPath<Typed>,
           { message },
           { shouldFocus: true },
         );
-      else form.setError('root', { message: messageOf(error) });
+      else form.setError('root', { message: errorText(error) });
     }
   };
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '../../styles/theme';
+import { radius } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import Glyph, { type GlyphName } from './Glyph';
 
 type Props = { name: GlyphName; color?: string; size?: number };
@@ -15,19 +16,24 @@ const styles = StyleSheet.create({
 
 export default function GlyphCircle({
   name,
-  color = colors.fill.blue,
+  color,
   size = 40,
 }: Props): ReactNode {
+  const { colors } = useTheme();
   return (
     <View
       style={[
         styles.circle,
-        { width: size, height: size, backgroundColor: color },
+        {
+          width: size,
+          height: size,
+          backgroundColor: color ?? colors.fill.blue,
+        },
       ]}
     >
       <Glyph
         name={name}
-        color={colors.onColor}
+        color={colors.text.onColor}
         size={Math.round(size * 0.55)}
       />
     </View>

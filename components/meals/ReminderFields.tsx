@@ -6,7 +6,8 @@ import {
   type ReminderRow,
 } from '../../core/data/meals/mealForms';
 import LIMITS from '../../core/models/limits';
-import { colors, layout, space } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import Button from '../Button';
 import TextField from '../forms/TextField';
 import GlyphButton from '../GlyphButton';
@@ -24,6 +25,7 @@ const styles = StyleSheet.create({
 });
 
 export default function ReminderFields({ name, meal }: Props): ReactNode {
+  const { colors } = useTheme();
   const { getValues } = useFormContext();
   const { fields, append, remove } = useFieldArray({ name });
   const rows = fields as (ReminderRow & { id: string })[];

@@ -1,9 +1,9 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { colors } from '../../styles/theme';
+import useTheme, { themedStyles } from '../../styles/useTheme';
 import Glyph from '../icons/Glyph';
 import { showFailure } from '../toast';
 
@@ -14,20 +14,26 @@ type Props = {
   renderRow: (swiping: boolean) => ReactNode;
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   action: {
     width: 88,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.fill.red,
   },
-});
+}));
 
-const renderAction = (): ReactNode => (
-  <View aria-hidden style={styles.action}>
-    <Glyph name="trash-can-outline" color={colors.onColor} size={24} />
-  </View>
-);
+function DeleteAction(): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={styles.action}>
+      <Glyph name="trash-can-outline" color={colors.text.onColor} size={24} />
+    </View>
+  );
+}
+
+const renderAction = (): ReactNode => <DeleteAction />;
 
 export default function SwipeToDelete({
   onSwiped,

@@ -1,22 +1,26 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { View } from 'react-native';
 import type { DrinkKey } from '../../core/models/drinks';
-import { colors, layout, space, text } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
+import useTheme, { themedStyles } from '../../styles/useTheme';
 import Glyph from '../icons/Glyph';
 import Tappable from '../Tappable';
 import DrinkCircle from './DrinkCircle';
 import DrinkGrid from './DrinkGrid';
 import DRINKS from './drinks';
+import ThemedText from '../ThemedText';
 
 type Props = { value: DrinkKey; onChange: (drink: DrinkKey) => void };
 
-const styles = StyleSheet.create({
-  box: { ...layout.input, ...layout.row, paddingHorizontal: space.m },
-  name: { ...text.body, flex: 1, color: colors.text.primary },
-});
+const useStyles = themedStyles(({ surfaces }) => ({
+  box: { ...surfaces.input, ...layout.row, paddingHorizontal: space.m },
+  name: { flex: 1 },
+}));
 
 /** A field that unfolds into the grid of drinks. */
 export default function DrinkChoice({ value, onChange }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const [open, setOpen] = useState(false);
   const { name } = DRINKS[value];
   return (
@@ -28,7 +32,9 @@ export default function DrinkChoice({ value, onChange }: Props): ReactNode {
         style={styles.box}
       >
         <DrinkCircle drink={value} size={28} />
-        <Text style={styles.name}>{name}</Text>
+        <ThemedText tone="primary" style={styles.name}>
+          {name}
+        </ThemedText>
         <Glyph
           name={open ? 'chevron-up' : 'chevron-down'}
           color={colors.text.muted}

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { DRINK_KEYS, type DrinkKey } from '../../core/models/drinks';
-import { colors, PAGE_WIDTH, radius, space, text } from '../../styles/theme';
+import { PAGE_WIDTH, radius, space } from '../../styles/theme';
+import { themedStyles } from '../../styles/useTheme';
 import Tappable from '../Tappable';
 import DrinkCircle from './DrinkCircle';
 import DRINKS from './drinks';
+import ThemedText from '../ThemedText';
 
 type Props = {
   onPress: (drink: DrinkKey) => void;
@@ -20,7 +22,7 @@ const LONGEST_NAME: DrinkKey = 'smoothie';
 /** Its width at the standard text size, at most. */
 const NAME_WIDTH = 60;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.s },
   cell: {
     alignItems: 'center',
@@ -32,8 +34,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tint.blue,
     boxShadow: `inset 0 0 0 2px ${colors.fill.blue}`,
   },
-  name: { ...text.small, fontWeight: '500', color: colors.text.secondary },
-});
+  name: { fontWeight: '500' },
+}));
 
 /** The fourteen drinks, in as many columns as the longest name allows. */
 export default function DrinkGrid({
@@ -41,6 +43,7 @@ export default function DrinkGrid({
   onLongPress,
   chosen,
 }: Props): ReactNode {
+  const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const [nameWidth, setNameWidth] = useState(0);
   const room = Math.min(width, PAGE_WIDTH) - AROUND;
@@ -66,7 +69,9 @@ export default function DrinkGrid({
           style={[styles.cell, share, drink === chosen && styles.chosen]}
         >
           <DrinkCircle drink={drink} size={48} />
-          <Text
+          <ThemedText
+            variant="small"
+            tone="secondary"
             style={styles.name}
             onLayout={
               drink === LONGEST_NAME
@@ -76,7 +81,7 @@ export default function DrinkGrid({
             }
           >
             {DRINKS[drink].name}
-          </Text>
+          </ThemedText>
         </Tappable>
       ))}
     </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, space, text } from '../../styles/theme';
+import { space } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import GlyphButton from '../GlyphButton';
 import Heading from '../Heading';
 
@@ -15,12 +16,7 @@ type Props = {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', margin: -space.s },
-  label: {
-    ...text.strong,
-    flex: 1,
-    textAlign: 'center',
-    color: colors.onColor,
-  },
+  label: { flex: 1, textAlign: 'center' },
 });
 
 /** The head of a blue card that steps through days, weeks or months. */
@@ -30,21 +26,27 @@ export default function PeriodStepper({
   atEnd,
   onStep,
 }: Props): ReactNode {
+  const { colors } = useTheme();
   return (
     <View style={styles.stepper}>
       <GlyphButton
         name={`Previous ${step}`}
         glyph="chevron-left"
-        color={colors.onColor}
+        color={colors.text.onColor}
         onPress={() => onStep(-1)}
       />
-      <Heading aria-live="polite" style={styles.label}>
+      <Heading
+        aria-live="polite"
+        variant="strong"
+        tone="onColor"
+        style={styles.label}
+      >
         {label}
       </Heading>
       <GlyphButton
         name={`Next ${step}`}
         glyph="chevron-right"
-        color={colors.onColor}
+        color={colors.text.onColor}
         disabled={atEnd}
         onPress={() => onStep(1)}
       />

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { colors, layout, radius, space, text } from '../../styles/theme';
+import { View } from 'react-native';
+import { layout, radius, space } from '../../styles/theme';
+import useTheme, { themedStyles } from '../../styles/useTheme';
 import type { Handler } from '../handler';
 import Glyph, { type GlyphName } from '../icons/Glyph';
 import Tappable from '../Tappable';
+import ThemedText from '../ThemedText';
 
 type Props = {
   label: string;
@@ -13,7 +15,7 @@ type Props = {
   onPress: Handler;
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   target: { maxWidth: '100%', paddingVertical: space.xs },
   pill: {
     ...layout.row,
@@ -23,8 +25,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.s,
     backgroundColor: colors.fill.darkBlue,
   },
-  label: { ...text.label, flexShrink: 1, color: colors.onColor },
-});
+  label: { flexShrink: 1 },
+}));
 
 /** A small button on a blue card. */
 export default function PillButton({
@@ -33,11 +35,15 @@ export default function PillButton({
   glyph,
   onPress,
 }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <Tappable aria-label={name} onPress={() => onPress()} style={styles.target}>
       <View style={styles.pill}>
-        <Glyph name={glyph} color={colors.onColor} size={16} />
-        <Text style={styles.label}>{label}</Text>
+        <Glyph name={glyph} color={colors.text.onColor} size={16} />
+        <ThemedText variant="label" tone="onColor" style={styles.label}>
+          {label}
+        </ThemedText>
       </View>
     </Tappable>
   );

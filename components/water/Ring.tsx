@@ -10,30 +10,15 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
-import { colors, radius } from '../../styles/theme';
-
-const TONES = {
-  onBlue: {
-    track: 'rgba(255, 255, 255, 0.25)',
-    lap: colors.onColor,
-    secondLap: '#69F0AE',
-    liquid: colors.fill.darkBlue,
-    figure: colors.onColor,
-  },
-  onWhite: {
-    track: colors.tint.blue,
-    lap: colors.fill.blue,
-    secondLap: '#00C853',
-    liquid: '#D2E3FC',
-    figure: colors.fill.darkBlue,
-  },
-};
+import { radius } from '../../styles/theme';
+import type { Colors } from '../../styles/colors';
+import useTheme from '../../styles/useTheme';
 
 type Props = {
   /** Past 100 a second lap runs over the first. */
   percent: number;
   size: number;
-  tone: keyof typeof TONES;
+  tone: keyof Colors['ring'];
 };
 
 const MOTION = {
@@ -100,7 +85,7 @@ function RingLap({ laps, lap, color }: LapProps): ReactNode {
 
 /** A ring around a bowl that fills with it. */
 export default function Ring({ percent, size, tone }: Props): ReactNode {
-  const paint = TONES[tone];
+  const paint = useTheme().colors.ring[tone];
   const bowl = size * BOWL;
   const laps = useSharedValue(percent / 100);
   useEffect(() => {

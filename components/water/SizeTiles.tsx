@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { DrinkKey, DrinkSize } from '../../core/models/drinks';
-import { colors, layout, radius, space, text } from '../../styles/theme';
+import { layout, radius, space } from '../../styles/theme';
 import type { Formats } from '../../utils/formats';
 import Glyph from '../icons/Glyph';
 import Tappable from '../Tappable';
 import DRINKS from './drinks';
+import ThemedText from '../ThemedText';
 
 type Props = {
   drink: DrinkKey;
@@ -32,13 +33,8 @@ const styles = StyleSheet.create({
   // Two rows of two look better than three and one.
   ofFour: { minWidth: '48%' },
   shelf: { height: GLYPH.most, justifyContent: 'flex-end' },
-  amount: { ...text.strong, textAlign: 'center' },
-  label: {
-    ...text.label,
-    maxWidth: '100%',
-    textAlign: 'center',
-    color: colors.text.secondary,
-  },
+  amount: { textAlign: 'center' },
+  label: { maxWidth: '100%', textAlign: 'center' },
 });
 
 /** A drink's sizes, each drawn larger than the one before. */
@@ -69,8 +65,12 @@ export default function SizeTiles({
                 size={Math.round(GLYPH.most - step * (sizes.length - 1 - rank))}
               />
             </View>
-            <Text style={styles.amount}>{amount}</Text>
-            <Text style={styles.label}>{size.label}</Text>
+            <ThemedText variant="strong" style={styles.amount}>
+              {amount}
+            </ThemedText>
+            <ThemedText variant="label" tone="secondary" style={styles.label}>
+              {size.label}
+            </ThemedText>
           </Tappable>
         );
       })}

@@ -1,11 +1,17 @@
 import type { VolumeUnit, WeightUnit } from './settings';
 
+export const LANGUAGES = ['en', 'de', 'es'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
 /** How the phone writes numbers. */
 export type Separators = { decimal: string; group: string };
 
 export type Locale = {
-  /** English as the phone's region writes dates, such as en-DE. */
-  tag: string;
+  /** The first of the phone's languages that the app speaks, or English. */
+  language: Language;
+  /** The phone's region, such as DE. Dates are written as it writes them. */
+  region?: string;
   separators: Separators;
   uses24Hours: boolean;
   /** 0 is Sunday. */

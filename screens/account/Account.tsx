@@ -1,13 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { View } from 'react-native';
 import Card from '../../components/Card';
 import GlyphCircle from '../../components/icons/GlyphCircle';
 import ListRow from '../../components/ListRow';
 import Page from '../../components/Page';
+import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import { useAppSelector, useRefresh } from '../../store/hooks';
 import { selectServer, selectUser } from '../../store/account/selectors';
-import { colors, layout, space, text } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
+import useTheme, { themedStyles } from '../../styles/useTheme';
 import SyncCards from '../sync/SyncCards';
 import ChangeEmail from './ChangeEmail';
 import ChangePassword from './ChangePassword';
@@ -16,14 +18,14 @@ import Devices from './Devices';
 import ExportButton from './ExportButton';
 import LeaveCard from './LeaveCard';
 
-const styles = StyleSheet.create({
-  who: { ...layout.card, ...layout.row, backgroundColor: colors.fill.blue },
+const useStyles = themedStyles(({ colors, surfaces }) => ({
+  who: { ...surfaces.card, ...layout.row, backgroundColor: colors.fill.blue },
   words: { flex: 1, gap: space.xs },
-  email: { ...text.title, color: colors.onColor },
-  line: { ...text.muted, color: colors.onColor },
-});
+}));
 
 export default function Account(): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const user = useAppSelector(selectUser);
   const server = useAppSelector(selectServer);
   const { dateAt } = useFormats();
@@ -39,9 +41,15 @@ export default function Account(): ReactNode {
       <View accessible style={styles.who}>
         <GlyphCircle name="account" color={colors.fill.darkBlue} size={56} />
         <View style={styles.words}>
-          <Text style={styles.email}>{user.email}</Text>
-          <Text style={styles.line}>Since {dateAt(user.createdAt)}</Text>
-          <Text style={styles.line}>On {new URL(server).host}</Text>
+          <ThemedText variant="title" tone="onColor">
+            {user.email}
+          </ThemedText>
+          <ThemedText variant="muted" tone="onColor">
+            Since {dateAt(user.createdAt)}
+          </ThemedText>
+          <ThemedText variant="muted" tone="onColor">
+            On {new URL(server).host}
+          </ThemedText>
         </View>
       </View>
       <ConfirmEmailCard />
@@ -63,10 +71,10 @@ export default function Account(): ReactNode {
       </Card>
       <Devices key={passwordChanges} />
       <Card title="Your data">
-        <Text style={text.body}>
+        <ThemedText>
           One JSON file with your weigh-ins, drinks, schedules, meals, settings
           and feedback.
-        </Text>
+        </ThemedText>
         <ExportButton />
       </Card>
       <LeaveCard />

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
 import FormSheet from '../../components/forms/FormSheet';
 import useSavingForm from '../../components/forms/useSavingForm';
 import { showToast } from '../../components/toast';
+import ThemedText from '../../components/ThemedText';
 import { changeEmailSchema } from '../../core/models/account';
 import { changeEmail } from '../../store/account/commands';
 import { useAppDispatch } from '../../store/hooks';
-import { text } from '../../styles/theme';
 import CredentialsForm from './CredentialsForm';
 import EmailField from './EmailField';
 import PasswordField from './PasswordField';
@@ -31,10 +30,10 @@ export default function ChangeEmail({ email, onClose }: Props): ReactNode {
   });
   return (
     <FormSheet title="Change email" form={form} onClose={onClose}>
-      <Text style={text.body}>
+      <ThemedText>
         You sign in as {email}.
         {sendsMail && ' That address gets a notice of the change.'}
-      </Text>
+      </ThemedText>
       <CredentialsForm onSubmit={form.submit}>
         <EmailField
           form={form}

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
 import FormSheet from '../../components/forms/FormSheet';
 import useSavingForm from '../../components/forms/useSavingForm';
 import { showToast } from '../../components/toast';
+import ThemedText from '../../components/ThemedText';
 import { changePasswordSchema } from '../../core/models/account';
 import { useAppDispatch } from '../../store/hooks';
 import { changePassword } from '../../store/account/commands';
-import { text } from '../../styles/theme';
 import CredentialsForm from './CredentialsForm';
 import PasswordField from './PasswordField';
 
@@ -30,7 +29,7 @@ export default function ChangePassword({
   });
   return (
     <FormSheet title="Change password" form={form} onClose={onClose}>
-      <Text style={text.body}>This signs out your other devices.</Text>
+      <ThemedText>This signs out your other devices.</ThemedText>
       <CredentialsForm username={email} onSubmit={form.submit}>
         <PasswordField
           form={form}

@@ -1,17 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import { Text } from 'react-native';
 import Button from '../../components/Button';
 import FormSheet from '../../components/forms/FormSheet';
 import useSavingForm from '../../components/forms/useSavingForm';
 import Notice from '../../components/Notice';
 import { showToast } from '../../components/toast';
+import ThemedText from '../../components/ThemedText';
 import {
   EMAIL_CODE_DIGITS,
   confirmEmailSchema,
 } from '../../core/models/account';
 import { confirmEmail, requestEmailCode } from '../../store/account/confirming';
 import { useAppDispatch } from '../../store/hooks';
-import { text } from '../../styles/theme';
 import CredentialField from './CredentialField';
 import CredentialsForm from './CredentialsForm';
 import useAsyncAction from './useAsyncAction';
@@ -57,9 +56,9 @@ export default function ConfirmEmail({ email, onClose }: Props): ReactNode {
         </>
       }
     >
-      <Text style={text.body}>
+      <ThemedText>
         Enter the code for {email}. If you have none, send a new one.
-      </Text>
+      </ThemedText>
       <CredentialsForm onSubmit={form.submit}>
         <CredentialField
           form={form}

@@ -3,11 +3,12 @@ import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import { selectUser } from '../../store/account/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { colors } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import ConfirmEmail from './ConfirmEmail';
 import useServerReply from './useServerReply';
 
 function Offer({ email }: { email: string }): ReactNode {
+  const { colors } = useTheme();
   const sendsMail = useServerReply('health').reply?.mail;
   const [open, setOpen] = useState(false);
   return (

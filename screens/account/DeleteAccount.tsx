@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ask } from '../../components/ask';
 import Card from '../../components/Card';
 import SaveButton from '../../components/forms/SaveButton';
 import useSavingForm from '../../components/forms/useSavingForm';
 import Glyph, { type GlyphName } from '../../components/icons/Glyph';
 import Page from '../../components/Page';
+import ThemedText from '../../components/ThemedText';
 import { deleteAccountSchema } from '../../core/models/account';
 import { deleteAccount } from '../../store/account/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/account/selectors';
-import { colors, layout, space, text } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import CredentialsForm from './CredentialsForm';
 import ExportButton from './ExportButton';
 import PasswordField from './PasswordField';
@@ -24,10 +26,11 @@ const WHAT_GOES: [GlyphName, string][] = [
 
 const styles = StyleSheet.create({
   list: { gap: space.m },
-  item: { ...text.body, flex: 1 },
+  item: { flex: 1 },
 });
 
 export default function DeleteAccount(): ReactNode {
+  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const { id, email } = useAppSelector(selectUser) ?? {};
   const form = useSavingForm({
@@ -51,14 +54,14 @@ export default function DeleteAccount(): ReactNode {
           {WHAT_GOES.map(([glyph, words]) => (
             <View key={glyph} style={layout.row}>
               <Glyph name={glyph} color={colors.text.muted} />
-              <Text style={styles.item}>{words}</Text>
+              <ThemedText style={styles.item}>{words}</ThemedText>
             </View>
           ))}
         </View>
-        <Text style={text.muted}>
+        <ThemedText variant="muted">
           They go from the cloud and this device at once, and from your other
           devices when those next connect. You can keep a copy first.
-        </Text>
+        </ThemedText>
         <ExportButton />
       </Card>
       <Card title="Confirm it is you">

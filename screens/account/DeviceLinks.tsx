@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Tappable from '../../components/Tappable';
+import ThemedText from '../../components/ThemedText';
 import { useAppSelector } from '../../store/hooks';
 import { selectServer } from '../../store/account/selectors';
-import { text } from '../../styles/theme';
 import KeptAccounts from './KeptAccounts';
 
 type Props = { onChooseServer: () => void };
 
 const styles = StyleSheet.create({
-  link: { ...text.muted, textAlign: 'center', textDecorationLine: 'underline' },
+  link: { textAlign: 'center', textDecorationLine: 'underline' },
 });
 
 /** The quiet links at the foot of Welcome, which concern the device and not an account. */
@@ -24,14 +24,16 @@ export default function DeviceLinks({ onChooseServer }: Props): ReactNode {
       {/* A browser talks only to the server that it got the app from. */}
       {Platform.OS !== 'web' && (
         <Tappable onPress={() => onChooseServer()}>
-          <Text style={styles.link}>
+          <ThemedText variant="muted" style={styles.link}>
             Server: {server.replace('https://', '')}
-          </Text>
+          </ThemedText>
         </Tappable>
       )}
       {keepsEntries && (
         <Tappable onPress={() => setChoosing(true)}>
-          <Text style={styles.link}>Remove entries kept on this device</Text>
+          <ThemedText variant="muted" style={styles.link}>
+            Remove entries kept on this device
+          </ThemedText>
         </Tappable>
       )}
       {choosing && <KeptAccounts onClose={() => setChoosing(false)} />}

@@ -13,7 +13,8 @@ import { localDate } from '../../core/data/time/calendar';
 import type { SignedInDevice } from '../../core/models/account';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { callServer } from '../../store/account/connection';
-import { colors, layout } from '../../styles/theme';
+import { layout } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import ServerProblem from './ServerProblem';
 import useServerReply from './useServerReply';
 
@@ -37,6 +38,7 @@ const inOrder = (devices: SignedInDevice[]): SignedInDevice[] =>
     .reverse();
 
 export default function Devices(): ReactNode {
+  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const { dateAt, shortDate, timeAt, zone } = useFormats();
   const syncRounds = useAppSelector(({ sync }) => sync.rounds);

@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { ask } from '../../components/ask';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import { showToast } from '../../components/toast';
-import { messageOf } from '../../core/models/errors';
+import ThemedText from '../../components/ThemedText';
+import errorText from '../../utils/errorText';
 import {
   listKeptAccounts,
   removeKeptAccount,
@@ -13,15 +14,16 @@ import {
 } from '../../store/account/keptAccounts';
 import { selectServer } from '../../store/account/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { layout, space, text } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
+import { themedStyles } from '../../styles/useTheme';
 import useAsyncAction from './useAsyncAction';
 
 type Props = { onClose: () => void };
 
-const styles = StyleSheet.create({
-  account: { ...layout.row, ...layout.hairline, paddingTop: space.m },
+const useStyles = themedStyles(({ surfaces }) => ({
+  account: { ...layout.row, ...surfaces.hairline, paddingTop: space.m },
   words: { flex: 1, minWidth: 0, gap: 2 },
-});
+}));
 
 function describeUnsent(unsent: number): string {
   if (unsent === 0) return 'Nothing is waiting to be sent.';
@@ -39,6 +41,7 @@ function describeLoss(unsent: number): string {
 
 /** The signed-out accounts that have entries on this device, to be removed one at a time. */
 export default function KeptAccounts({ onClose }: Props): ReactNode {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const server = useAppSelector(selectServer);
   const session = useAppSelector(state => state.session.stored);
@@ -46,7 +49,7 @@ export default function KeptAccounts({ onClose }: Props): ReactNode {
   const [unreadable, setUnreadable] = useState<string>();
   useEffect(() => {
     dispatch(listKeptAccounts()).then(setAccounts, (error: unknown) =>
-      setUnreadable(messageOf(error)),
+      setUnreadable(errorText(error)),
     );
   }, [dispatch, session]);
 
@@ -67,21 +70,23 @@ export default function KeptAccounts({ onClose }: Props): ReactNode {
 
   return (
     <Sheet title="Entries kept on this device" onClose={onClose}>
-      <Text style={text.body}>
+      <ThemedText>
         {accounts?.length === 0
           ? 'No entries are kept here any more.'
           : 'They stay out of sight until their owner signs in here again.'}
-      </Text>
+      </ThemedText>
       <Notice tone="error" message={remove.problem ?? unreadable} />
       {!accounts && !unreadable && <ActivityIndicator aria-label="Loading" />}
       {accounts?.map(account => (
         <View key={account.accountKey} style={styles.account}>
           <View style={styles.words}>
-            <Text style={text.name}>{account.email}</Text>
+            <ThemedText variant="name">{account.email}</ThemedText>
             {account.server !== server && (
-              <Text style={text.muted}>{account.server}</Text>
+              <ThemedText variant="muted">{account.server}</ThemedText>
             )}
-            <Text style={text.muted}>{describeUnsent(account.unsent)}</Text>
+            <ThemedText variant="muted">
+              {describeUnsent(account.unsent)}
+            </ThemedText>
           </View>
           <Button
             kind="dangerLink"

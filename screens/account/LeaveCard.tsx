@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectFailed, selectWaiting } from '../../store/sync/selectors';
 import { selectLostWeighIns } from '../../store/weighIns/selectors';
 import { signOut } from '../../store/account/commands';
-import { colors } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import counted from '../../core/data/counted';
 import useAppNavigation from '../useAppNavigation';
 
@@ -42,6 +42,7 @@ function signOutQuestion(
 
 /** The two ways out of an account. */
 export default function LeaveCard(): ReactNode {
+  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const unsent = useAppSelector(

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import GlyphButton from '../../components/GlyphButton';
 import LIMITS from '../../core/models/limits';
-import { colors } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import CredentialField, { type CredentialProps } from './CredentialField';
 
 type Props<Values extends FieldValues> = CredentialProps<Values> & {
@@ -23,6 +23,7 @@ export default function PasswordField<Values extends FieldValues>({
   label,
   ...field
 }: Props<Values>): ReactNode {
+  const { colors } = useTheme();
   const [shown, setShown] = useState(false);
   return (
     <CredentialField

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { Text } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import SaveButton from '../../components/forms/SaveButton';
 import useSavingForm from '../../components/forms/useSavingForm';
+import ThemedText from '../../components/ThemedText';
 import {
   LONG_RESET_CODE_DIGITS,
   RESET_CODE_DIGITS,
@@ -13,7 +13,6 @@ import {
 import { ServerRefusal } from '../../core/models/errors';
 import { resetPassword } from '../../store/account/commands';
 import { useAppDispatch } from '../../store/hooks';
-import { text } from '../../styles/theme';
 import CredentialField from './CredentialField';
 import CredentialsForm from './CredentialsForm';
 import NewCode from './NewCode';
@@ -67,7 +66,7 @@ export default function ResetCode({
     );
   return (
     <Card title="Choose a new password">
-      <Text style={text.body}>{whereFrom[from]}</Text>
+      <ThemedText>{whereFrom[from]}</ThemedText>
       <CredentialsForm username={email} onSubmit={form.submit}>
         <CredentialField
           form={form}
@@ -82,14 +81,16 @@ export default function ResetCode({
         <PasswordField form={form} name="password" label="New password" isNew />
         <SaveButton form={form} label="Save and sign in" />
       </CredentialsForm>
-      <Text style={text.muted}>This signs out your other devices.</Text>
+      <ThemedText variant="muted">
+        This signs out your other devices.
+      </ThemedText>
       {from !== 'operator' && (
         <>
-          <Text style={text.muted}>
+          <ThemedText variant="muted">
             If no code comes in a few minutes, look in your spam folder and
             check the email above. Whoever runs your server can also make you a
             code.
-          </Text>
+          </ThemedText>
           <NewCode email={email} />
         </>
       )}

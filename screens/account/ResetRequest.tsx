@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { Text } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import SaveButton from '../../components/forms/SaveButton';
 import useSavingForm from '../../components/forms/useSavingForm';
+import ThemedText from '../../components/ThemedText';
 import { resetRequestSchema } from '../../core/models/account';
 import { useAppDispatch } from '../../store/hooks';
 import { callServer } from '../../store/account/connection';
-import { text } from '../../styles/theme';
 import type { WelcomeProps } from '../routes';
 import CredentialsForm from './CredentialsForm';
 import EmailField from './EmailField';
@@ -33,9 +32,9 @@ export default function ResetRequest({
         <ResetCode {...source} onOtherEmail={() => setSource(undefined)} />
       ) : (
         <Card title="Reset your password">
-          <Text style={text.body}>
+          <ThemedText>
             Enter your account&rsquo;s email to get a code.
-          </Text>
+          </ThemedText>
           <CredentialsForm onSubmit={form.submit}>
             <EmailField form={form} name="email" label="Email" />
             <SaveButton form={form} label="Send a code" />

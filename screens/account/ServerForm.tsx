@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
 import { z } from 'zod';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import SaveButton from '../../components/forms/SaveButton';
 import useSavingForm from '../../components/forms/useSavingForm';
+import ThemedText from '../../components/ThemedText';
 import { tryServer } from '../../store/account/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectServer } from '../../store/account/selectors';
 import { chooseServer } from '../../store/account/session';
-import { text } from '../../styles/theme';
 import type { WelcomeProps } from '../routes';
 import CredentialField from './CredentialField';
 import serverAddressSchema from './serverAddress';
@@ -37,10 +36,10 @@ export default function ServerForm({
   return (
     <>
       <Card title="Your server">
-        <Text style={text.body}>
+        <ThemedText>
           Your account and its entries are kept on a Meal Reminder server.
           Whoever runs it can tell you its address.
-        </Text>
+        </ThemedText>
         <CredentialField
           form={form}
           name="address"

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import SaveButton from '../../components/forms/SaveButton';
 import useSavingForm from '../../components/forms/useSavingForm';
 import Notice from '../../components/Notice';
+import ThemedText from '../../components/ThemedText';
 import { signInSchema, signUpSchema } from '../../core/models/account';
 import { signIn, signUp } from '../../store/account/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { layout, space, text } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
 import type { WelcomeProps } from '../routes';
 import CredentialsForm from './CredentialsForm';
 import DeviceLinks from './DeviceLinks';
@@ -105,10 +106,10 @@ export default function SignInOrUpForm({
         </CredentialsForm>
       </Card>
       {route.name === 'SignIn' && signUps === 'closed' ? (
-        <Text style={text.footnote}>{SIGN_UP_RULES.closed}</Text>
+        <ThemedText variant="footnote">{SIGN_UP_RULES.closed}</ThemedText>
       ) : (
         <View style={styles.other}>
-          <Text style={text.body}>{other.question}</Text>
+          <ThemedText>{other.question}</ThemedText>
           <Button
             kind="link"
             label={other.label}

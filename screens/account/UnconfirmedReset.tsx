@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
 import { ask } from '../../components/ask';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Notice from '../../components/Notice';
+import ThemedText from '../../components/ThemedText';
 import type { ResetConfirm } from '../../core/models/account';
 import { resetPassword } from '../../store/account/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDefaultPreferences } from '../../store/settings/selectors';
-import { text } from '../../styles/theme';
 import useAsyncAction from './useAsyncAction';
 
 type Props = { reset: ResetConfirm; onBack: () => void };
@@ -42,11 +41,11 @@ export default function UnconfirmedReset({ reset, onBack }: Props): ReactNode {
   };
   return (
     <Card title="Is this your account?">
-      <Text style={text.body}>
+      <ThemedText>
         Nobody has confirmed {reset.email}, and this device is new to its
         account. If you did not make the account, someone else typed your
         address, and the entries in it are theirs.
-      </Text>
+      </ThemedText>
       <Notice tone="error" message={choice.problem}>
         <Button kind="link" label="Back to the code" onPress={onBack} />
       </Notice>

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { selectServer } from '../../store/account/selectors';
 import { useAppSelector } from '../../store/hooks';
 import type { WelcomeRoutes } from '../routes';
+import useNavigationTheme from '../useNavigationTheme';
 import ResetRequest from './ResetRequest';
 import ServerForm from './ServerForm';
 import SignInOrUpForm from './SignInOrUpForm';
@@ -16,9 +17,10 @@ const inPage = ({ children }: { children: ReactNode }): ReactElement => (
 );
 
 export default function Welcome(): ReactNode {
+  const theme = useNavigationTheme();
   const hasServer = useAppSelector(selectServer) !== '';
   return (
-    <NavigationContainer documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         initialRouteName={hasServer ? 'SignIn' : 'Server'}
         screenOptions={{

@@ -1,15 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, Text, View } from 'react-native';
+import { Image, View } from 'react-native';
 import icon from '../../assets/icon.png';
 import Heading from '../../components/Heading';
 import Page from '../../components/Page';
+import ThemedText from '../../components/ThemedText';
 import { useAppSelector } from '../../store/hooks';
-import { colors, layout, space, text } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
+import { themedStyles } from '../../styles/useTheme';
 
 type Props = { children: ReactNode };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors, surfaces }) => ({
   column: {
     ...layout.stack,
     width: '100%',
@@ -17,7 +19,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
   },
   card: {
-    ...layout.card,
+    ...surfaces.card,
     alignItems: 'center',
     gap: space.xs,
     paddingTop: space.s,
@@ -26,12 +28,13 @@ const styles = StyleSheet.create({
   },
   // The icon has the card's blue as its ground, and a margin of its own.
   icon: { width: 112, height: 112, marginBottom: -space.l },
-  name: { ...text.header, color: colors.onColor, textAlign: 'center' },
-  line: { ...text.body, color: colors.onColor, textAlign: 'center' },
-});
+  name: { textAlign: 'center' },
+  line: { textAlign: 'center' },
+}));
 
 /** A step of Welcome, under the app's name. It starts afresh when the last session's ending changes. */
 export default function WelcomePage({ children }: Props): ReactNode {
+  const styles = useStyles();
   const ending = useAppSelector(({ session }) => session.stored?.ended?.reason);
   // A covered step would keep a typed password, and show a password manager two forms.
   if (!useIsFocused()) return null;
@@ -40,12 +43,17 @@ export default function WelcomePage({ children }: Props): ReactNode {
       <View style={styles.column}>
         <View style={styles.card}>
           <Image aria-hidden source={icon} style={styles.icon} />
-          <Heading level={1} style={styles.name}>
+          <Heading
+            level={1}
+            variant="header"
+            tone="onColor"
+            style={styles.name}
+          >
             Meal Reminder
           </Heading>
-          <Text style={styles.line}>
+          <ThemedText tone="onColor" style={styles.line}>
             Eat on time.{'\n'}Track your weight and water.
-          </Text>
+          </ThemedText>
         </View>
         {children}
       </View>

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { messageOf } from '../../core/models/errors';
+import errorText from '../../utils/errorText';
 
 type AsyncAction<Input> = {
   start: (input: Input) => void;
@@ -20,7 +20,7 @@ export default function useAsyncAction<Input = void>(
     setBusy(true);
     setProblem(undefined);
     work(input)
-      .catch((error: unknown) => setProblem(messageOf(error)))
+      .catch((error: unknown) => setProblem(errorText(error)))
       .finally(() => {
         running.current = false;
         setBusy(false);

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { CallName, CallReply } from '../../core/models/calls';
-import { messageOf } from '../../core/models/errors';
+import errorText from '../../utils/errorText';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { callServer } from '../../store/account/connection';
 
@@ -26,7 +26,7 @@ export default function useServerReply<Name extends CallName>(
     let latest = true;
     dispatch(callServer(name)).then(
       reply => latest && setAnswer({ reply }),
-      (error: unknown) => latest && setAnswer({ problem: messageOf(error) }),
+      (error: unknown) => latest && setAnswer({ problem: errorText(error) }),
     );
     return () => {
       latest = false;

@@ -4,10 +4,11 @@ import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
-import { colors } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import type { StepProps } from './useImportFlow';
 
 export default function PickStep({ step, pick }: StepProps<'pick'>): ReactNode {
+  const { colors } = useTheme();
   return (
     <>
       <Notice

@@ -3,13 +3,14 @@ import ListRow from '../../components/ListRow';
 import useFormats from '../../context/useFormats';
 import type { FileEntry } from '../../core/data/importing/types';
 import type { Preview } from '../../store/importing/commands';
-import { colors } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import RowsCard from './RowsCard';
 import { groupSkipped, nameLines } from './skippedGroups';
 
 type Props = { preview: Preview };
 
 export default function PreviewLists({ preview }: Props): ReactNode {
+  const { colors } = useTheme();
   const { longDate, weight } = useFormats();
   const skipped = useMemo(() => groupSkipped(preview.skipped), [preview]);
   const withNote = ({ weightKg, note }: FileEntry): string =>

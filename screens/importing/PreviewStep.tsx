@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { Text } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import LeadCard from '../../components/LeadCard';
 import Notice from '../../components/Notice';
 import Segments from '../../components/Segments';
 import SummaryCards from '../../components/SummaryCards';
+import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
-import { text } from '../../styles/theme';
 import counted from '../../core/data/counted';
 import PreviewLists from './PreviewLists';
 import type { StepProps } from './useImportFlow';
@@ -55,9 +54,7 @@ export default function PreviewStep({
       />
       {conflicts.length > 0 && (
         <Card>
-          <Text
-            style={text.body}
-          >{`Your log has a different entry on ${counted(conflicts.length, 'date')}.`}</Text>
+          <ThemedText>{`Your log has a different entry on ${counted(conflicts.length, 'date')}.`}</ThemedText>
           <Segments
             name="Conflicting dates"
             options={ON_CONFLICT}

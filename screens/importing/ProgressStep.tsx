@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import EmptyState from '../../components/EmptyState';
 import ProgressBar from '../../components/ProgressBar';
 import Spinner from '../../components/Spinner';
-import { colors } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 
 type Props = {
   title: string;
@@ -16,6 +16,7 @@ export default function ProgressStep({
   message,
   share,
 }: Props): ReactNode {
+  const { colors } = useTheme();
   const percent = Math.round((share ?? 0) * 100);
   return (
     <EmptyState glyph="file-import-outline" title={title} message={message}>

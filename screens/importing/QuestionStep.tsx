@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Heading from '../../components/Heading';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
+import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
-import { space, text } from '../../styles/theme';
+import { space } from '../../styles/theme';
 import { promptFor, type Prompt } from './prompts';
 import type { StepProps } from './useImportFlow';
 
@@ -23,9 +24,9 @@ export default function QuestionStep({
     <>
       <Notice tone="error" message={refusal} />
       <View style={{ gap: space.xs }}>
-        <Text style={text.muted}>{source.name}</Text>
-        <Heading style={text.heading}>{prompt.title}</Heading>
-        <Text style={text.body}>{prompt.message}</Text>
+        <ThemedText variant="muted">{source.name}</ThemedText>
+        <Heading variant="heading">{prompt.title}</Heading>
+        <ThemedText>{prompt.message}</ThemedText>
       </View>
       <Card flush>
         {prompt.options.map(option => (

@@ -4,7 +4,7 @@ import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import { isLive } from '../../core/models/fields';
 import type { Receipt } from '../../store/importing/commands';
-import { colors } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import counted from '../../core/data/counted';
 import type { StepProps } from './useImportFlow';
 
@@ -27,6 +27,7 @@ export default function ResultStep({
   back,
   leave,
 }: StepProps<'saved'>): ReactNode {
+  const { colors } = useTheme();
   const { edits, changedMeanwhile, failure } = receipt;
   const [done, stopped] = undoing
     ? ['Import undone', 'Undo stopped']

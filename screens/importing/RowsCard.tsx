@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import { layout } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 
 type Props<Item> = {
   title: string;
@@ -20,6 +20,7 @@ export default function RowsCard<Item>({
   items,
   renderRow,
 }: Props<Item>): ReactNode {
+  const { surfaces } = useTheme();
   const [shown, setShown] = useState(FIRST_ROWS);
   const more = Math.min(MORE_ROWS, items.length - shown);
   if (items.length === 0) return null;
@@ -27,7 +28,7 @@ export default function RowsCard<Item>({
     <Card title={title} flush>
       {items.slice(0, shown).map(renderRow)}
       {more > 0 && (
-        <View style={layout.hairline}>
+        <View style={surfaces.hairline}>
           <Button
             kind="link"
             label={`Show ${more} more`}

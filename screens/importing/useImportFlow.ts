@@ -5,7 +5,7 @@ import type {
   Questions,
   Table,
 } from '../../core/data/importing/types';
-import { messageOf } from '../../core/models/errors';
+import errorText from '../../utils/errorText';
 import { useAppDispatch } from '../../store/hooks';
 import {
   openTable,
@@ -80,7 +80,7 @@ export default function useImportFlow(): Flow {
   }
 
   const refuse = (error: unknown): void =>
-    setStep({ kind: 'pick', refusal: messageOf(error) });
+    setStep({ kind: 'pick', refusal: errorText(error) });
 
   return {
     step,
@@ -101,7 +101,7 @@ export default function useImportFlow(): Flow {
       const { source } = step;
       // A wrong answer can leave no usable row, so the question stays for another try.
       await read({ ...source, answers: [...source.answers, answer] }).catch(
-        error => setStep({ ...step, refusal: messageOf(error) }),
+        error => setStep({ ...step, refusal: errorText(error) }),
       );
     },
     async back() {

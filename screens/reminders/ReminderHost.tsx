@@ -1,9 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { View } from 'react-native';
 import Button from '../../components/Button';
 import GlyphButton from '../../components/GlyphButton';
 import GlyphCircle from '../../components/icons/GlyphCircle';
 import { showFailure, showToast } from '../../components/toast';
+import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import { ACTION_LABELS, ACTIONS_OF } from '../../core/models/reminders';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -13,22 +14,25 @@ import {
   outcomeChanged,
 } from '../../store/reminders/slice';
 import { selectDueNotification } from '../../store/reminders/selectors';
-import { colors, layout, space, text } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
+import useTheme, { themedStyles } from '../../styles/useTheme';
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors, surfaces }) => ({
   margin: { ...layout.page, paddingBottom: 0 },
   card: {
-    ...layout.card,
+    ...surfaces.card,
     padding: space.m,
     paddingBottom: 0,
     borderWidth: 2,
     borderColor: colors.fill.blue,
   },
   actions: { ...layout.wrap, justifyContent: 'space-evenly' },
-});
+}));
 
 /** Above every screen: the reminder that a browser has to show itself, and what came of an action. */
 export default function ReminderHost(): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const formats = useFormats();
   const notification = useAppSelector(selectDueNotification);
@@ -48,10 +52,10 @@ export default function ReminderHost(): ReactNode {
         <View style={layout.row}>
           <GlyphCircle name="bell-ring-outline" />
           <View style={layout.fill}>
-            <Text style={text.strong}>{notification.title}</Text>
-            <Text style={text.muted}>
+            <ThemedText variant="strong">{notification.title}</ThemedText>
+            <ThemedText variant="muted">
               {`${formats.timeAt(notification.at)} · ${notification.body}`}
-            </Text>
+            </ThemedText>
           </View>
           <GlyphButton
             name="Dismiss reminder"

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, Text, View } from 'react-native';
+import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import type { DateData } from 'react-native-calendars/src/types';
 import Field from '../../components/forms/Field';
@@ -9,9 +9,11 @@ import { shiftDate } from '../../core/data/time/calendar';
 import { WEEKDAY_NAMES, weekFrom } from '../../core/data/meals/schedules';
 import { selectToday } from '../../store/device/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { colors, layout, radius, space, text } from '../../styles/theme';
+import { layout, radius, space } from '../../styles/theme';
+import { themedStyles } from '../../styles/useTheme';
 import GlyphButton from '../../components/GlyphButton';
 import Tappable from '../../components/Tappable';
+import ThemedText from '../../components/ThemedText';
 
 type DayProps = {
   date?: DateData;
@@ -20,13 +22,13 @@ type DayProps = {
   onPress?: (date?: DateData) => void;
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   // Seven days need the card's whole width.
   frame: { marginHorizontal: -space.l },
   calendar: { paddingLeft: 0, paddingRight: 0 },
   head: { ...layout.row, justifyContent: 'space-between' },
   week: { flexDirection: 'row' },
-  weekday: { ...text.small, flex: 1, textAlign: 'center' },
+  weekday: { flex: 1, textAlign: 'center' },
   day: {
     alignSelf: 'stretch',
     alignItems: 'center',
@@ -34,8 +36,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
   },
   chosen: { backgroundColor: colors.fill.blue },
-  chosenLabel: { color: colors.onColor, fontWeight: '700' },
-});
+  chosenLabel: { color: colors.text.onColor, fontWeight: '700' },
+}));
 
 const THEME = { weekVerticalMargin: 0 };
 function NoHeader(): null {
@@ -44,6 +46,7 @@ function NoHeader(): null {
 const monthOf = (date: string): string => `${date.slice(0, 7)}-01`;
 
 function DayButton({ date, state, marking, onPress }: DayProps): ReactNode {
+  const styles = useStyles();
   const { longDate } = useFormats();
   const chosen = Boolean(marking?.selected);
   return (
@@ -55,13 +58,16 @@ function DayButton({ date, state, marking, onPress }: DayProps): ReactNode {
       onPress={() => onPress?.(date)}
       style={[styles.day, chosen && styles.chosen]}
     >
-      <Text style={[text.name, chosen && styles.chosenLabel]}>{date?.day}</Text>
+      <ThemedText variant="name" style={chosen && styles.chosenLabel}>
+        {date?.day}
+      </ThemedText>
     </Tappable>
   );
 }
 
 /** The library's own arrows have no names and its days are smaller than a thumb, so both are ours. */
 export default function DateCalendar(): ReactNode {
+  const styles = useStyles();
   const { field, fieldState } = useController({ name: 'date' });
   const formats = useFormats();
   const today = useAppSelector(selectToday);
@@ -77,7 +83,7 @@ export default function DateCalendar(): ReactNode {
             disabled={month <= today}
             onPress={() => setMonth(monthOf(shiftDate(month, -1)))}
           />
-          <Text style={text.strong}>{formats.month(month)}</Text>
+          <ThemedText variant="strong">{formats.month(month)}</ThemedText>
           <GlyphButton
             name="Next month"
             glyph="chevron-right"
@@ -86,9 +92,9 @@ export default function DateCalendar(): ReactNode {
         </View>
         <View aria-hidden style={styles.week}>
           {weekFrom(firstWeekday).map(weekday => (
-            <Text key={weekday} style={styles.weekday}>
+            <ThemedText key={weekday} variant="small" style={styles.weekday}>
               {WEEKDAY_NAMES[weekday]?.slice(0, 2)}
-            </Text>
+            </ThemedText>
           ))}
         </View>
         <View role="radiogroup" aria-label="Date">

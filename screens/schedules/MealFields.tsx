@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import useFormats from '../../context/useFormats';
-import { colors } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import Card from '../../components/Card';
 import TextField from '../../components/forms/TextField';
 import GlyphButton from '../../components/GlyphButton';
@@ -20,6 +20,7 @@ export default function MealFields({
   hourly,
   onRemove,
 }: Props): ReactNode {
+  const { colors } = useTheme();
   const formats = useFormats();
   const [path, meal] = [`meals.${index}`, `Meal ${index + 1}`];
   return (

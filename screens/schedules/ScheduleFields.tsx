@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import Card from '../../components/Card';
 import Field from '../../components/forms/Field';
 import TextField from '../../components/forms/TextField';
@@ -9,10 +9,11 @@ import DateCalendar from './DateCalendar';
 import TimeField from '../../components/forms/TimeField';
 import WeekdayPicker from './WeekdayPicker';
 import Segments from '../../components/Segments';
+import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import type { ScheduleForm } from '../../core/data/meals/mealForms';
 import { scheduleSchema } from '../../core/models/meals';
-import { layout, text } from '../../styles/theme';
+import { layout } from '../../styles/theme';
 import { TYPE_WORDS } from './scheduleWords';
 
 const TYPES = scheduleSchema.shape.type.options.map(value => ({
@@ -26,7 +27,9 @@ function switchRow(
 ): ReactNode {
   return (
     <View style={layout.row}>
-      <Text style={[text.name, layout.fill]}>{label}</Text>
+      <ThemedText variant="name" style={layout.fill}>
+        {label}
+      </ThemedText>
       <Toggle name={label} value={value} onChange={onChange} />
     </View>
   );

@@ -10,7 +10,8 @@ import type { Schedule } from '../../core/models/meals';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { switchSchedule } from '../../store/meals/scheduleCommands';
 import { selectToday } from '../../store/device/selectors';
-import { colors, layout } from '../../styles/theme';
+import { layout } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import useAppNavigation from '../useAppNavigation';
 import { daysOf, TYPE_WORDS } from './scheduleWords';
 import useDeleteSchedule from './useDeleteSchedule';
@@ -18,13 +19,14 @@ import useDeleteSchedule from './useDeleteSchedule';
 type Props = { schedule: Schedule };
 
 export default function ScheduleRow({ schedule }: Props): ReactNode {
+  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const askAndDelete = useDeleteSchedule();
   const days = daysOf(schedule, useFormats());
   const passed = hasPassed(schedule, useAppSelector(selectToday));
   const { id, name, type, enabled } = schedule;
-  const { label, glyph, color } = TYPE_WORDS[type];
+  const { label, glyph, fill } = TYPE_WORDS[type];
 
   const turn = async (on: boolean): Promise<void> => {
     const result = await dispatch(switchSchedule(id, on));
@@ -35,7 +37,7 @@ export default function ScheduleRow({ schedule }: Props): ReactNode {
       title={name}
       detail={days}
       glyph={glyph}
-      color={enabled && !passed ? color : colors.fill.grey}
+      color={colors.fill[enabled && !passed ? fill : 'grey']}
       name={`${name}, ${label}, ${days}. Edit`}
       onPress={() => !swiping && navigation.navigate('ScheduleEditor', { id })}
       controls={

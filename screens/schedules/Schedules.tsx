@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
+import ThemedText from '../../components/ThemedText';
 import { byText } from '../../core/data/lists';
 import {
   overlapNotices,
@@ -18,7 +18,6 @@ import {
   selectRoutine,
   selectWholeSchedules,
 } from '../../store/meals/selectors';
-import { text } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
 import ScheduleRow from './ScheduleRow';
 
@@ -79,7 +78,9 @@ export default function Schedules(): ReactNode {
               <ScheduleRow key={schedule.id} schedule={schedule} />
             ))}
           </Card>
-          <Text style={text.muted}>Swipe a schedule left to delete it.</Text>
+          <ThemedText variant="muted">
+            Swipe a schedule left to delete it.
+          </ThemedText>
         </>
       )}
     </Page>

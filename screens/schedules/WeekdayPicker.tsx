@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Field from '../../components/forms/Field';
 import useFormats from '../../context/useFormats';
 import { WEEKDAY_NAMES, weekFrom } from '../../core/data/meals/schedules';
-import { colors, layout, radius, text } from '../../styles/theme';
+import { layout, radius } from '../../styles/theme';
+import { themedStyles } from '../../styles/useTheme';
 import Tappable from '../../components/Tappable';
+import ThemedText from '../../components/ThemedText';
 
 /** The narrowest screen on which seven thumb-sized days fit in a row. */
 const ONE_ROW_WIDTH = 390;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   days: { ...layout.wrap, gap: 3 },
   day: {
     flexGrow: 1,
@@ -21,10 +23,11 @@ const styles = StyleSheet.create({
   },
   fourToARow: { flexGrow: 0, minWidth: '24%' },
   chosen: { backgroundColor: colors.fill.blue, borderColor: colors.fill.blue },
-  chosenLabel: { color: colors.onColor, fontWeight: '700' },
-});
+  chosenLabel: { color: colors.text.onColor, fontWeight: '700' },
+}));
 
 export default function WeekdayPicker(): ReactNode {
+  const styles = useStyles();
   const { field, fieldState } = useController({ name: 'weekdays' });
   const days: number[] = field.value;
   const { firstWeekday } = useFormats().locale;
@@ -51,9 +54,9 @@ export default function WeekdayPicker(): ReactNode {
                 chosen && styles.chosen,
               ]}
             >
-              <Text style={[text.label, chosen && styles.chosenLabel]}>
+              <ThemedText variant="label" style={chosen && styles.chosenLabel}>
                 {WEEKDAY_NAMES[day]?.slice(0, 3)}
-              </Text>
+              </ThemedText>
             </Tappable>
           );
         })}

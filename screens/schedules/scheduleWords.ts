@@ -1,29 +1,29 @@
 import type { GlyphName } from '../../components/icons/Glyph';
 import { WEEKDAY_NAMES, weekFrom } from '../../core/data/meals/schedules';
 import type { Schedule } from '../../core/models/meals';
-import { colors } from '../../styles/theme';
 import type { Formats } from '../../utils/formats';
+import type { FillName } from '../../styles/colors';
 
-type Words = { label: string; hint: string; glyph: GlyphName; color: string };
+type Words = { label: string; hint: string; glyph: GlyphName; fill: FillName };
 
 export const TYPE_WORDS: Record<Schedule['type'], Words> = {
   weekly: {
     label: 'Weekly',
     hint: 'Fixed times on the days that you choose.',
     glyph: 'calendar-week',
-    color: colors.fill.blue,
+    fill: 'blue',
   },
   date: {
     label: 'One-time',
     hint: 'Fixed times on one date, in place of any other schedule.',
     glyph: 'calendar-star',
-    color: colors.fill.orange,
+    fill: 'orange',
   },
   hourly: {
     label: 'Hour-based',
     hint: 'Meals count from your first one, whenever that is.',
     glyph: 'timer-outline',
-    color: colors.fill.purple,
+    fill: 'purple',
   },
 };
 

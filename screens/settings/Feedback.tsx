@@ -1,11 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Text } from 'react-native';
 import Page from '../../components/Page';
 import Spinner from '../../components/Spinner';
+import ThemedText from '../../components/ThemedText';
 import type { FeedbackDraft } from '../../core/models/feedback';
 import { useAppDispatch } from '../../store/hooks';
 import { readFeedbackDraft } from '../../store/settings/feedbackDraft';
-import { text } from '../../styles/theme';
 import FeedbackForm from './FeedbackForm';
 
 const BLANK: FeedbackDraft = { category: 'idea', message: '' };
@@ -26,10 +25,10 @@ export default function Feedback(): ReactNode {
       ) : (
         <Spinner name="Loading your draft" />
       )}
-      <Text style={text.muted}>
+      <ThemedText variant="muted">
         It goes to whoever runs your server, with your email and the app&rsquo;s
         version. Until you send it, it is kept on this device.
-      </Text>
+      </ThemedText>
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
 import { useDiscardGuard } from '../../components/forms/discarding';
 import Field from '../../components/forms/Field';
@@ -9,12 +9,12 @@ import TextField from '../../components/forms/TextField';
 import useSavingForm from '../../components/forms/useSavingForm';
 import Segments from '../../components/Segments';
 import { showToast } from '../../components/toast';
+import ThemedText from '../../components/ThemedText';
 import { feedbackSchema, type FeedbackDraft } from '../../core/models/feedback';
 import LIMITS from '../../core/models/limits';
 import { queueFeedback } from '../../store/records/commands';
 import { useAppDispatch } from '../../store/hooks';
 import { keepFeedbackDraft } from '../../store/settings/feedbackDraft';
-import { text } from '../../styles/theme';
 import useFeedbackOutcome, { type FeedbackOutcome } from './useFeedbackOutcome';
 
 const CATEGORIES = [
@@ -97,9 +97,9 @@ export default function FeedbackForm({
         readOnly={queued}
         style={styles.message}
       />
-      <Text style={length > LIMITS.feedbackLength ? text.error : text.muted}>
+      <ThemedText variant={length > LIMITS.feedbackLength ? 'error' : 'muted'}>
         {`${length} of ${LIMITS.feedbackLength} characters`}
-      </Text>
+      </ThemedText>
       <SaveButton form={form} label="Send" busy={form.busy || queued} />
     </Card>
   );

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import GlyphCircle from '../../components/icons/GlyphCircle';
@@ -8,8 +7,9 @@ import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Spinner from '../../components/Spinner';
+import ThemedText from '../../components/ThemedText';
 import LIMITS from '../../core/models/limits';
-import { colors, text } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import ServerProblem from '../account/ServerProblem';
 import useServerReply from '../account/useServerReply';
 import type { ScreenProps } from '../routes';
@@ -18,6 +18,7 @@ import usePremiumPlan from './usePremiumPlan';
 export default function Paywall({
   navigation,
 }: ScreenProps<'Paywall'>): ReactNode {
+  const { colors } = useTheme();
   const { reply: offer, problem, askAgain } = useServerReply('health');
   // The person may have gone back while the answer was on its way.
   const leave = (): void => {
@@ -74,10 +75,10 @@ export default function Paywall({
           />
         </>
       )}
-      <Text style={text.footnote}>
+      <ThemedText variant="footnote">
         Reminders, weigh-ins, water tracking and all fourteen drinks are always
         free. If premium ends, you keep every schedule.
-      </Text>
+      </ThemedText>
     </Page>
   );
 }

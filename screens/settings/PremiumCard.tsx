@@ -4,7 +4,8 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
-import { colors, layout, space } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import useAppNavigation from '../useAppNavigation';
 import usePremiumPlan from './usePremiumPlan';
 
@@ -14,6 +15,7 @@ const styles = StyleSheet.create({
 });
 
 export default function PremiumCard(): ReactNode {
+  const { colors } = useTheme();
   const navigation = useAppNavigation();
   const { isPremium, name, terms, obtain, underWay, problem } =
     usePremiumPlan();

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import Page from '../../components/Page';
+import ThemedText from '../../components/ThemedText';
 import { readAppVersion } from '../../store/account/commands';
 import { useAppDispatch, useAppSelector, useRefresh } from '../../store/hooks';
 import { selectUser } from '../../store/account/selectors';
-import { colors, text } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import ConfirmEmailCard from '../account/ConfirmEmailCard';
 import LeaveCard from '../account/LeaveCard';
 import useAppNavigation from '../useAppNavigation';
@@ -15,6 +15,7 @@ import SettingSegments from './SettingSegments';
 import PremiumCard from './PremiumCard';
 
 export default function Settings(): ReactNode {
+  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const email = useAppSelector(selectUser)?.email;
@@ -50,9 +51,9 @@ export default function Settings(): ReactNode {
         />
       </Card>
       <LeaveCard />
-      <Text style={text.footnote}>
+      <ThemedText variant="footnote">
         Meal Reminder {dispatch(readAppVersion())}
-      </Text>
+      </ThemedText>
     </Page>
   );
 }

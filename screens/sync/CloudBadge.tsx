@@ -1,26 +1,31 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Glyph from '../../components/icons/Glyph';
 import Tappable from '../../components/Tappable';
+import ThemedText from '../../components/ThemedText';
 import { useAppSelector } from '../../store/hooks';
 import { selectCloudState } from '../../store/sync/selectors';
-import { layout, text } from '../../styles/theme';
+import { layout } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
+import useTheme from '../../styles/useTheme';
 import CLOUD_WORDS from './cloudWords';
 
 const styles = StyleSheet.create({ badge: { ...layout.row, gap: 6 } });
 
 export default function CloudBadge(): ReactNode {
+  const { colors } = useTheme();
   const navigation = useAppNavigation();
-  const { short, glyph, color } = CLOUD_WORDS[useAppSelector(selectCloudState)];
+  const { short, glyph, tone } = CLOUD_WORDS[useAppSelector(selectCloudState)];
   return (
     <Tappable
       aria-label={`Cloud sync: ${short}`}
       onPress={() => navigation.navigate('CloudSync')}
       style={styles.badge}
     >
-      <Glyph name={glyph} color={color} size={20} />
-      <Text style={[text.label, { color }]}>{short}</Text>
+      <Glyph name={glyph} color={colors.text[tone]} size={20} />
+      <ThemedText variant="label" tone={tone}>
+        {short}
+      </ThemedText>
     </Tappable>
   );
 }

@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Text } from 'react-native';
 import { ask } from '../../components/ask';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import { showFailure, showToast } from '../../components/toast';
-import { messageOf } from '../../core/models/errors';
+import ThemedText from '../../components/ThemedText';
+import errorText from '../../utils/errorText';
 import {
   findEarlierAccount,
   forgetEarlierAccount,
@@ -14,7 +14,6 @@ import {
 } from '../../store/account/earlierAccount';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { Command } from '../../store/types';
-import { text } from '../../styles/theme';
 
 /** Shows at each launch until the person uploads or deletes what the earlier account left. */
 export default function EarlierAccountOffer(): ReactNode {
@@ -36,7 +35,7 @@ export default function EarlierAccountOffer(): ReactNode {
       setOwner(undefined);
       showToast(done);
     } catch (error) {
-      setProblem(messageOf(error));
+      setProblem(errorText(error));
     }
     setBusy(false);
   };
@@ -53,10 +52,10 @@ export default function EarlierAccountOffer(): ReactNode {
 
   return (
     <Sheet title="Earlier entries found" onClose={() => setOwner(undefined)}>
-      <Text style={text.body}>
+      <ThemedText>
         The server was restored from a backup that did not have your account
         yet. This device still has the entries of {owner.email} from before.
-      </Text>
+      </ThemedText>
       <Notice tone="error" message={problem} />
       <Button
         label="Upload them to this account"

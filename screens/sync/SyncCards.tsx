@@ -19,6 +19,7 @@ import {
 } from '../../store/sync/selectors';
 import { layout } from '../../styles/theme';
 import counted from '../../core/data/counted';
+import useTheme from '../../styles/useTheme';
 import CLOUD_WORDS from './cloudWords';
 import describeEntry from './describeEntry';
 import refusalReason from './refusalReason';
@@ -39,9 +40,10 @@ function useLastSync(): string {
 
 /** The last sync, and whatever is waiting or failed. */
 export default function SyncCards(): ReactNode {
+  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const formats = useFormats();
-  const { long, glyph, color } = CLOUD_WORDS[useAppSelector(selectCloudState)];
+  const { long, glyph, tone } = CLOUD_WORDS[useAppSelector(selectCloudState)];
   const waiting = useAppSelector(selectWaiting);
   const failed = useAppSelector(selectFailed);
   const trouble = useAppSelector(({ sync }) => sync.trouble);
@@ -67,7 +69,7 @@ export default function SyncCards(): ReactNode {
           title={long}
           detail={useLastSync()}
           glyph={glyph}
-          color={color}
+          color={colors.fill[tone === 'muted' ? 'grey' : tone]}
         />
       </Card>
       <Notice

@@ -5,7 +5,7 @@ import MealListRow from './MealListRow';
 import Tag from '../../components/Tag';
 import useFormats from '../../context/useFormats';
 import { formatDuration, type Day } from '../../core/data/meals/days';
-import { colors } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import type { DayTime } from './DayTimeSheet';
 
 type Props = {
@@ -21,6 +21,7 @@ export default function DayMealsCard({
   action,
   onEdit,
 }: Props): ReactNode {
+  const { colors } = useTheme();
   const formats = useFormats();
   const { date, startedAt, meals, waiting } = day;
   return (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import useFormats from '../../context/useFormats';
 import { statusOf } from '../../core/data/meals/days';
 import { localDate } from '../../core/data/time/calendar';
@@ -7,29 +7,30 @@ import type { DayMeal } from '../../core/models/meals';
 import { selectNow, selectToday } from '../../store/device/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { markMeal } from '../../store/meals/commands';
-import { colors, layout, text } from '../../styles/theme';
+import { layout } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import GlyphButton from '../../components/GlyphButton';
 import ListRow from '../../components/ListRow';
 import Tag from '../../components/Tag';
+import ThemedText from '../../components/ThemedText';
 import { hapticSaved } from '../../utils/haptics';
 
-const { fill } = colors;
-
 const LOOKS = {
-  upcoming: { glyph: 'silverware-fork-knife', color: fill.blue, tone: 'blue' },
-  eaten: { glyph: 'check', color: fill.green, tone: 'green' },
-  skipped: { glyph: 'debug-step-over', color: fill.grey, tone: 'grey' },
-  missed: { glyph: 'clock-outline', color: fill.grey, tone: 'orange' },
+  upcoming: { glyph: 'silverware-fork-knife', fill: 'blue', tone: 'blue' },
+  eaten: { glyph: 'check', fill: 'green', tone: 'green' },
+  skipped: { glyph: 'debug-step-over', fill: 'grey', tone: 'grey' },
+  missed: { glyph: 'clock-outline', fill: 'grey', tone: 'orange' },
 } as const;
 
 type Props = { date: string; meal: DayMeal; onEdit: () => void };
 
 const styles = StyleSheet.create({
   facts: { ...layout.wrap, columnGap: 6, rowGap: 2 },
-  time: { ...text.label, fontWeight: '600', color: colors.text.blue },
+  time: { fontWeight: '600' },
 });
 
 export default function MealListRow({ date, meal, onEdit }: Props): ReactNode {
+  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const { timeAt, zone } = useFormats();
   const status = statusOf(meal, useAppSelector(selectNow));
@@ -40,7 +41,7 @@ export default function MealListRow({ date, meal, onEdit }: Props): ReactNode {
   const time = `${timeAt(meal.time)}${tomorrow ? ' tomorrow' : ''}`;
   const mark = (as: 'eaten' | 'skipped' | 'upcoming'): Promise<void> =>
     dispatch(markMeal({ date, mealId: id }, as)).then(hapticSaved);
-  const { glyph, color, tone } = LOOKS[status];
+  const { glyph, fill, tone } = LOOKS[status];
   const controls =
     status === 'eaten' || status === 'skipped' ? (
       <GlyphButton
@@ -69,13 +70,15 @@ export default function MealListRow({ date, meal, onEdit }: Props): ReactNode {
     <ListRow
       title={label}
       glyph={glyph}
-      color={color}
+      color={colors.fill[fill]}
       name={`${label}, ${time}, ${status}${extra ? ', extra' : ''}. Change time`}
       onPress={onEdit}
       controls={controls}
     >
       <View style={styles.facts}>
-        <Text style={styles.time}>{time}</Text>
+        <ThemedText variant="label" tone="blue" style={styles.time}>
+          {time}
+        </ThemedText>
         <Tag label={status} tone={tone} />
         {extra && <Tag label="extra" />}
       </View>

@@ -1,11 +1,12 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import Card from '../../components/Card';
 import GoalBars from '../../components/charts/GoalBars';
 import GlyphButton from '../../components/GlyphButton';
 import ListRow from '../../components/ListRow';
 import { dayWords, totalWords } from '../../components/water/waterWords';
+import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import { shiftDate } from '../../core/data/time/calendar';
 import { fromStored } from '../../core/data/units/units';
@@ -13,7 +14,7 @@ import type { DayProgress } from '../../core/data/water/waterGoal';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { showWaterDay } from '../../store/water/commands';
-import { colors, layout, text } from '../../styles/theme';
+import { layout } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
 
 type Props = {
@@ -24,10 +25,6 @@ type Props = {
 };
 
 const WEEK = 7;
-
-const styles = StyleSheet.create({
-  link: { ...text.label, color: colors.text.blue },
-});
 
 /** A bar for each day, over a row that reads out the chosen one and opens its log. */
 export default function DayBars({
@@ -98,7 +95,9 @@ export default function DayBars({
             </>
           }
         >
-          <Text style={styles.link}>Open the log</Text>
+          <ThemedText variant="label" tone="blue">
+            Open the log
+          </ThemedText>
         </ListRow>
       )}
     </Card>

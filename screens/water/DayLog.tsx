@@ -1,17 +1,17 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { Text } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import Card from '../../components/Card';
 import { showFailure } from '../../components/toast';
 import DrinkRow from './DrinkRow';
 import { servingWords } from '../../components/water/waterWords';
+import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import useUndoToast from '../../context/useUndoToast';
 import type { DrinkLog } from '../../core/models/drinks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDrinksOn } from '../../store/water/selectors';
 import { deleteDrink } from '../../store/water/commands';
-import { layout, text } from '../../styles/theme';
+import { layout } from '../../styles/theme';
 import counted from '../../core/data/counted';
 import EditDrinkSheet from './EditDrinkSheet';
 
@@ -42,7 +42,9 @@ export default function DayLog({ date, isToday }: Props): ReactNode {
       title={isToday ? 'Today’s log' : `Log of ${formats.day(date)}`}
       action={
         logs.length > 0 && (
-          <Text style={text.muted}>{counted(logs.length, 'drink')}</Text>
+          <ThemedText variant="muted">
+            {counted(logs.length, 'drink')}
+          </ThemedText>
         )
       }
     >
@@ -50,11 +52,11 @@ export default function DayLog({ date, isToday }: Props): ReactNode {
         <DrinkRow key={log.id} {...log} onEdit={setEditing} onDelete={remove} />
       ))}
       {logs.length === 0 && (
-        <Text style={[text.muted, layout.inset]}>
+        <ThemedText variant="muted" style={layout.inset}>
           {isToday
             ? 'No drinks yet. Tap one above to log it, or hold it to edit its sizes.'
             : 'No drinks on this day. Tap one above to add what you forgot.'}
-        </Text>
+        </ThemedText>
       )}
       {editing && (
         <EditDrinkSheet

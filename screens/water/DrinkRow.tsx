@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import useFormats from '../../context/useFormats';
 import type { DrinkLog } from '../../core/models/drinks';
-import { colors } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import GlyphButton from '../../components/GlyphButton';
 import ListRow from '../../components/ListRow';
 import DRINKS from '../../components/water/drinks';
@@ -14,6 +14,7 @@ type Props = DrinkLog & {
 };
 
 function DrinkRow({ onEdit, onDelete, ...log }: Props): ReactNode {
+  const { colors } = useTheme();
   const formats = useFormats();
   const { name, glyph, color } = DRINKS[log.iconId];
   const time = formats.timeAt(log.at);

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { Text } from 'react-native';
 import { ask } from '../../components/ask';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -8,6 +7,7 @@ import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import DRINKS from '../../components/water/drinks';
+import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import useUndoToast from '../../context/useUndoToast';
 import {
@@ -21,13 +21,14 @@ import LIMITS from '../../core/models/limits';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSizeSources } from '../../store/water/selectors';
 import { deleteSize, restoreDefaultSizes } from '../../store/water/commands';
-import { colors, text } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import type { ScreenProps } from '../routes';
 import SizeFormSheet from './SizeFormSheet';
 
 export default function DrinkSizes({
   route,
 }: ScreenProps<'DrinkSizes'>): ReactNode {
+  const { colors } = useTheme();
   const { drink } = route.params;
   const { name, glyph, color } = DRINKS[drink];
   const dispatch = useAppDispatch();
@@ -81,9 +82,9 @@ export default function DrinkSizes({
           );
         })}
       </Card>
-      <Text style={text.muted}>
+      <ThemedText variant="muted">
         Tap a size to change it. Drinks already logged never change.
-      </Text>
+      </ThemedText>
       {sizes.length === 1 && <Notice message={LAST_SIZE} />}
       {full && <Notice message={SIZES_FULL} />}
       <Button

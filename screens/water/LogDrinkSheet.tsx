@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import Button from '../../components/Button';
 import { mayDiscard } from '../../components/forms/discarding';
@@ -12,6 +12,7 @@ import DrinkCircle from '../../components/water/DrinkCircle';
 import DRINKS from '../../components/water/drinks';
 import SizeTiles from '../../components/water/SizeTiles';
 import { dayWords } from '../../components/water/waterWords';
+import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import { sizesOf } from '../../core/data/water/sizes';
 import type { DrinkKey } from '../../core/models/drinks';
@@ -19,7 +20,7 @@ import LIMITS from '../../core/models/limits';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { selectSizeSources } from '../../store/water/selectors';
-import { layout, space, text } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
 import useDrinkLogger from './useDrinkLogger';
 import useVolumeField from './useVolumeField';
 
@@ -74,7 +75,7 @@ export default function LogDrinkSheet({
         }
       />
       <View style={styles.head}>
-        <Text style={text.label}>Tap a size to log it</Text>
+        <ThemedText variant="label">Tap a size to log it</ThemedText>
         <Button
           kind="link"
           label="Edit"

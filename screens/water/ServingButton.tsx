@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { View } from 'react-native';
 import useFormats from '../../context/useFormats';
 import type { Serving } from '../../core/data/water/drinkLog';
-import { colors, layout, radius, space, text } from '../../styles/theme';
+import { layout, radius, space } from '../../styles/theme';
+import useTheme, { themedStyles } from '../../styles/useTheme';
 import Glyph from '../../components/icons/Glyph';
 import Tappable from '../../components/Tappable';
 import DrinkCircle from '../../components/water/DrinkCircle';
 import DRINKS from '../../components/water/drinks';
 import { servingWords } from '../../components/water/waterWords';
+import ThemedText from '../../components/ThemedText';
 import useDrinkLogger from './useDrinkLogger';
 
 type Props = { serving: Serving; earlierDay?: string };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   button: {
     ...layout.row,
     flexGrow: 1,
@@ -25,15 +27,16 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tint.blue,
   },
   words: { flexGrow: 1, flexShrink: 1 },
-  amount: { ...text.label, fontWeight: '600', color: colors.text.primary },
-  name: { ...text.small, color: colors.text.secondary },
-});
+  amount: { fontWeight: '600' },
+}));
 
 /** Logs a drink of one size in one tap. Two share a row where they fit. */
 export default function ServingButton({
   serving,
   earlierDay,
 }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const formats = useFormats();
   const log = useDrinkLogger();
   return (
@@ -44,8 +47,12 @@ export default function ServingButton({
     >
       <DrinkCircle drink={serving.iconId} size={28} />
       <View style={styles.words}>
-        <Text style={styles.name}>{DRINKS[serving.iconId].name}</Text>
-        <Text style={styles.amount}>{formats.volume(serving.volumeMl)}</Text>
+        <ThemedText variant="small" tone="secondary">
+          {DRINKS[serving.iconId].name}
+        </ThemedText>
+        <ThemedText variant="label" tone="primary" style={styles.amount}>
+          {formats.volume(serving.volumeMl)}
+        </ThemedText>
       </View>
       <Glyph name="plus" color={colors.text.blue} size={16} />
     </Tappable>

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { View } from 'react-native';
 import Glyph from '../../components/icons/Glyph';
 import Tappable from '../../components/Tappable';
 import Ring from '../../components/water/Ring';
 import ServingButton from './ServingButton';
 import TotalOfGoal from './TotalOfGoal';
 import { standingWords, totalWords } from '../../components/water/waterWords';
+import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import { sizesOf } from '../../core/data/water/sizes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -15,18 +16,21 @@ import {
   selectSizeSources,
 } from '../../store/water/selectors';
 import { showWaterDay } from '../../store/water/commands';
-import { colors, layout, space, text } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
+import useTheme, { themedStyles } from '../../styles/useTheme';
 import useAppNavigation from '../useAppNavigation';
 import useRecentServings from './useRecentServings';
 
-const styles = StyleSheet.create({
-  card: { ...layout.card, gap: space.m },
+const useStyles = themedStyles(({ surfaces }) => ({
+  card: { ...surfaces.card, gap: space.m },
   summary: { ...layout.wrap, justifyContent: 'flex-start', columnGap: space.l },
   title: { ...layout.row, gap: 0 },
   words: { flexShrink: 1 },
-});
+}));
 
 export default function TodayRing(): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const formats = useFormats();
@@ -48,14 +52,14 @@ export default function TodayRing(): ReactNode {
           navigation.navigate('Tabs', { screen: 'Water' });
         }}
       >
-        <Ring percent={day.percent} size={80} tone="onWhite" />
+        <Ring percent={day.percent} size={80} tone="onCard" />
         <View style={styles.words}>
           <View style={styles.title}>
-            <Text style={text.label}>Water</Text>
+            <ThemedText variant="label">Water</ThemedText>
             <Glyph name="chevron-right" color={colors.text.muted} size={18} />
           </View>
           <TotalOfGoal day={day} />
-          <Text style={text.muted}>{standing}</Text>
+          <ThemedText variant="muted">{standing}</ThemedText>
         </View>
       </Tappable>
       {serving && <ServingButton serving={serving} />}

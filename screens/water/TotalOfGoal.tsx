@@ -1,26 +1,29 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
+import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import type { DayProgress } from '../../core/data/water/waterGoal';
-import { colors, text } from '../../styles/theme';
 
 type Props = { day: DayProgress; onBlue?: boolean };
 
-const styles = StyleSheet.create({
-  goal: { ...text.strong, fontWeight: '500', color: colors.text.muted },
-  leading: { ...text.figure, color: colors.onColor },
-  onBlue: { color: colors.onColor },
-});
+const styles = StyleSheet.create({ goal: { fontWeight: '500' } });
 
 /** "660 / 2000 ml", with the total leading. */
 export default function TotalOfGoal({ day, onBlue }: Props): ReactNode {
   const formats = useFormats();
   return (
-    <Text style={[styles.goal, onBlue && styles.onBlue]}>
-      <Text style={onBlue ? styles.leading : text.header}>
+    <ThemedText
+      variant="strong"
+      tone={onBlue ? 'onColor' : 'muted'}
+      style={styles.goal}
+    >
+      <ThemedText
+        variant={onBlue ? 'figure' : 'header'}
+        tone={onBlue ? 'onColor' : 'primary'}
+      >
         {formats.volumeNumber(day.totalMl)}
-      </Text>
+      </ThemedText>
       {` / ${formats.volume(day.goalMl)}`}
-    </Text>
+    </ThemedText>
   );
 }

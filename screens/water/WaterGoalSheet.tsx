@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Text } from 'react-native';
 import { z } from 'zod';
 import FormSheet from '../../components/forms/FormSheet';
 import TextField from '../../components/forms/TextField';
 import useSavingForm from '../../components/forms/useSavingForm';
 import Segments from '../../components/Segments';
+import ThemedText from '../../components/ThemedText';
 import LIMITS from '../../core/models/limits';
 import type { VolumeUnit } from '../../core/models/settings';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/selectors';
 import { setWaterGoal } from '../../store/water/commands';
-import { text } from '../../styles/theme';
 import useVolumeField from './useVolumeField';
 
 type Props = { onClose: () => void };
@@ -58,9 +57,9 @@ export default function WaterGoalSheet({ onClose }: Props): ReactNode {
         label="Goal"
         onSubmitEditing={form.submit}
       />
-      <Text style={text.muted}>
+      <ThemedText variant="muted">
         It counts from today. Earlier days keep the goal that they had.
-      </Text>
+      </ThemedText>
     </FormSheet>
   );
 }

@@ -6,11 +6,12 @@ import useFormats from '../../context/useFormats';
 import { editSettings } from '../../store/settings/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/selectors';
-import { colors } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import WaterGoalSheet from './WaterGoalSheet';
 
 /** The Settings card for water tracking and its goal. */
 export default function WaterSettings(): ReactNode {
+  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const formats = useFormats();
   const { waterEnabled, waterGoalMl } = useAppSelector(selectSettings);

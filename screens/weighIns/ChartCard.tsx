@@ -1,10 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import TrendChart from '../../components/charts/TrendChart';
 import GlyphButton from '../../components/GlyphButton';
 import Segments from '../../components/Segments';
+import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import {
   openingPeriod,
@@ -16,7 +17,7 @@ import {
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { selectSettings } from '../../store/settings/selectors';
-import { space, text } from '../../styles/theme';
+import { space } from '../../styles/theme';
 
 type Props = { points: ChartPoint[]; onEdit: (date: string) => void };
 
@@ -32,7 +33,7 @@ const DURING: Record<Period, string> = {
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', marginRight: -space.m },
   empty: { minHeight: 160, justifyContent: 'center' },
-  message: { ...text.body, textAlign: 'center' },
+  message: { textAlign: 'center' },
 });
 
 export default function ChartCard({ points, onEdit }: Props): ReactNode {
@@ -95,7 +96,9 @@ export default function ChartCard({ points, onEdit }: Props): ReactNode {
         />
       ) : (
         <View style={styles.empty}>
-          <Text style={styles.message}>No weigh-ins {DURING[period]}.</Text>
+          <ThemedText style={styles.message}>
+            No weigh-ins {DURING[period]}.
+          </ThemedText>
           <Button kind="link" label="Show all" onPress={() => pick('All')} />
         </View>
       )}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import ProgressBar from '../../components/ProgressBar';
+import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import type { Series } from '../../core/data/weighIns/weightChart';
 import {
@@ -13,7 +14,8 @@ import {
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { selectSettings } from '../../store/settings/selectors';
-import { colors, layout, space, text } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 
 type Props = { series: Series; onEdit: (latestKg: number) => void };
 
@@ -32,6 +34,7 @@ const styles = StyleSheet.create({
 });
 
 export default function GoalCard({ series, onEdit }: Props): ReactNode {
+  const { colors } = useTheme();
   const formats = useFormats();
   const today = useAppSelector(selectToday);
   const { goalWeightKg: goalKg, goalStartKg } = useAppSelector(selectSettings);
@@ -59,25 +62,27 @@ export default function GoalCard({ series, onEdit }: Props): ReactNode {
         }
       >
         <View style={styles.body}>
-          <Text style={text.heading}>
+          <ThemedText variant="heading">
             {forecast.kind === 'reached'
               ? 'You reached your goal'
               : `${formats.weight(remainingKg)} to ${aim}`}
-          </Text>
+          </ThemedText>
           <ProgressBar
             name="Progress toward the goal"
             percent={percent}
             color={colors.fill.green}
           />
           <View style={styles.ends}>
-            <Text style={text.muted}>From {formats.weight(startKg)}</Text>
-            <Text style={text.muted}>To {formats.weight(kg)}</Text>
+            <ThemedText variant="muted">
+              From {formats.weight(startKg)}
+            </ThemedText>
+            <ThemedText variant="muted">To {formats.weight(kg)}</ThemedText>
           </View>
-          <Text style={text.body}>
+          <ThemedText>
             {forecast.kind === 'dated'
               ? `At this pace, around ${formats.longDate(forecast.date)}.`
               : UNDATED[forecast.kind]}
-          </Text>
+          </ThemedText>
         </View>
       </Card>
     );

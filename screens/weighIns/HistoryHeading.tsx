@@ -4,7 +4,7 @@ import Button from '../../components/Button';
 import Heading from '../../components/Heading';
 import { useAppDispatch } from '../../store/hooks';
 import { exportWeighIns } from '../../store/importing/commands';
-import { layout, space, text } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
 
 const styles = StyleSheet.create({
@@ -14,7 +14,7 @@ const styles = StyleSheet.create({
     marginTop: -space.s,
     paddingBottom: space.xs,
   },
-  title: { ...text.title, flexGrow: 1 },
+  title: { flexGrow: 1 },
 });
 
 export default function HistoryHeading(): ReactNode {
@@ -27,7 +27,9 @@ export default function HistoryHeading(): ReactNode {
   };
   return (
     <View style={styles.heading}>
-      <Heading style={styles.title}>History</Heading>
+      <Heading variant="title" style={styles.title}>
+        History
+      </Heading>
       <Button
         kind="link"
         glyph="tray-arrow-down"

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { View } from 'react-native';
 import Heading from '../../components/Heading';
+import ThemedText from '../../components/ThemedText';
 import type { MonthLine } from '../../store/weighIns/selectors';
-import { layout, space, text } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
+import { themedStyles } from '../../styles/useTheme';
 import type { Formats } from '../../utils/formats';
 
 type Props = { line: MonthLine; formats: Formats };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ surfaces }) => ({
   heading: {
-    ...layout.card,
+    ...surfaces.card,
     ...layout.wrap,
     alignItems: 'baseline',
     justifyContent: 'space-between',
@@ -19,17 +21,18 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 0,
   },
   words: { flexShrink: 1 },
-});
+}));
 
 export default function MonthHeading({ line, formats }: Props): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.heading}>
-      <Heading level={3} style={[text.strong, styles.words]}>
+      <Heading level={3} variant="strong" style={styles.words}>
         {formats.month(line.date)}
       </Heading>
-      <Text style={[text.muted, styles.words]}>
+      <ThemedText variant="muted" style={styles.words}>
         Average {formats.weight(line.averageKg)}
-      </Text>
+      </ThemedText>
     </View>
   );
 }

@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ask } from '../../components/ask';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { discardFailed, retryFailed } from '../../store/records/commands';
 import { useAppDispatch } from '../../store/hooks';
-import { colors, space } from '../../styles/theme';
+import { space } from '../../styles/theme';
+import { themedStyles } from '../../styles/useTheme';
 import refusalReason from '../sync/refusalReason';
 
 type Props = { date: string; why: string };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   box: { backgroundColor: colors.card, padding: space.l, paddingTop: 0 },
-});
+}));
 
 /** Stands under a weigh-in that the server refused. */
 export default function RefusedNotice({ date, why }: Props): ReactNode {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const addresses = [{ type: 'weighIn' as const, id: date }];
   const discard = async (): Promise<void> => {

@@ -1,14 +1,16 @@
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { View } from 'react-native';
 import Glyph from '../../components/icons/Glyph';
 import LeadCard from '../../components/LeadCard';
 import Tappable from '../../components/Tappable';
+import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { selectAwaitsHistory } from '../../store/sync/selectors';
 import { selectReadings } from '../../store/weighIns/selectors';
-import { colors, layout, radius, space, text } from '../../styles/theme';
+import { layout, radius, space } from '../../styles/theme';
+import useTheme, { themedStyles } from '../../styles/useTheme';
 import HistoryNotice from '../sync/HistoryNotice';
 import HistoryHeading from './HistoryHeading';
 import ReplacedWeighInNotice from './ReplacedWeighInNotice';
@@ -21,7 +23,7 @@ type Props = {
   onEditGoal: (latestKg: number) => void;
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   add: {
     ...layout.row,
     gap: space.xs,
@@ -30,8 +32,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.card,
   },
-  addLabel: { ...text.strong, color: colors.text.blue },
-});
+}));
 
 /** All that stands above the list. */
 export default function WeighInListHeader({
@@ -39,6 +40,8 @@ export default function WeighInListHeader({
   onEdit,
   onEditGoal,
 }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const formats = useFormats();
   const today = useAppSelector(selectToday);
   const readings = useAppSelector(selectReadings);
@@ -75,7 +78,9 @@ export default function WeighInListHeader({
             style={styles.add}
           >
             <Glyph name="plus" color={colors.text.blue} size={20} />
-            <Text style={styles.addLabel}>Weigh-in</Text>
+            <ThemedText variant="strong" tone="blue">
+              Weigh-in
+            </ThemedText>
           </Tappable>
         }
       />

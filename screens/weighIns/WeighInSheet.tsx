@@ -15,14 +15,14 @@ import {
   weightText,
   type NotedReading,
 } from '../../core/data/weighIns/weighInForm';
-import { messageOf } from '../../core/models/errors';
+import errorText from '../../utils/errorText';
 import type { WeighIn } from '../../core/models/weighIn';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { selectRecord } from '../../store/records/selectors';
 import { selectReadings } from '../../store/weighIns/selectors';
 import { deleteWeighIn, saveWeighIn } from '../../store/weighIns/commands';
-import { colors } from '../../styles/theme';
+import useTheme from '../../styles/useTheme';
 import { hapticSaved } from '../../utils/haptics';
 import useWeightNotation from './useWeightNotation';
 import WeightField from './WeightField';
@@ -35,6 +35,7 @@ type Props = {
 };
 
 export default function WeighInSheet({ date, onClose }: Props): ReactNode {
+  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const offerUndo = useUndoToast();
   const formats = useFormats();
@@ -96,7 +97,7 @@ export default function WeighInSheet({ date, onClose }: Props): ReactNode {
   const remove = (id: string): Promise<void> =>
     dispatch(deleteWeighIn(id, editing)).then(
       receipts => finish('Weigh-in deleted', receipts),
-      error => form.setError('root', { message: messageOf(error) }),
+      error => form.setError('root', { message: errorText(error) }),
     );
 
   return (

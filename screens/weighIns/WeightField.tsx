@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import TextField, {
   type TextFieldProps,
 } from '../../components/forms/TextField';
@@ -9,7 +9,8 @@ import {
   stepWeight,
   type WeightNotation,
 } from '../../core/data/weighIns/weighInForm';
-import { colors, radius, space, text } from '../../styles/theme';
+import { radius, space } from '../../styles/theme';
+import { themedStyles } from '../../styles/useTheme';
 import { hapticTick } from '../../utils/haptics';
 
 type Props<Values extends FieldValues> = Pick<
@@ -17,20 +18,21 @@ type Props<Values extends FieldValues> = Pick<
   'control' | 'name' | 'label' | 'hint' | 'onSubmitEditing'
 > & { notation: WeightNotation };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors, text }) => ({
   figure: { ...text.figure, textAlign: 'center', paddingHorizontal: 0 },
   stepper: {
     margin: space.s,
     borderRadius: radius.round,
     backgroundColor: colors.tint.blue,
   },
-});
+}));
 
 /** A large figure, selected for typing over, between steppers of a tenth. */
 export default function WeightField<Values extends FieldValues>({
   notation,
   ...input
 }: Props<Values>): ReactNode {
+  const styles = useStyles();
   const { field } = useController({ control: input.control, name: input.name });
   const stepper = (direction: 1 | -1): ReactNode => (
     <View style={styles.stepper}>

@@ -5,7 +5,7 @@ import FormSheet from '../../components/forms/FormSheet';
 import useSavingForm from '../../components/forms/useSavingForm';
 import useUndoToast from '../../context/useUndoToast';
 import { weightSchema, weightText } from '../../core/data/weighIns/weighInForm';
-import { messageOf } from '../../core/models/errors';
+import errorText from '../../utils/errorText';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settings/selectors';
 import { setGoalWeight } from '../../store/weighIns/commands';
@@ -53,7 +53,7 @@ export default function WeightGoalSheet({
             label="Remove goal"
             onPress={() =>
               remove().catch(error =>
-                form.setError('root', { message: messageOf(error) }),
+                form.setError('root', { message: errorText(error) }),
               )
             }
           />

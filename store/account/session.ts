@@ -12,6 +12,7 @@ import {
 } from '../../storage/session';
 import AccountStorage from '../../storage/accountStorage';
 import { retireToken, saveToken } from '../../storage/token';
+import { applyDeviceChoices } from '../device/commands';
 import { accountClosed, accountOpened } from '../events';
 import { openStorage } from '../records/storage';
 import { loadCurrentDays } from '../records/loading';
@@ -66,9 +67,11 @@ export function changeSession(
 /** Opens whatever session is stored: at launch, and when another tab has changed it. */
 export function openSession(): Command {
   return dispatch =>
-    dispatch(changeSession(same => same)).catch((error: unknown) => {
-      dispatch(openingFailed(messageOf(error)));
-    });
+    dispatch(applyDeviceChoices())
+      .then(() => dispatch(changeSession(same => same)))
+      .catch((error: unknown) => {
+        dispatch(openingFailed(messageOf(error)));
+      });
 }
 
 /** Starts a session from the server's answer. A new account has nothing to wait for in a first sync. */

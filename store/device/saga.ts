@@ -6,9 +6,13 @@ import { ticked, type DeviceState } from './slice';
 import { foregrounded } from '../events';
 import { selectLocale } from './selectors';
 import type { Services } from '../services';
-import { sleep } from '../sagaEffects';
+import { attempt, sleep } from '../sagaEffects';
+import type { RootState } from '../types';
+import { applyDeviceChoices } from './commands';
 
-export function readTime(clock: Clock): Omit<DeviceState, 'locale'> {
+export function readTime(
+  clock: Clock,
+): Pick<DeviceState, 'now' | 'zone' | 'today'> {
   const [now, zone] = [clock.now(), clock.zone()];
   return { now, zone, today: localDate(now, zone) };
 }
@@ -23,5 +27,8 @@ export default function* keepTime({ clock, readLocale }: Services): Generator {
     const locale = resumed && readLocale();
     const moved = locale && !sameContent(locale, yield* select(selectLocale));
     yield* put(ticked({ ...readTime(clock), ...(moved && { locale }) }));
+    // The system's language may have changed, or its words failed to load.
+    if (moved || !(yield* select(({ device }: RootState) => device.language)))
+      yield* attempt(applyDeviceChoices());
   }
 }

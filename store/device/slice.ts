@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { isLeap } from '../../core/data/time/wrongClock';
-import type { Locale } from '../../core/models/locale';
+import type { DeviceChoices } from '../../core/models/deviceChoices';
+import type { Language, Locale } from '../../core/models/locale';
 
 /** The device's time, to the minute, and its region settings. */
 export type DeviceState = {
@@ -8,6 +9,9 @@ export type DeviceState = {
   zone: string;
   today: string;
   locale: Locale;
+  choices: DeviceChoices;
+  /** The language whose words are loaded. */
+  language?: Language;
   /** Where the clock landed when it last leapt ahead. */
   leapedToMs?: number;
 };
@@ -17,6 +21,12 @@ const deviceSlice = createSlice({
   // The store is always made with this slice filled in.
   initialState: {} as DeviceState,
   reducers: {
+    choicesRead(state, { payload }: PayloadAction<DeviceChoices>) {
+      state.choices = payload;
+    },
+    languageLoaded(state, { payload }: PayloadAction<Language>) {
+      state.language = payload;
+    },
     ticked: (state, { payload }: PayloadAction<Partial<DeviceState>>) => ({
       ...state,
       ...payload,
@@ -27,5 +37,5 @@ const deviceSlice = createSlice({
   },
 });
 
-export const { ticked } = deviceSlice.actions;
+export const { choicesRead, languageLoaded, ticked } = deviceSlice.actions;
 export default deviceSlice.reducer;

@@ -1,6 +1,16 @@
+import i18next from 'i18next';
+import { setI18n } from 'react-i18next';
 import { setUpTests } from 'react-native-reanimated';
+import english from '../../locales/en';
+import { speak } from '../../locales/language';
 
 setUpTests();
+
+// For a component that is shown without the app around it.
+beforeEach(() => {
+  setI18n(i18next);
+  return speak('en', english);
+});
 
 // A logged error, such as React's warning of an update outside act(), fails its test.
 const logged = jest.spyOn(console, 'error');

@@ -11,6 +11,7 @@ import { vaultIn } from '../../storage/token';
 import createStore from '../../store/createStore';
 import { callServer } from '../../store/account/connection';
 import { enterAccount } from '../../store/account/session';
+import CATALOGUES from './catalogues';
 import { createFakeServer } from './fakeServer';
 
 export const EMAIL = 'name@example.com';
@@ -18,7 +19,8 @@ export const PASSWORD = 'plum kettle harbour';
 export const SERVER = 'https://server.test';
 
 export const LOCALE = {
-  tag: 'en-GB',
+  language: 'en',
+  region: 'GB',
   separators: { decimal: '.', group: ',' },
   uses24Hours: true,
   firstWeekday: 1,
@@ -68,6 +70,7 @@ export function createDevice(
     onReconnect: reconnect.subscribe,
     newId: randomUUID,
     readLocale: () => ({ ...LOCALE, ...locale }),
+    loadCatalogue: async language => CATALOGUES[language],
     defaultServer: SERVER,
     deviceName: 'Test phone',
     appVersion: '1.0.0',

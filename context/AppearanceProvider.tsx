@@ -1,0 +1,24 @@
+import { StatusBar } from 'expo-status-bar';
+import i18next from 'i18next';
+import type { ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+import { useAppSelector } from '../store/hooks';
+import { SchemeContext } from '../styles/useTheme';
+
+type Props = { children: ReactNode };
+
+/** Gives the screens this device's theme and language. The splash stays until the words are in. */
+export default function AppearanceProvider({ children }: Props): ReactNode {
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const chosen = useAppSelector(({ device }) => device.choices.theme);
+  const language = useAppSelector(({ device }) => device.language);
+  const scheme = chosen === 'system' ? system : chosen;
+  if (!language) return null;
+  return (
+    <SchemeContext value={scheme}>
+      <I18nextProvider i18n={i18next}>{children}</I18nextProvider>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+    </SchemeContext>
+  );
+}

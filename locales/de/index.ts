@@ -1,0 +1,12 @@
+import account from './account';
+import common from './common';
+import faults from './faults';
+import importing from './importing';
+import meals from './meals';
+import reminders from './reminders';
+import settings from './settings';
+import sync from './sync';
+import water from './water';
+import weighIns from './weighIns';
+
+export default { common, account, sync, settings, meals, reminders, weighIns, water, importing, faults };

@@ -1,0 +1,1 @@
+export default { cancel: 'Cancel', close: 'Close', delete: 'Delete', done: 'Done', retry: 'Retry', save: 'Save', tryAgain: 'Try again', undo: 'Undo', today: 'Today', yesterday: 'Yesterday' } as const;

@@ -1,0 +1,4 @@
+import type english from '../en/water';
+import type { Translation } from '../translation';
+
+export default {} satisfies Translation<typeof english>;
