@@ -1,19 +1,17 @@
 import { mealRecords } from '../support/mealRecords';
 import { weighIn } from '../support/weighInLog';
-import { cloudBadge, openTab, signIn, tap, typeInto } from './support/app';
+import {
+  cloudBadge,
+  openTab,
+  pull,
+  signIn,
+  tap,
+  typeInto,
+} from './support/app';
 import { expect, test } from './support/fixtures';
 import { METRIC, openLog, rowsOf, saveWeight } from './support/weighIns';
 
 test.use({ locale: METRIC });
-
-/** An open form hides the cloud badge, so this waits for the reply alone. */
-async function pull(page) {
-  const pulled = page.waitForResponse(/\/sync/);
-  await page.evaluate(() =>
-    document.dispatchEvent(new Event('visibilitychange')),
-  );
-  await pulled;
-}
 
 test('a note saved from an old form keeps the weight set on another device', async ({
   page,

@@ -116,7 +116,7 @@ test('a first sync that is cut off, a refused change and a newer format each hav
         const opening = indexedDB.open('meal-reminder');
         opening.onsuccess = () => {
           const change = opening.result.transaction('values', 'readwrite');
-          change.objectStore('values').put('2', 'format');
+          change.objectStore('values').put('999', 'format');
           change.oncomplete = () => resolve(undefined);
         };
       }),

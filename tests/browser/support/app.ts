@@ -31,13 +31,17 @@ export async function signInAt(page, account, at) {
   await expect(page.getByText('My clock is right')).toHaveCount(0);
 }
 
-/** Makes the app sync at once, as coming to the foreground does. */
-export async function syncNow(page) {
+/** Makes the app sync at once, as coming to the foreground does. An open form hides the cloud badge. */
+export async function pull(page) {
   const pulled = page.waitForResponse(/\/sync/);
   await page.evaluate(() =>
     document.dispatchEvent(new Event('visibilitychange')),
   );
   await pulled;
+}
+
+export async function syncNow(page) {
+  await pull(page);
   await expect(cloudBadge(page)).toBeVisible();
 }
 
