@@ -45,7 +45,7 @@ const optionsIn = ({ colors, text }: Theme): NativeStackNavigationOptions => ({
 const TITLES: Partial<Record<keyof StackRoutes, string>> = {
   CloudSync: 'Cloud sync',
   DrinkSizes: 'Drink sizes',
-  WaterHistory: 'Water history',
+  WaterHistory: 'History',
   Account: 'Account',
   DeleteAccount: 'Delete',
   Feedback: 'Feedback',
