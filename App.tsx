@@ -8,6 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import ProblemPage from './components/ProblemPage';
+import AppearanceProvider from './context/AppearanceProvider';
 import { messageOf } from './core/models/errors';
 import Gate from './screens/Gate';
 import type { AppStore } from './store/createStore';
@@ -32,9 +33,11 @@ export default function App({ store }: Props): ReactNode {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider preload={false}>
           <Provider store={store}>
-            <ErrorBoundary fallbackRender={renderCrash}>
-              <Gate />
-            </ErrorBoundary>
+            <AppearanceProvider>
+              <ErrorBoundary fallbackRender={renderCrash}>
+                <Gate />
+              </ErrorBoundary>
+            </AppearanceProvider>
           </Provider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -39,6 +39,38 @@ const NOT_IN_HERMES = [
   message: 'Hermes, the engine on phones, lacks this.',
 }));
 
+/** Where a string is a name in the code, however it reads. */
+const CODE = [
+  'TSLiteralType > *',
+  'BinaryExpression[operator=/=/] > *',
+  'SwitchCase > *',
+  'Property > .key',
+  'Property[key.name=/^(screen|initialRouteName|font|fontFamily|border|overflow)$/] *',
+  'JSXAttribute[name.name="initialRouteName"] *',
+  'JSXOpeningElement[name.property.name="Screen"] > JSXAttribute > *',
+  'CallExpression[callee.property.name=/^(navigate|popTo|replace|matches|closest)$/] > *',
+].join(', ');
+const PROSE = String.raw`/^\s*[A-Z][a-z]+([ .,:?!-]|$)|[a-zA-Z][.,:]? [a-zA-Z]|(^|\s)[a-z]{2,}[,.]? $|^[,.]? [a-z]{2}/`;
+const SHOWN =
+  '/^(aria-label|aria-valuetext|accessibilityHint|detail|hint|label|line|message|no|placeholder|title|yes)$/';
+const WORD = 'Literal[value=/^[a-z]+$/]';
+
+/** The plugin reads JSX text. It passes over constants and defaults, and takes any prop for words. */
+const WORDING = [
+  `Literal[value=${PROSE}]:not(${CODE})`,
+  `TemplateLiteral:not(${CODE}) > TemplateElement[value.raw=${PROSE}]`,
+  ...[`JSXAttribute[name.name=${SHOWN}]`, `Property[key.name=${SHOWN}]`].map(
+    holder =>
+      `:matches(${holder}, ${holder} > ConditionalExpression, ${holder} > JSXExpressionContainer > ConditionalExpression) > ${WORD}`,
+  ),
+  `JSXElement > JSXExpressionContainer > :matches(ConditionalExpression, LogicalExpression) > ${WORD}`,
+].map(selector => ({ selector, message: 'Wording belongs in locales/.' }));
+
+const FIXED_COLOR = {
+  selector: String.raw`Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\()/i]`,
+  message: 'Colours belong in styles/colors.ts.',
+};
+
 const banned = group => ({
   'no-restricted-imports': ['error', { patterns: [{ regex: group }] }],
 });
@@ -133,42 +165,19 @@ export default [
     ignores: TESTS,
     plugins: { i18next },
     rules: {
-      // Anything with a capital, a space or a full stop after a letter is wording, and belongs in locales/.
       'i18next/no-literal-string': [
         'error',
         {
-          mode: 'all',
           'should-validate-template': true,
-          'jsx-attributes': { exclude: ['testID', 'data-testid'] },
-          callees: {
-            exclude: [
-              't',
-              'navigate',
-              'popTo',
-              'replace',
-              'matches',
-              'closest',
-            ],
-          },
-          'object-properties': {
-            exclude: [
-              'screen',
-              'font',
-              'flex',
-              'overflow',
-              'border',
-              'padding',
-            ],
-          },
-          words: {
-            exclude: [
-              /^[^\p{L}]*$/u,
-              /^[a-z][\w.-]*(?<!\w\.)$/,
-              /^#[\dA-F]{6}$/,
-              /^\d+px$/,
-            ],
-          },
+          words: { exclude: [/^\P{L}*$/u] },
         },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...BANNED_SYNTAX,
+        ...NOT_IN_HERMES,
+        ...WORDING,
+        FIXED_COLOR,
       ],
       'no-restricted-imports': [
         'error',
@@ -186,12 +195,21 @@ export default [
               importNames: ['COLORS', 'THEMES'],
               message: 'Use useTheme.',
             },
-            {
-              regex: '^react-redux',
-              importNames: ['useDispatch', 'useSelector'],
-            },
+            { regex: '^react-redux', allowImportNames: ['shallowEqual'] },
           ],
         },
+      ],
+    },
+  },
+  // A drink's circle is the same in both themes.
+  {
+    files: ['components/water/drinks.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...BANNED_SYNTAX,
+        ...NOT_IN_HERMES,
+        ...WORDING,
       ],
     },
   },

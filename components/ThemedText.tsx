@@ -15,6 +15,7 @@ export default function ThemedText({
   variant = 'body',
   tone,
   style,
+  children,
   ...rest
 }: Props): ReactNode {
   const { colors, text } = useTheme();
@@ -22,6 +23,8 @@ export default function ThemedText({
     <Text
       style={[text[variant], tone && { color: colors.text[tone] }, style]}
       {...rest}
-    />
+    >
+      {children}
+    </Text>
   );
 }
