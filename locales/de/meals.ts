@@ -1,4 +1,135 @@
 import type english from '../en/meals';
 import type { Translation } from '../translation';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  duration: {
+    minutes: '{{minutes}} Min.',
+    hours: '{{hours}} Std.',
+    both: '{{hours}} Std. {{minutes}} Min.',
+  },
+  minuteUnit: 'Min.',
+  label: 'Name',
+  time: 'Uhrzeit',
+  status: {
+    upcoming: 'geplant',
+    eaten: 'gegessen',
+    skipped: 'ausgelassen',
+    missed: 'verpasst',
+  },
+  marked: {
+    eaten: '{{meal}} als gegessen markiert',
+    skipped: '{{meal}} als ausgelassen markiert',
+  },
+  lead: {
+    now: '{{time}}, jetzt',
+    ahead: '{{time}}, in {{duration}}',
+    ago: '{{time}}, vor {{duration}}',
+    noSchedule: 'Heute gilt kein Plan',
+    planOnce: 'Plane deine Mahlzeiten einmal und lass dich an jede erinnern.',
+    goToSchedules: 'Zu den Plänen',
+    ready: 'Zeit zu essen?',
+    countFromStart: 'Deine Mahlzeiten zählen ab deinem Start.',
+    eatenOf_one: '{{eaten}} von {{count}} gegessen',
+    eatenOf_other: '{{eaten}} von {{count}} gegessen',
+    noMore: 'Heute ist keine Mahlzeit mehr geplant.',
+    next: 'Nächste Mahlzeit',
+    markEaten: 'Gegessen',
+  },
+  day: {
+    title: 'Mahlzeiten',
+    from: 'Von {{day}}',
+    add: 'Neue Mahlzeit',
+    example: 'Zum Beispiel Snack',
+    startedAt: 'Gestartet um {{time}}',
+    changeStart: 'Gestartet um {{time}}. Start ändern',
+    waiting: 'wartet auf den Start',
+    start: 'Start des Tages',
+    startHint:
+      'Mahlzeiten, die du nicht markiert oder verschoben hast, richten sich danach.',
+    todayOnly: 'Das gilt nur für heute.',
+    deleteMeal: 'Mahlzeit löschen',
+    mealDeleted: '{{meal}} gelöscht',
+  },
+  row: {
+    tomorrow: 'morgen, {{time}}',
+    extra: 'extra',
+    changeTime: '{{facts}}. Uhrzeit ändern',
+    skip: '{{meal}} auslassen',
+    markEaten: '{{meal}} als gegessen markieren',
+    undo: {
+      eaten: 'Rückgängig: {{meal}} gegessen',
+      skipped: 'Rückgängig: {{meal}} ausgelassen',
+    },
+  },
+  types: {
+    weekly: {
+      label: 'Wöchentlich',
+      hint: 'Feste Zeiten an den Tagen, die du wählst.',
+      madeElsewhere:
+        'Ein anderes Gerät hat diesen Plan auf „Wöchentlich“ gestellt. Tage und Zeiten von hier gelten vielleicht nicht. Prüfe sie nach dem Speichern.',
+    },
+    date: {
+      label: 'Einmalig',
+      hint: 'Feste Zeiten an einem Datum, anstelle jedes anderen Plans.',
+      madeElsewhere:
+        'Ein anderes Gerät hat diesen Plan auf „Einmalig“ gestellt. Tage und Zeiten von hier gelten vielleicht nicht. Prüfe sie nach dem Speichern.',
+    },
+    hourly: {
+      label: 'Nach Stunden',
+      hint: 'Die Mahlzeiten zählen ab deiner ersten, egal wann sie ist.',
+      madeElsewhere:
+        'Ein anderes Gerät hat diesen Plan auf „Nach Stunden“ gestellt. Tage und Zeiten von hier gelten vielleicht nicht. Prüfe sie nach dem Speichern.',
+    },
+  },
+  schedules: {
+    add: 'Neuer Plan',
+    none: 'Noch keine Pläne',
+    noneHint:
+      'Plane eine übliche Woche, ein besonderes Datum oder Mahlzeiten, die ab deiner ersten zählen.',
+    swipe: 'Wische einen Plan nach links, um ihn zu löschen.',
+    edit: 'Bearbeiten',
+    editNamed: '{{name}} bearbeiten',
+    row: '{{name}}, {{type}}, {{days}}. Bearbeiten',
+    passed: 'vorbei',
+    noDate: 'Kein Datum',
+    everyDay: 'Jeden Tag',
+    emptied:
+      '„{{name}}“ hat nach einer Änderung auf einem anderen Gerät keine Mahlzeiten mehr und gilt deshalb nicht.',
+    overlap:
+      '„{{winner}}“ und „{{loser}}“ überschneiden sich. „{{winner}}“ wurde zuletzt geändert und gilt an diesen Tagen.',
+    surplus:
+      '„{{name}}“ hat nach Änderungen auf zwei Geräten {{meals}} Mahlzeiten. Die ersten {{most}} gelten. Öffne den Plan und wähle, welche bleiben.',
+    askDelete: '„{{name}}“ löschen?',
+    deleteHint:
+      'Seine Erinnerungen enden. Markierte Mahlzeiten bleiben erhalten.',
+    deleted: '„{{name}}“ gelöscht',
+  },
+  editor: {
+    name: 'Name',
+    nameExample: 'Zum Beispiel Arbeitswoche',
+    type: 'Art',
+    days: 'Tage',
+    date: 'Datum',
+    previousMonth: 'Voriger Monat',
+    nextMonth: 'Nächster Monat',
+    isOn: 'Plan ist aktiv',
+    prompt: 'Erinnerung an die erste Mahlzeit',
+    promptTime: 'Erinnere mich um',
+    promptToStart: 'Sie bittet dich, deinen Tag zu starten.',
+    promptToEat: 'Sie bittet dich, deine erste Mahlzeit zu essen.',
+    meal: 'Mahlzeit {{place}}',
+    removeMeal: 'Mahlzeit {{place}} entfernen',
+    mealLabel: 'Name von Mahlzeit {{place}}',
+    mealExample: 'Zum Beispiel Frühstück',
+    mealTime: 'Uhrzeit von Mahlzeit {{place}}',
+    offset: 'Zeit nach der ersten Mahlzeit',
+    mealOffset: 'Mahlzeit {{place}}, Minuten nach der ersten Mahlzeit',
+    addMeal: 'Weitere Mahlzeit',
+    delete: 'Plan löschen',
+    overLimit:
+      'Noch nicht gespeichert. Ein kostenloses Konto kann {{most}} aktive Pläne haben: Schalte diesen zum Speichern aus oder hol dir Premium.',
+    checkFields: 'Noch nicht gespeichert. Prüfe die oben markierten Felder.',
+    deletedElsewhere:
+      'Dieser Plan wurde auf einem anderen Gerät gelöscht. Speicherst du eine Änderung, kommt er zurück.',
+  },
+} satisfies Translation<typeof english>;

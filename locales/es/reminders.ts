@@ -1,4 +1,60 @@
 import type english from '../en/reminders';
 import type { Translation } from '../translation';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  actions: {
+    eaten: 'Tomada',
+    skip: 'Omitir',
+    snooze: 'Posponer',
+    start: 'Empezar mi día',
+  },
+  channels: {
+    default: 'Recordatorios de comidas',
+    chime: 'Recordatorios con campanilla',
+    silent: 'Recordatorios silenciosos',
+  },
+  phrases: {
+    comingUp: 'Toca en {{duration}}.',
+    wasDue: 'Tocaba hace {{duration}}. ¿Ya comiste?',
+    snoozeOver: '¿Hora de comer?',
+    startTitle: '¿Vamos con tu primera comida?',
+    startBody: 'Empieza tu día y tus comidas contarán desde ese momento.',
+    firstMeal: 'Es hora de tu primera comida del día.',
+    refillTitle: 'Abre la app para seguir con los recordatorios',
+    refillBody: 'Se programan con dos días de antelación, y ya se agotaron.',
+  },
+  dayStarted: 'Tu día ha empezado',
+  snoozed: '{{meal}}: se pospuso {{minutes}} minutos',
+  name: 'Recordatorio',
+  dismiss: 'Cerrar el recordatorio',
+  notices: {
+    failed: 'No se pudieron programar los recordatorios. {{problem}}',
+    off: 'Las notificaciones están desactivadas, así que no llegará ningún recordatorio. Tus horarios siguen funcionando aquí.',
+    openSettings: 'Abrir ajustes',
+    allow: 'Permitir',
+    allowNotifications: 'Permitir notificaciones',
+    inPage:
+      'En un navegador, los recordatorios solo aparecen mientras esta página está abierta.',
+    blocked:
+      'Las notificaciones están bloqueadas, así que solo aparecen en la página. Puedes permitirlas en los ajustes del navegador para este sitio.',
+    mayBeLate:
+      'Los recordatorios pueden llegar hasta una hora tarde si Android no permite que esta app programe alarmas.',
+    alarms: 'Alarmas y recordatorios',
+  },
+  fields: {
+    thisMeal: 'esta comida',
+    remove: 'Quitar el recordatorio {{place}} de {{meal}}',
+    before: {
+      label: 'Recordatorio antes de la comida',
+      name: 'Recordatorio {{place}} de {{meal}}, minutos antes',
+      add: 'Antes',
+      addName: 'Añadir un recordatorio antes de {{meal}}',
+    },
+    after: {
+      label: 'Recordatorio después de la comida',
+      name: 'Recordatorio {{place}} de {{meal}}, minutos después',
+      add: 'Después',
+      addName: 'Añadir un recordatorio después de {{meal}}',
+    },
+  },
+} satisfies Translation<typeof english>;
