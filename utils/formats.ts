@@ -1,4 +1,4 @@
-import { localDate, localTime } from '../core/data/time/calendar';
+import { localDate, localTime, shiftDate } from '../core/data/time/calendar';
 import { DECIMALS, toShown, type Unit } from '../core/data/units/units';
 import type { Language, Locale } from '../core/models/locale';
 import type { VolumeUnit, WeightUnit } from '../core/models/settings';
@@ -33,6 +33,12 @@ export type Formats = Basis & {
   longDate: (date: string) => string;
   /** March 2026 */
   month: (date: string) => string;
+  /** Monday, from 0 for Sunday. */
+  weekday: (weekday: number) => string;
+  /** Mon */
+  shortWeekday: (weekday: number) => string;
+  /** M */
+  weekdayLetter: (weekday: number) => string;
   /** Any other spelling of a date. Keep the function: making one is slow. */
   dateAs: (options: Intl.DateTimeFormatOptions) => (date: string) => string;
   /** HH:mm as 19:15 or 7:15 PM */
@@ -42,6 +48,8 @@ export type Formats = Basis & {
   /** The day that a stamp falls on in the device's zone, as a long date. */
   dateAt: (stamp: string) => string;
 };
+
+const A_SUNDAY = '2023-01-01';
 
 export default function createFormats(basis: Basis): Formats {
   const { locale, language, zone, weightUnit, volumeUnit } = basis;
@@ -67,10 +75,25 @@ export default function createFormats(basis: Basis): Formats {
   };
 
   const longDate = dateAs({ day: 'numeric', month: 'long', year: 'numeric' });
+  const weekdayAs = (
+    width: 'long' | 'short' | 'narrow',
+  ): Formats['weekday'] => {
+    const nameOf = dateAs({ weekday: width });
+    return weekday => nameOf(shiftDate(A_SUNDAY, weekday));
+  };
+  let twelveHours: Intl.DateTimeFormat | undefined;
   const time: Formats['time'] = clockTime => {
     if (locale.uses24Hours) return clockTime;
-    const hour = Number(clockTime.slice(0, 2));
-    return `${hour % 12 || 12}${clockTime.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+    twelveHours ??= new Intl.DateTimeFormat(language, {
+      hour: 'numeric',
+      minute: '2-digit',
+      hourCycle: 'h12',
+      timeZone: 'UTC',
+    });
+    // Engines differ in the kind of space that they put before PM.
+    return twelveHours
+      .format(new Date(`${A_SUNDAY}T${clockTime}:00Z`))
+      .replace(/\s/, ' ');
   };
 
   return {
@@ -90,6 +113,9 @@ export default function createFormats(basis: Basis): Formats {
     shortDate: dateAs({ day: 'numeric', month: 'short', year: 'numeric' }),
     longDate,
     month: dateAs({ month: 'long', year: 'numeric' }),
+    weekday: weekdayAs('long'),
+    shortWeekday: weekdayAs('short'),
+    weekdayLetter: weekdayAs('narrow'),
     dateAs,
     time,
     timeAt: instant => time(localTime(new Date(instant).getTime(), zone)),

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   nextReminderRow,
@@ -25,6 +26,7 @@ const styles = StyleSheet.create({
 });
 
 export default function ReminderFields({ name, meal }: Props): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { getValues } = useFormContext();
   const { fields, append, remove } = useFieldArray({ name });
@@ -35,14 +37,17 @@ export default function ReminderFields({ name, meal }: Props): ReactNode {
         <TextField
           key={id}
           name={`${name}.${index}.minutes`}
-          label={`Reminder ${direction} the meal`}
-          aria-label={`${meal} reminder ${index + 1}, minutes ${direction}`}
-          unit="min"
+          label={t(`reminders.fields.${direction}.label`)}
+          aria-label={t(`reminders.fields.${direction}.name`, {
+            meal,
+            place: index + 1,
+          })}
+          unit={t('meals.minuteUnit')}
           inputMode="numeric"
           selectTextOnFocus
           after={
             <GlyphButton
-              name={`Remove ${meal} reminder ${index + 1}`}
+              name={t('reminders.fields.remove', { meal, place: index + 1 })}
               glyph="close"
               color={colors.text.muted}
               onPress={() => remove(index)}
@@ -56,8 +61,8 @@ export default function ReminderFields({ name, meal }: Props): ReactNode {
             key={side}
             kind="link"
             glyph="bell-plus-outline"
-            label={side === 'before' ? 'Before' : 'After'}
-            name={`Add a reminder ${side} ${meal}`}
+            label={t(`reminders.fields.${side}.add`)}
+            name={t(`reminders.fields.${side}.addName`, { meal })}
             disabled={
               rows.filter(({ direction }) => direction === side).length >=
               LIMITS.remindersPerDirection

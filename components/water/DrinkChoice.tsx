@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DrinkKey } from '../../core/models/drinks';
 import { layout, space } from '../../styles/theme';
@@ -7,7 +8,6 @@ import Glyph from '../icons/Glyph';
 import Tappable from '../Tappable';
 import DrinkCircle from './DrinkCircle';
 import DrinkGrid from './DrinkGrid';
-import DRINKS from './drinks';
 import ThemedText from '../ThemedText';
 
 type Props = { value: DrinkKey; onChange: (drink: DrinkKey) => void };
@@ -19,14 +19,15 @@ const useStyles = themedStyles(({ surfaces }) => ({
 
 /** A field that unfolds into the grid of drinks. */
 export default function DrinkChoice({ value, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const [open, setOpen] = useState(false);
-  const { name } = DRINKS[value];
+  const name = t(`water.drinks.${value}`);
   return (
     <View style={layout.stack}>
       <Tappable
-        aria-label={`Drink: ${name}`}
+        aria-label={t('water.chosenDrink', { drink: name })}
         aria-expanded={open}
         onPress={() => setOpen(!open)}
         style={styles.box}

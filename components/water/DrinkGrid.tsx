@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { DRINK_KEYS, type DrinkKey } from '../../core/models/drinks';
 import { PAGE_WIDTH, radius, space } from '../../styles/theme';
 import { themedStyles } from '../../styles/useTheme';
 import Tappable from '../Tappable';
 import DrinkCircle from './DrinkCircle';
-import DRINKS from './drinks';
 import ThemedText from '../ThemedText';
 
 type Props = {
@@ -18,8 +18,7 @@ type Props = {
 const COLUMNS = [7, 5, 4, 3, 2];
 /** The page's margins and the card's padding, less what the grid takes back. */
 const AROUND = 4 * space.l - 2 * space.s;
-const LONGEST_NAME: DrinkKey = 'smoothie';
-/** Its width at the standard text size, at most. */
+/** Most names are narrower than this at the standard text size. */
 const NAME_WIDTH = 60;
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -43,11 +42,19 @@ export default function DrinkGrid({
   onLongPress,
   chosen,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const [nameWidth, setNameWidth] = useState(0);
+  const [wideNames, setWideNames] = useState<Partial<Record<DrinkKey, number>>>(
+    {},
+  );
+  const measure = (drink: DrinkKey, nameWidth: number): void => {
+    if (nameWidth > NAME_WIDTH || drink in wideNames)
+      setWideNames(others => ({ ...others, [drink]: nameWidth }));
+  };
   const room = Math.min(width, PAGE_WIDTH) - AROUND;
-  const cell = Math.max(NAME_WIDTH * fontScale, nameWidth) + space.xs;
+  const cell =
+    Math.max(NAME_WIDTH * fontScale, ...Object.values(wideNames)) + space.xs;
   const columns = COLUMNS.find(count => count * cell <= room) ?? 1;
   // A little under its share, or rounding would push a row's last cell onto the next.
   const share = { minWidth: `${99.9 / columns}%` } as const;
@@ -55,14 +62,14 @@ export default function DrinkGrid({
   return (
     <View
       role={chosen ? 'radiogroup' : 'group'}
-      aria-label={chosen ? 'Drink' : 'Drinks'}
+      aria-label={chosen ? t('water.drink') : t('water.allDrinks')}
       style={styles.grid}
     >
       {DRINK_KEYS.map(drink => (
         <Tappable
           key={drink}
           role={chosen ? 'radio' : 'button'}
-          aria-label={DRINKS[drink].name}
+          aria-label={t(`water.drinks.${drink}`)}
           aria-checked={chosen && drink === chosen}
           onPress={() => onPress(drink)}
           onLongPress={onLongPress && (() => onLongPress(drink))}
@@ -73,14 +80,11 @@ export default function DrinkGrid({
             variant="small"
             tone="secondary"
             style={styles.name}
-            onLayout={
-              drink === LONGEST_NAME
-                ? ({ nativeEvent: { layout } }) =>
-                    setNameWidth(layout.width > NAME_WIDTH ? layout.width : 0)
-                : undefined
+            onLayout={({ nativeEvent }) =>
+              measure(drink, nativeEvent.layout.width)
             }
           >
-            {DRINKS[drink].name}
+            {t(`water.drinks.${drink}`)}
           </ThemedText>
         </Tappable>
       ))}

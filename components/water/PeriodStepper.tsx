@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../styles/theme';
 import useTheme from '../../styles/useTheme';
@@ -7,8 +8,7 @@ import Heading from '../Heading';
 
 type Props = {
   label: string;
-  /** What one step is, for the buttons' names: "day" gives "Previous day". */
-  step: string;
+  step: 'day' | 'week' | 'month';
   /** True where the next step would lie in the future. */
   atEnd: boolean;
   onStep: (direction: -1 | 1) => void;
@@ -26,11 +26,12 @@ export default function PeriodStepper({
   atEnd,
   onStep,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <View style={styles.stepper}>
       <GlyphButton
-        name={`Previous ${step}`}
+        name={t(`water.previous.${step}`)}
         glyph="chevron-left"
         color={colors.text.onColor}
         onPress={() => onStep(-1)}
@@ -44,7 +45,7 @@ export default function PeriodStepper({
         {label}
       </Heading>
       <GlyphButton
-        name={`Next ${step}`}
+        name={t(`water.next.${step}`)}
         glyph="chevron-right"
         color={colors.text.onColor}
         disabled={atEnd}

@@ -1,4 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -85,6 +86,7 @@ function RingLap({ laps, lap, color }: LapProps): ReactNode {
 
 /** A ring around a bowl that fills with it. */
 export default function Ring({ percent, size, tone }: Props): ReactNode {
+  const { t } = useTranslation();
   const paint = useTheme().colors.ring[tone];
   const bowl = size * BOWL;
   const laps = useSharedValue(percent / 100);
@@ -103,7 +105,7 @@ export default function Ring({ percent, size, tone }: Props): ReactNode {
     <View
       accessible
       role="img"
-      aria-label={`${percent}% of the water goal`}
+      aria-label={t('water.day.ring', { percent })}
       style={[styles.ring, { width: size, height: size }]}
     >
       <View style={[styles.bowl, { width: bowl, height: bowl }]}>
@@ -131,7 +133,7 @@ export default function Ring({ percent, size, tone }: Props): ReactNode {
             fontWeight="700"
             fill={paint.figure}
           >
-            {`${percent}%`}
+            {t('water.percent', { percent })}
           </SvgText>
         </Svg>
       </View>

@@ -1,13 +1,17 @@
+import type { TFunction } from 'i18next';
 import { shiftDate } from '../../core/data/time/calendar';
 import type { Serving } from '../../core/data/water/drinkLog';
 import type { DayProgress } from '../../core/data/water/waterGoal';
 import type { DateRange, Span } from '../../core/data/water/waterHistory';
 import type { Formats } from '../../utils/formats';
-import DRINKS from './drinks';
 
 /** "Tea, 330 ml" */
-export function servingWords(serving: Serving, formats: Formats): string {
-  return `${DRINKS[serving.iconId].name}, ${formats.volume(serving.volumeMl)}`;
+export function servingWords(
+  serving: Serving,
+  formats: Formats,
+  t: TFunction,
+): string {
+  return `${t(`water.drinks.${serving.iconId}`)}, ${formats.volume(serving.volumeMl)}`;
 }
 
 /** "660 / 2000 ml" */
@@ -20,10 +24,14 @@ export function standingWords(
   { met, leftMl, date }: DayProgress,
   today: string,
   formats: Formats,
+  t: TFunction,
 ): string {
   const gap = formats.volume(Math.abs(leftMl));
-  if (met) return leftMl < 0 ? `Goal met, +${gap}` : 'Goal met';
-  return date === today ? `${gap} to go` : `${gap} under goal`;
+  if (met)
+    return leftMl < 0 ? t('water.day.over', { gap }) : t('water.day.met');
+  return date === today
+    ? t('water.day.toGo', { gap })
+    : t('water.day.under', { gap });
 }
 
 /** "Today", "Yesterday" or "Mon 2 Mar". A day of another year gets its year. */
@@ -31,9 +39,10 @@ export function dayWords(
   date: string,
   today: string,
   formats: Formats,
+  t: TFunction,
 ): string {
-  if (date === today) return 'Today';
-  if (date === shiftDate(today, -1)) return 'Yesterday';
+  if (date === today) return t('common.today');
+  if (date === shiftDate(today, -1)) return t('common.yesterday');
   return date.startsWith(today.slice(0, 4))
     ? formats.weekdayAndDay(date)
     : formats.longDate(date);
@@ -45,10 +54,12 @@ export function rangeWords(
   span: Span,
   today: string,
   formats: Formats,
+  t: TFunction,
 ): string {
   if (span === 'month') return formats.month(from);
-  if (to >= today) return 'This week';
-  const year = to.slice(0, 4);
-  const days = `${formats.day(from)} – ${formats.day(to)}`;
-  return today.startsWith(year) ? days : `${days}, ${year}`;
+  if (to >= today) return t('water.history.thisWeek');
+  const last = today.startsWith(to.slice(0, 4))
+    ? formats.day(to)
+    : formats.shortDate(to);
+  return `${formats.day(from)} – ${last}`;
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -9,6 +10,7 @@ import {
 
 /** Says why reminders will not arrive on a phone. */
 export default function ReminderBanner(): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { permission, caveat, inUse, problem } = useAppSelector(
     state => state.reminders,
@@ -19,25 +21,22 @@ export default function ReminderBanner(): ReactNode {
     return (
       <Notice
         tone="error"
-        message={problem && `Reminders could not be set. ${problem}`}
+        message={problem && t('reminders.notices.failed', { problem })}
       />
     );
   }
   return (
-    <Notice
-      tone="warning"
-      message="Notifications are off, so no reminder will arrive. Your schedules still work here."
-    >
+    <Notice tone="warning" message={t('reminders.notices.off')}>
       <Button
         kind="link"
-        label="Open settings"
+        label={t('reminders.notices.openSettings')}
         onPress={() => dispatch(openReminderSettings('notifications'))}
       />
       {mayAsk && (
         <Button
           kind="link"
-          label="Allow"
-          name="Allow notifications"
+          label={t('reminders.notices.allow')}
+          name={t('reminders.notices.allowNotifications')}
           onPress={() => dispatch(allowReminders())}
         />
       )}

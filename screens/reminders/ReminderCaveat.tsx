@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -7,24 +8,26 @@ import {
   openReminderSettings,
 } from '../../store/reminders/commands';
 
-const IN_PAGE = 'In a browser, reminders show only while this page is open.';
-const BLOCKED =
-  "Notifications are blocked, so they show in the page alone. You can allow them in the browser's settings for this site.";
-
 /** What reminders cannot do on this kind of device. */
 export default function ReminderCaveat(): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { permission, caveat, inUse } = useAppSelector(
     state => state.reminders,
   );
   if (caveat === 'pageMustBeOpen') {
+    const inPage = t('reminders.notices.inPage');
     const blocked = inUse && permission === 'denied';
     return (
-      <Notice message={blocked ? `${IN_PAGE} ${BLOCKED}` : IN_PAGE}>
+      <Notice
+        message={
+          blocked ? `${inPage} ${t('reminders.notices.blocked')}` : inPage
+        }
+      >
         {inUse && permission === 'undetermined' && (
           <Button
             kind="link"
-            label="Allow notifications"
+            label={t('reminders.notices.allowNotifications')}
             onPress={() => dispatch(allowReminders())}
           />
         )}
@@ -33,10 +36,10 @@ export default function ReminderCaveat(): ReactNode {
   }
   if (caveat !== 'mayBeLate' || !inUse || permission !== 'granted') return null;
   return (
-    <Notice message="Reminders may be up to an hour late unless Android allows this app to set alarms.">
+    <Notice message={t('reminders.notices.mayBeLate')}>
       <Button
         kind="link"
-        label="Alarms & reminders"
+        label={t('reminders.notices.alarms')}
         onPress={() => dispatch(openReminderSettings('alarms'))}
       />
     </Notice>

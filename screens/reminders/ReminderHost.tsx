@@ -1,12 +1,14 @@
 import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../../components/Button';
 import GlyphButton from '../../components/GlyphButton';
 import GlyphCircle from '../../components/icons/GlyphCircle';
 import { showFailure, showToast } from '../../components/toast';
 import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
-import { ACTION_LABELS, ACTIONS_OF } from '../../core/models/reminders';
+import { ACTIONS_OF } from '../../core/models/reminders';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { answerNotification } from '../../store/reminders/commands';
 import {
@@ -18,7 +20,7 @@ import { layout, space } from '../../styles/theme';
 import useTheme, { themedStyles } from '../../styles/useTheme';
 
 const useStyles = themedStyles(({ colors, surfaces }) => ({
-  margin: { ...layout.page, paddingBottom: 0 },
+  margin: { ...layout.page, paddingBottom: 0, zIndex: 1 },
   card: {
     ...surfaces.card,
     padding: space.m,
@@ -31,9 +33,11 @@ const useStyles = themedStyles(({ colors, surfaces }) => ({
 
 /** Above every screen: the reminder that a browser has to show itself, and what came of an action. */
 export default function ReminderHost(): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
+  const { top } = useSafeAreaInsets();
   const formats = useFormats();
   const notification = useAppSelector(selectDueNotification);
   const outcome = useAppSelector(({ reminders }) => reminders.outcome);
@@ -46,9 +50,11 @@ export default function ReminderHost(): ReactNode {
   }, [dispatch, outcome]);
 
   if (!notification) return null;
+  // The header below leaves room for the status bar too, so that room goes behind the card.
+  const belowStatusBar = { marginTop: top, marginBottom: -top };
   return (
-    <View style={styles.margin}>
-      <View role="alert" aria-label="Reminder" style={styles.card}>
+    <View style={[styles.margin, belowStatusBar]}>
+      <View role="alert" aria-label={t('reminders.name')} style={styles.card}>
         <View style={layout.row}>
           <GlyphCircle name="bell-ring-outline" />
           <View style={layout.fill}>
@@ -58,7 +64,7 @@ export default function ReminderHost(): ReactNode {
             </ThemedText>
           </View>
           <GlyphButton
-            name="Dismiss reminder"
+            name={t('reminders.dismiss')}
             glyph="close"
             color={colors.text.secondary}
             onPress={() => dispatch(notificationDismissed(notification.id))}
@@ -69,7 +75,7 @@ export default function ReminderHost(): ReactNode {
             <Button
               key={action}
               kind="link"
-              label={ACTION_LABELS[action]}
+              label={t(`reminders.actions.${action}`)}
               onPress={() =>
                 dispatch(answerNotification({ notification, action }))
               }

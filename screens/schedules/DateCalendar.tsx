@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import type { DateData } from 'react-native-calendars/src/types';
 import Field from '../../components/forms/Field';
 import useFormats from '../../context/useFormats';
 import { shiftDate } from '../../core/data/time/calendar';
-import { WEEKDAY_NAMES, weekFrom } from '../../core/data/meals/schedules';
+import { weekFrom } from '../../core/data/meals/schedules';
 import { selectToday } from '../../store/device/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { layout, radius, space } from '../../styles/theme';
@@ -39,7 +40,8 @@ const useStyles = themedStyles(({ colors }) => ({
   chosenLabel: { color: colors.text.onColor, fontWeight: '700' },
 }));
 
-const THEME = { weekVerticalMargin: 0 };
+// The library reads its theme only once, so it paints nothing and the card shows through.
+const THEME = { weekVerticalMargin: 0, calendarBackground: 'transparent' };
 function NoHeader(): null {
   return null;
 }
@@ -67,6 +69,7 @@ function DayButton({ date, state, marking, onPress }: DayProps): ReactNode {
 
 /** The library's own arrows have no names and its days are smaller than a thumb, so both are ours. */
 export default function DateCalendar(): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { field, fieldState } = useController({ name: 'date' });
   const formats = useFormats();
@@ -74,18 +77,18 @@ export default function DateCalendar(): ReactNode {
   const [month, setMonth] = useState(monthOf(field.value || today));
   const { firstWeekday } = formats.locale;
   return (
-    <Field label="Date" error={fieldState.error?.message}>
+    <Field label={t('meals.editor.date')} error={fieldState.error?.message}>
       <View style={styles.frame}>
         <View style={styles.head}>
           <GlyphButton
-            name="Previous month"
+            name={t('meals.editor.previousMonth')}
             glyph="chevron-left"
             disabled={month <= today}
             onPress={() => setMonth(monthOf(shiftDate(month, -1)))}
           />
           <ThemedText variant="strong">{formats.month(month)}</ThemedText>
           <GlyphButton
-            name="Next month"
+            name={t('meals.editor.nextMonth')}
             glyph="chevron-right"
             onPress={() => setMonth(monthOf(shiftDate(month, 31)))}
           />
@@ -93,11 +96,11 @@ export default function DateCalendar(): ReactNode {
         <View aria-hidden style={styles.week}>
           {weekFrom(firstWeekday).map(weekday => (
             <ThemedText key={weekday} variant="small" style={styles.weekday}>
-              {WEEKDAY_NAMES[weekday]?.slice(0, 2)}
+              {formats.weekdayLetter(weekday)}
             </ThemedText>
           ))}
         </View>
-        <View role="radiogroup" aria-label="Date">
+        <View role="radiogroup" aria-label={t('meals.editor.date')}>
           <Calendar
             initialDate={month}
             minDate={today}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import useFormats from '../../context/useFormats';
 import useTheme from '../../styles/useTheme';
 import Card from '../../components/Card';
@@ -20,16 +21,18 @@ export default function MealFields({
   hourly,
   onRemove,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const formats = useFormats();
-  const [path, meal] = [`meals.${index}`, `Meal ${index + 1}`];
+  const [path, place] = [`meals.${index}`, index + 1];
+  const meal = t('meals.editor.meal', { place });
   return (
     <Card
       title={meal}
       action={
         onRemove && (
           <GlyphButton
-            name={`Remove ${meal}`}
+            name={t('meals.editor.removeMeal', { place })}
             glyph="trash-can-outline"
             color={colors.text.red}
             onPress={onRemove}
@@ -39,23 +42,23 @@ export default function MealFields({
     >
       <TextField
         name={`${path}.label`}
-        label="Label"
-        aria-label={`${meal} label`}
-        placeholder={index === 0 ? 'Such as Breakfast' : undefined}
+        label={t('meals.label')}
+        aria-label={t('meals.editor.mealLabel', { place })}
+        placeholder={index === 0 ? t('meals.editor.mealExample') : undefined}
       />
       {hourly ? (
         <TextField
           name={`${path}.offset`}
-          label="Time after the first meal"
-          aria-label={`${meal} minutes after the first meal`}
-          unit="min"
+          label={t('meals.editor.offset')}
+          aria-label={t('meals.editor.mealOffset', { place })}
+          unit={t('meals.minuteUnit')}
           inputMode="numeric"
           selectTextOnFocus
         />
       ) : (
         <TimeField
           name={`${path}.time`}
-          label={`${meal} time`}
+          label={t('meals.editor.mealTime', { place })}
           formats={formats}
         />
       )}

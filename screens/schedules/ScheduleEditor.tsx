@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useFieldArray, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import { useDiscardGuard } from '../../components/forms/discarding';
 import useSavingForm from '../../components/forms/useSavingForm';
@@ -24,13 +25,11 @@ import ScheduleFields from './ScheduleFields';
 import { changeElsewhereWords } from './scheduleWords';
 import useDeleteSchedule from './useDeleteSchedule';
 
-const OVER_LIMIT = `Not saved yet. A free account can have ${LIMITS.freeEnabledSchedules} schedules on at once: switch this one off to save it, or get Premium.`;
-const FIELDS_AT_FAULT = 'Not saved yet. Check the fields marked above.';
-
 export default function ScheduleEditor({
   route,
   navigation,
 }: ScreenProps<'ScheduleEditor'>): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const askAndDelete = useDeleteSchedule();
   const premium = useAppSelector(selectIsPremium);
@@ -66,7 +65,9 @@ export default function ScheduleEditor({
     form.problem ??
     errors.meals?.root?.message ??
     errors.meals?.message ??
-    (Object.keys(errors).length > 0 ? FIELDS_AT_FAULT : undefined);
+    (Object.keys(errors).length > 0
+      ? t('meals.editor.checkFields')
+      : undefined);
 
   return (
     <Page>
@@ -84,25 +85,30 @@ export default function ScheduleEditor({
       <Button
         kind="secondary"
         glyph="plus"
-        label="Add another meal"
+        label={t('meals.editor.addMeal')}
         disabled={fields.length >= LIMITS.mealsPerSchedule}
         onPress={() => append(nextMealRow(getValues('meals').at(-1)))}
       />
       {opened && !form.busy && !finished && (
         <Notice
           tone="warning"
-          message={changeElsewhereWords(opened.schedule, standing?.schedule)}
+          message={changeElsewhereWords(opened.schedule, standing?.schedule, t)}
         />
       )}
       <Notice tone="error" message={fault} />
       {overLimit && enabled && !premium && (
-        <Notice tone="warning" message={OVER_LIMIT} />
+        <Notice
+          tone="warning"
+          message={t('meals.editor.overLimit', {
+            most: LIMITS.freeEnabledSchedules,
+          })}
+        />
       )}
-      <Button label="Save" busy={form.busy} onPress={form.submit} />
+      <Button label={t('common.save')} busy={form.busy} onPress={form.submit} />
       {opened && (
         <Button
           kind="dangerLink"
-          label="Delete schedule"
+          label={t('meals.editor.delete')}
           onPress={() => askAndDelete(opened.schedule).then(setFinished)}
         />
       )}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Card from '../../components/Card';
 import Field from '../../components/forms/Field';
@@ -14,12 +15,6 @@ import useFormats from '../../context/useFormats';
 import type { ScheduleForm } from '../../core/data/meals/mealForms';
 import { scheduleSchema } from '../../core/models/meals';
 import { layout } from '../../styles/theme';
-import { TYPE_WORDS } from './scheduleWords';
-
-const TYPES = scheduleSchema.shape.type.options.map(value => ({
-  value,
-  label: TYPE_WORDS[value].label,
-}));
 
 function switchRow(
   label: string,
@@ -37,6 +32,7 @@ function switchRow(
 
 /** The fields of the surrounding form that are not about one meal. */
 export default function ScheduleFields(): ReactNode {
+  const { t } = useTranslation();
   const formats = useFormats();
   const { control } = useFormContext<ScheduleForm>();
   const { field: type } = useController({ control, name: 'type' });
@@ -45,11 +41,21 @@ export default function ScheduleFields(): ReactNode {
   return (
     <>
       <Card>
-        <TextField name="name" label="Name" placeholder="Such as Work week" />
-        <Field label="Type" hint={TYPE_WORDS[type.value].hint}>
+        <TextField
+          name="name"
+          label={t('meals.editor.name')}
+          placeholder={t('meals.editor.nameExample')}
+        />
+        <Field
+          label={t('meals.editor.type')}
+          hint={t(`meals.types.${type.value}.hint`)}
+        >
           <Segments
-            name="Type"
-            options={TYPES}
+            name={t('meals.editor.type')}
+            options={scheduleSchema.shape.type.options.map(value => ({
+              value,
+              label: t(`meals.types.${value}.label`),
+            }))}
             value={type.value}
             onChange={type.onChange}
           />
@@ -58,17 +64,17 @@ export default function ScheduleFields(): ReactNode {
       </Card>
       <Card>
         <View>
-          {switchRow('Schedule is on', enabled.field)}
-          {switchRow('First-meal reminder', prompt.field)}
+          {switchRow(t('meals.editor.isOn'), enabled.field)}
+          {switchRow(t('meals.editor.prompt'), prompt.field)}
         </View>
         {prompt.field.value && (
           <TimeField
             name="firstMealReminder.time"
-            label="Remind me at"
+            label={t('meals.editor.promptTime')}
             hint={
               type.value === 'hourly'
-                ? 'It asks you to start your day.'
-                : 'It asks you to eat your first meal.'
+                ? t('meals.editor.promptToStart')
+                : t('meals.editor.promptToEat')
             }
             formats={formats}
           />

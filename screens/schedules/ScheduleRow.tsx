@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Toggle from '../../components/forms/Toggle';
 import ListRow from '../../components/ListRow';
@@ -13,20 +14,28 @@ import { selectToday } from '../../store/device/selectors';
 import { layout } from '../../styles/theme';
 import useTheme from '../../styles/useTheme';
 import useAppNavigation from '../useAppNavigation';
-import { daysOf, TYPE_WORDS } from './scheduleWords';
+import { daysOf } from './scheduleWords';
 import useDeleteSchedule from './useDeleteSchedule';
+
+const LOOKS = {
+  weekly: { glyph: 'calendar-week', fill: 'blue' },
+  date: { glyph: 'calendar-star', fill: 'orange' },
+  hourly: { glyph: 'timer-outline', fill: 'purple' },
+} as const;
 
 type Props = { schedule: Schedule };
 
 export default function ScheduleRow({ schedule }: Props): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const askAndDelete = useDeleteSchedule();
-  const days = daysOf(schedule, useFormats());
+  const days = daysOf(schedule, useFormats(), t);
   const passed = hasPassed(schedule, useAppSelector(selectToday));
   const { id, name, type, enabled } = schedule;
-  const { label, glyph, fill } = TYPE_WORDS[type];
+  const { glyph, fill } = LOOKS[type];
+  const label = t(`meals.types.${type}.label`);
 
   const turn = async (on: boolean): Promise<void> => {
     const result = await dispatch(switchSchedule(id, on));
@@ -38,7 +47,7 @@ export default function ScheduleRow({ schedule }: Props): ReactNode {
       detail={days}
       glyph={glyph}
       color={colors.fill[enabled && !passed ? fill : 'grey']}
-      name={`${name}, ${label}, ${days}. Edit`}
+      name={t('meals.schedules.row', { name, type: label, days })}
       onPress={() => !swiping && navigation.navigate('ScheduleEditor', { id })}
       controls={
         <Toggle
@@ -50,7 +59,7 @@ export default function ScheduleRow({ schedule }: Props): ReactNode {
     >
       <View style={layout.wrap}>
         <Tag label={label} tone="blue" />
-        {passed && <Tag label="passed" />}
+        {passed && <Tag label={t('meals.schedules.passed')} />}
       </View>
     </ListRow>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
@@ -6,10 +7,7 @@ import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import ThemedText from '../../components/ThemedText';
 import { byText } from '../../core/data/lists';
-import {
-  overlapNotices,
-  surplusNotices,
-} from '../../core/data/meals/schedules';
+import { overlapsAmong, surplusesAmong } from '../../core/data/meals/schedules';
 import type { Schedule } from '../../core/models/meals';
 import { useAppSelector, useRefresh } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
@@ -27,6 +25,7 @@ const listOrder = byText<Schedule>(
 );
 
 export default function Schedules(): ReactNode {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { schedules } = useAppSelector(selectRoutine);
   const wholes = useAppSelector(selectWholeSchedules);
@@ -35,7 +34,7 @@ export default function Schedules(): ReactNode {
   const newButton = (
     <Button
       glyph="plus"
-      label="New schedule"
+      label={t('meals.schedules.add')}
       onPress={() => navigation.navigate('ScheduleEditor')}
     />
   );
@@ -44,20 +43,24 @@ export default function Schedules(): ReactNode {
       <Notice
         tone="warning"
         message={[
-          ...overlapNotices(schedules, today),
-          ...surplusNotices(wholes),
+          ...overlapsAmong(schedules, today).map(names =>
+            t('meals.schedules.overlap', names),
+          ),
+          ...surplusesAmong(wholes).map(surplus =>
+            t('meals.schedules.surplus', surplus),
+          ),
         ].join('\n')}
       />
       {emptied.map(({ schedule: { id, name } }) => (
         <Notice
           key={id}
           tone="warning"
-          message={`'${name}' has no meals left after a change on another device, so it does not apply.`}
+          message={t('meals.schedules.emptied', { name })}
         >
           <Button
             kind="link"
-            label="Edit"
-            name={`Edit ${name}`}
+            label={t('meals.schedules.edit')}
+            name={t('meals.schedules.editNamed', { name })}
             onPress={() => navigation.navigate('ScheduleEditor', { id })}
           />
         </Notice>
@@ -65,8 +68,8 @@ export default function Schedules(): ReactNode {
       {schedules.length === 0 ? (
         <EmptyState
           glyph="calendar-clock"
-          title="No schedules yet"
-          message="Plan a usual week, one special date, or meals that count from your first."
+          title={t('meals.schedules.none')}
+          message={t('meals.schedules.noneHint')}
         >
           {newButton}
         </EmptyState>
@@ -78,9 +81,7 @@ export default function Schedules(): ReactNode {
               <ScheduleRow key={schedule.id} schedule={schedule} />
             ))}
           </Card>
-          <ThemedText variant="muted">
-            Swipe a schedule left to delete it.
-          </ThemedText>
+          <ThemedText variant="muted">{t('meals.schedules.swipe')}</ThemedText>
         </>
       )}
     </Page>

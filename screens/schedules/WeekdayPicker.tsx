@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Field from '../../components/forms/Field';
 import useFormats from '../../context/useFormats';
-import { WEEKDAY_NAMES, weekFrom } from '../../core/data/meals/schedules';
+import { weekFrom } from '../../core/data/meals/schedules';
 import { layout, radius } from '../../styles/theme';
 import { themedStyles } from '../../styles/useTheme';
 import Tappable from '../../components/Tappable';
@@ -27,25 +28,30 @@ const useStyles = themedStyles(({ colors }) => ({
 }));
 
 export default function WeekdayPicker(): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { field, fieldState } = useController({ name: 'weekdays' });
   const days: number[] = field.value;
-  const { firstWeekday } = useFormats().locale;
+  const formats = useFormats();
   const narrow = useWindowDimensions().width < ONE_ROW_WIDTH;
   const toggle = (day: number): void =>
     field.onChange(
       days.includes(day) ? days.filter(other => other !== day) : [...days, day],
     );
   return (
-    <Field label="Days" error={fieldState.error?.message}>
-      <View role="group" aria-label="Days" style={styles.days}>
-        {weekFrom(firstWeekday).map(day => {
+    <Field label={t('meals.editor.days')} error={fieldState.error?.message}>
+      <View
+        role="group"
+        aria-label={t('meals.editor.days')}
+        style={styles.days}
+      >
+        {weekFrom(formats.locale.firstWeekday).map(day => {
           const chosen = days.includes(day);
           return (
             <Tappable
               key={day}
               role="checkbox"
-              aria-label={WEEKDAY_NAMES[day]}
+              aria-label={formats.weekday(day)}
               aria-checked={chosen}
               onPress={() => toggle(day)}
               style={[
@@ -55,7 +61,7 @@ export default function WeekdayPicker(): ReactNode {
               ]}
             >
               <ThemedText variant="label" style={chosen && styles.chosenLabel}>
-                {WEEKDAY_NAMES[day]?.slice(0, 3)}
+                {formats.shortWeekday(day)}
               </ThemedText>
             </Tappable>
           );

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { ask } from '../../components/ask';
 import { showToast } from '../../components/toast';
 import type { Schedule } from '../../core/models/meals';
@@ -8,17 +9,18 @@ import { deleteSchedule } from '../../store/meals/scheduleCommands';
 export default function useDeleteSchedule(): (
   schedule: Schedule,
 ) => Promise<boolean> {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return async ({ id, name }) => {
     const sure = await ask({
-      title: `Delete '${name}'?`,
-      message: 'Its reminders stop. Meals that you have marked are kept.',
-      yes: 'Delete',
+      title: t('meals.schedules.askDelete', { name }),
+      message: t('meals.schedules.deleteHint'),
+      yes: t('common.delete'),
       destructive: true,
     });
     if (!sure) return false;
     await dispatch(deleteSchedule(id));
-    showToast(`'${name}' deleted`);
+    showToast(t('meals.schedules.deleted', { name }));
     return true;
   };
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import TextField from '../../components/forms/TextField';
 import useSavingForm from '../../components/forms/useSavingForm';
 import FormSheet from '../../components/forms/FormSheet';
@@ -21,6 +22,7 @@ type Props = { onClose: () => void };
 const AHEAD_MS = 30 * MINUTE_MS;
 
 export default function AddMealSheet({ onClose }: Props): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const formats = useFormats();
   const now = useAppSelector(selectNow);
@@ -39,10 +41,14 @@ export default function AddMealSheet({ onClose }: Props): ReactNode {
     },
   });
   return (
-    <FormSheet title="Add meal" form={form} onClose={onClose}>
-      <TextField name="label" label="Label" placeholder="Such as Snack" />
-      <TimeField name="time" label="Time" formats={formats} />
-      <ReminderFields name="reminders" meal="this meal" />
+    <FormSheet title={t('meals.day.add')} form={form} onClose={onClose}>
+      <TextField
+        name="label"
+        label={t('meals.label')}
+        placeholder={t('meals.day.example')}
+      />
+      <TimeField name="time" label={t('meals.time')} formats={formats} />
+      <ReminderFields name="reminders" meal={t('reminders.fields.thisMeal')} />
     </FormSheet>
   );
 }

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import MealListRow from './MealListRow';
 import Tag from '../../components/Tag';
 import useFormats from '../../context/useFormats';
-import { formatDuration, type Day } from '../../core/data/meals/days';
+import type { Day } from '../../core/data/meals/days';
 import useTheme from '../../styles/useTheme';
 import type { DayTime } from './DayTimeSheet';
+import durationWords from '../../utils/durationWords';
 
 type Props = {
   day: Day;
@@ -21,6 +23,7 @@ export default function DayMealsCard({
   action,
   onEdit,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const formats = useFormats();
   const { date, startedAt, meals, waiting } = day;
@@ -28,11 +31,11 @@ export default function DayMealsCard({
     <Card flush title={title} action={action}>
       {startedAt && (
         <ListRow
-          title={`Started at ${formats.timeAt(startedAt)}`}
+          title={t('meals.day.startedAt', { time: formats.timeAt(startedAt) })}
           glyph="weather-sunset-up"
           color={colors.fill.purple}
           chevron
-          name={`Started at ${formats.timeAt(startedAt)}. Change start`}
+          name={t('meals.day.changeStart', { time: formats.timeAt(startedAt) })}
           onPress={() => onEdit({ date, startedAt })}
         />
       )}
@@ -42,9 +45,9 @@ export default function DayMealsCard({
           title={label}
           glyph="timer-sand"
           color={colors.fill.grey}
-          figure={offsetMin ? `+${formatDuration(offsetMin)}` : undefined}
+          figure={offsetMin ? `+${durationWords(offsetMin, t)}` : undefined}
         >
-          <Tag label="waiting to start" />
+          <Tag label={t('meals.day.waiting')} />
         </ListRow>
       ))}
       {meals.map(meal => (

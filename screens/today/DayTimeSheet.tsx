@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import useUndoToast from '../../context/useUndoToast';
 import type { DayMeal } from '../../core/models/meals';
@@ -18,14 +19,15 @@ export type DayTime = { date: string } & (
 type Props = { opened: DayTime; onClose: () => void };
 
 export default function DayTimeSheet({ opened, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const offerUndo = useUndoToast();
   const { date } = opened;
   if ('startedAt' in opened)
     return (
       <TimeSheet
-        title="Start of the day"
-        hint="Meals that you have not marked or moved follow it."
+        title={t('meals.day.start')}
+        hint={t('meals.day.startHint')}
         instant={opened.startedAt}
         onSave={time => dispatch(correctStart(date, time))}
         onClose={onClose}
@@ -37,20 +39,24 @@ export default function DayTimeSheet({ opened, onClose }: Props): ReactNode {
   const remove = async (): Promise<void> => {
     onClose();
     offerUndo(
-      `${meal.label} deleted`,
+      t('meals.day.mealDeleted', { meal: meal.label }),
       await dispatch(deleteExtraMeal(address)),
     );
   };
   return (
     <TimeSheet
       title={meal.label}
-      hint="This changes today only."
+      hint={t('meals.day.todayOnly')}
       instant={meal.time}
       onSave={time => dispatch(moveMeal(address, time))}
       onClose={onClose}
       footer={
         meal.source === 'extra' && (
-          <Button kind="dangerLink" label="Delete meal" onPress={remove} />
+          <Button
+            kind="dangerLink"
+            label={t('meals.day.deleteMeal')}
+            onPress={remove}
+          />
         )
       }
     />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormats from '../../context/useFormats';
 import { statusOf } from '../../core/data/meals/days';
@@ -30,6 +31,7 @@ const styles = StyleSheet.create({
 });
 
 export default function MealListRow({ date, meal, onEdit }: Props): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const { timeAt, zone } = useFormats();
@@ -38,14 +40,17 @@ export default function MealListRow({ date, meal, onEdit }: Props): ReactNode {
   const { id, label, source } = meal;
   const extra = source === 'extra';
   const tomorrow = localDate(Date.parse(meal.time), zone) > today;
-  const time = `${timeAt(meal.time)}${tomorrow ? ' tomorrow' : ''}`;
+  const clock = timeAt(meal.time);
+  const time = tomorrow ? t('meals.row.tomorrow', { time: clock }) : clock;
+  const facts = [label, time, t(`meals.status.${status}`)];
+  if (extra) facts.push(t('meals.row.extra'));
   const mark = (as: 'eaten' | 'skipped' | 'upcoming'): Promise<void> =>
     dispatch(markMeal({ date, mealId: id }, as)).then(hapticSaved);
   const { glyph, fill, tone } = LOOKS[status];
   const controls =
     status === 'eaten' || status === 'skipped' ? (
       <GlyphButton
-        name={`Undo ${label} ${status}`}
+        name={t(`meals.row.undo.${status}`, { meal: label })}
         glyph="undo"
         color={colors.text.muted}
         onPress={() => mark('upcoming')}
@@ -53,13 +58,13 @@ export default function MealListRow({ date, meal, onEdit }: Props): ReactNode {
     ) : (
       <>
         <GlyphButton
-          name={`Skip ${label}`}
+          name={t('meals.row.skip', { meal: label })}
           glyph="close-circle-outline"
           color={colors.text.muted}
           onPress={() => mark('skipped')}
         />
         <GlyphButton
-          name={`Mark ${label} eaten`}
+          name={t('meals.row.markEaten', { meal: label })}
           glyph="check-circle-outline"
           color={colors.text.green}
           onPress={() => mark('eaten')}
@@ -71,7 +76,7 @@ export default function MealListRow({ date, meal, onEdit }: Props): ReactNode {
       title={label}
       glyph={glyph}
       color={colors.fill[fill]}
-      name={`${label}, ${time}, ${status}${extra ? ', extra' : ''}. Change time`}
+      name={t('meals.row.changeTime', { facts: facts.join(', ') })}
       onPress={onEdit}
       controls={controls}
     >
@@ -79,8 +84,8 @@ export default function MealListRow({ date, meal, onEdit }: Props): ReactNode {
         <ThemedText variant="label" tone="blue" style={styles.time}>
           {time}
         </ThemedText>
-        <Tag label={status} tone={tone} />
-        {extra && <Tag label="extra" />}
+        <Tag label={t(`meals.status.${status}`)} tone={tone} />
+        {extra && <Tag label={t('meals.row.extra')} />}
       </View>
     </ListRow>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import useSavingForm from '../../components/forms/useSavingForm';
 import FormSheet from '../../components/forms/FormSheet';
 import TimeField from '../../components/forms/TimeField';
@@ -22,6 +23,7 @@ export default function TimeSheet({
   onSave,
   ...sheet
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const formats = useFormats();
   const shown = localTime(Date.parse(instant), formats.zone);
   const form = useSavingForm({
@@ -35,7 +37,12 @@ export default function TimeSheet({
   });
   return (
     <FormSheet form={form} {...sheet}>
-      <TimeField name="time" label="Time" hint={hint} formats={formats} />
+      <TimeField
+        name="time"
+        label={t('meals.time')}
+        hint={hint}
+        formats={formats}
+      />
     </FormSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Page from '../../components/Page';
 import useFormats from '../../context/useFormats';
@@ -17,6 +18,7 @@ import ReminderCaveat from '../reminders/ReminderCaveat';
 import TodayLead from './TodayLead';
 
 export default function Today(): ReactNode {
+  const { t } = useTranslation();
   const formats = useFormats();
   const day = useAppSelector(selectThisDay);
   const otherDays = useAppSelector(selectDaysReachingIn);
@@ -32,20 +34,22 @@ export default function Today(): ReactNode {
         <DayMealsCard
           key={other.date}
           day={other}
-          title={`From ${formats.weekdayAndDay(other.date)}`}
+          title={t('meals.day.from', {
+            day: formats.weekdayAndDay(other.date),
+          })}
           onEdit={setEditing}
         />
       ))}
       <DayMealsCard
         key={day.date}
         day={day}
-        title={day.schedule?.name ?? 'Meals'}
+        title={day.schedule?.name ?? t('meals.day.title')}
         onEdit={setEditing}
         action={
           <Button
             kind="link"
             glyph="plus"
-            label="Add meal"
+            label={t('meals.day.add')}
             onPress={() => setAdding(true)}
           />
         }

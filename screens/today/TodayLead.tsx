@@ -1,34 +1,34 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import LeadCard from '../../components/LeadCard';
 import useFormats from '../../context/useFormats';
 import useUndoToast from '../../context/useUndoToast';
 import { MINUTE_MS } from '../../core/data/time/calendar';
-import {
-  nextMealOf,
-  formatDuration,
-  type Day,
-} from '../../core/data/meals/days';
-import { ACTION_LABELS } from '../../core/models/reminders';
+import { nextMealOf, type Day } from '../../core/data/meals/days';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { markMeal, startDay } from '../../store/meals/commands';
 import { selectNow } from '../../store/device/selectors';
 import { hapticSaved } from '../../utils/haptics';
 import useAppNavigation from '../useAppNavigation';
+import durationWords from '../../utils/durationWords';
 
 type Props = { day: Day; otherDays: Day[] };
 
-function distanceTo(time: string, nowMs: number): string {
-  const minutes = Math.ceil((Date.parse(time) - nowMs) / MINUTE_MS);
-  if (minutes === 0) return 'now';
+function whenWords(time: string, msAhead: number, t: TFunction): string {
+  const minutes = Math.ceil(msAhead / MINUTE_MS);
+  if (minutes === 0) return t('meals.lead.now', { time });
+  const duration = durationWords(Math.abs(minutes), t);
   return minutes > 0
-    ? `in ${formatDuration(minutes)}`
-    : `${formatDuration(-minutes)} ago`;
+    ? t('meals.lead.ahead', { time, duration })
+    : t('meals.lead.ago', { time, duration });
 }
 
 /** The one thing to do next. */
 export default function TodayLead({ day, otherDays }: Props): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const offerUndo = useUndoToast();
   const navigation = useAppNavigation();
@@ -41,11 +41,11 @@ export default function TodayLead({ day, otherDays }: Props): ReactNode {
     return (
       <EmptyState
         glyph="silverware-fork-knife"
-        title="No schedule active today"
-        message="Plan your meals once, and get a reminder for each."
+        title={t('meals.lead.noSchedule')}
+        message={t('meals.lead.planOnce')}
       >
         <Button
-          label="Go to Schedules"
+          label={t('meals.lead.goToSchedules')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Schedules' })}
         />
       </EmptyState>
@@ -55,12 +55,12 @@ export default function TodayLead({ day, otherDays }: Props): ReactNode {
     return (
       <LeadCard
         title={title}
-        figure="Ready to eat?"
-        line="Your meals count from when you start."
+        figure={t('meals.lead.ready')}
+        line={t('meals.lead.countFromStart')}
       >
         <Button
           kind="secondary"
-          label={ACTION_LABELS.start}
+          label={t('reminders.actions.start')}
           onPress={() => dispatch(startDay()).then(hapticSaved)}
         />
       </LeadCard>
@@ -71,8 +71,11 @@ export default function TodayLead({ day, otherDays }: Props): ReactNode {
     return (
       <LeadCard
         title={title}
-        figure={`${eaten.length} of ${day.meals.length} eaten`}
-        line="No more meals are planned today."
+        figure={t('meals.lead.eatenOf', {
+          eaten: eaten.length,
+          count: day.meals.length,
+        })}
+        line={t('meals.lead.noMore')}
       />
     );
   }
@@ -82,18 +85,18 @@ export default function TodayLead({ day, otherDays }: Props): ReactNode {
   const markEaten = async (): Promise<void> => {
     const receipts = await dispatch(markMeal(address, 'eaten'));
     hapticSaved();
-    offerUndo(`${label} marked eaten`, receipts);
+    offerUndo(t('meals.marked.eaten', { meal: label }), receipts);
   };
   return (
     <LeadCard
-      title="Next meal"
+      title={t('meals.lead.next')}
       figure={label}
-      line={`${formats.timeAt(time)}, ${distanceTo(time, now)}`}
+      line={whenWords(formats.timeAt(time), Date.parse(time) - now, t)}
     >
       <Button
         kind="secondary"
         glyph="check"
-        label="Mark eaten"
+        label={t('meals.lead.markEaten')}
         onPress={markEaten}
       />
     </LeadCard>

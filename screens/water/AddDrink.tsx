@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import DrinkGrid from '../../components/water/DrinkGrid';
 import useFormats from '../../context/useFormats';
@@ -11,6 +12,7 @@ import LogDrinkSheet from './LogDrinkSheet';
 type Props = { earlierDay: string | undefined };
 
 export default function AddDrink({ earlierDay }: Props): ReactNode {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const formats = useFormats();
   // The sheet keeps the day for which it was opened, though midnight moves the tab on.
@@ -21,7 +23,11 @@ export default function AddDrink({ earlierDay }: Props): ReactNode {
   };
   return (
     <Card
-      title={earlierDay ? `Add to ${formats.day(earlierDay)}` : 'Add a drink'}
+      title={
+        earlierDay
+          ? t('water.add.toDay', { day: formats.day(earlierDay) })
+          : t('water.add.title')
+      }
     >
       <RecentServings earlierDay={earlierDay} />
       <DrinkGrid

@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import Card from '../../components/Card';
@@ -8,7 +9,7 @@ import ListRow from '../../components/ListRow';
 import { dayWords, totalWords } from '../../components/water/waterWords';
 import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
-import { shiftDate } from '../../core/data/time/calendar';
+import { shiftDate, weekdayOf } from '../../core/data/time/calendar';
 import { fromStored } from '../../core/data/units/units';
 import type { DayProgress } from '../../core/data/water/waterGoal';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -33,17 +34,14 @@ export default function DayBars({
   onChoose,
   summary,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const formats = useFormats();
   const today = useAppSelector(selectToday);
-  const weekday = useMemo(
-    () => formats.dateAs({ weekday: 'short' }),
-    [formats],
-  );
   const bars = useMemo(() => {
     const labelOf = (date: string, index: number): string | undefined => {
-      if (days.length === WEEK) return weekday(date);
+      if (days.length === WEEK) return formats.shortWeekday(weekdayOf(date));
       return index % WEEK === 0 ? String(index + 1) : undefined;
     };
     return days.map(({ date, totalMl, goalMl, met }, index) => ({
@@ -52,16 +50,19 @@ export default function DayBars({
       met,
       label: labelOf(date, index),
     }));
-  }, [days, formats, weekday]);
+  }, [days, formats]);
   const chooseBar = useLatestCallback((index: number) =>
     onChoose(days[index]?.date ?? chosen),
   );
   const index = days.findIndex(({ date }) => date === chosen);
   const day = days[index];
-  const title = dayWords(chosen, today, formats);
+  const title = dayWords(chosen, today, formats, t);
 
   return (
-    <Card flush title={`Each day, in ${formats.volumeUnit}`}>
+    <Card
+      flush
+      title={t('water.history.eachDay', { unit: formats.volumeUnit })}
+    >
       <View style={layout.inset}>
         <GoalBars
           bars={bars}
@@ -74,7 +75,10 @@ export default function DayBars({
         <ListRow
           title={title}
           detail={totalWords(day, formats)}
-          name={`${title}, ${totalWords(day, formats)}. Open the log`}
+          name={t('water.history.dayRow', {
+            day: title,
+            total: totalWords(day, formats),
+          })}
           onPress={() => {
             dispatch(showWaterDay(chosen));
             navigation.goBack();
@@ -82,12 +86,12 @@ export default function DayBars({
           controls={
             <>
               <GlyphButton
-                name="Previous day"
+                name={t('water.previous.day')}
                 glyph="chevron-left"
                 onPress={() => onChoose(shiftDate(chosen, -1))}
               />
               <GlyphButton
-                name="Next day"
+                name={t('water.next.day')}
                 glyph="chevron-right"
                 disabled={chosen === today}
                 onPress={() => onChoose(shiftDate(chosen, 1))}
@@ -96,7 +100,7 @@ export default function DayBars({
           }
         >
           <ThemedText variant="label" tone="blue">
-            Open the log
+            {t('water.history.openLog')}
           </ThemedText>
         </ListRow>
       )}

@@ -1,4 +1,5 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import Card from '../../components/Card';
 import { showFailure } from '../../components/toast';
@@ -12,7 +13,6 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDrinksOn } from '../../store/water/selectors';
 import { deleteDrink } from '../../store/water/commands';
 import { layout } from '../../styles/theme';
-import counted from '../../core/data/counted';
 import EditDrinkSheet from './EditDrinkSheet';
 
 type Props = { date: string; isToday: boolean };
@@ -20,6 +20,7 @@ type Props = { date: string; isToday: boolean };
 const NO_LOGS: DrinkLog[] = [];
 
 export default function DayLog({ date, isToday }: Props): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const offerUndo = useUndoToast();
   const formats = useFormats();
@@ -31,7 +32,10 @@ export default function DayLog({ date, isToday }: Props): ReactNode {
     setEditing(undefined);
     dispatch(deleteDrink(log))
       .then(receipts =>
-        offerUndo(`Deleted ${servingWords(log, formats)}`, receipts),
+        offerUndo(
+          t('water.deleted', { what: servingWords(log, formats, t) }),
+          receipts,
+        ),
       )
       .catch(showFailure);
   });
@@ -39,11 +43,15 @@ export default function DayLog({ date, isToday }: Props): ReactNode {
   return (
     <Card
       flush
-      title={isToday ? 'Today’s log' : `Log of ${formats.day(date)}`}
+      title={
+        isToday
+          ? t('water.log.today')
+          : t('water.log.ofDay', { day: formats.day(date) })
+      }
       action={
         logs.length > 0 && (
           <ThemedText variant="muted">
-            {counted(logs.length, 'drink')}
+            {t('water.log.drinks', { count: logs.length })}
           </ThemedText>
         )
       }
@@ -53,9 +61,7 @@ export default function DayLog({ date, isToday }: Props): ReactNode {
       ))}
       {logs.length === 0 && (
         <ThemedText variant="muted" style={layout.inset}>
-          {isToday
-            ? 'No drinks yet. Tap one above to log it, or hold it to edit its sizes.'
-            : 'No drinks on this day. Tap one above to add what you forgot.'}
+          {isToday ? t('water.log.noneToday') : t('water.log.noneThatDay')}
         </ThemedText>
       )}
       {editing && (

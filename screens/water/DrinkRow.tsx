@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import useFormats from '../../context/useFormats';
 import type { DrinkLog } from '../../core/models/drinks';
 import useTheme from '../../styles/useTheme';
@@ -14,23 +15,24 @@ type Props = DrinkLog & {
 };
 
 function DrinkRow({ onEdit, onDelete, ...log }: Props): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const formats = useFormats();
-  const { name, glyph, color } = DRINKS[log.iconId];
+  const { glyph, color } = DRINKS[log.iconId];
   const time = formats.timeAt(log.at);
-  const words = `${servingWords(log, formats)}, ${time}`;
+  const what = `${servingWords(log, formats, t)}, ${time}`;
   return (
     <ListRow
       glyph={glyph}
       color={color}
-      title={name}
+      title={t(`water.drinks.${log.iconId}`)}
       detail={time}
       figure={formats.volume(log.volumeMl)}
-      name={`Edit ${words}`}
+      name={t('water.edit', { what })}
       onPress={() => onEdit(log)}
       controls={
         <GlyphButton
-          name={`Delete ${words}`}
+          name={t('water.delete', { what })}
           glyph="trash-can-outline"
           color={colors.text.muted}
           onPress={() => onDelete(log)}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormats from '../../context/useFormats';
 import type { DrinkShare } from '../../core/data/water/waterHistory';
@@ -22,9 +23,10 @@ const styles = StyleSheet.create({
 });
 
 export default function DrinkSharesCard({ shares }: Props): ReactNode {
+  const { t } = useTranslation();
   const formats = useFormats();
   return (
-    <Card title="What you drank" flush>
+    <Card title={t('water.history.shares')} flush>
       <View style={styles.bar}>
         {shares.map(({ drink, totalMl }) => (
           <View
@@ -38,9 +40,9 @@ export default function DrinkSharesCard({ shares }: Props): ReactNode {
           key={drink}
           glyph={DRINKS[drink].glyph}
           color={DRINKS[drink].color}
-          title={DRINKS[drink].name}
+          title={t(`water.drinks.${drink}`)}
           detail={formats.volume(totalMl)}
-          figure={percent > 0 ? `${percent}%` : '<1%'}
+          figure={t('water.percent', { percent: percent > 0 ? percent : '<1' })}
         />
       ))}
     </Card>

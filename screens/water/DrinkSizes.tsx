@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ask } from '../../components/ask';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -10,12 +11,7 @@ import DRINKS from '../../components/water/drinks';
 import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import useUndoToast from '../../context/useUndoToast';
-import {
-  hasOnlyDefaults,
-  LAST_SIZE,
-  SIZES_FULL,
-  sizesOf,
-} from '../../core/data/water/sizes';
+import { hasOnlyDefaults } from '../../core/data/water/sizes';
 import type { DrinkSize } from '../../core/models/drinks';
 import LIMITS from '../../core/models/limits';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -24,32 +20,35 @@ import { deleteSize, restoreDefaultSizes } from '../../store/water/commands';
 import useTheme from '../../styles/useTheme';
 import type { ScreenProps } from '../routes';
 import SizeFormSheet from './SizeFormSheet';
+import useSizes from './useSizes';
 
 export default function DrinkSizes({
   route,
 }: ScreenProps<'DrinkSizes'>): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { drink } = route.params;
-  const { name, glyph, color } = DRINKS[drink];
+  const { glyph, color } = DRINKS[drink];
+  const name = t(`water.drinks.${drink}`);
   const dispatch = useAppDispatch();
   const offerUndo = useUndoToast();
   const formats = useFormats();
   const source = useAppSelector(selectSizeSources)(drink);
-  const sizes = sizesOf(source);
+  const sizes = useSizes(drink);
   const full = sizes.length >= LIMITS.sizesPerDrink;
   const [form, setForm] = useState<{ size?: DrinkSize }>();
 
   const remove = async (size: DrinkSize): Promise<void> => {
     offerUndo(
-      `Deleted ${size.label}`,
+      t('water.deleted', { what: size.label }),
       await dispatch(deleteSize(drink, size.id)),
     );
   };
   const restore = async (): Promise<void> => {
     const agreed = await ask({
-      title: 'Restore the default sizes?',
-      message: `Your own sizes for ${name} will go. Drinks already logged stay as they are.`,
-      yes: 'Restore',
+      title: t('water.sizes.askRestore'),
+      message: t('water.sizes.restoreHint', { drink: name }),
+      yes: t('water.sizes.confirmRestore'),
       destructive: true,
     });
     if (agreed) await dispatch(restoreDefaultSizes(drink));
@@ -60,6 +59,7 @@ export default function DrinkSizes({
       <Card flush title={name}>
         {sizes.map(size => {
           const volume = formats.volume(size.volumeMl);
+          const what = `${size.label}, ${volume}`;
           return (
             <ListRow
               key={size.id}
@@ -67,11 +67,11 @@ export default function DrinkSizes({
               color={color}
               title={size.label}
               figure={volume}
-              name={`Edit ${size.label}, ${volume}`}
+              name={t('water.edit', { what })}
               onPress={() => setForm({ size })}
               controls={
                 <GlyphButton
-                  name={`Delete ${size.label}, ${volume}`}
+                  name={t('water.delete', { what })}
                   glyph="trash-can-outline"
                   color={colors.text.muted}
                   disabled={sizes.length === 1}
@@ -82,19 +82,25 @@ export default function DrinkSizes({
           );
         })}
       </Card>
-      <ThemedText variant="muted">
-        Tap a size to change it. Drinks already logged never change.
-      </ThemedText>
-      {sizes.length === 1 && <Notice message={LAST_SIZE} />}
-      {full && <Notice message={SIZES_FULL} />}
+      <ThemedText variant="muted">{t('water.sizes.hint')}</ThemedText>
+      {sizes.length === 1 && <Notice message={t('water.sizes.last')} />}
+      {full && (
+        <Notice
+          message={t('water.sizes.full', { most: LIMITS.sizesPerDrink })}
+        />
+      )}
       <Button
-        label="Add size"
+        label={t('water.sizes.add')}
         glyph="plus"
         disabled={full}
         onPress={() => setForm({})}
       />
       {!hasOnlyDefaults(source) && (
-        <Button kind="link" label="Restore the defaults" onPress={restore} />
+        <Button
+          kind="link"
+          label={t('water.sizes.restore')}
+          onPress={restore}
+        />
       )}
       {form && (
         <SizeFormSheet

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import Button from '../../components/Button';
 import Field from '../../components/forms/Field';
@@ -25,6 +26,7 @@ export default function EditDrinkSheet({
   onDelete,
   onClose,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const formats = useFormats();
   const amount = useVolumeField(LIMITS.drinkMl, log.volumeMl);
@@ -41,10 +43,14 @@ export default function EditDrinkSheet({
 
   return (
     <FormSheet
-      title="Edit drink"
+      title={t('water.log.edit')}
       form={form}
       footer={
-        <Button kind="dangerLink" label="Delete drink" onPress={onDelete} />
+        <Button
+          kind="dangerLink"
+          label={t('water.log.delete')}
+          onPress={onDelete}
+        />
       }
       onClose={onClose}
     >
@@ -52,7 +58,7 @@ export default function EditDrinkSheet({
         control={form.control}
         name="iconId"
         render={({ field: { value, onChange } }) => (
-          <Field label="Drink">
+          <Field label={t('water.drink')}>
             <DrinkChoice value={value} onChange={onChange} />
           </Field>
         )}
@@ -61,12 +67,12 @@ export default function EditDrinkSheet({
         {...amount.props}
         control={form.control}
         name="volumeMl"
-        label="Amount"
+        label={t('water.log.amount')}
         onSubmitEditing={form.submit}
       />
       <TimeField
         name="time"
-        label="Time"
+        label={t('water.log.time')}
         hint={formats.longDate(log.date)}
         formats={formats}
       />

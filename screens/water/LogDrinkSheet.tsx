@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import Button from '../../components/Button';
@@ -9,20 +10,18 @@ import useSavingForm from '../../components/forms/useSavingForm';
 import Notice from '../../components/Notice';
 import { showFailure } from '../../components/toast';
 import DrinkCircle from '../../components/water/DrinkCircle';
-import DRINKS from '../../components/water/drinks';
 import SizeTiles from '../../components/water/SizeTiles';
 import { dayWords } from '../../components/water/waterWords';
 import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
-import { sizesOf } from '../../core/data/water/sizes';
 import type { DrinkKey } from '../../core/models/drinks';
 import LIMITS from '../../core/models/limits';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
-import { selectSizeSources } from '../../store/water/selectors';
 import { layout, space } from '../../styles/theme';
 import useDrinkLogger from './useDrinkLogger';
 import useVolumeField from './useVolumeField';
+import useSizes from './useSizes';
 
 type Props = {
   drink: DrinkKey;
@@ -47,9 +46,10 @@ export default function LogDrinkSheet({
   onEdit,
   onClose,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const formats = useFormats();
   const today = useAppSelector(selectToday);
-  const sizes = sizesOf(useAppSelector(selectSizeSources)(drink));
+  const sizes = useSizes(drink);
   const logServing = useDrinkLogger();
   const log = (volumeMl: number): Promise<void> =>
     logServing({ iconId: drink, volumeMl }, earlierDay);
@@ -63,23 +63,26 @@ export default function LogDrinkSheet({
 
   return (
     <FormSheet
-      title={DRINKS[drink].name}
+      title={t(`water.drinks.${drink}`)}
       icon={<DrinkCircle drink={drink} />}
       form={form}
-      saveButton={{ kind: 'secondary', label: 'Log this amount' }}
+      saveButton={{ kind: 'secondary', label: t('water.add.logAmount') }}
       onClose={onClose}
     >
       <Notice
         message={
-          earlierDay && `Adding to: ${dayWords(earlierDay, today, formats)}`
+          earlierDay &&
+          t('water.add.addingTo', {
+            day: dayWords(earlierDay, today, formats, t),
+          })
         }
       />
       <View style={styles.head}>
-        <ThemedText variant="label">Tap a size to log it</ThemedText>
+        <ThemedText variant="label">{t('water.add.tapSize')}</ThemedText>
         <Button
           kind="link"
-          label="Edit"
-          name="Edit sizes"
+          label={t('water.add.edit')}
+          name={t('water.add.editSizes')}
           onPress={async () => (await mayDiscard(isDirty)) && onEdit()}
         />
       </View>
@@ -97,7 +100,7 @@ export default function LogDrinkSheet({
         {...amount.props}
         control={form.control}
         name="volumeMl"
-        label="Other amount"
+        label={t('water.add.otherAmount')}
         onSubmitEditing={form.submit}
       />
     </FormSheet>

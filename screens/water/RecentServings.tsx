@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ServingButton from './ServingButton';
 import { servingKey } from '../../core/data/water/drinkLog';
@@ -9,6 +10,7 @@ import useRecentServings from './useRecentServings';
 type Props = { earlierDay: string | undefined };
 
 export default function RecentServings({ earlierDay }: Props): ReactNode {
+  const { t } = useTranslation();
   // In the grid's order, not by time, so that a button stays under the finger for a second tap.
   const servings = [...useRecentServings()].sort(
     (a, b) =>
@@ -17,7 +19,7 @@ export default function RecentServings({ earlierDay }: Props): ReactNode {
   );
   if (servings.length === 0) return null;
   return (
-    <View role="group" aria-label="Recent drinks" style={layout.tiles}>
+    <View role="group" aria-label={t('water.add.recent')} style={layout.tiles}>
       {servings.map(serving => (
         <ServingButton
           key={servingKey(serving)}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import useFormats from '../../context/useFormats';
 import type { Serving } from '../../core/data/water/drinkLog';
@@ -7,7 +8,6 @@ import useTheme, { themedStyles } from '../../styles/useTheme';
 import Glyph from '../../components/icons/Glyph';
 import Tappable from '../../components/Tappable';
 import DrinkCircle from '../../components/water/DrinkCircle';
-import DRINKS from '../../components/water/drinks';
 import { servingWords } from '../../components/water/waterWords';
 import ThemedText from '../../components/ThemedText';
 import useDrinkLogger from './useDrinkLogger';
@@ -35,20 +35,23 @@ export default function ServingButton({
   serving,
   earlierDay,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const formats = useFormats();
   const log = useDrinkLogger();
   return (
     <Tappable
-      aria-label={`Log ${servingWords(serving, formats)}`}
+      aria-label={t('water.add.serving', {
+        serving: servingWords(serving, formats, t),
+      })}
       onPress={() => log(serving, earlierDay)}
       style={styles.button}
     >
       <DrinkCircle drink={serving.iconId} size={28} />
       <View style={styles.words}>
         <ThemedText variant="small" tone="secondary">
-          {DRINKS[serving.iconId].name}
+          {t(`water.drinks.${serving.iconId}`)}
         </ThemedText>
         <ThemedText variant="label" tone="primary" style={styles.amount}>
           {formats.volume(serving.volumeMl)}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import FormSheet from '../../components/forms/FormSheet';
 import TextField from '../../components/forms/TextField';
@@ -26,6 +27,7 @@ export default function SizeFormSheet({
   size,
   onClose,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const volume = useVolumeField(LIMITS.drinkMl, size?.volumeMl);
   const form = useSavingForm({
@@ -38,7 +40,7 @@ export default function SizeFormSheet({
   });
   return (
     <FormSheet
-      title={size ? 'Edit size' : 'New size'}
+      title={size ? t('water.sizes.edit') : t('water.sizes.new')}
       icon={<DrinkCircle drink={drink} />}
       form={form}
       onClose={onClose}
@@ -46,8 +48,8 @@ export default function SizeFormSheet({
       <TextField
         control={form.control}
         name="label"
-        label="Name"
-        hint={`Up to ${LIMITS.sizeLabelLength} characters, such as “Desk mug”`}
+        label={t('water.sizes.name')}
+        hint={t('water.sizes.nameHint', { most: LIMITS.sizeLabelLength })}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('volumeMl')}
@@ -56,7 +58,7 @@ export default function SizeFormSheet({
         {...volume.props}
         control={form.control}
         name="volumeMl"
-        label="Volume"
+        label={t('water.sizes.volume')}
         onSubmitEditing={form.submit}
       />
     </FormSheet>

@@ -1,21 +1,22 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import SummaryCards from '../../components/SummaryCards';
 import { useAppSelector } from '../../store/hooks';
 import { selectStreaks } from '../../store/water/selectors';
-import counted from '../../core/data/counted';
-
-function daysOf(count: number | undefined): string {
-  return count === undefined ? 'Counting…' : counted(count, 'day');
-}
 
 export default function StreakCards(): ReactNode {
+  const { t } = useTranslation();
   const streaks = useAppSelector(selectStreaks, shallowEqual);
+  const daysOf = (count: number | undefined): string =>
+    count === undefined
+      ? t('water.streaks.counting')
+      : t('water.streaks.days', { count });
   return (
     <SummaryCards
       cards={[
-        { label: 'Current streak', figure: daysOf(streaks.current) },
-        { label: 'Best streak', figure: daysOf(streaks.best) },
+        { label: t('water.streaks.current'), figure: daysOf(streaks.current) },
+        { label: t('water.streaks.best'), figure: daysOf(streaks.best) },
       ]}
     />
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Glyph from '../../components/icons/Glyph';
 import Tappable from '../../components/Tappable';
@@ -29,6 +30,7 @@ const useStyles = themedStyles(({ surfaces }) => ({
 }));
 
 export default function TodayRing(): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
@@ -40,12 +42,15 @@ export default function TodayRing(): ReactNode {
   const serving =
     useRecentServings()[0] ??
     (glass && { iconId: 'water' as const, volumeMl: glass.volumeMl });
-  const standing = standingWords(day, today, formats);
+  const standing = standingWords(day, today, formats, t);
 
   return (
     <View style={styles.card}>
       <Tappable
-        aria-label={`Water today: ${totalWords(day, formats)}, ${standing}`}
+        aria-label={t('water.day.summary', {
+          total: totalWords(day, formats),
+          standing,
+        })}
         style={styles.summary}
         onPress={() => {
           dispatch(showWaterDay());
@@ -55,7 +60,7 @@ export default function TodayRing(): ReactNode {
         <Ring percent={day.percent} size={80} tone="onCard" />
         <View style={styles.words}>
           <View style={styles.title}>
-            <ThemedText variant="label">Water</ThemedText>
+            <ThemedText variant="label">{t('water.title')}</ThemedText>
             <Glyph name="chevron-right" color={colors.text.muted} size={18} />
           </View>
           <TotalOfGoal day={day} />

@@ -1,5 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Page from '../../components/Page';
 import { shiftDate } from '../../core/data/time/calendar';
 import {
@@ -20,6 +21,7 @@ import DayLog from './DayLog';
 type Props = BottomTabScreenProps<TabRoutes, 'Water'>;
 
 export default function Water({ navigation }: Props): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const refresh = useRefresh();
   const today = useAppSelector(selectToday);
@@ -35,7 +37,7 @@ export default function Water({ navigation }: Props): ReactNode {
   return (
     <Page refresh={refresh}>
       <WaterDayCard date={date} />
-      <HistoryNotice from={date} meanwhile="This day may lack some drinks." />
+      <HistoryNotice from={date} meanwhile={t('water.day.incomplete')} />
       <AddDrink earlierDay={earlierDay} />
       <DayLog date={date} isToday={date === today} />
     </Page>

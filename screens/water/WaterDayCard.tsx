@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import LeadCard from '../../components/LeadCard';
 import PillButton from '../../components/water/PillButton';
@@ -27,6 +28,7 @@ const styles = StyleSheet.create({
 
 /** One day's total against its goal. */
 export default function WaterDayCard({ date }: Props): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const formats = useFormats();
@@ -39,7 +41,7 @@ export default function WaterDayCard({ date }: Props): ReactNode {
     <LeadCard
       stepper={
         <PeriodStepper
-          label={dayWords(date, today, formats)}
+          label={dayWords(date, today, formats, t)}
           step="day"
           atEnd={date === today}
           onStep={days => dispatch(showWaterDay(shiftDate(date, days)))}
@@ -47,25 +49,25 @@ export default function WaterDayCard({ date }: Props): ReactNode {
       }
       ring={<Ring percent={day.percent} size={ringSize} tone="onBlue" />}
       figure={<TotalOfGoal onBlue day={day} />}
-      line={standingWords(day, today, formats)}
+      line={standingWords(day, today, formats, t)}
     >
       <View style={styles.pills}>
         <PillButton
-          label="History"
+          label={t('water.history.title')}
           glyph="chart-bar"
           onPress={() => navigation.navigate('WaterHistory')}
         />
         {date === today ? (
           <PillButton
-            label="Goal"
-            name="Change the goal"
+            label={t('water.goal.label')}
+            name={t('water.goal.change')}
             glyph="flag-variant"
             onPress={() => setSettingGoal(true)}
           />
         ) : (
           <PillButton
-            label="Today"
-            name="Back to today"
+            label={t('common.today')}
+            name={t('water.day.backToToday')}
             glyph="calendar-today"
             onPress={() => dispatch(showWaterDay())}
           />

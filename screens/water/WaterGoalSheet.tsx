@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import FormSheet from '../../components/forms/FormSheet';
 import TextField from '../../components/forms/TextField';
@@ -21,6 +22,7 @@ const COMMON_GOALS: Record<VolumeUnit, string[]> = {
 };
 
 export default function WaterGoalSheet({ onClose }: Props): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { waterGoalMl } = useAppSelector(selectSettings);
   const goal = useVolumeField(LIMITS.waterGoalMl, waterGoalMl);
@@ -35,9 +37,9 @@ export default function WaterGoalSheet({ onClose }: Props): ReactNode {
   const typed = useWatch({ control: form.control, name: 'goalMl' });
 
   return (
-    <FormSheet title="Daily water goal" form={form} onClose={onClose}>
+    <FormSheet title={t('water.goal.title')} form={form} onClose={onClose}>
       <Segments
-        name="Common goals"
+        name={t('water.goal.common')}
         options={COMMON_GOALS[goal.props.unit].map(value => ({
           value,
           label: `${value} ${goal.props.unit}`,
@@ -54,12 +56,10 @@ export default function WaterGoalSheet({ onClose }: Props): ReactNode {
         {...goal.props}
         control={form.control}
         name="goalMl"
-        label="Goal"
+        label={t('water.goal.label')}
         onSubmitEditing={form.submit}
       />
-      <ThemedText variant="muted">
-        It counts from today. Earlier days keep the goal that they had.
-      </ThemedText>
+      <ThemedText variant="muted">{t('water.goal.hint')}</ThemedText>
     </FormSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import LeadCard from '../../components/LeadCard';
 import Page from '../../components/Page';
@@ -19,20 +20,17 @@ import { selectToday } from '../../store/device/selectors';
 import { liveIn } from '../../store/records/liveIn';
 import { selectSettings } from '../../store/settings/selectors';
 import { selectDrinkShards } from '../../store/water/selectors';
-import counted from '../../core/data/counted';
 import HistoryNotice from '../sync/HistoryNotice';
 import DayBars from './DayBars';
 import PreloadHistory from './PreloadHistory';
 import StreakCards from './StreakCards';
 
-const SPANS = [
-  { value: 'week', label: 'Week' },
-  { value: 'month', label: 'Month' },
-] as const;
+const SPANS: Span[] = ['week', 'month'];
 
 const NO_SHARES: DrinkShare[] = [];
 
 export default function WaterHistory(): ReactNode {
+  const { t } = useTranslation();
   const formats = useFormats();
   const settings = useAppSelector(selectSettings);
   const today = useAppSelector(selectToday);
@@ -60,16 +58,24 @@ export default function WaterHistory(): ReactNode {
   // The list starts below the screen's edge, so it can follow the rest.
   const shares = useDeferredValue(summary.shares, NO_SHARES);
   const { loggedDays, metDays, averageMl, days } = summary;
-  const label = rangeWords({ from, to }, span, today, formats);
+  const label = rangeWords({ from, to }, span, today, formats, t);
   const standing =
     loggedDays > 0
-      ? `Goal met on ${metDays} of ${counted(loggedDays, 'logged day')}`
-      : `No drinks logged in this ${span}`;
+      ? t('water.history.metOn', { met: metDays, count: loggedDays })
+      : t(`water.history.none.${span}`);
 
   return (
     <Page>
-      <Segments name="Period" options={SPANS} value={span} onChange={setSpan} />
-      <HistoryNotice meanwhile="Some days may lack drinks for now, and the streaks will follow." />
+      <Segments
+        name={t('water.history.period')}
+        options={SPANS.map(value => ({
+          value,
+          label: t(`water.history.spans.${value}`),
+        }))}
+        value={span}
+        onChange={setSpan}
+      />
+      <HistoryNotice meanwhile={t('water.history.incomplete')} />
       <LeadCard
         stepper={
           <PeriodStepper
@@ -79,16 +85,16 @@ export default function WaterHistory(): ReactNode {
             onStep={way => setPicked(shiftDate(way < 0 ? from : to, way))}
           />
         }
-        title="Daily average"
+        title={t('water.history.average')}
         figure={loaded && loggedDays > 0 ? formats.volume(averageMl) : '–'}
-        line={loaded ? standing : 'Loading…'}
+        line={loaded ? standing : t('water.history.loading')}
       />
       <StreakCards />
       <DayBars
         days={days}
         chosen={chosen}
         onChoose={setPicked}
-        summary={`Bar chart of daily totals, ${label}. ${standing}.`}
+        summary={t('water.history.chart', { period: label, standing })}
       />
       {shares.length > 0 && <DrinkSharesCard shares={shares} />}
       {drawn ? <PreloadHistory date={drawn} /> : null}

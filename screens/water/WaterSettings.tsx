@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import Toggle from '../../components/forms/Toggle';
 import ListRow from '../../components/ListRow';
@@ -11,6 +12,7 @@ import WaterGoalSheet from './WaterGoalSheet';
 
 /** The Settings card for water tracking and its goal. */
 export default function WaterSettings(): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const formats = useFormats();
@@ -18,14 +20,14 @@ export default function WaterSettings(): ReactNode {
   const [settingGoal, setSettingGoal] = useState(false);
   const goal = formats.volume(waterGoalMl);
   return (
-    <Card title="Water" flush>
+    <Card title={t('water.title')} flush>
       <ListRow
         glyph="water"
-        title="Water tracking"
-        detail={waterEnabled ? undefined : 'Your drinks and sizes are kept.'}
+        title={t('water.tracking.title')}
+        detail={waterEnabled ? undefined : t('water.tracking.kept')}
         controls={
           <Toggle
-            name="Water tracking"
+            name={t('water.tracking.title')}
             value={waterEnabled}
             onChange={on =>
               dispatch(editSettings(() => ({ waterEnabled: on })))
@@ -38,9 +40,9 @@ export default function WaterSettings(): ReactNode {
           chevron
           glyph="flag-variant"
           color={colors.fill.green}
-          title="Daily goal"
+          title={t('water.goal.daily')}
           figure={goal}
-          name={`Daily goal, ${goal}`}
+          name={`${t('water.goal.daily')}, ${goal}`}
           onPress={() => setSettingGoal(true)}
         />
       )}

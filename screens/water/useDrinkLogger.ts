@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { dayWords, servingWords } from '../../components/water/waterWords';
 import useFormats from '../../context/useFormats';
 import useUndoToast from '../../context/useUndoToast';
@@ -11,14 +12,21 @@ type Logger = (serving: Serving, earlierDay?: string) => Promise<void>;
 
 /** Logs a drink and, once it is saved, confirms with a haptic and an Undo. It rejects if it was not. */
 export default function useDrinkLogger(): Logger {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const offerUndo = useUndoToast();
   const formats = useFormats();
   const today = useAppSelector(selectToday);
   return async (serving, earlierDay) => {
     const logged = await dispatch(logDrink(serving, earlierDay));
-    const day = earlierDay ? ` · ${dayWords(earlierDay, today, formats)}` : '';
+    const words = servingWords(serving, formats, t);
+    const message = earlierDay
+      ? t('water.add.loggedOn', {
+          serving: words,
+          day: dayWords(earlierDay, today, formats, t),
+        })
+      : t('water.add.logged', { serving: words });
     hapticSaved();
-    offerUndo(`Logged ${servingWords(serving, formats)}${day}`, logged);
+    offerUndo(message, logged);
   };
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import useFormats from '../../context/useFormats';
 import { amountSchema, toFieldText } from '../../core/data/units/amounts';
@@ -21,6 +22,7 @@ export default function useVolumeField(
   range: { min: number; max: number },
   original?: number,
 ): VolumeField {
+  const { t } = useTranslation();
   const formats = useFormats();
   const [field] = useState((): VolumeField => {
     const { volumeUnit: unit, locale } = formats;
@@ -35,7 +37,7 @@ export default function useVolumeField(
         original === undefined ? '' : toFieldText(original, unit, separators),
       props: {
         unit,
-        hint: `${least} to ${most} ${unit}`,
+        hint: t('water.range', { least, most, unit }),
         inputMode: 'decimal',
         selectTextOnFocus: true,
       },
