@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
+import { t } from 'i18next';
 import { Linking, Platform } from 'react-native';
 import {
-  ACTION_LABELS,
   ACTIONS_OF,
   notificationSchema,
   type AppNotification,
@@ -19,20 +19,11 @@ const CHIME = 'chime.wav';
 // sound is the system's own, and null is none.
 const SOUNDS: Record<
   ReminderSound,
-  {
-    content: boolean | string;
-    channel: { name: string; sound?: string | null };
-  }
+  { content: boolean | string; channel: { sound?: string | null } }
 > = {
-  default: { content: true, channel: { name: 'Meal reminders' } },
-  chime: {
-    content: CHIME,
-    channel: { name: 'Meal reminders with a chime', sound: CHIME },
-  },
-  silent: {
-    content: false,
-    channel: { name: 'Silent meal reminders', sound: null },
-  },
+  default: { content: true, channel: {} },
+  chime: { content: CHIME, channel: { sound: CHIME } },
+  silent: { content: false, channel: { sound: null } },
 };
 
 /** From Android 14 exact alarms are off until allowed, and expo-notifications does not tell which. */
@@ -55,6 +46,7 @@ async function openChannel(sound: ReminderSound): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(sound, {
     ...SOUNDS[sound].channel,
+    name: t(`reminders.channels.${sound}`),
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
@@ -67,7 +59,7 @@ async function declareActions(
     kind,
     ACTIONS_OF[kind].map(action => ({
       identifier: action,
-      buttonTitle: ACTION_LABELS[action],
+      buttonTitle: t(`reminders.actions.${action}`),
       // An action that leaves a closed app closed never reaches JavaScript on iOS.
       options: { opensAppToForeground: true },
     })),

@@ -21,14 +21,7 @@ export const notificationSchema = z.object({
 
 export type AppNotification = z.infer<typeof notificationSchema>;
 
-export const ACTION_LABELS = {
-  eaten: 'Eaten',
-  skip: 'Skip',
-  snooze: 'Snooze',
-  start: 'Start my day',
-} as const;
-
-export type NotificationAction = keyof typeof ACTION_LABELS;
+export type NotificationAction = 'eaten' | 'skip' | 'snooze' | 'start';
 
 export const ACTIONS_OF: Record<
   AppNotification['about']['kind'],

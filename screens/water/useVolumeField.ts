@@ -28,16 +28,15 @@ export default function useVolumeField(
     const { volumeUnit: unit, locale } = formats;
     const { separators } = locale;
     const { min, max } = shownRange(range, unit);
-    const [least, most] = [min, max].map(bound =>
-      formats.number(bound, Number(bound % 1 > 0)),
-    );
+    const bound = (value: number): string =>
+      formats.number(value, Number(value % 1 > 0));
     return {
       schema: amountSchema({ unit, range, separators, original }),
       initial:
         original === undefined ? '' : toFieldText(original, unit, separators),
       props: {
         unit,
-        hint: t('water.range', { least, most, unit }),
+        hint: t('water.range', { least: bound(min), most: bound(max), unit }),
         inputMode: 'decimal',
         selectTextOnFocus: true,
       },

@@ -5,7 +5,7 @@ import {
   scheduleFormSchema,
 } from '../../core/data/meals/mealForms';
 import { clockTimeAt } from '../../core/data/meals/mealPlaces';
-import { surplusNotices } from '../../core/data/meals/schedules';
+import { surplusesAmong } from '../../core/data/meals/schedules';
 import { EMAIL } from '../../tests/support/localDevice';
 import { mealPhone, worldWith } from '../../tests/support/mealDevice';
 import { mealRecords } from '../../tests/support/mealRecords';
@@ -167,8 +167,8 @@ describe.each(['A', 'B'])('when %s syncs first', first => {
     );
     expect(phone.rows()).toHaveLength(12);
     expect(mealsOn(phone).at(-1)).toBe('Supper 20:00');
-    expect(surplusNotices(phone.select(selectWholeSchedules))).toEqual([
-      expect.stringContaining("'Work' has 13 meals"),
+    expect(surplusesAmong(phone.select(selectWholeSchedules))).toEqual([
+      { name: 'Work', meals: 13, most: 12 },
     ]);
   });
 });

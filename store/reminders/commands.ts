@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { t } from 'i18next';
 import type { Reminders } from '../../clients/reminders/reminders';
 import { MISSED_AFTER_MS } from '../../core/data/meals/days';
 import {
@@ -106,16 +107,16 @@ function applyAnswer({
       // A prompt answered just after midnight starts its own day, and a forgotten one starts today.
       const fresh = clock.now() - at < MISSED_AFTER_MS;
       await dispatch(startDay(fresh ? about.date : undefined));
-      return 'Your day has started';
+      return t('reminders.dayStarted');
     }
     if (about.kind !== 'meal' || !action) return undefined;
     if (action === 'snooze') {
       await dispatch(snoozeMeal(about));
-      return `${title} snoozed for ${SNOOZE_MINUTES} minutes`;
+      return t('reminders.snoozed', { meal: title, minutes: SNOOZE_MINUTES });
     }
     const status = action === 'eaten' ? 'eaten' : 'skipped';
     await dispatch(markMeal(about, status));
-    return `${title} marked ${status}`;
+    return t(`meals.marked.${status}`, { meal: title });
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Action } from '@reduxjs/toolkit';
+import { isAnyOf, type Action } from '@reduxjs/toolkit';
 import { buffers } from 'redux-saga';
 import {
   actionChannel,
@@ -9,7 +9,7 @@ import {
   takeEvery,
 } from 'typed-redux-saga';
 import { isShardOf } from '../../core/data/sync/shards';
-import { ticked } from '../device/slice';
+import { languageLoaded, ticked } from '../device/slice';
 import { accountClosed, foregrounded } from '../events';
 import { shardsSeen } from '../records/slice';
 import {
@@ -25,7 +25,7 @@ import { attempt, follow, run } from '../sagaEffects';
 /** The minute's tick covers midnight, a change of zone and the moving window. */
 function bearsOnReminders(action: Action): boolean {
   if (!shardsSeen.match(action))
-    return ticked.match(action) || foregrounded.match(action);
+    return isAnyOf(ticked, foregrounded, languageLoaded)(action);
   return Object.keys(action.payload).some(
     name =>
       name === 'schedule' || name === 'settings' || isShardOf('dayPlan', name),

@@ -1,12 +1,18 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { t } from 'i18next';
 import {
   stillStanding,
   type ReminderInputs,
+  type Say,
 } from '../../core/data/reminders/notifications';
 import { selectAccountKey } from '../account/selectors';
 import { selectDays, selectRoutine } from '../meals/selectors';
 import { selectSettings } from '../settings/selectors';
 import type { RootState } from '../types';
+import durationWords from '../../utils/durationWords';
+
+const say: Say = (phrase, minutes = 0) =>
+  t(`reminders.phrases.${phrase}`, { duration: durationWords(minutes, t) });
 
 export const selectReminderInputs = createSelector(
   [
@@ -20,6 +26,7 @@ export const selectReminderInputs = createSelector(
     routine,
     sound,
     owner,
+    say,
   }),
 );
 

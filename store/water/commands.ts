@@ -104,7 +104,12 @@ export function saveSize(
     dispatch(
       changeSizes(drink, source =>
         opened
-          ? editSizePatch(source, opened.id, changedFields(opened, typed))
+          ? editSizePatch(
+              source,
+              opened.id,
+              changedFields(opened, typed),
+              newId,
+            )
           : addSizePatch(source, { ...typed, id: newId() }),
       ),
     );

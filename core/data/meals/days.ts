@@ -147,10 +147,3 @@ export function mealInstant(
     ? nextDate
     : sameDate;
 }
-
-/** 45 min, 3 h, 1 h 30 min */
-export function formatDuration(minutes: number): string {
-  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
-  if (hours === 0) return `${rest} min`;
-  return rest === 0 ? `${hours} h` : `${hours} h ${rest} min`;
-}

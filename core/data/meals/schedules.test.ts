@@ -1,5 +1,5 @@
 import { scheduleRecord } from '../../../tests/support/mealRecords';
-import { overlapNotices, scheduleOn } from './schedules';
+import { overlapsAmong, scheduleOn } from './schedules';
 
 const MONDAY = '2026-03-02';
 const LATER = { updatedAt: '2026-03-02T00:00:00.000Z' };
@@ -20,8 +20,8 @@ test.each([
 
 test('a notice names the winner of an overlap, until its date has passed', () => {
   const trip = { ...holiday, ...LATER, id: 'trip', name: 'Trip' };
-  expect(overlapNotices([a, holiday, trip], MONDAY)).toEqual([
-    "'Trip' and 'Holiday' overlap. 'Trip' was changed last, so it applies where they do.",
+  expect(overlapsAmong([a, holiday, trip], MONDAY)).toEqual([
+    { winner: 'Trip', loser: 'Holiday' },
   ]);
-  expect(overlapNotices([a, holiday, trip], '2026-03-03')).toEqual([]);
+  expect(overlapsAmong([a, holiday, trip], '2026-03-03')).toEqual([]);
 });

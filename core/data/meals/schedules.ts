@@ -53,14 +53,17 @@ export function templatesOf(
     .slice(0, LIMITS.mealsPerSchedule);
 }
 
-export function surplusNotices(wholes: WholeSchedule[]): string[] {
+export function surplusesAmong(
+  wholes: WholeSchedule[],
+): { name: string; meals: number; most: number }[] {
   const most = LIMITS.mealsPerSchedule;
   return wholes
     .filter(({ templates }) => templates.length > most)
-    .map(
-      ({ schedule, templates }) =>
-        `'${schedule.name}' has ${templates.length} meals after edits on two devices. The first ${most} apply. Open it to choose which stay.`,
-    );
+    .map(({ schedule, templates }) => ({
+      name: schedule.name,
+      meals: templates.length,
+      most,
+    }));
 }
 
 /** The name of the first day that two schedules both claim. */
@@ -93,17 +96,17 @@ function isInUse(schedule: Cover | undefined, today: string): boolean {
   return Boolean(schedule?.enabled && !hasPassed(schedule, today));
 }
 
-/** One sentence for each overlap. Only edits made on two devices can cause one. */
-export function overlapNotices(schedules: Schedule[], today: string): string[] {
+/** The names of each two that overlap. Only edits made on two devices can cause one. */
+export function overlapsAmong(
+  schedules: Schedule[],
+  today: string,
+): { winner: string; loser: string }[] {
   const ranked = strongestFirst(schedules).filter(one => isInUse(one, today));
   return ranked.flatMap((winner, place) =>
     ranked
       .slice(place + 1)
       .filter(loser => sharedDay(winner, loser))
-      .map(
-        loser =>
-          `'${winner.name}' and '${loser.name}' overlap. '${winner.name}' was changed last, so it applies where they do.`,
-      ),
+      .map(loser => ({ winner: winner.name, loser: loser.name })),
   );
 }
 

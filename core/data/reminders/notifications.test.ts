@@ -21,7 +21,13 @@ function outlookAt(now, { schedule, templates }, zone = 'UTC', startedAt = '') {
       routine,
     ),
   );
-  return { days, routine, sound: 'default', owner: 'me' };
+  return {
+    days,
+    routine,
+    sound: 'default',
+    owner: 'me',
+    say: phrase => phrase,
+  };
 }
 
 function wantedAt(stamp, ...rest) {
@@ -54,9 +60,7 @@ describe('the cap of 60', () => {
       ...Array(17).fill(1),
     ]);
     expect(notifications).toHaveLength(60);
-    expect(notifications.at(-1).title).toBe(
-      'Open the app to keep reminders coming',
-    );
+    expect(notifications.at(-1).title).toBe('refillTitle');
   });
 
   test('and the 48 hours hold at any moment in any zone', () => {

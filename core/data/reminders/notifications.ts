@@ -2,12 +2,7 @@ import type { DayMeal } from '../../models/meals';
 import type { AppNotification } from '../../models/reminders';
 import type { ReminderSound } from '../../models/settings';
 import { HOUR_MS, instantOf, localTime, MINUTE_MS } from '../time/calendar';
-import {
-  isMealMarked,
-  formatDuration,
-  type Day,
-  type Routine,
-} from '../meals/days';
+import { isMealMarked, type Day, type Routine } from '../meals/days';
 import { sameContent } from '../sync/stampedItem';
 import { templatesOf } from '../meals/schedules';
 
@@ -21,15 +16,33 @@ const QUIET_HOURS = { from: '22:00', until: '07:00' };
 
 type NotificationContent = Omit<AppNotification, 'sound' | 'owner'>;
 
+type Phrase =
+  | 'comingUp'
+  | 'wasDue'
+  | 'snoozeOver'
+  | 'startTitle'
+  | 'startBody'
+  | 'firstMeal'
+  | 'refillTitle'
+  | 'refillBody';
+
+/** Words a phrase. Some tell of a number of minutes. */
+export type Say = (phrase: Phrase, minutes?: number) => string;
+
 /** What the reminders follow from. `days` are in order, and reach past both ends of the window. */
 export type ReminderInputs = {
   days: Day[];
   routine: Routine;
   sound: ReminderSound;
   owner: string;
+  say: Say;
 };
 
-function mealNotifications(date: string, meal: DayMeal): NotificationContent[] {
+function mealNotifications(
+  date: string,
+  meal: DayMeal,
+  say: Say,
+): NotificationContent[] {
   if (isMealMarked(meal)) return [];
   const content = (
     slot: string,
@@ -47,27 +60,29 @@ function mealNotifications(date: string, meal: DayMeal): NotificationContent[] {
     return content(
       `${direction}-${minutes}`,
       Date.parse(meal.time) + (early ? -minutes : minutes) * MINUTE_MS,
-      early
-        ? `Coming up in ${formatDuration(minutes)}.`
-        : `It was due ${formatDuration(minutes)} ago. Have you eaten?`,
+      say(early ? 'comingUp' : 'wasDue', minutes),
     );
   });
   return meal.snoozedUntil
     ? [
         ...contents,
-        content('snooze', Date.parse(meal.snoozedUntil), 'Ready to eat?'),
+        content('snooze', Date.parse(meal.snoozedUntil), say('snoozeOver')),
       ]
     : contents;
 }
 
-function firstMealNotifications(day: Day, zone: string): NotificationContent[] {
+function firstMealNotifications(
+  day: Day,
+  zone: string,
+  say: Say,
+): NotificationContent[] {
   const { date, schedule, meals, waiting } = day;
   if (!schedule?.firstMealReminder.enabled) return [];
   const id = `${date}/first`;
   const at = instantOf(date, schedule.firstMealReminder.time, zone);
   if (schedule.type === 'hourly') {
-    const title = 'Ready for your first meal?';
-    const body = 'Start your day, and your meals count from then.';
+    const title = say('startTitle');
+    const body = say('startBody');
     return waiting.length > 0
       ? [{ id, at, title, body, about: { kind: 'start', date } }]
       : [];
@@ -79,7 +94,7 @@ function firstMealNotifications(day: Day, zone: string): NotificationContent[] {
       id,
       at,
       title: first.label,
-      body: 'Time for your first meal of the day.',
+      body: say('firstMeal'),
       about: { kind: 'meal', date, mealId: first.id },
     },
   ];
@@ -91,11 +106,12 @@ function notificationGroups({
   routine,
   sound,
   owner,
+  say,
 }: ReminderInputs): AppNotification[][] {
   return days
     .flatMap(day => [
-      firstMealNotifications(day, routine.zone),
-      ...day.meals.map(meal => mealNotifications(day.date, meal)),
+      firstMealNotifications(day, routine.zone, say),
+      ...day.meals.map(meal => mealNotifications(day.date, meal, say)),
     ])
     .map(contents =>
       [...new Map(contents.map(content => [content.id, content])).values()]
@@ -133,8 +149,8 @@ function refillNotice(
   return {
     id: 'refill',
     at,
-    title: 'Open the app to keep reminders coming',
-    body: 'They are set two days ahead, and those have run out.',
+    title: inputs.say('refillTitle'),
+    body: inputs.say('refillBody'),
     sound: atNight ? 'silent' : inputs.sound,
     owner: inputs.owner,
     about: { kind: 'refill' },

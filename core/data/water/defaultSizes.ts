@@ -1,70 +1,93 @@
 import type { DrinkKey } from '../../models/drinks';
 
-type DefaultSize = { label: string; ml: number; oz: number };
+/** What a default size is stored as, in every language. Stored sizes are known by these, so they never change. */
+export const STORED_LABELS = {
+  glass: 'Glass',
+  smallGlass: 'Small glass',
+  largeGlass: 'Large glass',
+  wineGlass: 'Glass',
+  smallWineGlass: 'Small glass',
+  largeWineGlass: 'Large glass',
+  bottle: 'Bottle',
+  largeBottle: 'Large bottle',
+  can: 'Can',
+  largeCan: 'Large can',
+  cup: 'Cup',
+  mug: 'Mug',
+  espresso: 'Espresso',
+  bowl: 'Bowl',
+  small: 'Small',
+  medium: 'Medium',
+  large: 'Large',
+};
+
+export type DefaultName = keyof typeof STORED_LABELS;
+
+type DefaultSize = { name: DefaultName; ml: number; oz: number };
 
 /** Each is round in both units. A size's place in its list is part of its id, so it never moves. */
 const DEFAULT_SIZES: Record<DrinkKey, DefaultSize[]> = {
   water: [
-    { label: 'Glass', ml: 250, oz: 8 },
-    { label: 'Large glass', ml: 350, oz: 12 },
-    { label: 'Bottle', ml: 500, oz: 16 },
+    { name: 'glass', ml: 250, oz: 8 },
+    { name: 'largeGlass', ml: 350, oz: 12 },
+    { name: 'bottle', ml: 500, oz: 16 },
   ],
   sparkling: [
-    { label: 'Glass', ml: 250, oz: 8 },
-    { label: 'Can', ml: 330, oz: 12 },
-    { label: 'Bottle', ml: 500, oz: 16 },
+    { name: 'glass', ml: 250, oz: 8 },
+    { name: 'can', ml: 330, oz: 12 },
+    { name: 'bottle', ml: 500, oz: 16 },
   ],
   tea: [
-    { label: 'Cup', ml: 250, oz: 8 },
-    { label: 'Mug', ml: 350, oz: 12 },
+    { name: 'cup', ml: 250, oz: 8 },
+    { name: 'mug', ml: 350, oz: 12 },
   ],
   coffee: [
-    { label: 'Espresso', ml: 30, oz: 1 },
-    { label: 'Cup', ml: 250, oz: 8 },
-    { label: 'Large', ml: 350, oz: 12 },
+    { name: 'espresso', ml: 30, oz: 1 },
+    { name: 'cup', ml: 250, oz: 8 },
+    { name: 'large', ml: 350, oz: 12 },
   ],
   juice: [
-    { label: 'Small glass', ml: 150, oz: 5 },
-    { label: 'Glass', ml: 250, oz: 8 },
+    { name: 'smallGlass', ml: 150, oz: 5 },
+    { name: 'glass', ml: 250, oz: 8 },
   ],
   milk: [
-    { label: 'Small glass', ml: 150, oz: 5 },
-    { label: 'Glass', ml: 250, oz: 8 },
+    { name: 'smallGlass', ml: 150, oz: 5 },
+    { name: 'glass', ml: 250, oz: 8 },
   ],
   soda: [
-    { label: 'Glass', ml: 250, oz: 8 },
-    { label: 'Can', ml: 330, oz: 12 },
-    { label: 'Bottle', ml: 500, oz: 20 },
+    { name: 'glass', ml: 250, oz: 8 },
+    { name: 'can', ml: 330, oz: 12 },
+    { name: 'bottle', ml: 500, oz: 20 },
   ],
   smoothie: [
-    { label: 'Small', ml: 250, oz: 8 },
-    { label: 'Medium', ml: 350, oz: 12 },
-    { label: 'Large', ml: 500, oz: 16 },
+    { name: 'small', ml: 250, oz: 8 },
+    { name: 'medium', ml: 350, oz: 12 },
+    { name: 'large', ml: 500, oz: 16 },
   ],
   sports: [
-    { label: 'Bottle', ml: 500, oz: 20 },
-    { label: 'Large bottle', ml: 750, oz: 28 },
+    { name: 'bottle', ml: 500, oz: 20 },
+    { name: 'largeBottle', ml: 750, oz: 28 },
   ],
   energy: [
-    { label: 'Can', ml: 250, oz: 8 },
-    { label: 'Large can', ml: 500, oz: 16 },
+    { name: 'can', ml: 250, oz: 8 },
+    { name: 'largeCan', ml: 500, oz: 16 },
   ],
   cocoa: [
-    { label: 'Cup', ml: 200, oz: 6 },
-    { label: 'Mug', ml: 300, oz: 10 },
+    { name: 'cup', ml: 200, oz: 6 },
+    { name: 'mug', ml: 300, oz: 10 },
   ],
   soup: [
-    { label: 'Cup', ml: 250, oz: 8 },
-    { label: 'Bowl', ml: 400, oz: 14 },
+    { name: 'cup', ml: 250, oz: 8 },
+    { name: 'bowl', ml: 400, oz: 14 },
   ],
   beer: [
-    { label: 'Bottle', ml: 330, oz: 12 },
-    { label: 'Large glass', ml: 500, oz: 16 },
+    { name: 'bottle', ml: 330, oz: 12 },
+    { name: 'largeGlass', ml: 500, oz: 16 },
   ],
   wine: [
-    { label: 'Small glass', ml: 100, oz: 3 },
-    { label: 'Glass', ml: 150, oz: 5 },
-    { label: 'Large glass', ml: 250, oz: 8 },
+    { name: 'smallWineGlass', ml: 100, oz: 3 },
+    { name: 'wineGlass', ml: 150, oz: 5 },
+    { name: 'largeWineGlass', ml: 250, oz: 8 },
   ],
 };
 

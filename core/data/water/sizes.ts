@@ -2,7 +2,7 @@ import type { DrinkIcon, DrinkKey, DrinkSize } from '../../models/drinks';
 import { isLive } from '../../models/fields';
 import LIMITS from '../../models/limits';
 import type { VolumeUnit } from '../../models/settings';
-import DEFAULT_SIZES from './defaultSizes';
+import DEFAULT_SIZES, { STORED_LABELS, type DefaultName } from './defaultSizes';
 import { byText } from '../lists';
 import { unlessEmpty, type PartPatch } from '../sync/patch';
 import { NEVER } from '../sync/stamps';
@@ -24,9 +24,20 @@ export function defaultSizes(drink: DrinkKey, unit: VolumeUnit): DrinkSize[] {
   return DEFAULT_SIZES[drink].map((size, slot) => ({
     id: `${drink}-${slot}`,
     updatedAt: NEVER,
-    label: size.label,
+    label: STORED_LABELS[size.name],
     volumeMl: toStored(size[unit], unit),
   }));
+}
+
+/** Which default name a size still has, whatever its volume. */
+export function defaultNameOf(
+  drink: DrinkKey,
+  { id, label }: Pick<SizeFields, 'id' | 'label'>,
+): DefaultName | undefined {
+  return DEFAULT_SIZES[drink].find(
+    ({ name }, slot) =>
+      id === `${drink}-${slot}` && label === STORED_LABELS[name],
+  )?.name;
 }
 
 function sameSize(a: SizeFields, b: SizeFields): boolean {
@@ -103,10 +114,19 @@ export function editSizePatch(
   source: SizeSource,
   id: string,
   changes: Partial<Omit<SizeFields, 'id'>>,
+  newId: () => string,
 ): SizePatch[] {
   if (!unlessEmpty(changes)) return [];
   const generated = sizesOf(source).find(size => size.id === id);
   if (!generated) throw new Error('That size was deleted on another device.');
+  const { label, volumeMl = generated.volumeMl } = changes;
+  // A typed name that reads like the stored default would be translated, so it gets a size of its own.
+  if (label && defaultNameOf(source.drink, { id, label })) {
+    return [
+      ...onShownSizes(source, { id: newId(), label, volumeMl }),
+      { id, deleted: true, generated },
+    ];
+  }
   return onShownSizes(source, { ...changes, id, generated });
 }
 
