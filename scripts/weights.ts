@@ -1,12 +1,25 @@
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { Command, InvalidArgumentError, Option } from 'commander';
+import { t } from 'i18next';
 import { localDate } from '../core/data/time/calendar';
 import { readWeightFile } from '../core/data/importing/readWeights';
 import { runAtOnce } from '../core/data/importing/slices';
 import { refuseSize } from '../core/data/importing/table';
 import type { Answers, ReadResult } from '../core/data/importing/types';
 import { trendOf } from '../core/data/weighIns/trend';
+import english from '../locales/en';
+import { speak } from '../locales/language';
+import {
+  cautionText,
+  refusalText,
+  skipText,
+  type Voice,
+} from '../utils/importWords';
+
+type Outcome = ReadResult | { error: string };
+
+const VOICE: Voice = { t, decimal: '.' };
 
 function parseColumns(text: string): Answers['columns'] {
   const [, date, weight] = /^([1-9]\d*),([1-9]\d*)$/.exec(text) ?? [];
@@ -15,7 +28,7 @@ function parseColumns(text: string): Answers['columns'] {
   return { date: Number(date) - 1, weight: Number(weight) - 1 };
 }
 
-function read(file: string, answers: Answers): ReadResult {
+function read(file: string, answers: Answers): Outcome {
   // npm runs scripts from the package's root, and names the caller's folder in INIT_CWD.
   const path = resolve(process.env.INIT_CWD ?? '', file);
   let bytes: Uint8Array;
@@ -35,16 +48,26 @@ function read(file: string, answers: Answers): ReadResult {
   );
 }
 
-function report(outcome: ReadResult): object {
-  if ('error' in outcome) return outcome;
+function report(outcome: Outcome): object {
+  if ('error' in outcome) {
+    const { error } = outcome;
+    return {
+      error: typeof error === 'string' ? error : refusalText(error, VOICE),
+    };
+  }
   if ('ask' in outcome) return { ask: Object.keys(outcome.ask) };
   const { entries, skipped, cautions } = outcome;
   const { trendKg, weeklyRateKg } = trendOf(entries);
   return {
     entries: entries.map((entry, at) => ({ ...entry, trendKg: trendKg[at] })),
-    skipped: skipped.map(({ line, reason }) => ({ line, reason })),
+    skipped: skipped.map(({ line, reason }) => ({
+      line,
+      reason: skipText(reason, VOICE),
+    })),
     weeklyRateKg,
-    ...(cautions.length > 0 && { cautions }),
+    ...(cautions.length > 0 && {
+      cautions: cautions.map(caution => cautionText(caution, VOICE)),
+    }),
   };
 }
 
@@ -67,7 +90,8 @@ new Command('npm run -s weights --')
     'column numbers, where the header leaves them open',
     parseColumns,
   )
-  .action((files: string[], answers: Answers) => {
+  .action(async (files: string[], answers: Answers) => {
+    await speak('en', english);
     for (const file of files) {
       const outcome = read(file, answers);
       console.log(JSON.stringify(report(outcome)));
@@ -75,4 +99,8 @@ new Command('npm run -s weights --')
       else if ('ask' in outcome) process.exitCode ??= 2;
     }
   })
-  .parse();
+  .parseAsync()
+  .catch((error: unknown) => {
+    console.error(error);
+    process.exitCode = 1;
+  });

@@ -1,5 +1,6 @@
 import { lazy, Suspense, useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { space } from '../../styles/theme';
 import { themedStyles } from '../../styles/useTheme';
@@ -19,19 +20,21 @@ const useStyles = themedStyles(({ colors }) => ({
 let Loaded = lazy(loadSkiaWeb);
 
 function Failure({ error }: { error: unknown }): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.failure}>
       <ThemedText variant="muted" style={styles.message}>
         {error === NO_WEBGL
-          ? 'The chart needs WebGL, which is off in this browser.'
-          : 'The chart will show once you are back online.'}
+          ? t('weighIns.drawing.noWebGl')
+          : t('weighIns.drawing.offline')}
       </ThemedText>
     </View>
   );
 }
 
 export default function Drawing(props: DrawingProps): ReactNode {
+  const { t } = useTranslation();
   const [failures, setFailures] = useState(0);
   const [tries, setTries] = useState(0);
   useEffect(() => {
@@ -48,7 +51,7 @@ export default function Drawing(props: DrawingProps): ReactNode {
       FallbackComponent={Failure}
       onError={error => error !== NO_WEBGL && setFailures(tries + 1)}
     >
-      <Suspense fallback={<Spinner name="Loading the chart" />}>
+      <Suspense fallback={<Spinner name={t('weighIns.drawing.loading')} />}>
         <Loaded {...props} />
       </Suspense>
     </ErrorBoundary>

@@ -1,4 +1,5 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { layout, space } from '../../styles/theme';
 import useTheme from '../../styles/useTheme';
@@ -29,6 +30,7 @@ export default function GoalBars({
   onChoose,
   summary,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const highest = Math.max(...bars.flatMap(({ value, goal }) => [value, goal]));
   const ticks = useMemo(
@@ -70,13 +72,21 @@ export default function GoalBars({
       <Plot ticks={ticks} sceneOf={sceneOf} height={170} />
       <Legend
         items={[
-          { label: 'Goal met', color: colors.chart.met, sample: 'square' },
           {
-            label: 'Under the goal',
+            label: t('weighIns.bars.met'),
+            color: colors.chart.met,
+            sample: 'square',
+          },
+          {
+            label: t('weighIns.bars.unmet'),
             color: colors.chart.unmet,
             sample: 'square',
           },
-          { label: 'Goal', color: colors.text.primary, sample: 'line' },
+          {
+            label: t('weighIns.bars.goal'),
+            color: colors.text.primary,
+            sample: 'line',
+          },
         ]}
       />
     </View>

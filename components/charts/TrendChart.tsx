@@ -1,14 +1,18 @@
 import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
-import { nearestTo, type Stretch } from '../../core/data/weighIns/weightChart';
+import {
+  nearestTo,
+  type Period,
+  type Stretch,
+} from '../../core/data/weighIns/weightChart';
 import { space } from '../../styles/theme';
 import useTheme, { themedStyles } from '../../styles/useTheme';
-import counted from '../../core/data/counted';
 import type { Formats } from '../../utils/formats';
 import { hapticTick } from '../../utils/haptics';
 import Legend from './Legend';
@@ -29,8 +33,7 @@ import ThemedText from '../ThemedText';
 type Props = {
   /** With one entry at least. */
   stretch: Stretch;
-  /** Names the period: "in the last month". */
-  during: string;
+  period: Period;
   /** Memoise it. Unless `always`, a far goal is named in the legend and not drawn. */
   goal?: { kg: number; always: boolean };
   formats: Formats;
@@ -54,14 +57,24 @@ const useStyles = themedStyles(({ colors }) => ({
 type LegendProps = Pick<WeightAxis, 'goal'> & { formats: Formats };
 
 function TrendLegend({ goal, formats }: LegendProps): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
-  const where = goal?.lies === 'within' ? '' : `, ${goal?.lies} the chart`;
-  const label = goal && `Goal ${formats.weight(goal.kg)}${where}`;
+  const label =
+    goal &&
+    t(`weighIns.legend.goal.${goal.lies}`, { weight: formats.weight(goal.kg) });
   return (
     <Legend
       items={[
-        { label: 'Weigh-ins', color: colors.chart.reading, sample: 'dot' },
-        { label: 'Trend', color: colors.chart.trend, sample: 'line' },
+        {
+          label: t('weighIns.legend.readings'),
+          color: colors.chart.reading,
+          sample: 'dot',
+        },
+        {
+          label: t('weighIns.legend.trend'),
+          color: colors.chart.trend,
+          sample: 'line',
+        },
         ...(label
           ? [{ label, color: colors.chart.goal, sample: 'dashes' as const }]
           : []),
@@ -73,12 +86,13 @@ function TrendLegend({ goal, formats }: LegendProps): ReactNode {
 /** Readings as dots, the trend as a line and the goal as a dashed line, with a cursor to read them. */
 export default function TrendChart({
   stretch,
-  during,
+  period,
   goal,
   formats,
   chosen,
   onChoose,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { text } = useTheme();
   const { points, from, to } = stretch;
@@ -108,13 +122,18 @@ export default function TrendChart({
     const point = points[finger.current.index ?? -1];
     figure.current?.(point ? weight(point.weightKg) : '');
     line.current?.(
-      point ? `${shortDate(point.date)} · trend ${weight(point.trendKg)}` : '',
+      point
+        ? t('weighIns.chart.readout', {
+            date: shortDate(point.date),
+            trend: weight(point.trendKg),
+          })
+        : '',
     );
   });
   useEffect(() => {
     place(chosen);
     tell();
-  }, [place, tell, chosen, stretch, formats]);
+  }, [place, tell, chosen, stretch, formats, t]);
   const tick = (): void => {
     const { index, told } = finger.current;
     finger.current.resting = index !== told;
@@ -147,12 +166,22 @@ export default function TrendChart({
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last) return null;
   const point = points[chosen ?? -1] ?? last;
-  const count = `${counted(points.length, 'weigh-in')} ${during}`;
+  const counted = t(`weighIns.periods.${period}.count`, {
+    count: points.length,
+  });
   const change = weightChange(last.weightKg - first.weightKg);
   const summary =
     first === last
-      ? `${count}.`
-      : `${count}, from ${weight(first.weightKg)} on ${longDate(first.date)} to ${weight(last.weightKg)} on ${longDate(last.date)}. Lowest ${weight(stretch.lowKg)}, highest ${weight(stretch.highKg)}.`;
+      ? t('weighIns.chart.summaryOfOne', { counted })
+      : t('weighIns.chart.summary', {
+          counted,
+          first: weight(first.weightKg),
+          firstDate: longDate(first.date),
+          last: weight(last.weightKg),
+          lastDate: longDate(last.date),
+          lowest: weight(stretch.lowKg),
+          highest: weight(stretch.highKg),
+        });
 
   return (
     <View style={styles.chart}>
@@ -160,17 +189,21 @@ export default function TrendChart({
         <ThemedText variant="heading">
           {first === last ? weight(last.weightKg) : change}
         </ThemedText>
-        <ThemedText variant="muted">{count}</ThemedText>
+        <ThemedText variant="muted">{counted}</ThemedText>
         <Animated.View aria-hidden style={[styles.readout, shown]}>
           <LiveText ref={figure} style={text.heading} />
           <LiveText ref={line} style={text.muted} />
         </Animated.View>
       </View>
       <KeyboardStepper
-        name={`Weight chart. ${summary}`}
+        name={summary}
         count={points.length}
         chosen={chosen}
-        valueText={`${weight(point.weightKg)} on ${longDate(point.date)}, trend ${weight(point.trendKg)}`}
+        valueText={t('weighIns.chart.point', {
+          weight: weight(point.weightKg),
+          date: longDate(point.date),
+          trend: weight(point.trendKg),
+        })}
         onChoose={onChoose}
       >
         <Plot ticks={axis.ticks} sceneOf={sceneOf} />

@@ -1,4 +1,181 @@
 import type english from '../en/importing';
 import type { Translation } from '../translation';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  quoted: '„{{name}}“',
+  lines_one: 'Zeile {{lines}}',
+  lines_other: 'Zeilen {{lines}}',
+  linesAndMore_one: 'Zeile {{lines}} und {{more}} weitere',
+  linesAndMore_other: 'Zeilen {{lines}} und {{more}} weitere',
+  weighIns_one: '{{count}} Messung',
+  weighIns_other: '{{count}} Messungen',
+  back: 'Vorheriger Schritt',
+  skipped: {
+    otherSubject: 'In der Zeile geht es nicht um Gewicht.',
+    noWeight: 'Die Zeile hat kein Gewicht.',
+    noDate: 'Die Zeile hat kein Datum.',
+    extraCells: 'Die Zeile hat mehr Zellen als die Kopfzeile Namen.',
+    planned: 'Die Zeile ist ein Ziel oder Trend, keine Messung.',
+    deleted: 'Die Zeile ist als gelöscht markiert.',
+    estimated: 'Die andere App hat das Gewicht geschätzt, nicht gemessen.',
+    splitWeight:
+      '„{{cell}}“ kann ein Gewicht oder zwei Zellen sein. Schreib es mit Punkt.',
+    notNumber: 'Das Gewicht „{{cell}}“ ist keine Zahl.',
+    notUnit: '„{{cell}}“ ist keine Gewichtseinheit.',
+    unclearStones:
+      '„{{cell}}“ kann Stone und Pfund oder Stone mit Nachkommastellen sein. Schreib es wie 12 st 10 lb.',
+    notPounds: 'Die Pfundangabe „{{cell}}“ ist keine Zahl unter 14.',
+    oneCell: '„{{cell}}“ hat Datum und Gewicht nicht in getrennten Zellen.',
+    notDate: '„{{cell}}“ ist kein Datum mit Tag, Monat und Jahr.',
+    otherPerson: 'Die Zeile gehört einer anderen Person.',
+    otherDateOrder: 'Tag und Monat stehen in anderer Reihenfolge als sonst.',
+    laterThatDay: 'Für dieses Datum hat die Datei eine frühere Messung.',
+    future: 'Das Datum {{date}} liegt in der Zukunft.',
+    outOfRange:
+      'Das Gewicht „{{cell}}“ liegt nicht zwischen {{min}} und {{max}} {{unit}}.',
+  },
+  cautions: {
+    noteCut: '{{lines}}: Die Notiz wird auf {{length}} Zeichen gekürzt.',
+    noteEncoding:
+      '{{lines}}: Die Notiz hat Zeichen, die nicht UTF-8 sind. Speichere die Datei als „CSV UTF-8“, um sie zu behalten.',
+  },
+  refusals: {
+    empty: 'Die Datei ist leer.',
+    notText:
+      'Das ist kein UTF-8-Text, vielleicht eine Arbeitsmappe, ein Archiv oder UTF-16. Entpacke die Datei oder speichere sie als „CSV UTF-8“.',
+    markup:
+      'Das ist eine JSON-, XML- oder Webdatei. Exportiere die Gewichte als CSV.',
+    tooLarge:
+      'Die Datei ist größer als {{megabytes}} MB. Exportiere nur die Gewichte oder einen kürzeren Zeitraum.',
+    longRow:
+      'Ab Zeile {{line}} ist eine Zeile zu lang für eine Gewichtstabelle.',
+    openQuotes:
+      'In vielen Zeilen, etwa in Zeile {{line}}, wird ein Anführungszeichen nie geschlossen.',
+    tooManyRows:
+      'Die Datei hat mehr als {{rows, number}} Zeilen. Exportiere nur die Gewichte oder einen kürzeren Zeitraum.',
+    noRows: 'Die Datei hat eine Kopfzeile, aber keine Zeilen darunter.',
+    noWeighIns: 'Die Datei hat eine Kopfzeile, aber keine Messungen darunter.',
+    noDateColumn:
+      'Keine Spalte enthält ein Datum. Jede Zeile braucht ein Datum wie 2025-01-31 und ein Gewicht.',
+    noWeightColumn:
+      'Keine Spalte enthält ein Körpergewicht. Jede Zeile braucht ein Datum und ein Gewicht.',
+    tooManyPeople:
+      'Die Datei nennt mehr als {{people}} Personen. Behalte die Zeilen einer Person oder entferne die Namensspalte.',
+    unknownPerson:
+      'Keine Zeile gehört zu „{{person}}“. Die Datei nennt {{names}}.',
+    nothingUsable:
+      'Keine Zeile ist eine brauchbare Messung. Zeile {{line}}: {{reason}}',
+  },
+  progress: {
+    stillSaving: 'Es wird noch gespeichert. Das dauert einen Moment.',
+    reading: 'Datei wird gelesen',
+    undoing: 'Import wird rückgängig gemacht',
+    saving: 'Import läuft',
+    done: '{{done}} von {{total}}',
+  },
+  pick: {
+    meanwhile:
+      'Eine Datei wird mit allen verglichen. Sobald sie da sind, kannst du hier eine wählen.',
+    refused: '{{refusal}} Es wurde nichts geändert.',
+    title: 'Bring deinen Verlauf mit',
+    message:
+      'Wähle eine CSV-Datei mit Datum und Gewicht. Du siehst ihren Inhalt, bevor etwas gespeichert wird.',
+    choose: 'Datei wählen',
+    sources: 'Woher du eine bekommst',
+    app: 'Andere App oder smarte Waage',
+    appDetail:
+      'Suche in ihren Einstellungen nach Export und wähle CSV. Eine ZIP-Datei entpackst du zuerst.',
+    sheet: 'Deine eigene Tabelle',
+    sheetDetail:
+      'Speichere sie als CSV. Kilogramm, Pfund (lb) und Stone sind möglich.',
+  },
+  preview: {
+    withNote: '{{weight}}, „{{note}}“',
+    conflict: 'Bei dir: {{logged}}\nDatei: {{incoming}}',
+    conflictingDates: 'Abweichende Tage',
+    skippedRows: 'Übersprungene Zeilen',
+    newWeighIns: 'Neue Messungen',
+    alreadyLogged: 'Schon in deinem Verlauf',
+    onConflict: {
+      keep: 'Meine behalten',
+      replace: 'Meine ersetzen',
+    },
+    span: '{{from}} bis {{to}}',
+    unread_one:
+      '{{count}} Zeile war nicht lesbar. Siehe „Übersprungene Zeilen“ unten.',
+    unread_other:
+      '{{count}} Zeilen waren nicht lesbar. Siehe „Übersprungene Zeilen“ unten.',
+    differs_one: 'Dein Verlauf hat an {{count}} Tag einen anderen Eintrag.',
+    differs_other: 'Dein Verlauf hat an {{count}} Tagen einen anderen Eintrag.',
+    save_one: '{{count}} Messung importieren',
+    save_other: '{{count}} Messungen importieren',
+    fresh: 'Neu',
+    identical: 'Gleich',
+    conflicting: 'Abweichend',
+    skipped: 'Übersprungen',
+    nothingNew: 'Dein Verlauf hat schon alle Messungen aus dieser Datei.',
+    close: 'Ohne Änderung schließen',
+    showMore: '{{more}} weitere zeigen',
+    showMoreOf: '{{more}} weitere zeigen: {{title}}',
+  },
+  result: {
+    imported: {
+      fresh_one: '{{count}} Messung hinzugefügt.',
+      fresh_other: '{{count}} Messungen hinzugefügt.',
+      both_one: '{{count}} Messung hinzugefügt, {{replaced}}.',
+      both_other: '{{count}} Messungen hinzugefügt, {{replaced}}.',
+      replaced_one: '{{count}} ersetzt',
+      replaced_other: '{{count}} ersetzt',
+      partly:
+        'Einige Messungen stehen vielleicht schon in deinem Verlauf. Importiere die Datei erneut, um den Rest hinzuzufügen.',
+      title: 'Import fertig',
+      stopped: 'Import gestoppt',
+    },
+    undone: {
+      fresh_one: '{{count}} Messung entfernt.',
+      fresh_other: '{{count}} Messungen entfernt.',
+      both_one: '{{count}} Messung entfernt, {{replaced}}.',
+      both_other: '{{count}} Messungen entfernt, {{replaced}}.',
+      replaced_one: '{{count}} wiederhergestellt',
+      replaced_other: '{{count}} wiederhergestellt',
+      partly:
+        'Einige importierte Messungen stehen vielleicht noch in deinem Verlauf.',
+      title: 'Import rückgängig gemacht',
+      stopped: 'Rückgängig machen gestoppt',
+    },
+    changedMeanwhile_one:
+      '{{count}} Tag wurde inzwischen geändert und behält den neueren Eintrag.',
+    changedMeanwhile_other:
+      '{{count}} Tage wurden inzwischen geändert und behalten den neueren Eintrag.',
+    undo: 'Rückgängig machen',
+    another: 'Andere Datei wählen',
+  },
+  ask: {
+    column: 'Spalte {{position}}',
+    example: 'Zum Beispiel {{example}}',
+    firstIs: 'Das erste ist {{amount}} {{unit}}',
+    whichDay: 'Welcher Tag ist {{example}}?',
+    units: {
+      kg: 'Kilogramm',
+      lb: 'Pfund (lb)',
+      st: 'Stone',
+      g: 'Gramm',
+      jin: 'Jin',
+    },
+    orders: {
+      dmy: 'Tag zuerst',
+      mdy: 'Monat zuerst',
+      ymd: 'Jahr zuerst',
+    },
+    columnsOpen: 'Die Überschriften der Datei sind nicht eindeutig.',
+    whichWeight: 'Welche Spalte ist dein Gewicht?',
+    whichDate: 'Welche Spalte ist das Datum?',
+    whichPerson: 'Welche Messungen sind deine?',
+    personOpen: 'Die Datei enthält mehrere Personen.',
+    noName: 'Ohne Namen',
+    whichUnit: 'Welche Einheit haben die Gewichte?',
+    unitOpen: 'Die Datei nennt keine.',
+    orderOpen: 'Die Datumsangaben lassen sich verschieden lesen.',
+    noRealDate: 'Kein gültiges Datum: Die Zeile wird übersprungen',
+  },
+} satisfies Translation<typeof english>;

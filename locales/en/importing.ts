@@ -1,1 +1,172 @@
-export default {} as const;
+export default {
+  quoted: '“{{name}}”',
+  lines_one: 'Line {{lines}}',
+  lines_other: 'Lines {{lines}}',
+  linesAndMore_one: 'Line {{lines}} and {{more}} more',
+  linesAndMore_other: 'Lines {{lines}} and {{more}} more',
+  weighIns_one: '{{count}} weigh-in',
+  weighIns_other: '{{count}} weigh-ins',
+  back: 'Previous step',
+  skipped: {
+    otherSubject: 'The row is about something other than weight.',
+    noWeight: 'The row has no weight.',
+    noDate: 'The row has no date.',
+    extraCells: 'The row has more cells than the header has names.',
+    planned: 'The row is a goal or a trend, not a reading.',
+    deleted: 'The row is marked as deleted.',
+    estimated: 'The weight was estimated by the other app, not measured.',
+    splitWeight:
+      '“{{cell}}” may be one weight or two cells. Write it with a point.',
+    notNumber: 'The weight “{{cell}}” is not a number.',
+    notUnit: '“{{cell}}” is not a unit of weight.',
+    unclearStones:
+      '“{{cell}}” may be stones and pounds, or decimal stones. Write it as 12 st 10 lb.',
+    notPounds: 'The pounds “{{cell}}” are not a number below 14.',
+    oneCell: '“{{cell}}” is not a date and a weight in separate cells.',
+    notDate: '“{{cell}}” is not a date with a day, a month and a year.',
+    otherPerson: 'The row is another person’s.',
+    otherDateOrder:
+      'The date has its day and month in another order than the rest.',
+    laterThatDay: 'The date has an earlier weigh-in in this file.',
+    future: 'The date {{date}} is in the future.',
+    outOfRange: 'The weight “{{cell}}” is outside {{min}} to {{max}} {{unit}}.',
+  },
+  cautions: {
+    noteCut: '{{lines}}: the note is cut to {{length}} characters.',
+    noteEncoding:
+      '{{lines}}: the note has letters that are not UTF-8. Save the file as “CSV UTF-8” to keep them.',
+  },
+  refusals: {
+    empty: 'The file is empty.',
+    notText:
+      'This is not UTF-8 text: it may be a workbook, an archive or UTF-16. Unpack it, or save it as “CSV UTF-8”.',
+    markup: 'This is a JSON, XML or web file. Export the weights as CSV.',
+    tooLarge:
+      'The file is larger than {{megabytes}} MB. Export only the weights, or a shorter period.',
+    longRow:
+      'A row at or after line {{line}} is too long for a table of weights.',
+    openQuotes:
+      'Many rows, such as line {{line}}, have a quotation mark that is never closed.',
+    tooManyRows:
+      'The file has more than {{rows, number}} rows. Export only the weights, or a shorter period.',
+    noRows: 'The file has a header but no rows under it.',
+    noWeighIns: 'The file has a header but no weigh-ins under it.',
+    noDateColumn:
+      'No column holds dates. Each row needs a date, such as 2025-01-31, and a weight.',
+    noWeightColumn:
+      'No column holds body weights. Each row needs a date and a weight.',
+    tooManyPeople:
+      'The file names more than {{people}} people. Keep one person’s rows, or remove the column of names.',
+    unknownPerson: 'No row is for “{{person}}”. The file has {{names}}.',
+    nothingUsable: 'No row is a usable weigh-in. Line {{line}}: {{reason}}',
+  },
+  progress: {
+    stillSaving: 'Still saving. This takes a moment.',
+    reading: 'Reading the file',
+    undoing: 'Undoing the import',
+    saving: 'Importing',
+    done: '{{done}} of {{total}}',
+  },
+  pick: {
+    meanwhile:
+      'A file is compared with all of them, so you can choose one here once they have arrived.',
+    refused: '{{refusal}} Nothing was changed.',
+    title: 'Bring your history',
+    message:
+      'Choose a CSV file with dates and weights. You’ll see what it holds before anything is saved.',
+    choose: 'Choose a file',
+    sources: 'Where to get one',
+    app: 'Another app or a smart scale',
+    appDetail:
+      'Look for Export in its settings, and choose CSV. If you get a ZIP, unpack it first.',
+    sheet: 'Your own spreadsheet',
+    sheetDetail:
+      'Save or download it as CSV. Kilograms, pounds and stones all work.',
+  },
+  preview: {
+    withNote: '{{weight}}, “{{note}}”',
+    conflict: 'Yours: {{logged}}\nFile: {{incoming}}',
+    conflictingDates: 'Conflicting dates',
+    skippedRows: 'Skipped rows',
+    newWeighIns: 'New weigh-ins',
+    alreadyLogged: 'Already in your log',
+    onConflict: {
+      keep: 'Keep mine',
+      replace: 'Replace mine',
+    },
+    span: '{{from}} to {{to}}',
+    unread_one: '{{count}} row could not be read. See “Skipped rows” below.',
+    unread_other: '{{count}} rows could not be read. See “Skipped rows” below.',
+    differs_one: 'Your log has a different entry on {{count}} date.',
+    differs_other: 'Your log has a different entry on {{count}} dates.',
+    save_one: 'Import {{count}} weigh-in',
+    save_other: 'Import {{count}} weigh-ins',
+    fresh: 'New',
+    identical: 'Identical',
+    conflicting: 'Conflicting',
+    skipped: 'Skipped',
+    nothingNew: 'Your log already has every weigh-in in this file.',
+    close: 'Close without changes',
+    showMore: 'Show {{more}} more',
+    showMoreOf: 'Show {{more}} more: {{title}}',
+  },
+  result: {
+    imported: {
+      fresh_one: '{{count}} weigh-in added.',
+      fresh_other: '{{count}} weigh-ins added.',
+      both_one: '{{count}} weigh-in added, {{replaced}}.',
+      both_other: '{{count}} weigh-ins added, {{replaced}}.',
+      replaced_one: '{{count}} replaced',
+      replaced_other: '{{count}} replaced',
+      partly:
+        'Some weigh-ins may already be in your log. Import the file again to add the rest.',
+      title: 'Import finished',
+      stopped: 'Import stopped',
+    },
+    undone: {
+      fresh_one: '{{count}} weigh-in removed.',
+      fresh_other: '{{count}} weigh-ins removed.',
+      both_one: '{{count}} weigh-in removed, {{replaced}}.',
+      both_other: '{{count}} weigh-ins removed, {{replaced}}.',
+      replaced_one: '{{count}} put back',
+      replaced_other: '{{count}} put back',
+      partly: 'Some imported weigh-ins may still be in your log.',
+      title: 'Import undone',
+      stopped: 'Undo stopped',
+    },
+    changedMeanwhile_one:
+      '{{count}} date changed in the meantime and kept the newer entry.',
+    changedMeanwhile_other:
+      '{{count}} dates changed in the meantime and kept the newer entry.',
+    undo: 'Undo import',
+    another: 'Choose another file',
+  },
+  ask: {
+    column: 'Column {{position}}',
+    example: 'For example {{example}}',
+    firstIs: 'The first is {{amount}} {{unit}}',
+    whichDay: 'Which day is {{example}}?',
+    units: {
+      kg: 'Kilograms',
+      lb: 'Pounds',
+      st: 'Stones',
+      g: 'Grams',
+      jin: 'Jin',
+    },
+    orders: {
+      dmy: 'Day first',
+      mdy: 'Month first',
+      ymd: 'Year first',
+    },
+    columnsOpen: 'The file’s headings don’t settle it.',
+    whichWeight: 'Which column is your weight?',
+    whichDate: 'Which column is the date?',
+    whichPerson: 'Whose weigh-ins are yours?',
+    personOpen: 'The file has more than one person.',
+    noName: 'No name',
+    whichUnit: 'Which unit are the weights in?',
+    unitOpen: 'The file doesn’t say.',
+    orderOpen: 'The file’s dates can be read in more than one way.',
+    noRealDate: 'No real date: its row is skipped',
+  },
+} as const;

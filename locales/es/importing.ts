@@ -1,4 +1,178 @@
 import type english from '../en/importing';
 import type { Translation } from '../translation';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  quoted: '“{{name}}”',
+  lines_one: 'Línea {{lines}}',
+  lines_other: 'Líneas {{lines}}',
+  linesAndMore_one: 'Línea {{lines}} y {{more}} más',
+  linesAndMore_other: 'Líneas {{lines}} y {{more}} más',
+  weighIns_one: '{{count}} pesaje',
+  weighIns_other: '{{count}} pesajes',
+  back: 'Paso anterior',
+  skipped: {
+    otherSubject: 'La fila no trata del peso.',
+    noWeight: 'La fila no tiene peso.',
+    noDate: 'La fila no tiene fecha.',
+    extraCells: 'La fila tiene más celdas que nombres el encabezado.',
+    planned: 'La fila es un objetivo o una tendencia, no un pesaje.',
+    deleted: 'La fila está marcada como eliminada.',
+    estimated: 'La otra app estimó el peso, no lo midió.',
+    splitWeight:
+      '“{{cell}}” puede ser un peso o dos celdas. Escríbelo con punto.',
+    notNumber: 'El peso “{{cell}}” no es un número.',
+    notUnit: '“{{cell}}” no es una unidad de peso.',
+    unclearStones:
+      '“{{cell}}” puede ser stones y libras, o stones con decimales. Escríbelo como 12 st 10 lb.',
+    notPounds: 'Las libras “{{cell}}” no son un número menor que 14.',
+    oneCell: '“{{cell}}” no es una fecha y un peso en celdas separadas.',
+    notDate: '“{{cell}}” no es una fecha con día, mes y año.',
+    otherPerson: 'La fila es de otra persona.',
+    otherDateOrder:
+      'La fecha tiene el día y el mes en otro orden que las demás.',
+    laterThatDay: 'El archivo tiene un pesaje anterior en esa fecha.',
+    future: 'La fecha {{date}} está en el futuro.',
+    outOfRange: 'El peso “{{cell}}” no está entre {{min}} y {{max}} {{unit}}.',
+  },
+  cautions: {
+    noteCut: '{{lines}}: la nota se recorta a {{length}} caracteres.',
+    noteEncoding:
+      '{{lines}}: la nota tiene letras que no son UTF-8. Guarda el archivo como “CSV UTF-8” para conservarlas.',
+  },
+  refusals: {
+    empty: 'El archivo está vacío.',
+    notText:
+      'No es texto UTF-8: puede ser un libro de cálculo, un archivo comprimido o UTF-16. Descomprímelo o guárdalo como “CSV UTF-8”.',
+    markup: 'Es un archivo JSON, XML o web. Exporta los pesos como CSV.',
+    tooLarge:
+      'El archivo ocupa más de {{megabytes}} MB. Exporta solo los pesos o un periodo más corto.',
+    longRow:
+      'A partir de la línea {{line}} hay una fila demasiado larga para una tabla de pesos.',
+    openQuotes:
+      'Muchas filas, como la línea {{line}}, tienen comillas sin cerrar.',
+    tooManyRows:
+      'El archivo tiene más de {{rows, number}} filas. Exporta solo los pesos o un periodo más corto.',
+    noRows: 'El archivo tiene encabezado, pero ninguna fila debajo.',
+    noWeighIns: 'El archivo tiene encabezado, pero ningún pesaje debajo.',
+    noDateColumn:
+      'Ninguna columna tiene fechas. Cada fila necesita una fecha, como 2025-01-31, y un peso.',
+    noWeightColumn:
+      'Ninguna columna tiene pesos corporales. Cada fila necesita una fecha y un peso.',
+    tooManyPeople:
+      'El archivo nombra a más de {{people}} personas. Deja las filas de una sola o quita la columna de nombres.',
+    unknownPerson:
+      'Ninguna fila es de “{{person}}”. El archivo tiene a {{names}}.',
+    nothingUsable:
+      'Ninguna fila es un pesaje válido. Línea {{line}}: {{reason}}',
+  },
+  progress: {
+    stillSaving: 'Aún se está guardando. Tarda un momento.',
+    reading: 'Leyendo el archivo',
+    undoing: 'Deshaciendo la importación',
+    saving: 'Importando',
+    done: '{{done}} de {{total}}',
+  },
+  pick: {
+    meanwhile:
+      'El archivo se compara con todos, así que podrás elegir uno aquí cuando hayan llegado.',
+    refused: '{{refusal}} No se cambió nada.',
+    title: 'Trae tu historial',
+    message:
+      'Elige un archivo CSV con fechas y pesos. Verás qué contiene antes de guardar nada.',
+    choose: 'Elegir un archivo',
+    sources: 'Dónde conseguirlo',
+    app: 'Otra app o una báscula inteligente',
+    appDetail:
+      'Busca Exportar en sus ajustes y elige CSV. Si recibes un ZIP, descomprímelo antes.',
+    sheet: 'Tu propia hoja de cálculo',
+    sheetDetail:
+      'Guárdala o descárgala como CSV. Sirven kilogramos, libras y stones.',
+  },
+  preview: {
+    withNote: '{{weight}}, “{{note}}”',
+    conflict: 'Tuyo: {{logged}}\nArchivo: {{incoming}}',
+    conflictingDates: 'Fechas en conflicto',
+    skippedRows: 'Filas omitidas',
+    newWeighIns: 'Pesajes nuevos',
+    alreadyLogged: 'Ya en tu historial',
+    onConflict: {
+      keep: 'Conservar los míos',
+      replace: 'Reemplazar los míos',
+    },
+    span: 'Del {{from}} al {{to}}',
+    unread_one: 'No se pudo leer {{count}} fila. Mira “Filas omitidas” abajo.',
+    unread_other:
+      'No se pudieron leer {{count}} filas. Mira “Filas omitidas” abajo.',
+    differs_one: 'Tu historial tiene otro registro en {{count}} fecha.',
+    differs_other: 'Tu historial tiene otro registro en {{count}} fechas.',
+    save_one: 'Importar {{count}} pesaje',
+    save_other: 'Importar {{count}} pesajes',
+    fresh: 'Nuevos',
+    identical: 'Idénticos',
+    conflicting: 'En conflicto',
+    skipped: 'Omitidos',
+    nothingNew: 'Tu historial ya tiene todos los pesajes de este archivo.',
+    close: 'Cerrar sin cambios',
+    showMore: 'Mostrar {{more}} más',
+    showMoreOf: 'Mostrar {{more}} más: {{title}}',
+  },
+  result: {
+    imported: {
+      fresh_one: '{{count}} pesaje añadido.',
+      fresh_other: '{{count}} pesajes añadidos.',
+      both_one: '{{count}} pesaje añadido, {{replaced}}.',
+      both_other: '{{count}} pesajes añadidos, {{replaced}}.',
+      replaced_one: '{{count}} reemplazado',
+      replaced_other: '{{count}} reemplazados',
+      partly:
+        'Puede que algunos pesajes ya estén en tu historial. Importa el archivo otra vez para añadir el resto.',
+      title: 'Importación terminada',
+      stopped: 'Importación detenida',
+    },
+    undone: {
+      fresh_one: '{{count}} pesaje quitado.',
+      fresh_other: '{{count}} pesajes quitados.',
+      both_one: '{{count}} pesaje quitado, {{replaced}}.',
+      both_other: '{{count}} pesajes quitados, {{replaced}}.',
+      replaced_one: '{{count}} restaurado',
+      replaced_other: '{{count}} restaurados',
+      partly: 'Puede que algunos pesajes importados sigan en tu historial.',
+      title: 'Importación deshecha',
+      stopped: 'No se terminó de deshacer',
+    },
+    changedMeanwhile_one:
+      '{{count}} fecha cambió mientras tanto y conserva el registro más reciente.',
+    changedMeanwhile_other:
+      '{{count}} fechas cambiaron mientras tanto y conservan el registro más reciente.',
+    undo: 'Deshacer importación',
+    another: 'Elegir otro archivo',
+  },
+  ask: {
+    column: 'Columna {{position}}',
+    example: 'Por ejemplo, {{example}}',
+    firstIs: 'El primero es {{amount}} {{unit}}',
+    whichDay: '¿Qué día es {{example}}?',
+    units: {
+      kg: 'Kilogramos',
+      lb: 'Libras',
+      st: 'Stones',
+      g: 'Gramos',
+      jin: 'Jin',
+    },
+    orders: {
+      dmy: 'Primero el día',
+      mdy: 'Primero el mes',
+      ymd: 'Primero el año',
+    },
+    columnsOpen: 'Los encabezados del archivo no lo aclaran.',
+    whichWeight: '¿Qué columna es tu peso?',
+    whichDate: '¿Qué columna es la fecha?',
+    whichPerson: '¿Qué pesajes son los tuyos?',
+    personOpen: 'El archivo tiene más de una persona.',
+    noName: 'Sin nombre',
+    whichUnit: '¿En qué unidad están los pesos?',
+    unitOpen: 'El archivo no lo dice.',
+    orderOpen: 'Las fechas del archivo se pueden leer de varias formas.',
+    noRealDate: 'No es una fecha real: su fila se omite',
+  },
+} satisfies Translation<typeof english>;

@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Page from '../../components/Page';
 import { showToast } from '../../components/toast';
 import { useAppSelector } from '../../store/hooks';
@@ -13,29 +14,40 @@ import ResultStep from './ResultStep';
 import useImportFlow from './useImportFlow';
 
 export default function Import(): ReactNode {
+  const { t } = useTranslation();
   const { step, ...actions } = useImportFlow();
   const awaitsHistory = useAppSelector(selectAwaitsHistory);
   // Leaving would hide a failure, and the way to undo.
   usePreventRemove(step.kind === 'saving', () =>
-    showToast('Still saving. This takes a moment.'),
+    showToast(t('importing.progress.stillSaving')),
   );
 
   // The key starts each step at the top of the page.
   return (
     <Page key={step.kind}>
-      <HistoryNotice meanwhile="A file is compared with all of them, so you can choose one here once they have arrived." />
+      <HistoryNotice meanwhile={t('importing.pick.meanwhile')} />
       {step.kind === 'pick' && !awaitsHistory && (
         <PickStep step={step} {...actions} />
       )}
       {step.kind === 'reading' && (
-        <ProgressStep title="Reading the file" message={step.name} />
+        <ProgressStep
+          title={t('importing.progress.reading')}
+          message={step.name}
+        />
       )}
       {step.kind === 'question' && <QuestionStep step={step} {...actions} />}
       {step.kind === 'preview' && <PreviewStep step={step} {...actions} />}
       {step.kind === 'saving' && (
         <ProgressStep
-          title={step.undoing ? 'Undoing the import' : 'Importing'}
-          message={`${step.done} of ${step.total}`}
+          title={
+            step.undoing
+              ? t('importing.progress.undoing')
+              : t('importing.progress.saving')
+          }
+          message={t('importing.progress.done', {
+            done: step.done,
+            total: step.total,
+          })}
           share={step.done / step.total}
         />
       )}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
@@ -8,36 +9,39 @@ import useTheme from '../../styles/useTheme';
 import type { StepProps } from './useImportFlow';
 
 export default function PickStep({ step, pick }: StepProps<'pick'>): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <>
       <Notice
         tone="error"
-        message={step.refusal && `${step.refusal} Nothing was changed.`}
+        message={
+          step.refusal && t('importing.pick.refused', { refusal: step.refusal })
+        }
       />
       <EmptyState
         glyph="file-import-outline"
-        title="Bring your history"
-        message="Choose a CSV file with dates and weights. You’ll see what it holds before anything is saved."
+        title={t('importing.pick.title')}
+        message={t('importing.pick.message')}
       >
         <Button
-          label="Choose a file"
+          label={t('importing.pick.choose')}
           glyph="folder-open-outline"
           onPress={pick}
         />
       </EmptyState>
-      <Card title="Where to get one" flush>
+      <Card title={t('importing.pick.sources')} flush>
         <ListRow
           glyph="cellphone"
           color={colors.fill.purple}
-          title="Another app or a smart scale"
-          detail="Look for Export in its settings, and choose CSV. If you get a ZIP, unpack it first."
+          title={t('importing.pick.app')}
+          detail={t('importing.pick.appDetail')}
         />
         <ListRow
           glyph="table"
           color={colors.fill.green}
-          title="Your own spreadsheet"
-          detail="Save or download it as CSV. Kilograms, pounds and stones all work."
+          title={t('importing.pick.sheet')}
+          detail={t('importing.pick.sheetDetail')}
         />
       </Card>
     </>

@@ -4,17 +4,25 @@ import useFormats from '../../context/useFormats';
 import type { FileEntry } from '../../core/data/importing/types';
 import type { Preview } from '../../store/importing/commands';
 import useTheme from '../../styles/useTheme';
+import { linesText, skipText } from '../../utils/importWords';
 import RowsCard from './RowsCard';
-import { groupSkipped, nameLines } from './skippedGroups';
+import { groupSkipped } from './skippedGroups';
+import useVoice from './useVoice';
 
 type Props = { preview: Preview };
 
+const LINES_NAMED = 5;
+
 export default function PreviewLists({ preview }: Props): ReactNode {
+  const voice = useVoice();
+  const { t } = voice;
   const { colors } = useTheme();
   const { longDate, weight } = useFormats();
   const skipped = useMemo(() => groupSkipped(preview.skipped), [preview]);
   const withNote = ({ weightKg, note }: FileEntry): string =>
-    `${weight(weightKg)}${note && `, “${note}”`}`;
+    note
+      ? t('importing.preview.withNote', { weight: weight(weightKg), note })
+      : weight(weightKg);
   const entryRow = ({ date, weightKg, note }: FileEntry): ReactNode => (
     <ListRow
       key={date}
@@ -26,36 +34,46 @@ export default function PreviewLists({ preview }: Props): ReactNode {
   return (
     <>
       <RowsCard
-        title="Conflicting dates"
+        title={t('importing.preview.conflictingDates')}
         items={preview.conflicts}
         renderRow={({ logged, incoming }) => (
           <ListRow
             key={logged.date}
             title={longDate(logged.date)}
-            detail={`Yours: ${withNote(logged)}\nFile: ${incoming.note === logged.note ? weight(incoming.weightKg) : withNote(incoming)}`}
+            detail={t('importing.preview.conflict', {
+              logged: withNote(logged),
+              incoming:
+                incoming.note === logged.note
+                  ? weight(incoming.weightKg)
+                  : withNote(incoming),
+            })}
           />
         )}
       />
       <RowsCard
-        title="Skipped rows"
+        title={t('importing.preview.skippedRows')}
         items={skipped}
-        renderRow={({ reason, fault, lines }) => (
+        renderRow={({ key, reason, fault, lines }) => (
           <ListRow
-            key={reason}
+            key={key}
             glyph={fault ? 'alert-outline' : 'minus'}
             color={fault ? colors.fill.orange : colors.fill.grey}
-            title={reason}
-            detail={nameLines(lines)}
+            title={skipText(reason, voice)}
+            detail={linesText(
+              lines.slice(0, LINES_NAMED),
+              lines.length - LINES_NAMED,
+              t,
+            )}
           />
         )}
       />
       <RowsCard
-        title="New weigh-ins"
+        title={t('importing.preview.newWeighIns')}
         items={preview.fresh}
         renderRow={entryRow}
       />
       <RowsCard
-        title="Already in your log"
+        title={t('importing.preview.alreadyLogged')}
         items={preview.identical}
         renderRow={entryRow}
       />

@@ -7,14 +7,12 @@ import Segments from '../../components/Segments';
 import SummaryCards from '../../components/SummaryCards';
 import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
-import counted from '../../core/data/counted';
+import { cautionText } from '../../utils/importWords';
 import PreviewLists from './PreviewLists';
 import type { StepProps } from './useImportFlow';
+import useVoice from './useVoice';
 
-const ON_CONFLICT = [
-  { value: 'keep', label: 'Keep mine' },
-  { value: 'replace', label: 'Replace mine' },
-] as const;
+const ON_CONFLICT = ['keep', 'replace'] as const;
 
 export default function PreviewStep({
   step: { source, preview },
@@ -22,66 +20,76 @@ export default function PreviewStep({
   back,
   leave,
 }: StepProps<'preview'>): ReactNode {
+  const voice = useVoice();
+  const { t } = voice;
   const { longDate } = useFormats();
   const [choice, setChoice] = useState<'keep' | 'replace'>('keep');
   const { entries, fresh, identical, conflicts, skipped, cautions } = preview;
-  const ends = new Set(
-    [entries[0], entries.at(-1)].map(entry => entry && longDate(entry.date)),
+  const [from = '', to = ''] = [entries[0], entries.at(-1)].map(
+    entry => entry && longDate(entry.date),
   );
   const toSave = fresh.length + (choice === 'replace' ? conflicts.length : 0);
   const unread = skipped.filter(({ fault }) => fault).length;
-  const unreadWords = `${counted(unread, 'row')} could not be read. See “Skipped rows” below.`;
+  const warnings = cautions.map(caution => cautionText(caution, voice));
+  if (unread > 0)
+    warnings.unshift(t('importing.preview.unread', { count: unread }));
   return (
     <>
       <LeadCard
         title={source.name}
-        figure={counted(entries.length, 'weigh-in')}
-        line={[...ends].join(' to ')}
+        figure={t('importing.weighIns', { count: entries.length })}
+        line={from === to ? from : t('importing.preview.span', { from, to })}
       />
       <SummaryCards
         cards={[
-          { label: 'New', figure: String(fresh.length) },
-          { label: 'Identical', figure: String(identical.length) },
-          { label: 'Conflicting', figure: String(conflicts.length) },
-          { label: 'Skipped', figure: String(skipped.length) },
+          { label: t('importing.preview.fresh'), figure: String(fresh.length) },
+          {
+            label: t('importing.preview.identical'),
+            figure: String(identical.length),
+          },
+          {
+            label: t('importing.preview.conflicting'),
+            figure: String(conflicts.length),
+          },
+          {
+            label: t('importing.preview.skipped'),
+            figure: String(skipped.length),
+          },
         ]}
       />
-      <Notice
-        tone="warning"
-        message={(unread > 0 ? [unreadWords, ...cautions] : cautions).join(
-          '\n',
-        )}
-      />
+      <Notice tone="warning" message={warnings.join('\n')} />
       {conflicts.length > 0 && (
         <Card>
-          <ThemedText>{`Your log has a different entry on ${counted(conflicts.length, 'date')}.`}</ThemedText>
+          <ThemedText>
+            {t('importing.preview.differs', { count: conflicts.length })}
+          </ThemedText>
           <Segments
-            name="Conflicting dates"
-            options={ON_CONFLICT}
+            name={t('importing.preview.conflictingDates')}
+            options={ON_CONFLICT.map(value => ({
+              value,
+              label: t(`importing.preview.onConflict.${value}`),
+            }))}
             value={choice}
             onChange={setChoice}
           />
         </Card>
       )}
       {identical.length === entries.length && (
-        <Notice
-          tone="good"
-          message="Your log already has every weigh-in in this file."
-        />
+        <Notice tone="good" message={t('importing.preview.nothingNew')} />
       )}
       {toSave > 0 ? (
         <Button
-          label={`Import ${counted(toSave, 'weigh-in')}`}
+          label={t('importing.preview.save', { count: toSave })}
           onPress={() => save(choice === 'replace')}
         />
       ) : (
         <Button
           kind="secondary"
-          label="Close without changes"
+          label={t('importing.preview.close')}
           onPress={leave}
         />
       )}
-      <Button kind="link" label="Previous step" onPress={back} />
+      <Button kind="link" label={t('importing.back')} onPress={back} />
       <PreviewLists preview={preview} />
     </>
   );

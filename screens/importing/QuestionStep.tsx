@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -16,9 +17,10 @@ export default function QuestionStep({
   answer,
   back,
 }: StepProps<'question'>): ReactNode {
+  const { t } = useTranslation();
   const formats = useFormats();
   const [secondHalf, setSecondHalf] = useState<Prompt>();
-  const prompt = secondHalf ?? promptFor(questions, formats);
+  const prompt = secondHalf ?? promptFor(questions, formats, t);
   if (!prompt) return null;
   return (
     <>
@@ -45,7 +47,7 @@ export default function QuestionStep({
       </Card>
       <Button
         kind="link"
-        label="Previous step"
+        label={t('importing.back')}
         onPress={secondHalf ? () => setSecondHalf(undefined) : back}
       />
     </>

@@ -1,24 +1,31 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import { isLive } from '../../core/models/fields';
 import type { Receipt } from '../../store/importing/commands';
 import useTheme from '../../styles/useTheme';
-import counted from '../../core/data/counted';
 import type { StepProps } from './useImportFlow';
 
-function summaryOf({ edits, failure }: Receipt, undoing: boolean): string {
+function summaryOf(
+  { edits, failure }: Receipt,
+  undoing: boolean,
+  t: TFunction,
+): string {
   if (failure)
     return undoing
-      ? 'Some imported weigh-ins may still be in your log.'
-      : 'Some weigh-ins may already be in your log. Import the file again to add the rest.';
+      ? t('importing.result.undone.partly')
+      : t('importing.result.imported.partly');
   const replaced = edits.filter(({ before }) => isLive(before?.record)).length;
-  const [whole, part] = undoing
-    ? ['removed', 'put back']
-    : ['added', 'replaced'];
-  const first = `${counted(edits.length - replaced, 'weigh-in')} ${whole}`;
-  return replaced > 0 ? `${first}, ${replaced} ${part}.` : `${first}.`;
+  const count = edits.length - replaced;
+  const work = undoing ? 'undone' : 'imported';
+  if (replaced === 0) return t(`importing.result.${work}.fresh`, { count });
+  return t(`importing.result.${work}.both`, {
+    count,
+    replaced: t(`importing.result.${work}.replaced`, { count: replaced }),
+  });
 }
 
 export default function ResultStep({
@@ -27,11 +34,15 @@ export default function ResultStep({
   back,
   leave,
 }: StepProps<'saved'>): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { edits, changedMeanwhile, failure } = receipt;
   const [done, stopped] = undoing
-    ? ['Import undone', 'Undo stopped']
-    : ['Import finished', 'Import stopped'];
+    ? [t('importing.result.undone.title'), t('importing.result.undone.stopped')]
+    : [
+        t('importing.result.imported.title'),
+        t('importing.result.imported.stopped'),
+      ];
   const canUndo = undoing ? failure !== undefined : edits.length > 0;
   return (
     <>
@@ -39,7 +50,9 @@ export default function ResultStep({
       <Notice
         message={
           changedMeanwhile > 0
-            ? `${counted(changedMeanwhile, 'date')} changed in the meantime and kept the newer entry.`
+            ? t('importing.result.changedMeanwhile', {
+                count: changedMeanwhile,
+              })
             : undefined
         }
       />
@@ -47,18 +60,22 @@ export default function ResultStep({
         glyph={failure ? 'alert-outline' : 'check'}
         color={failure ? colors.fill.orange : colors.fill.green}
         title={failure ? stopped : done}
-        message={summaryOf(receipt, undoing)}
+        message={summaryOf(receipt, undoing, t)}
       >
-        <Button label="Done" onPress={leave} />
+        <Button label={t('common.done')} onPress={leave} />
         {canUndo && (
           <Button
             kind="secondary"
             glyph="undo"
-            label="Undo import"
+            label={t('importing.result.undo')}
             onPress={undo}
           />
         )}
-        <Button kind="link" label="Choose another file" onPress={back} />
+        <Button
+          kind="link"
+          label={t('importing.result.another')}
+          onPress={back}
+        />
       </EmptyState>
     </>
   );

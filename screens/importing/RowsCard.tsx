@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -20,6 +21,7 @@ export default function RowsCard<Item>({
   items,
   renderRow,
 }: Props<Item>): ReactNode {
+  const { t } = useTranslation();
   const { surfaces } = useTheme();
   const [shown, setShown] = useState(FIRST_ROWS);
   const more = Math.min(MORE_ROWS, items.length - shown);
@@ -31,8 +33,8 @@ export default function RowsCard<Item>({
         <View style={surfaces.hairline}>
           <Button
             kind="link"
-            label={`Show ${more} more`}
-            name={`Show ${more} more: ${title}`}
+            label={t('importing.preview.showMore', { more })}
+            name={t('importing.preview.showMoreOf', { more, title })}
             onPress={() => setShown(shown + more)}
           />
         </View>

@@ -1,11 +1,9 @@
+import type { TFunction } from 'i18next';
 import type {
   Answers,
   ColumnChoice,
-  DateOrder,
-  FileUnit,
   Questions,
 } from '../../core/data/importing/types';
-import counted from '../../core/data/counted';
 import type { Formats } from '../../utils/formats';
 
 type Words = { title: string; detail: string };
@@ -13,34 +11,24 @@ type Words = { title: string; detail: string };
 export type Option = Words & ({ answer: Answers } | { next: Prompt });
 export type Prompt = { title: string; message: string; options: Option[] };
 
-const UNIT_NAMES: Record<FileUnit, string> = {
-  kg: 'Kilograms',
-  lb: 'Pounds',
-  st: 'Stones',
-  g: 'Grams',
-  jin: 'Jin',
-};
-const ORDER_NAMES: Record<DateOrder, string> = {
-  dmy: 'Day first',
-  mdy: 'Month first',
-  ymd: 'Year first',
-};
-
-const describe = ({ name, example }: ColumnChoice): Words => ({
-  title: name,
-  detail: `For example ${example}`,
+const describe = (
+  { index, name, example }: ColumnChoice,
+  t: TFunction,
+): Words => ({
+  title: name || t('importing.ask.column', { position: index + 1 }),
+  detail: t('importing.ask.example', { example }),
 });
 
-function columnsPrompt({
-  dates,
-  weights,
-}: NonNullable<Questions['columns']>): Prompt {
-  const message = 'The file’s headings don’t settle it.';
+function columnsPrompt(
+  { dates, weights }: NonNullable<Questions['columns']>,
+  t: TFunction,
+): Prompt {
+  const message = t('importing.ask.columnsOpen');
   const weightPrompt = (date: ColumnChoice): Prompt => ({
-    title: 'Which column is your weight?',
+    title: t('importing.ask.whichWeight'),
     message,
     options: weights.map(weight => ({
-      ...describe(weight),
+      ...describe(weight, t),
       answer: { columns: { date: date.index, weight: weight.index } },
     })),
   });
@@ -48,10 +36,10 @@ function columnsPrompt({
   return only && !another
     ? weightPrompt(only)
     : {
-        title: 'Which column is the date?',
+        title: t('importing.ask.whichDate'),
         message,
         options: dates.map(date => ({
-          ...describe(date),
+          ...describe(date, t),
           next: weightPrompt(date),
         })),
       };
@@ -61,37 +49,39 @@ function columnsPrompt({
 export function promptFor(
   { columns, person, unit, dateOrder }: Questions,
   formats: Formats,
+  t: TFunction,
 ): Prompt | undefined {
-  if (columns) return columnsPrompt(columns);
+  if (columns) return columnsPrompt(columns, t);
   if (person)
     return {
-      title: 'Whose weigh-ins are yours?',
-      message: 'The file has more than one person.',
+      title: t('importing.ask.whichPerson'),
+      message: t('importing.ask.personOpen'),
       options: person.map(({ name, count }) => ({
-        title: name || 'No name',
-        detail: counted(count, 'weigh-in'),
+        title: name || t('importing.ask.noName'),
+        detail: t('importing.weighIns', { count }),
         answer: { person: name },
       })),
     };
   if (unit)
     return {
-      title: 'Which unit are the weights in?',
-      message: 'The file doesn’t say.',
+      title: t('importing.ask.whichUnit'),
+      message: t('importing.ask.unitOpen'),
       options: unit.units.map(one => ({
-        title: UNIT_NAMES[one],
-        detail: `The first is ${formats.number(unit.example, 1)} ${one}`,
+        title: t(`importing.ask.units.${one}`),
+        detail: t('importing.ask.firstIs', {
+          amount: formats.number(unit.example, 1),
+          unit: one,
+        }),
         answer: { unit: one },
       })),
     };
   return (
     dateOrder && {
-      title: `Which day is ${dateOrder.example}?`,
-      message: 'The file’s dates can be read in more than one way.',
+      title: t('importing.ask.whichDay', { example: dateOrder.example }),
+      message: t('importing.ask.orderOpen'),
       options: dateOrder.readings.map(({ order, date }) => ({
-        title: ORDER_NAMES[order],
-        detail: date
-          ? formats.longDate(date)
-          : 'No real date: its row is skipped',
+        title: t(`importing.ask.orders.${order}`),
+        detail: date ? formats.longDate(date) : t('importing.ask.noRealDate'),
         answer: { dateOrder: order },
       })),
     }

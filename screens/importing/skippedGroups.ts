@@ -1,22 +1,18 @@
 import type { Skipped } from '../../core/data/importing/types';
 
-export type SkippedGroup = { reason: string; fault: boolean; lines: number[] };
-
-const LINES_NAMED = 5;
+export type SkippedGroup = Omit<Skipped, 'line'> & {
+  key: string;
+  lines: number[];
+};
 
 /** Rows with one reason stand together. Those that could not be read come first. */
 export function groupSkipped(skipped: readonly Skipped[]): SkippedGroup[] {
   const groups = new Map<string, SkippedGroup>();
   for (const { line, reason, fault } of skipped) {
-    const group = groups.get(reason) ?? { reason, fault, lines: [] };
+    const key = JSON.stringify(reason);
+    const group = groups.get(key) ?? { key, reason, fault, lines: [] };
     group.lines.push(line);
-    groups.set(reason, group);
+    groups.set(key, group);
   }
   return [...groups.values()].sort((a, b) => Number(b.fault) - Number(a.fault));
-}
-
-export function nameLines(lines: readonly number[]): string {
-  const rest = lines.length - LINES_NAMED;
-  const named = lines.slice(0, LINES_NAMED).join(', ');
-  return `${lines.length === 1 ? 'Line' : 'Lines'} ${named}${rest > 0 ? ` and ${rest} more` : ''}`;
 }

@@ -5,6 +5,7 @@ import type {
   Questions,
   Table,
 } from '../../core/data/importing/types';
+import { refusalText } from '../../utils/importWords';
 import errorText from '../../utils/errorText';
 import { useAppDispatch } from '../../store/hooks';
 import {
@@ -18,6 +19,7 @@ import {
   type Receipt,
 } from '../../store/importing/commands';
 import type { Command } from '../../store/types';
+import useVoice from './useVoice';
 
 /** The open file, and the answers given so far, one for each question. */
 type Source = { name: string; table: Table; answers: Answers[] };
@@ -48,17 +50,23 @@ export type StepProps<Kind extends Step['kind']> = Omit<Flow, 'step'> & {
 export default function useImportFlow(): Flow {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const voice = useVoice();
   const [step, setStep] = useState<Step>({ kind: 'pick' });
 
-  async function read(source: Source): Promise<void> {
+  const refuse = (refusal: string): void => setStep({ kind: 'pick', refusal });
+
+  async function read(source: Source, onRefusal = refuse): Promise<void> {
     setStep({ kind: 'reading', name: source.name });
     const answers: Answers = Object.assign({}, ...source.answers);
-    const result = await dispatch(previewImport(source.table, answers));
-    setStep(
-      'ask' in result
-        ? { kind: 'question', source, questions: result.ask }
-        : { kind: 'preview', source, preview: result },
-    );
+    try {
+      const result = await dispatch(previewImport(source.table, answers));
+      if ('error' in result) onRefusal(refusalText(result.error, voice));
+      else if ('ask' in result)
+        setStep({ kind: 'question', source, questions: result.ask });
+      else setStep({ kind: 'preview', source, preview: result });
+    } catch (error) {
+      onRefusal(errorText(error));
+    }
   }
 
   async function saveAll<Item>(
@@ -79,9 +87,6 @@ export default function useImportFlow(): Flow {
     });
   }
 
-  const refuse = (error: unknown): void =>
-    setStep({ kind: 'pick', refusal: errorText(error) });
-
   return {
     step,
     leave: () => navigation.goBack(),
@@ -91,17 +96,18 @@ export default function useImportFlow(): Flow {
         if (!file) return;
         setStep({ kind: 'reading', name: file.name });
         const table = await dispatch(openTable(file));
-        await read({ name: file.name, table, answers: [] });
+        if ('error' in table) refuse(refusalText(table.error, voice));
+        else await read({ name: file.name, table, answers: [] });
       } catch (error) {
-        refuse(error);
+        refuse(errorText(error));
       }
     },
     async answer(answer) {
       if (step.kind !== 'question') return;
       const { source } = step;
       // A wrong answer can leave no usable row, so the question stays for another try.
-      await read({ ...source, answers: [...source.answers, answer] }).catch(
-        error => setStep({ ...step, refusal: errorText(error) }),
+      await read({ ...source, answers: [...source.answers, answer] }, refusal =>
+        setStep({ ...step, refusal }),
       );
     },
     async back() {
@@ -109,7 +115,7 @@ export default function useImportFlow(): Flow {
         await read({
           ...step.source,
           answers: step.source.answers.slice(0, -1),
-        }).catch(refuse);
+        });
       else setStep({ kind: 'pick' });
     },
     async save(replace) {

@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -21,15 +22,6 @@ import { space } from '../../styles/theme';
 
 type Props = { points: ChartPoint[]; onEdit: (date: string) => void };
 
-const OPTIONS = PERIODS.map(value => ({ value, label: value }));
-
-const DURING: Record<Period, string> = {
-  '1M': 'in the last month',
-  '3M': 'in the last 3 months',
-  '1Y': 'in the last year',
-  All: 'in all',
-};
-
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', marginRight: -space.m },
   empty: { minHeight: 160, justifyContent: 'center' },
@@ -37,6 +29,7 @@ const styles = StyleSheet.create({
 });
 
 export default function ChartCard({ points, onEdit }: Props): ReactNode {
+  const { t } = useTranslation();
   const formats = useFormats();
   const today = useAppSelector(selectToday);
   const goalKg = useAppSelector(state => selectSettings(state).goalWeightKg);
@@ -60,18 +53,18 @@ export default function ChartCard({ points, onEdit }: Props): ReactNode {
 
   return (
     <Card
-      title="Progress"
+      title={t('weighIns.chart.title')}
       action={
         date &&
         index >= 0 && (
           <View style={styles.actions}>
             <GlyphButton
-              name="Edit this weigh-in"
+              name={t('weighIns.chart.edit')}
               glyph="pencil-outline"
               onPress={() => onEdit(date)}
             />
             <GlyphButton
-              name="Hide the cursor"
+              name={t('weighIns.chart.hideCursor')}
               glyph="close"
               onPress={() => setDate(undefined)}
             />
@@ -80,15 +73,18 @@ export default function ChartCard({ points, onEdit }: Props): ReactNode {
       }
     >
       <Segments
-        name="Period"
-        options={OPTIONS}
+        name={t('weighIns.chart.period')}
+        options={PERIODS.map(value => ({
+          value,
+          label: t(`weighIns.periods.${value}.label`),
+        }))}
         value={period}
         onChange={pick}
       />
       {stretch.points.length > 0 ? (
         <TrendChart
           stretch={stretch}
-          during={DURING[period]}
+          period={period}
           goal={goal}
           formats={formats}
           chosen={index < 0 ? undefined : index}
@@ -97,9 +93,13 @@ export default function ChartCard({ points, onEdit }: Props): ReactNode {
       ) : (
         <View style={styles.empty}>
           <ThemedText style={styles.message}>
-            No weigh-ins {DURING[period]}.
+            {t(`weighIns.periods.${period}.empty`)}
           </ThemedText>
-          <Button kind="link" label="Show all" onPress={() => pick('All')} />
+          <Button
+            kind="link"
+            label={t('weighIns.chart.showAll')}
+            onPress={() => pick('All')}
+          />
         </View>
       )}
     </Card>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
@@ -10,26 +11,27 @@ import ReplacedWeighInNotice from './ReplacedWeighInNotice';
 type Props = { onAdd: () => void };
 
 export default function FirstWeighIn({ onAdd }: Props): ReactNode {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <Page refresh={useRefresh()}>
       <ReplacedWeighInNotice />
-      <HistoryNotice meanwhile="Any weigh-ins among them will show here." />
+      <HistoryNotice meanwhile={t('weighIns.first.meanwhile')} />
       <EmptyState
         glyph="scale-bathroom"
-        title="Log your first weigh-in."
-        message="Weight swings from day to day. A few entries show the trend underneath."
+        title={t('weighIns.first.title')}
+        message={t('weighIns.first.message')}
       >
         <Button
           glyph="plus"
-          label="Weigh-in"
-          name="Add weigh-in"
+          label={t('weighIns.add')}
+          name={t('weighIns.addName')}
           onPress={onAdd}
         />
         <Button
           kind="secondary"
           glyph="tray-arrow-down"
-          label="Import from another app"
+          label={t('weighIns.first.import')}
           onPress={() => navigation.navigate('Import')}
         />
       </EmptyState>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -7,10 +8,7 @@ import ProgressBar from '../../components/ProgressBar';
 import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import type { Series } from '../../core/data/weighIns/weightChart';
-import {
-  goalProgress,
-  type Forecast,
-} from '../../core/data/weighIns/weightGoal';
+import { goalProgress } from '../../core/data/weighIns/weightGoal';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { selectSettings } from '../../store/settings/selectors';
@@ -19,21 +17,13 @@ import useTheme from '../../styles/useTheme';
 
 type Props = { series: Series; onEdit: (latestKg: number) => void };
 
-const UNDATED: Record<Exclude<Forecast['kind'], 'dated'>, string> = {
-  reached: 'Keep it as a line to stay near, or set a new one.',
-  early: 'An estimated date shows after a week of weigh-ins.',
-  stale: 'An estimated date shows after your next weigh-ins.',
-  flat: 'Your trend is holding steady, so there is no date for now.',
-  away: 'A date shows when your trend moves toward the goal.',
-  far: 'At this pace it is too far ahead to name a date.',
-};
-
 const styles = StyleSheet.create({
   body: { gap: space.s },
   ends: { ...layout.wrap, justifyContent: 'space-between' },
 });
 
 export default function GoalCard({ series, onEdit }: Props): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const formats = useFormats();
   const today = useAppSelector(selectToday);
@@ -56,32 +46,43 @@ export default function GoalCard({ series, onEdit }: Props): ReactNode {
     const percent = Math.floor(share * 100 + 1e-9);
     return (
       <Card
-        title="Goal"
+        title={t('weighIns.goal.title')}
         action={
-          <Button kind="link" label="Edit" name="Edit goal" onPress={edit} />
+          <Button
+            kind="link"
+            label={t('weighIns.goal.edit')}
+            name={t('weighIns.goal.editName')}
+            onPress={edit}
+          />
         }
       >
         <View style={styles.body}>
           <ThemedText variant="heading">
             {forecast.kind === 'reached'
-              ? 'You reached your goal'
-              : `${formats.weight(remainingKg)} to ${aim}`}
+              ? t('weighIns.goal.reached')
+              : t(`weighIns.goal.remaining.${aim}`, {
+                  weight: formats.weight(remainingKg),
+                })}
           </ThemedText>
           <ProgressBar
-            name="Progress toward the goal"
+            name={t('weighIns.goal.progress')}
             percent={percent}
             color={colors.fill.green}
           />
           <View style={styles.ends}>
             <ThemedText variant="muted">
-              From {formats.weight(startKg)}
+              {t('weighIns.goal.from', { weight: formats.weight(startKg) })}
             </ThemedText>
-            <ThemedText variant="muted">To {formats.weight(kg)}</ThemedText>
+            <ThemedText variant="muted">
+              {t('weighIns.goal.to', { weight: formats.weight(kg) })}
+            </ThemedText>
           </View>
           <ThemedText>
             {forecast.kind === 'dated'
-              ? `At this pace, around ${formats.longDate(forecast.date)}.`
-              : UNDATED[forecast.kind]}
+              ? t('weighIns.goal.dated', {
+                  date: formats.longDate(forecast.date),
+                })
+              : t(`weighIns.goal.undated.${forecast.kind}`)}
           </ThemedText>
         </View>
       </Card>
@@ -95,8 +96,8 @@ export default function GoalCard({ series, onEdit }: Props): ReactNode {
         chevron
         glyph="flag-checkered"
         color={colors.fill.green}
-        title="Set a goal weight"
-        name="Set a goal weight"
+        title={t('weighIns.goal.set')}
+        name={t('weighIns.goal.set')}
         onPress={edit}
       />
     </Card>

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Heading from '../../components/Heading';
@@ -18,6 +19,7 @@ const styles = StyleSheet.create({
 });
 
 export default function HistoryHeading(): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [exporting, setExporting] = useState(false);
@@ -28,18 +30,18 @@ export default function HistoryHeading(): ReactNode {
   return (
     <View style={styles.heading}>
       <Heading variant="title" style={styles.title}>
-        History
+        {t('weighIns.history.title')}
       </Heading>
       <Button
         kind="link"
         glyph="tray-arrow-down"
-        label="Import"
+        label={t('weighIns.history.import')}
         onPress={() => navigation.navigate('Import')}
       />
       <Button
         kind="link"
         glyph="tray-arrow-up"
-        label="Export"
+        label={t('weighIns.history.export')}
         busy={exporting}
         onPress={exportAll}
       />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Heading from '../../components/Heading';
 import ThemedText from '../../components/ThemedText';
@@ -24,6 +25,7 @@ const useStyles = themedStyles(({ surfaces }) => ({
 }));
 
 export default function MonthHeading({ line, formats }: Props): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.heading}>
@@ -31,7 +33,9 @@ export default function MonthHeading({ line, formats }: Props): ReactNode {
         {formats.month(line.date)}
       </Heading>
       <ThemedText variant="muted" style={styles.words}>
-        Average {formats.weight(line.averageKg)}
+        {t('weighIns.history.average', {
+          weight: formats.weight(line.averageKg),
+        })}
       </ThemedText>
     </View>
   );

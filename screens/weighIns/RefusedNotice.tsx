@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ask } from '../../components/ask';
 import Button from '../../components/Button';
@@ -17,14 +18,15 @@ const useStyles = themedStyles(({ colors }) => ({
 
 /** Stands under a weigh-in that the server refused. */
 export default function RefusedNotice({ date, why }: Props): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const addresses = [{ type: 'weighIn' as const, id: date }];
   const discard = async (): Promise<void> => {
     const sure = await ask({
-      title: 'Discard this change?',
-      message: 'This day goes back to what the cloud has for it.',
-      yes: 'Discard',
+      title: t('weighIns.refused.title'),
+      message: t('weighIns.refused.message'),
+      yes: t('weighIns.refused.discard'),
       destructive: true,
     });
     if (sure) await dispatch(discardFailed(addresses));
@@ -32,10 +34,14 @@ export default function RefusedNotice({ date, why }: Props): ReactNode {
   return (
     <View style={styles.box}>
       <Notice tone="error" message={refusalReason(why)}>
-        <Button kind="dangerLink" label="Discard" onPress={discard} />
+        <Button
+          kind="dangerLink"
+          label={t('weighIns.refused.discard')}
+          onPress={discard}
+        />
         <Button
           kind="link"
-          label="Retry"
+          label={t('common.retry')}
           onPress={() => dispatch(retryFailed(addresses))}
         />
       </Notice>

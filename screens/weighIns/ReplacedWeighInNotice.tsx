@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import useFormats from '../../context/useFormats';
@@ -7,11 +8,11 @@ import type { WeighIn } from '../../core/models/weighIn';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectLostWeighIns } from '../../store/weighIns/selectors';
 import { dismissLostWeighIns, putBack } from '../../store/weighIns/commands';
-import counted from '../../core/data/counted';
 import { withNote } from './weighInWords';
 
 /** Says that another device's weigh-in beat this one's: the newest case first, and the rest in bulk. */
 export default function ReplacedWeighInNotice(): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const formats = useFormats();
   const cases = useAppSelector(selectLostWeighIns);
@@ -20,11 +21,17 @@ export default function ReplacedWeighInNotice(): ReactNode {
   const { lost, record } = cases.reduce((a, b) =>
     a.lost.date > b.lost.date ? a : b,
   );
-  let fate =
-    'replaced from another device by an entry that needs an app update to show';
+  const mineThen = {
+    mine: withNote(lost, formats, t),
+    date: formats.longDate(lost.date),
+  };
+  let message: string = t('weighIns.lost.unreadable', mineThen);
   if (isLive(record))
-    fate = `replaced by ${withNote(record, formats)} from another device`;
-  else if (record) fate = 'deleted on another device';
+    message = t('weighIns.lost.replaced', {
+      ...mineThen,
+      theirs: withNote(record, formats, t),
+    });
+  else if (record) message = t('weighIns.lost.deleted', mineThen);
   const choices = (mine: WeighIn[], no: string, yes: string): ReactNode => (
     <>
       <Button
@@ -37,21 +44,22 @@ export default function ReplacedWeighInNotice(): ReactNode {
   );
   return (
     <>
-      <Notice
-        tone="warning"
-        message={`Your ${withNote(lost, formats)} for ${formats.longDate(lost.date)} was ${fate}.`}
-      >
-        {choices([lost], 'Dismiss', 'Put mine back')}
+      <Notice tone="warning" message={message}>
+        {choices(
+          [lost],
+          t('weighIns.lost.dismiss'),
+          t('weighIns.lost.putBack'),
+        )}
       </Notice>
       {cases.length > 1 && (
         <Notice
           tone="warning"
-          message={`The same happened to ${counted(cases.length - 1, 'earlier weigh-in')}.`}
+          message={t('weighIns.lost.earlier', { count: cases.length - 1 })}
         >
           {choices(
             cases.map(each => each.lost),
-            'Dismiss all',
-            'Put all mine back',
+            t('weighIns.lost.dismissAll'),
+            t('weighIns.lost.putAllBack'),
           )}
         </Notice>
       )}

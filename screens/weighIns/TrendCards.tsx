@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import SummaryCards from '../../components/SummaryCards';
 import useFormats from '../../context/useFormats';
 import { dayNumber } from '../../core/data/time/calendar';
@@ -23,6 +24,7 @@ export default function TrendCards({
   onEdit,
   onEditGoal,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const formats = useFormats();
   const today = useAppSelector(selectToday);
   const series = seriesFor(readings);
@@ -31,21 +33,27 @@ export default function TrendCards({
   if (!latest) return null;
   const asOf =
     dayNumber(today) - latest.day > STALE_DAYS
-      ? `As of ${briefDate(latest.date, today, formats)}`
+      ? t('weighIns.trend.asOf', {
+          date: briefDate(latest.date, today, formats),
+        })
       : undefined;
   return (
     <>
       <SummaryCards
         cards={[
           {
-            label: 'Trend weight',
+            label: t('weighIns.trend.weight'),
             figure: formats.weight(latest.trendKg),
             line: asOf,
           },
           weeklyRateKg === null
-            ? { label: 'Per week', figure: '–', line: 'Shows after a week' }
+            ? {
+                label: t('weighIns.trend.perWeek'),
+                figure: '–',
+                line: t('weighIns.trend.early'),
+              }
             : {
-                label: 'Per week',
+                label: t('weighIns.trend.perWeek'),
                 figure: formats.weightChange(weeklyRateKg),
                 line: asOf,
               },

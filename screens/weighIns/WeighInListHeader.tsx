@@ -1,4 +1,5 @@
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Glyph from '../../components/icons/Glyph';
 import LeadCard from '../../components/LeadCard';
@@ -40,6 +41,7 @@ export default function WeighInListHeader({
   onEdit,
   onEditGoal,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const formats = useFormats();
@@ -60,31 +62,36 @@ export default function WeighInListHeader({
   const brief = (date: string): string => briefDate(date, today, formats);
   const change =
     first === latest
-      ? 'Your first weigh-in'
-      : `${formats.weightChange(latest.weightKg - first.weightKg)} since ${brief(first.date)}`;
+      ? t('weighIns.lead.first')
+      : t('weighIns.lead.since', {
+          change: formats.weightChange(latest.weightKg - first.weightKg),
+          date: brief(first.date),
+        });
   return (
     <View style={layout.stack}>
       <ReplacedWeighInNotice />
       <LeadCard
         title={
-          latest.date === today ? 'Today' : `Latest, ${brief(latest.date)}`
+          latest.date === today
+            ? t('common.today')
+            : t('weighIns.lead.latest', { date: brief(latest.date) })
         }
         figure={formats.weight(latest.weightKg)}
-        line={awaitsHistory ? 'Fetching earlier weigh-ins…' : change}
+        line={awaitsHistory ? t('weighIns.lead.fetching') : change}
         aside={
           <Tappable
-            aria-label="Add weigh-in"
+            aria-label={t('weighIns.addName')}
             onPress={onAdd}
             style={styles.add}
           >
             <Glyph name="plus" color={colors.text.blue} size={20} />
             <ThemedText variant="strong" tone="blue">
-              Weigh-in
+              {t('weighIns.add')}
             </ThemedText>
           </Tappable>
         }
       />
-      <HistoryNotice meanwhile="The list has gaps for now, and the trend, chart and goal will follow." />
+      <HistoryNotice meanwhile={t('weighIns.lead.meanwhile')} />
       {!awaitsHistory && progress}
       <HistoryHeading />
     </View>

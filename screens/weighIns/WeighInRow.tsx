@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { GlyphName } from '../../components/icons/Glyph';
 import ListRow from '../../components/ListRow';
@@ -35,11 +36,18 @@ export default function WeighInRow({
   formats,
   onEdit,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const { date, weightKg, note } = weighIn;
   const [day, weight] = [formats.weekdayAndDay(date), formats.weight(weightKg)];
   const first = changeKg === undefined;
-  const change = first ? 'First entry' : formats.weightChange(changeKg);
-  const state = unsent && (unsent.failure ? 'Not synced' : 'Waiting to sync');
+  const change = first
+    ? t('weighIns.history.firstEntry')
+    : formats.weightChange(changeKg);
+  const state =
+    unsent &&
+    (unsent.failure
+      ? t('weighIns.history.refused')
+      : t('weighIns.history.waiting'));
   return (
     <View style={endsMonth && styles.monthEnd}>
       <ListRow

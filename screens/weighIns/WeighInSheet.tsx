@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { ask } from '../../components/ask';
 import FormSheet from '../../components/forms/FormSheet';
 import PickerField from '../../components/forms/PickerField';
@@ -35,6 +36,7 @@ type Props = {
 };
 
 export default function WeighInSheet({ date, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const offerUndo = useUndoToast();
@@ -53,10 +55,15 @@ export default function WeighInSheet({ date, onClose }: Props): ReactNode {
     const near = slipAgainst(readings, reading, editing);
     if (!near || reading.weightKg === vouchedKg.current) return true;
     const meant = await ask({
-      title: `Is ${formats.weight(reading.weightKg)} right?`,
-      message: `You logged ${formats.weight(near.weightKg)} on ${formats.longDate(near.date)}.`,
-      yes: 'Yes, save it',
-      no: 'Change it',
+      title: t('weighIns.slip.title', {
+        weight: formats.weight(reading.weightKg),
+      }),
+      message: t('weighIns.slip.message', {
+        weight: formats.weight(near.weightKg),
+        date: formats.longDate(near.date),
+      }),
+      yes: t('weighIns.slip.yes'),
+      no: t('weighIns.slip.no'),
     });
     if (meant) vouchedKg.current = reading.weightKg;
     return meant;
@@ -66,9 +73,14 @@ export default function WeighInSheet({ date, onClose }: Props): ReactNode {
     const logged = loggedOn(reading.date);
     if (!logged || logged.date === editing?.date) return true;
     return ask({
-      title: `Replace the weigh-in for ${formats.longDate(logged.date)}?`,
-      message: `${withNote(logged, formats)} will become ${withNote(reading, formats)}.`,
-      yes: 'Replace',
+      title: t('weighIns.replace.title', {
+        date: formats.longDate(logged.date),
+      }),
+      message: t('weighIns.replace.message', {
+        before: withNote(logged, formats, t),
+        after: withNote(reading, formats, t),
+      }),
+      yes: t('weighIns.replace.yes'),
     });
   };
 
@@ -88,7 +100,7 @@ export default function WeighInSheet({ date, onClose }: Props): ReactNode {
       if (!(await isMeant(reading)) || !(await mayTakeDate(reading))) return;
       const receipts = await dispatch(saveWeighIn(reading, editing));
       hapticSaved();
-      finish('Weigh-in saved', receipts);
+      finish(t('weighIns.form.saved'), receipts);
     },
   });
   const { control, submit } = form;
@@ -96,19 +108,21 @@ export default function WeighInSheet({ date, onClose }: Props): ReactNode {
 
   const remove = (id: string): Promise<void> =>
     dispatch(deleteWeighIn(id, editing)).then(
-      receipts => finish('Weigh-in deleted', receipts),
+      receipts => finish(t('weighIns.form.deleted'), receipts),
       error => form.setError('root', { message: errorText(error) }),
     );
 
   return (
     <FormSheet
-      title={editing ? 'Edit weigh-in' : 'New weigh-in'}
+      title={
+        editing ? t('weighIns.form.editTitle') : t('weighIns.form.newTitle')
+      }
       form={form}
       onClose={onClose}
       action={
         editing && (
           <GlyphButton
-            name="Delete weigh-in"
+            name={t('weighIns.form.delete')}
             glyph="trash-can-outline"
             color={colors.text.red}
             onPress={() => remove(editing.date)}
@@ -119,13 +133,13 @@ export default function WeighInSheet({ date, onClose }: Props): ReactNode {
       <WeightField
         control={control}
         name="weightKg"
-        label="Weight"
+        label={t('weighIns.form.weight')}
         notation={notation}
         onSubmitEditing={submit}
       />
       <PickerField
         mode="date"
-        label="Date"
+        label={t('weighIns.form.date')}
         value={day.field.value}
         onChange={day.field.onChange}
         error={day.fieldState.error?.message}
@@ -135,8 +149,8 @@ export default function WeighInSheet({ date, onClose }: Props): ReactNode {
       <TextField
         control={control}
         name="note"
-        label="Note"
-        placeholder="Optional"
+        label={t('weighIns.form.note')}
+        placeholder={t('weighIns.form.optional')}
         // An imported note may have line breaks, which a one-line field would drop.
         multiline={editing?.note.includes('\n')}
         onSubmitEditing={submit}

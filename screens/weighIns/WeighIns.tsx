@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Spinner from '../../components/Spinner';
 import { useAppSelector, useWeighInsLoaded } from '../../store/hooks';
 import { selectReadings } from '../../store/weighIns/selectors';
@@ -9,6 +10,7 @@ import WeighInSheet from './WeighInSheet';
 import WeightGoalSheet from './WeightGoalSheet';
 
 export default function WeighIns(): ReactNode {
+  const { t } = useTranslation();
   const loaded = useWeighInsLoaded();
   const empty = useAppSelector(
     state => loaded && selectReadings(state).length === 0,
@@ -35,7 +37,7 @@ export default function WeighIns(): ReactNode {
     [add, edit],
   );
 
-  if (!loaded) return <Spinner name="Loading your weigh-ins" />;
+  if (!loaded) return <Spinner name={t('weighIns.loading')} />;
   return (
     <>
       {empty ? <FirstWeighIn onAdd={add} /> : log}

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import TextField, {
   type TextFieldProps,
 } from '../../components/forms/TextField';
 import GlyphButton from '../../components/GlyphButton';
+import useFormats from '../../context/useFormats';
 import {
   stepWeight,
   type WeightNotation,
@@ -32,12 +34,18 @@ export default function WeightField<Values extends FieldValues>({
   notation,
   ...input
 }: Props<Values>): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { field } = useController({ control: input.control, name: input.name });
+  const step = { amount: useFormats().number(0.1, 1), unit: notation.unit };
   const stepper = (direction: 1 | -1): ReactNode => (
     <View style={styles.stepper}>
       <GlyphButton
-        name={`0.1 ${notation.unit} ${direction > 0 ? 'more' : 'less'}`}
+        name={
+          direction > 0
+            ? t('weighIns.form.more', step)
+            : t('weighIns.form.less', step)
+        }
         glyph={direction > 0 ? 'plus' : 'minus'}
         onPress={() => {
           hapticTick();

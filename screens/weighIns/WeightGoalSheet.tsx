@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import FormSheet from '../../components/forms/FormSheet';
 import useSavingForm from '../../components/forms/useSavingForm';
@@ -18,6 +19,7 @@ export default function WeightGoalSheet({
   latestKg,
   onClose,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const offerUndo = useUndoToast();
   const notation = useWeightNotation();
@@ -39,18 +41,18 @@ export default function WeightGoalSheet({
   const remove = async (): Promise<void> => {
     const receipts = await dispatch(setGoalWeight(null));
     onClose();
-    offerUndo('Goal removed', receipts);
+    offerUndo(t('weighIns.goal.removed'), receipts);
   };
 
   return (
     <FormSheet
-      title="Goal"
+      title={t('weighIns.goal.title')}
       form={form}
       footer={
         Boolean(goalWeightKg) && (
           <Button
             kind="dangerLink"
-            label="Remove goal"
+            label={t('weighIns.goal.remove')}
             onPress={() =>
               remove().catch(error =>
                 form.setError('root', { message: errorText(error) }),
@@ -64,8 +66,8 @@ export default function WeightGoalSheet({
       <WeightField
         control={form.control}
         name="goal"
-        label="Goal weight"
-        hint="Lower or higher than now. Progress counts from your latest weigh-in."
+        label={t('weighIns.goal.field')}
+        hint={t('weighIns.goal.hint')}
         notation={notation}
         onSubmitEditing={form.submit}
       />

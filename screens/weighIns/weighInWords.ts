@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { NotedReading } from '../../core/data/weighIns/weighInForm';
 import type { Formats } from '../../utils/formats';
 
@@ -5,8 +6,10 @@ import type { Formats } from '../../utils/formats';
 export function withNote(
   { weightKg, note }: NotedReading,
   formats: Formats,
+  t: TFunction,
 ): string {
-  return `${formats.weight(weightKg)}${note && ` (“${note}”)`}`;
+  const weight = formats.weight(weightKg);
+  return note ? t('weighIns.withNote', { weight, note }) : weight;
 }
 
 /** A date, without its year if that is this year. */

@@ -147,7 +147,7 @@ test('a file over the limit is refused before it is loaded', async () => {
   const bytes = jest.fn();
   await expect(
     device.run(openTable({ name: 'big.csv', size: 2 ** 30, bytes })),
-  ).rejects.toThrow(/larger than 20 MB/);
+  ).resolves.toEqual({ error: { code: 'tooLarge', megabytes: 20 } });
   expect(bytes).not.toHaveBeenCalled();
 });
 

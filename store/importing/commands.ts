@@ -11,6 +11,7 @@ import type {
   Answers,
   FileContent,
   FileEntry,
+  FileError,
   Questions,
   Table,
 } from '../../core/data/importing/types';
@@ -81,28 +82,24 @@ export function pickFile(): Command<Promise<PickedFile | undefined>> {
   return (_, __, { files }) => files.pick();
 }
 
-/** Rejects with the cause if the file is no table that can be read. */
-export function openTable(file: PickedFile): Command<Promise<Table>> {
-  return async dispatch => {
-    const table =
-      refuseSize(file.size) ??
-      (await dispatch(runBetweenFrames(readTable(await file.bytes()))));
-    if ('error' in table) throw new Error(table.error);
-    return table;
-  };
+export function openTable(
+  file: PickedFile,
+): Command<Promise<Table | FileError>> {
+  return async dispatch =>
+    refuseSize(file.size) ??
+    dispatch(runBetweenFrames(readTable(await file.bytes())));
 }
 
-/** Changes nothing. Rejects with the cause if no row is a weigh-in. */
+/** Changes nothing. */
 export function previewImport(
   table: Table,
   answers: Answers,
-): Command<Promise<Preview | { ask: Questions }>> {
+): Command<Promise<Preview | { ask: Questions } | FileError>> {
   return async (dispatch, getState) => {
     const outcome = await dispatch(
       runBetweenFrames(readWeights(table, answers, getState().device)),
     );
-    if ('error' in outcome) throw new Error(outcome.error);
-    if ('ask' in outcome) return outcome;
+    if ('error' in outcome || 'ask' in outcome) return outcome;
     const log = await dispatch(readLog());
     return {
       ...outcome,

@@ -3,11 +3,12 @@ import { localDate, localTime, MINUTE_MS } from '../time/calendar';
 import { byText } from '../lists';
 import { shownRange } from '../units/units';
 import { isInRange, toKg } from './masses';
+import type { CautionReason } from './messages';
 import { fitNote } from './notes';
 import { ignored, faulty, type RawEntry } from './rows';
 import { forEachSliced, type Sliced } from './slices';
-import { fold, quoted } from './text';
-import type { Answers, FileContent, LocalDay, Skipped } from './types';
+import { excerpt, fold } from './text';
+import type { Answers, Caution, FileContent, LocalDay, Skipped } from './types';
 
 type Dated = {
   line: number;
@@ -41,7 +42,7 @@ function settle(
     answers.person !== undefined &&
     fold(draft.person) !== fold(answers.person)
   )
-    return { line, ...ignored('The row is another person’s.') };
+    return { line, ...ignored({ code: 'otherPerson' }) };
   const written =
     typeof draft.date === 'string'
       ? draft.date
@@ -49,9 +50,7 @@ function settle(
   if (!written)
     return {
       line,
-      ...faulty(
-        'The date has its day and month in another order than the rest.',
-      ),
+      ...faulty({ code: 'otherDateOrder' }),
     };
   const when =
     draft.utc && timeMs !== undefined
@@ -60,7 +59,7 @@ function settle(
   if (when.date > today)
     return {
       line,
-      ...faulty(`The date ${when.date} is in the future.`),
+      ...faulty({ code: 'future', date: when.date }),
     };
   const unit = draft.unit ?? answers.unit;
   const weightKg = unit ? toKg(draft.amount, unit) : NaN;
@@ -70,30 +69,30 @@ function settle(
     ? { line, ...when, weightKg, note }
     : {
         line,
-        ...faulty(
-          `The weight ${quoted(draft.written)} is outside ${min} to ${max} ${shown}.`,
-        ),
+        ...faulty({
+          code: 'outOfRange',
+          cell: excerpt(draft.written),
+          min,
+          max,
+          unit: shown,
+        }),
       };
 }
 
-function cautionsFor(kept: readonly Dated[]): string[] {
+function cautionsFor(kept: readonly Dated[]): Caution[] {
   const caution = (
     about: (note: string) => boolean,
-    text: string,
-  ): string[] => {
-    const [first, ...more] = kept.filter(({ note }) => about(note));
-    const others = more.length > 0 ? ` and ${more.length} more` : '';
-    return first ? [`Line ${first.line}${others}: ${text}`] : [];
+    reason: CautionReason,
+  ): Caution[] => {
+    const [first, ...others] = kept.filter(({ note }) => about(note));
+    return first ? [{ line: first.line, more: others.length, reason }] : [];
   };
   return [
-    ...caution(
-      note => note !== fitNote(note),
-      `the note is cut to ${LIMITS.noteLength} characters.`,
-    ),
-    ...caution(
-      note => note.includes('\ufffd'),
-      'the note has letters that are not UTF-8. Save the file as “CSV UTF-8” to keep them.',
-    ),
+    ...caution(note => note !== fitNote(note), {
+      code: 'noteCut',
+      length: LIMITS.noteLength,
+    }),
+    ...caution(note => note.includes('\ufffd'), { code: 'noteEncoding' }),
   ];
 }
 
@@ -117,7 +116,7 @@ export function* settleEntries(
     if (held)
       skipped.push({
         line: earlier ? held.line : next.line,
-        ...ignored('The date has an earlier weigh-in in this file.'),
+        ...ignored({ code: 'laterThatDay' }),
       });
   });
   const kept = [...byDate.values()].sort(byText(({ date }) => date));

@@ -209,9 +209,7 @@ export function columnChoices(
     columns.flatMap(column => {
       const example = exampleOf(column)?.trim();
       const { index, name } = column;
-      return example
-        ? [{ index, name: name || `Column ${index + 1}`, example }]
-        : [];
+      return example ? [{ index, name, example }] : [];
     });
   return {
     dates: choices(column =>

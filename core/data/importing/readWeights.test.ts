@@ -1,8 +1,17 @@
+import { t } from 'i18next';
+import english from '../../../locales/en';
+import { speak } from '../../../locales/language';
 import { linesOf, readText } from '../../../tests/support/weightFiles';
+import { cautionText, refusalText, skipText } from '../../../utils/importWords';
+
+const VOICE = { t, decimal: '.' };
+beforeAll(() => speak('en', english));
 
 const asked = (text, answers) => Object.keys(readText(text, answers).ask ?? {});
+const refusalOf = (text, answers?) =>
+  refusalText(readText(text, answers).error, VOICE);
 const reasons = ({ skipped }) =>
-  skipped.map(({ line, reason }) => `${line} ${reason}`);
+  skipped.map(({ line, reason }) => `${line} ${skipText(reason, VOICE)}`);
 
 describe('questions', () => {
   test('all that is open is asked at once', () => {
@@ -24,7 +33,7 @@ describe('questions', () => {
     });
     const answers = { person: 'ANA', unit: 'kg', dateOrder: 'dmy' };
     expect(linesOf(text, answers)).toEqual(['2025-02-01 60', '2025-02-04 61']);
-    expect(readText(text, { ...answers, person: 'Cy' }).error).toBe(
+    expect(refusalOf(text, { ...answers, person: 'Cy' })).toBe(
       'No row is for “Cy”. The file has “Ana”, “Bo”.',
     );
   });
@@ -168,10 +177,10 @@ describe('rows that are not taken', () => {
     'an unquoted decimal comma is never read as a whole number (%j)',
     header => {
       expect(
-        readText(`${header}2025-01-01,80,5`, {
+        refusalOf(`${header}2025-01-01,80,5`, {
           unit: 'kg',
           columns: { date: 0, weight: 1 },
-        }).error,
+        }),
       ).toMatch(/“80,5” may be one weight/);
     },
   );
@@ -203,7 +212,7 @@ describe('rows that are not taken', () => {
   });
 
   test('12.10 under "st lb" is not taken for decimal stones', () => {
-    expect(readText('Date,Weight (st lb)\n2025-01-01,12.10').error).toMatch(
+    expect(refusalOf('Date,Weight (st lb)\n2025-01-01,12.10')).toMatch(
       /may be stones and pounds/,
     );
   });
@@ -221,7 +230,7 @@ test('a note that had to change is reported', () => {
   const text = `Date,kg,Note\n2025-01-01,80,${'x'.repeat(199)}👍\n2025-01-02,80,caf\ufffd`;
   const { entries, cautions } = readText(text);
   expect(entries[0].note).toBe('x'.repeat(199));
-  expect(cautions).toEqual([
+  expect(cautions.map(caution => cautionText(caution, VOICE))).toEqual([
     expect.stringMatching(/^Line 2: .*200 characters/),
     expect.stringMatching(/^Line 3: .*UTF-8/),
   ]);
@@ -242,15 +251,15 @@ describe('a refusal names its cause', () => {
       [/never closed/, `Date,kg,Note\n${'2025-01-01,80,"a"b\n'.repeat(300)}`],
     ].map(([cause, text]) => ({ cause, text })),
   )('$cause', ({ cause, text }) => {
-    expect(readText(text).error).toMatch(cause);
+    expect(refusalOf(text)).toMatch(cause);
   });
 
   test('20 MB and 100,000 rows', () => {
-    expect(readText(' '.repeat(20 * 2 ** 20 + 1)).error).toMatch(
+    expect(refusalOf(' '.repeat(20 * 2 ** 20 + 1))).toMatch(
       /larger than 20 MB/,
     );
-    expect(
-      readText(`Date,kg\n${'2025-01-01,80\n'.repeat(100_001)}`).error,
-    ).toMatch(/more than 100,000 rows/);
+    expect(refusalOf(`Date,kg\n${'2025-01-01,80\n'.repeat(100_001)}`)).toMatch(
+      /more than 100,000 rows/,
+    );
   });
 });

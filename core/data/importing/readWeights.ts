@@ -7,7 +7,7 @@ import { createRowReader, NOT_ABOUT_WEIGHT, type RawEntry } from './rows';
 import { splitSections, type Section } from './sections';
 import { forEachSliced, type Sliced } from './slices';
 import { readTable } from './table';
-import { fold, quoted } from './text';
+import { excerpt, fold } from './text';
 import type {
   Answers,
   FileUnit,
@@ -24,19 +24,11 @@ const MOST_PEOPLE = 50;
 
 function askColumns(section: Section): ReadResult {
   const columns = columnChoices(section);
-  if (section.rows.length === 0)
-    return { error: 'The file has a header but no rows under it.' };
-  if (columns.dates.length === 0)
-    return {
-      error:
-        'No column holds dates. Each row needs a date, such as 2025-01-31, and a weight.',
-    };
+  if (section.rows.length === 0) return { error: { code: 'noRows' } };
+  if (columns.dates.length === 0) return { error: { code: 'noDateColumn' } };
   return columns.weights.length > 0
     ? { ask: { columns } }
-    : {
-        error:
-          'No column holds body weights. Each row needs a date and a weight.',
-      };
+    : { error: { code: 'noWeightColumn' } };
 }
 
 function* askPerson(drafts: readonly RawEntry[]): Sliced<Questions['person']> {
@@ -68,8 +60,8 @@ function nothingUsable(skipped: readonly Skipped[]): FileError {
   const first = skipped.find(({ fault }) => fault) ?? skipped[0];
   return {
     error: first
-      ? `No row is a usable weigh-in. Line ${first.line}: ${first.reason}`
-      : 'The file has a header but no weigh-ins under it.',
+      ? { code: 'nothingUsable', line: first.line, reason: first.reason }
+      : { code: 'noWeighIns' },
   };
 }
 
@@ -116,15 +108,17 @@ export function* readWeights(
   const people = yield* askPerson(drafts);
   const person = people && answers.person;
   if (people && people.length > MOST_PEOPLE)
-    return {
-      error: `The file names more than ${MOST_PEOPLE} people. Keep one person’s rows, or remove the column of names.`,
-    };
+    return { error: { code: 'tooManyPeople', people: MOST_PEOPLE } };
   if (
     person !== undefined &&
     !people?.some(({ name }) => fold(name) === fold(person))
   )
     return {
-      error: `No row is for ${quoted(person)}. The file has ${people?.map(({ name }) => quoted(name)).join(', ')}.`,
+      error: {
+        code: 'unknownPerson',
+        person: excerpt(person),
+        names: (people ?? []).map(({ name }) => excerpt(name)),
+      },
     };
 
   const unit = answers.unit ? undefined : yield* askUnit(drafts);

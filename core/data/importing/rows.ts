@@ -2,10 +2,11 @@ import { filledCount, isValue } from './cells';
 import { readWeightMetric, unitNamed } from './headers';
 import type { Layout } from './layout';
 import { POUNDS_PER_STONE, readMass, type Mass } from './masses';
+import type { SkipReason } from './messages';
 import { readMoment, type DateOrTime, type WrittenDate } from './moments';
 import { readNote } from './notes';
 import type { Section } from './sections';
-import { fold, isBlank, quoted } from './text';
+import { excerpt, fold, isBlank } from './text';
 import type { Row, Skipped } from './types';
 import { NO, PLANNED } from './vocabulary';
 
@@ -20,21 +21,19 @@ export type RawEntry = Mass &
     person: string;
   };
 
-type SkipReason = Omit<Skipped, 'line'>;
+type Skip = Omit<Skipped, 'line'>;
 
-export const faulty = (reason: string): SkipReason => ({
+export const faulty = (reason: SkipReason): Skip => ({
   reason,
   fault: true,
 });
-export const ignored = (reason: string): SkipReason => ({
+export const ignored = (reason: SkipReason): Skip => ({
   reason,
   fault: false,
 });
 
-export const NOT_ABOUT_WEIGHT = ignored(
-  'The row is about something other than weight.',
-);
-const NO_WEIGHT = ignored('The row has no weight.');
+export const NOT_ABOUT_WEIGHT = ignored({ code: 'otherSubject' });
+const NO_WEIGHT = ignored({ code: 'noWeight' });
 
 function cellAt({ cells }: Row, index: number | undefined): string {
   return index === undefined ? '' : (cells[index] ?? '');
@@ -68,7 +67,7 @@ function shiftIn(
   row: Row,
   weightAt: number,
   { section, layout, delimiter }: Context,
-): SkipReason | undefined {
+): Skip | undefined {
   const { names } = section;
   const extra = names.length > 0 ? row.cells.slice(names.length) : [];
   const [whole, next] = [cellAt(row, weightAt), cellAt(row, weightAt + 1)];
@@ -76,27 +75,25 @@ function shiftIn(
     delimiter === ',' && /^\d+,\d\d?\s*$/.test(`${whole.trim()},${next}`);
   const noteTakesExtra = layout.note === names.length - 1;
   if (looksSplit && (extra.length > 0 || !names[weightAt + 1]?.trim()))
-    return faulty(
-      `${quoted(`${whole},${next}`)} may be one weight or two cells. Write it with a point.`,
-    );
+    return faulty({ code: 'splitWeight', cell: excerpt(`${whole},${next}`) });
   return !noteTakesExtra && extra.some(isValue)
-    ? faulty('The row has more cells than the header has names.')
+    ? faulty({ code: 'extraCells' })
     : undefined;
 }
 
 function weightIn(
   row: Row,
   context: Context,
-): (Mass & { written: string }) | SkipReason {
+): (Mass & { written: string }) | Skip {
   const { layout, section } = context;
   const metric = readWeightMetric(cellAt(row, layout.metric));
   if (layout.metric !== undefined && !metric) return NOT_ABOUT_WEIGHT;
   if (section.planned || PLANNED.test(cellAt(row, layout.kind)))
-    return ignored('The row is a goal or a trend, not a reading.');
+    return ignored({ code: 'planned' });
   if (isTicked(cellAt(row, layout.deleted)))
-    return ignored('The row is marked as deleted.');
+    return ignored({ code: 'deleted' });
   if (isTicked(cellAt(row, layout.estimated)))
-    return ignored('The weight was estimated by the other app, not measured.');
+    return ignored({ code: 'estimated' });
   const column = layout.weights.find(
     ({ index }) => !isBlank(cellAt(row, index)),
   );
@@ -107,22 +104,20 @@ function weightIn(
   const unit = stated ?? section.declaredUnit;
   const written = cellAt(row, column.index);
   const mass = readMass(written, unit);
-  if (!mass) return faulty(`The weight ${quoted(written)} is not a number.`);
+  if (!mass) return faulty({ code: 'notNumber', cell: excerpt(written) });
   if (mass.amount === 0) return NO_WEIGHT;
   if (!mass.unit && !stated && !isBlank(unitCell))
-    return faulty(`${quoted(unitCell)} is not a unit of weight.`);
+    return faulty({ code: 'notUnit', cell: excerpt(unitCell) });
   const inTwoParts =
     unit === 'st' && /lb/i.test(section.names[column.index] ?? '');
   if (inTwoParts && !mass.unit && /[.,]/.test(written))
-    return faulty(
-      `${quoted(written)} may be stones and pounds, or decimal stones. Write it as 12 st 10 lb.`,
-    );
+    return faulty({ code: 'unclearStones', cell: excerpt(written) });
   const pounds = cellAt(row, layout.extraPounds);
   if (unit === 'st' && !isBlank(pounds)) {
     const left = readMass(pounds)?.amount ?? Infinity;
     return left < POUNDS_PER_STONE
       ? { amount: mass.amount * POUNDS_PER_STONE + left, unit: 'lb', written }
-      : faulty(`The pounds ${quoted(pounds)} are not a number below 14.`);
+      : faulty({ code: 'notPounds', cell: excerpt(pounds) });
   }
   return (
     shiftIn(row, column.index, context) ?? {
@@ -168,9 +163,7 @@ export function createRowReader(
     if (alone && !moment && row.cells.length === 1)
       return {
         line,
-        ...faulty(
-          `${quoted(row.cells.join(''))} is not a date and a weight in separate cells.`,
-        ),
+        ...faulty({ code: 'oneCell', cell: excerpt(row.cells.join('')) }),
       };
 
     const weight = weightIn(row, context);
@@ -181,8 +174,8 @@ export function createRowReader(
         line,
         ...faulty(
           isBlank(cell)
-            ? 'The row has no date.'
-            : `${quoted(cell)} is not a date with a day, a month and a year.`,
+            ? { code: 'noDate' }
+            : { code: 'notDate', cell: excerpt(cell) },
         ),
       };
     const clock = readMoment(cellAt(row, layout.time));

@@ -21,9 +21,7 @@ type Parsed = { cells: string[]; raw: string; strayQuote: boolean };
 
 export function refuseSize(byteCount: number): FileError | undefined {
   return byteCount > IMPORT_LIMITS.megabytes * 2 ** 20
-    ? {
-        error: `The file is larger than ${IMPORT_LIMITS.megabytes} MB. Export only the weights, or a shorter period.`,
-      }
+    ? { error: { code: 'tooLarge', megabytes: IMPORT_LIMITS.megabytes } }
     : undefined;
 }
 
@@ -103,14 +101,11 @@ function tidy({ cells, raw }: Parsed, { delimiter }: Dialect): string[] {
 
 function refuseKind(text: string): FileError | undefined {
   const start = text.slice(0, 16);
-  if (!/\S/.test(text)) return { error: 'The file is empty.' };
+  if (!/\S/.test(text)) return { error: { code: 'empty' } };
   if (start.includes('\0') || /^(PK\W|%PDF)/.test(start))
-    return {
-      error:
-        'This is not UTF-8 text: it may be a workbook, an archive or UTF-16. Unpack it, or save it as “CSV UTF-8”.',
-    };
+    return { error: { code: 'notText' } };
   return /^\s*(\{\s*"|\[\s*\{|<[?!a-z])/i.test(start)
-    ? { error: 'This is a JSON, XML or web file. Export the weights as CSV.' }
+    ? { error: { code: 'markup' } }
     : undefined;
 }
 
@@ -134,9 +129,7 @@ export function* readTable(bytes: Uint8Array): Sliced<Table | FileError> {
       (window && !parsed[0]) ||
       parsed.some(({ cells }) => cells.length > MOST_COLUMNS)
     )
-      return {
-        error: `A row at or after line ${line} is too long for a table of weights.`,
-      };
+      return { error: { code: 'longRow', line } };
     for (const row of parsed) {
       if (row.cells.some(cell => cell.trim()))
         rows.push({ line, cells: tidy(row, dialect) });
@@ -145,14 +138,10 @@ export function* readTable(bytes: Uint8Array): Sliced<Table | FileError> {
       line += row.raw.split(dialect.newline).length - 1;
     }
     if (strayQuotes > MOST_STRAY_QUOTES)
-      return {
-        error: `Many rows, such as line ${line - 1}, have a quotation mark that is never closed.`,
-      };
+      return { error: { code: 'openQuotes', line: line - 1 } };
     // One more is allowed for the header.
     if (rows.length > IMPORT_LIMITS.rows + 1 || line > MOST_LINES)
-      return {
-        error: `The file has more than ${IMPORT_LIMITS.rows.toLocaleString('en')} rows. Export only the weights, or a shorter period.`,
-      };
+      return { error: { code: 'tooManyRows', rows: IMPORT_LIMITS.rows } };
     yield;
   }
   return { rows, delimiter: dialect.delimiter };

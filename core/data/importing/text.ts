@@ -16,10 +16,12 @@ export function isBlank(cell: string): boolean {
   return /^([-–—]*|null|nil|nan|n\/a|undefined)$/i.test(cell.trim());
 }
 
-const QUOTED_LENGTH = 40;
+const EXCERPT_LENGTH = 40;
 
-/** A cell as a message cites it. */
-export function quoted(cell: string): string {
+/** As much of a cell as a message cites. */
+export function excerpt(cell: string): string {
   const text = cell.trim();
-  return `“${text.slice(0, QUOTED_LENGTH)}${text.length > QUOTED_LENGTH ? '…' : ''}”`;
+  return text.length > EXCERPT_LENGTH
+    ? `${text.slice(0, EXCERPT_LENGTH)}…`
+    : text;
 }

@@ -1,0 +1,50 @@
+/* What the importer has to say. Each code has its sentence in locales/LANGUAGE/importing.ts. */
+
+/** Why a row is left out. */
+export type SkipReason =
+  | { code: 'otherSubject' }
+  | { code: 'otherPerson' }
+  | { code: 'planned' }
+  | { code: 'deleted' }
+  | { code: 'estimated' }
+  | { code: 'laterThatDay' }
+  | { code: 'noWeight' }
+  | { code: 'noDate' }
+  | { code: 'extraCells' }
+  | { code: 'otherDateOrder' }
+  | { code: 'oneCell'; cell: string }
+  | { code: 'splitWeight'; cell: string }
+  | { code: 'notNumber'; cell: string }
+  | { code: 'notUnit'; cell: string }
+  | { code: 'notDate'; cell: string }
+  | { code: 'unclearStones'; cell: string }
+  | { code: 'notPounds'; cell: string }
+  | { code: 'future'; date: string }
+  | {
+      code: 'outOfRange';
+      cell: string;
+      min: number;
+      max: number;
+      unit: string;
+    };
+
+/** What is amiss with a row that is imported all the same. */
+export type CautionReason =
+  { code: 'noteCut'; length: number } | { code: 'noteEncoding' };
+
+/** Why nothing of a file is imported. */
+export type FileRefusal =
+  | { code: 'empty' }
+  | { code: 'notText' }
+  | { code: 'markup' }
+  | { code: 'noRows' }
+  | { code: 'noWeighIns' }
+  | { code: 'noDateColumn' }
+  | { code: 'noWeightColumn' }
+  | { code: 'tooLarge'; megabytes: number }
+  | { code: 'tooManyRows'; rows: number }
+  | { code: 'tooManyPeople'; people: number }
+  | { code: 'longRow'; line: number }
+  | { code: 'openQuotes'; line: number }
+  | { code: 'unknownPerson'; person: string; names: string[] }
+  | { code: 'nothingUsable'; line: number; reason: SkipReason };

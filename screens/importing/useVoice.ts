@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+import useFormats from '../../context/useFormats';
+import type { Voice } from '../../utils/importWords';
+
+export default function useVoice(): Voice {
+  const { t } = useTranslation();
+  return { t, decimal: useFormats().locale.separators.decimal };
+}
