@@ -30,6 +30,10 @@ export const SERVER_LIMITS = {
   requestMs: 2 * MINUTE_MS,
   /** The largest page takes under six minutes at 50 kbit/s, uncompressed. */
   replyMs: 10 * MINUTE_MS,
+  /** Under the app's own 15 seconds. Erasing that takes longer goes on after the answer. */
+  deletionWaitMs: 10_000,
+  /** Connections that wait to be accepted. Past it, a caller's system tries again a second later. */
+  backlog: 4096,
   jsonDepth: 16,
   /** Entries in one array or object. */
   jsonWidth: 5000,

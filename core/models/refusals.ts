@@ -29,6 +29,7 @@ const REFUSALS = {
   tooDeep: ['invalid', 'Nest at most {{max}} levels.', 'body'],
   invalidInput: ['invalid', '{{fault}}'],
   commonPassword: ['invalid', 'That password is too common. Choose another.', 'password'],
+  samePassword: ['invalid', 'Choose a password that differs from your current one.', 'password'],
   notDeviceId: ['invalid', "Use a device's id.", 'id'],
   idNotInPath: ['invalid', 'Use the id that is in the path.', 'id'],
   wrongCode: ['wrong_code', 'It is wrong, or no longer good. Check it, or ask for a new one.', 'code'],

@@ -15,6 +15,8 @@ type Limit = {
   windowMs: number;
   /** A spent limit still lets through a pair's first try, so the pair's limit must come before it. */
   sparesFirstTry?: true;
+  /** Otherwise whoever signs up with another's email could renew it by deleting the account. */
+  outlastsAccount?: true;
 };
 
 const QUARTER_MS = 15 * MINUTE_MS;
@@ -34,9 +36,13 @@ export const GUARDS = {
     { per: 'device', max: 5, windowMs: HOUR_MS },
     { per: 'address', max: 50, windowMs: QUARTER_MS },
   ],
-  resetMail: [{ per: 'account', max: 20, windowMs: DAY_MS }],
+  resetMail: [
+    { per: 'account', max: 20, windowMs: DAY_MS, outlastsAccount: true },
+  ],
   /** Its window is shorter than a code's life, so while it refuses, the last mail's code is good. */
-  spareMail: [{ per: 'account', max: 1, windowMs: 10 * MINUTE_MS }],
+  spareMail: [
+    { per: 'account', max: 1, windowMs: 10 * MINUTE_MS, outlastsAccount: true },
+  ],
   signUp: [{ per: 'address', max: 60, windowMs: HOUR_MS }],
   emailChange: [
     { per: 'address', max: 30, windowMs: HOUR_MS },
@@ -57,15 +63,18 @@ export const GUARDS = {
 
 type GuardName = keyof typeof GUARDS;
 
-/** A familiar device is held to these instead, wherever it is. Nobody else can spend them. */
-const FAMILIAR_GUARDS: Partial<Record<GuardName, Omit<Limit, 'per'>[]>> = {
+/** A familiar device is held to these instead, wherever it is. No stranger can spend them. */
+const FAMILIAR_GUARDS: Partial<Record<GuardName, Limit[]>> = {
   password: [
-    { max: 10, windowMs: QUARTER_MS },
-    { max: 50, windowMs: DAY_MS },
+    { per: 'device', max: 10, windowMs: QUARTER_MS },
+    { per: 'device', max: 50, windowMs: DAY_MS },
   ],
-  resetCode: [{ max: 10, windowMs: QUARTER_MS }],
-  resetRequest: [{ max: 5, windowMs: HOUR_MS }],
-  resetMail: [{ max: 10, windowMs: DAY_MS }],
+  resetCode: [{ per: 'device', max: 10, windowMs: QUARTER_MS }],
+  resetRequest: [{ per: 'device', max: 5, windowMs: HOUR_MS }],
+  // Shared, since whoever has the password can make any number of devices familiar.
+  resetMail: [
+    { per: 'account', max: 10, windowMs: DAY_MS, outlastsAccount: true },
+  ],
 };
 
 type Counter = { emailHash: string; key: string };
@@ -73,24 +82,23 @@ type Counter = { emailHash: string; key: string };
 function countersOf(name: GuardName, asker: Counted): [Counter, Limit][] {
   const account = 'email' in asker ? asker.email : asker.userId;
   const { address, deviceSecret = '', familiar } = asker as Partial<Asker>;
-  const counter = (subject: string, ...parts: unknown[]): Counter => ({
-    emailHash: subject && fingerprint(subject),
-    key: fingerprint([name, subject, ...parts].join(' ')),
-  });
   const own = familiar && FAMILIAR_GUARDS[name];
-  if (own) {
-    return own.map(limit => [
-      counter(account, 'familiar', deviceSecret, limit.windowMs),
-      { ...limit, per: 'device' },
-    ]);
-  }
-  const counters = {
-    device: counter(account, address, deviceSecret),
-    pair: counter(account, address),
-    address: counter('', address),
-    account: counter(account, ''),
-  };
-  return GUARDS[name].map(limit => [counters[limit.per], limit]);
+  return (own || GUARDS[name]).map((limit: Limit) => {
+    const { per, windowMs, outlastsAccount } = limit;
+    const subject = per === 'address' ? '' : account;
+    const place = own ? `familiar ${windowMs}` : address;
+    const parts = {
+      device: [place, deviceSecret],
+      pair: [place],
+      address: [place],
+      account: [own ? place : ''],
+    };
+    const counter = {
+      emailHash: subject && !outlastsAccount ? fingerprint(subject) : '',
+      key: fingerprint([name, subject, ...parts[per]].join(' ')),
+    };
+    return [counter, limit];
+  });
 }
 
 async function countUp(trx: Db, counter: Counter, limit: Limit, now: number) {

@@ -1,10 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { sql, type ExpressionBuilder } from 'kysely';
+import { sql } from 'kysely';
 import {
   LONG_RESET_CODE_DIGITS,
   RESET_CODE_DIGITS,
 } from '../../core/models/account';
-import type { Db, Tables } from '../db/tables';
+import type { Db } from '../db/tables';
 import { SERVER_LIMITS } from '../limits';
 import { laneOf, type Asker } from './askers';
 import { fingerprint, hashResetCode } from './hashing';
@@ -74,55 +74,46 @@ export async function issueSpareCode(
   return { long };
 }
 
-export type Redeeming = {
-  /** A right code stays good, with all its tries. */
-  keep?: boolean;
-};
-
-async function consume(
+/** Gives the hash of a right code, which stays good with all its tries until `endResetCodes`. */
+async function findCode(
   db: Db,
   code: { emailHash: string; hash: string },
   now: number,
-  { keep }: Redeeming,
-): Promise<boolean> {
-  const good = (row: ExpressionBuilder<Tables, 'resetCodes'>) =>
-    row.and(code).and('expiresAt', '>', now);
-  const change = keep
-    ? db
-        .updateTable('resetCodes')
-        .set({ tries: 0, ownTries: 0 })
-        .where(good)
-        .returning('hash')
-    : db.deleteFrom('resetCodes').where(good).returning('hash');
-  const used = await change.execute();
-  return used.length > 0;
+): Promise<string | undefined> {
+  const found = await db
+    .updateTable('resetCodes')
+    .set({ tries: 0, ownTries: 0 })
+    .where(row => row.and(code))
+    .where('expiresAt', '>', now)
+    .returning('hash')
+    .executeTakeFirst();
+  return found?.hash;
 }
 
-export function redeemLongCode(
+export function tryLongCode(
   db: Db,
   email: string,
   code: string,
   now: number,
-  options: Redeeming = {},
-): Promise<boolean> {
+): Promise<string | undefined> {
   const hash = longHash(email, code);
-  return consume(db, { emailHash: fingerprint(email), hash }, now, options);
+  return findCode(db, { emailHash: fingerprint(email), hash }, now);
 }
 
 /**
- * Spends a try on each of the email's codes, and uses up the one that matches. Five tries end a
- * short code, but others' tries do not count against whoever asked for it.
+ * Spends a try on each of the email's codes. Five tries end a short code, but others' tries do not
+ * count against whoever asked for it. The operator asks on behalf of the familiar devices.
  */
-export async function redeemShortCode(
+export async function tryShortCode(
   db: Db,
   asker: Asker,
   code: string,
   now: number,
-  options: Redeeming = {},
-): Promise<boolean> {
+): Promise<string | undefined> {
   const emailHash = fingerprint(asker.email);
   const hash = await hashResetCode(code, emailHash, laneOf(asker));
-  const own = sql`"askedFrom" = ${originOf(asker)}`;
+  const origins = [originOf(asker), ...(asker.familiar ? [''] : [])];
+  const own = sql`"askedFrom" in (${sql.join(origins)})`;
   const tried = await db
     .updateTable('resetCodes')
     .set({
@@ -138,13 +129,16 @@ export async function redeemShortCode(
     )
     .returning('hash')
     .execute();
-  if (!tried.some(row => row.hash === hash)) return false;
-  return consume(db, { emailHash, hash }, now, options);
+  if (!tried.some(row => row.hash === hash)) return undefined;
+  return findCode(db, { emailHash, hash }, now);
 }
 
-export async function endResetCodes(trx: Db, email: string): Promise<void> {
-  await trx
+/** Gives the hashes of the codes that it ended. */
+export async function endResetCodes(trx: Db, email: string): Promise<string[]> {
+  const ended = await trx
     .deleteFrom('resetCodes')
     .where('emailHash', '=', fingerprint(email))
+    .returning('hash')
     .execute();
+  return ended.map(({ hash }) => hash);
 }

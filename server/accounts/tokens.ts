@@ -1,5 +1,4 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { setTimeout as pause } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { Refusal } from '../../core/models/refusals';
 import { compileOnce } from '../db/compiled';
@@ -7,6 +6,7 @@ import type { Database } from '../db/database';
 import { grouped } from '../db/grouped';
 import type { Db } from '../db/tables';
 import { SERVER_LIMITS } from '../limits';
+import waitAtMost from '../waitAtMost';
 import { endTokens } from './endedTokens';
 import { rememberDevice } from './familiarDevices';
 import { fingerprint } from './hashing';
@@ -36,10 +36,7 @@ function ignoreRefusal(error: unknown): void {
 const TOUCH_WAIT_MS = 1000;
 
 const inPassing = (write: Promise<unknown>) =>
-  Promise.race([
-    write.catch(ignoreRefusal),
-    pause(TOUCH_WAIT_MS, undefined, { ref: false }),
-  ]);
+  waitAtMost(TOUCH_WAIT_MS, write.catch(ignoreRefusal));
 
 /** It is kept with the user too, since tokens end. */
 async function noteUse(db: Db, id: string, lastUsedAt: number): Promise<void> {

@@ -167,6 +167,15 @@ test('a backup from the first release restores', async () => {
 const edited = (from, to) => () =>
   gzipSync(readFileSync(FIXTURE, 'utf8').replace(from, to));
 
+test("the first release's tombstones no longer count after a restore", async () => {
+  const { db, operator } = await serving();
+  writeFileSync(file, edited('createdAt\\"', 'deletedAt\\"')());
+  await restore(operator, file);
+  expect(await db.selectFrom('users').select('recordCount').execute()).toEqual([
+    { recordCount: 0 },
+  ]);
+});
+
 test.each([
   ['cut short', 'damaged', () => edited('', '')().subarray(0, -4)],
   ['not gzipped', 'not a backup', () => Buffer.from('date,weight\n')],

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import type { Db } from '../db/tables';
+import { recountRecords } from '../db/recount';
 import { requestScrub } from '../db/scrub';
 import { emptyTally, type Row, type Tally } from './format';
 import { readBackup } from './read';
@@ -76,6 +77,8 @@ export function restore(
       .set({ value: randomUUID() })
       .where('name', '=', 'generation')
       .execute();
-    return load(trx, file);
+    const restored = await load(trx, file);
+    await recountRecords(trx);
+    return restored;
   });
 }

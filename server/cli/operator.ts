@@ -105,13 +105,13 @@ export async function setPremium(
   console.log(`${user.email} has ${end ? 'no premium' : `premium ${term}`}.`);
 }
 
-/** The long code, which no stranger can spoil, alone goes to standard output. */
+/** The short code, which every release of the app takes, alone goes to standard output. */
 export async function printResetCode(db: Db, typed: string): Promise<void> {
   const { email } = await accountOf(db, typed);
   const asker = { email, address: '' };
   const { short, long } = await issueResetCodes(db, asker, Date.now());
-  console.log(long);
+  console.log(short);
   console.error(
-    `${email} can use this code once, within ${SERVER_LIMITS.resetCodeMs / MINUTE_MS} minutes. ${short} works too, unless wrong tries end it.`,
+    `${email} can use this code once, within ${SERVER_LIMITS.resetCodeMs / MINUTE_MS} minutes. If wrong tries have ended it, this one still works: ${long}`,
   );
 }

@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { buildServer } from '../app';
+import { SERVER_LIMITS } from '../limits';
 import type { ServerSettings } from '../settings';
 
 const STOP_SIGNALS = ['SIGTERM', 'SIGINT'];
@@ -34,7 +35,7 @@ export async function serve(settings: ServerSettings): Promise<void> {
   process.stderr.on('error', () => undefined);
   const { app } = await buildServer(settings);
   try {
-    await app.listen({ host, port });
+    await app.listen({ host, port, backlog: SERVER_LIMITS.backlog });
   } catch (error) {
     await app.close();
     const { code = '', message } = error as NodeJS.ErrnoException;

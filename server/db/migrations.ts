@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Migrator, sql, type CreateTableBuilder } from 'kysely';
 import type { Engine } from './engine';
+import { recountRecords } from './recount';
 import type { Db } from './tables';
 
 type Column = 'key' | 'text' | 'number' | 'owner';
@@ -127,6 +128,7 @@ async function secondVersion(db: Db, engine: Engine): Promise<void> {
     endedAt: 'number',
   });
   await index('endedTokensByUser', 'endedTokens', ['userId']).execute();
+  await recountRecords(db);
 }
 
 /** A released step never changes. Add the next one to the end. */

@@ -15,7 +15,7 @@ export type Tables = {
     premiumUntil: number;
     /** The highest `stamp` among the user's records. */
     lastStamp: number;
-    /** Tombstones are left out, except those that version 1 stored. */
+    /** Tombstones are left out. */
     recordCount: number;
     recordBytes: number;
     /** 0 until a code has shown that the user reads this email. */
@@ -64,7 +64,7 @@ export type Tables = {
   };
   counters: {
     key: string;
-    /** The hash of an email or of a user's id, or '' where only a network address is counted. */
+    /** The hash of an email or of a user's id, or '' for a count that outlasts an account. */
     emailHash: string;
     count: number;
     expiresAt: number;

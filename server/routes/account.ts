@@ -18,22 +18,24 @@ import {
 import type { Db, UserRow } from '../db/tables';
 import { traceOf } from '../http/errors';
 import { SERVER_LIMITS } from '../limits';
+import waitAtMost from '../waitAtMost';
 import { noticeEmailChange, offerConfirmation } from './emailConfirmation';
 import type { CallInput, Handlers, Services } from './handlers';
 
 const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
 
 /** The account is gone either way. Upkeep finishes what fails here. */
-export function finishDeletion(
+export async function finishDeletion(
   services: Services,
   userId: string,
 ): Promise<void> {
-  return eraseRecords(services, userId).catch(error =>
+  const erasing = eraseRecords(services, userId).catch(error =>
     services.log.error(
       traceOf(error),
       'A deletion is not yet erased from the files.',
     ),
   );
+  await waitAtMost(SERVER_LIMITS.deletionWaitMs, erasing);
 }
 
 export function accountRoutes(

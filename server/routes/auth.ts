@@ -13,9 +13,8 @@ import {
   endResetCodes,
   issueResetCodes,
   issueSpareCode,
-  redeemLongCode,
-  redeemShortCode,
-  type Redeeming,
+  tryLongCode,
+  tryShortCode,
   type ResetCodes,
 } from '../accounts/resetCodes';
 import { checkSignUp } from '../accounts/signUps';
@@ -69,15 +68,14 @@ export function authRoutes(
     return undefined;
   }
 
-  async function redeem(
+  async function tryCode(
     asker: Asker,
     code: string,
-    options: Redeeming,
-  ): Promise<boolean> {
+  ): Promise<string | undefined> {
     if (code.length === LONG_RESET_CODE_DIGITS)
-      return redeemLongCode(db, asker.email, code, now(), options);
+      return tryLongCode(db, asker.email, code, now());
     await guards.spend('resetCode', asker);
-    return redeemShortCode(db, asker, code, now(), options);
+    return tryShortCode(db, asker, code, now());
   }
 
   /** They are stored here and not by the device, which may never be heard from again. */
@@ -151,22 +149,27 @@ export function authRoutes(
       refuseCommonPassword('password', password);
       const asker = await identify(db, email, caller);
       const found = await findUser(db, email);
-      const mustAsk = resetMustAsk(services, asker, found, body);
-      const right = await redeem(asker, code, { keep: mustAsk });
-      if (!found || !right) throw new Refusal('wrongCode');
-      if (mustAsk) throw new Refusal('emailUnconfirmed');
-      // The code has shown who is asking, so this hash does not wait among strangers.
-      const owner = { ...asker, familiar: true };
-      const passwordHash = await hashPassword(password, laneOf(owner));
+      const codeHash = await tryCode(asker, code);
+      if (!found || !codeHash) throw new Refusal('wrongCode');
+      if (resetMustAsk(services, asker, found, body))
+        throw new Refusal('emailUnconfirmed');
+      // The code has shown who is asking, so these hashes do not wait among strangers.
+      const lane = laneOf({ ...asker, familiar: true });
+      // This comes last, so that a wrong guess at the old password uses the code up.
+      if (await passwordMatches(found.passwordHash, password, lane))
+        throw new Refusal('samePassword');
+      const passwordHash = await hashPassword(password, lane);
       await guards.forgive('password', asker);
       await guards.forgive('spareMail', asker);
       const signedIn = await withUserLocked(
         services,
         found.id,
         async (trx, user) => {
-          if (user.email !== email) throw new Refusal('wrongCode');
+          // Another reset, or a change of email, may have ended the code meanwhile.
+          const ended = await endResetCodes(trx, email);
+          if (user.email !== email || !ended.includes(codeHash))
+            throw new Refusal('wrongCode');
           const reset = await updateUser(trx, user.id, { passwordHash });
-          await endResetCodes(trx, email);
           await endTokens(trx, user.id, now());
           // The devices that the account knows may be a squatter's.
           if (!asker.familiar) await forgetDevices(trx, user.id);

@@ -85,11 +85,11 @@ async function markConfirmed(
 export function resetMustAsk(
   { mailer }: Services,
   { familiar }: Asker,
-  user: UserRow | undefined,
+  user: UserRow,
   { ifUnconfirmed }: ResetConfirm,
 ): boolean {
   if (ifUnconfirmed !== 'ask' || !mailer.enabled) return false;
-  return !user?.emailConfirmedAt && !familiar;
+  return !user.emailConfirmedAt && !familiar;
 }
 
 /** The account that a reset leads into: the same one, or an empty one in its place. */

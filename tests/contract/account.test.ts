@@ -155,6 +155,10 @@ onBothServers(server => {
     const { email } = account;
     const code = await server.resetCode(email);
     const body = { email, code, password: NEW_PASSWORD };
+    const unchanged = { ...body, password: account.password };
+    expect(await server.api.call('confirmReset', { body: unchanged })).toEqual(
+      refusal(400, 'invalid'),
+    );
     const fresh = await server.api.ok('confirmReset', { body });
     expect((await accountOf(fresh)).body.user.id).toBe(account.user.id);
     expect(await accountOf(account)).toEqual(SIGNED_OUT);

@@ -4,7 +4,16 @@ import { version } from '../../package.json';
 import { toStamp } from '../../core/data/sync/stamps';
 import { DAY_MS } from '../../core/data/time/calendar';
 import { createServerProcess } from '../support/serverProcess';
-import { NEW_PASSWORD, START, afterTest, serve, weighIn } from './harness';
+import { hangUp, head, openCall, withStatus } from './floods';
+import {
+  NEW_PASSWORD,
+  START,
+  afterTest,
+  serve,
+  times,
+  until,
+  weighIn,
+} from './harness';
 
 jest.setTimeout(120_000);
 
@@ -80,6 +89,7 @@ test('premium is granted for good or for days, and ended', async () => {
 test('reset-code prints a code that sets a password', async () => {
   const { server, run, email } = await running();
   const { stdout } = await run('reset-code', email);
+  expect(stdout).toMatch(/^\d{8}\n$/);
   const reply = await server.call('POST', '/auth/reset/confirm', {
     body: { email, code: stdout, password: NEW_PASSWORD },
   });
@@ -116,6 +126,7 @@ test('users lists each account, with a last use that outlasts a sign-out', async
   expect(lines.map(line => JSON.parse(line))).toEqual([
     {
       email,
+      emailConfirmed: false,
       createdAt: toStamp(START),
       lastUsedAt,
       records: 1,
@@ -154,3 +165,20 @@ test('delete-user asks, and deletes only on a yes', async () => {
   expect((await account()).body.error.code).toBe('account_deleted');
   expect((await server.dump()).records).toEqual([]);
 });
+
+// Other systems hold fewer waiting connections, whatever a program asks for.
+(process.platform === 'linux' ? test : test.skip)(
+  'a burst of connections waits for a busy server, and none is dropped',
+  async () => {
+    const server = createServerProcess();
+    afterTest(server.dispose);
+    await server.start();
+    process.kill(server.pid(), 'SIGSTOP');
+    const calls = times(600, () => openCall(server.url, head('GET /health')));
+    afterTest(() => hangUp(calls));
+    await Promise.all(calls.map(({ socket }) => once(socket, 'connect')));
+    process.kill(server.pid(), 'SIGCONT');
+    await until(() => calls.every(({ status }) => status));
+    expect(withStatus(calls, 200)).toBe(600);
+  },
+);

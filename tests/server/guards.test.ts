@@ -22,7 +22,7 @@ async function guarded(env = {}) {
       count += 1
     ) {
       await guards.spend(name, {
-        ...(['emailChange', 'feedback'].includes(name)
+        ...(['emailChange', 'feedback', 'confirmationMail'].includes(name)
           ? { userId: account.id }
           : { email }),
         ...(per === 'address' && { email: `other${count}@example.com` }),
@@ -107,6 +107,8 @@ test.each([
   ['signUp', 'signUp', 'address'],
   ['changeEmail', 'emailChange', 'address'],
   ['changeEmail', 'emailChange', 'account'],
+  ['requestEmailCode', 'confirmationMail', 'address'],
+  ['requestEmailCode', 'confirmationMail', 'account'],
   ['sendFeedback', 'feedback', 'address'],
   ['sendFeedback', 'feedback', 'account'],
 ])('%s is held to the %s limit for each %s', async (call, guard, per) => {

@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
+import { setTimeout as pause } from 'node:timers/promises';
 import { SMTPServer } from 'smtp-server';
 import { CALLS } from '../../core/models/calls';
+import { SERVER_LIMITS } from '../../server/limits';
 import * as samples from '../contract/samples';
 import { PASSWORD, startTestServer } from '../support/testServer';
 
@@ -15,6 +17,20 @@ afterEach(async () => {
 });
 
 export const afterTest = close => closers.push(close);
+
+export async function until(isSo) {
+  const deadline = Date.now() + 40_000;
+  while (!(await isSo())) {
+    if (Date.now() > deadline) throw new Error(`Never so: ${isSo}`);
+    await pause(25);
+  }
+}
+
+/** Holds until the test ends. */
+export function replaceLimit(name, value) {
+  const replaced = jest.replaceProperty(SERVER_LIMITS, name, value as never);
+  afterTest(() => replaced.restore());
+}
 
 /** A server that closes with the test, on a clock that the test moves. */
 export async function serve(env = {}, options = {}) {

@@ -37,8 +37,8 @@ async function attacked(env = {}) {
       signIn: (password = PASSWORD, who = email) =>
         post('/auth/login', { email: who, password }),
       ask: (who = email) => post('/auth/reset', { email: who }),
-      reset: code =>
-        post('/auth/reset/confirm', { email, code, password: NEW_PASSWORD }),
+      reset: (code, password = NEW_PASSWORD) =>
+        post('/auth/reset/confirm', { email, code, password }),
     };
   }
   const phone = device();
@@ -150,7 +150,9 @@ test("with the day's reset mails used up, the mailbox always holds a good code",
   expect((await owner.reset(newest.code)).status).toBe(200);
   // That reset ended every code, so the next request is mailed at once.
   await phone.ask();
-  expect((await phone.reset((await mail.next()).code)).status).toBe(200);
+  expect((await phone.reset((await mail.next()).code, PASSWORD)).status).toBe(
+    200,
+  );
   await server.app.close();
   expect(mail.unread).toEqual([]);
 });
@@ -163,15 +165,19 @@ test('a familiar device gets its mail when its address may ask no more', async (
   expect((await phone.reset((await mail.next()).code)).status).toBe(200);
 });
 
-test("no number of wrong tries ends the operator's code", async () => {
-  const { server, device } = await attacked();
+test("no number of wrong tries ends the operator's long code, or the short one on a familiar device", async () => {
+  const { server, device, phone } = await attacked();
   server.clock.ms = Date.now();
-  const [out, note] = (['log', 'error'] as const).map(name =>
-    jest.spyOn(console, name).mockImplementation(),
-  );
-  await printResetCode(server.db, email);
-  const [[code]] = out.mock.calls;
-  [out, note].forEach(spy => spy.mockRestore());
+  async function operatorsCodes() {
+    const [out, note] = (['log', 'error'] as const).map(name =>
+      jest.spyOn(console, name).mockImplementation(),
+    );
+    await printResetCode(server.db, email);
+    const [[[short]], [[body]]] = [out.mock.calls, note.mock.calls];
+    [out, note].forEach(spy => spy.mockRestore());
+    return { short, long: longCodeIn({ body }) };
+  }
+  const { long: code } = await operatorsCodes();
   const guesses = await Promise.all([
     ...times(51, () => device().reset('00000000')),
     ...times(20, () => device().reset('0'.repeat(20))),
@@ -179,6 +185,12 @@ test("no number of wrong tries ends the operator's code", async () => {
   expect(statuses(guesses)).toEqual([...times(70, () => 400), 429]);
   expect((await device().reset(code)).status).toBe(200);
   expect((await device().reset(code)).status).toBe(400);
+
+  await phone.signIn(NEW_PASSWORD);
+  const { short } = await operatorsCodes();
+  await Promise.all(times(5, () => device('192.0.2.7').reset('00000000')));
+  expect((await device('192.0.2.8').reset(short, PASSWORD)).status).toBe(400);
+  expect((await phone.reset(short, PASSWORD)).status).toBe(200);
 });
 
 test("a mail's long code works where its short one was spent, until it expires", async () => {

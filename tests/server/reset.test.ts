@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '../../core/data/time/calendar';
+import { PASSWORD } from '../support/testServer';
 import { NEW_PASSWORD, mailbox, serve, times } from './harness';
 
 const email = 'sam@example.com';
@@ -20,7 +22,7 @@ async function withCode() {
   const wrong = code === '00000000' ? '00000001' : '00000000';
   const guess = (count, from = HOME) =>
     Promise.all(times(count, () => confirm(wrong, from)));
-  return { server, mail, ask, confirm, guess, code };
+  return { server, mail, ask, confirm, guess, code, wrong };
 }
 
 test('a code is stored hashed, and works for one of two callers at once', async () => {
@@ -58,6 +60,42 @@ test('a refused password does not use the code up', async () => {
   );
   expect((await confirm(code)).status).toBe(200);
 });
+
+test('the old password is refused, which only whoever has the code is told', async () => {
+  const { confirm, guess, code, wrong } = await withCode();
+  const password = PASSWORD.replace('p', '\uff50');
+  expect((await confirm(wrong, HOME, { password })).body).toEqual(
+    (await guess(1))[0].body,
+  );
+  expect((await confirm(code, HOME, { password })).body.error.message).toMatch(
+    /^password: .*differs/,
+  );
+  expect((await confirm(code)).status).toBe(200);
+});
+
+test.each([
+  ['a stranger', false, 21],
+  ['new familiar devices', true, 11],
+])(
+  'a loop of sign-up and deletion does not renew the mails for %s',
+  async (_, familiar, most) => {
+    const mail = await mailbox();
+    const server = await serve({ ...mail.env, RATE_LIMITS: 'on' });
+    for (let round = 0; round < 5; round += 1) {
+      const { token } = await server.addAccount(email);
+      const headers = { 'device-secret': randomUUID() };
+      if (familiar) await server.call('GET', '/account', { token, headers });
+      for (let count = 0; count < 5; count += 1)
+        await server.call('POST', '/auth/reset', { body: { email }, headers });
+      await server.call('DELETE', '/account', {
+        token,
+        body: { password: PASSWORD },
+      });
+    }
+    await server.app.close();
+    expect(mail.unread).toHaveLength(most);
+  },
+);
 
 test("a code does not open another's account", async () => {
   const { server, confirm, code } = await withCode();

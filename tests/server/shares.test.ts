@@ -1,4 +1,4 @@
-import { setTimeout as pause } from 'node:timers/promises';
+import { once } from 'node:events';
 import { SERVER_LIMITS } from '../../server/limits';
 import { createApiDriver } from '../support/apiDriver';
 import {
@@ -11,20 +11,12 @@ import {
   openCall,
   withStatus,
 } from './floods';
-import { afterTest, drink, serve, times } from './harness';
+import { afterTest, drink, replaceLimit, serve, times, until } from './harness';
 
 jest.setTimeout(60_000);
 
 const { shares, batchBodyBytes, silenceMs } = SERVER_LIMITS;
 const BODIES_THAT_FIT = Math.floor(shares.account.bytes / JUST_UNDER_1_MB);
-
-async function until(isSo) {
-  const deadline = Date.now() + 40_000;
-  while (!(await isSo())) {
-    if (Date.now() > deadline) throw new Error(`Never so: ${isSo}`);
-    await pause(25);
-  }
-}
 
 async function listening() {
   const server = await serve({ RATE_LIMITS: 'on' });
@@ -126,6 +118,35 @@ test('a sender who falls silent is cut off', async () => {
   const [call] = halfSendBodies(url, token, 1);
   await call.closed;
   expect(call.status).toBeUndefined();
+});
+
+test('a body that trickles in is refused when its time is up', async () => {
+  const { server, url, token } = await listening();
+  expect(server.app.server.requestTimeout).toBe(SERVER_LIMITS.requestMs);
+  // Node takes the larger of the two as the request's.
+  Object.assign(server.app.server, {
+    requestTimeout: 400,
+    headersTimeout: 400,
+  });
+  const call = openCall(url, head('POST /records', token, JUST_UNDER_1_MB));
+  const trickle = setInterval(() => call.socket.write(' '), 20);
+  afterTest(() => clearInterval(trickle));
+  await until(() => call.status);
+  expect(call.status).toBe(408);
+});
+
+test('a reader who takes too long is cut off, which frees the share', async () => {
+  const { server, url, token, seed, sendBytes } = await listening();
+  await seed(5000);
+  Object.assign(server.app.server, { timeout: 0, keepAliveTimeout: 0 });
+  replaceLimit('replyMs', 300);
+  const connected = once(server.app.server, 'connection');
+  const call = openCall(url, head('GET /sync', token).repeat(60));
+  afterTest(() => hangUp([call]));
+  const [socket] = await connected;
+  await until(() => socket.destroyed);
+  expect(call.status).toBe(200);
+  await until(async () => (await sendBytes(token, batchBodyBytes)) === 200);
 });
 
 test('calls without a token have a share of their own', async () => {

@@ -68,6 +68,15 @@ test('the hashes of sign-in addresses that version 1 kept are dropped', async ()
   expect((await server.dump()).counters).toEqual([]);
 });
 
+test("version 1's tombstones no longer count, and a record with a deleted part does", async () => {
+  const server = await serve(
+    await databaseFrom(fixture(`database-v1.${KIND}.sql`)),
+  );
+  const { users, records } = await server.dump();
+  expect(records).toHaveLength(8);
+  expect(JSON.parse(users[0]).recordCount).toBe(7);
+});
+
 test('a database from a newer release is refused untouched', async () => {
   const server = await serve();
   await server.addAccount();

@@ -164,6 +164,7 @@ export function handlersFor(state: FakeState): Handlers {
         !account.deviceSecrets.has(deviceSecret)
       )
         throw new Refusal('emailUnconfirmed');
+      if (body.password === account.password) throw new Refusal('samePassword');
       if (unconfirmed && body.ifUnconfirmed === 'startEmpty') {
         state.accounts.delete(account);
         const empty = newAccount({ ...body, emailConfirmed: true });
