@@ -13,6 +13,7 @@ import loadCatalogue from '../locales/loadCatalogue';
 import deviceKeyValue from '../storage/deviceKeyValue';
 import deviceVault from '../storage/deviceVault';
 import { withPlainFailures } from '../storage/keyValue';
+import { writeDeviceName } from '../core/models/deviceName';
 import type { Services } from '../store/services';
 
 const inBrowser = Platform.OS === 'web';
@@ -35,10 +36,11 @@ const deviceServices: Services = {
   defaultServer: inBrowser
     ? window.location.origin
     : (process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
-  deviceName: (inBrowser
-    ? `Browser on ${Device.osName ?? 'a computer'}`
-    : (Device.modelName ?? 'Phone')
-  ).slice(0, 60),
+  deviceName: writeDeviceName(
+    inBrowser
+      ? { kind: 'browser', system: Device.osName }
+      : { kind: 'phone', model: Device.modelName },
+  ),
   appVersion: Constants.expoConfig?.version ?? 'unknown',
 };
 

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Card from '../../components/Card';
 import GlyphCircle from '../../components/icons/GlyphCircle';
@@ -24,6 +25,7 @@ const useStyles = themedStyles(({ colors, surfaces }) => ({
 }));
 
 export default function Account(): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const user = useAppSelector(selectUser);
@@ -45,36 +47,33 @@ export default function Account(): ReactNode {
             {user.email}
           </ThemedText>
           <ThemedText variant="muted" tone="onColor">
-            Since {dateAt(user.createdAt)}
+            {t('account.since', { date: dateAt(user.createdAt) })}
           </ThemedText>
           <ThemedText variant="muted" tone="onColor">
-            On {new URL(server).host}
+            {t('account.onServer', { server: new URL(server).host })}
           </ThemedText>
         </View>
       </View>
       <ConfirmEmailCard />
       <SyncCards />
-      <Card flush title="Signing in">
+      <Card flush title={t('account.signingIn')}>
         <ListRow
           chevron
           glyph="email-outline"
-          title="Change email"
+          title={t('account.changeEmail.title')}
           onPress={() => setChanging('email')}
         />
         <ListRow
           chevron
           glyph="key-variant"
           color={colors.fill.purple}
-          title="Change password"
+          title={t('account.changePassword.title')}
           onPress={() => setChanging('password')}
         />
       </Card>
       <Devices key={passwordChanges} />
-      <Card title="Your data">
-        <ThemedText>
-          One JSON file with your weigh-ins, drinks, schedules, meals, settings
-          and feedback.
-        </ThemedText>
+      <Card title={t('account.export.title')}>
+        <ThemedText>{t('account.export.intro')}</ThemedText>
         <ExportButton />
       </Card>
       <LeaveCard />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import FormSheet from '../../components/forms/FormSheet';
 import useSavingForm from '../../components/forms/useSavingForm';
 import { showToast } from '../../components/toast';
@@ -14,35 +15,41 @@ import useServerReply from './useServerReply';
 type Props = { email: string; onClose: () => void };
 
 export default function ChangeEmail({ email, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const sendsMail = useServerReply('health').reply?.mail;
   const form = useSavingForm({
     schema: changeEmailSchema.refine(typed => typed.email !== email, {
       path: ['email'],
-      error: 'That is your email already.',
+      error: t('account.changeEmail.same'),
     }),
     initial: { email: '', password: '' },
     save: async typed => {
       await dispatch(changeEmail(typed));
       onClose();
-      showToast('Your email is changed.');
+      showToast(t('account.changeEmail.done'));
     },
   });
   return (
-    <FormSheet title="Change email" form={form} onClose={onClose}>
+    <FormSheet
+      title={t('account.changeEmail.title')}
+      form={form}
+      onClose={onClose}
+    >
       <ThemedText>
-        You sign in as {email}.
-        {sendsMail && ' That address gets a notice of the change.'}
+        {sendsMail
+          ? t('account.changeEmail.introWithMail', { email })
+          : t('account.changeEmail.intro', { email })}
       </ThemedText>
       <CredentialsForm onSubmit={form.submit}>
         <EmailField
           form={form}
           name="email"
-          label="New email"
+          label={t('account.fields.newEmail')}
           autoComplete="email"
           next="password"
         />
-        <PasswordField form={form} name="password" label="Password" />
+        <PasswordField form={form} name="password" />
       </CredentialsForm>
     </FormSheet>
   );

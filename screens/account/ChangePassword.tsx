@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import FormSheet from '../../components/forms/FormSheet';
 import useSavingForm from '../../components/forms/useSavingForm';
 import { showToast } from '../../components/toast';
@@ -16,6 +17,7 @@ export default function ChangePassword({
   onChanged,
   onClose,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const form = useSavingForm({
     schema: changePasswordSchema,
@@ -24,25 +26,24 @@ export default function ChangePassword({
       await dispatch(changePassword(body));
       onChanged();
       onClose();
-      showToast('Your password is changed.');
+      showToast(t('account.changePassword.done'));
     },
   });
   return (
-    <FormSheet title="Change password" form={form} onClose={onClose}>
-      <ThemedText>This signs out your other devices.</ThemedText>
+    <FormSheet
+      title={t('account.changePassword.title')}
+      form={form}
+      onClose={onClose}
+    >
+      <ThemedText>{t('account.signsOutOthers')}</ThemedText>
       <CredentialsForm username={email} onSubmit={form.submit}>
         <PasswordField
           form={form}
           name="password"
-          label="Current password"
+          kind="current"
           next="newPassword"
         />
-        <PasswordField
-          form={form}
-          name="newPassword"
-          label="New password"
-          isNew
-        />
+        <PasswordField form={form} name="newPassword" kind="new" />
       </CredentialsForm>
     </FormSheet>
   );

@@ -1,8 +1,7 @@
-import { useState, type ReactNode } from 'react';
-import Button from '../../components/Button';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import FormSheet from '../../components/forms/FormSheet';
 import useSavingForm from '../../components/forms/useSavingForm';
-import Notice from '../../components/Notice';
 import { showToast } from '../../components/toast';
 import ThemedText from '../../components/ThemedText';
 import {
@@ -11,62 +10,43 @@ import {
 } from '../../core/models/account';
 import { confirmEmail, requestEmailCode } from '../../store/account/confirming';
 import { useAppDispatch } from '../../store/hooks';
-import CredentialField from './CredentialField';
+import CodeField from './CodeField';
 import CredentialsForm from './CredentialsForm';
-import useAsyncAction from './useAsyncAction';
+import NewCode from './NewCode';
 
 type Props = { email: string; onClose: () => void };
 
 export default function ConfirmEmail({ email, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [sent, setSent] = useState(false);
   const form = useSavingForm({
     schema: confirmEmailSchema,
     initial: { code: '' },
     save: async ({ code }) => {
       await dispatch(confirmEmail(code));
-      showToast('Your email is confirmed.');
+      showToast(t('account.confirm.done'));
     },
   });
-  const sending = useAsyncAction(async () => {
-    setSent(false);
-    setSent(await dispatch(requestEmailCode()));
-  });
+  const requestCode = async (): Promise<string | undefined> =>
+    (await dispatch(requestEmailCode()))
+      ? t('account.confirm.newCodeSent')
+      : undefined;
   return (
     <FormSheet
-      title="Confirm your email"
+      title={t('account.confirm.title')}
       form={form}
-      saveButton={{ label: 'Confirm' }}
+      saveButton={{ label: t('account.confirm.action') }}
       onClose={onClose}
       footer={
-        <>
-          <Notice tone="error" message={sending.problem} />
-          {sent && (
-            <Notice
-              tone="good"
-              message="A new code is on its way. If none comes, look in your spam folder and check the address."
-            />
-          )}
-          <Button
-            kind="link"
-            label="Send a new code"
-            busy={sending.busy}
-            onPress={sending.start}
-          />
-        </>
+        <NewCode label={t('account.confirm.newCode')} request={requestCode} />
       }
     >
-      <ThemedText>
-        Enter the code for {email}. If you have none, send a new one.
-      </ThemedText>
+      <ThemedText>{t('account.confirm.intro', { email })}</ThemedText>
       <CredentialsForm onSubmit={form.submit}>
-        <CredentialField
+        <CodeField
           form={form}
           name="code"
-          label="Code"
-          hint={`${EMAIL_CODE_DIGITS} digits`}
-          inputMode="numeric"
-          autoComplete="one-time-code"
+          hint={t('account.confirm.codeHint', { digits: EMAIL_CODE_DIGITS })}
         />
       </CredentialsForm>
     </FormSheet>

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import { selectUser } from '../../store/account/selectors';
@@ -8,6 +9,7 @@ import ConfirmEmail from './ConfirmEmail';
 import useServerReply from './useServerReply';
 
 function Offer({ email }: { email: string }): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const sendsMail = useServerReply('health').reply?.mail;
   const [open, setOpen] = useState(false);
@@ -19,9 +21,9 @@ function Offer({ email }: { email: string }): ReactNode {
             chevron
             glyph="email-outline"
             color={colors.fill.grey}
-            title="Confirm your email"
-            detail="Check that a reset code can reach you"
-            name="Confirm your email"
+            title={t('account.confirm.title')}
+            detail={t('account.confirm.why')}
+            name={t('account.confirm.title')}
             onPress={() => setOpen(true)}
           />
         </Card>

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ask } from '../../components/ask';
 import Card from '../../components/Card';
 import SaveButton from '../../components/forms/SaveButton';
 import useSavingForm from '../../components/forms/useSavingForm';
-import Glyph, { type GlyphName } from '../../components/icons/Glyph';
+import Glyph from '../../components/icons/Glyph';
 import Page from '../../components/Page';
 import ThemedText from '../../components/ThemedText';
 import { deleteAccountSchema } from '../../core/models/account';
@@ -17,12 +18,12 @@ import CredentialsForm from './CredentialsForm';
 import ExportButton from './ExportButton';
 import PasswordField from './PasswordField';
 
-const WHAT_GOES: [GlyphName, string][] = [
-  ['scale-bathroom', 'Every weigh-in, with its note'],
-  ['water', 'Your drinks and their sizes'],
-  ['calendar-clock', 'Schedules, meals and reminders'],
-  ['account', 'Your email, settings, premium and feedback'],
-];
+const WHAT_GOES = [
+  ['scale-bathroom', 'weighIns'],
+  ['water', 'drinks'],
+  ['calendar-clock', 'meals'],
+  ['account', 'profile'],
+] as const;
 
 const styles = StyleSheet.create({
   list: { gap: space.m },
@@ -30,18 +31,19 @@ const styles = StyleSheet.create({
 });
 
 export default function DeleteAccount(): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
-  const { id, email } = useAppSelector(selectUser) ?? {};
+  const { id, email = '' } = useAppSelector(selectUser) ?? {};
   const form = useSavingForm({
     schema: deleteAccountSchema,
     initial: { password: '' },
     // A password manager may fill the field unasked, so the password alone does not show intent.
     save: async ({ password }) => {
       const sure = await ask({
-        title: 'Delete this account for good?',
-        message: `${email} and all its entries cannot be brought back.`,
-        yes: 'Delete',
+        title: t('account.deletion.question'),
+        message: t('account.deletion.warning', { email }),
+        yes: t('common.delete'),
         destructive: true,
       });
       if (sure) await dispatch(deleteAccount(id, password));
@@ -49,25 +51,28 @@ export default function DeleteAccount(): ReactNode {
   });
   return (
     <Page>
-      <Card title="What goes with your account">
+      <Card title={t('account.deletion.whatGoes')}>
         <View style={styles.list}>
-          {WHAT_GOES.map(([glyph, words]) => (
+          {WHAT_GOES.map(([glyph, kind]) => (
             <View key={glyph} style={layout.row}>
               <Glyph name={glyph} color={colors.text.muted} />
-              <ThemedText style={styles.item}>{words}</ThemedText>
+              <ThemedText style={styles.item}>
+                {t(`account.deletion.goes.${kind}`)}
+              </ThemedText>
             </View>
           ))}
         </View>
-        <ThemedText variant="muted">
-          They go from the cloud and this device at once, and from your other
-          devices when those next connect. You can keep a copy first.
-        </ThemedText>
+        <ThemedText variant="muted">{t('account.deletion.when')}</ThemedText>
         <ExportButton />
       </Card>
-      <Card title="Confirm it is you">
+      <Card title={t('account.deletion.confirmItIsYou')}>
         <CredentialsForm username={email} onSubmit={form.submit}>
-          <PasswordField form={form} name="password" label="Password" />
-          <SaveButton form={form} kind="danger" label="Delete my account" />
+          <PasswordField form={form} name="password" />
+          <SaveButton
+            form={form}
+            kind="danger"
+            label={t('account.deletion.action')}
+          />
         </CredentialsForm>
       </Card>
     </Page>

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import Tappable from '../../components/Tappable';
 import ThemedText from '../../components/ThemedText';
@@ -14,6 +15,7 @@ const styles = StyleSheet.create({
 
 /** The quiet links at the foot of Welcome, which concern the device and not an account. */
 export default function DeviceLinks({ onChooseServer }: Props): ReactNode {
+  const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
   const server = useAppSelector(selectServer);
   const keepsEntries = useAppSelector(({ session }) =>
@@ -25,14 +27,16 @@ export default function DeviceLinks({ onChooseServer }: Props): ReactNode {
       {Platform.OS !== 'web' && (
         <Tappable onPress={() => onChooseServer()}>
           <ThemedText variant="muted" style={styles.link}>
-            Server: {server.replace('https://', '')}
+            {t('account.server.link', {
+              server: server.replace('https://', ''),
+            })}
           </ThemedText>
         </Tappable>
       )}
       {keepsEntries && (
         <Tappable onPress={() => setChoosing(true)}>
           <ThemedText variant="muted" style={styles.link}>
-            Remove entries kept on this device
+            {t('account.kept.link')}
           </ThemedText>
         </Tappable>
       )}

@@ -1,4 +1,6 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ask } from '../../components/ask';
 import Card from '../../components/Card';
@@ -11,6 +13,7 @@ import useFormats from '../../context/useFormats';
 import { byText } from '../../core/data/lists';
 import { localDate } from '../../core/data/time/calendar';
 import type { SignedInDevice } from '../../core/models/account';
+import { readDeviceName } from '../../core/models/deviceName';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { callServer } from '../../store/account/connection';
 import { layout } from '../../styles/theme';
@@ -18,12 +21,23 @@ import useTheme from '../../styles/useTheme';
 import ServerProblem from './ServerProblem';
 import useServerReply from './useServerReply';
 
+function wordName(name: string, t: TFunction): string {
+  const device = readDeviceName(name);
+  if (device.kind === 'browser')
+    return device.system
+      ? t('account.devices.browserOn', { system: device.system })
+      : t('account.devices.browser');
+  if (name === '') return t('account.devices.unnamed');
+  return device.model ?? t('account.devices.phone');
+}
+
 /** Devices of one name are numbered in the order that they signed in. */
 function nameAmong(
   devices: SignedInDevice[],
   { id, name }: SignedInDevice,
+  t: TFunction,
 ): string {
-  const shown = name || 'Unnamed device';
+  const shown = wordName(name, t);
   const alike = devices
     .filter(device => device.name === name)
     .sort(byText(device => `${device.createdAt} ${device.id}`));
@@ -38,13 +52,15 @@ const inOrder = (devices: SignedInDevice[]): SignedInDevice[] =>
     .reverse();
 
 export default function Devices(): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const { dateAt, shortDate, timeAt, zone } = useFormats();
   const syncRounds = useAppSelector(({ sync }) => sync.rounds);
   const { reply, problem, askAgain } = useServerReply('devices', syncRounds);
   const devices = reply?.devices ?? [];
-  const nameOf = (device: SignedInDevice): string => nameAmong(devices, device);
+  const nameOf = (device: SignedInDevice): string =>
+    nameAmong(devices, device, t);
   const dayAt = (instant: string): string =>
     shortDate(localDate(Date.parse(instant), zone));
   const detailOf = ({
@@ -52,26 +68,31 @@ export default function Devices(): ReactNode {
     createdAt,
     lastUsedAt,
   }: SignedInDevice): string => {
-    const signedIn = `Signed in ${dayAt(createdAt)} at ${timeAt(createdAt)}`;
-    return current ? signedIn : `${signedIn}\nLast used ${dayAt(lastUsedAt)}`;
+    const signedIn = t('account.devices.signedIn', {
+      date: dayAt(createdAt),
+      time: timeAt(createdAt),
+    });
+    return current
+      ? signedIn
+      : `${signedIn}\n${t('account.devices.lastUsed', { date: dayAt(lastUsedAt) })}`;
   };
 
   const end = async (device: SignedInDevice): Promise<void> => {
     const sure = await ask({
-      title: `Sign out ${nameOf(device)}?`,
-      message: `It signed in on ${dateAt(device.createdAt)}. It will need your password to open the account again.`,
-      yes: 'Sign out',
+      title: t('account.devices.question', { device: nameOf(device) }),
+      message: t('account.devices.warning', { date: dateAt(device.createdAt) }),
+      yes: t('account.signOut'),
       destructive: true,
     });
     if (!sure) return;
     await dispatch(callServer('signOutDevice', { params: { id: device.id } }));
     askAgain();
-    showToast(`${nameOf(device)} is signed out.`);
+    showToast(t('account.devices.done', { device: nameOf(device) }));
   };
 
   return (
-    <Card flush title="Signed-in devices">
-      {!reply && !problem && <Spinner name="Loading devices" />}
+    <Card flush title={t('account.devices.title')}>
+      {!reply && !problem && <Spinner name={t('account.devices.loading')} />}
       {problem !== undefined && (
         <View style={layout.inset}>
           <ServerProblem problem={problem} onRetry={askAgain} />
@@ -80,14 +101,16 @@ export default function Devices(): ReactNode {
       {inOrder(devices).map(device => (
         <ListRow
           key={device.id}
-          glyph={device.name.startsWith('Browser') ? 'web' : 'cellphone'}
+          glyph={
+            readDeviceName(device.name).kind === 'browser' ? 'web' : 'cellphone'
+          }
           color={device.current ? colors.fill.blue : colors.fill.grey}
           title={nameOf(device)}
           detail={detailOf(device)}
           controls={
             !device.current && (
               <GlyphButton
-                name={`Sign out ${nameOf(device)}`}
+                name={t('account.devices.signOut', { device: nameOf(device) })}
                 glyph="logout"
                 color={colors.text.red}
                 onPress={() => end(device)}
@@ -95,7 +118,9 @@ export default function Devices(): ReactNode {
             )
           }
         >
-          {device.current && <Tag tone="blue" label="This device" />}
+          {device.current && (
+            <Tag tone="blue" label={t('account.devices.current')} />
+          )}
         </ListRow>
       ))}
     </Card>

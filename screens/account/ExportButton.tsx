@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import exportAccount from '../../store/account/exportAccount';
@@ -7,6 +8,7 @@ import HistoryNotice from '../sync/HistoryNotice';
 import useAsyncAction from './useAsyncAction';
 
 export default function ExportButton(): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [partial, setPartial] = useState(false);
   const { start, busy, problem } = useAsyncAction(async () => {
@@ -18,17 +20,14 @@ export default function ExportButton(): ReactNode {
       <Button
         kind="secondary"
         glyph="tray-arrow-down"
-        label="Export everything"
+        label={t('account.export.action')}
         busy={busy}
         onPress={start}
       />
-      <HistoryNotice meanwhile="An export made now will lack some of them." />
+      <HistoryNotice meanwhile={t('account.export.meanwhile')} />
       <Notice tone="error" message={problem} />
       {partial && (
-        <Notice
-          tone="warning"
-          message="The export holds all that is on this device. It could not sync everything, so it lacks feedback that you sent and the latest from your other devices."
-        />
+        <Notice tone="warning" message={t('account.export.partial')} />
       )}
     </>
   );

@@ -1,9 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ask } from '../../components/ask';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
+import Spinner from '../../components/Spinner';
 import { showToast } from '../../components/toast';
 import ThemedText from '../../components/ThemedText';
 import errorText from '../../utils/errorText';
@@ -25,22 +27,9 @@ const useStyles = themedStyles(({ surfaces }) => ({
   words: { flex: 1, minWidth: 0, gap: 2 },
 }));
 
-function describeUnsent(unsent: number): string {
-  if (unsent === 0) return 'Nothing is waiting to be sent.';
-  if (unsent === 1) return '1 change has not reached the cloud.';
-  return `${unsent} changes have not reached the cloud.`;
-}
-
-function describeLoss(unsent: number): string {
-  if (unsent === 0)
-    return 'Nothing is waiting to be sent. What is in the cloud stays there.';
-  if (unsent === 1)
-    return '1 change has not reached the cloud, and will be lost for good. To save it, sign in to that account instead.';
-  return `${unsent} changes have not reached the cloud, and will be lost for good. To save them, sign in to that account instead.`;
-}
-
 /** The signed-out accounts that have entries on this device, to be removed one at a time. */
 export default function KeptAccounts({ onClose }: Props): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const server = useAppSelector(selectServer);
@@ -56,27 +45,30 @@ export default function KeptAccounts({ onClose }: Props): ReactNode {
   const remove = useAsyncAction(
     async ({ accountKey, email, unsent }: KeptAccount) => {
       const sure = await ask({
-        title: `Remove the entries of ${email}?`,
-        message: describeLoss(unsent),
-        yes: 'Remove',
+        title: t('account.kept.question', { email }),
+        message:
+          unsent > 0
+            ? t('account.kept.loss', { count: unsent })
+            : t('account.kept.noLoss'),
+        yes: t('account.kept.remove'),
         destructive: true,
       });
       if (!sure) return;
       await dispatch(removeKeptAccount(accountKey));
       onClose();
-      showToast(`The entries of ${email} are removed from this device.`);
+      showToast(t('account.kept.done', { email }));
     },
   );
 
   return (
-    <Sheet title="Entries kept on this device" onClose={onClose}>
+    <Sheet title={t('account.kept.title')} onClose={onClose}>
       <ThemedText>
         {accounts?.length === 0
-          ? 'No entries are kept here any more.'
-          : 'They stay out of sight until their owner signs in here again.'}
+          ? t('account.kept.none')
+          : t('account.kept.intro')}
       </ThemedText>
       <Notice tone="error" message={remove.problem ?? unreadable} />
-      {!accounts && !unreadable && <ActivityIndicator aria-label="Loading" />}
+      {!accounts && !unreadable && <Spinner name={t('account.kept.loading')} />}
       {accounts?.map(account => (
         <View key={account.accountKey} style={styles.account}>
           <View style={styles.words}>
@@ -85,13 +77,15 @@ export default function KeptAccounts({ onClose }: Props): ReactNode {
               <ThemedText variant="muted">{account.server}</ThemedText>
             )}
             <ThemedText variant="muted">
-              {describeUnsent(account.unsent)}
+              {account.unsent > 0
+                ? t('account.kept.unsent', { count: account.unsent })
+                : t('account.kept.allSent')}
             </ThemedText>
           </View>
           <Button
             kind="dangerLink"
-            label="Remove"
-            name={`Remove the entries of ${account.email}`}
+            label={t('account.kept.remove')}
+            name={t('account.kept.removeOf', { email: account.email })}
             onPress={() => remove.start(account)}
           />
         </View>

@@ -1,4 +1,6 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ask } from '../../components/ask';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
@@ -7,41 +9,39 @@ import { selectFailed, selectWaiting } from '../../store/sync/selectors';
 import { selectLostWeighIns } from '../../store/weighIns/selectors';
 import { signOut } from '../../store/account/commands';
 import useTheme from '../../styles/useTheme';
-import counted from '../../core/data/counted';
 import useAppNavigation from '../useAppNavigation';
 
 function signOutQuestion(
   unsent: number,
   replaced: number,
+  t: TFunction,
 ): Parameters<typeof ask>[0] {
-  const warning = { yes: 'Sign out anyway', destructive: true };
-  const weighIns = counted(replaced, 'weigh-in');
-  if (unsent > 0) {
-    const also =
-      replaced > 0 ? ` So does the offer to put back ${weighIns}.` : '';
+  const warning = { yes: t('account.leave.anyway'), destructive: true };
+  if (unsent > 0)
     return {
-      title: `${counted(unsent, 'change has', 'changes have')} not reached the cloud`,
-      message: `If you sign out, what is unsent stays on this device, out of sight, until you sign in here again.${also} Reminders stop.`,
+      title: t('account.leave.unsent', { count: unsent }),
+      message:
+        replaced > 0
+          ? t('account.leave.bothStay', { count: replaced })
+          : t('account.leave.unsentStays'),
       ...warning,
     };
-  }
   if (replaced > 0)
     return {
-      title: `You can still put back ${weighIns}`,
-      message:
-        'Another device replaced what you entered here, so your version is not in the cloud. If you sign out, it stays on this device, out of sight, until you sign in here again. Reminders stop.',
+      title: t('account.leave.replaced', { count: replaced }),
+      message: t('account.leave.replacedStays'),
       ...warning,
     };
   return {
-    title: 'Sign out?',
-    message:
-      'Your entries are safe in the cloud. They leave this device, and its reminders stop.',
-    yes: 'Sign out',
+    title: t('account.leave.question'),
+    message: t('account.leave.safe'),
+    yes: t('account.signOut'),
   };
 }
 
 /** The two ways out of an account. */
 export default function LeaveCard(): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -50,21 +50,22 @@ export default function LeaveCard(): ReactNode {
   );
   const replaced = useAppSelector(selectLostWeighIns).length;
   const leave = async (): Promise<void> => {
-    if (await ask(signOutQuestion(unsent, replaced))) await dispatch(signOut());
+    if (await ask(signOutQuestion(unsent, replaced, t)))
+      await dispatch(signOut());
   };
   return (
     <Card flush>
       <ListRow
         glyph="logout"
         color={colors.fill.grey}
-        title="Sign out"
+        title={t('account.signOut')}
         onPress={leave}
       />
       <ListRow
         chevron
         glyph="trash-can-outline"
         color={colors.fill.red}
-        title="Delete account"
+        title={t('account.deletion.link')}
         onPress={() => navigation.navigate('DeleteAccount')}
       />
     </Card>

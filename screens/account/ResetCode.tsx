@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import SaveButton from '../../components/forms/SaveButton';
@@ -12,8 +13,9 @@ import {
 } from '../../core/models/account';
 import { ServerRefusal } from '../../core/models/errors';
 import { resetPassword } from '../../store/account/commands';
+import { callServer } from '../../store/account/connection';
 import { useAppDispatch } from '../../store/hooks';
-import CredentialField from './CredentialField';
+import CodeField from './CodeField';
 import CredentialsForm from './CredentialsForm';
 import NewCode from './NewCode';
 import PasswordField from './PasswordField';
@@ -33,6 +35,7 @@ export default function ResetCode({
   from,
   onOtherEmail,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [undecided, setUndecided] = useState<ResetConfirm>();
   const form = useSavingForm({
@@ -52,10 +55,13 @@ export default function ResetCode({
       }
     },
   });
-  const whereFrom = {
-    mail: `If ${email} has an account, a code is on its way there.`,
-    operator: `This server sends no mail. Ask its operator for a reset code for ${email}.`,
-    earlier: `Enter the code that you got for ${email}.`,
+  const requestCode = async (): Promise<string> => {
+    const { mail } = await dispatch(
+      callServer('requestReset', { body: { email } }),
+    );
+    return mail
+      ? t('account.reset.newCodeSent', { email })
+      : t('account.reset.newCodeFromOperator');
   };
   if (undecided)
     return (
@@ -65,36 +71,36 @@ export default function ResetCode({
       />
     );
   return (
-    <Card title="Choose a new password">
-      <ThemedText>{whereFrom[from]}</ThemedText>
+    <Card title={t('account.reset.choose')}>
+      <ThemedText>{t(`account.reset.from.${from}`, { email })}</ThemedText>
       <CredentialsForm username={email} onSubmit={form.submit}>
-        <CredentialField
+        <CodeField
           form={form}
           name="code"
-          label="Code"
-          hint={`${RESET_CODE_DIGITS} or ${LONG_RESET_CODE_DIGITS} digits`}
-          inputMode="numeric"
-          autoComplete="one-time-code"
+          hint={t('account.reset.codeHint', {
+            short: RESET_CODE_DIGITS,
+            long: LONG_RESET_CODE_DIGITS,
+          })}
           autoFocus
           next="password"
         />
-        <PasswordField form={form} name="password" label="New password" isNew />
-        <SaveButton form={form} label="Save and sign in" />
+        <PasswordField form={form} name="password" kind="new" />
+        <SaveButton form={form} label={t('account.reset.action')} />
       </CredentialsForm>
-      <ThemedText variant="muted">
-        This signs out your other devices.
-      </ThemedText>
+      <ThemedText variant="muted">{t('account.signsOutOthers')}</ThemedText>
       {from !== 'operator' && (
         <>
           <ThemedText variant="muted">
-            If no code comes in a few minutes, look in your spam folder and
-            check the email above. Whoever runs your server can also make you a
-            code.
+            {t('account.reset.ifNoneComes')}
           </ThemedText>
-          <NewCode email={email} />
+          <NewCode label={t('account.reset.newCode')} request={requestCode} />
         </>
       )}
-      <Button kind="link" label="Use another email" onPress={onOtherEmail} />
+      <Button
+        kind="link"
+        label={t('account.reset.otherEmail')}
+        onPress={onOtherEmail}
+      />
     </Card>
   );
 }

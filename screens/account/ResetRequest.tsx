@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import SaveButton from '../../components/forms/SaveButton';
@@ -16,6 +17,7 @@ export default function ResetRequest({
   route,
   navigation,
 }: WelcomeProps<'ResetPassword'>): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [source, setSource] = useState<CodeSource>();
   const form = useSavingForm({
@@ -31,17 +33,19 @@ export default function ResetRequest({
       {source ? (
         <ResetCode {...source} onOtherEmail={() => setSource(undefined)} />
       ) : (
-        <Card title="Reset your password">
-          <ThemedText>
-            Enter your account&rsquo;s email to get a code.
-          </ThemedText>
+        <Card title={t('account.reset.title')}>
+          <ThemedText>{t('account.reset.intro')}</ThemedText>
           <CredentialsForm onSubmit={form.submit}>
-            <EmailField form={form} name="email" label="Email" />
-            <SaveButton form={form} label="Send a code" />
+            <EmailField
+              form={form}
+              name="email"
+              label={t('account.fields.email')}
+            />
+            <SaveButton form={form} label={t('account.reset.sendCode')} />
             {/* Asking again would end the code that the person holds. */}
             <Button
               kind="secondary"
-              label="I have a code"
+              label={t('account.reset.haveCode')}
               onPress={form.handleSubmit(typed =>
                 setSource({ email: typed.email, from: 'earlier' }),
               )}
@@ -51,7 +55,7 @@ export default function ResetRequest({
       )}
       <Button
         kind="link"
-        label="Back to sign in"
+        label={t('account.backToSignIn')}
         onPress={() => navigation.popTo('SignIn', form.getValues())}
       />
     </>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -11,11 +12,12 @@ import { selectServer } from '../../store/account/selectors';
 import { chooseServer } from '../../store/account/session';
 import type { WelcomeProps } from '../routes';
 import CredentialField from './CredentialField';
-import serverAddressSchema from './serverAddress';
+import serverAddressSchema, { EXAMPLE_ADDRESS } from './serverAddress';
 
 export default function ServerForm({
   navigation,
 }: WelcomeProps<'Server'>): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const server = useAppSelector(selectServer);
   const builtIn = useAppSelector(({ session }) => session.defaultServer);
@@ -26,39 +28,38 @@ export default function ServerForm({
     initial: { address: server },
     save: async ({ address }) => {
       if (!(await dispatch(tryServer(address)))) {
-        throw new Error(
-          'address: No Meal Reminder server answers there. Check the address and your connection.',
-        );
+        throw new Error(`address: ${t('account.server.noAnswer')}`);
       }
       backToSignIn();
     },
   });
   return (
     <>
-      <Card title="Your server">
-        <ThemedText>
-          Your account and its entries are kept on a Meal Reminder server.
-          Whoever runs it can tell you its address.
-        </ThemedText>
+      <Card title={t('account.server.title')}>
+        <ThemedText>{t('account.server.intro')}</ThemedText>
         <CredentialField
           form={form}
           name="address"
-          label="Server address"
-          placeholder="https://meals.example.com"
+          label={t('account.server.address')}
+          placeholder={EXAMPLE_ADDRESS}
           inputMode="url"
           autoComplete="off"
         />
-        <SaveButton form={form} label="Connect" />
+        <SaveButton form={form} label={t('account.server.connect')} />
         {builtIn !== '' && builtIn !== server && (
           <Button
             kind="secondary"
-            label="Use the standard server"
+            label={t('account.server.useStandard')}
             onPress={() => dispatch(chooseServer(undefined)).then(backToSignIn)}
           />
         )}
       </Card>
       {server !== '' && (
-        <Button kind="link" label="Back to sign in" onPress={backToSignIn} />
+        <Button
+          kind="link"
+          label={t('account.backToSignIn')}
+          onPress={backToSignIn}
+        />
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -17,39 +18,9 @@ import EmailField from './EmailField';
 import PasswordField from './PasswordField';
 import useServerReply from './useServerReply';
 
-const ENDINGS = {
-  expired:
-    'You were signed out. Sign in again, and any changes that were waiting will be sent.',
-  deleted:
-    'The account was deleted, and its entries are gone from this device.',
-};
-
-const SIGN_UP_RULES = {
-  open: undefined,
-  listed:
-    'Sign-up is by invitation. Use the email that you gave this server’s operator.',
-  closed: 'Sign-up is closed on this server. Ask its operator for an account.',
-};
-
 const WAYS = {
-  SignIn: {
-    title: 'Welcome',
-    action: 'Sign in',
-    schema: signInSchema,
-    command: signIn,
-    other: {
-      step: 'SignUp',
-      question: 'New here?',
-      label: 'Create an account',
-    },
-  },
-  SignUp: {
-    title: 'Create your account',
-    action: 'Sign up',
-    schema: signUpSchema,
-    command: signUp,
-    other: { step: 'SignIn', question: 'Have an account?', label: 'Sign in' },
-  },
+  SignIn: { schema: signInSchema, command: signIn, other: 'SignUp' },
+  SignUp: { schema: signUpSchema, command: signUp, other: 'SignIn' },
 } as const;
 
 const styles = StyleSheet.create({
@@ -62,10 +33,11 @@ export default function SignInOrUpForm({
   route,
   navigation,
 }: WelcomeProps<'SignIn' | 'SignUp'>): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const ended = useAppSelector(({ session }) => session.stored?.ended);
   const expiredEmail = ended?.reason === 'expired' ? ended.email : '';
-  const { title, action, schema, command, other } = WAYS[route.name];
+  const { schema, command, other } = WAYS[route.name];
   const signUps = useServerReply('health').reply?.signUps ?? 'open';
   const form = useSavingForm({
     schema,
@@ -81,24 +53,34 @@ export default function SignInOrUpForm({
   return (
     <>
       {route.name === 'SignIn' && (
-        <Notice message={ended && ENDINGS[ended.reason]} />
+        <Notice message={ended && t(`account.welcome.ended.${ended.reason}`)} />
       )}
-      {route.name === 'SignUp' && <Notice message={SIGN_UP_RULES[signUps]} />}
-      <Card title={title}>
+      {route.name === 'SignUp' && signUps !== 'open' && (
+        <Notice message={t(`account.welcome.signUps.${signUps}`)} />
+      )}
+      <Card title={t(`account.ways.${route.name}.title`)}>
         <CredentialsForm onSubmit={form.submit}>
-          <EmailField form={form} name="email" label="Email" next="password" />
+          <EmailField
+            form={form}
+            name="email"
+            label={t('account.fields.email')}
+            next="password"
+          />
           <PasswordField
             form={form}
             name="password"
-            label="Password"
+
             isNew={route.name === 'SignUp'}
           />
-          <SaveButton form={form} label={action} />
+          <SaveButton
+            form={form}
+            label={t(`account.ways.${route.name}.action`)}
+          />
           {route.name === 'SignIn' && (
             <View style={styles.forgot}>
               <Button
                 kind="link"
-                label="Forgot your password?"
+                label={t('account.welcome.forgot')}
                 onPress={() => goTo('ResetPassword')}
               />
             </View>
@@ -106,14 +88,18 @@ export default function SignInOrUpForm({
         </CredentialsForm>
       </Card>
       {route.name === 'SignIn' && signUps === 'closed' ? (
-        <ThemedText variant="footnote">{SIGN_UP_RULES.closed}</ThemedText>
+        <ThemedText variant="footnote">
+          {t('account.welcome.signUps.closed')}
+        </ThemedText>
       ) : (
         <View style={styles.other}>
-          <ThemedText>{other.question}</ThemedText>
+          <ThemedText>
+            {t(`account.ways.${route.name}.otherQuestion`)}
+          </ThemedText>
           <Button
             kind="link"
-            label={other.label}
-            onPress={() => goTo(other.step)}
+            label={t(`account.ways.${route.name}.otherAction`)}
+            onPress={() => goTo(other)}
           />
         </View>
       )}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ask } from '../../components/ask';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -14,6 +15,7 @@ type Props = { reset: ResetConfirm; onBack: () => void };
 
 /** Stands between a right reset code and an account that someone else may have made. */
 export default function UnconfirmedReset({ reset, onBack }: Props): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { timezone, weightUnit, volumeUnit } = useAppSelector(
     selectDefaultPreferences,
@@ -31,32 +33,33 @@ export default function UnconfirmedReset({ reset, onBack }: Props): ReactNode {
   );
   const startEmpty = async (): Promise<void> => {
     const sure = await ask({
-      title: 'Delete this account and start empty?',
-      message:
-        'All its entries are deleted from the server and from its devices. This cannot be undone.',
-      yes: 'Delete and start empty',
+      title: t('account.unconfirmed.question'),
+      message: t('account.unconfirmed.warning'),
+      yes: t('account.unconfirmed.yes'),
       destructive: true,
     });
     if (sure) choice.start('startEmpty');
   };
   return (
-    <Card title="Is this your account?">
+    <Card title={t('account.unconfirmed.title')}>
       <ThemedText>
-        Nobody has confirmed {reset.email}, and this device is new to its
-        account. If you did not make the account, someone else typed your
-        address, and the entries in it are theirs.
+        {t('account.unconfirmed.intro', { email: reset.email })}
       </ThemedText>
       <Notice tone="error" message={choice.problem}>
-        <Button kind="link" label="Back to the code" onPress={onBack} />
+        <Button
+          kind="link"
+          label={t('account.unconfirmed.back')}
+          onPress={onBack}
+        />
       </Notice>
       <Button
-        label="It is mine, keep my entries"
+        label={t('account.unconfirmed.keep')}
         disabled={choice.busy}
         onPress={() => choice.start('keep')}
       />
       <Button
         kind="secondary"
-        label="It is not mine, start empty"
+        label={t('account.unconfirmed.startEmpty')}
         disabled={choice.busy}
         onPress={startEmpty}
       />

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import icon from '../../assets/icon.png';
 import Heading from '../../components/Heading';
@@ -28,12 +29,12 @@ const useStyles = themedStyles(({ colors, surfaces }) => ({
   },
   // The icon has the card's blue as its ground, and a margin of its own.
   icon: { width: 112, height: 112, marginBottom: -space.l },
-  name: { textAlign: 'center' },
-  line: { textAlign: 'center' },
+  centred: { textAlign: 'center' },
 }));
 
 /** A step of Welcome, under the app's name. It starts afresh when the last session's ending changes. */
 export default function WelcomePage({ children }: Props): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const ending = useAppSelector(({ session }) => session.stored?.ended?.reason);
   // A covered step would keep a typed password, and show a password manager two forms.
@@ -47,12 +48,12 @@ export default function WelcomePage({ children }: Props): ReactNode {
             level={1}
             variant="header"
             tone="onColor"
-            style={styles.name}
+            style={styles.centred}
           >
             Meal Reminder
           </Heading>
-          <ThemedText tone="onColor" style={styles.line}>
-            Eat on time.{'\n'}Track your weight and water.
+          <ThemedText tone="onColor" style={styles.centred}>
+            {t('account.welcome.motto')}
           </ThemedText>
         </View>
         {children}

@@ -1,6 +1,9 @@
+import { t } from 'i18next';
 import { z } from 'zod';
 
-const EXAMPLE = 'Enter an address, such as https://meals.example.com.';
+export const EXAMPLE_ADDRESS = 'https://meals.example.com';
+
+const MAX_LENGTH = 200;
 
 /** Gives one spelling for each server, since the device keeps entries under its address. */
 export default function serverAddressSchema({
@@ -8,20 +11,21 @@ export default function serverAddressSchema({
 }: {
   allowHttp: boolean;
 }): z.ZodType<string, string> {
+  const malformed = t('account.server.malformed', { example: EXAMPLE_ADDRESS });
   return z
     .string()
     .trim()
-    .max(200, 'Use at most 200 characters.')
+    .max(MAX_LENGTH, t('account.server.tooLong', { max: MAX_LENGTH }))
     .transform(typed => (typed.includes('://') ? typed : `https://${typed}`))
-    .pipe(z.url({ protocol: /^https?$/, error: EXAMPLE }))
+    .pipe(z.url({ protocol: /^https?$/, error: malformed }))
     .transform(address => new URL(address))
     .refine(
       ({ protocol }) => allowHttp || protocol === 'https:',
-      'Use an https:// address. Plain http would expose your password.',
+      t('account.server.needsHttps'),
     )
     .refine(
       url => !(url.username || url.password || url.search || url.hash),
-      EXAMPLE,
+      malformed,
     )
     .transform(({ origin, pathname }) => origin + pathname.replace(/\/+$/, ''));
 }

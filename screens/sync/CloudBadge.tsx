@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Glyph from '../../components/icons/Glyph';
 import Tappable from '../../components/Tappable';
@@ -8,17 +9,20 @@ import { selectCloudState } from '../../store/sync/selectors';
 import { layout } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
 import useTheme from '../../styles/useTheme';
-import CLOUD_WORDS from './cloudWords';
+import CLOUD_LOOKS from './cloudLooks';
 
 const styles = StyleSheet.create({ badge: { ...layout.row, gap: 6 } });
 
 export default function CloudBadge(): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useAppNavigation();
-  const { short, glyph, tone } = CLOUD_WORDS[useAppSelector(selectCloudState)];
+  const state = useAppSelector(selectCloudState);
+  const { glyph, tone } = CLOUD_LOOKS[state];
+  const short = t(`sync.states.${state}.short`);
   return (
     <Tappable
-      aria-label={`Cloud sync: ${short}`}
+      aria-label={t('sync.badge', { state: short })}
       onPress={() => navigation.navigate('CloudSync')}
       style={styles.badge}
     >

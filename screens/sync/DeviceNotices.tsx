@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
@@ -19,6 +20,7 @@ const styles = StyleSheet.create({
 
 /** What is amiss with the device itself, above every tab. */
 export default function DeviceNotices(): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const formats = useFormats();
   const { height } = useWindowDimensions();
@@ -34,20 +36,22 @@ export default function DeviceNotices(): ReactNode {
       {clockError && (
         <Notice
           tone="warning"
-          message={`This device's clock seems to be ${clockError}. It says ${formats.longDate(today)}. Correct its date to go on logging.`}
+          message={t(`sync.clock.${clockError}`, {
+            date: formats.longDate(today),
+          })}
         >
           <Button
             kind="link"
-            label="My clock is right"
+            label={t('sync.clockIsRight')}
             onPress={() => dispatch(vouchForClock())}
           />
         </Notice>
       )}
       {cleared && (
-        <Notice message="This browser cleared the app's storage. Your unsent entries were saved again, and the rest comes back from the cloud.">
+        <Notice message={t('sync.cleared.message')}>
           <Button
             kind="link"
-            label="Got it"
+            label={t('sync.cleared.dismiss')}
             onPress={() => dispatch(dismissClearedNotice())}
           />
         </Notice>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
 import { useAppSelector } from '../../store/hooks';
 import {
@@ -15,13 +16,10 @@ type Props = {
 
 /** Shows while a new device is still fetching days that the screen needs. */
 export default function HistoryNotice({ meanwhile, from }: Props): ReactNode {
+  const { t } = useTranslation();
   const awaits = useAppSelector(state =>
     from ? selectAwaitsDay(state, from) : selectAwaitsHistory(state),
   );
   if (!awaits) return null;
-  return (
-    <Notice
-      message={`Your earlier entries are still on their way. ${meanwhile}`}
-    />
-  );
+  return <Notice message={t('sync.history', { meanwhile })} />;
 }

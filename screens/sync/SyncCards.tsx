@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ask } from '../../components/ask';
 import Button from '../../components/Button';
@@ -18,9 +19,8 @@ import {
   selectWaiting,
 } from '../../store/sync/selectors';
 import { layout } from '../../styles/theme';
-import counted from '../../core/data/counted';
 import useTheme from '../../styles/useTheme';
-import CLOUD_WORDS from './cloudWords';
+import CLOUD_LOOKS from './cloudLooks';
 import describeEntry from './describeEntry';
 import refusalReason from './refusalReason';
 
@@ -30,20 +30,26 @@ const ROWS_SHOWN = 20;
 const keyOf = ({ type, record }: Entry): string => `${type}/${record.id}`;
 
 function useLastSync(): string {
+  const { t } = useTranslation();
   const formats = useFormats();
   const today = useAppSelector(selectToday);
   const at = useAppSelector(({ sync }) => sync.progress?.lastSyncAt);
-  if (!at) return 'Not synced yet';
+  if (!at) return t('sync.last.never');
   const date = localDate(Date.parse(at), formats.zone);
-  return `Last synced ${date === today ? 'today' : formats.longDate(date)} at ${formats.timeAt(at)}`;
+  const time = formats.timeAt(at);
+  return date === today
+    ? t('sync.last.today', { time })
+    : t('sync.last.earlier', { date: formats.longDate(date), time });
 }
 
 /** The last sync, and whatever is waiting or failed. */
 export default function SyncCards(): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const formats = useFormats();
-  const { long, glyph, tone } = CLOUD_WORDS[useAppSelector(selectCloudState)];
+  const state = useAppSelector(selectCloudState);
+  const { glyph, tone } = CLOUD_LOOKS[state];
   const waiting = useAppSelector(selectWaiting);
   const failed = useAppSelector(selectFailed);
   const trouble = useAppSelector(({ sync }) => sync.trouble);
@@ -54,9 +60,9 @@ export default function SyncCards(): ReactNode {
     dispatch(retryFailed(entries.map(addressOf)));
   const discard = async (entry: Entry): Promise<void> => {
     const question = {
-      title: 'Discard this change?',
-      message: describeEntry(entry, formats),
-      yes: 'Discard',
+      title: t('sync.discardQuestion'),
+      message: describeEntry(entry, formats, t),
+      yes: t('sync.discard'),
       destructive: true,
     };
     if (await ask(question)) await dispatch(discardFailed([addressOf(entry)]));
@@ -66,7 +72,7 @@ export default function SyncCards(): ReactNode {
     <>
       <Card flush>
         <ListRow
-          title={long}
+          title={t(`sync.states.${state}.long`)}
           detail={useLastSync()}
           glyph={glyph}
           color={colors.fill[tone === 'muted' ? 'grey' : tone]}
@@ -76,18 +82,16 @@ export default function SyncCards(): ReactNode {
         tone={trouble?.kind === 'storage' ? 'error' : 'warning'}
         message={trouble?.message}
       />
-      {Boolean(setAside) && (
-        <Notice message="Some stored data on this device could not be read. It was set aside, and the cloud's copy is used in its place." />
-      )}
+      {Boolean(setAside) && <Notice message={t('sync.setAside')} />}
       {failed.length > 0 && (
         <Card
           flush
-          title={`${counted(failed.length, 'change')} refused`}
+          title={t('sync.refused', { count: failed.length })}
           action={
             failed.length > 1 && (
               <Button
                 kind="link"
-                label="Retry all"
+                label={t('sync.retryAll')}
                 onPress={() => retry(failed)}
               />
             )
@@ -96,18 +100,18 @@ export default function SyncCards(): ReactNode {
           {failed.slice(0, ROWS_SHOWN).map(entry => (
             <ListRow
               key={keyOf(entry)}
-              title={describeEntry(entry, formats)}
+              title={describeEntry(entry, formats, t)}
               detail={refusalReason(entry.unsent?.failure)}
             >
               <View style={layout.wrap}>
                 <Button
                   kind="link"
-                  label="Retry"
+                  label={t('common.retry')}
                   onPress={() => retry([entry])}
                 />
                 <Button
                   kind="dangerLink"
-                  label="Discard"
+                  label={t('sync.discard')}
                   onPress={() => discard(entry)}
                 />
               </View>
@@ -116,16 +120,19 @@ export default function SyncCards(): ReactNode {
         </Card>
       )}
       {waiting.length > 0 && (
-        <Card flush title={`${counted(waiting.length, 'change')} waiting`}>
+        <Card flush title={t('sync.waiting', { count: waiting.length })}>
           {waiting.slice(0, ROWS_SHOWN).map(entry => (
-            <ListRow key={keyOf(entry)} title={describeEntry(entry, formats)} />
+            <ListRow
+              key={keyOf(entry)}
+              title={describeEntry(entry, formats, t)}
+            />
           ))}
         </Card>
       )}
       <Button
         kind="link"
         glyph="sync"
-        label="Sync now"
+        label={t('sync.now')}
         busy={refreshing}
         onPress={onRefresh}
       />

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import DRINKS from '../../components/water/drinks';
 import { readableRecord } from '../../core/data/sync/readable';
 import { addressOf } from '../../core/data/sync/shards';
@@ -5,17 +6,6 @@ import type { Entry } from '../../core/models/entries';
 import { isLive } from '../../core/models/fields';
 import type { LiveRecord, RecordType } from '../../core/models/records';
 import type { Formats } from '../../utils/formats';
-
-const NAMES: Record<Entry['type'], string> = {
-  settings: 'Settings',
-  weighIn: 'Weigh-in',
-  drinkIcon: 'Drink sizes',
-  drinkLog: 'Drink',
-  schedule: 'Schedule',
-  mealTemplate: 'Scheduled meal',
-  dayPlan: 'Meals',
-  feedback: 'Feedback',
-};
 
 const CONTENTS: {
   [Type in RecordType]: (record: LiveRecord<Type>, formats: Formats) => string;
@@ -42,22 +32,30 @@ function shortened(message: string): string {
   return letters.length > EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
 }
 
-function contentOf(entry: Entry, formats: Formats): string | undefined {
+function contentOf(
+  entry: Entry,
+  formats: Formats,
+  t: TFunction,
+): string | undefined {
   if (entry.type === 'feedback') return shortened(entry.record.message);
   const record = readableRecord(entry);
   if (!record) return undefined;
   return isLive(record)
     ? CONTENTS[entry.type](record as never, formats)
-    : 'deleted';
+    : t('sync.deleted');
 }
 
 /** "Weigh-in, 2 Mar, 82.4 kg" */
-export default function describeEntry(entry: Entry, formats: Formats): string {
+export default function describeEntry(
+  entry: Entry,
+  formats: Formats,
+  t: TFunction,
+): string {
   const { date } = addressOf(entry);
   return [
-    NAMES[entry.type],
+    t(`sync.entries.${entry.type}`),
     date && formats.day(date),
-    contentOf(entry, formats),
+    contentOf(entry, formats, t),
   ]
     .filter(Boolean)
     .join(', ');
