@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import DRINKS from '../../components/water/drinks';
 import { readableRecord } from '../../core/data/sync/readable';
 import { addressOf } from '../../core/data/sync/shards';
 import type { Entry } from '../../core/models/entries';
@@ -8,13 +7,17 @@ import type { LiveRecord, RecordType } from '../../core/models/records';
 import type { Formats } from '../../utils/formats';
 
 const CONTENTS: {
-  [Type in RecordType]: (record: LiveRecord<Type>, formats: Formats) => string;
+  [Type in RecordType]: (
+    record: LiveRecord<Type>,
+    formats: Formats,
+    t: TFunction,
+  ) => string;
 } = {
   settings: ({ weightUnit, volumeUnit, waterGoalMl }, formats) =>
     `${weightUnit}, ${volumeUnit}, ${formats.volume(waterGoalMl)}`,
   weighIn: ({ weightKg }, formats) => formats.weight(weightKg),
   drinkLog: ({ volumeMl }, formats) => formats.volume(volumeMl),
-  drinkIcon: ({ id }) => DRINKS[id].name,
+  drinkIcon: ({ id }, _formats, t) => t(`water.drinks.${id}`),
   schedule: ({ name }) => name,
   mealTemplate: ({ label }) => label,
   dayPlan: ({ meals }) =>
@@ -41,7 +44,7 @@ function contentOf(
   const record = readableRecord(entry);
   if (!record) return undefined;
   return isLive(record)
-    ? CONTENTS[entry.type](record as never, formats)
+    ? CONTENTS[entry.type](record as never, formats, t)
     : t('sync.deleted');
 }
 
