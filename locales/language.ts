@@ -13,11 +13,19 @@ declare module 'i18next' {
 export type Catalogue = Translation<typeof english>;
 
 /** Makes `t` speak this language from now on. */
-export async function speak(language: Language, catalogue: Catalogue): Promise<void> {
+export async function speak(
+  language: Language,
+  catalogue: Catalogue,
+): Promise<void> {
   if (!i18next.isInitialized) {
     // Nothing here is put into HTML, so people's text needs no escaping.
-    await i18next.init({ resources: {}, fallbackLng: false, interpolation: { escapeValue: false } });
+    await i18next.init({
+      resources: {},
+      fallbackLng: false,
+      interpolation: { escapeValue: false },
+    });
   }
   i18next.addResourceBundle(language, 'translation', catalogue);
-  await i18next.changeLanguage(language);
+  // A change renders every text again.
+  if (i18next.language !== language) await i18next.changeLanguage(language);
 }
