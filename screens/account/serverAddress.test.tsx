@@ -1,6 +1,6 @@
 import serverAddressSchema from './serverAddress';
 
-const released = serverAddressSchema({ allowHttp: false });
+const released = () => serverAddressSchema({ allowHttp: false });
 
 test.each([
   ['https://meals.example.com', 'https://meals.example.com'],
@@ -8,7 +8,7 @@ test.each([
   ['HTTPS://meals.example.com:443/', 'https://meals.example.com'],
   ['meals.example.com:8443/api/', 'https://meals.example.com:8443/api'],
 ])('%j is kept as %s', (typed, kept) => {
-  expect(released.parse(typed)).toBe(kept);
+  expect(released().parse(typed)).toBe(kept);
 });
 
 test.each([
@@ -19,12 +19,14 @@ test.each([
   'https://meals.example.com/?page=1',
   'https://meals.example.com/#top',
 ])('%j is refused with an example', typed => {
-  expect(released.safeParse(typed).error.issues[0].message).toMatch(/such as/);
+  expect(released().safeParse(typed).error.issues[0].message).toMatch(
+    /such as/,
+  );
 });
 
 test('plain HTTP is only for development', () => {
   const typed = 'HTTP://meals.example.com:3000';
-  expect(released.safeParse(typed).error.issues[0].message).toMatch(
+  expect(released().safeParse(typed).error.issues[0].message).toMatch(
     /Use an https/,
   );
   expect(serverAddressSchema({ allowHttp: true }).parse(typed)).toBe(
