@@ -11,7 +11,12 @@ const WIDTH = 312;
 
 /** The chart on a side axis where a pixel is a kg. */
 function chart(log, period, { weightUnit = 'kg', goal } = {}) {
-  const formats = createFormats({ locale: LOCALE, zone: 'UTC', weightUnit });
+  const formats = createFormats({
+    locale: LOCALE,
+    language: 'en',
+    zone: 'UTC',
+    weightUnit,
+  });
   const stretch = stretchOf(seriesOf(log).points, period, TODAY);
   const axis = weightAxis(stretch, formats, goal);
   const frame = {

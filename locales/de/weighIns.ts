@@ -57,7 +57,7 @@ export default {
       gain: 'Noch {{weight}} zunehmen',
     },
     undated: {
-      reached: 'Behalte es als Richtlinie oder setz dir ein neues.',
+      reached: 'Behalte es zur Orientierung oder setz dir ein neues.',
       early: 'Ein geschätztes Datum erscheint nach einer Woche mit Messungen.',
       stale: 'Ein geschätztes Datum erscheint nach deinen nächsten Messungen.',
       flat: 'Dein Trend ist stabil, daher gibt es vorerst kein Datum.',
@@ -108,7 +108,7 @@ export default {
   },
   trend: {
     asOf: 'Stand {{date}}',
-    weight: 'Trendgewicht',
+    weight: 'Trend',
     perWeek: 'Pro Woche',
     early: 'Erscheint nach einer Woche',
   },

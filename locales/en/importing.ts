@@ -84,6 +84,8 @@ export default {
       'Save or download it as CSV. Kilograms, pounds and stones all work.',
   },
   preview: {
+    found_one: '{{count}} weigh-in',
+    found_other: '{{count}} weigh-ins',
     withNote: '{{weight}}, “{{note}}”',
     conflict: 'Yours: {{logged}}\nFile: {{incoming}}',
     conflictingDates: 'Conflicting dates',

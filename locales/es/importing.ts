@@ -89,6 +89,8 @@ export default {
       'Guárdala o descárgala como CSV. Sirven kilogramos, libras y stones.',
   },
   preview: {
+    found_one: '{{count}} pesaje',
+    found_other: '{{count}} pesajes',
     withNote: '{{weight}}, “{{note}}”',
     conflict: 'Tuyo: {{logged}}\nArchivo: {{incoming}}',
     conflictingDates: 'Fechas en conflicto',

@@ -37,7 +37,7 @@ export default function PreviewStep({
     <>
       <LeadCard
         title={source.name}
-        figure={t('importing.weighIns', { count: entries.length })}
+        figure={t('importing.preview.found', { count: entries.length })}
         line={from === to ? from : t('importing.preview.span', { from, to })}
       />
       <SummaryCards

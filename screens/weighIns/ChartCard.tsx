@@ -12,6 +12,7 @@ import {
   openingPeriod,
   PERIODS,
   stretchOf,
+  WHOLE_LOG,
   type ChartPoint,
   type Period,
 } from '../../core/data/weighIns/weightChart';
@@ -42,7 +43,7 @@ export default function ChartCard({ points, onEdit }: Props): ReactNode {
     [points, period, today],
   );
   const goal = useMemo(
-    () => (goalKg ? { kg: goalKg, always: period === 'All' } : undefined),
+    () => (goalKg ? { kg: goalKg, always: period === WHOLE_LOG } : undefined),
     [goalKg, period],
   );
   const index = date ? stretch.points.findIndex(at => at.date === date) : -1;
@@ -98,7 +99,7 @@ export default function ChartCard({ points, onEdit }: Props): ReactNode {
           <Button
             kind="link"
             label={t('weighIns.chart.showAll')}
-            onPress={() => pick('All')}
+            onPress={() => pick(WHOLE_LOG)}
           />
         </View>
       )}

@@ -17,7 +17,8 @@ export type Stretch = {
   highKg: number;
 };
 
-export const PERIODS = ['1M', '3M', '1Y', 'All'] as const;
+export const WHOLE_LOG = 'All';
+export const PERIODS = ['1M', '3M', '1Y', WHOLE_LOG] as const;
 export type Period = (typeof PERIODS)[number];
 
 const MONTHS = { '1M': 1, '3M': 3, '1Y': 12 };
@@ -92,7 +93,7 @@ export function openingPeriod(
   const day = points.at(-2)?.day ?? -Infinity;
   const shows = (period: Period): boolean =>
     day >= daysOf(points, period, today)[0];
-  return PERIODS.find(shows) ?? 'All';
+  return PERIODS.find(shows) ?? WHOLE_LOG;
 }
 
 /** The index of the point nearest to a day, which may be a fraction. */
