@@ -93,7 +93,7 @@ export default function createFormats(basis: Basis): Formats {
     // Engines differ in the kind of space that they put before PM.
     return twelveHours
       .format(new Date(`${A_SUNDAY}T${clockTime}:00Z`))
-      .replace(/\s/, ' ');
+      .replace(/\s/g, ' ');
   };
 
   return {

@@ -7,6 +7,7 @@ import Glyph from '../icons/Glyph';
 import Tappable from '../Tappable';
 import DRINKS from './drinks';
 import ThemedText from '../ThemedText';
+import useTheme from '../../styles/useTheme';
 
 type Props = {
   drink: DrinkKey;
@@ -44,9 +45,12 @@ export default function SizeTiles({
   formats,
   onPress,
 }: Props): ReactNode {
+  const { scheme, colors } = useTheme();
   const { glyph, color } = DRINKS[drink];
   const step = (GLYPH.most - GLYPH.least) / Math.max(sizes.length - 1, 2);
-  const ground = { backgroundColor: `${color}14` };
+  // Coffee's brown would vanish on a dark sheet, so there the tile carries the colour.
+  const dark = scheme === 'dark';
+  const ground = { backgroundColor: `${color}${dark ? '4D' : '14'}` };
   return (
     <View style={layout.tiles}>
       {sizes.map((size, rank) => {
@@ -61,7 +65,7 @@ export default function SizeTiles({
             <View style={styles.shelf}>
               <Glyph
                 name={glyph}
-                color={color}
+                color={dark ? colors.text.primary : color}
                 size={Math.round(GLYPH.most - step * (sizes.length - 1 - rank))}
               />
             </View>
