@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { chooseForDevice } from '../../store/device/commands';
-import { answer, tap, typeInto } from '../../tests/support/openApp';
+import { answer, meanwhile, tap, typeInto } from '../../tests/support/openApp';
 import { openWater, tapDrink } from '../../tests/support/openWater';
 
 const sizes = () =>
@@ -13,7 +13,7 @@ const sizes = () =>
 async function openTeaInGerman() {
   const app = await openWater();
   const speak = language =>
-    act(() => app.store.dispatch(chooseForDevice({ language })));
+    meanwhile(() => app.device.store.dispatch(chooseForDevice({ language })));
   await tapDrink('Tea');
   await tap('Edit sizes');
   await speak('de');
@@ -23,7 +23,9 @@ async function openTeaInGerman() {
 async function change(size, field, text) {
   await tap(`${size} bearbeiten`);
   await typeInto(field, text);
-  await tap('Speichern');
+  await meanwhile(() =>
+    fireEvent(screen.getByLabelText(/^Menge/), 'submitEditing'),
+  );
 }
 
 test('a default name follows the language after its volume is edited, and after a restore', async () => {
