@@ -37,7 +37,7 @@ const LIQUID = 'M0 5Q25 -5 50 5T100 5T150 5T200 5V110H0Z';
 
 // SVG text in a browser would otherwise be set in a serif.
 const FONT = Platform.select({
-  web: '-apple-system, Segoe UI, Roboto, sans-serif',
+  web: '-apple-system, system-ui, sans-serif',
 });
 
 const styles = StyleSheet.create({

@@ -8,7 +8,7 @@ import useFormats from '../../context/useFormats';
 import type { Day } from '../../core/data/meals/days';
 import useTheme from '../../styles/useTheme';
 import type { DayTime } from './DayTimeSheet';
-import durationWords from '../../utils/durationWords';
+import durationWords from '../../store/meals/durationWords';
 
 type Props = {
   day: Day;

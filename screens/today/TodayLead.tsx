@@ -13,7 +13,7 @@ import { markMeal, startDay } from '../../store/meals/commands';
 import { selectNow } from '../../store/device/selectors';
 import { hapticSaved } from '../../utils/haptics';
 import useAppNavigation from '../useAppNavigation';
-import durationWords from '../../utils/durationWords';
+import durationWords from '../../store/meals/durationWords';
 
 type Props = { day: Day; otherDays: Day[] };
 

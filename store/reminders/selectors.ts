@@ -9,7 +9,7 @@ import { selectAccountKey } from '../account/selectors';
 import { selectDays, selectRoutine } from '../meals/selectors';
 import { selectSettings } from '../settings/selectors';
 import type { RootState } from '../types';
-import durationWords from '../../utils/durationWords';
+import durationWords from '../meals/durationWords';
 
 const say: Say = (phrase, minutes = 0) =>
   t(`reminders.phrases.${phrase}`, { duration: durationWords(minutes, t) });
