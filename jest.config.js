@@ -23,7 +23,7 @@ module.exports = {
       ...plainNode,
       displayName: 'logic',
       testMatch: [
-        '<rootDir>/{core,storage,store,clients,locales,utils,scripts,bench}/**/*.test.ts',
+        '<rootDir>/{core,storage,store,clients,locales,styles,utils,scripts,bench}/**/*.test.ts',
         '<rootDir>/tests/{sync,formats}/**/*.test.ts',
       ],
     },

@@ -33,12 +33,13 @@ type Props = {
 const styles = StyleSheet.create({
   button: {
     ...layout.row,
+    maxWidth: '100%',
     gap: space.s,
     borderRadius: radius.m,
     paddingHorizontal: space.s,
   },
   filled: { paddingHorizontal: space.l, paddingVertical: space.l },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
 });
 
 export default function Button({

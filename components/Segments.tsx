@@ -12,6 +12,8 @@ type Props<Value extends string> = {
   options: readonly { value: Value; label: string }[];
   value: Value | undefined;
   onChange: Handler<[Value]>;
+  /** Grey, for the side of a row. */
+  quiet?: boolean;
 };
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -29,6 +31,12 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: space.s,
   },
   active: { backgroundColor: colors.fill.darkBlue },
+  quietBar: { backgroundColor: colors.page, padding: 2 },
+  quietSegment: { borderWidth: 1, borderColor: colors.page },
+  quietActive: {
+    backgroundColor: colors.tint.blue,
+    borderColor: colors.text.blue,
+  },
   activeLabel: { fontWeight: '700' },
 }));
 
@@ -37,23 +45,33 @@ export default function Segments<Value extends string>({
   options,
   value,
   onChange,
+  quiet,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={name} style={styles.bar}>
+    <View
+      role="radiogroup"
+      aria-label={name}
+      style={[styles.bar, quiet && styles.quietBar]}
+    >
       {options.map(option => {
         const active = option.value === value;
+        const quietTone = active ? 'blue' : 'secondary';
         return (
           <Tappable
             key={option.value}
             role="radio"
             aria-checked={active}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, active && styles.active]}
+            style={[
+              styles.segment,
+              quiet && styles.quietSegment,
+              active && (quiet ? styles.quietActive : styles.active),
+            ]}
           >
             <ThemedText
               variant="label"
-              tone="onColor"
+              tone={quiet ? quietTone : 'onColor'}
               style={active && styles.activeLabel}
             >
               {option.label}

@@ -15,7 +15,7 @@ export default function Spinner({ name }: Props): ReactNode {
     <ActivityIndicator
       aria-label={name}
       size="large"
-      color={colors.fill.blue}
+      color={colors.text.blue}
       style={styles.spinner}
     />
   );

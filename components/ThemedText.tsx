@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 // eslint-disable-next-line no-restricted-imports -- the one place that wraps it
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { TextTone } from '../styles/colors';
 import type { TextVariant } from '../styles/theme';
 import useTheme from '../styles/useTheme';
@@ -10,6 +10,9 @@ type Props = TextProps & {
   /** A colour other than the variant's own. */
   tone?: TextTone;
 };
+
+// A browser would otherwise widen the text to its longest word.
+const styles = StyleSheet.create({ contained: { maxWidth: '100%' } });
 
 export default function ThemedText({
   variant = 'body',
@@ -21,7 +24,12 @@ export default function ThemedText({
   const { colors, text } = useTheme();
   return (
     <Text
-      style={[text[variant], tone && { color: colors.text[tone] }, style]}
+      style={[
+        styles.contained,
+        text[variant],
+        tone && { color: colors.text[tone] },
+        style,
+      ]}
       {...rest}
     >
       {children}

@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Alert } from 'react-native';
 
@@ -15,7 +16,7 @@ export function ask({
   title,
   message,
   yes,
-  no = 'Cancel',
+  no = t('common.cancel'),
   destructive,
 }: Question): Promise<boolean> {
   return new Promise(resolve => {

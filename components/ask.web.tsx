@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { layout, space } from '../styles/theme';
 import { themedStyles } from '../styles/useTheme';
@@ -36,6 +37,7 @@ export const ask: typeof Phone.ask = question =>
   });
 
 export function AskHost(): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const [queue, setQueue] = useState<Asked[]>([]);
   useEffect(() => {
@@ -63,7 +65,7 @@ export function AskHost(): ReactNode {
           <View style={styles.answers}>
             <Button
               kind="link"
-              label={asked.no ?? 'Cancel'}
+              label={asked.no ?? t('common.cancel')}
               onPress={() => answer(false)}
             />
             <Button

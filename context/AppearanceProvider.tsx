@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import i18next from 'i18next';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { useAppSelector } from '../store/hooks';
 import { SchemeContext } from '../styles/useTheme';
+import applyAppearance from './deviceAppearance';
 
 type Props = { children: ReactNode };
 
@@ -14,6 +15,10 @@ export default function AppearanceProvider({ children }: Props): ReactNode {
   const chosen = useAppSelector(({ device }) => device.choices.theme);
   const language = useAppSelector(({ device }) => device.language);
   const scheme = chosen === 'system' ? system : chosen;
+  useLayoutEffect(() => {
+    // Until there is a language, the stored theme may not have been read.
+    if (language) applyAppearance({ chosen, scheme, language });
+  }, [chosen, scheme, language]);
   if (!language) return null;
   return (
     <SchemeContext value={scheme}>

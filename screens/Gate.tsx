@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AskHost } from '../components/ask';
 import Spinner from '../components/Spinner';
@@ -17,8 +18,13 @@ import EarlierAccountOffer from './sync/EarlierAccountOffer';
 import FirstSync from './sync/FirstSync';
 import ReminderHost from './reminders/ReminderHost';
 
+function Opening(): ReactNode {
+  const { t } = useTranslation();
+  return <Spinner name={t('shell.opening')} />;
+}
+
 const SCREENS: Record<Phase, ReactNode> = {
-  opening: <Spinner name="Opening" />,
+  opening: <Opening />,
   blocked: <StorageProblem />,
   signedOut: <Welcome />,
   firstSync: <FirstSync />,

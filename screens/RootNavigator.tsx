@@ -7,7 +7,10 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useAppSelector } from '../store/hooks';
+import { selectWaterEnabled } from '../store/water/selectors';
 import { SYSTEM_FONT, type Theme } from '../styles/theme';
 import useTheme from '../styles/useTheme';
 import Account from './account/Account';
@@ -42,32 +45,26 @@ const optionsIn = ({ colors, text }: Theme): NativeStackNavigationOptions => ({
   headerLeft: Platform.OS === 'web' ? () => <BackButton /> : undefined,
 });
 
-const TITLES: Partial<Record<keyof StackRoutes, string>> = {
-  CloudSync: 'Cloud sync',
-  DrinkSizes: 'Drink sizes',
-  WaterHistory: 'History',
-  Account: 'Account',
-  DeleteAccount: 'Delete',
-  Feedback: 'Feedback',
-  Paywall: 'Premium',
-  Import: 'Import',
-};
-
 export default function RootNavigator(): ReactNode {
+  const { t } = useTranslation();
   const theme = useTheme();
+  const waterEnabled = useAppSelector(selectWaterEnabled);
   const navigationTheme = useNavigationTheme();
   return (
     <NavigationContainer
       theme={navigationTheme}
       linking={LINKING}
       documentTitle={{
-        formatter: options => `${options?.title} · Meal Reminder`,
+        formatter: options => t('shell.pageTitle', { title: options?.title }),
       }}
     >
       <Stack.Navigator
         screenOptions={({ route }) => ({
           ...optionsIn(theme),
-          title: TITLES[route.name],
+          title:
+            route.name === 'Tabs'
+              ? undefined
+              : t(`shell.screens.${route.name}`),
         })}
       >
         <Stack.Screen
@@ -78,13 +75,17 @@ export default function RootNavigator(): ReactNode {
         <Stack.Screen
           name="ScheduleEditor"
           component={ScheduleEditor}
-          options={({ route }) => ({
-            title: route.params ? 'Edit schedule' : 'New schedule',
-          })}
+          options={({ route }) =>
+            route.params ? {} : { title: t('shell.screens.newSchedule') }
+          }
         />
         <Stack.Screen name="CloudSync" component={CloudSync} />
-        <Stack.Screen name="DrinkSizes" component={DrinkSizes} />
-        <Stack.Screen name="WaterHistory" component={WaterHistory} />
+        {waterEnabled && (
+          <>
+            <Stack.Screen name="DrinkSizes" component={DrinkSizes} />
+            <Stack.Screen name="WaterHistory" component={WaterHistory} />
+          </>
+        )}
         <Stack.Screen name="Account" component={Account} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccount} />
         <Stack.Screen name="Feedback" component={Feedback} />

@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Glyph, { type GlyphName } from '../components/icons/Glyph';
 import { useAppSelector } from '../store/hooks';
@@ -22,20 +23,23 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const BAR_HEIGHT = 58;
 
-const TABS: Record<keyof TabRoutes, { title: string; glyph: GlyphName }> = {
-  Today: { title: 'Today', glyph: 'silverware-fork-knife' },
-  Schedules: { title: 'Schedules', glyph: 'calendar-clock' },
-  WeighIns: { title: 'Weigh-ins', glyph: 'scale-bathroom' },
-  Water: { title: 'Water', glyph: 'water' },
-  Settings: { title: 'Settings', glyph: 'cog' },
+/** A little over a label's mean letter, so that a long label widens its tab. */
+const LETTER_WIDTH = 6.5;
+
+const GLYPHS: Record<keyof TabRoutes, GlyphName> = {
+  Today: 'silverware-fork-knife',
+  Schedules: 'calendar-clock',
+  WeighIns: 'scale-bathroom',
+  Water: 'water',
+  Settings: 'cog',
 };
 
 function optionsOf(
-  tab: keyof TabRoutes,
+  title: string,
+  glyph: GlyphName,
   bottomInset: number,
   { colors, text }: Theme,
 ): BottomTabNavigationOptions {
-  const { title, glyph } = TABS[tab];
   return {
     title,
     header: () => (
@@ -47,6 +51,7 @@ function optionsOf(
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ color }) => <Glyph name={glyph} color={color} size={24} />,
     tabBarInactiveTintColor: colors.text.muted,
+    tabBarItemStyle: { minWidth: title.length * LETTER_WIDTH },
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: {
       fontFamily: SYSTEM_FONT,
@@ -62,12 +67,20 @@ function optionsOf(
 }
 
 export default function TabNavigator(): ReactNode {
+  const { t } = useTranslation();
   const theme = useTheme();
   const { bottom } = useSafeAreaInsets();
   const waterEnabled = useAppSelector(selectWaterEnabled);
   return (
     <Tab.Navigator
-      screenOptions={({ route }) => optionsOf(route.name, bottom, theme)}
+      screenOptions={({ route }) =>
+        optionsOf(
+          t(`shell.tabs.${route.name}`),
+          GLYPHS[route.name],
+          bottom,
+          theme,
+        )
+      }
     >
       <Tab.Screen name="Today" component={Today} />
 

@@ -50,7 +50,7 @@ const LIGHT = {
   text: {
     primary: '#212121',
     secondary: '#424242',
-    muted: '#707070',
+    muted: '#6F6F6F',
     blue: '#1768D1',
     green: '#008035',
     orange: '#B64E00',

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type Button from '../Button';
 import Sheet from '../Sheet';
 import { showFailure } from '../toast';
@@ -17,12 +18,13 @@ type Props<Typed extends FieldValues, Valid> = ComponentProps<typeof Sheet> & {
 /** Every form in a sheet: it saves, says why a save failed, and asks before typed text is lost. */
 export default function FormSheet<Typed extends FieldValues, Valid>({
   form,
-  saveButton = { label: 'Save' },
+  saveButton,
   footer,
   onClose,
   children,
   ...sheet
 }: Props<Typed, Valid>): ReactNode {
+  const { t } = useTranslation();
   const { isDirty } = form.formState;
   const close = (): void => {
     // A save that is on its way cannot be discarded, and its answer must be seen.
@@ -34,7 +36,7 @@ export default function FormSheet<Typed extends FieldValues, Valid>({
   return (
     <Sheet {...sheet} onClose={close}>
       <FormProvider {...form}>{children}</FormProvider>
-      <SaveButton form={form} {...saveButton} />
+      <SaveButton form={form} label={t('common.save')} {...saveButton} />
       {footer}
     </Sheet>
   );

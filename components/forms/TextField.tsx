@@ -30,12 +30,12 @@ export type TextFieldProps<Values extends FieldValues> = Omit<
 const useStyles = themedStyles(({ colors, surfaces, text }) => ({
   box: { ...surfaces.input, flexDirection: 'row', alignItems: 'center' },
   focused: {
-    borderColor: colors.fill.blue,
-    outlineColor: colors.fill.blue,
+    borderColor: colors.text.blue,
+    outlineColor: colors.text.blue,
     outlineWidth: 1,
     outlineStyle: 'solid',
   },
-  refused: { borderColor: colors.fill.red, outlineColor: colors.fill.red },
+  refused: { borderColor: colors.text.red, outlineColor: colors.text.red },
   // The box shows the focus, so the browser's own ring is turned off.
   input: {
     ...text.body,
@@ -64,7 +64,7 @@ export default function TextField<Values extends FieldValues>({
   ...input
 }: TextFieldProps<Values>): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { scheme, colors } = useTheme();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -81,6 +81,7 @@ export default function TextField<Values extends FieldValues>({
           aria-label={unit ? `${label} (${unit})` : label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error?.message ?? hint}
+          keyboardAppearance={scheme}
           placeholderTextColor={colors.text.muted}
           value={value}
           onChangeText={onChange}

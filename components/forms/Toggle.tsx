@@ -24,7 +24,7 @@ const useStyles = themedStyles(({ colors }) => ({
     width: 22,
     height: 22,
     borderRadius: 11,
-    backgroundColor: colors.card,
+    backgroundColor: colors.text.onColor,
   },
 }));
 
@@ -48,7 +48,8 @@ export default function Toggle({ name, value, onChange }: Props): ReactNode {
         <View aria-hidden pointerEvents="none">
           <Switch
             value={value}
-            thumbColor={colors.card}
+            ios_backgroundColor={colors.outline}
+            thumbColor={colors.text.onColor}
             trackColor={{ true: colors.fill.blue, false: colors.outline }}
           />
         </View>

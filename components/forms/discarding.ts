@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useEffect } from 'react';
 import { ask } from '../ask';
 import { showFailure } from '../toast';
@@ -8,9 +9,9 @@ export async function mayDiscard(dirty: boolean): Promise<boolean> {
   return (
     !dirty ||
     ask({
-      title: 'Discard your changes?',
-      yes: 'Discard',
-      no: 'Keep editing',
+      title: t('shell.discard.title'),
+      yes: t('shell.discard.yes'),
+      no: t('shell.discard.no'),
       destructive: true,
     })
   );

@@ -4,6 +4,13 @@ export const LANGUAGES = ['en', 'de', 'es'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 
+/** Each in its own words, so that a reader finds theirs whatever the app speaks. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  de: 'Deutsch',
+  es: 'Español',
+};
+
 /** How the phone writes numbers. */
 export type Separators = { decimal: string; group: string };
 

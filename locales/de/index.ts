@@ -5,8 +5,21 @@ import importing from './importing';
 import meals from './meals';
 import reminders from './reminders';
 import settings from './settings';
+import shell from './shell';
 import sync from './sync';
 import water from './water';
 import weighIns from './weighIns';
 
-export default { common, account, sync, settings, meals, reminders, weighIns, water, importing, faults };
+export default {
+  common,
+  shell,
+  account,
+  sync,
+  settings,
+  meals,
+  reminders,
+  weighIns,
+  water,
+  importing,
+  faults,
+};

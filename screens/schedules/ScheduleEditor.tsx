@@ -21,16 +21,17 @@ import { saveSchedule } from '../../store/meals/scheduleCommands';
 import { selectEditableSchedule } from '../../store/meals/selectors';
 import { selectIsPremium } from '../../store/account/selectors';
 import type { ScreenProps } from '../routes';
+import usePaywall from '../settings/usePaywall';
 import ScheduleFields from './ScheduleFields';
 import { changeElsewhereWords } from './scheduleWords';
 import useDeleteSchedule from './useDeleteSchedule';
 
 export default function ScheduleEditor({
   route,
-  navigation,
 }: ScreenProps<'ScheduleEditor'>): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const openPaywall = usePaywall();
   const askAndDelete = useDeleteSchedule();
   const premium = useAppSelector(selectIsPremium);
   const standing = useAppSelector(state =>
@@ -46,10 +47,10 @@ export default function ScheduleEditor({
     initial: opened
       ? scheduleFormOf(opened.schedule, opened.templates)
       : NEW_SCHEDULE,
-    async save(draft) {
+    async save(draft): Promise<void> {
       const result = await dispatch(saveSchedule(draft, opened));
       setOverLimit(result === 'needsPremium');
-      if (result === 'needsPremium') navigation.navigate('Paywall');
+      if (result === 'needsPremium') openPaywall(form.submit);
       else {
         setFinished(true);
         dispatch(allowRemindersOnce()).catch(showFailure);

@@ -5,6 +5,7 @@ import Toggle from '../../components/forms/Toggle';
 import ListRow from '../../components/ListRow';
 import SwipeToDelete from '../../components/meals/SwipeToDelete';
 import Tag from '../../components/Tag';
+import { showFailure } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import { hasPassed } from '../../core/data/meals/schedules';
 import type { Schedule } from '../../core/models/meals';
@@ -13,6 +14,7 @@ import { switchSchedule } from '../../store/meals/scheduleCommands';
 import { selectToday } from '../../store/device/selectors';
 import { layout } from '../../styles/theme';
 import useTheme from '../../styles/useTheme';
+import usePaywall from '../settings/usePaywall';
 import useAppNavigation from '../useAppNavigation';
 import { daysOf } from './scheduleWords';
 import useDeleteSchedule from './useDeleteSchedule';
@@ -30,6 +32,7 @@ export default function ScheduleRow({ schedule }: Props): ReactNode {
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const openPaywall = usePaywall();
   const askAndDelete = useDeleteSchedule();
   const days = daysOf(schedule, useFormats(), t);
   const passed = hasPassed(schedule, useAppSelector(selectToday));
@@ -39,7 +42,10 @@ export default function ScheduleRow({ schedule }: Props): ReactNode {
 
   const turn = async (on: boolean): Promise<void> => {
     const result = await dispatch(switchSchedule(id, on));
-    if (result === 'needsPremium') navigation.navigate('Paywall');
+    if (result === 'needsPremium')
+      openPaywall(() => {
+        turn(on).catch(showFailure);
+      });
   };
   const renderRow = (swiping: boolean): ReactNode => (
     <ListRow

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Page from '../../components/Page';
 import Spinner from '../../components/Spinner';
 import ThemedText from '../../components/ThemedText';
@@ -10,6 +11,7 @@ import FeedbackForm from './FeedbackForm';
 const BLANK: FeedbackDraft = { category: 'idea', message: '' };
 
 export default function Feedback(): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [draft, setDraft] = useState<FeedbackDraft>();
   useEffect(() => {
@@ -23,12 +25,9 @@ export default function Feedback(): ReactNode {
       {draft ? (
         <FeedbackForm draft={draft} />
       ) : (
-        <Spinner name="Loading your draft" />
+        <Spinner name={t('settings.feedback.loading')} />
       )}
-      <ThemedText variant="muted">
-        It goes to whoever runs your server, with your email and the app&rsquo;s
-        version. Until you send it, it is kept on this device.
-      </ThemedText>
+      <ThemedText variant="muted">{t('settings.feedback.privacy')}</ThemedText>
     </Page>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
 import { useDiscardGuard } from '../../components/forms/discarding';
@@ -15,27 +16,9 @@ import LIMITS from '../../core/models/limits';
 import { queueFeedback } from '../../store/records/commands';
 import { useAppDispatch } from '../../store/hooks';
 import { keepFeedbackDraft } from '../../store/settings/feedbackDraft';
-import useFeedbackOutcome, { type FeedbackOutcome } from './useFeedbackOutcome';
+import useFeedbackOutcome from './useFeedbackOutcome';
 
-const CATEGORIES = [
-  { value: 'idea', label: 'Idea' },
-  { value: 'bug', label: 'Bug' },
-  { value: 'other', label: 'Other' },
-] as const;
-
-const PROMPTS = {
-  idea: 'What would you like the app to do?',
-  bug: 'What did you do, and what went wrong?',
-  other: 'What is on your mind?',
-};
-
-const OUTCOMES: Record<FeedbackOutcome, string> = {
-  sent: 'Thank you. Your feedback was sent.',
-  waiting:
-    'Thank you. Your feedback is waiting on this device, and goes as soon as the server takes it.',
-  refused:
-    'The server refused your feedback. It is kept under Account, with the reason.',
-};
+const CATEGORIES = ['idea', 'bug', 'other'] as const;
 
 const schema = feedbackSchema.pick({ category: true, message: true });
 
@@ -48,6 +31,7 @@ export default function FeedbackForm({
 }: {
   draft: FeedbackDraft;
 }): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [queuedId, setQueuedId] = useState<string>();
   const [kept, setKept] = useState(true);
@@ -73,17 +57,20 @@ export default function FeedbackForm({
     );
   }, [dispatch, category.value, message, queued]);
   useEffect(() => {
-    if (outcome) showToast(OUTCOMES[outcome]);
-  }, [outcome]);
+    if (outcome) showToast(t(`settings.feedback.outcomes.${outcome}`));
+  }, [outcome, t]);
   useDiscardGuard(!kept && !queued && message.trim() !== '', finished);
 
   const { length } = message.trim();
   return (
     <Card>
-      <Field label="Category">
+      <Field label={t('settings.feedback.category')}>
         <Segments
-          name="Category"
-          options={CATEGORIES}
+          name={t('settings.feedback.category')}
+          options={CATEGORIES.map(value => ({
+            value,
+            label: t(`settings.feedback.categories.${value}`),
+          }))}
           value={category.value}
           onChange={category.onChange}
         />
@@ -91,16 +78,23 @@ export default function FeedbackForm({
       <TextField
         control={control}
         name="message"
-        label="Message"
-        placeholder={PROMPTS[category.value]}
+        label={t('settings.feedback.message')}
+        placeholder={t(`settings.feedback.prompts.${category.value}`)}
         multiline
         readOnly={queued}
         style={styles.message}
       />
       <ThemedText variant={length > LIMITS.feedbackLength ? 'error' : 'muted'}>
-        {`${length} of ${LIMITS.feedbackLength} characters`}
+        {t('settings.feedback.length', {
+          length,
+          limit: LIMITS.feedbackLength,
+        })}
       </ThemedText>
-      <SaveButton form={form} label="Send" busy={form.busy || queued} />
+      <SaveButton
+        form={form}
+        label={t('settings.feedback.send')}
+        busy={form.busy || queued}
+      />
     </Card>
   );
 }

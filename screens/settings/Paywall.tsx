@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
 import GlyphCircle from '../../components/icons/GlyphCircle';
 import LeadCard from '../../components/LeadCard';
-import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Spinner from '../../components/Spinner';
@@ -18,6 +17,7 @@ import usePremiumPlan from './usePremiumPlan';
 export default function Paywall({
   navigation,
 }: ScreenProps<'Paywall'>): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { reply: offer, problem, askAgain } = useServerReply('health');
   // The person may have gone back while the answer was on its way.
@@ -29,55 +29,50 @@ export default function Paywall({
   return (
     <Page>
       <LeadCard
-        title="Schedules"
-        figure="No limit"
-        line={`A free account has ${LIMITS.freeEnabledSchedules} schedules on at once. Premium has as many as you like.`}
+        title={t('settings.paywall.unlocks')}
+        figure={t('settings.premium.unlimited')}
+        line={t('settings.paywall.freeLimit', {
+          count: LIMITS.freeEnabledSchedules,
+        })}
         aside={
           <GlyphCircle name="crown" color={colors.fill.darkBlue} size={64} />
         }
       />
-      <Card flush title="What it unlocks">
-        <ListRow
-          glyph="calendar-multiple"
-          color={colors.fill.purple}
-          title="Any number of schedules"
-          detail="Work days, weekends, shifts and holidays, all on together"
-        />
-      </Card>
       {plan.isPremium ? (
-        <Notice tone="good" message={`${plan.name}. ${plan.terms}.`} />
+        <Notice tone="good" message={t('settings.premium.obtained')} />
       ) : (
         <>
           <ServerProblem problem={problem} onRetry={askAgain} />
-          {!offer && !problem && <Spinner name="Asking the server" />}
+          {!offer && !problem && (
+            <Spinner name={t('settings.paywall.asking')} />
+          )}
           {offer && (
             <Notice
               message={
                 offer.testPurchases
-                  ? 'This is a test purchase: no money is taken.'
-                  : 'This server sells nothing. Whoever runs it can give you premium.'
+                  ? t('settings.paywall.testPurchase')
+                  : t('settings.paywall.sellsNothing')
               }
             />
           )}
           <Notice tone="error" message={plan.problem} />
           {offer?.testPurchases && (
             <Button
-              label="Purchase"
+              label={t('settings.premium.purchase')}
               busy={plan.underWay === 'purchase'}
               onPress={() => plan.obtain('purchase')}
             />
           )}
           <Button
             kind="link"
-            label="Restore"
+            label={t('settings.premium.restore')}
             busy={plan.underWay === 'restore'}
             onPress={() => plan.obtain('restore')}
           />
         </>
       )}
       <ThemedText variant="footnote">
-        Reminders, weigh-ins, water tracking and all fourteen drinks are always
-        free. If premium ends, you keep every schedule.
+        {t('settings.paywall.alwaysFree')}
       </ThemedText>
     </Page>
   );

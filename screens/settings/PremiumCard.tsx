@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -11,16 +12,17 @@ import usePremiumPlan from './usePremiumPlan';
 
 const styles = StyleSheet.create({
   foot: { gap: space.m, padding: space.l, paddingTop: space.xs },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, maxWidth: '100%' },
 });
 
 export default function PremiumCard(): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const { isPremium, name, terms, obtain, underWay, problem } =
     usePremiumPlan();
   return (
-    <Card flush title="Premium">
+    <Card flush title={t('settings.premium.title')}>
       <ListRow
         glyph={isPremium ? 'crown' : 'crown-outline'}
         color={isPremium ? colors.fill.green : colors.fill.purple}
@@ -33,14 +35,14 @@ export default function PremiumCard(): ReactNode {
           <View style={layout.wrap}>
             <View style={styles.button}>
               <Button
-                label="Purchase"
+                label={t('settings.premium.purchase')}
                 onPress={() => navigation.navigate('Paywall')}
               />
             </View>
             <View style={styles.button}>
               <Button
                 kind="secondary"
-                label="Restore"
+                label={t('settings.premium.restore')}
                 busy={underWay === 'restore'}
                 onPress={() => obtain('restore')}
               />

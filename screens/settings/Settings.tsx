@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import Page from '../../components/Page';
@@ -6,53 +7,74 @@ import ThemedText from '../../components/ThemedText';
 import { readAppVersion } from '../../store/account/commands';
 import { useAppDispatch, useAppSelector, useRefresh } from '../../store/hooks';
 import { selectUser } from '../../store/account/selectors';
+import { editSettings } from '../../store/settings/commands';
+import { selectSettings } from '../../store/settings/selectors';
 import useTheme from '../../styles/useTheme';
 import ConfirmEmailCard from '../account/ConfirmEmailCard';
 import LeaveCard from '../account/LeaveCard';
 import useAppNavigation from '../useAppNavigation';
 import WaterSettings from '../water/WaterSettings';
-import SettingSegments from './SettingSegments';
+import ChoiceRow from './ChoiceRow';
+import DeviceCard from './DeviceCard';
 import PremiumCard from './PremiumCard';
+import UnitRow from './UnitRow';
+
+const SOUNDS = ['default', 'chime', 'silent'] as const;
 
 export default function Settings(): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const email = useAppSelector(selectUser)?.email;
+  const email = useAppSelector(selectUser)?.email ?? '';
+  const { waterEnabled, reminderSound } = useAppSelector(selectSettings);
   return (
     <Page refresh={useRefresh()}>
       <Card flush>
         <ListRow
           chevron
           glyph="account"
-          title="Account"
+          title={t('settings.account')}
           detail={email}
-          name={`Account, ${email}`}
+          name={t('settings.accountOf', { email })}
           onPress={() => navigation.navigate('Account')}
         />
       </Card>
       <ConfirmEmailCard />
-      <Card title="Units">
-        <SettingSegments setting="weightUnit" label="Weight unit" />
-        <SettingSegments setting="volumeUnit" label="Drink unit" />
+      <Card flush title={t('settings.units.title')}>
+        <UnitRow setting="weightUnit" />
+        {waterEnabled && <UnitRow setting="volumeUnit" />}
       </Card>
       <WaterSettings />
-      <Card title="Reminders">
-        <SettingSegments setting="reminderSound" label="Reminder sound" />
+      <Card flush title={t('settings.reminders')}>
+        <ChoiceRow
+          glyph="bell"
+          color={colors.fill.orange}
+          title={t('settings.sound')}
+          options={SOUNDS.map(value => ({
+            value,
+            label: t(`settings.sounds.${value}`),
+          }))}
+          value={reminderSound}
+          onChange={sound =>
+            dispatch(editSettings(() => ({ reminderSound: sound })))
+          }
+        />
       </Card>
+      <DeviceCard />
       <PremiumCard />
       <Card flush>
         <ListRow
           chevron
           glyph="message-text-outline"
           color={colors.fill.orange}
-          title="Send feedback"
+          title={t('settings.feedback.open')}
           onPress={() => navigation.navigate('Feedback')}
         />
       </Card>
       <LeaveCard />
       <ThemedText variant="footnote">
-        Meal Reminder {dispatch(readAppVersion())}
+        {t('settings.version', { version: dispatch(readAppVersion()) })}
       </ThemedText>
     </Page>
   );

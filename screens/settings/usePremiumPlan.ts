@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import LIMITS from '../../core/models/limits';
@@ -22,6 +23,7 @@ const COMMANDS = { purchase: purchasePremium, restore: restorePremium };
 
 /** The account's plan in words, and the two ways to get premium. */
 export default function usePremiumPlan(onObtained?: () => void): PremiumPlan {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { dateAt } = useFormats();
   const isPremium = useAppSelector(selectIsPremium);
@@ -30,16 +32,20 @@ export default function usePremiumPlan(onObtained?: () => void): PremiumPlan {
   const { start, busy, problem } = useAsyncAction(async (way: Way) => {
     setLastWay(way);
     if (await dispatch(COMMANDS[way]())) {
-      showToast('Premium is on.');
+      showToast(t('settings.premium.obtained'));
       onObtained?.();
-    } else if (way === 'restore') showToast('There is no purchase to restore.');
+    } else if (way === 'restore')
+      showToast(t('settings.premium.nothingToRestore'));
   });
+  const premiumTerms = until
+    ? t('settings.premium.unlimitedUntil', { date: dateAt(until) })
+    : t('settings.premium.unlimited');
   return {
     isPremium,
-    name: isPremium ? 'Premium is on' : 'Free plan',
+    name: isPremium ? t('settings.premium.on') : t('settings.premium.free'),
     terms: isPremium
-      ? `Any number of schedules${until ? `, until ${dateAt(until)}` : ''}`
-      : `${LIMITS.freeEnabledSchedules} schedules on at once`,
+      ? premiumTerms
+      : t('settings.premium.limit', { count: LIMITS.freeEnabledSchedules }),
     obtain: start,
     underWay: busy ? lastWay : undefined,
     problem,

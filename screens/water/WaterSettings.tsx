@@ -46,7 +46,9 @@ export default function WaterSettings(): ReactNode {
           onPress={() => setSettingGoal(true)}
         />
       )}
-      {settingGoal && <WaterGoalSheet onClose={() => setSettingGoal(false)} />}
+      {waterEnabled && settingGoal && (
+        <WaterGoalSheet onClose={() => setSettingGoal(false)} />
+      )}
     </Card>
   );
 }

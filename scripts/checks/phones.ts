@@ -12,6 +12,7 @@ import {
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
+import { LANGUAGES } from '../../core/models/locale';
 import { version } from '../../package.json';
 import { filesUnder } from '../build/fingerprint';
 import { runExpo, runScript } from '../tools';
@@ -64,13 +65,20 @@ async function checkAndroid(project: string): Promise<void> {
     readFileSync(join(project, 'gradle.properties'), 'utf8'),
     /^AsyncStorage_db_size_in_MB=200$/m,
   );
+  const locales = readFileSync(
+    join(main, 'res/xml/locales_config.xml'),
+    'utf8',
+  );
+  LANGUAGES.forEach(language => {
+    assert(locales.includes(`"${language}"`), `Android lacks ${language}.`);
+  });
   assert(existsSync(join(main, 'res/raw/chime.wav')), 'Android has no chime.');
 }
 
 function checkIos(target: string): void {
   const info = readFileSync(join(target, 'Info.plist'), 'utf8');
   assert.doesNotMatch(info, /UsageDescription/);
-  [version, 'processing', 'Light'].forEach(value => {
+  [version, 'processing', 'Automatic', ...LANGUAGES].forEach(value => {
     assert(info.includes(`<string>${value}<`), `Info.plist lacks ${value}.`);
   });
   assert.doesNotMatch(

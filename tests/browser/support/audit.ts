@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { expectNothingClipped } from './largeText';
 
-/** The screen as it stands passes axe-core, and cuts no text off at any width or text size. */
+/** The screen as it stands passes axe-core in both themes, and cuts no text off at any width or text size. */
 export default async function audit(page, name) {
   // A sheet that is fading in has too little contrast. A spinner never ends.
   await page.waitForFunction(() =>
@@ -13,10 +13,21 @@ export default async function audit(page, name) {
           playState !== 'running' || effect.getTiming().iterations === Infinity,
       ),
   );
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(
-    violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)]),
-    name,
-  ).toEqual([]);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('html')).toHaveAttribute(
+      'data-scheme',
+      colorScheme,
+    );
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    expect(
+      violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)]),
+      `${name}, ${colorScheme}`,
+    ).toEqual([]);
+    if (process.env.SCREENSHOTS && colorScheme === 'dark')
+      await page.screenshot({
+        path: `${process.env.SCREENSHOTS}/${name}-dark.png`,
+      });
+  }
   await expectNothingClipped(page, name);
 }

@@ -1,0 +1,37 @@
+import type english from '../en/shell';
+import type { Translation } from '../translation';
+
+export default {
+  back: 'Atrás',
+  opening: 'Abriendo',
+  storageProblem: 'No se pueden abrir tus registros',
+  crash: {
+    title: 'No se pudo mostrar esta pantalla',
+    message: 'Lo que guardaste está a salvo. {{reason}}',
+  },
+  discard: {
+    title: '¿Descartar los cambios?',
+    yes: 'Descartar',
+    no: 'Seguir editando',
+  },
+  pageTitle: '{{title}} · Meal Reminder',
+  tabs: {
+    Today: 'Hoy',
+    Schedules: 'Horarios',
+    WeighIns: 'Peso',
+    Water: 'Agua',
+    Settings: 'Ajustes',
+  },
+  screens: {
+    ScheduleEditor: 'Horario',
+    newSchedule: 'Nuevo horario',
+    CloudSync: 'Nube',
+    DrinkSizes: 'Tamaños',
+    WaterHistory: 'Historial',
+    Account: 'Cuenta',
+    DeleteAccount: 'Eliminar',
+    Feedback: 'Comentarios',
+    Paywall: 'Premium',
+    Import: 'Importar',
+  },
+} satisfies Translation<typeof english>;
