@@ -3,23 +3,49 @@ import { t } from 'i18next';
 import CATALOGUES from '../tests/support/catalogues';
 import { speak } from './language';
 
-const SOURCE_FOLDERS = ['boot', 'clients', 'components', 'context', 'core', 'screens', 'store', 'utils'];
+const SOURCE_FOLDERS = [
+  'boot',
+  'clients',
+  'components',
+  'context',
+  'core',
+  'screens',
+  'storage',
+  'store',
+  'utils',
+];
 
 const messagesOf = (group, path = []) =>
   Object.entries(group).flatMap(([name, value]) =>
-    typeof value === 'string' ? [[[...path, name].join('.'), value]] : messagesOf(value, [...path, name]),
+    typeof value === 'string'
+      ? [[[...path, name].join('.'), value]]
+      : messagesOf(value, [...path, name]),
   );
-const valuesIn = message => [...new Set(message.match(/{{\w+/g))].filter(name => name !== '{{count').sort();
+const valuesIn = message =>
+  [...new Set(message.match(/{{\w+/g))]
+    .filter(name => name !== '{{count')
+    .sort();
 
 const english = messagesOf(CATALOGUES.en);
 
-test.each(['de', 'es'])('%s has every message, with the same values in it', language => {
-  const describe = messages => Object.fromEntries(messages.map(([key, message]) => [key, valuesIn(message)]));
-  expect(describe(messagesOf(CATALOGUES[language]))).toEqual(describe(english));
-});
+test.each(['de', 'es'])(
+  '%s has every message, with the same values in it',
+  language => {
+    const describe = messages =>
+      Object.fromEntries(
+        messages.map(([key, message]) => [key, valuesIn(message)]),
+      );
+    expect(describe(messagesOf(CATALOGUES[language]))).toEqual(
+      describe(english),
+    );
+  },
+);
 
 test('every plural has both its forms', () => {
-  const keysEnding = ending => english.flatMap(([key]) => (key.endsWith(ending) ? key.slice(0, -ending.length) : []));
+  const keysEnding = ending =>
+    english.flatMap(([key]) =>
+      key.endsWith(ending) ? key.slice(0, -ending.length) : [],
+    );
   expect(keysEnding('_one')).toEqual(keysEnding('_other'));
 });
 
@@ -30,13 +56,17 @@ test('every message is used', () => {
       .map(file => readFileSync(`${folder}/${file}`, 'utf8')),
   ).join('\n');
   // A key is written whole, or with one step chosen by a value that the source names too.
-  const templates = [...source.matchAll(/`([\w.]+\.)\$\{[^`]+?\}((?:\.\w+)*)`/g)].map(
-    ([, head, tail]) => new RegExp(`^${head}(\\w+)${tail}$`),
-  );
+  const templates = [
+    ...source.matchAll(/`([\w.]+\.)\$\{[^`]+?\}((?:\.\w+)*)`/g),
+  ].map(([, head, tail]) => new RegExp(`^${head}(\\w+)${tail}$`));
   const words = new Set(source.match(/\w+/g));
   const unused = english
     .map(([key]) => key.replace(/_(one|other)$/, ''))
-    .filter(key => !source.includes(`'${key}'`) && !templates.some(template => words.has(template.exec(key)?.[1])));
+    .filter(
+      key =>
+        !source.includes(`'${key}'`) &&
+        !templates.some(template => words.has(template.exec(key)?.[1])),
+    );
   expect(unused).toEqual([]);
 });
 

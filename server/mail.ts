@@ -1,11 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { createTransport } from 'nodemailer';
-import { HOUR_MS, MINUTE_MS } from '../core/data/time/calendar';
-import type { ResetCodes } from './accounts/resetCodes';
-import { SERVER_LIMITS } from './limits';
+import type { Letter } from './letters';
 import type { ServerSettings } from './settings';
-
-export type Letter = { subject: string; text: string };
 
 export type Mailer = {
   enabled: boolean;
@@ -17,42 +13,6 @@ export type Mailer = {
 
 const SMTP_TIMEOUT_MS = 20_000;
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
-
-export function resetLetter({ short, long }: ResetCodes): Letter {
-  const fallback = short ? `\nIf it is refused, use this one: ${long}\n` : '';
-  return {
-    subject: 'Your Meal Reminder reset code',
-    text: `Your code is ${short ?? long}
-
-Type it into Meal Reminder within ${SERVER_LIMITS.resetCodeMs / MINUTE_MS} minutes to choose a new password.
-${fallback}
-If you did not ask for it, ignore this mail. Your password has not changed.
-`,
-  };
-}
-
-export function confirmationLetter(code: string): Letter {
-  return {
-    subject: 'Confirm your email for Meal Reminder',
-    text: `Your code is ${code}
-
-Open Settings in Meal Reminder and type it in within ${SERVER_LIMITS.emailCodeMs / HOUR_MS} hours.
-
-If you did not ask for it, someone else typed your address.
-Give the code to nobody, and ignore this mail.
-`,
-  };
-}
-
-export function emailChangedLetter(newEmail: string): Letter {
-  return {
-    subject: 'Your Meal Reminder email was changed',
-    text: `Your Meal Reminder account now signs in as ${newEmail}
-
-If you did not change it, tell whoever runs your Meal Reminder server.
-`,
-  };
-}
 
 /** nodemailer takes options from an address's query, and then from nowhere else. */
 export function withDefaults(smtpUrl: string): string {

@@ -3,7 +3,8 @@ import envPaths from 'env-paths';
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { newEmailSchema } from '../core/models/account';
-import { describeFault } from '../core/models/fields';
+import { firstFault } from '../core/models/faults';
+import { describeFault } from './wording';
 import type { SignUps } from './accounts/signUps';
 
 const switchSchema = z
@@ -117,7 +118,7 @@ export function readSettings(
   const { data: env, error } = environmentSchema.safeParse(
     Object.fromEntries(Object.entries(environment).filter(([, text]) => text)),
   );
-  if (error) throw new Error(describeFault(error));
+  if (error) throw new Error(describeFault(firstFault(error)));
   return {
     host: env.HOST,
     port: env.PORT,

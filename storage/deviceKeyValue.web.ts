@@ -1,6 +1,7 @@
 import { openDB, type IDBPDatabase } from 'idb';
 import { BROWSER_DATABASE, BROWSER_TABLE as TABLE } from './keys';
 import type { KeyValue } from './keyValue';
+import { faultError } from '../core/models/faults';
 
 type Database = IDBPDatabase<{ [TABLE]: { key: string; value: string } }>;
 
@@ -59,9 +60,7 @@ const deviceKeyValue: KeyValue = {
   keys: async () => (await database()).getAllKeys(TABLE),
   async exclusive(work) {
     if (!window.isSecureContext) {
-      throw new Error(
-        'Open this page over HTTPS. Over plain HTTP a browser cannot keep your entries safe.',
-      );
+      throw faultError('needsHttps');
     }
     return navigator.locks.request(BROWSER_DATABASE, async () => {
       inUse = database();

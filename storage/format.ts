@@ -2,6 +2,7 @@ import { FORMAT_KEY, isProgressKey } from './keys';
 import type { KeyValue } from './keyValue';
 import { progressSchema, withoutCursor } from './progress';
 import { readValue, writeValue } from './values';
+import { faultError } from '../core/models/faults';
 
 /** Format 1 left out what its release could not read, so every account fetches all anew. */
 async function dropCursors(store: KeyValue): Promise<void> {
@@ -23,9 +24,7 @@ export async function checkFormat(store: KeyValue): Promise<void> {
   // Without a readable number, the data may be of any format.
   const format = Math.max(1, Number(stored) || 1);
   if (format > DEVICE_FORMAT) {
-    throw new Error(
-      'Your entries were saved by a newer version of Meal Reminder. Update the app to open them. Nothing was changed.',
-    );
+    throw faultError('storedByNewerVersion');
   }
   for (const [index, migrate] of MIGRATIONS.slice(format - 1).entries()) {
     await migrate(store);

@@ -167,7 +167,7 @@ test('a drink that a full iPhone refused is not shown, and the confirmed ones ou
   phone.goOffline();
   await log(100);
   full = true;
-  await expect(log(200)).rejects.toThrow('nothing was saved');
+  await expect(log(200)).rejects.toThrow('storageFailed');
   expect(waiting()).toEqual([100]);
   full = false;
   await log(300);

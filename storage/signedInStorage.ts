@@ -5,6 +5,7 @@ import {
   type Shards,
 } from '../core/data/sync/shards';
 import type { Entry, FeedbackEntry, RecordEntry } from '../core/models/entries';
+import { faultError } from '../core/models/faults';
 import type { FeedbackDraft } from '../core/models/feedback';
 import type { KeyValue } from './keyValue';
 import type { Progress } from './progress';
@@ -170,7 +171,7 @@ export default class SignedInStorage {
   private locked<Result>(work: () => Promise<Result>): Promise<Result> {
     return this.store.exclusive(async () => {
       if (accountKeyOf(await readSession(this.store)) !== this.accountKey)
-        throw new Error('You are signed out.');
+        throw faultError('signedOut');
       return work();
     });
   }

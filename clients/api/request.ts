@@ -27,6 +27,8 @@ type Route = {
   server: string;
   token?: string;
   deviceSecret?: string;
+  /** The language of any mail that the call sends. */
+  language?: string;
 };
 
 function urlOf(
@@ -54,7 +56,7 @@ async function readAs(response: Response, schema: z.ZodType): Promise<unknown> {
 }
 
 async function exchange(
-  { fetch, clock, server, token, deviceSecret }: Route,
+  { fetch, clock, server, token, deviceSecret, language }: Route,
   call: Call,
   input: CallInput<CallName>,
   signal: AbortSignal,
@@ -67,6 +69,7 @@ async function exchange(
       ...(body && { 'content-type': 'application/json' }),
       ...(token && { authorization: `Bearer ${token}` }),
       ...(deviceSecret && { [DEVICE_SECRET_HEADER]: deviceSecret }),
+      ...(language && { 'accept-language': language }),
     },
     body,
     signal,

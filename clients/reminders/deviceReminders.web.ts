@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../../core/data/time/calendar';
 import type { AppNotification } from '../../core/models/reminders';
+import { faultError } from '../../core/models/faults';
 import deviceClock from '../clock/deviceClock';
 import createLocalReminders from './localReminders';
 import type { Reminders } from './reminders';
@@ -62,8 +63,7 @@ const deviceReminders: Reminders = {
     if (browserPermission() === 'default')
       await Notification.requestPermission();
   },
-  openSettings: () =>
-    Promise.reject(new Error("A page cannot open the browser's settings.")),
+  openSettings: () => Promise.reject(faultError('noBrowserSettings')),
   onAnswer: timers.onAnswer,
   onDue: due.subscribe,
   caveat: 'pageMustBeOpen',

@@ -5,12 +5,16 @@ import {
   type DefaultValues,
   type FieldPath,
   type FieldValues,
+  type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { changedFields } from '../../core/data/sync/patch';
-import errorText from '../../utils/errorText';
+import { faultOf, unpackFault } from '../../core/models/faults';
+import { faultText } from '../../utils/errorText';
 import { showFailure } from '../toast';
+import { FROM_SAVING, listErrors } from './formErrors';
+import useMendedErrors from './useMendedErrors';
 
 type Options<Typed extends FieldValues, Valid> = {
   schema: z.ZodType<Valid, Typed>;
@@ -19,7 +23,7 @@ type Options<Typed extends FieldValues, Valid> = {
   /**
    * `changes` has the values that differ from those that the form opened with. An edit saves only
    * these, since another device may have changed the rest meanwhile.
-   * If it throws "name: message" and the form has a field of that name, the message shows there.
+   * If it throws a fault whose field the form has, the fault shows there.
    */
   save: (values: Valid, changes: Partial<Valid>) => Promise<unknown>;
 };
@@ -35,6 +39,20 @@ export type SavingForm<Typed extends FieldValues, Valid> = UseFormReturn<
   problem: string | undefined;
 };
 
+/** Checks with the schema, and puts its faults into the language in use. */
+function wordingResolver<Typed extends FieldValues, Valid>(
+  schema: z.ZodType<Valid, Typed>,
+): Resolver<Typed, unknown, Valid> {
+  return async (...given) => {
+    const result = await zodResolver(schema)(...given);
+    listErrors(result.errors).forEach(({ error }) => {
+      const fault = unpackFault(error.message ?? '');
+      if (fault) Object.assign(error, { message: faultText(fault) });
+    });
+    return result;
+  };
+}
+
 /** A form that validates with a schema, saves once at a time, and keeps what was typed on failure. */
 export default function useSavingForm<
   Typed extends FieldValues,
@@ -42,9 +60,10 @@ export default function useSavingForm<
 >({ schema, initial, save }: Options<Typed, Valid>): SavingForm<Typed, Valid> {
   const [opened] = useState(initial);
   const form = useForm<Typed, unknown, Valid>({
-    resolver: zodResolver(schema),
+    resolver: wordingResolver(schema),
     defaultValues: opened,
   });
+  useMendedErrors(form, schema);
   const saving = useRef(false);
 
   const trySave = async (values: Valid): Promise<void> => {
@@ -52,15 +71,13 @@ export default function useSavingForm<
       const before = await schema.safeParseAsync(opened);
       await save(values, changedFields(before.data, values));
     } catch (error) {
-      const [, name = '', message] =
-        /^(\w+): (.+)$/s.exec(errorText(error)) ?? [];
-      if (name in opened)
-        form.setError(
-          name as FieldPath<Typed>,
-          { message },
-          { shouldFocus: true },
-        );
-      else form.setError('root', { message: errorText(error) });
+      const fault = faultOf(error);
+      const shown = { type: FROM_SAVING, message: faultText(fault) };
+      if (fault.field && fault.field in opened)
+        form.setError(fault.field as FieldPath<Typed>, shown, {
+          shouldFocus: true,
+        });
+      else form.setError('root', shown);
     }
   };
 

@@ -1,44 +1,49 @@
 import { z } from 'zod';
-import { idSchema, stampSchema, timeZoneSchema } from './fields';
+import plainDigits from './digits';
+import { idSchema, stampSchema, timeZoneSchema, tooLong } from './fields';
 import LIMITS from './limits';
 import {
   DEFAULT_PREFERENCES,
   preferencesSchema,
   type Preferences,
 } from './settings';
+import { schemaFault } from './faults';
 
 const { min, max } = LIMITS.passwordLength;
 
 export const emailSchema = z
-  .string('Enter your email address.')
+  .string(schemaFault('emailMissing'))
   .trim()
   .toLowerCase()
-  .max(254, 'Use at most 254 characters.')
+  .max(254, tooLong(254))
   .check(
     z.email({
       pattern: z.regexes.html5Email,
-      error: 'Enter an email address, such as name@example.com.',
+      error: schemaFault('notEmail'),
     }),
   );
 
 /** Mail cannot reach name@gmail. An account that already has such an email still signs in with it. */
 export const newEmailSchema = emailSchema.refine(
   email => /@.+\.[a-z][a-z\d-]+$/.test(email),
-  'Enter the whole address, such as name@example.com.',
+  schemaFault('emailIncomplete'),
 );
 
 export const signUpRuleSchema = z.enum(['open', 'listed', 'closed']);
 
 /** The server also refuses passwords on its list of common ones. */
 export const newPasswordSchema = z
-  .string('Choose a password.')
-  .refine(text => [...text].length >= min, `Use at least ${min} characters.`)
-  .refine(text => [...text].length <= max, `Use at most ${max} characters.`);
+  .string(schemaFault('newPasswordMissing'))
+  .refine(
+    text => [...text].length >= min,
+    schemaFault('tooShort', { values: { min } }),
+  )
+  .refine(text => [...text].length <= max, tooLong(max));
 
 const currentPasswordSchema = z
-  .string('Enter your password.')
-  .min(1, 'Enter your password.')
-  .max(max * 2, `A password has at most ${max} characters.`);
+  .string(schemaFault('passwordMissing'))
+  .min(1, schemaFault('passwordMissing'))
+  .max(max * 2, schemaFault('passwordTooLong', { values: { max } }));
 
 export const RESET_CODE_DIGITS = 8;
 export const EMAIL_CODE_DIGITS = 8;
@@ -49,7 +54,7 @@ export const DEVICE_SECRET_HEADER = 'device-secret';
 /** A random value that a device makes up and keeps, so that a server knows it again. */
 export const deviceSecretSchema = z
   .string()
-  .regex(/^[\w-]{22,128}$/, 'Use 22 to 128 letters, digits, - or _.');
+  .regex(/^[\w-]{22,128}$/, schemaFault('notDeviceSecret'));
 
 export const deviceHeadersSchema = z.object({
   [DEVICE_SECRET_HEADER]: deviceSecretSchema.optional(),
@@ -81,14 +86,16 @@ export const signInSchema = z.object({
 export const resetRequestSchema = z.object({ email: emailSchema });
 
 const codeSchema = z
-  .string('Enter the code.')
-  .overwrite(text => text.replace(/[\s-]/g, ''));
+  .string(schemaFault('codeMissing'))
+  .overwrite(text => plainDigits(text).replace(/[\s-]/g, ''));
 
 export const resetConfirmSchema = z.object({
   email: emailSchema,
   code: codeSchema.regex(
     new RegExp(`^(\\d{${RESET_CODE_DIGITS}}|\\d{${LONG_RESET_CODE_DIGITS}})$`),
-    `The code has ${RESET_CODE_DIGITS} or ${LONG_RESET_CODE_DIGITS} digits.`,
+    schemaFault('notResetCode', {
+      values: { short: RESET_CODE_DIGITS, long: LONG_RESET_CODE_DIGITS },
+    }),
   ),
   password: newPasswordSchema,
   /** What to do if the email was never confirmed. Without it the account is kept. */
@@ -108,14 +115,14 @@ export const changePasswordSchema = z
       password.normalize('NFKC') !== newPassword.normalize('NFKC'),
     {
       path: ['newPassword'],
-      error: 'Choose a password that differs from your current one.',
+      error: schemaFault('samePassword'),
     },
   );
 
 export const confirmEmailSchema = z.object({
   code: codeSchema.regex(
     new RegExp(`^\\d{${EMAIL_CODE_DIGITS}}$`),
-    `The code has ${EMAIL_CODE_DIGITS} digits.`,
+    schemaFault('notEmailCode', { values: { digits: EMAIL_CODE_DIGITS } }),
   ),
 });
 

@@ -14,12 +14,23 @@ import {
   standingSchema,
   userSchema,
 } from './account';
+import { faultSchema } from './faults';
 import { feedbackSchema } from './feedback';
 import { dateSchema, idSchema, stampSchema } from './fields';
 import LIMITS from './limits';
 
-const faultSchema = z.object({ code: z.string(), message: z.string() });
-export const errorReplySchema = z.object({ error: faultSchema });
+const { key, field, values } = faultSchema.shape;
+
+const errorSchema = z.object({
+  code: z.string(),
+  /** In English, whatever language was asked for. */
+  message: z.string(),
+  // A 1.0.0 server leaves these out. Where they cannot be read, the message serves.
+  key: key.catch(undefined),
+  field: field.catch(undefined),
+  values: values.catch(undefined),
+});
+export const errorReplySchema = z.object({ error: errorSchema });
 
 /** Each record is checked by itself afterwards, so that a bad one stops no other. */
 export const batchSchema = z.object({
@@ -32,7 +43,7 @@ export const batchReplySchema = z.object({
       status: z.int(),
       /** What stands, if it differs from what was sent. */
       record: z.unknown().optional(),
-      error: faultSchema.optional(),
+      error: errorSchema.optional(),
     }),
   ),
 });
@@ -267,6 +278,7 @@ export type CallReply<Name extends CallName> = (typeof CALLS)[Name] extends {
 }
   ? z.infer<Reply>
   : undefined;
+export type ErrorReply = z.infer<typeof errorSchema>;
 export type SyncQuery = z.infer<typeof syncQuerySchema>;
 export type SyncPage = z.infer<typeof syncPageSchema>;
 export type BatchResult = z.infer<typeof batchReplySchema>['results'][number];

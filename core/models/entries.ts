@@ -12,7 +12,7 @@ import {
 type Unsent = {
   /** The server's version as last seen. Discarding the change goes back to it. */
   base?: AnyRecord;
-  /** Why the server refused it. It is not sent again until the person retries or edits it. */
+  /** Why the server refused it, for `storedFault` to read. It is not sent again until the person retries or edits it. */
   failure?: string;
   /** The `updatedAt` of the last version that the server has, or may have. */
   tried?: string;

@@ -1,7 +1,9 @@
 /* eslint max-classes-per-file: ["error", 3] */
+import type { ErrorReply } from './calls';
+import { createFault, FaultError, faultInMessage, type Fault } from './faults';
 
 /** No usable answer came: no network, a timeout, or a reply from something other than our server. */
-export class ServerUnreachable extends Error {
+export class ServerUnreachable extends FaultError {
   /** A proxy answered that the server is down or busy, so the device itself is online. */
   readonly serverIsDown: boolean;
 
@@ -10,36 +12,46 @@ export class ServerUnreachable extends Error {
     readonly retryAfterMs = 0,
   ) {
     const serverIsDown = status >= 500 || status === 429;
-    super(
-      serverIsDown
-        ? 'The server is not available just now. Try again in a moment.'
-        : 'You are offline, or the server is not answering. Try again in a moment.',
-    );
+    super(createFault(serverIsDown ? 'serverDown' : 'offline'));
     this.serverIsDown = serverIsDown;
   }
 }
 
+/** A server that gives no key is a 1.0.0 one, which names the field only in its message. */
+export function faultInReply({
+  key,
+  field,
+  values,
+  message,
+}: ErrorReply): Fault {
+  if (!key) return faultInMessage(message);
+  const lead = `${field}: `;
+  return {
+    key,
+    field,
+    values,
+    message: message.startsWith(lead) ? message.slice(lead.length) : message,
+  };
+}
+
 /** The server answered with one of its errors. */
-export class ServerRefusal extends Error {
+export class ServerRefusal extends FaultError {
   readonly code: string;
 
   constructor(
     readonly status: number,
-    fault: { code: string; message: string },
+    reply: ErrorReply,
     readonly retryAfterMs = 0,
   ) {
-    super(fault.message);
-    this.code = fault.code;
+    super(faultInReply(reply));
+    this.code = reply.code;
   }
 }
 
 /** The device's storage did not take a write or give a value. */
-export class StorageFailure extends Error {
+export class StorageFailure extends FaultError {
   constructor(cause: unknown) {
-    super(
-      'This device could not use its storage, so nothing was saved. Free some space and try again.',
-      { cause },
-    );
+    super(createFault('storageFailed'), { cause });
   }
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { idSchema } from './fields';
+import { idSchema, tooLong } from './fields';
 import LIMITS from './limits';
+import { schemaFault } from './faults';
 
 export const FEEDBACK_CATEGORIES = ['idea', 'bug', 'other'] as const;
 
@@ -11,11 +12,8 @@ export const feedbackSchema = z.object({
   message: z
     .string()
     .trim()
-    .min(1, 'Write a message.')
-    .max(
-      LIMITS.feedbackLength,
-      `Use at most ${LIMITS.feedbackLength} characters.`,
-    ),
+    .min(1, schemaFault('messageMissing'))
+    .max(LIMITS.feedbackLength, tooLong(LIMITS.feedbackLength)),
   appVersion: z.string().min(1).max(40),
 });
 

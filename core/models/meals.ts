@@ -4,20 +4,23 @@ import {
   dateSchema,
   idSchema,
   labelSchema,
+  minutesSchema,
   partsSchema,
-  rangeSchema,
   stampSchema,
   tombstoneSchema,
   versionFields,
 } from './fields';
 import LIMITS from './limits';
+import { schemaFault } from './faults';
 
 export const reminderSchema = z.object({
   direction: z.enum(['before', 'after']),
-  minutes: rangeSchema(LIMITS.reminderMinutes, 'minutes').int(),
+  minutes: minutesSchema(LIMITS.reminderMinutes).int(),
 });
 
-const TOO_MANY_REMINDERS = `Use at most ${LIMITS.remindersPerDirection} reminders before a meal and as many after it.`;
+const TOO_MANY_REMINDERS = schemaFault('tooManyReminders', {
+  values: { max: LIMITS.remindersPerDirection },
+});
 
 export const remindersSchema = z
   .array(reminderSchema)
@@ -49,7 +52,7 @@ export const mealTemplateSchema = z.object({
   scheduleId: idSchema,
   label: labelSchema(LIMITS.mealLabelLength),
   time: clockTimeSchema.nullable(),
-  offsetMin: rangeSchema(LIMITS.offsetMinutes, 'minutes').int().nullable(),
+  offsetMin: minutesSchema(LIMITS.offsetMinutes).int().nullable(),
   order: z.int().min(0),
   reminders: remindersSchema,
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { describeFault, stampSchema, type Tombstone } from './fields';
+import { createFault, firstFault, type Fault } from './faults';
+import { stampSchema, type Tombstone } from './fields';
 import RECORD_TABLE, { type RecordRules } from './recordTable';
 
 type Table = typeof RECORD_TABLE;
@@ -37,7 +38,7 @@ export type Version = {
 /** A record with its type, as it travels in a batch or a sync page. */
 export type Envelope = { type: RecordType; record: AnyRecord };
 
-export type Checked = { record: AnyRecord } | { fault: string };
+export type Checked = { record: AnyRecord } | { fault: Fault };
 
 export const RECORD_TYPES = Object.keys(RECORD_TABLE) as RecordType[];
 
@@ -63,9 +64,11 @@ export function checkRecord(type: RecordType, input: unknown): Checked {
   const { schema, tombstone, idIsDate } = rulesOf(type);
   const deleted = Boolean((input as Partial<Tombstone> | null)?.deletedAt);
   const { data, error } = (deleted ? tombstone : schema).safeParse(input);
-  if (error) return { fault: describeFault(error) };
+  if (error) return { fault: firstFault(error) };
   const { id, date } = data as Version;
   if (idIsDate && id !== date)
-    return { fault: `id: A ${type}'s id is its date.` };
+    return {
+      fault: createFault('idNotDate', { field: 'id', values: { type } }),
+    };
   return { record: data as AnyRecord };
 }

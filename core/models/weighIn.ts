@@ -1,10 +1,16 @@
 import { z } from 'zod';
-import { dateSchema, rangeSchema, stampSchema, versionFields } from './fields';
+import {
+  dateSchema,
+  rangeSchema,
+  stampSchema,
+  tooLong,
+  versionFields,
+} from './fields';
 import LIMITS from './limits';
 
 export const noteSchema = z
   .string()
-  .max(LIMITS.noteLength, `Use at most ${LIMITS.noteLength} characters.`);
+  .max(LIMITS.noteLength, tooLong(LIMITS.noteLength));
 
 export const weighInSchema = z.object({
   ...versionFields,

@@ -73,7 +73,6 @@ export default {
     noAnswer:
       'Dort antwortet kein Server für Meal Reminder. Prüfe die Adresse und deine Verbindung.',
     malformed: 'Gib eine Adresse ein, etwa {{example}}.',
-    tooLong: 'Verwende höchstens {{max}} Zeichen.',
     needsHttps:
       'Verwende eine Adresse mit https://. Bei http wäre dein Passwort ungeschützt.',
   },

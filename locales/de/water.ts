@@ -96,8 +96,6 @@ export default {
   },
   sizes: {
     hint: 'Tippe auf eine Größe, um sie zu ändern. Eingetragene Getränke bleiben, wie sie sind.',
-    last: 'Ein Getränk braucht mindestens eine Größe.',
-    full: 'Ein Getränk hat Platz für {{most}} Größen. Lösche eine, um eine neue anzulegen.',
     add: 'Größe hinzufügen',
     restore: 'Auf Standard zurücksetzen',
     askRestore: 'Größen zurücksetzen?',

@@ -69,7 +69,6 @@ export default {
     noAnswer:
       'No Meal Reminder server answers there. Check the address and your connection.',
     malformed: 'Enter an address, such as {{example}}.',
-    tooLong: 'Use at most {{max}} characters.',
     needsHttps:
       'Use an https:// address. Plain http would expose your password.',
   },

@@ -92,8 +92,6 @@ export default {
   },
   sizes: {
     hint: 'Tap a size to change it. Drinks already logged never change.',
-    last: 'A drink needs at least one size.',
-    full: 'A drink has room for {{most}} sizes. Delete one to add another.',
     add: 'Add size',
     restore: 'Restore the defaults',
     askRestore: 'Restore the default sizes?',

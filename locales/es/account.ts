@@ -73,7 +73,6 @@ export default {
     noAnswer:
       'Ahí no responde ningún servidor de Meal Reminder. Revisa la dirección y tu conexión.',
     malformed: 'Escribe una dirección, como {{example}}.',
-    tooLong: 'Usa {{max}} caracteres como máximo.',
     needsHttps:
       'Usa una dirección https://. Con http tu contraseña quedaría expuesta.',
   },

@@ -96,8 +96,6 @@ export default {
   },
   sizes: {
     hint: 'Toca un tamaño para cambiarlo. Las bebidas ya registradas no cambian.',
-    last: 'Una bebida necesita al menos un tamaño.',
-    full: 'Una bebida admite {{most}} tamaños. Elimina uno para añadir otro.',
     add: 'Añadir tamaño',
     restore: 'Restaurar los originales',
     askRestore: '¿Restaurar los tamaños originales?',

@@ -13,6 +13,7 @@ import { chooseServer } from '../../store/account/session';
 import type { WelcomeProps } from '../routes';
 import CredentialField from './CredentialField';
 import serverAddressSchema, { EXAMPLE_ADDRESS } from './serverAddress';
+import { FaultError } from '../../core/models/faults';
 
 export default function ServerForm({
   navigation,
@@ -28,7 +29,10 @@ export default function ServerForm({
     initial: { address: server },
     save: async ({ address }) => {
       if (!(await dispatch(tryServer(address)))) {
-        throw new Error(`address: ${t('account.server.noAnswer')}`);
+        throw new FaultError({
+          field: 'address',
+          message: t('account.server.noAnswer'),
+        });
       }
       backToSignIn();
     },

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { z } from 'zod';
+import { tooLong } from '../../core/models/fields';
 
 export const EXAMPLE_ADDRESS = 'https://meals.example.com';
 
@@ -15,7 +16,7 @@ export default function serverAddressSchema({
   return z
     .string()
     .trim()
-    .max(MAX_LENGTH, t('account.server.tooLong', { max: MAX_LENGTH }))
+    .max(MAX_LENGTH, tooLong(MAX_LENGTH))
     .transform(typed => (typed.includes('://') ? typed : `https://${typed}`))
     .pipe(z.url({ protocol: /^https?$/, error: malformed }))
     .transform(address => new URL(address))

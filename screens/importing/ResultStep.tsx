@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import { isLive } from '../../core/models/fields';
+import { faultText } from '../../utils/errorText';
 import type { Receipt } from '../../store/importing/commands';
 import useTheme from '../../styles/useTheme';
 import type { StepProps } from './useImportFlow';
@@ -46,7 +47,7 @@ export default function ResultStep({
   const canUndo = undoing ? failure !== undefined : edits.length > 0;
   return (
     <>
-      <Notice tone="error" message={failure} />
+      <Notice tone="error" message={failure && faultText(failure)} />
       <Notice
         message={
           changedMeanwhile > 0

@@ -7,6 +7,7 @@ import {
   allowReminders,
   openReminderSettings,
 } from '../../store/reminders/commands';
+import { faultText } from '../../utils/errorText';
 
 /** Says why reminders will not arrive on a phone. */
 export default function ReminderBanner(): ReactNode {
@@ -21,7 +22,10 @@ export default function ReminderBanner(): ReactNode {
     return (
       <Notice
         tone="error"
-        message={problem && t('reminders.notices.failed', { problem })}
+        message={
+          problem &&
+          t('reminders.notices.failed', { problem: faultText(problem) })
+        }
       />
     );
   }

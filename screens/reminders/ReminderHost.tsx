@@ -9,6 +9,7 @@ import { showFailure, showToast } from '../../components/toast';
 import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import { ACTIONS_OF } from '../../core/models/reminders';
+import { FaultError } from '../../core/models/faults';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { answerNotification } from '../../store/reminders/commands';
 import {
@@ -44,7 +45,7 @@ export default function ReminderHost(): ReactNode {
 
   useEffect(() => {
     if (!outcome) return;
-    if (outcome.failed) showFailure(new Error(outcome.message));
+    if ('fault' in outcome) showFailure(new FaultError(outcome.fault));
     else showToast(outcome.message);
     dispatch(outcomeChanged(undefined));
   }, [dispatch, outcome]);

@@ -7,6 +7,7 @@ import Page from '../../components/Page';
 import Spinner from '../../components/Spinner';
 import { useAppDispatch, useAppSelector, useRefresh } from '../../store/hooks';
 import { signOut } from '../../store/account/commands';
+import { faultText } from '../../utils/errorText';
 
 /** Holds the app back until the account is here, so that nothing is edited on top of defaults. */
 export default function FirstSync(): ReactNode {
@@ -31,7 +32,9 @@ export default function FirstSync(): ReactNode {
           <>
             <Notice
               tone="warning"
-              message={t('sync.first.stopped', { problem: trouble.message })}
+              message={t('sync.first.stopped', {
+                problem: faultText(trouble.fault),
+              })}
             />
             <Button
               label={t('common.tryAgain')}

@@ -10,6 +10,7 @@ import useFormats from '../../context/useFormats';
 import { localDate } from '../../core/data/time/calendar';
 import { addressOf } from '../../core/data/sync/shards';
 import type { Entry } from '../../core/models/entries';
+import { faultText } from '../../utils/errorText';
 import { discardFailed, retryFailed } from '../../store/records/commands';
 import { useAppDispatch, useAppSelector, useRefresh } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
@@ -80,7 +81,7 @@ export default function SyncCards(): ReactNode {
       </Card>
       <Notice
         tone={trouble?.kind === 'storage' ? 'error' : 'warning'}
-        message={trouble?.message}
+        message={trouble && faultText(trouble.fault)}
       />
       {Boolean(setAside) && <Notice message={t('sync.setAside')} />}
       {failed.length > 0 && (

@@ -1,4 +1,7 @@
-/** The server's reason for refusing a change, without the field that it names for programs. */
+import { storedFault } from '../../core/models/faults';
+import { faultText } from '../../utils/errorText';
+
+/** The server's reason for refusing a change. */
 export default function refusalReason(failure = ''): string {
-  return failure.replace(/^[\w.]+: /, '');
+  return faultText(storedFault(failure));
 }

@@ -83,10 +83,10 @@ export default function DrinkSizes({
         })}
       </Card>
       <ThemedText variant="muted">{t('water.sizes.hint')}</ThemedText>
-      {sizes.length === 1 && <Notice message={t('water.sizes.last')} />}
+      {sizes.length === 1 && <Notice message={t('faults.lastSize')} />}
       {full && (
         <Notice
-          message={t('water.sizes.full', { most: LIMITS.sizesPerDrink })}
+          message={t('faults.sizesFull', { max: LIMITS.sizesPerDrink })}
         />
       )}
       <Button

@@ -118,7 +118,6 @@ async function countUp(trx: Db, counter: Counter, limit: Limit, now: number) {
 
 export function tooMany(retryAfterMs: number): Refusal {
   const count = Math.ceil(retryAfterMs / MINUTE_MS);
-  if (count === 1) return new Refusal('waitAMinute', { retryAfterMs });
   return new Refusal('waitMinutes', { values: { count }, retryAfterMs });
 }
 

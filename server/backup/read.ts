@@ -3,7 +3,8 @@ import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import split from 'split2';
 import { z } from 'zod';
-import { describeFault } from '../../core/models/fields';
+import { firstFault } from '../../core/models/faults';
+import { describeFault } from '../wording';
 import { SERVER_LIMITS } from '../limits';
 import { checkHeader, parseRow, ROWS_AT_ONCE, type Batch } from './format';
 
@@ -40,7 +41,8 @@ export async function* readBackup(file: string): AsyncGenerator<Batch> {
     yield* batchesIn(lines);
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
-    let reason = error instanceof z.ZodError ? describeFault(error) : message;
+    let reason =
+      error instanceof z.ZodError ? describeFault(firstFault(error)) : message;
     if (code?.startsWith('Z_'))
       reason = `It is damaged, or not a backup (${message}).`;
     throw new Error(`${file} cannot be restored. ${reason}`);

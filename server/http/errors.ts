@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '../../core/models/refusals';
+import { replyTo } from '../wording';
 
 /** A database's message can quote a row, so only the kind of error and its place are logged. */
 export function traceOf(error: unknown): object {
@@ -26,11 +27,11 @@ export function sendError(
   reply: FastifyReply,
 ): void {
   const refusal = refusalOf(error, request);
-  const { message, retryAfterMs, cause } = refusal;
-  const { status, ...body } = refusal.toReply();
+  const { retryAfterMs, cause } = refusal;
+  const { status, ...body } = replyTo(refusal);
   if (status >= 500) {
     const route = `${request.method} ${request.routeOptions.url}`;
-    request.log.error({ route, ...traceOf(cause) }, message);
+    request.log.error({ route, ...traceOf(cause) }, body.error.message);
   }
   if (retryAfterMs) reply.header('retry-after', Math.ceil(retryAfterMs / 1000));
   // If the connection closed on a sender in mid-body, it would see a lost network and send again.

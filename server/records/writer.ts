@@ -70,8 +70,7 @@ async function settleJob(
   function settle(name: string, write: Write, body?: string): WriteResult {
     const before = body ? (JSON.parse(body) as AnyRecord) : undefined;
     const settled = settleWrite(before, write, now);
-    if ('fault' in settled)
-      return new Refusal('invalidInput', { values: settled });
+    if ('fault' in settled) return new Refusal(settled.fault);
     const { record } = settled;
     if (body && record === before) return { record, json: body };
     const json = JSON.stringify(record);

@@ -127,8 +127,8 @@ export function accountRoutes(
           ? new Refusal('emailInUse')
           : error;
       });
-      await noticeEmailChange(services, checked, email);
-      await offerConfirmation(services, changed, address);
+      await noticeEmailChange(services, checked, email, input.language());
+      await offerConfirmation(services, changed, address, input.language());
       return replyWith(changed);
     },
 

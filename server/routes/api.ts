@@ -9,6 +9,7 @@ import { WORTH_COMPRESSING_BYTES, compressFor } from '../http/compress';
 import { parseJson } from '../http/json';
 import { createShares, type Place } from '../http/shares';
 import { SERVER_LIMITS } from '../limits';
+import { languageOf } from '../wording';
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { checkInput, deviceSecretIn } from './checks';
@@ -98,6 +99,7 @@ export default async function api(
         session: request.session,
         address: () => addressOf(request),
         deviceSecret: deviceSecretIn(request.headers),
+        language: () => languageOf(request.headers['accept-language']),
       });
       reply.code(call.status);
       if (!call.reply) return undefined;

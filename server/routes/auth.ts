@@ -28,7 +28,7 @@ import {
   withUserLocked,
 } from '../accounts/users';
 import type { Db, UserRow } from '../db/tables';
-import { resetLetter } from '../mail';
+import { resetLetter } from '../letters';
 import { createWriter } from '../records/writer';
 import { finishDeletion } from './account';
 import { checkPut } from './checks';
@@ -96,7 +96,7 @@ export function authRoutes(
   }
 
   return {
-    async signUp({ body, address, deviceSecret }) {
+    async signUp({ body, address, deviceSecret, language }) {
       const { email, password, timezone, deviceName } = body;
       refuseCommonPassword('password', password);
       const asker = { email, address: address(), deviceSecret };
@@ -111,7 +111,7 @@ export function authRoutes(
         );
         return admit(trx, user, asker, deviceName);
       });
-      await offerConfirmation(services, signedIn.user, address());
+      await offerConfirmation(services, signedIn.user, address(), language());
       return withStartingUnits(signedIn, body);
     },
 
@@ -140,7 +140,7 @@ export function authRoutes(
       await guards.spend('resetRequest', asker);
       const codes = await codesToMail(asker);
       if (codes && (await findUser(db, email)))
-        mailer.post(email, resetLetter(codes));
+        mailer.post(email, resetLetter(caller.language(), codes));
       return { mail: true };
     },
 

@@ -4,10 +4,11 @@ import {
   DEVICE_SECRET_HEADER,
   deviceHeadersSchema,
 } from '../../core/models/account';
-import { describeFault } from '../../core/models/fields';
+import { firstFault } from '../../core/models/faults';
 import type { Envelope } from '../../core/models/records';
 import { Refusal } from '../../core/models/refusals';
 import { SERVER_LIMITS } from '../limits';
+import { describeFault } from '../wording';
 
 /** A call's body or query, as its schema reads it. */
 export function checkInput(
@@ -19,10 +20,10 @@ export function checkInput(
   if (!error) return data;
   const [issue] = error.issues;
   const tooLong = issue?.code === 'too_big' && issue.origin === 'array';
-  throw new Refusal(tooLong ? 'listTooLong' : 'invalidInput', {
-    field: issue?.path.length ? undefined : 'body',
-    values: { fault: describeFault(error) },
-  });
+  throw new Refusal(
+    { field: 'body', ...firstFault(error) },
+    { code: tooLong ? 'too_large' : 'invalid' },
+  );
 }
 
 export function deviceSecretIn(headers: object): string | undefined {
@@ -43,8 +44,7 @@ export function checkPut(
   now: number,
 ): Write {
   const checked = checkWrite(path.type, asObject(body), now);
-  if ('fault' in checked)
-    throw new Refusal('invalidInput', { values: checked });
+  if ('fault' in checked) throw new Refusal(checked.fault);
   if (checked.record.id !== path.id) throw new Refusal('idNotInPath');
   return checked;
 }
@@ -61,7 +61,9 @@ export function checkBatch(
     if (!('fault' in checked)) return checked;
     faultyParts += Object.values(input).filter(Array.isArray).flat().length;
     if (faultyParts > SERVER_LIMITS.faultyPartsPerBatch)
-      throw new Refusal('tooManyMalformed', { values: checked });
-    return new Refusal('invalidInput', { values: checked });
+      throw new Refusal('tooManyMalformed', {
+        values: { fault: describeFault(checked.fault) },
+      });
+    return new Refusal(checked.fault);
   });
 }

@@ -1,4 +1,5 @@
 import type { ResetConfirm } from '../../core/models/account';
+import type { Language } from '../../core/models/locale';
 import { Refusal } from '../../core/models/refusals';
 import type { Asker } from '../accounts/askers';
 import {
@@ -16,7 +17,7 @@ import {
   withUserLocked,
 } from '../accounts/users';
 import type { Db, UserRow } from '../db/tables';
-import { confirmationLetter, emailChangedLetter } from '../mail';
+import { confirmationLetter, emailChangedLetter } from '../letters';
 import type { Handlers, Services } from './handlers';
 
 /**
@@ -36,6 +37,7 @@ async function mailCode(
   services: Services,
   { id, email }: Pick<UserRow, 'id' | 'email'>,
   address: string,
+  language: Language,
 ): Promise<void> {
   const { guards, mailer, now } = services;
   await guards.spend('confirmationMail', { userId: id, address });
@@ -43,7 +45,7 @@ async function mailCode(
   const code = await withUserLocked(services, id, async (trx, user) =>
     user.email === email ? issueEmailCode(trx, user, now()) : undefined,
   );
-  if (code) mailer.post(email, confirmationLetter(code));
+  if (code) mailer.post(email, confirmationLetter(language, code));
 }
 
 /** Mails a code to an email that is new to its account. If a guard holds it back, the change still stands. */
@@ -51,9 +53,10 @@ export async function offerConfirmation(
   services: Services,
   user: Pick<UserRow, 'id' | 'email'>,
   address: string,
+  language: Language,
 ): Promise<void> {
   if (!services.mailer.enabled) return;
-  await mailCode(services, user, address).catch(error => {
+  await mailCode(services, user, address, language).catch(error => {
     if (!(error instanceof Refusal)) throw error;
   });
 }
@@ -63,13 +66,14 @@ export async function noticeEmailChange(
   { guards, mailer }: Services,
   before: UserRow,
   newEmail: string,
+  language: Language,
 ): Promise<void> {
   if (!mailer.enabled) return;
   if (
     before.emailConfirmedAt ||
     (await guards.allows('noticeToInbox', inboxOf(before.email)))
   )
-    mailer.post(before.email, emailChangedLetter(newEmail));
+    mailer.post(before.email, emailChangedLetter(language, newEmail));
 }
 
 async function markConfirmed(
@@ -112,10 +116,10 @@ export function emailConfirmationRoutes(
 ): Handlers<'requestEmailCode' | 'confirmEmail'> {
   const { db, mailer, now } = services;
   return {
-    async requestEmailCode({ session, address }) {
+    async requestEmailCode({ session, address, language }) {
       const user = await userById(db, session.userId);
       if (!mailer.enabled || user.emailConfirmedAt) return { mail: false };
-      await mailCode(services, user, address());
+      await mailCode(services, user, address(), language());
       return { mail: true };
     },
 

@@ -6,6 +6,7 @@ import type {
   CallReply,
   SyncQuery,
 } from '../../core/models/calls';
+import type { Language } from '../../core/models/locale';
 import type { Guards } from '../accounts/guards';
 import type { ValidToken } from '../accounts/tokens';
 import type { Database } from '../db/database';
@@ -27,6 +28,8 @@ export type CallInput<Name extends CallName> = {
   session: (typeof CALLS)[Name] extends { open: true } ? undefined : ValidToken;
   address: () => string;
   deviceSecret?: string;
+  /** The language of any mail that the call sends. */
+  language: () => Language;
 };
 
 /** A handler answers with its reply, or with the reply's JSON. */

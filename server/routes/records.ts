@@ -1,6 +1,7 @@
 import equal from 'fast-deep-equal';
 import { NEVER, toStamp } from '../../core/data/sync/stamps';
 import type { Envelope } from '../../core/models/records';
+import { replyTo } from '../wording';
 import { Refusal } from '../../core/models/refusals';
 import { standingOf } from '../accounts/users';
 import { createTurns } from '../http/turns';
@@ -10,7 +11,7 @@ import { checkBatch, checkPut } from './checks';
 import type { Handlers, Services } from './handlers';
 
 function resultJson(outcome: WriteResult, sent: unknown): string {
-  if (outcome instanceof Refusal) return JSON.stringify(outcome.toReply());
+  if (outcome instanceof Refusal) return JSON.stringify(replyTo(outcome));
   return equal(outcome.record, sent)
     ? '{"status":200}'
     : `{"status":200,"record":${outcome.json}}`;

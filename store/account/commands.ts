@@ -1,5 +1,6 @@
 import { request } from '../../clients/api/request';
 import type { CallBody } from '../../core/models/calls';
+import { faultError } from '../../core/models/faults';
 import type {
   ChangeEmail,
   ResetConfirm,
@@ -114,7 +115,7 @@ export function deleteAccount(
   return async (dispatch, getState) => {
     // Another tab can change the account while the question or the call is open.
     const stillSignedIn = (): boolean => selectUser(getState())?.id === userId;
-    if (!stillSignedIn()) throw new Error('You are signed out.');
+    if (!stillSignedIn()) throw faultError('signedOut');
     const call = dispatch(connect());
     const isGone = (): Promise<boolean> =>
       call('account').then(

@@ -6,6 +6,7 @@ import readDeviceSecret from '../../storage/secret';
 import { readToken } from '../../storage/token';
 import { selectAccountKey, selectServer, selectUser } from './selectors';
 import { leaveAccount, rememberUser } from './session';
+import { selectLanguage } from '../device/selectors';
 import type { Command } from '../types';
 
 export type Connection = <Name extends CallName>(
@@ -31,7 +32,8 @@ export function connect(): Command<Connection> {
         server,
         newId,
       ).catch(() => undefined);
-      const route = { fetch, clock, server, deviceSecret };
+      const language = selectLanguage(getState());
+      const route = { fetch, clock, server, deviceSecret, language };
       if ('open' in CALLS[name]) return request(route, name, input);
       const token = await currentToken();
       try {

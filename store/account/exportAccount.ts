@@ -1,6 +1,7 @@
 import { byText } from '../../core/data/lists';
 import { toStamp } from '../../core/data/sync/stamps';
 import type { Entry } from '../../core/models/entries';
+import { faultError } from '../../core/models/faults';
 import { isLive } from '../../core/models/fields';
 import { RECORD_TYPES, type Version } from '../../core/models/records';
 import { preferencesSchema } from '../../core/models/settings';
@@ -60,8 +61,7 @@ export default function exportAccount(): Command<Promise<boolean>> {
     ];
 
     const state = getState();
-    if (selectAccountKey(state) !== accountKey)
-      throw new Error('You are signed out.');
+    if (selectAccountKey(state) !== accountKey) throw faultError('signedOut');
     const everything = {
       exportedAt: toStamp(clock.now()),
       appVersion,

@@ -1,19 +1,15 @@
 import { ServerRefusal, ServerUnreachable } from '../../core/models/errors';
+import { faultError } from '../../core/models/faults';
 import { doubtChanged } from './slice';
 import type { Command } from '../types';
 
 const MAY_HAVE_WORKED = {
-  signUp:
-    'You are offline, or the answer was lost. Your account may have been created. Try again to find out, or sign in with this password later.',
-  confirmReset:
-    'You are offline, or the answer was lost. Your new password may have been saved. Try again to find out, or sign in with it later.',
-  changePassword:
-    'You are offline, or the answer was lost. Your password may have been changed. Try again to find out, and keep both passwords until then.',
-  changeEmail:
-    'You are offline, or the answer was lost. Your email may have been changed. Try again to find out.',
-  deleteAccount:
-    'You are offline, or the answer was lost. Your account may have been deleted. If so, its entries leave this device when it next connects.',
-};
+  signUp: 'mayHaveSignedUp',
+  confirmReset: 'mayHaveReset',
+  changePassword: 'mayHaveChangedPassword',
+  changeEmail: 'mayHaveChangedEmail',
+  deleteAccount: 'mayHaveDeleted',
+} as const;
 
 /** What the server says to a change that it has already made. */
 const REFUSALS_OF_A_REPEAT = ['email_in_use', 'wrong_code', 'wrong_password'];
@@ -47,7 +43,7 @@ export default function despiteLostReply(
       );
       // A request that got no answer may still be on its way.
       if (!worked && (lost || (repeated && worked === undefined)))
-        throw new Error(MAY_HAVE_WORKED[name], { cause: error });
+        throw faultError(MAY_HAVE_WORKED[name], { cause: error });
       if (!worked) throw error;
     }
     dispatch(doubtChanged(undefined));

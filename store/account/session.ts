@@ -1,5 +1,5 @@
 import type { SignedIn, User } from '../../core/models/account';
-import { messageOf } from '../../core/models/errors';
+import { faultOf } from '../../core/models/faults';
 import { checkFormat } from '../../storage/format';
 import {
   accountKeyOf,
@@ -59,7 +59,7 @@ export function changeSession(
         dispatch(accountOpened());
     } catch (error) {
       if (selectAccountKey(getState()) === accountKey)
-        dispatch(openingFailed(messageOf(error)));
+        dispatch(openingFailed(faultOf(error)));
     }
   };
 }
@@ -70,7 +70,7 @@ export function openSession(): Command {
     dispatch(applyDeviceChoices())
       .then(() => dispatch(changeSession(same => same)))
       .catch((error: unknown) => {
-        dispatch(openingFailed(messageOf(error)));
+        dispatch(openingFailed(faultOf(error)));
       });
 }
 

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CallName } from '../../core/models/calls';
+import type { Fault } from '../../core/models/faults';
 import type { Session } from '../../storage/session';
 import { accountClosed, accountOpened } from '../events';
 
@@ -10,7 +11,7 @@ type SessionState = {
   /** Whether the account's data is loaded. */
   open: boolean;
   /** Why the app cannot open its storage. */
-  problem?: string;
+  problem?: Fault;
   /** The last change to an account that may or may not have been made. */
   inDoubt?: CallName;
 };
@@ -30,7 +31,7 @@ const sessionSlice = createSlice({
     doubtChanged(state, { payload }: PayloadAction<CallName | undefined>) {
       state.inDoubt = payload;
     },
-    openingFailed(state, { payload }: PayloadAction<string>) {
+    openingFailed(state, { payload }: PayloadAction<Fault>) {
       state.problem = payload;
     },
   },

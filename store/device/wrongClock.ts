@@ -3,6 +3,7 @@ import { changeSession } from '../account/session';
 import type { Command, RootState } from '../types';
 import { ticked } from './slice';
 import { readTime } from './saga';
+import { faultError } from '../../core/models/faults';
 
 export function selectClockError(
   { device, session, sync: { progress } }: RootState,
@@ -26,9 +27,7 @@ export function checkClock(): Command<void> {
     if (!error) return;
     // The notice must not wait for the next minute.
     dispatch(ticked(readTime(clock)));
-    throw new Error(
-      `This device's clock looks wrong, so nothing was saved. Correct its date, or choose "My clock is right" at the top of Today.`,
-    );
+    throw faultError('clockLooksWrong');
   };
 }
 

@@ -122,7 +122,7 @@ test('an import that storage stops says so, and what it saved can be undone', as
   const receipt = await swap(swapsFor(await preview(daily(700)), false), () => {
     device.switches.storageFull = true;
   });
-  expect(receipt.failure).toMatch(/storage/);
+  expect(receipt.failure).toEqual({ key: 'storageFailed' });
   device.switches.storageFull = false;
   expect((await preview(daily(700))).identical).toHaveLength(300);
   expect(await undo(receipt)).toMatchObject({ changedMeanwhile: 0 });
@@ -139,7 +139,7 @@ test('the rest of an import never lands in the next account', async () => {
       device.signIn('other@example.com', 'another long phrase'),
     ),
   );
-  expect(receipt.failure).toBe('You are signed out.');
+  expect(receipt.failure).toEqual({ key: 'signedOut' });
   expect(await onServer('other@example.com')).toEqual([]);
 });
 

@@ -17,8 +17,8 @@ import type {
 } from '../../core/data/importing/types';
 import { writeCsv } from '../../core/data/importing/writeCsv';
 import { byText, inSlices } from '../../core/data/lists';
-import { messageOf } from '../../core/models/errors';
 import type { WeighIn } from '../../core/models/weighIn';
+import { faultError, faultOf, type Fault } from '../../core/models/faults';
 import { editRecords, undoEdits } from '../records/commands';
 import { scanShards } from '../records/loading';
 import { liveIn } from '../records/liveIn';
@@ -38,7 +38,7 @@ export type Receipt = {
   /** Dates left alone, because they no longer held what was expected. */
   changedMeanwhile: number;
   /** Why the work stopped early. */
-  failure?: string;
+  failure?: Fault;
 };
 
 const WORK_BETWEEN_FRAMES_MS = 20;
@@ -62,10 +62,7 @@ function runBetweenFrames<Result>(
 
 function readLog(): Command<Promise<Map<string, WeighIn>>> {
   return async (dispatch, getState) => {
-    if (selectAwaitsHistory(getState()))
-      throw new Error(
-        'Your earlier weigh-ins are still on their way. Try again when they are here.',
-      );
+    if (selectAwaitsHistory(getState())) throw faultError('weighInsOnTheirWay');
     const log = new Map<string, WeighIn>();
     await dispatch(
       scanShards('weighIn', shards =>
@@ -134,14 +131,14 @@ function saveInSlices<Item>(
   items: Item[],
   save: (slice: Item[]) => Command,
   onProgress: (done: number) => void,
-): Command<Promise<string | undefined>> {
+): Command<Promise<Fault | undefined>> {
   return async (dispatch, getState, { clock }) => {
     const account = selectAccountKey(getState());
     let done = 0;
     try {
       for (const slice of inSlices(items, ENTRIES_PER_SAVE)) {
         if (selectAccountKey(getState()) !== account)
-          throw new Error('You are signed out.');
+          throw faultError('signedOut');
         await dispatch(save(slice));
         done += slice.length;
         onProgress(done);
@@ -149,7 +146,7 @@ function saveInSlices<Item>(
       }
       return undefined;
     } catch (error) {
-      return messageOf(error);
+      return faultOf(error);
     }
   };
 }

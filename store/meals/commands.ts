@@ -15,6 +15,7 @@ import { SNOOZE_MINUTES } from '../../core/data/reminders/notifications';
 import type { Patch } from '../../core/data/sync/patch';
 import { toStamp } from '../../core/data/sync/stamps';
 import type { DayMeal } from '../../core/models/meals';
+import { faultError } from '../../core/models/faults';
 import { editUndoably, type UndoableCommand } from '../records/commands';
 import { selectRoutine } from './selectors';
 
@@ -22,7 +23,6 @@ type MealAddress = { date: string; mealId: string };
 type Mark = Exclude<DayMeal['status'], 'missed'>;
 
 const OLDEST_EXTRA_MS = HOUR_MS;
-const NOT_HOURLY = 'No hour-based schedule applies today.';
 
 function changeDay(
   date: string,
@@ -40,7 +40,7 @@ function changeMeal(
 ): UndoableCommand {
   return changeDay(date, ({ meals }) => {
     const meal = meals.find(({ id }) => id === mealId);
-    if (!meal) throw new Error('That meal is no longer planned.');
+    if (!meal) throw faultError('mealGone');
     const fields = change(meal);
     const unsnoozed = meal.snoozedUntil && { snoozedUntil: undefined };
     return fields && { meals: [mealPatch(meal, { ...unsnoozed, ...fields })] };
@@ -73,7 +73,10 @@ export function snoozeMeal(address: MealAddress): UndoableCommand {
     dispatch(
       changeMeal(address, meal => {
         if (isMealMarked(meal))
-          throw new Error(`${meal.label} is already marked ${meal.status}.`);
+          throw faultError(
+            meal.status === 'eaten' ? 'alreadyEaten' : 'alreadySkipped',
+            { values: { meal: meal.label } },
+          );
         const backMs = clock.now() + SNOOZE_MINUTES * MINUTE_MS;
         return { snoozedUntil: toStamp(backMs) };
       }),
@@ -90,7 +93,7 @@ export function addExtraMeal({
     const date = localDate(nearMs, zone);
     const atMs = mealInstant(time, { date, nearMs, zone });
     if (atMs <= nearMs - OLDEST_EXTRA_MS)
-      throw new Error('time: Choose a time less than an hour ago, or later.');
+      throw faultError('timeTooLongAgo', { field: 'time' });
     return dispatch(
       changeDay(date, () => ({
         meals: [
@@ -123,7 +126,7 @@ export function startDay(date?: string): UndoableCommand {
     const now = clock.now();
     return dispatch(
       changeDay(date ?? localDate(now, clock.zone()), day => {
-        if (day.schedule?.type !== 'hourly') throw new Error(NOT_HOURLY);
+        if (day.schedule?.type !== 'hourly') throw faultError('notHourly');
         return day.startedAt
           ? undefined
           : { startedAt: toStamp(now - (now % MINUTE_MS)) };
@@ -136,7 +139,7 @@ export function correctStart(date: string, time: string): UndoableCommand {
   return (dispatch, _, { clock }) =>
     dispatch(
       changeDay(date, ({ schedule, startedAt }) => {
-        if (schedule?.type !== 'hourly') throw new Error(NOT_HOURLY);
+        if (schedule?.type !== 'hourly') throw faultError('notHourly');
         const zone = clock.zone();
         // A start that was made after midnight is corrected there.
         const nearMs = Date.parse(startedAt ?? '');

@@ -13,9 +13,9 @@ const OFF = { enabled: false };
 test('an overlap is refused at the switch, before the free limit', async () => {
   const other = mealRecords('Other', { First: 0 }, { weekdays: [2], ...OFF });
   const phone = await mealPhone(worldWith([on(1), on(2), other]));
-  await expect(phone.run(switchSchedule('other', true))).rejects.toThrow(
-    "Tuesday is already covered by 'Day2'.",
-  );
+  await expect(phone.run(switchSchedule('other', true))).rejects.toMatchObject({
+    fault: { key: 'tuesdayCovered', values: { name: 'Day2' } },
+  });
 });
 
 test('two date schedules cannot be on for one date', async () => {
@@ -23,9 +23,9 @@ test('two date schedules cannot be on for one date', async () => {
   const phone = await mealPhone(
     worldWith([on(1, { date }), on(2, { date, ...OFF })]),
   );
-  await expect(phone.run(switchSchedule('day2', true))).rejects.toThrow(
-    "That date is already covered by 'Day1'.",
-  );
+  await expect(phone.run(switchSchedule('day2', true))).rejects.toMatchObject({
+    fault: { key: 'dateCovered', values: { name: 'Day1' } },
+  });
 });
 
 test('two quick switches cannot both take the last free place', async () => {

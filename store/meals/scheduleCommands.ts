@@ -24,8 +24,9 @@ import {
   selectStoredMeals,
   selectWholeSchedule,
 } from './selectors';
+import { FaultError, faultError } from '../../core/models/faults';
 
-/** With `needsPremium` nothing was saved. An overlap rejects, with its message. */
+/** With `needsPremium` nothing was saved. An overlap rejects, with its fault. */
 export type SaveResult = 'saved' | 'needsPremium';
 
 // Two quick switches must not both be checked against the state before either.
@@ -46,7 +47,7 @@ function checkAndSave(
         one => one.id !== id,
       );
       const fault = overlapFault(after, others);
-      if (fault) throw new Error(fault);
+      if (fault) throw new FaultError(fault);
       const today = localDate(clock.now(), clock.zone());
       if (
         !selectIsPremium(state) &&
@@ -96,7 +97,7 @@ export function switchSchedule(
   enabled: boolean,
 ): Command<Promise<SaveResult>> {
   return checkAndSave(id, standing => {
-    if (!standing) throw new Error('That schedule was deleted.');
+    if (!standing) throw faultError('scheduleGone');
     return {
       after: { ...standing.schedule, enabled },
       edits: [

@@ -7,6 +7,7 @@ import { discard, retry } from '../../core/data/sync/reconcile';
 import { addressOf, type Address } from '../../core/data/sync/shards';
 import { ChangedSince, undoEdit } from '../../core/data/sync/undo';
 import type { FeedbackEntry, RecordEntry } from '../../core/models/entries';
+import { faultError } from '../../core/models/faults';
 import type { Feedback } from '../../core/models/feedback';
 import { isLive } from '../../core/models/fields';
 import { rulesOf } from '../../core/models/records';
@@ -36,9 +37,7 @@ export function editRecords(
             rulesOf(edit.type).idIsDate &&
             selectAwaitsDay(getState(), edit.id)
           )
-            throw new Error(
-              'That day is still on its way from the cloud. Try again when it is here.',
-            );
+            throw faultError('dayOnItsWay');
           const receipt = applyEdit(entry, edit, now);
           if (!receipt) return entry;
           if (

@@ -3,12 +3,13 @@ import { shardsSeen } from './slice';
 import { selectAccountKey } from '../account/selectors';
 import { progressSeen } from '../sync/slice';
 import type { Command } from '../types';
+import { faultError } from '../../core/models/faults';
 
 /** The signed-in account's storage. Whatever it reads or writes shows in the store. */
 export function openStorage(): Command<SignedInStorage> {
   return (dispatch, getState, { keyValue }) => {
     const accountKey = selectAccountKey(getState());
-    if (!accountKey) throw new Error('You are signed out.');
+    if (!accountKey) throw faultError('signedOut');
     const stillOpen = (): boolean =>
       selectAccountKey(getState()) === accountKey;
     return new SignedInStorage(keyValue, accountKey, {

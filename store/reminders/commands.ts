@@ -6,8 +6,8 @@ import {
   compareNotifications,
   SNOOZE_MINUTES,
 } from '../../core/data/reminders/notifications';
-import { messageOf } from '../../core/models/errors';
 import type { NotificationAnswer } from '../../core/models/reminders';
+import { faultOf } from '../../core/models/faults';
 import { ticked } from '../device/slice';
 import { loadCurrentDays } from '../records/loading';
 import { markMeal, snoozeMeal, startDay } from '../meals/commands';
@@ -65,7 +65,7 @@ export function refillReminders({ afresh = false } = {}): Command {
         await reminders.cancel(surplusIds);
         await reminders.schedule(afresh ? wanted : missing);
       } catch (error) {
-        report.problem = messageOf(error);
+        report.problem = faultOf(error);
       }
       if (isOpen()) dispatch(refilled(report));
     });
@@ -129,7 +129,7 @@ export function answerNotification(answer: NotificationAnswer): Command {
       dispatch(notificationDismissed(answer.notification.id));
       if (message) dispatch(outcomeChanged({ message }));
     } catch (error) {
-      dispatch(outcomeChanged({ message: messageOf(error), failed: true }));
+      dispatch(outcomeChanged({ fault: faultOf(error) }));
     }
   };
 }

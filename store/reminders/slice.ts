@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReminderCaveat } from '../../clients/reminders/reminders';
 import type { AppNotification, Permission } from '../../core/models/reminders';
+import type { Fault } from '../../core/models/faults';
 import { accountClosed } from '../events';
 
 /** How the last refill went. */
@@ -9,11 +10,11 @@ type Report = {
   caveat?: ReminderCaveat;
   /** Whether there is anything to remind of. */
   inUse: boolean;
-  problem?: string;
+  problem?: Fault;
 };
 
 /** What came of an action on a reminder. */
-type Outcome = { message: string; failed?: boolean };
+type Outcome = { message: string } | { fault: Fault };
 
 type RemindersState = Report & {
   /** The notifications that the page is showing, oldest first. */

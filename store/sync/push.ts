@@ -6,13 +6,19 @@ import {
 } from '../../core/data/sync/reconcile';
 import { addressOf } from '../../core/data/sync/shards';
 import type { BatchResult } from '../../core/models/calls';
+import {
+  createFault,
+  faultOf,
+  packFault,
+  type Fault,
+} from '../../core/models/faults';
 import type {
   Entry,
   FeedbackEntry,
   RecordEntry,
 } from '../../core/models/entries';
 import {
-  messageOf,
+  faultInReply,
   ServerRefusal,
   ServerUnreachable,
 } from '../../core/models/errors';
@@ -31,10 +37,10 @@ export function refusesForGood(error: unknown): boolean {
   return error instanceof ServerRefusal && isFinal(error.status);
 }
 
-function refusal(sent: Entry, message: string): Change {
+function refusal(sent: Entry, fault: Fault): Change {
   return {
     address: addressOf(sent),
-    apply: entry => refuse(entry, sent, message),
+    apply: entry => refuse(entry, sent, packFault(fault)),
   };
 }
 
@@ -43,7 +49,14 @@ function outcome(
   result: BatchResult | undefined,
 ): (Change | Change<RecordEntry>)[] {
   if (result && isFinal(result.status))
-    return [refusal(sent, result.error?.message ?? 'The server refused it.')];
+    return [
+      refusal(
+        sent,
+        result.error
+          ? faultInReply(result.error)
+          : createFault('refusedWithoutReason'),
+      ),
+    ];
   if (result?.status !== 200) return [];
   const standing = result.record ?? sent.record;
   if (!isVersion(standing)) return [];
@@ -69,7 +82,7 @@ async function sendBatch(link: Link, batch: RecordEntry[]): Promise<void> {
     // Halving finds the record at fault, so that it holds no other back.
     if (batch.length === 1)
       await link.storage.update(
-        batch.map(sent => refusal(sent, messageOf(error))),
+        batch.map(sent => refusal(sent, faultOf(error))),
       );
     else
       for (const half of inSlices(batch, Math.ceil(batch.length / 2)))
@@ -92,7 +105,7 @@ async function sendFeedback(
     ]);
   } catch (error) {
     if (!refusesForGood(error)) throw error;
-    await storage.update([refusal(sent, messageOf(error))]);
+    await storage.update([refusal(sent, faultOf(error))]);
   }
 }
 

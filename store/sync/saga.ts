@@ -10,11 +10,8 @@ import {
   take,
 } from 'typed-redux-saga';
 import { HOUR_MS } from '../../core/data/time/calendar';
-import {
-  messageOf,
-  ServerRefusal,
-  ServerUnreachable,
-} from '../../core/models/errors';
+import { ServerRefusal, ServerUnreachable } from '../../core/models/errors';
+import { faultOf } from '../../core/models/faults';
 import { foregrounded, reconnected, syncRequested } from '../events';
 import type { Services } from '../services';
 import { createPaces } from './pace';
@@ -26,12 +23,12 @@ export const POLL_MS = 30_000;
 const FIRST_RETRY_MS = 1000;
 
 function troubleOf(error: unknown): SyncTrouble {
-  const message = messageOf(error);
+  const fault = faultOf(error);
   if (error instanceof ServerUnreachable)
-    return { kind: error.serverIsDown ? 'server' : 'offline', message };
+    return { kind: error.serverIsDown ? 'server' : 'offline', fault };
   return {
     kind: error instanceof ServerRefusal ? 'server' : 'storage',
-    message,
+    fault,
   };
 }
 

@@ -1,11 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Progress } from '../../storage/progress';
 import { accountClosed } from '../events';
+import type { Fault } from '../../core/models/faults';
 
 /** Why the last round of syncing did not finish. */
 export type SyncTrouble = {
   kind: 'offline' | 'server' | 'storage';
-  message: string;
+  fault: Fault;
 };
 
 type SyncState = {

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '../../core/data/time/calendar';
-import { LAST_SIZE, SIZES_FULL, sizesOf } from '../../core/data/water/sizes';
+import { sizesOf } from '../../core/data/water/sizes';
 import { toShown, toStored } from '../../core/data/units/units';
 import { datesFrom, drinkOn } from '../../tests/support/drinks';
 import {
@@ -84,11 +84,11 @@ describe('days', () => {
     const { device } = await open();
     await expect(
       device.run(logDrink(water(250), '2026-03-03')),
-    ).rejects.toThrow(/not come yet/);
+    ).rejects.toThrow(/(day|time)NotCome/);
     await device.run(logDrink(water(250)));
     await expect(
       device.run(editDrink(drinksOn(device)[0], { time: '07:01' })),
-    ).rejects.toThrow(/not come yet/);
+    ).rejects.toThrow(/(day|time)NotCome/);
   });
 
   test('a time that the clock change skips stays on its day', async () => {
@@ -168,10 +168,10 @@ test('the limits on sizes hold for commands that race', async () => {
     );
   expect(
     await race(['tea-0', 'tea-1'].map(id => deleteSize('tea', id))),
-  ).toEqual([LAST_SIZE]);
+  ).toEqual(['lastSize']);
   expect(
     await race([10, 20, 30, 40, 50, 60].map(ml => saveSize('tea', size(ml)))),
-  ).toEqual([SIZES_FULL]);
+  ).toEqual(['sizesFull']);
   expect(teaSizes(device)).toEqual([10, 20, 30, 40, 50, 350]);
 });
 

@@ -19,6 +19,7 @@ import {
 } from '../../core/data/water/sizes';
 import { waterGoalPatch } from '../../core/data/water/waterGoal';
 import type { DrinkKey, DrinkLog } from '../../core/models/drinks';
+import { faultError } from '../../core/models/faults';
 import { editUndoably, type UndoableCommand } from '../records/commands';
 import { editSettings } from '../settings/commands';
 import { readTime } from '../device/saga';
@@ -61,8 +62,7 @@ export function editDrink(
     const patch = unlessEmpty({ ...changes, ...(at && { at }) });
     return dispatch(
       changeDrink(log, current => {
-        if (patch && !current)
-          throw new Error('That drink was deleted on another device.');
+        if (patch && !current) throw faultError('drinkGone');
         return patch;
       }),
     );

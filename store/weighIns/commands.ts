@@ -2,6 +2,7 @@ import { inSlices } from '../../core/data/lists';
 import { changedFields, unlessEmpty } from '../../core/data/sync/patch';
 import type { NotedReading } from '../../core/data/weighIns/weighInForm';
 import type { WeighIn } from '../../core/models/weighIn';
+import { faultError } from '../../core/models/faults';
 import {
   dismissLosses,
   editRecords,
@@ -35,7 +36,7 @@ export function saveWeighIn(
       editing &&
       selectRecord(getState(), { type: 'weighIn', id: editing.date });
     if (!source && changes.weightKg === undefined)
-      throw new Error('That weigh-in was deleted on another device.');
+      throw faultError('weighInGone');
     const { weightKg, note } = { ...(source ?? typed), ...changes };
     const saved = await dispatch(
       editUndoably([

@@ -66,7 +66,17 @@ export function onBothServers(
 /** An error answer. With `field`, its message starts with that field's name. */
 export function refusal(status: number, code: string, field?: string) {
   const message = expect.stringMatching(field ? `^${field}: .` : '.');
-  return { status, body: { error: { code, message } } };
+  return {
+    status,
+    body: {
+      error: expect.objectContaining({
+        code,
+        message,
+        key: expect.any(String),
+        ...(field && { field: expect.stringMatching(`^${field}$`) }),
+      }),
+    },
+  };
 }
 
 export const CALLS_WITH_TOKEN = (Object.keys(CALLS) as CallName[]).filter(

@@ -44,7 +44,13 @@ test.each(['no', 'an unknown', 'an expired', 'a stored hash as a'])(
       expect([name, reply.status, reply.body]).toEqual([
         name,
         401,
-        { error: { code: 'unauthorized', message: 'Sign in again.' } },
+        {
+          error: {
+            code: 'unauthorized',
+            message: 'Sign in again.',
+            key: 'unauthorized',
+          },
+        },
       ]);
     }
     expect(await server.dump()).toEqual(before);

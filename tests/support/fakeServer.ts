@@ -1,5 +1,6 @@
 import { toStamp } from '../../core/data/sync/stamps';
 import { emailSchema } from '../../core/models/account';
+import { replyTo } from '../../server/wording';
 import { CALLS, type Call, type CallName } from '../../core/models/calls';
 import type { AnyRecord, RecordType } from '../../core/models/records';
 import { Refusal } from '../../core/models/refusals';
@@ -118,7 +119,7 @@ export function createFakeServer({
       return serve(url, init);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      const { status, ...body } = error.toReply();
+      const { status, ...body } = replyTo(error);
       return jsonResponse(status, body);
     }
   }

@@ -3,6 +3,7 @@ import { sameContent } from '../../core/data/sync/stampedItem';
 import { NEVER, nextStamp, toStamp } from '../../core/data/sync/stamps';
 import { settleWrite } from '../../core/data/sync/writes';
 import { RESET_CODE_DIGITS, standingSchema } from '../../core/models/account';
+import { replyTo } from '../../server/wording';
 import type {
   CallBody,
   CallName,
@@ -55,8 +56,7 @@ export function storeRecord(
   const key = `${checked.type}/${checked.record.id}`;
   const stored = account.records.get(key)?.record;
   const settled = settleWrite(stored, checked, state.now());
-  if ('fault' in settled)
-    return new Refusal('invalidInput', { values: settled });
+  if ('fault' in settled) return new Refusal(settled.fault);
   if (settled.record !== stored) {
     account.lastReceivedAt = nextStamp(state.now(), account.lastReceivedAt);
     account.records.delete(key);
@@ -250,7 +250,7 @@ export function handlersFor(state: FakeState): Handlers {
           checked instanceof Refusal
             ? checked
             : storeRecord(state, account, checked);
-        if (result instanceof Refusal) return result.toReply();
+        if (result instanceof Refusal) return replyTo(result);
         return sameContent(result.record, items[index].record)
           ? { status: 200 }
           : { status: 200, record: result.record };

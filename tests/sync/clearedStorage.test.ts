@@ -62,7 +62,7 @@ test('what the page did not hold is fetched again', async () => {
 test('a save that fails while the storage is put back is tried again, and loses nothing', async () => {
   values.clear();
   page.switches.storageFull = true;
-  await expect(page.run(drink(SECOND))).rejects.toThrow('nothing was saved');
+  await expect(page.run(drink(SECOND))).rejects.toThrow('storageFailed');
   page.switches.storageFull = false;
   await page.goOnline();
   expect(drinksOnServer()).toEqual([FIRST]);
@@ -77,7 +77,7 @@ test.each(['signedOut', 'deleted', 'expired'])(
     await settle();
     await other.run(leaveAccount(reason));
     const left = new Map(values);
-    await expect(page.run(drink(SECOND))).rejects.toThrow('signed out');
+    await expect(page.run(drink(SECOND))).rejects.toThrow('signedOut');
     expect(values).toEqual(left);
   },
 );

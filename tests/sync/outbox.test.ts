@@ -10,6 +10,7 @@ import { selectPhase } from '../../store/account/selectors';
 import { selectCloudState, selectFailed } from '../../store/sync/selectors';
 import { createWorld, EMAIL, settle } from '../support/localDevice';
 import { drink, newPhone, weigh, weightsOn } from './phones';
+import { storedFault } from '../../core/models/faults';
 
 let world;
 let phone;
@@ -119,9 +120,11 @@ describe('of three queued weigh-ins with the second refused', () => {
       [81, 82],
       [81, 82, 99],
     ]);
-    expect(phone.select(selectFailed)[0].unsent.failure).toBe(
-      'date: That day has not come yet.',
-    );
+    expect(storedFault(phone.select(selectFailed)[0].unsent.failure)).toEqual({
+      key: 'dayNotCome',
+      field: 'date',
+      message: 'That day has not come yet.',
+    });
   });
 
   test('Retry sends it again', async () => {

@@ -102,7 +102,7 @@ test('a weigh-in that has not arrived cannot be saved over', async () => {
   const { phone } = await phoneOn({ downKbit: 10 });
   await opens(phone);
   const date = shiftDate(TODAY, -60);
-  await expect(phone.run(weigh(90, date))).rejects.toThrow(/on its way/);
+  await expect(phone.run(weigh(90, date))).rejects.toThrow('dayOnItsWay');
   await phone.run(weigh(90, shiftDate(TODAY, -20)));
   await catchesUp(phone);
   await phone.run(weigh(90, date));

@@ -10,7 +10,7 @@ import { EVERY_DAY, mealRecords } from '../support/mealRecords';
 import { newPhone, weigh } from './phones';
 
 const THREE_YEARS_MS = 1096 * DAY_MS;
-const WRONG = 'clock looks wrong';
+const WRONG = 'clockLooksWrong';
 const OUT = [
   ['ahead', THREE_YEARS_MS],
   ['behind', -THREE_YEARS_MS],

@@ -1,4 +1,4 @@
-import { describeFault } from '../../models/fields';
+import { faultIn } from '../../../tests/support/inEnglish';
 import { NEW_SCHEDULE, nextMealRow, scheduleFormSchema } from './mealForms';
 
 const meal = (fields = {}) => ({ ...nextMealRow(), label: 'Lunch', ...fields });
@@ -47,7 +47,7 @@ test.each([
     'firstMealReminder.time: Use a time',
   ],
 ])('refusal %#', (fields, fault) => {
-  expect(describeFault(check(fields).error)).toContain(fault);
+  expect(faultIn(check(fields).error)).toContain(fault);
 });
 
 test('the limits themselves pass, and hidden fields are not checked', () => {

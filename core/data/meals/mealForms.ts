@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { clockTimeSchema, labelSchema, rangeSchema } from '../../models/fields';
+import {
+  clockTimeSchema,
+  labelSchema,
+  minutesSchema,
+} from '../../models/fields';
+import { schemaFault } from '../../models/faults';
 import LIMITS from '../../models/limits';
 import {
   reminderSchema,
@@ -10,6 +15,7 @@ import {
   type Schedule,
 } from '../../models/meals';
 import type { Draft } from '../sync/edits';
+import { readWholeNumber } from '../units/amounts';
 import { byText } from '../lists';
 import {
   clockTimeAt,
@@ -30,9 +36,8 @@ function typedMinutes(range: {
 }): z.ZodType<number, string> {
   return z
     .string()
-    .trim()
-    .transform(typed => (/^\d+$/.test(typed) ? Number(typed) : NaN))
-    .pipe(rangeSchema(range, 'whole minutes'));
+    .transform(readWholeNumber)
+    .pipe(minutesSchema(range, 'notWholeMinutes'));
 }
 
 const repeatsAt = (keys: unknown[], index: number): boolean =>
@@ -49,7 +54,7 @@ const typedReminders = z
         context.addIssue({
           code: 'custom',
           path: [index, 'minutes'],
-          message: 'This reminder is already set.',
+          message: schemaFault('reminderRepeated'),
         });
     });
   })
@@ -73,7 +78,9 @@ function mealList<Row extends z.ZodType<Record<string, unknown>>>(
   row: Row,
   field: 'time' | 'offset',
 ): z.ZodArray<Row> {
-  const message = `A schedule has 1 to ${LIMITS.mealsPerSchedule} meals.`;
+  const message = schemaFault('wrongMealCount', {
+    values: { max: LIMITS.mealsPerSchedule },
+  });
   return z
     .array(row)
     .min(1, message)
@@ -87,11 +94,10 @@ function mealList<Row extends z.ZodType<Record<string, unknown>>>(
           message: fault,
         });
       keys.forEach((_, index) => {
-        if (repeatsAt(keys, index))
-          refuse(index, 'Another meal is already at this time.');
+        if (repeatsAt(keys, index)) refuse(index, schemaFault('mealTimeTaken'));
       });
       if (field === 'offset' && rows.length > 0 && !keys.includes(0))
-        refuse(0, 'The first meal is at 0 minutes.');
+        refuse(0, schemaFault('firstMealNotAtZero'));
     });
 }
 
@@ -99,7 +105,7 @@ function mealList<Row extends z.ZodType<Record<string, unknown>>>(
 const sharedFields = z.object({
   name: scheduleSchema.shape.name,
   enabled: z.boolean(),
-  weekdays: scheduleSchema.shape.weekdays.min(1, 'Choose at least one day.'),
+  weekdays: scheduleSchema.shape.weekdays.min(1, schemaFault('weekdayMissing')),
   date: z.string(),
   firstMealReminder: z
     .object({ enabled: z.boolean(), time: z.string() })
@@ -116,7 +122,7 @@ const typedSchedule = z.discriminatedUnion('type', [
   sharedFields.extend({
     type: z.literal('date'),
     weekdays: scheduleSchema.shape.weekdays,
-    date: z.iso.date('Choose a date.'),
+    date: z.iso.date(schemaFault('dateMissing')),
   }),
   sharedFields.extend({
     type: z.literal('hourly'),
@@ -170,7 +176,7 @@ export function nextReminderRow(
 ): ReminderRow {
   const taken = rows.filter(row => row.direction === direction);
   const minutes = ['10', '30', '60'].find(
-    free => !taken.some(row => row.minutes === free),
+    free => !taken.some(row => readWholeNumber(row.minutes) === Number(free)),
   );
   return { direction, minutes: minutes ?? '' };
 }
@@ -188,7 +194,7 @@ export function nextMealRow(previous?: MealRow): MealRow {
   return {
     ...row,
     time: clockTimeAt(later(minuteOfDay(previous.time))),
-    offset: String(later(Number(previous.offset))),
+    offset: String(later(readWholeNumber(previous.offset))),
   };
 }
 

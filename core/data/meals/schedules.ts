@@ -1,4 +1,5 @@
 import LIMITS from '../../models/limits';
+import { createFault, type Fault } from '../../models/faults';
 import type { MealTemplate, Schedule } from '../../models/meals';
 import { weekdayOf } from '../time/calendar';
 import type { Draft } from '../sync/edits';
@@ -7,19 +8,9 @@ import type { WholeSchedule } from './wholeSchedules';
 
 type Cover = Pick<Schedule, 'type' | 'weekdays' | 'date' | 'enabled'>;
 
-export const WEEKDAY_NAMES = [
-  'Sunday',
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-];
-
 /** The seven weekday numbers, from the day on which the person's week starts. */
 export function weekFrom(firstWeekday: number): number[] {
-  return WEEKDAY_NAMES.map((_, index) => (firstWeekday + index) % 7);
+  return Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7);
 }
 
 function strongestFirst(schedules: Schedule[]): Schedule[] {
@@ -66,25 +57,39 @@ export function surplusesAmong(
     }));
 }
 
-/** The name of the first day that two schedules both claim. */
-function sharedDay(a: Cover, b: Cover): string | undefined {
+/** By weekday, from Sunday. */
+const COVERED = [
+  'sundayCovered',
+  'mondayCovered',
+  'tuesdayCovered',
+  'wednesdayCovered',
+  'thursdayCovered',
+  'fridayCovered',
+  'saturdayCovered',
+] as const;
+
+/** The first day that two schedules both claim, as its fault's key. */
+function sharedDay(
+  a: Cover,
+  b: Cover,
+): (typeof COVERED)[number] | 'dateCovered' | undefined {
   if (!a.enabled || !b.enabled) return undefined;
   if (a.type === 'date' || b.type === 'date')
-    return a.type === b.type && a.date === b.date ? 'That date' : undefined;
+    return a.type === b.type && a.date === b.date ? 'dateCovered' : undefined;
   const weekday = weekFrom(1).find(
     day => a.weekdays.includes(day) && b.weekdays.includes(day),
   );
-  return weekday === undefined ? undefined : WEEKDAY_NAMES[weekday];
+  return weekday === undefined ? undefined : COVERED[weekday];
 }
 
 /** Why a schedule cannot be on beside the others, if it cannot. */
 export function overlapFault(
   schedule: Cover,
   others: Schedule[],
-): string | undefined {
+): Fault | undefined {
   return others.flatMap(other => {
     const day = sharedDay(schedule, other);
-    return day ? `${day} is already covered by '${other.name}'.` : [];
+    return day ? createFault(day, { values: { name: other.name } }) : [];
   })[0];
 }
 

@@ -1,4 +1,5 @@
 import type { RecordEntry } from '../../models/entries';
+import { FaultError } from '../../models/faults';
 import { isLive } from '../../models/fields';
 import {
   checkRecord,
@@ -102,7 +103,7 @@ export function applyEdit(
 
   const filed = layout.identity.includes('date');
   if (filed && (changes?.date ?? date) !== date)
-    throw new Error(KEEPS_ITS_DATE);
+    throw new FaultError(KEEPS_ITS_DATE);
   const stored = entry && toItem(type, entry.record);
   const { replaced, basedOn, own } = knowledgeOf(
     entry,
@@ -125,7 +126,7 @@ export function applyEdit(
     type,
     entry?.newer ? patched(readable && toItem(type, readable)) : record,
   );
-  if ('fault' in checked) throw new Error(checked.fault);
+  if ('fault' in checked) throw new FaultError(checked.fault);
 
   const shown = withGenerated(layout, stored, patch);
   return {

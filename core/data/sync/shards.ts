@@ -1,4 +1,5 @@
 import type { Entry } from '../../models/entries';
+import { createFault } from '../../models/faults';
 import {
   RECORD_TYPES,
   rulesOf,
@@ -14,8 +15,7 @@ export type Shards = Record<string, Entry[]>;
 export type Address = { type: Entry['type']; id: string; date?: string };
 
 /** Devices file a record by its date, so one that moved would count on both days. */
-export const KEEPS_ITS_DATE =
-  'date: A record keeps its date. Delete it and log another.';
+export const KEEPS_ITS_DATE = createFault('keepsItsDate', { field: 'date' });
 
 export const UNDATED_SHARDS = [
   ...new Set(

@@ -44,7 +44,11 @@ test('a fault inside a size names that field', () => {
   const sizes = [{ id: 'a', updatedAt, label: 'Cup', volumeMl: 5 }];
   expect(checkWrite('drinkIcon', { id: 'tea', updatedAt, sizes }, NOW)).toEqual(
     {
-      fault: 'sizes.0.volumeMl: Enter 10 to 2000 ml.',
+      fault: {
+        key: 'outOfRange',
+        field: 'sizes.0.volumeMl',
+        values: { min: 10, max: 2000, unit: 'ml' },
+      },
     },
   );
 });

@@ -1,4 +1,5 @@
 import { isLive } from '../../models/fields';
+import { createFault, type Fault } from '../../models/faults';
 import {
   checkRecord,
   recordTypeSchema,
@@ -26,16 +27,22 @@ export function checkWrite(
   typeName: unknown,
   input: unknown,
   nowMs: number,
-): Write | { fault: string } {
+): Write | { fault: Fault } {
   const type = recordTypeSchema.safeParse(typeName).data;
-  if (!type) return { fault: `type: Use one of ${RECORD_TYPES.join(', ')}.` };
+  if (!type)
+    return {
+      fault: createFault('unknownType', {
+        field: 'type',
+        values: { types: RECORD_TYPES.join(', ') },
+      }),
+    };
   const checked = checkRecord(type, input);
   if ('fault' in checked) return checked;
   const { record } = checked;
   const { date } = record as Version;
   const today = toStamp(nowMs + FURTHEST_ZONE_MS).slice(0, 10);
   if (rulesOf(type).neverAhead && isLive(record) && date && date > today) {
-    return { fault: 'date: That day has not come yet.' };
+    return { fault: createFault('dayNotCome', { field: 'date' }) };
   }
   return { type, record, sent: input as object };
 }
@@ -67,7 +74,10 @@ export function settleWrite(
   if (merged === stored) return { record: stored };
   if (parts && partsIn(layoutOf(type), merged).length > parts.max) {
     return {
-      fault: `${parts.field}: A record holds at most ${parts.max}, deleted ones included.`,
+      fault: createFault('tooManyParts', {
+        field: parts.field,
+        values: { max: parts.max },
+      }),
     };
   }
   return checkRecord(type, merged);

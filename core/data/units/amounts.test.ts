@@ -1,9 +1,11 @@
 import LIMITS from '../../models/limits';
+import { wordsIn } from '../../../tests/support/inEnglish';
 import { amountSchema, readTypedNumber, toFieldText } from './amounts';
 import { toShown, toStored } from './units';
 
 const ENGLISH = { decimal: '.', group: ',' };
 const GERMAN = { decimal: ',', group: '.' };
+const ARABIC = { decimal: '٫', group: '٬' };
 const weight = (unit, original?) =>
   amountSchema({ unit, range: LIMITS.weightKg, separators: ENGLISH, original });
 
@@ -17,6 +19,17 @@ test.each([
   ['85,', ENGLISH, 85],
   ['82,4,1', ENGLISH, undefined],
   ['2,000,5', ENGLISH, undefined],
+  ['۸۲٫۴', ENGLISH, 82.4],
+  ['٨٢٫٤', GERMAN, 82.4],
+  ['８２．４', ENGLISH, 82.4],
+  ['८२.४', ENGLISH, 82.4],
+  ['\u200f82٫4', ARABIC, 82.4],
+  ['٢٬٠٠٠', ENGLISH, 2000],
+  ['٨٢٫٣٧٥', GERMAN, 82.375],
+  ['２，０００', ENGLISH, 2000],
+  ["2'000", { decimal: '.', group: '’' }, 2000],
+  ['٨٢٬٤', ARABIC, undefined],
+  ['8²', ENGLISH, undefined],
   ['1e2', ENGLISH, undefined],
   ['', ENGLISH, undefined],
 ])('"%s" with %j reads as %s', (text, separators, value) => {
@@ -49,7 +62,7 @@ test.each([
   ['35,5', 'low'],
   ['881.9', 'high'],
 ])('%s lb is refused in pounds', (text, side) => {
-  expect(weight('lb').safeParse(text).error.issues[0].message).toBe(
+  expect(wordsIn(weight('lb').safeParse(text).error)).toBe(
     `That is too ${side}. Enter 44.1 to 881.8 lb.`,
   );
 });

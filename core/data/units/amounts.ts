@@ -1,24 +1,33 @@
 import { z } from 'zod';
+import plainDigits from '../../models/digits';
+import { schemaFault } from '../../models/faults';
 import type { Separators } from '../../models/locale';
 import { shownRange, toShown, toStored, type Unit } from './units';
 
 /**
- * Reads a typed number with a point or a comma as its decimal mark. The phone's own group mark,
- * followed by three digits, marks thousands: "2.000" is 2000 on a German phone.
+ * Reads a typed number in any script, with a point, a comma or ٫ as its decimal mark. The phone's own
+ * group mark, followed by three digits, marks thousands: "2.000" is 2000 on a German phone.
  */
 export function readTypedNumber(
   typed: string,
   { group }: Separators,
 ): number | undefined {
-  const text = typed.trim();
-  const grouped = /^([1-9]\d{0,2})(\D)(\d{3})([.,]\d+)?$/.exec(text);
+  const text = plainDigits(typed).trim();
+  const grouped = /^([1-9]\d{0,2})(\D)(\d{3})([.,٫]\d+)?$/.exec(text);
   const [, thousands, mark = '', rest, fraction = ''] = grouped ?? [];
   const marksThousands =
-    (mark === group || /\s/.test(mark)) && !fraction.startsWith(mark);
+    (mark === plainDigits(group) || /[\s٬]/.test(mark)) &&
+    !fraction.startsWith(mark);
   const plain = marksThousands ? `${thousands}${rest}${fraction}` : text;
-  return /^(\d+[.,]?\d*|[.,]\d+)$/.test(plain)
-    ? Number(plain.replace(',', '.'))
+  return /^(\d+[.,٫]?\d*|[.,٫]\d+)$/.test(plain)
+    ? Number(plain.replace(/[,٫]/, '.'))
     : undefined;
+}
+
+/** NaN for text that is no whole number. */
+export function readWholeNumber(typed: string): number {
+  const text = plainDigits(typed).trim();
+  return /^\d+$/.test(text) ? Number(text) : NaN;
 }
 
 function write(amount: number, { decimal }: Separators): string {
@@ -43,7 +52,7 @@ type AmountRules = {
   original?: number;
 };
 
-/** Turns a field's text into kg or ml, or into a message in the person's unit. */
+/** Turns a field's text into kg or ml, or into a fault in the person's unit. */
 export function amountSchema({
   unit,
   range,
@@ -60,11 +69,14 @@ export function amountSchema({
     const stored = typed === undefined ? NaN : toStored(typed, unit);
     if (stored >= range.min && stored <= range.max) return stored;
     const { min, max } = shownRange(range, unit);
-    const bounds = `${write(min, separators)} to ${write(max, separators)} ${unit}`;
+    const values = {
+      min: write(min, separators),
+      max: write(max, separators),
+      unit,
+    };
+    const beyond = stored < range.min ? 'amountTooLow' : 'amountTooHigh';
     context.addIssue(
-      typed === undefined
-        ? `Enter a number from ${bounds}.`
-        : `That is too ${stored < range.min ? 'low' : 'high'}. Enter ${bounds}.`,
+      schemaFault(typed === undefined ? 'notAmount' : beyond, { values }),
     );
     return z.NEVER;
   });

@@ -1,4 +1,5 @@
 import type { DrinkLog } from '../../models/drinks';
+import { faultError } from '../../models/faults';
 import { instantOf, localDate } from '../time/calendar';
 import { byText } from '../lists';
 import { toStamp } from '../sync/stamps';
@@ -55,7 +56,7 @@ export function placeDrink(
 ): Pick<DrinkLog, 'date' | 'at'> {
   const today = localDate(now, zone);
   const date = day ?? today;
-  if (date > today) throw new Error('That day has not come yet.');
+  if (date > today) throw faultError('dayNotCome');
   const at = date === today ? now : instantOf(date, FORGOTTEN_AT, zone);
   return { date, at: toStamp(at) };
 }
@@ -67,6 +68,6 @@ export function stampWithin(
   { now, zone }: LocalNow,
 ): string {
   const at = instantOf(date, time, zone);
-  if (at > now) throw new Error('time: That time has not come yet.');
+  if (at > now) throw faultError('timeNotCome', { field: 'time' });
   return toStamp(at);
 }

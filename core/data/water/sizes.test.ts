@@ -5,8 +5,6 @@ import { mergeRecords } from '../sync/merge';
 import { changedFields } from '../sync/patch';
 import {
   hasOnlyDefaults,
-  LAST_SIZE,
-  SIZES_FULL,
   sizesOf,
   addSizePatch,
   defaultSizesPatch,
@@ -89,18 +87,20 @@ test('saving a size as it is, or deleting one that is gone, is no edit', () => {
 test('a deleted size keeps no label, and the last cannot go', () => {
   const stored = drop(put([], 'tea-0', 200, 1, 'Private'), 'tea-0', 2);
   expect(stored).toEqual([{ id: 'tea-0', updatedAt: at(2), deletedAt: at(2) }]);
-  expect(() => drop(stored, 'tea-1')).toThrow(LAST_SIZE);
+  expect(() => drop(stored, 'tea-1')).toThrow('lastSize');
 });
 
 test('a seventh size is refused', () => {
-  expect(() => put(adding(['a', 'b', 'c', 'd']), 'e', 400)).toThrow(SIZES_FULL);
+  expect(() => put(adding(['a', 'b', 'c', 'd']), 'e', 400)).toThrow(
+    'sizesFull',
+  );
 });
 
 test('seven sizes after a merge all stay and can be changed, but none can be added', () => {
   const seven = merged(adding(['a', 'b', 'c']), adding(['d', 'e']));
   expect(sizesOf(tea(seven))).toHaveLength(7);
   expect(shown(tea(put(seven, 'a', 900, 2)))).toContain('a 900');
-  expect(() => put(seven, 'f', 400)).toThrow(SIZES_FULL);
+  expect(() => put(seven, 'f', 400)).toThrow('sizesFull');
 });
 
 test('when a merge leaves none the defaults return, and they stay through the next edit', () => {
@@ -132,7 +132,7 @@ test('a drink with no room for another tombstone says so, and its sizes can stil
     deletedAt: at(0),
   }));
   const full = put(stored, 'a', 400);
-  expect(() => put(full, 'b', 400)).toThrow(/too many sizes/);
+  expect(() => put(full, 'b', 400)).toThrow('sizesUsedUp');
   expect(shown(tea(put(full, 'a', 500, 2)))).toContain('a 500');
 });
 

@@ -1,4 +1,5 @@
 import type { DrinkIcon, DrinkKey, DrinkSize } from '../../models/drinks';
+import { faultError } from '../../models/faults';
 import { isLive } from '../../models/fields';
 import LIMITS from '../../models/limits';
 import type { VolumeUnit } from '../../models/settings';
@@ -16,9 +17,6 @@ export type SizeFields = Pick<DrinkSize, 'id' | 'label' | 'volumeMl'>;
 
 /** A drink, the sizes and tombstones stored for it, and the unit in which its defaults are round. */
 export type SizeSource = { drink: DrinkKey; stored: Parts; unit: VolumeUnit };
-
-export const LAST_SIZE = 'A drink needs at least one size.';
-export const SIZES_FULL = `A drink has room for ${LIMITS.sizesPerDrink} sizes. Delete one to add another.`;
 
 export function defaultSizes(drink: DrinkKey, unit: VolumeUnit): DrinkSize[] {
   return DEFAULT_SIZES[drink].map((size, slot) => ({
@@ -92,9 +90,7 @@ export function defaultSizesPatch(source: SizeSource): SizePatch[] {
 function onShownSizes(source: SizeSource, patch: SizePatch): SizePatch[] {
   const isNew = !source.stored.some(({ id }) => id === patch.id);
   if (isNew && source.stored.length >= LIMITS.partsPerRecord) {
-    throw new Error(
-      'This drink has had too many sizes to take a new one. Change one that it has.',
-    );
+    throw faultError('sizesUsedUp');
   }
   return overlaid(source).length > 0
     ? [patch]
@@ -106,7 +102,7 @@ export function addSizePatch(
   size: SizeFields,
 ): SizePatch[] {
   if (sizesOf(source).length >= LIMITS.sizesPerDrink)
-    throw new Error(SIZES_FULL);
+    throw faultError('sizesFull', { values: { max: LIMITS.sizesPerDrink } });
   return onShownSizes(source, size);
 }
 
@@ -118,7 +114,7 @@ export function editSizePatch(
 ): SizePatch[] {
   if (!unlessEmpty(changes)) return [];
   const generated = sizesOf(source).find(size => size.id === id);
-  if (!generated) throw new Error('That size was deleted on another device.');
+  if (!generated) throw faultError('sizeGone');
   const { label, volumeMl = generated.volumeMl } = changes;
   // A typed name that reads like the stored default would be translated, so it gets a size of its own.
   if (label && defaultNameOf(source.drink, { id, label })) {
@@ -134,6 +130,6 @@ export function deleteSizePatch(source: SizeSource, id: string): SizePatch[] {
   const sizes = sizesOf(source);
   const generated = sizes.find(size => size.id === id);
   if (!generated) return [];
-  if (sizes.length === 1) throw new Error(LAST_SIZE);
+  if (sizes.length === 1) throw faultError('lastSize');
   return onShownSizes(source, { id, deleted: true, generated });
 }

@@ -4,6 +4,7 @@ import {
   weighInFormSchema,
   weightText,
 } from './weighInForm';
+import { wordsIn } from '../../../tests/support/inEnglish';
 
 const separators = { decimal: '.', group: ',' };
 const KG = { unit: 'kg', separators };
@@ -14,7 +15,7 @@ function read(notation, typed, editing) {
   const { data, error } = weighInFormSchema(notation, TODAY, editing).safeParse(
     { weightKg: '80', date: TODAY, note: '', ...typed },
   );
-  return data ?? error.issues[0].message;
+  return data ?? wordsIn(error);
 }
 
 test('every weight from 44.1 to 881.8 lb reads back as typed', () => {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dateSchema } from '../../models/fields';
+import { schemaFault } from '../../models/faults';
 import LIMITS from '../../models/limits';
 import type { Separators } from '../../models/locale';
 import type { WeightUnit } from '../../models/settings';
@@ -67,12 +68,15 @@ export function weighInFormSchema(
     weightKg: weightSchema(notation, editing?.weightKg),
     date: z
       .string()
-      .refine(date => dateSchema.safeParse(date).success, 'Choose a date.')
-      .refine(date => date >= FIRST_DATE, 'Check the year.')
+      .refine(
+        date => dateSchema.safeParse(date).success,
+        schemaFault('dateMissing'),
+      )
+      .refine(date => date >= FIRST_DATE, schemaFault('unlikelyYear'))
       // An entry logged further east may already be dated tomorrow.
       .refine(
         date => date <= today || date === editing?.date,
-        'Choose today or an earlier day.',
+        schemaFault('chooseEarlierDay'),
       ),
     note: z.string().trim().pipe(noteSchema),
   });
