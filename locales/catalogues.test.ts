@@ -54,7 +54,9 @@ test('every message is used', () => {
     readdirSync(folder, { recursive: true })
       .filter(file => /(?<!\.test)\.tsx?$/.test(file))
       .map(file => readFileSync(`${folder}/${file}`, 'utf8')),
-  ).join('\n');
+  )
+    .concat(readFileSync('locales/wordFault.ts', 'utf8'))
+    .join('\n');
   // A key is written whole, or with one step chosen by a value that the source names too.
   const templates = [
     ...source.matchAll(/`([\w.]+\.)\$\{[^`]+?\}((?:\.\w+)*)`/g),

@@ -1,4 +1,5 @@
 import { DEFAULT_PREFERENCES } from '../../models/settings';
+import { describeFault } from '../../../server/wording';
 import { checkWrite, settleWrite } from './writes';
 
 const NOW = Date.parse('2026-03-02T10:00:00Z');
@@ -25,7 +26,9 @@ test.each([
   ],
   [{ updatedAt: 'noon' }, 'updatedAt: Use an ISO date and time.'],
 ])('a weigh-in with %j is refused', (fields, fault) => {
-  expect(checkWrite('weighIn', weighIn(fields), NOW)).toEqual({ fault });
+  expect(describeFault(checkWrite('weighIn', weighIn(fields), NOW).fault)).toBe(
+    fault,
+  );
 });
 
 test('a date that has begun in any zone is accepted, and stamps become UTC', () => {
