@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import ProblemPage from '../components/ProblemPage';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { openSession } from '../store/account/session';
+import { faultText } from '../utils/errorText';
 
 export default function StorageProblem(): ReactNode {
   const { t } = useTranslation();
@@ -12,7 +13,7 @@ export default function StorageProblem(): ReactNode {
     <ProblemPage
       glyph="database-alert-outline"
       title={t('shell.storageProblem')}
-      message={problem}
+      message={problem && faultText(problem)}
       onRetry={() => dispatch(openSession())}
     />
   );
