@@ -8,7 +8,7 @@ const BYTES_PER_SLICE = 500_000;
 /** A request takes several turns of the event loop, and should not meet a slice in each. */
 const PAUSE_MS = 4;
 /** Fewer than would fill SQLite's log, which the request thread would then have to empty. */
-const SLICES_PER_FLUSH = 20;
+const SLICES_PER_FLUSH = 35;
 
 /** Deletes a few of the oldest records, and tells whether there were any. */
 async function deleteSlice(db: Db, userId: string): Promise<boolean> {
