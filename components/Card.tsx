@@ -18,11 +18,13 @@ const useStyles = themedStyles(({ surfaces }) => ({
   head: {
     ...layout.wrap,
     justifyContent: 'space-between',
+    rowGap: 0,
     minHeight: 52,
     paddingHorizontal: space.l,
     paddingVertical: space.xs,
   },
-  title: { flexShrink: 1 },
+  // The padding shows only once the action has wrapped beneath the title.
+  title: { paddingVertical: space.s, flexShrink: 1 },
   body: { ...layout.stack, padding: space.l },
   underTitle: { paddingTop: 0 },
   // Hides the hairline above a first row that has no title over it.

@@ -37,7 +37,7 @@ const LIQUID = 'M0 5Q25 -5 50 5T100 5T150 5T200 5V110H0Z';
 
 // SVG text in a browser would otherwise be set in a serif.
 const FONT = Platform.select({
-  web: '-apple-system, system-ui, sans-serif',
+  web: { fontFamily: '-apple-system, Segoe UI, Roboto, sans-serif' },
 });
 
 const styles = StyleSheet.create({
@@ -128,7 +128,7 @@ export default function Ring({ percent, size, tone }: Props): ReactNode {
             x={RING.cx}
             y={RING.cy + 7}
             textAnchor="middle"
-            fontFamily={FONT}
+            {...FONT}
             fontSize={percent < 1000 ? 21 : 17}
             fontWeight="700"
             fill={paint.figure}
