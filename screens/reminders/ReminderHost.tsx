@@ -29,7 +29,7 @@ const useStyles = themedStyles(({ colors, surfaces }) => ({
     borderWidth: 2,
     borderColor: colors.fill.blue,
   },
-  actions: { ...layout.wrap, justifyContent: 'space-evenly' },
+  actions: { ...layout.wrap, gap: 0, justifyContent: 'space-evenly' },
 }));
 
 /** Above every screen: the reminder that a browser has to show itself, and what came of an action. */
