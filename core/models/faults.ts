@@ -1,5 +1,5 @@
 import { z } from 'zod';
-// eslint-disable-next-line import/no-restricted-paths -- only the type, so that no words come along
+// eslint-disable-next-line import-x/no-restricted-paths -- only the type, so that no words come along
 import type english from '../../locales/en/faults';
 
 const valuesSchema = z.record(z.string(), z.union([z.string(), z.number()]));

@@ -30,6 +30,10 @@ export const timeZoneSchema = z
   .string()
   .regex(/^[\w+:/-]{1,64}$/, schemaFault('notTimeZone'));
 
+export function tooLong(max: number): string {
+  return schemaFault('tooLong', { values: { max } });
+}
+
 export function labelSchema(maxLength: number): z.ZodString {
   return z
     .string()
@@ -56,10 +60,6 @@ export function minutesSchema(
   key: 'minutesOutOfRange' | 'notWholeMinutes' = 'minutesOutOfRange',
 ): z.ZodNumber {
   return within(range, schemaFault(key, { values: range }));
-}
-
-export function tooLong(max: number): string {
-  return schemaFault('tooLong', { values: { max } });
 }
 
 const fieldNameSchema = z.string().regex(/^(\*|[a-zA-Z]{1,40})$/);
