@@ -9,6 +9,7 @@ import {
 import { Provider } from 'react-redux';
 import ProblemPage from './components/ProblemPage';
 import AppearanceProvider from './context/AppearanceProvider';
+import { TapGuard } from './components/TapGuard';
 import { messageOf } from './core/models/errors';
 import Gate from './screens/Gate';
 import type { AppStore } from './store/createStore';
@@ -35,7 +36,9 @@ export default function App({ store }: Props): ReactNode {
           <Provider store={store}>
             <AppearanceProvider>
               <ErrorBoundary fallbackRender={renderCrash}>
-                <Gate />
+                <TapGuard>
+                  <Gate />
+                </TapGuard>
               </ErrorBoundary>
             </AppearanceProvider>
           </Provider>

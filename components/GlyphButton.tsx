@@ -11,6 +11,7 @@ type Props = {
   onPress: Handler;
   color?: string;
   disabled?: boolean;
+  repeats?: boolean;
 };
 
 const styles = StyleSheet.create({ button: { alignItems: 'center' } });
@@ -21,6 +22,7 @@ export default function GlyphButton({
   onPress,
   color,
   disabled,
+  repeats,
 }: Props): ReactNode {
   const { colors } = useTheme();
   return (
@@ -28,6 +30,7 @@ export default function GlyphButton({
       aria-label={name}
       onPress={() => onPress()}
       disabled={disabled}
+      repeats={repeats}
       style={styles.button}
     >
       <Glyph name={glyph} color={color ?? colors.text.blue} size={24} />

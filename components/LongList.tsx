@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { TOAST_ROOM } from '../styles/theme';
 
 export type LongListProps<Item extends { key: string }> = {
   items: Item[];
@@ -13,6 +14,7 @@ export type LongListProps<Item extends { key: string }> = {
 
 /** By default a new first row would scroll the page, to hold the old one in place. */
 const STAY_PUT = { disabled: true };
+const CONTENT = { paddingBottom: TOAST_ROOM };
 
 const keyOf = ({ key }: { key: string }): string => key;
 
@@ -36,6 +38,7 @@ export default function LongList<Item extends { key: string }>({
       keyExtractor={keyOf}
       getItemType={kindOf}
       ListHeaderComponent={header}
+      contentContainerStyle={CONTENT}
       maintainVisibleContentPosition={STAY_PUT}
       // A sheet may lie within the header, and the list would otherwise take its first tap.
       keyboardShouldPersistTaps="handled"

@@ -6,6 +6,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
+import { TOAST_ROOM } from '../styles/theme';
 import type { LongListProps } from './LongList';
 
 type Item = { key: string };
@@ -27,7 +28,11 @@ const COLUMN = {
   flexDirection: 'column',
   flexShrink: 0,
 } as const;
-const SCROLLER = { flex: '1 1 0', overflow: 'hidden auto' } as const;
+const SCROLLER = {
+  flex: '1 1 0',
+  overflow: 'hidden auto',
+  paddingBottom: TOAST_ROOM,
+} as const;
 
 const Row = memo(({ item, renderItem }: RowProps) => renderItem(item));
 

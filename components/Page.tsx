@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, space } from '../styles/theme';
+import { layout, space, TOAST_ROOM } from '../styles/theme';
 import useTheme from '../styles/useTheme';
 
 type Props = {
@@ -14,7 +14,12 @@ type Props = {
 
 const styles = StyleSheet.create({
   centred: { flexGrow: 1, justifyContent: 'center' },
-  content: { ...layout.page, ...layout.stack, paddingTop: space.s },
+  content: {
+    ...layout.page,
+    ...layout.stack,
+    paddingTop: space.s,
+    paddingBottom: TOAST_ROOM,
+  },
 });
 
 /** A scrolling screen that keeps the focused field above the keyboard. */

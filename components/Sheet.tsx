@@ -6,6 +6,7 @@ import { layout, PAGE_WIDTH, radius, space } from '../styles/theme';
 import useTheme, { themedStyles } from '../styles/useTheme';
 import GlyphButton from './GlyphButton';
 import Heading from './Heading';
+import { TapCover } from './TapGuard';
 
 type Props = {
   title: string;
@@ -94,6 +95,7 @@ export default function Sheet({
           onPress={onClose}
         />
       </KeyboardAvoidingView>
+      <TapCover />
     </Modal>
   );
 }

@@ -1,27 +1,33 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
 import errorText from '../utils/errorText';
 
-export type Extras = { undo?: () => Promise<unknown>; failed?: boolean };
+export type Undo = {
+  run: () => Promise<unknown>;
+  /** Calls back once there is nothing left to undo. Returns how to stop watching. */
+  watch: (onStale: () => void) => () => void;
+};
 
-const SHOWN_MS = { plain: 3500, withChoice: 7000 };
+export type Toast = { id: number; message: string; undo?: Undo; failed?: true };
 
-function show(message: string, extras: Extras): void {
-  const long = extras.undo ?? extras.failed;
-  Toast.show({
-    type: 'message',
-    text1: message,
-    props: extras,
-    visibilityTime: long ? SHOWN_MS.withChoice : SHOWN_MS.plain,
-  });
-  AccessibilityInfo.announceForAccessibility(message);
+const hosts = new Set<(toast: Toast) => void>();
+let lastId = 0;
+
+export function onToast(receive: (toast: Toast) => void): () => void {
+  hosts.add(receive);
+  return () => hosts.delete(receive);
 }
 
-export function showToast(message: string, undo?: Extras['undo']): void {
-  show(message, { undo });
+function show(toast: Omit<Toast, 'id'>): void {
+  lastId += 1;
+  hosts.forEach(receive => receive({ ...toast, id: lastId }));
+  AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+export function showToast(message: string, undo?: Undo): void {
+  show({ message, undo });
 }
 
 /** The `catch` of any command that has no form to show its failure in. */
 export function showFailure(error: unknown): void {
-  show(errorText(error), { failed: true });
+  show({ message: errorText(error), failed: true });
 }

@@ -6,6 +6,8 @@ export const radius = { s: 8, m: 12, sheet: 20, round: 999 } as const;
 
 export const TOUCH_TARGET = 44;
 export const PAGE_WIDTH = 640;
+/** Left free at the foot of a page, so that its last control scrolls clear of a toast. */
+export const TOAST_ROOM = 64;
 
 /** The navigators choose another family in a browser unless told. */
 export const SYSTEM_FONT = 'System';

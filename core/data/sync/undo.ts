@@ -132,3 +132,28 @@ export function undoEdit(
     ...newerFlag(type, record),
   };
 }
+
+function shownWithParts(item: Maybe): object | null {
+  const values = shownOf(item);
+  if (!item || !values) return null;
+  const parts = [...item.parts]
+    .map(([key, part]) => [key, shownWithParts(part)] as const)
+    .filter(([, shown]) => shown);
+  return { values, parts: Object.fromEntries(parts) };
+}
+
+/** Whether taking back these edits of one record, last first, is allowed and would change it. */
+export function canUndo(
+  entry: RecordEntry | undefined,
+  receipts: EditReceipt[],
+): boolean {
+  const shownIn = (version: RecordEntry | undefined): object | null =>
+    shownWithParts(version && toItem(version.type, version.record));
+  try {
+    const undone = receipts.reduceRight(undoEdit, entry);
+    return !sameContent(shownIn(undone), shownIn(entry));
+  } catch (error) {
+    if (error instanceof ChangedSince) return false;
+    throw error;
+  }
+}
