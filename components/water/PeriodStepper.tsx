@@ -33,6 +33,7 @@ export default function PeriodStepper({
       <GlyphButton
         name={t(`water.previous.${step}`)}
         glyph="chevron-left"
+        repeats
         color={colors.text.onColor}
         onPress={() => onStep(-1)}
       />
@@ -47,6 +48,7 @@ export default function PeriodStepper({
       <GlyphButton
         name={t(`water.next.${step}`)}
         glyph="chevron-right"
+        repeats
         color={colors.text.onColor}
         disabled={atEnd}
         onPress={() => onStep(1)}

@@ -83,6 +83,7 @@ export default function DateCalendar(): ReactNode {
           <GlyphButton
             name={t('meals.editor.previousMonth')}
             glyph="chevron-left"
+            repeats
             disabled={month <= today}
             onPress={() => setMonth(monthOf(shiftDate(month, -1)))}
           />
@@ -90,6 +91,7 @@ export default function DateCalendar(): ReactNode {
           <GlyphButton
             name={t('meals.editor.nextMonth')}
             glyph="chevron-right"
+            repeats
             onPress={() => setMonth(monthOf(shiftDate(month, 31)))}
           />
         </View>

@@ -88,11 +88,13 @@ export default function DayBars({
               <GlyphButton
                 name={t('water.previous.day')}
                 glyph="chevron-left"
+                repeats
                 onPress={() => onChoose(shiftDate(chosen, -1))}
               />
               <GlyphButton
                 name={t('water.next.day')}
                 glyph="chevron-right"
+                repeats
                 disabled={chosen === today}
                 onPress={() => onChoose(shiftDate(chosen, 1))}
               />

@@ -42,6 +42,7 @@ export default function ServingButton({
   const log = useDrinkLogger();
   return (
     <Tappable
+      repeats
       aria-label={t('water.add.serving', {
         serving: servingWords(serving, formats, t),
       })}

@@ -47,6 +47,7 @@ export default function WeightField<Values extends FieldValues>({
             : t('weighIns.form.less', step)
         }
         glyph={direction > 0 ? 'plus' : 'minus'}
+        repeats
         onPress={() => {
           hapticTick();
           field.onChange(stepWeight(field.value, direction, notation));
