@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,6 +50,7 @@ export default function Sheet({
   onClose,
   children,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
@@ -75,7 +77,7 @@ export default function Sheet({
             </Heading>
             {action}
             <GlyphButton
-              name="Close"
+              name={t('common.close')}
               glyph="close"
               color={colors.text.secondary}
               onPress={onClose}

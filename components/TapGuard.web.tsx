@@ -80,7 +80,9 @@ function guardTaps(): () => void {
 }
 
 /** One square lies over the whole page, its sheets included. */
-export const TapCover: typeof Phone.TapCover = () => null;
+export function TapCover(): ReactNode {
+  return null;
+}
 
 export function TapGuard({ children }: Phone.Props): ReactNode {
   useEffect(guardTaps, []);

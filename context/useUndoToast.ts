@@ -1,10 +1,8 @@
-import { useStore } from 'react-redux';
 import { showToast } from '../components/toast';
 import type { EditReceipt } from '../core/data/sync/edits';
-import { useAppDispatch } from '../store/hooks';
+import { useAppDispatch, useAppStore } from '../store/hooks';
 import { undoEdits } from '../store/records/commands';
 import isUndoable from '../store/records/undoable';
-import type { RootState } from '../store/types';
 
 /** Confirms what an undoable command saved, with an Undo that goes once its entry changes again. */
 export default function useUndoToast(): (
@@ -12,7 +10,7 @@ export default function useUndoToast(): (
   receipts: EditReceipt[],
 ) => void {
   const dispatch = useAppDispatch();
-  const store = useStore<RootState>();
+  const store = useAppStore();
   return (message, receipts) => {
     let checked = store.getState().records.shards;
     const watch = (onStale: () => void): (() => void) =>

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { shardsBetween } from '../core/data/sync/shards';
 import type { DatedType } from '../core/models/records';
 import { syncRequested } from './events';
@@ -8,6 +8,7 @@ import type { AppDispatch, Command, RootState } from './types';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppStore = useStore<RootState>;
 
 /** A screen cannot show data that it cannot read, so a failed load goes to the error boundary. */
 export function useLoad(load: (key: string) => Command, key: string): void {

@@ -91,7 +91,7 @@ const ROUTES = {
   Water: [
     via('Water', /^Edit (Tea|Milk|Juice)/),
     via('Water', 'Coffee'),
-    via('Water', 'Coffee', /^Edit/),
+    via('Water', 'Coffee', 'Edit sizes'),
     via('Water', 'Change the goal'),
     via('Water', 'History'),
     via('Water'),
@@ -161,7 +161,7 @@ test('what a second tap would hit is left alone', async ({ page, api }) => {
     await expectText(page, '1750 / 2000 ml');
   });
   await test.step('a bin deletes one size', async () => {
-    await via('Water', 'Coffee', /^Edit/)(page);
+    await via('Water', 'Coffee', 'Edit sizes')(page);
     await expect(button(page, 'Add size')).toBeVisible();
     const sizes = await bins.count();
     await doubleTap(bins.first());
