@@ -27,7 +27,9 @@ export default function ChoiceRow<Value extends string>({
   options,
   value,
   onChange,
-  ...row
+  title,
+  glyph,
+  color,
 }: Props<Value>): ReactNode {
   const { colors, surfaces } = useTheme();
   const [open, setOpen] = useState(false);
@@ -36,14 +38,16 @@ export default function ChoiceRow<Value extends string>({
     <>
       <ListRow
         chevron
-        {...row}
+        title={title}
+        glyph={glyph}
+        color={color}
         detail={chosen?.label}
-        name={`${row.title}, ${chosen?.label}`}
+        name={`${title}, ${chosen?.label}`}
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Sheet title={row.title} onClose={() => setOpen(false)}>
-          <View role="radiogroup" aria-label={row.title}>
+        <Sheet title={title} onClose={() => setOpen(false)}>
+          <View role="radiogroup" aria-label={title}>
             {options.map(option => (
               <Tappable
                 key={option.value}

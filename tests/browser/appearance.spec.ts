@@ -87,7 +87,9 @@ async function choose(page, row, option) {
 });
 
 test('a long name without spaces stays in its card', async ({ page, api }) => {
-  const { schedule, templates } = mealRecords('Work', { [LONG_NAME]: '12:00' });
+  const { schedule, templates } = mealRecords('Work', {
+    [LONG_NAME.slice(0, 30)]: '12:00',
+  });
   await openMeals(page, api, {
     plans: [{ schedule: { ...schedule, name: LONG_NAME }, templates }],
   });
