@@ -97,6 +97,7 @@ export default {
     'Deine früheren Messungen sind noch unterwegs. Versuch es wieder, wenn sie da sind.',
 
   // This device
+  changedSince: 'Das wurde inzwischen geändert und bleibt deshalb.',
   dayOnItsWay:
     'Dieser Tag ist noch aus der Cloud unterwegs. Versuch es wieder, wenn er da ist.',
   clockLooksWrong:

@@ -91,6 +91,7 @@ export default {
     'Your earlier weigh-ins are still on their way. Try again when they are here.',
 
   // This device
+  changedSince: 'That has changed since, so it was kept.',
   dayOnItsWay:
     'That day is still on its way from the cloud. Try again when it is here.',
   clockLooksWrong:

@@ -94,6 +94,7 @@ export default {
     'Tus pesajes anteriores aún están en camino. Inténtalo de nuevo cuando lleguen.',
 
   // This device
+  changedSince: 'Eso ha cambiado desde entonces, así que se conservó.',
   dayOnItsWay:
     'Ese día aún está llegando de la nube. Inténtalo de nuevo cuando llegue.',
   clockLooksWrong:

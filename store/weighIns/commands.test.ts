@@ -66,7 +66,7 @@ test('Undo leaves a date that has changed since', async () => {
   const device = await deviceWith([]);
   const steps = await device.run(saveWeighIn(reading(TODAY, 80)));
   await device.run(saveWeighIn(reading(TODAY, 81)));
-  await expect(device.run(undoEdits(steps))).rejects.toThrow(/changed since/);
+  await expect(device.run(undoEdits(steps))).rejects.toThrow('changedSince');
   expect(weights(device)).toEqual([81]);
 });
 

@@ -1,4 +1,5 @@
 import type { RecordEntry } from '../../models/entries';
+import { createFault, FaultError } from '../../models/faults';
 import type { AnyRecord } from '../../models/records';
 import { baseOf, type EditReceipt } from './edits';
 import { lossFlags, replacedIn } from './losses';
@@ -20,9 +21,9 @@ type Maybe = StampedItem | undefined;
 type Sides = { before: Maybe; after: StampedItem; now: Maybe; unseen: Maybe };
 
 /** Thrown where what was edited has changed again, so that the Undo would take more than its edit. */
-export class ChangedSince extends Error {
+export class ChangedSince extends FaultError {
   constructor() {
-    super('That has changed since, so it was kept.');
+    super(createFault('changedSince'));
   }
 }
 
