@@ -10,10 +10,10 @@ import { Provider } from 'react-redux';
 import ProblemPage from './components/ProblemPage';
 import AppearanceProvider from './context/AppearanceProvider';
 import { TapGuard } from './components/TapGuard';
-import { messageOf } from './core/models/errors';
 import Gate from './screens/Gate';
 import type { AppStore } from './store/createStore';
 import { layout } from './styles/theme';
+import errorText from './utils/errorText';
 
 type Props = { store: AppStore };
 
@@ -22,7 +22,7 @@ function renderCrash({ error, resetErrorBoundary }: FallbackProps): ReactNode {
     <ProblemPage
       glyph="alert-outline"
       title="This screen could not be shown"
-      message={`What you saved is safe. ${messageOf(error)}`}
+      message={`What you saved is safe. ${errorText(error)}`}
       onRetry={resetErrorBoundary}
     />
   );

@@ -54,7 +54,3 @@ export class StorageFailure extends FaultError {
     super(createFault('storageFailed'), { cause });
   }
 }
-
-export function messageOf(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
-}
