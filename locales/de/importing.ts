@@ -89,6 +89,14 @@ export default {
     sheetDetail:
       'Speichere sie als CSV. Kilogramm, Pfund (lb) und Stone sind möglich.',
   },
+  choose: {
+    title: 'Was möchtest du importieren?',
+    message:
+      'Die Datei enthält beides. Das andere kannst du danach importieren.',
+    weights: 'Messungen',
+    drinks: 'Getränke',
+    more: 'Mehr aus dieser Datei importieren',
+  },
   preview: {
     found_one: '{{count}} Wert',
     found_other: '{{count}} Werte',

@@ -83,6 +83,13 @@ export default {
     sheetDetail:
       'Save or download it as CSV. Kilograms, pounds and stones all work.',
   },
+  choose: {
+    title: 'What do you want to import?',
+    message: 'The file holds both. You can come back for the other.',
+    weights: 'Weigh-ins',
+    drinks: 'Drinks',
+    more: 'Import more from this file',
+  },
   preview: {
     found_one: '{{count}} weigh-in',
     found_other: '{{count}} weigh-ins',

@@ -88,6 +88,13 @@ export default {
     sheetDetail:
       'Guárdala o descárgala como CSV. Sirven kilogramos, libras y stones.',
   },
+  choose: {
+    title: '¿Qué quieres importar?',
+    message: 'El archivo tiene ambas cosas. Puedes volver después por la otra.',
+    weights: 'Pesajes',
+    drinks: 'Bebidas',
+    more: 'Importar más de este archivo',
+  },
   preview: {
     found_one: '{{count}} pesaje',
     found_other: '{{count}} pesajes',

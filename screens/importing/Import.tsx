@@ -1,57 +1,77 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Page from '../../components/Page';
 import { showToast } from '../../components/toast';
 import { useAppSelector } from '../../store/hooks';
 import { selectAwaitsHistory } from '../../store/sync/selectors';
-import HistoryNotice from '../sync/HistoryNotice';
+import ChooseStep from './ChooseStep';
 import PickStep from './PickStep';
-import PreviewStep from './PreviewStep';
 import ProgressStep from './ProgressStep';
-import QuestionStep from './QuestionStep';
 import ResultStep from './ResultStep';
-import useImportFlow from './useImportFlow';
+import StepPage from './StepPage';
+import useImportFlow, { holdsBoth } from './useImportFlow';
+import WeightImport from './WeightImport';
 
 export default function Import(): ReactNode {
   const { t } = useTranslation();
-  const { step, ...actions } = useImportFlow();
+  const { stage, ...flow } = useImportFlow();
   const awaitsHistory = useAppSelector(selectAwaitsHistory);
   // Leaving would hide a failure, and the way to undo.
-  usePreventRemove(step.kind === 'saving', () =>
+  usePreventRemove(stage.kind === 'saving', () =>
     showToast(t('importing.progress.stillSaving')),
   );
 
-  // The key starts each step at the top of the page.
+  if (stage.kind === 'open') {
+    const { contents } = stage.file;
+    const open = flow.importOf(stage.file);
+    if (stage.subject === 'weights' && contents.weights)
+      return <WeightImport table={contents.weights} open={open} />;
+  }
+
   return (
-    <Page key={step.kind}>
-      <HistoryNotice meanwhile={t('importing.pick.meanwhile')} />
-      {step.kind === 'pick' && !awaitsHistory && (
-        <PickStep step={step} {...actions} />
+    <StepPage step={stage.kind}>
+      {stage.kind === 'pick' && !awaitsHistory && (
+        <PickStep refusal={stage.refusal} pick={flow.pick} />
       )}
-      {step.kind === 'reading' && (
+      {stage.kind === 'opening' && (
         <ProgressStep
           title={t('importing.progress.reading')}
-          message={step.name}
+          message={stage.name}
         />
       )}
-      {step.kind === 'question' && <QuestionStep step={step} {...actions} />}
-      {step.kind === 'preview' && <PreviewStep step={step} {...actions} />}
-      {step.kind === 'saving' && (
+      {stage.kind === 'choose' && (
+        <ChooseStep
+          name={stage.file.name}
+          refusal={stage.refusal}
+          choose={subject => flow.choose(stage.file, subject)}
+          back={flow.restart}
+        />
+      )}
+      {stage.kind === 'saving' && (
         <ProgressStep
           title={
-            step.undoing
+            stage.undoing
               ? t('importing.progress.undoing')
               : t('importing.progress.saving')
           }
           message={t('importing.progress.done', {
-            done: step.done,
-            total: step.total,
+            done: stage.done,
+            total: stage.total,
           })}
-          share={step.done / step.total}
+          share={stage.done / stage.total}
         />
       )}
-      {step.kind === 'saved' && <ResultStep step={step} {...actions} />}
-    </Page>
+      {stage.kind === 'saved' && (
+        <ResultStep
+          {...stage}
+          undo={flow.undo}
+          more={
+            holdsBoth(stage.file) ? () => flow.choose(stage.file) : undefined
+          }
+          restart={flow.restart}
+          leave={flow.leave}
+        />
+      )}
+    </StepPage>
   );
 }

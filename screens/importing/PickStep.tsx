@@ -6,18 +6,17 @@ import EmptyState from '../../components/EmptyState';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import useTheme from '../../styles/useTheme';
-import type { StepProps } from './useImportFlow';
 
-export default function PickStep({ step, pick }: StepProps<'pick'>): ReactNode {
+type Props = { refusal?: string; pick: () => void };
+
+export default function PickStep({ refusal, pick }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <>
       <Notice
         tone="error"
-        message={
-          step.refusal && t('importing.pick.refused', { refusal: step.refusal })
-        }
+        message={refusal && t('importing.pick.refused', { refusal })}
       />
       <EmptyState
         glyph="file-import-outline"

@@ -9,7 +9,7 @@ import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import { cautionText } from '../../utils/importWords';
 import PreviewLists from './PreviewLists';
-import type { StepProps } from './useImportFlow';
+import type { StepProps } from './useWeightImport';
 import useVoice from './useVoice';
 
 const ON_CONFLICT = ['keep', 'replace'] as const;

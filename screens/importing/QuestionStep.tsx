@@ -10,7 +10,7 @@ import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import { space } from '../../styles/theme';
 import { promptFor, type Prompt } from './prompts';
-import type { StepProps } from './useImportFlow';
+import type { StepProps } from './useWeightImport';
 
 export default function QuestionStep({
   step: { source, questions, refusal },

@@ -1,43 +1,37 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
-import { isLive } from '../../core/models/fields';
 import { faultText } from '../../utils/errorText';
-import type { Receipt } from '../../store/importing/commands';
+import type { Receipt } from '../../store/importing/saving';
 import useTheme from '../../styles/useTheme';
-import type { StepProps } from './useImportFlow';
+import type { Describe } from './useImportFlow';
 
-function summaryOf(
-  { edits, failure }: Receipt,
-  undoing: boolean,
-  t: TFunction,
-): string {
-  if (failure)
-    return undoing
-      ? t('importing.result.undone.partly')
-      : t('importing.result.imported.partly');
-  const replaced = edits.filter(({ before }) => isLive(before?.record)).length;
-  const count = edits.length - replaced;
-  const work = undoing ? 'undone' : 'imported';
-  if (replaced === 0) return t(`importing.result.${work}.fresh`, { count });
-  return t(`importing.result.${work}.both`, {
-    count,
-    replaced: t(`importing.result.${work}.replaced`, { count: replaced }),
-  });
-}
+type Props = {
+  receipt: Receipt;
+  undoing: boolean;
+  describe: Describe;
+  undo: () => void;
+  /** Absent unless the file holds something else too. */
+  more?: () => void;
+  restart: () => void;
+  leave: () => void;
+};
 
 export default function ResultStep({
-  step: { receipt, undoing },
+  receipt,
+  undoing,
+  describe,
   undo,
-  back,
+  more,
+  restart,
   leave,
-}: StepProps<'saved'>): ReactNode {
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { edits, changedMeanwhile, failure } = receipt;
+  const { edits, failure } = receipt;
+  const { summary, notice } = describe(receipt, undoing, t);
   const [done, stopped] = undoing
     ? [t('importing.result.undone.title'), t('importing.result.undone.stopped')]
     : [
@@ -48,22 +42,21 @@ export default function ResultStep({
   return (
     <>
       <Notice tone="error" message={failure && faultText(failure)} />
-      <Notice
-        message={
-          changedMeanwhile > 0
-            ? t('importing.result.changedMeanwhile', {
-                count: changedMeanwhile,
-              })
-            : undefined
-        }
-      />
+      <Notice message={notice} />
       <EmptyState
         glyph={failure ? 'alert-outline' : 'check'}
         color={failure ? colors.fill.orange : colors.fill.green}
         title={failure ? stopped : done}
-        message={summaryOf(receipt, undoing, t)}
+        message={summary}
       >
         <Button label={t('common.done')} onPress={leave} />
+        {more && (
+          <Button
+            kind="secondary"
+            label={t('importing.choose.more')}
+            onPress={more}
+          />
+        )}
         {canUndo && (
           <Button
             kind="secondary"
@@ -75,7 +68,7 @@ export default function ResultStep({
         <Button
           kind="link"
           label={t('importing.result.another')}
-          onPress={back}
+          onPress={restart}
         />
       </EmptyState>
     </>

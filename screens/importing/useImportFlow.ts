@@ -1,130 +1,142 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
-import type {
-  Answers,
-  Questions,
-  Table,
-} from '../../core/data/importing/types';
-import { refusalText } from '../../utils/importWords';
-import errorText from '../../utils/errorText';
+import type { FileContents } from '../../core/data/importing/sources/contents';
 import { useAppDispatch } from '../../store/hooks';
-import {
-  openTable,
-  pickFile,
-  previewImport,
-  swapsFor,
-  swapWeighIns,
-  undoImport,
-  type Preview,
-  type Receipt,
-} from '../../store/importing/commands';
+import { openPicked, pickFile } from '../../store/importing/opening';
+import { undoImport, type Receipt } from '../../store/importing/saving';
 import type { Command } from '../../store/types';
+import errorText from '../../utils/errorText';
+import { refusalText } from '../../utils/importWords';
 import useVoice from './useVoice';
 
-/** The open file, and the answers given so far, one for each question. */
-type Source = { name: string; table: Table; answers: Answers[] };
+export type Subject = keyof FileContents;
 
-export type Step =
-  | { kind: 'pick'; refusal?: string }
-  | { kind: 'reading'; name: string }
-  | { kind: 'question'; source: Source; questions: Questions; refusal?: string }
-  | { kind: 'preview'; source: Source; preview: Preview }
-  | { kind: 'saving'; undoing: boolean; done: number; total: number }
-  | { kind: 'saved'; undoing: boolean; receipt: Receipt };
+/** What the result step says of an import, or of its Undo. */
+export type Describe = (
+  receipt: Receipt,
+  undoing: boolean,
+  t: TFunction,
+) => { summary: string; notice?: string };
 
-type Flow = {
-  step: Step;
-  pick: () => Promise<void>;
-  answer: (answer: Answers) => Promise<void>;
-  /** To the question before, or to the start. */
-  back: () => Promise<void>;
-  save: (replace: boolean) => Promise<void>;
-  undo: () => Promise<void>;
+export type SaveJob = {
+  /** What `onProgress` counts up to. */
+  total: number;
+  run: (onProgress: (done: number) => void) => Command<Promise<Receipt>>;
+  describe: Describe;
+};
+
+/** What each kind of import gets from the steps that all of them share. */
+export type OpenImport = {
+  /** The file's name. */
+  name: string;
+  /** Returns to the pick step, with the reason. */
+  refuse: (refusal: string) => void;
+  /** Returns to the step before this kind's first. */
+  back: () => void;
+  /** Goes on to the progress and result steps, which offer Undo. */
+  save: (job: SaveJob) => Promise<void>;
   leave: () => void;
 };
 
-export type StepProps<Kind extends Step['kind']> = Omit<Flow, 'step'> & {
-  step: Extract<Step, { kind: Kind }>;
+type OpenFile = { name: string; contents: FileContents };
+
+type Stage =
+  | { kind: 'pick'; refusal?: string }
+  | { kind: 'opening'; name: string }
+  | { kind: 'choose'; file: OpenFile; refusal?: string }
+  | { kind: 'open'; file: OpenFile; subject: Subject }
+  | { kind: 'saving'; undoing: boolean; done: number; total: number }
+  | {
+      kind: 'saved';
+      file: OpenFile;
+      undoing: boolean;
+      receipt: Receipt;
+      describe: Describe;
+    };
+
+type Flow = {
+  stage: Stage;
+  pick: () => Promise<void>;
+  /** Without a subject, asks for one. */
+  choose: (file: OpenFile, subject?: Subject) => void;
+  importOf: (file: OpenFile) => OpenImport;
+  undo: () => Promise<void>;
+  restart: () => void;
+  leave: () => void;
 };
+
+export function holdsBoth({ contents }: OpenFile): boolean {
+  return Boolean(contents.weights && contents.drinks);
+}
+
+function firstStage(file: OpenFile): Stage {
+  if (holdsBoth(file)) return { kind: 'choose', file };
+  if (file.contents.weights) return { kind: 'open', file, subject: 'weights' };
+  const subject = file.contents.drinks ? 'drinks' : 'account';
+  return { kind: 'open', file, subject };
+}
 
 export default function useImportFlow(): Flow {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const voice = useVoice();
-  const [step, setStep] = useState<Step>({ kind: 'pick' });
+  const [stage, setStage] = useState<Stage>({ kind: 'pick' });
 
-  const refuse = (refusal: string): void => setStep({ kind: 'pick', refusal });
+  const leave = (): void => navigation.goBack();
+  const refuse = (refusal: string): void => setStage({ kind: 'pick', refusal });
 
-  async function read(source: Source, onRefusal = refuse): Promise<void> {
-    setStep({ kind: 'reading', name: source.name });
-    const answers: Answers = Object.assign({}, ...source.answers);
-    try {
-      const result = await dispatch(previewImport(source.table, answers));
-      if ('error' in result) onRefusal(refusalText(result.error, voice));
-      else if ('ask' in result)
-        setStep({ kind: 'question', source, questions: result.ask });
-      else setStep({ kind: 'preview', source, preview: result });
-    } catch (error) {
-      onRefusal(errorText(error));
-    }
-  }
-
-  async function saveAll<Item>(
-    command: (
-      items: Item[],
-      onProgress: (done: number) => void,
-    ) => Command<Promise<Receipt>>,
-    items: Item[],
+  async function save(
+    file: OpenFile,
+    { total, run, describe }: SaveJob,
     undoing: boolean,
   ): Promise<void> {
     const show = (done: number): void =>
-      setStep({ kind: 'saving', undoing, done, total: items.length });
+      setStage({ kind: 'saving', undoing, done, total });
     show(0);
-    setStep({
-      kind: 'saved',
-      undoing,
-      receipt: await dispatch(command(items, show)),
-    });
+    const receipt = await dispatch(run(show));
+    setStage({ kind: 'saved', file, undoing, receipt, describe });
   }
 
   return {
-    step,
-    leave: () => navigation.goBack(),
+    stage,
+    leave,
+    restart: () => setStage({ kind: 'pick' }),
+    choose: (file, subject) =>
+      setStage(subject ? { kind: 'open', file, subject } : firstStage(file)),
+    importOf(file) {
+      const goBack = (refusal?: string): void =>
+        setStage(
+          holdsBoth(file)
+            ? { kind: 'choose', file, refusal }
+            : { kind: 'pick', refusal },
+        );
+      return {
+        name: file.name,
+        refuse: goBack,
+        back: () => goBack(),
+        save: job => save(file, job, false),
+        leave,
+      };
+    },
     async pick() {
       try {
         const file = await dispatch(pickFile());
         if (!file) return;
-        setStep({ kind: 'reading', name: file.name });
-        const table = await dispatch(openTable(file));
-        if ('error' in table) refuse(refusalText(table.error, voice));
-        else await read({ name: file.name, table, answers: [] });
+        const { name } = file;
+        setStage({ kind: 'opening', name });
+        const contents = await dispatch(openPicked(file));
+        if ('error' in contents) refuse(refusalText(contents.error, voice));
+        else setStage(firstStage({ name, contents }));
       } catch (error) {
         refuse(errorText(error));
       }
     },
-    async answer(answer) {
-      if (step.kind !== 'question') return;
-      const { source } = step;
-      // A wrong answer can leave no usable row, so the question stays for another try.
-      await read({ ...source, answers: [...source.answers, answer] }, refusal =>
-        setStep({ ...step, refusal }),
-      );
-    },
-    async back() {
-      if ('source' in step && step.source.answers.length > 0)
-        await read({
-          ...step.source,
-          answers: step.source.answers.slice(0, -1),
-        });
-      else setStep({ kind: 'pick' });
-    },
-    async save(replace) {
-      if (step.kind === 'preview')
-        await saveAll(swapWeighIns, swapsFor(step.preview, replace), false);
-    },
     async undo() {
-      if (step.kind === 'saved')
-        await saveAll(undoImport, step.receipt.edits, true);
+      if (stage.kind !== 'saved') return;
+      const { file, receipt, describe } = stage;
+      const run: SaveJob['run'] = show => undoImport(receipt.edits, show);
+      await save(file, { total: receipt.edits.length, run, describe }, true);
     },
   };
 }

@@ -8,13 +8,12 @@ import {
 import { editRecords } from '../records/commands';
 import {
   exportWeighIns,
-  openTable,
-  pickFile,
   previewImport,
   swapsFor,
   swapWeighIns,
-  undoImport,
 } from './commands';
+import { openPicked, pickFile } from './opening';
+import { undoImport } from './saving';
 
 const HEADER = 'Date,Weight (kg),Note';
 const daily = days =>
@@ -51,7 +50,9 @@ const swap = (swaps, onProgress = () => undefined) =>
 
 async function preview(text) {
   device.services.files.offer('weights.csv', text);
-  const table = await device.run(openTable(await device.run(pickFile())));
+  const { weights: table } = await device.run(
+    openPicked(await device.run(pickFile())),
+  );
   return device.run(previewImport(table, {}));
 }
 
@@ -146,7 +147,7 @@ test('the rest of an import never lands in the next account', async () => {
 test('a file over the limit is refused before it is loaded', async () => {
   const bytes = jest.fn();
   await expect(
-    device.run(openTable({ name: 'big.csv', size: 2 ** 30, bytes })),
+    device.run(openPicked({ name: 'big.csv', size: 2 ** 30, bytes })),
   ).resolves.toEqual({ error: { code: 'tooLarge', megabytes: 20 } });
   expect(bytes).not.toHaveBeenCalled();
 });

@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '../../core/data/time/calendar';
 import { goalOn } from '../../core/data/water/waterGoal';
-import { swapWeighIns, undoImport } from '../../store/importing/commands';
+import { swapWeighIns } from '../../store/importing/commands';
+import { undoImport } from '../../store/importing/saving';
 import { markMeal, moveMeal, snoozeMeal } from '../../store/meals/commands';
 import { selectThisDay } from '../../store/meals/selectors';
 import { editRecords, undoEdits } from '../../store/records/commands';

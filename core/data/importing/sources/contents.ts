@@ -1,0 +1,17 @@
+import type { FileError, Table } from '../types';
+
+/** What a file holds: at least one of these. */
+export type FileContents = {
+  weights?: Table;
+  /** A header and its rows. Apple Health's has the columns Time, Amount and Unit. */
+  drinks?: Table;
+  /** The parsed JSON of an "Export everything" file, not yet checked. */
+  account?: unknown;
+};
+
+export type Opened = FileContents | FileError;
+
+/** What a table from a text file or a workbook's sheet is about. */
+export function contentsOf(table: Table): FileContents {
+  return { weights: table };
+}
