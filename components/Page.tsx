@@ -8,12 +8,12 @@ import useTheme from '../styles/useTheme';
 type Props = {
   children: ReactNode;
   refresh?: { refreshing: boolean; onRefresh: () => void };
-  /** For a screen with no header: it keeps clear of the status bar, and is centred. */
+  /** For a screen with no header: it scrolls below the status bar, and is centred. */
   bare?: boolean;
 };
 
 const styles = StyleSheet.create({
-  centred: { flexGrow: 1, justifyContent: 'center' },
+  centred: { flexGrow: 1, justifyContent: 'center', paddingTop: space.l },
   content: {
     ...layout.page,
     ...layout.stack,
@@ -27,17 +27,19 @@ export default function Page({ children, refresh, bare }: Props): ReactNode {
   const { surfaces } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAwareScrollView
-      style={surfaces.screen}
-      contentContainerStyle={[
-        { paddingBottom: bottom },
-        bare && [styles.centred, { paddingTop: top + space.l }],
-      ]}
-      bottomOffset={space.xxl * 2}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refresh && <RefreshControl {...refresh} />}
-    >
-      <View style={styles.content}>{children}</View>
-    </KeyboardAwareScrollView>
+    <View style={[surfaces.screen, bare && { paddingTop: top }]}>
+      <KeyboardAwareScrollView
+        style={surfaces.screen}
+        contentContainerStyle={[
+          { paddingBottom: bottom },
+          bare && styles.centred,
+        ]}
+        bottomOffset={space.xxl * 2}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refresh && <RefreshControl {...refresh} />}
+      >
+        <View style={styles.content}>{children}</View>
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
