@@ -191,7 +191,7 @@ test("without mail, the operator's code resets the password", async ({
   await tap(page, 'Forgot your password?');
   await submit(page, { Email: email });
   await expect(page.getByText(/Ask its operator/)).toBeVisible();
-  const [code] = /\b\d{20}\b/.exec(
+  const [code] = /^\d{8}$/m.exec(
     (await server.command('reset-code', email)).stdout,
   );
   await submit(page, { Code: code, 'New password': 'another long phrase' });
