@@ -27,10 +27,11 @@ export default function ConfirmEmail({ email, onClose }: Props): ReactNode {
       showToast(t('account.confirm.done'));
     },
   });
-  const requestCode = async (): Promise<string | undefined> =>
-    (await dispatch(requestEmailCode()))
-      ? t('account.confirm.newCodeSent')
-      : undefined;
+  const requestCode = async (): Promise<string | undefined> => {
+    const sent = await dispatch(requestEmailCode());
+    form.resetField('code');
+    return sent ? t('account.confirm.newCodeSent') : undefined;
+  };
   return (
     <FormSheet
       title={t('account.confirm.title')}

@@ -59,6 +59,7 @@ export default function ResetCode({
     const { mail } = await dispatch(
       callServer('requestReset', { body: { email } }),
     );
+    if (mail) form.resetField('code');
     return mail
       ? t('account.reset.newCodeSent', { email })
       : t('account.reset.newCodeFromOperator');

@@ -65,6 +65,16 @@ describe('the card', () => {
     expect(card()).toBeVisible();
   });
 
+  test('a new code clears the refused one and its error', async () => {
+    await signedUp();
+    await tap('Confirm your email');
+    await confirmWith('00000000');
+    expect(alerts()).toHaveLength(1);
+    await tap('Send a new code');
+    expect(alerts()).toEqual([]);
+    expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+  });
+
   test('does not show on a server without mail', async () => {
     await signedUp({ mail: false });
     expect(card()).toBeNull();
