@@ -33,7 +33,8 @@ export default {
     },
   },
   welcome: {
-    motto: 'Iss pünktlich.\nBehalte Gewicht und Wasser im Blick.',
+    appName: 'Meal Reminder',
+    motto: 'Iss pünktlich.\nErfasse Gewicht und Wasser.',
     forgot: 'Passwort vergessen?',
     ended: {
       expired:
@@ -199,7 +200,7 @@ export default {
   },
   deletion: {
     link: 'Konto löschen',
-    whatGoes: 'Was mit deinem Konto gelöscht wird',
+    whatGoes: 'Das wird mitgelöscht',
     goes: {
       weighIns: 'Jede Messung samt Notiz',
       drinks: 'Deine Getränke und ihre Größen',

@@ -29,6 +29,7 @@ export default {
     },
   },
   welcome: {
+    appName: 'Meal Reminder',
     motto: 'Eat on time.\nTrack your weight and water.',
     forgot: 'Forgot your password?',
     ended: {

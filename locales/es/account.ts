@@ -33,6 +33,7 @@ export default {
     },
   },
   welcome: {
+    appName: 'Meal Reminder',
     motto: 'Come a tu hora.\nLleva tu peso y tu agua al día.',
     forgot: '¿Olvidaste tu contraseña?',
     ended: {

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
-import icon from '../../assets/icon.png';
+import icon from '../../assets/adaptive-icon.png';
 import Heading from '../../components/Heading';
 import Page from '../../components/Page';
 import ThemedText from '../../components/ThemedText';
@@ -27,8 +27,8 @@ const useStyles = themedStyles(({ colors, surfaces }) => ({
     paddingBottom: space.xl,
     backgroundColor: colors.fill.blue,
   },
-  // The icon has the card's blue as its ground, and a margin of its own.
-  icon: { width: 112, height: 112, marginBottom: -space.l },
+  // The icon has a wide, clear margin of its own.
+  icon: { width: 152, height: 152, marginTop: -20, marginBottom: -36 },
   centred: { textAlign: 'center' },
 }));
 
@@ -50,7 +50,7 @@ export default function WelcomePage({ children }: Props): ReactNode {
             tone="onColor"
             style={styles.centred}
           >
-            Meal Reminder
+            {t('account.welcome.appName')}
           </Heading>
           <ThemedText tone="onColor" style={styles.centred}>
             {t('account.welcome.motto')}
