@@ -38,7 +38,7 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingLeft: space.l,
     paddingTop: space.m,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   body: { ...layout.stack, padding: space.l, paddingTop: space.s },
 }));
 
