@@ -15,10 +15,11 @@ const selectFormats = createSelector(
     selectLanguage,
     selectZone,
     (state: RootState) => selectSettings(state).weightUnit,
+    (state: RootState) => selectSettings(state).inStones,
     (state: RootState) => selectSettings(state).volumeUnit,
   ],
-  (locale, language, zone, weightUnit, volumeUnit) =>
-    createFormats({ locale, language, zone, weightUnit, volumeUnit }),
+  (locale, language, zone, weightUnit, inStones, volumeUnit) =>
+    createFormats({ locale, language, zone, weightUnit, inStones, volumeUnit }),
 );
 
 export default function useFormats(): Formats {

@@ -1,5 +1,11 @@
 import { localDate, localTime, shiftDate } from '../core/data/time/calendar';
-import { DECIMALS, toShown, type Unit } from '../core/data/units/units';
+import { writeStones } from '../core/data/units/stones';
+import {
+  DECIMALS,
+  shownChange,
+  toShown,
+  type Unit,
+} from '../core/data/units/units';
 import type { Language, Locale } from '../core/models/locale';
 import type { VolumeUnit, WeightUnit } from '../core/models/settings';
 
@@ -8,6 +14,8 @@ type Basis = {
   language: Language;
   zone: string;
   weightUnit: WeightUnit;
+  /** Only with pounds, which then show as stones and pounds. */
+  inStones: boolean;
   volumeUnit: VolumeUnit;
 };
 
@@ -15,10 +23,12 @@ type Basis = {
 export type Formats = Basis & {
   /** 82.4, with the phone's decimal mark. */
   number: (value: number, decimals: number) => string;
-  /** 82.4 kg */
+  /** 82.4 kg, 181.7 lb or 12 st 13.7 lb */
   weight: (kg: number) => string;
   /** −0.4 kg, +0.4 kg or 0.0 kg */
   weightChange: (kg: number) => string;
+  /** The change from one shown weight to another, which agrees with both. */
+  changeBetween: (fromKg: number, toKg: number) => string;
   /** 330, 8 or 16.9 */
   volumeNumber: (ml: number) => string;
   /** 330 ml */
@@ -51,15 +61,28 @@ export type Formats = Basis & {
 
 const A_SUNDAY = '2023-01-01';
 
+/** A weight or its change for a screen reader, which takes "st" for a street or a saint. */
+export function spoken(weight: string): string {
+  return weight.replace(' st ', ' stone ');
+}
+
 export default function createFormats(basis: Basis): Formats {
-  const { locale, language, zone, weightUnit, volumeUnit } = basis;
+  const { locale, language, zone, weightUnit, inStones, volumeUnit } = basis;
   const tag = locale.region ? `${language}-${locale.region}` : language;
   const number: Formats['number'] = (value, decimals) =>
     value.toFixed(decimals).replace('.', locale.separators.decimal);
   const amount = (stored: number, unit: Unit): string =>
     number(toShown(stored, unit), DECIMALS[unit]);
   const weight: Formats['weight'] = kg =>
-    `${amount(kg, weightUnit)} ${weightUnit}`;
+    inStones
+      ? writeStones(kg, locale.separators)
+      : `${amount(kg, weightUnit)} ${weightUnit}`;
+  const weightChange: Formats['weightChange'] = kg => {
+    const shown = toShown(kg, weightUnit);
+    if (shown < 0) return `−${weight(-kg)}`;
+    if (shown > 0) return `+${weight(kg)}`;
+    return weight(0);
+  };
   const volumeNumber: Formats['volumeNumber'] = ml =>
     amount(ml, volumeUnit).replace(/\D0$/, '');
 
@@ -100,12 +123,9 @@ export default function createFormats(basis: Basis): Formats {
     ...basis,
     number,
     weight,
-    weightChange: kg => {
-      const shown = toShown(kg, weightUnit);
-      if (shown < 0) return `−${weight(-kg)}`;
-      if (shown > 0) return `+${weight(kg)}`;
-      return weight(0);
-    },
+    weightChange,
+    changeBetween: (fromKg, toKg) =>
+      weightChange(shownChange(fromKg, toKg, weightUnit)),
     volumeNumber,
     volume: ml => `${volumeNumber(ml)} ${volumeUnit}`,
     day: dateAs({ day: 'numeric', month: 'short' }),

@@ -48,7 +48,10 @@ function within({ min, max }: Range, message: string): z.ZodNumber {
   return z.number(message).min(min, message).max(max, message);
 }
 
-export function rangeSchema(range: Range, unit: 'kg' | 'ml'): z.ZodNumber {
+export function rangeSchema(
+  range: Range,
+  unit: 'kg' | 'ml' | 'cm',
+): z.ZodNumber {
   return within(
     range,
     schemaFault('outOfRange', { values: { ...range, unit } }),

@@ -1,6 +1,7 @@
 /** Every bound on what a person or a client can store. Forms and the server check the same ones. */
 const LIMITS = {
   weightKg: { min: 20, max: 400 },
+  heightCm: { min: 90, max: 250 },
   noteLength: 200,
   drinkMl: { min: 10, max: 2000 },
   waterGoalMl: { min: 250, max: 6000 },

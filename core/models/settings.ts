@@ -34,6 +34,9 @@ const PREFERENCES = {
 /** The settings that a stored record may lack. A new one goes here. */
 const OPTIONS = {
   reminderSound: z.enum(REMINDER_SOUNDS).default('default'),
+  /** Pounds show as stones and pounds. It lapses once `weightUnit` is set without it. */
+  inStones: z.boolean().default(false),
+  heightCm: rangeSchema(LIMITS.heightCm, 'cm').nullable().default(null),
   goalWeightKg: goalWeightSchema.default(null),
   /** The weight when the goal was set. It tells a goal to lose from a goal to gain. */
   goalStartKg: goalWeightSchema.default(null),

@@ -1,4 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { toItem } from '../../core/data/sync/stampedItem';
+import { NEVER } from '../../core/data/sync/stamps';
+import type { LiveRecord } from '../../core/models/records';
 import {
   DEFAULT_OPTIONS,
   DEFAULT_PREFERENCES,
@@ -19,6 +22,14 @@ export const selectDefaultPreferences = createSelector(
   }),
 );
 
+/** A release that knows no stones sets `weightUnit` alone, and that later choice stands. */
+function stonesStand(stored: LiveRecord<'settings'>): boolean {
+  if (!stored.inStones || stored.weightUnit !== 'lb') return false;
+  const { fields } = toItem('settings', stored);
+  const stampOf = (field: string): string => fields.get(field)?.stamp ?? NEVER;
+  return stampOf('inStones') >= stampOf('weightUnit');
+}
+
 export const selectSettings = createSelector(
   [
     selectDefaultPreferences,
@@ -28,5 +39,6 @@ export const selectSettings = createSelector(
     ...preferences,
     ...DEFAULT_OPTIONS,
     ...stored,
+    inStones: stored !== undefined && stonesStand(stored),
   }),
 );

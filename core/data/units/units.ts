@@ -33,6 +33,11 @@ export function toShown(stored: number, unit: Unit): number {
   return (Math.sign(stored) * Math.round(scaled)) / scale + 0;
 }
 
+/** The difference of two stored values as they are shown, so that a reader's own sum agrees. In kg or ml. */
+export function shownChange(from: number, to: number, unit: Unit): number {
+  return toStored(toShown(to, unit) - toShown(from, unit), unit);
+}
+
 /** The widest range of shown values that lies within a stored range. */
 export function shownRange(
   { min, max }: { min: number; max: number },

@@ -1,0 +1,20 @@
+import type { Separators } from '../../models/locale';
+import { toShown } from './units';
+
+export const POUNDS_PER_STONE = 14;
+
+/** Rounded before it is divided, so that the pounds never come to 14.0. */
+export function splitStones(kg: number): { stones: number; pounds: number } {
+  const tenths = Math.round(toShown(kg, 'lb') * 10);
+  return {
+    stones: Math.floor(tenths / (POUNDS_PER_STONE * 10)),
+    pounds: (tenths % (POUNDS_PER_STONE * 10)) / 10,
+  };
+}
+
+/** 12 st 4.5 lb, or 4.5 lb under a stone. */
+export function writeStones(kg: number, { decimal }: Separators): string {
+  const { stones, pounds } = splitStones(kg);
+  const rest = `${pounds.toFixed(1).replace('.', decimal)} lb`;
+  return stones > 0 ? `${stones} st ${rest}` : rest;
+}
