@@ -38,7 +38,9 @@ const OPTIONS = {
   inStones: z.boolean().default(false),
   heightCm: rangeSchema(LIMITS.heightCm, 'cm').nullable().default(null),
   goalWeightKg: goalWeightSchema.default(null),
-  /** The weight when the goal was set. It tells a goal to lose from a goal to gain. */
+  /** The day from which the goal counts. Its start and direction are read from the log. */
+  goalSetOn: dateSchema.nullable().default(null),
+  /** The weigh-in that the goal started from when it was saved. It dates a goal that came without `goalSetOn`. */
   goalStartKg: goalWeightSchema.default(null),
   /** The days on which the goal changed, oldest first. */
   earlierWaterGoals: z

@@ -57,16 +57,24 @@ export default {
       gain: 'Noch {{weight}} zunehmen',
     },
     undated: {
-      reached: 'Behalte es zur Orientierung oder setz dir ein neues.',
-      early: 'Ein geschätztes Datum erscheint nach einer Woche mit Messungen.',
-      stale: 'Ein geschätztes Datum erscheint nach deinen nächsten Messungen.',
+      early:
+        'Eine Schätzung erscheint nach vier Wochen mit mindestens einer Messung pro Woche.',
+      stale: 'Eine Schätzung erscheint nach deinen nächsten Messungen.',
       flat: 'Dein Trend ist stabil, daher gibt es vorerst kein Datum.',
       away: 'Ein Datum erscheint, wenn sich dein Trend dem Ziel nähert.',
+      uneven:
+        'Eine Schätzung erscheint, wenn dein Trend sein Tempo vier Wochen hält.',
       far: 'In diesem Tempo ist es für ein Datum noch zu weit.',
     },
     from: 'Von {{weight}}',
     to: 'Auf {{weight}}',
-    dated: 'In diesem Tempo etwa am {{date}}.',
+    basis: 'Nach deinem Trend von {{weight}}',
+    inMonth:
+      'Dein Trend ändert sich um {{pace}} pro Woche. Geht es so weiter, kannst du im {{month}} am Ziel sein. Oft dauert es länger.',
+    inRange:
+      'Dein Trend ändert sich um {{pace}} pro Woche. Geht es so weiter, kannst du zwischen {{first}} und {{last}} am Ziel sein. Oft dauert es länger.',
+    reachedBefore: 'Im {{month}} warst du schon am Ziel.',
+    held: 'Behalte es zur Orientierung oder setz dir ein neues.',
     title: 'Ziel',
     edit: 'Bearbeiten',
     editName: 'Ziel bearbeiten',
@@ -76,7 +84,7 @@ export default {
     removed: 'Ziel entfernt',
     remove: 'Ziel entfernen',
     field: 'Zielgewicht',
-    hint: 'Niedriger oder höher als jetzt. Der Fortschritt zählt ab deiner letzten Messung.',
+    hint: 'Niedriger oder höher als jetzt. Passt du ein Ziel an, bleibt dein Fortschritt.',
   },
   history: {
     title: 'Verlauf',
@@ -110,7 +118,7 @@ export default {
     asOf: 'Stand {{date}}',
     weight: 'Trend',
     perWeek: 'Pro Woche',
-    early: 'Erscheint nach einer Woche',
+    early: 'Erscheint nach zwei Wochen',
   },
   lead: {
     since: '{{change}} seit {{date}}',

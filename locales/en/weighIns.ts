@@ -54,16 +54,23 @@ export default {
       gain: '{{weight}} to gain',
     },
     undated: {
-      reached: 'Keep it as a line to stay near, or set a new one.',
-      early: 'An estimated date shows after a week of weigh-ins.',
-      stale: 'An estimated date shows after your next weigh-ins.',
+      early: 'An estimate shows after four weeks with a weigh-in each week.',
+      stale: 'An estimate shows after your next weigh-ins.',
       flat: 'Your trend is holding steady, so there is no date for now.',
       away: 'A date shows when your trend moves toward the goal.',
+      uneven:
+        'An estimate shows once your trend has kept its pace for four weeks.',
       far: 'At this pace it is too far ahead to name a date.',
     },
     from: 'From {{weight}}',
     to: 'To {{weight}}',
-    dated: 'At this pace, around {{date}}.',
+    basis: 'By your trend weight, {{weight}}',
+    inMonth:
+      'Your trend moves {{pace}} a week. If it keeps going, you may get there in {{month}}. It often takes longer.',
+    inRange:
+      'Your trend moves {{pace}} a week. If it keeps going, you may get there between {{first}} and {{last}}. It often takes longer.',
+    reachedBefore: 'You were at this goal in {{month}}.',
+    held: 'Keep it as a line to stay near, or set a new one.',
     title: 'Goal',
     edit: 'Edit',
     editName: 'Edit goal',
@@ -73,7 +80,7 @@ export default {
     removed: 'Goal removed',
     remove: 'Remove goal',
     field: 'Goal weight',
-    hint: 'Lower or higher than now. Progress counts from your latest weigh-in.',
+    hint: 'Lower or higher than now. Adjusting a goal keeps your progress.',
   },
   history: {
     title: 'History',
@@ -106,7 +113,7 @@ export default {
     asOf: 'As of {{date}}',
     weight: 'Trend weight',
     perWeek: 'Per week',
-    early: 'Shows after a week',
+    early: 'Shows after two weeks',
   },
   lead: {
     since: '{{change}} since {{date}}',

@@ -57,16 +57,24 @@ export default {
       gain: '{{weight}} por subir',
     },
     undated: {
-      reached: 'Consérvalo como referencia o fija uno nuevo.',
-      early: 'Verás una fecha estimada tras una semana de pesajes.',
-      stale: 'Verás una fecha estimada tras tus próximos pesajes.',
+      early:
+        'Verás una estimación tras cuatro semanas con al menos un pesaje semanal.',
+      stale: 'Verás una estimación tras tus próximos pesajes.',
       flat: 'Tu tendencia se mantiene estable, así que por ahora no hay fecha.',
       away: 'Verás una fecha cuando tu tendencia se acerque al objetivo.',
+      uneven:
+        'Verás una estimación cuando tu tendencia mantenga el ritmo cuatro semanas.',
       far: 'A este ritmo queda demasiado lejos para dar una fecha.',
     },
     from: 'De {{weight}}',
     to: 'A {{weight}}',
-    dated: 'A este ritmo, hacia el {{date}}.',
+    basis: 'Según tu tendencia, {{weight}}',
+    inMonth:
+      'Tu tendencia cambia {{pace}} por semana. Si sigue así, podrías llegar en {{month}}. A menudo lleva más tiempo.',
+    inRange:
+      'Tu tendencia cambia {{pace}} por semana. Si sigue así, podrías llegar entre {{first}} y {{last}}. A menudo lleva más tiempo.',
+    reachedBefore: 'Estuviste en este objetivo en {{month}}.',
+    held: 'Consérvalo como referencia o fija uno nuevo.',
     title: 'Objetivo',
     edit: 'Editar',
     editName: 'Editar objetivo',
@@ -76,7 +84,7 @@ export default {
     removed: 'Objetivo quitado',
     remove: 'Quitar objetivo',
     field: 'Peso objetivo',
-    hint: 'Menor o mayor que ahora. El progreso cuenta desde tu último pesaje.',
+    hint: 'Menor o mayor que ahora. Si ajustas un objetivo, conservas tu progreso.',
   },
   history: {
     title: 'Historial',
@@ -110,7 +118,7 @@ export default {
     asOf: 'Al {{date}}',
     weight: 'Tendencia',
     perWeek: 'Por semana',
-    early: 'Aparece tras una semana',
+    early: 'Aparece tras dos semanas',
   },
   lead: {
     since: '{{change}} desde el {{date}}',

@@ -7,11 +7,12 @@ import ListRow from '../../components/ListRow';
 import ProgressBar from '../../components/ProgressBar';
 import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
+import { forecastOf } from '../../core/data/weighIns/goalForecast';
 import type { Series } from '../../core/data/weighIns/weightChart';
 import { goalProgress } from '../../core/data/weighIns/weightGoal';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
-import { selectSettings } from '../../store/settings/selectors';
+import { selectWeightGoal } from '../../store/weighIns/goal';
 import { layout, space } from '../../styles/theme';
 import useTheme from '../../styles/useTheme';
 
@@ -27,79 +28,91 @@ export default function GoalCard({ series, onEdit }: Props): ReactNode {
   const { colors } = useTheme();
   const formats = useFormats();
   const today = useAppSelector(selectToday);
-  const { goalWeightKg: goalKg, goalStartKg } = useAppSelector(selectSettings);
-  const [first, latest] = [series.points[0], series.points.at(-1)];
-  if (!first || !latest) return null;
+  const goal = useAppSelector(state => selectWeightGoal(state, series.points));
+  const latest = series.points.at(-1);
+  if (!latest) return null;
   const edit = (): void => onEdit(latest.weightKg);
+  const progress = goal && goalProgress(series.points, goal);
 
-  const renderProgress = (kg: number): ReactNode => {
-    const startKg = goalStartKg ?? first.weightKg;
-    const { aim, remainingKg, share, forecast } = goalProgress({
-      goalKg: kg,
-      startKg,
-      latest,
-      trendKg: latest.trendKg,
-      weeklyRateKg: series.weeklyRateKg,
-      today,
-      unit: formats.weightUnit,
-    });
-    const percent = Math.floor(share * 100 + 1e-9);
+  if (!goal || !progress)
     return (
-      <Card
-        title={t('weighIns.goal.title')}
-        action={
-          <Button
-            kind="link"
-            label={t('weighIns.goal.edit')}
-            name={t('weighIns.goal.editName')}
-            onPress={edit}
-          />
-        }
-      >
-        <View style={styles.body}>
+      <Card flush>
+        <ListRow
+          chevron
+          glyph="flag-checkered"
+          color={colors.fill.green}
+          title={t('weighIns.goal.set')}
+          name={t('weighIns.goal.set')}
+          onPress={edit}
+        />
+      </Card>
+    );
+
+  const { aim, start, remainingKg, share, reachedOn } = progress;
+  const held = remainingKg === 0;
+
+  const outlook = (): string => {
+    if (held) return t('weighIns.goal.held');
+    const forecast = forecastOf(series, goal.goalKg, today);
+    if (forecast.kind !== 'dated')
+      return t(`weighIns.goal.undated.${forecast.kind}`);
+    const pace = formats.weightChange(forecast.weeklyRateKg);
+    const first = formats.month(forecast.earliest);
+    const last = formats.month(forecast.latest);
+    if (first === last)
+      return t('weighIns.goal.inMonth', { pace, month: first });
+    return t('weighIns.goal.inRange', { pace, first, last });
+  };
+
+  return (
+    <Card
+      title={t('weighIns.goal.title')}
+      action={
+        <Button
+          kind="link"
+          label={t('weighIns.goal.edit')}
+          name={t('weighIns.goal.editName')}
+          onPress={edit}
+        />
+      }
+    >
+      <View style={styles.body}>
+        <View>
           <ThemedText variant="heading">
-            {forecast.kind === 'reached'
+            {held
               ? t('weighIns.goal.reached')
               : t(`weighIns.goal.remaining.${aim}`, {
                   weight: formats.weight(remainingKg),
                 })}
           </ThemedText>
-          <ProgressBar
-            name={t('weighIns.goal.progress')}
-            percent={percent}
-            color={colors.fill.green}
-          />
-          <View style={styles.ends}>
-            <ThemedText variant="muted">
-              {t('weighIns.goal.from', { weight: formats.weight(startKg) })}
-            </ThemedText>
-            <ThemedText variant="muted">
-              {t('weighIns.goal.to', { weight: formats.weight(kg) })}
-            </ThemedText>
-          </View>
-          <ThemedText>
-            {forecast.kind === 'dated'
-              ? t('weighIns.goal.dated', {
-                  date: formats.longDate(forecast.date),
-                })
-              : t(`weighIns.goal.undated.${forecast.kind}`)}
+          <ThemedText variant="muted">
+            {t('weighIns.goal.basis', {
+              weight: formats.weight(latest.trendKg),
+            })}
           </ThemedText>
         </View>
-      </Card>
-    );
-  };
-
-  if (goalKg) return renderProgress(goalKg);
-  return (
-    <Card flush>
-      <ListRow
-        chevron
-        glyph="flag-checkered"
-        color={colors.fill.green}
-        title={t('weighIns.goal.set')}
-        name={t('weighIns.goal.set')}
-        onPress={edit}
-      />
+        <ProgressBar
+          name={t('weighIns.goal.progress')}
+          percent={Math.floor(share * 100 + 1e-9)}
+          color={colors.fill.green}
+        />
+        <View style={styles.ends}>
+          <ThemedText variant="muted">
+            {t('weighIns.goal.from', { weight: formats.weight(start.trendKg) })}
+          </ThemedText>
+          <ThemedText variant="muted">
+            {t('weighIns.goal.to', { weight: formats.weight(goal.goalKg) })}
+          </ThemedText>
+        </View>
+        {reachedOn !== undefined && !held && (
+          <ThemedText>
+            {t('weighIns.goal.reachedBefore', {
+              month: formats.month(reachedOn),
+            })}
+          </ThemedText>
+        )}
+        <ThemedText>{outlook()}</ThemedText>
+      </View>
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import SummaryCards from '../../components/SummaryCards';
 import useFormats from '../../context/useFormats';
 import { dayNumber } from '../../core/data/time/calendar';
 import type { Reading } from '../../core/data/weighIns/trend';
-import { STALE_DAYS } from '../../core/data/weighIns/weightGoal';
+import { STALE_DAYS } from '../../core/data/weighIns/goalForecast';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { seriesFor } from '../../store/weighIns/selectors';

@@ -104,7 +104,10 @@ test('a goal shows what is left and a date, and can be removed', async () => {
   await typeInto('Goal weight (kg)', '75');
   await tap('Save');
   shows('5.0 kg to lose');
-  shows(/^At this pace, around 2\d April 2026/);
+  shows('By your trend weight, 80.0 kg');
+  shows(
+    'Your trend moves −0.7 kg a week. If it keeps going, you may get there between April 2026 and June 2026. It often takes longer.',
+  );
   await tap('Edit goal');
   await tap('Remove goal');
   shows('Set a goal weight');

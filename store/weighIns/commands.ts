@@ -1,8 +1,11 @@
 import { inSlices } from '../../core/data/lists';
 import { changedFields, unlessEmpty } from '../../core/data/sync/patch';
+import { goalStartOf } from '../../core/data/weighIns/goalStart';
 import type { NotedReading } from '../../core/data/weighIns/weighInForm';
+import { changedGoal } from '../../core/data/weighIns/weightGoal';
 import type { WeighIn } from '../../core/models/weighIn';
 import { faultError } from '../../core/models/faults';
+import { selectToday } from '../device/selectors';
 import {
   dismissLosses,
   editRecords,
@@ -12,7 +15,8 @@ import {
 import { selectRecord } from '../records/selectors';
 import { editSettings } from '../settings/commands';
 import type { Command } from '../types';
-import { selectReadings } from './selectors';
+import { selectWeightGoal } from './goal';
+import { selectReadings, seriesFor } from './selectors';
 
 const ENTRIES_PER_SAVE = 300;
 
@@ -87,16 +91,29 @@ export function dismissLostWeighIns(dates: string[]): Command {
   return dismissLosses(dates.map(id => ({ type: 'weighIn', id })));
 }
 
-/** Null removes the goal. Progress toward a new goal counts from the latest weigh-in. */
+/** Null removes the goal. */
 export function setGoalWeight(goalWeightKg: number | null): UndoableCommand {
-  return (dispatch, getState) => {
-    const latestKg = selectReadings(getState()).at(-1)?.weightKg;
-    return dispatch(
-      editSettings(current =>
-        goalWeightKg === current.goalWeightKg
-          ? {}
-          : { goalWeightKg, goalStartKg: goalWeightKg && latestKg },
-      ),
+  return (dispatch, getState) =>
+    dispatch(
+      editSettings(current => {
+        if (goalWeightKg === current.goalWeightKg) return {};
+        if (goalWeightKg === null)
+          return { goalWeightKg, goalSetOn: null, goalStartKg: null };
+        const state = getState();
+        const { points } = seriesFor(selectReadings(state));
+        const standing = selectWeightGoal(state, points);
+        const { setOn } = changedGoal(
+          points,
+          standing,
+          goalWeightKg,
+          selectToday(state),
+        );
+        // Written together, so that no merge gives one device's goal another's start.
+        return {
+          goalWeightKg,
+          goalSetOn: setOn,
+          goalStartKg: goalStartOf(points, setOn)?.weightKg ?? null,
+        };
+      }),
     );
-  };
 }

@@ -21,9 +21,9 @@ test('no readings, one reading and equal readings', () => {
   });
 });
 
-test('a rate needs a week of readings', () => {
-  expect(trendOf(log([80, 79.5], { every: 6 })).weeklyRateKg).toBeNull();
-  expect(trendOf(log([80, 79.5], { every: 7 })).weeklyRateKg).toBeLessThan(0);
+test('a rate needs two weeks of readings', () => {
+  expect(trendOf(log([80, 79.5], { every: 12 })).weeklyRateKg).toBeNull();
+  expect(trendOf(log([80, 79.5], { every: 13 })).weeklyRateKg).toBeLessThan(0);
 });
 
 test.each([
@@ -73,6 +73,14 @@ describe.each([28, 77, 88, 180])('a slip of %d among readings of 80', typed => {
     expect(furthestFrom(80, trendKg)).toBeLessThan(0.4);
     expect(Math.abs(weeklyRateKg)).toBeLessThan(0.1);
   });
+});
+
+test('no one reading, however high, carries the trend with it', () => {
+  const lastTrends = series(120, step => {
+    const kgs = series(60, at => (at < 59 ? 81 - at / 20 : 78 + step / 20));
+    return trendOf(log(kgs)).trendKg.at(-1);
+  });
+  expect(furthestFrom(78, lastTrends)).toBeLessThan(0.7);
 });
 
 test('a slip on the first day back takes the level of the days after it', () => {

@@ -12,7 +12,7 @@ export type Reading = { date: string; weightKg: number };
 export type Trend = {
   /** One value for each reading. */
   trendKg: number[];
-  /** The present pace; negative while losing. Null until the readings span a week. */
+  /** The present pace; negative while losing. Null until the readings cover two weeks. */
   weeklyRateKg: number | null;
 };
 
@@ -23,7 +23,8 @@ type Run = { belief: FilterState; firstDay: number; last: Point };
 
 /** After this long without a reading, what came before says nothing about today. */
 const FRESH_START_DAYS = 120;
-const DAYS_FOR_A_RATE = 7;
+/** From the first to the last day of two weeks. Any sooner, the pace is mostly the filter's caution. */
+const DAYS_FOR_A_RATE = 13;
 
 /** How far apart two true readings can be, as a share of the weight. */
 const REACH = { overnight: 0.03, perDay: 0.002 };
@@ -50,8 +51,11 @@ function isSlip(points: readonly Point[], point: Point, at: number): boolean {
 }
 
 /** A jump that the next reading bears out, such as a new scale, is a new level and not a pace. */
-function isStep({ belief, last }: Run, point: Point, next = point): boolean {
+function isStep(run: Run, point: Point, next?: Point): boolean {
+  const { belief, firstDay, last } = run;
   if (agree(last, point)) return false;
+  // With nothing after it, a jump outweighs one reading and no more.
+  if (!next) return firstDay === last.day;
   const trend = { day: last.day, kg: estimateOf(belief).kg };
   return !agree(trend, point) && !agree(trend, { ...point, kg: next.kg });
 }

@@ -1,85 +1,163 @@
 import { shiftDate } from '../time/calendar';
+import { forecastOf } from './goalForecast';
 import { seriesOf } from './weightChart';
-import { goalProgress } from './weightGoal';
+import { changedGoal, goalProgress } from './weightGoal';
 
 const TODAY = '2026-03-02';
+const ago = days => shiftDate(TODAY, -days);
+/** A log that ends today. `kgAt` gets the days since its first entry. */
+const logOf = (count, kgAt, every = 1) =>
+  Array.from({ length: count }, (_, at) => ({
+    date: ago((count - 1 - at) * every),
+    weightKg: kgAt(at * every),
+  }));
+const progress = (log, goalKg, setOn = log[0].date) =>
+  goalProgress(seriesOf(log).points, { goalKg, setOn });
+const forecast = (log, goalKg, today = TODAY) =>
+  forecastOf(seriesOf(log), goalKg, today);
+const about = kg => expect.closeTo(kg, 0);
+const DIET = logOf(101, day => 90 - day / 10);
 
-const progress = (weightKg, more) =>
-  goalProgress({
-    goalKg: 75,
-    startKg: 85,
-    latest: { date: TODAY, weightKg },
-    trendKg: weightKg,
-    weeklyRateKg: -0.5,
-    today: TODAY,
-    unit: 'kg',
-    ...more,
+describe('progress', () => {
+  test('counts from the trend on the day that the goal was set', () => {
+    expect(progress(DIET, 75, ago(50))).toMatchObject({
+      aim: 'lose',
+      start: { date: ago(50), trendKg: about(85) },
+      remainingKg: about(5),
+      share: expect.closeTo(0.5, 1),
+    });
   });
 
-test('the date follows the pace', () => {
-  expect(progress(80)).toEqual({
-    aim: 'lose',
-    remainingKg: 5,
-    share: 0.5,
-    forecast: { kind: 'dated', date: shiftDate(TODAY, 70) },
+  test('from 70 kg, a goal of 80 is 10 kg to gain and is not reached', () => {
+    expect(
+      progress(
+        logOf(1, () => 70),
+        80,
+      ),
+    ).toMatchObject({
+      aim: 'gain',
+      remainingKg: 10,
+      share: 0,
+      reachedOn: undefined,
+    });
+  });
+
+  test('a slip on the day of the goal that stays in the log does not turn it round', () => {
+    const log = logOf(5, day => (day === 2 ? 58 : 85));
+    expect(progress(log, 75, ago(2))).toMatchObject({
+      aim: 'lose',
+      remainingKg: 10,
+    });
+  });
+
+  test.each([0, 1, 60])(
+    'an old entry gives way to a weigh-in %d days after the goal was set',
+    days => {
+      const log = [
+        { date: '2024-06-01', weightKg: 76 },
+        { date: TODAY, weightKg: 92 },
+      ];
+      expect(progress(log, 80, ago(days))).toMatchObject({
+        aim: 'lose',
+        remainingKg: 12,
+        reachedOn: undefined,
+      });
+    },
+  );
+
+  test.each([80, 81, 77])(
+    'near a goal of 78, one reading of %d leaves what remains to the trend',
+    odd => {
+      const log = logOf(61, day => (day === 60 ? odd : 81.6 - day / 20));
+      const { remainingKg, latest, reachedOn } = progress(log, 78);
+      expect(remainingKg).toBe(latest.trendKg - 78);
+      expect(remainingKg).toBeLessThan(1.3);
+      expect(reachedOn).toBeUndefined();
+    },
+  );
+
+  test.each([
+    ['passed', day => 80 - day / 10, 76],
+    ['passed on the way up', day => 70 + day / 10, 74],
+    ['kept', () => 75, 75],
+    ['left by a little', day => Math.max(78 - day / 10, 74 + day / 45), 75],
+  ])('a goal that is %s is held', (_, kgAt, goalKg) => {
+    expect(progress(logOf(61, kgAt), goalKg)).toMatchObject({
+      remainingKg: 0,
+      share: 1,
+    });
+  });
+
+  test('a goal that was reached and drifted from keeps its direction and its day', () => {
+    const log = logOf(101, day => 74 + Math.abs(60 - day) / 10);
+    expect(progress(log, 75)).toMatchObject({
+      aim: 'lose',
+      remainingKg: about(3),
+      reachedOn: expect.stringMatching(/^2026-01-1/),
+    });
+  });
+
+  test.each([
+    [0.05, 'lose'],
+    [-0.05, 'gain'],
+  ])('a weight to keep, left at %d kg a day, is to %s', (slope, aim) => {
+    const log = logOf(61, day => 75 + slope * day);
+    expect(progress(log, 75)).toMatchObject({
+      aim,
+      remainingKg: about(3),
+      share: 0,
+    });
   });
 });
 
 test.each([
-  [0, 'flat'],
-  [-0.000001, 'flat'],
-  [0.1, 'away'],
-  [-0.1, 'dated'],
-])('14 days from 80 kg at %d kg a day, toward 75: %s', (slope, kind) => {
-  const { points, weeklyRateKg } = seriesOf(
-    Array.from({ length: 14 }, (_, at) => ({
-      date: shiftDate(TODAY, at - 13),
-      weightKg: 80 + slope * at,
-    })),
-  );
-  const { weightKg, trendKg } = points.at(-1);
-  expect(progress(weightKg, { trendKg, weeklyRateKg }).forecast.kind).toBe(
-    kind,
-  );
-});
+  [78, 77.5, ago(100)],
+  [78, 79, ago(100)],
+  [81, 77, ago(100)],
+  [78, 80.3, ago(100)],
+  [78, 84, TODAY],
+  [78, 95, TODAY],
+])(
+  'at 80 kg down from 90, a goal changed from %d to %d counts from %s',
+  (before, goalKg, setOn) => {
+    const standing = { goalKg: before, setOn: ago(100) };
+    expect(changedGoal(seriesOf(DIET).points, standing, goalKg, TODAY)).toEqual(
+      { goalKg, setOn },
+    );
+  },
+);
 
-test('there is no date beyond three years, without a pace, or from an old one', () => {
-  const kindOf = (...given) => progress(...given).forecast.kind;
-  expect(kindOf(90, { weeklyRateKg: -0.1 })).toBe('dated');
-  expect(kindOf(91, { weeklyRateKg: -0.1 })).toBe('far');
-  expect(kindOf(80, { weeklyRateKg: null })).toBe('early');
-  expect(kindOf(80, { today: '2026-05-01' })).toBe('stale');
-});
-
-test('the date is never in the past', () => {
-  expect(progress(75.3, { trendKg: 74.8 }).forecast.date).toBe('2026-03-03');
-});
-
-test('from 70 kg, a goal of 80 is 10 kg to gain and is not reached', () => {
-  expect(progress(70, { startKg: 70, goalKg: 80 })).toEqual({
-    aim: 'gain',
-    remainingKg: 10,
-    share: 0,
-    forecast: { kind: 'away' },
+describe('the forecast', () => {
+  test('is a range around the day that the pace leads to', () => {
+    const { earliest, latest, weeklyRateKg } = forecast(DIET, 75);
+    expect(weeklyRateKg).toBe(seriesOf(DIET).weeklyRateKg);
+    expect(earliest).toMatch(/^2026-04-1/);
+    expect(latest).toMatch(/^2026-06-/);
   });
-});
 
-test.each([
-  [75.04, {}],
-  [73, {}],
-  [76, { startKg: 70 }],
-  [75, { startKg: 75 }],
-])('%d kg has reached a goal of 75 (%#)', (weightKg, more) => {
-  expect(progress(weightKg, more)).toMatchObject({
-    share: 1,
-    forecast: { kind: 'reached' },
+  test('eight days falling evenly from 90 to 89 give no pace and no date', () => {
+    const log = logOf(8, day => 90 - day / 7);
+    expect(seriesOf(log).weeklyRateKg).toBeNull();
+    expect(forecast(log, 80)).toEqual({ kind: 'early' });
   });
-});
 
-test('progress is never below nothing', () => {
-  expect(progress(88).share).toBe(0);
-  expect(progress(77, { startKg: 75 })).toMatchObject({
-    aim: 'lose',
-    share: 0,
+  test.each([
+    ['flat', logOf(14, () => 80)],
+    ['flat', logOf(14, day => 80 - day / 1e6)],
+    ['away', logOf(14, day => 80 + day / 10)],
+    ['early', logOf(28, day => 82 - day / 10)],
+    ['dated', logOf(29, day => 82 - day / 10)],
+    ['dated', logOf(5, day => 82 - day / 10, 7)],
+    ['early', logOf(6, day => 95 - day / 10, 30)],
+    ['uneven', logOf(60, day => 82 - Math.max(0, day - 45) / 7)],
+    ['far', logOf(60, day => 130 - day / 10)],
+  ])('toward 75 kg is %s (%#)', (kind, log) => {
+    expect(forecast(log, 75).kind).toBe(kind);
+  });
+
+  test('is never in the past, nor made from an old pace', () => {
+    expect(forecast(DIET, 79, ago(-15)).earliest).toBe(ago(-15));
+    expect(forecast(DIET, 79, ago(-28))).toEqual({ kind: 'stale' });
+    expect(forecast(DIET, 70, ago(-31))).toEqual({ kind: 'stale' });
   });
 });

@@ -1,57 +1,61 @@
-import type { WeightUnit } from '../../models/settings';
-import { dateOfDay, dayNumber } from '../time/calendar';
-import type { Reading } from './trend';
-import { toShown } from '../units/units';
+import { goalStartOf } from './goalStart';
+import type { ChartPoint } from './weightChart';
 
-type GoalFacts = {
-  goalKg: number;
-  /** The weight when the goal was set. */
-  startKg: number;
-  latest: Reading;
-  trendKg: number;
-  weeklyRateKg: number | null;
-  today: string;
-  unit: WeightUnit;
-};
+export type WeightGoal = { goalKg: number; setOn: string };
 
-export type Forecast =
-  | { kind: 'dated'; date: string }
-  | { kind: 'reached' | 'early' | 'stale' | 'flat' | 'away' | 'far' };
-
+/** Every figure is the trend's, so one odd reading moves none of them far. */
 export type GoalProgress = {
   aim: 'lose' | 'gain';
+  start: ChartPoint;
+  latest: ChartPoint;
+  /** Zero while the goal is held. */
   remainingKg: number;
   /** How much of the way is done, from 0 to 1. */
   share: number;
-  forecast: Forecast;
+  /** The day on which the trend first met the goal, even if it has left it since. */
+  reachedOn?: string;
 };
 
-/** A slower pace shows as 0.0 kg a week. */
-const FLAT_KG_A_WEEK = 0.05;
-const FURTHEST_DAYS = 3 * 365;
-/** A pace this old says nothing about today. */
-export const STALE_DAYS = 30;
+/** Less than this shows as 0.0 kg. */
+const NOTHING_KG = 0.05;
+/** A goal that was reached is held until the trend is this far back. */
+const HELD_WITHIN_KG = 0.5;
 
-function forecastOf(facts: GoalFacts, sign: number): Forecast {
-  const { goalKg, trendKg, weeklyRateKg, latest } = facts;
-  const [today, last] = [dayNumber(facts.today), dayNumber(latest.date)];
-  if (today - last > STALE_DAYS) return { kind: 'stale' };
-  if (weeklyRateKg === null) return { kind: 'early' };
-  if (Math.abs(weeklyRateKg) < FLAT_KG_A_WEEK) return { kind: 'flat' };
-  if (Math.sign(weeklyRateKg) !== sign) return { kind: 'away' };
-  const day = last + Math.round((7 * (goalKg - trendKg)) / weeklyRateKg);
-  if (day - today > FURTHEST_DAYS) return { kind: 'far' };
-  return { kind: 'dated', date: dateOfDay(Math.max(day, today + 1)) };
+/** Undefined for an empty log. */
+export function goalProgress(
+  points: readonly ChartPoint[],
+  { goalKg, setOn }: WeightGoal,
+): GoalProgress | undefined {
+  const [start, latest] = [goalStartOf(points, setOn), points.at(-1)];
+  if (!start || !latest) return undefined;
+  const wayKg = Math.abs(goalKg - start.trendKg);
+  // A goal at the starting weight is one to stay near, from either side.
+  const from = wayKg < NOTHING_KG ? latest : start;
+  const aim = goalKg > from.trendKg ? 'gain' : 'lose';
+  const leftAt = ({ trendKg }: ChartPoint): number =>
+    aim === 'gain' ? goalKg - trendKg : trendKg - goalKg;
+  const reachedOn = points.find(
+    point => point.day >= start.day && leftAt(point) < NOTHING_KG,
+  )?.date;
+  const held = reachedOn !== undefined && leftAt(latest) <= HELD_WITHIN_KG;
+  const remainingKg = held ? 0 : leftAt(latest);
+  const share = held ? 1 : Math.max(0, 1 - remainingKg / wayKg);
+  return { aim, start, latest, remainingKg, share, reachedOn };
 }
 
-/** What remains counts from the latest weigh-in, which people can check. The date follows the trend. */
-export function goalProgress(facts: GoalFacts): GoalProgress {
-  const { goalKg, startKg, latest, unit } = facts;
-  const sign = Math.sign(goalKg - startKg || goalKg - latest.weightKg) || -1;
-  const aim = sign > 0 ? 'gain' : 'lose';
-  const remainingKg = sign * (goalKg - latest.weightKg);
-  if (toShown(remainingKg, unit) <= 0)
-    return { aim, remainingKg: 0, share: 1, forecast: { kind: 'reached' } };
-  const share = Math.max(0, 1 - remainingKg / Math.abs(goalKg - startKg));
-  return { aim, remainingKg, share, forecast: forecastOf(facts, sign) };
+/** A goal that is only adjusted keeps its start. One that turns round, or that the trend has left behind, is new. */
+export function changedGoal(
+  points: readonly ChartPoint[],
+  standing: WeightGoal | undefined,
+  goalKg: number,
+  today: string,
+): WeightGoal {
+  const fresh = { goalKg, setOn: today };
+  if (!standing) return fresh;
+  const adjusted = { ...standing, goalKg };
+  const before = goalProgress(points, standing);
+  const after = goalProgress(points, adjusted);
+  if (!after || after.aim !== before?.aim) return fresh;
+  const isNear = Math.abs(after.latest.trendKg - goalKg) <= HELD_WITHIN_KG;
+  return after.reachedOn && !isNear ? fresh : adjusted;
 }
