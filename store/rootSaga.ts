@@ -17,6 +17,7 @@ import clearCopiesOnLeaving from './account/fileCopies';
 import { keepReminded, silenceClosedAccounts } from './reminders/saga';
 import keepSynced from './sync/saga';
 import keepTime from './device/saga';
+import settleMoves from './water/saga';
 import preloadWeighIns from './weighIns/saga';
 
 /** These run while an account is open, and are cancelled when it closes. */
@@ -26,6 +27,7 @@ const ACCOUNT_SAGAS: ((services: Services) => Generator)[] = [
   keepDaysLoaded,
   keepReminded,
   preloadWeighIns,
+  settleMoves,
 ];
 
 function* serveAccounts(services: Services): Generator {

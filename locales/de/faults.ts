@@ -88,6 +88,7 @@ export default {
   lastSize: 'Ein Getränk braucht mindestens eine Größe.',
   sizesFull:
     'Ein Getränk hat Platz für {{max}} Größen. Lösche eine, um eine neue anzulegen.',
+  sizeTwice: 'Dieses Getränk hat diese Größe schon.',
   sizesUsedUp:
     'Dieses Getränk hatte schon zu viele Größen für eine neue. Ändere eine vorhandene.',
   sizeGone: 'Diese Größe wurde auf einem anderen Gerät gelöscht.',

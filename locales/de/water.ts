@@ -92,6 +92,8 @@ export default {
     edit: 'Getränk ändern',
     delete: 'Getränk löschen',
     amount: 'Menge',
+    day: 'Tag',
+    moved: 'Getränk verschoben · {{day}}',
     time: 'Uhrzeit',
   },
   sizes: {

@@ -82,6 +82,7 @@ export default {
   timeNotCome: 'That time has not come yet.',
   lastSize: 'A drink needs at least one size.',
   sizesFull: 'A drink has room for {{max}} sizes. Delete one to add another.',
+  sizeTwice: 'This drink already has that size.',
   sizesUsedUp:
     'This drink has had too many sizes to take a new one. Change one that it has.',
   sizeGone: 'That size was deleted on another device.',

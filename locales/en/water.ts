@@ -88,6 +88,8 @@ export default {
     edit: 'Edit drink',
     delete: 'Delete drink',
     amount: 'Amount',
+    day: 'Day',
+    moved: 'Drink moved · {{day}}',
     time: 'Time',
   },
   sizes: {

@@ -85,6 +85,7 @@ export default {
   timeNotCome: 'Esa hora aún no ha llegado.',
   lastSize: 'Una bebida necesita al menos un tamaño.',
   sizesFull: 'Una bebida admite {{max}} tamaños. Elimina uno para añadir otro.',
+  sizeTwice: 'Esta bebida ya tiene ese tamaño.',
   sizesUsedUp:
     'Esta bebida ya ha tenido demasiados tamaños para admitir otro. Cambia uno de los que tiene.',
   sizeGone: 'Ese tamaño se eliminó en otro dispositivo.',

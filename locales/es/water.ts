@@ -92,6 +92,8 @@ export default {
     edit: 'Editar bebida',
     delete: 'Eliminar bebida',
     amount: 'Cantidad',
+    day: 'Día',
+    moved: 'Bebida movida · {{day}}',
     time: 'Hora',
   },
   sizes: {

@@ -18,8 +18,11 @@ import {
 import { useAppSelector, useDays } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { liveIn } from '../../store/records/liveIn';
-import { selectSettings } from '../../store/settings/selectors';
-import { selectDrinkShards } from '../../store/water/selectors';
+import {
+  selectDrinkShards,
+  selectEarlierDay,
+  selectGoals,
+} from '../../store/water/selectors';
 import HistoryNotice from '../sync/HistoryNotice';
 import DayBars from './DayBars';
 import PreloadHistory from './PreloadHistory';
@@ -32,10 +35,10 @@ const NO_SHARES: DrinkShare[] = [];
 export default function WaterHistory(): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
-  const settings = useAppSelector(selectSettings);
+  const settings = useAppSelector(selectGoals);
   const today = useAppSelector(selectToday);
   const [span, setSpan] = useState<Span>('week');
-  const [picked, setPicked] = useState<string>();
+  const [picked, setPicked] = useState(useAppSelector(selectEarlierDay));
   const chosen = picked && picked < today ? picked : today;
   const { from, to } = rangeAround(chosen, span, formats.locale.firstWeekday);
 

@@ -301,3 +301,16 @@ describe('history', () => {
     ).toHaveLength(3);
   });
 });
+
+test('a size cannot be added twice, on one device or on two', async () => {
+  const { a, b, reconnect } = await openTwoOffline();
+  const before = teaSizes(a);
+  for (const device of [a, b]) await device.run(saveSize('tea', size(777)));
+  await reconnect();
+  for (const twin of [
+    { label: 'mine', volumeMl: 777 },
+    { label: 'Cup', volumeMl: 250 },
+  ])
+    await expect(a.run(saveSize('tea', twin))).rejects.toThrow('sizeTwice');
+  expect(teaSizes(a)).toEqual([...before, 777]);
+});

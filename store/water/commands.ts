@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import {
   placeDrink,
   stampWithin,
@@ -8,16 +9,23 @@ import {
   unlessEmpty,
   type Patch,
 } from '../../core/data/sync/patch';
+import { instantOf } from '../../core/data/time/calendar';
 import {
   addSizePatch,
+  checkSizeIsNew,
   defaultSizesPatch,
   deleteSizePatch,
   editSizePatch,
+  idForSize,
   type SizePatch,
   type SizeFields,
   type SizeSource,
 } from '../../core/data/water/sizes';
-import { waterGoalPatch } from '../../core/data/water/waterGoal';
+import {
+  firstGoalPatch,
+  isFirstGoal,
+  waterGoalPatch,
+} from '../../core/data/water/waterGoal';
 import type { DrinkKey, DrinkLog } from '../../core/models/drinks';
 import { faultError } from '../../core/models/faults';
 import { editUndoably, type UndoableCommand } from '../records/commands';
@@ -27,11 +35,12 @@ import { selectToday } from '../device/selectors';
 import { checkClock } from '../device/wrongClock';
 import { selectSettings } from '../settings/selectors';
 import type { Command } from '../types';
+import { hasLoggedBefore } from './loading';
 import { dayPicked } from './slice';
 
-type DrinkAddress = Pick<DrinkLog, 'id' | 'date'>;
+export type DrinkAddress = Pick<DrinkLog, 'id' | 'date'>;
 
-function changeDrink(
+export function changeDrink(
   { id, date }: DrinkAddress,
   change: (current?: DrinkLog) => Patch<'drinkLog'> | null | undefined,
 ): UndoableCommand {
@@ -102,16 +111,19 @@ export function saveSize(
 ): UndoableCommand {
   return (dispatch, _, { newId }) =>
     dispatch(
-      changeSizes(drink, source =>
-        opened
-          ? editSizePatch(
-              source,
-              opened.id,
-              changedFields(opened, typed),
-              newId,
-            )
-          : addSizePatch(source, { ...typed, id: newId() }),
-      ),
+      changeSizes(drink, source => {
+        const changes = changedFields(opened, typed);
+        if (unlessEmpty(changes))
+          checkSizeIsNew(source, { ...typed, id: opened?.id }, name =>
+            t(`water.defaultSizes.${name}`),
+          );
+        return opened
+          ? editSizePatch(source, opened.id, changes, newId)
+          : addSizePatch(source, {
+              ...typed,
+              id: idForSize(source, typed, newId),
+            });
+      }),
     );
 }
 
@@ -123,12 +135,19 @@ export function restoreDefaultSizes(drink: DrinkKey): UndoableCommand {
   return changeSizes(drink, defaultSizesPatch);
 }
 
+/** A new user's first goal also holds for earlier days, since they never drank towards the default. */
 export function setWaterGoal(goalMl: number): UndoableCommand {
-  return async (dispatch, _, { clock }) => {
+  return async (dispatch, getState, { clock }) => {
     dispatch(checkClock());
+    const { today, zone } = readTime(clock);
+    const isNewUser =
+      isFirstGoal(selectSettings(getState()), today) &&
+      !(await dispatch(hasLoggedBefore(instantOf(today, '00:00', zone))));
     return dispatch(
       editSettings(current =>
-        waterGoalPatch(current, goalMl, readTime(clock).today),
+        isNewUser && isFirstGoal(current, today)
+          ? firstGoalPatch(goalMl, today)
+          : waterGoalPatch(current, goalMl, today),
       ),
     );
   };

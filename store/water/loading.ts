@@ -2,6 +2,8 @@ import { inSlices } from '../../core/data/lists';
 import { openStorage } from '../records/storage';
 import { listShards, SHARDS_PER_SLICE } from '../records/loading';
 import { selectAccountKey } from '../account/selectors';
+import { liveIn } from '../records/liveIn';
+import { selectAwaitsHistory } from '../sync/selectors';
 import { selectRecentServings } from './selectors';
 import type { Command } from '../types';
 import {
@@ -27,6 +29,21 @@ export function loadRecentDrinks(): Command {
       .slice(0, RECENT_SHARDS)
       .filter(name => !(name in getState().water.summaries));
     if (unread.length > 0) await storage.read(unread);
+  };
+}
+
+/** Whether a drink was saved before that instant, or may have been and is still on its way. */
+export function hasLoggedBefore(instant: number): Command<Promise<boolean>> {
+  return async (dispatch, getState, { clock }) => {
+    if (selectAwaitsHistory(getState())) return true;
+    const names = await dispatch(listShards('drinkLog'));
+    for (const slice of inSlices(names, SHARDS_PER_SLICE)) {
+      const shards = await dispatch(openStorage()).read(slice);
+      const logs = liveIn(Object.values(shards).flat(), 'drinkLog');
+      if (logs.some(log => Date.parse(log.updatedAt) < instant)) return true;
+      if (slice.at(-1) !== names.at(-1)) await clock.yieldToScreen();
+    }
+    return false;
   };
 }
 

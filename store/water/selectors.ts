@@ -5,9 +5,14 @@ import {
   newestFirst,
   totalOf,
 } from '../../core/data/water/drinkLog';
+import { movedTwice } from '../../core/data/water/drinkIds';
 import { shardOf, shardsBetween } from '../../core/data/sync/shards';
 import type { SizeSource } from '../../core/data/water/sizes';
-import { progressOn, type GoalSettings } from '../../core/data/water/waterGoal';
+import {
+  goalsAsOf,
+  progressOn,
+  type GoalSettings,
+} from '../../core/data/water/waterGoal';
 import {
   metDaysOf,
   streaksOf,
@@ -33,6 +38,17 @@ export function selectEarlierDay(state: RootState): string | undefined {
   return picked?.on === selectToday(state) ? picked.date : undefined;
 }
 
+export const selectGoals = createSelector(
+  [selectSettings, selectToday],
+  goalsAsOf,
+);
+
+export const selectMovedTwice = createSelector(
+  [(state: RootState) => state.water.summaries],
+  summaries =>
+    movedTwice(Object.values(summaries).flatMap(({ moved }) => moved)),
+);
+
 const dateGiven = (_: RootState, date: string): string => date;
 
 /** Newest first. */
@@ -47,7 +63,7 @@ export const selectDrinksOn = createSelector(
 );
 
 export const selectProgressOn = createSelector(
-  [selectSettings, dateGiven, selectDrinksOn],
+  [selectGoals, dateGiven, selectDrinksOn],
   (settings, date, logs) => progressOn(settings, date, totalOf(logs)),
 );
 
@@ -106,7 +122,7 @@ const metDaysIn = weakMapMemoize(
 export const selectStreaks = createSelector(
   [
     (state: RootState) => state.water,
-    selectSettings,
+    selectGoals,
     selectToday,
     selectAwaitsHistory,
   ],

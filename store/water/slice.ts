@@ -5,6 +5,7 @@ import {
   newestFirst,
   totalsByDate,
 } from '../../core/data/water/drinkLog';
+import { moveThatMade } from '../../core/data/water/drinkIds';
 import { isShardOf } from '../../core/data/sync/shards';
 import { drinkLogSchema } from '../../core/models/drinks';
 import type { Entry } from '../../core/models/entries';
@@ -21,6 +22,8 @@ export const RECENT_SHARDS = 3;
 export const summarySchema = z.object({
   totals: z.record(z.string(), z.number()),
   recent: z.array(drinkLogSchema.pick({ iconId: true, volumeMl: true })),
+  /** The drinks that came from another day. */
+  moved: z.array(drinkLogSchema.pick({ id: true, date: true })).default([]),
 });
 
 export type DrinkSummary = z.infer<typeof summarySchema>;
@@ -51,6 +54,9 @@ export function summaryOf(entries: Entry[]): DrinkSummary {
   return {
     totals: totalsByDate(logs),
     recent: distinctServings(newestFirst(logs), RECENT_SERVINGS),
+    moved: logs
+      .filter(({ id }) => moveThatMade(id))
+      .map(({ id, date }) => ({ id, date })),
   };
 }
 

@@ -4,10 +4,11 @@ import { isLive } from '../../models/fields';
 import LIMITS from '../../models/limits';
 import type { VolumeUnit } from '../../models/settings';
 import DEFAULT_SIZES, { STORED_LABELS, type DefaultName } from './defaultSizes';
+import { sizeId } from './drinkIds';
 import { byText } from '../lists';
 import { unlessEmpty, type PartPatch } from '../sync/patch';
 import { NEVER } from '../sync/stamps';
-import { toStored } from '../units/units';
+import { toShown, toStored } from '../units/units';
 
 type Parts = DrinkIcon['sizes'];
 
@@ -95,6 +96,35 @@ function onShownSizes(source: SizeSource, patch: SizePatch): SizePatch[] {
   return overlaid(source).length > 0
     ? [patch]
     : [...defaultSizesPatch(source), patch];
+}
+
+/** Refuses a name and volume that another of the drink's sizes shows. */
+export function checkSizeIsNew(
+  source: SizeSource,
+  { id, label, volumeMl }: Omit<SizeFields, 'id'> & { id?: string },
+  translate: (name: DefaultName) => string,
+): void {
+  const isTwin = (size: SizeFields): boolean => {
+    const name = defaultNameOf(source.drink, size);
+    return (
+      size.id !== id &&
+      (name ? translate(name) : size.label).toLowerCase() ===
+        label.trim().toLowerCase() &&
+      toShown(size.volumeMl, source.unit) === toShown(volumeMl, source.unit)
+    );
+  };
+  if (sizesOf(source).some(isTwin))
+    throw faultError('sizeTwice', { field: 'label' });
+}
+
+/** The id follows from the size, so that two devices that add it end with one. */
+export function idForSize(
+  { stored }: SizeSource,
+  { label, volumeMl }: Omit<SizeFields, 'id'>,
+  newId: () => string,
+): string {
+  const id = sizeId(label, volumeMl);
+  return stored.some(part => part.id === id) ? newId() : id;
 }
 
 export function addSizePatch(

@@ -1,7 +1,7 @@
-import type { Settings } from '../../models/settings';
+import { DEFAULT_PREFERENCES, type Settings } from '../../models/settings';
 import type { Patch } from '../sync/patch';
 import { shiftDate } from '../time/calendar';
-import { toShown, toStored } from '../units/units';
+import { DECIMALS, toShown, toStored } from '../units/units';
 
 export type GoalSettings = Pick<
   Settings,
@@ -50,7 +50,49 @@ export function waterGoalPatch(
   };
 }
 
-/** A day against its goal. It compares what the screen shows, so "64 / 64 oz" is always met. */
+/** Whether any goal so far was chosen today, as the first. */
+export function isFirstGoal(settings: GoalSettings, today: string): boolean {
+  const changes = settings.earlierWaterGoals;
+  if (changes.length === 0)
+    return settings.waterGoalMl === DEFAULT_PREFERENCES.waterGoalMl;
+  return changes.every(
+    ({ until, goalMl, nextGoalMl }) => until === today && goalMl === nextGoalMl,
+  );
+}
+
+/** Makes a goal hold for every day, earlier ones too. */
+export function firstGoalPatch(
+  goalMl: number,
+  today: string,
+): Patch<'settings'> {
+  return {
+    waterGoalMl: goalMl,
+    earlierWaterGoals: [{ until: today, goalMl, nextGoalMl: goalMl }],
+  };
+}
+
+/** Today has the newest goal, also if that was set where it is already tomorrow. */
+export function goalsAsOf(settings: GoalSettings, today: string): GoalSettings {
+  const changes = settings.earlierWaterGoals;
+  if (changes.every(({ until }) => until <= today)) return settings;
+  return {
+    ...settings,
+    earlierWaterGoals: [
+      ...changes.filter(({ until }) => until < today),
+      { until: today, goalMl: goalOn(settings, shiftDate(today, -1)) },
+    ],
+  };
+}
+
+/** Amounts that came from ounces are no whole millilitres, and are compared as ounces too. */
+function reaches(totalMl: number, goalMl: number): boolean {
+  if ([totalMl, goalMl].every(Number.isInteger)) return totalMl >= goalMl;
+  return (['ml', 'oz'] as const).some(
+    unit => toShown(totalMl, unit) >= toShown(goalMl, unit),
+  );
+}
+
+/** A day against its goal. The verdict is the same in either unit, and the total is rounded to agree with it. */
 export function progressOn(
   settings: GoalSettings,
   date: string,
@@ -58,12 +100,15 @@ export function progressOn(
 ): DayProgress {
   const unit = settings.volumeUnit;
   const goalMl = goalOn(settings, date);
-  const [total, goal] = [toShown(totalMl, unit), toShown(goalMl, unit)];
-  const met = total >= goal;
+  const [nearest, goal] = [toShown(totalMl, unit), toShown(goalMl, unit)];
+  const met = reaches(totalMl, goalMl);
+  const total = met
+    ? Math.max(nearest, goal)
+    : Math.min(nearest, goal - 10 ** -DECIMALS[unit]);
   const percent = Math.round((100 * total) / goal);
   return {
     date,
-    totalMl,
+    totalMl: total === nearest ? totalMl : toStored(total, unit),
     goalMl,
     met,
     leftMl: toStored(goal - total, unit),

@@ -77,7 +77,8 @@ export function summarise(
     days,
     loggedDays,
     metDays: days.filter(({ met }) => met).length,
-    averageMl: totalOf(within) / Math.max(loggedDays, 1),
+    averageMl:
+      days.reduce((sum, day) => sum + day.totalMl, 0) / Math.max(loggedDays, 1),
     shares: sharesOf(within),
   };
 }
