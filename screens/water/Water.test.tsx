@@ -100,6 +100,29 @@ describe('the log', () => {
     ]);
   });
 
+  test('a drink moves to yesterday, and one Undo brings it back', async () => {
+    await openWater({ drinks });
+    await tap('Edit Tea, 250 ml, 06:00');
+    await pick('Day', '2026-03-01');
+    await tap('Save');
+    expectText('0 / 2000 ml');
+    expectText('Drink moved · Yesterday');
+    await tap('Undo');
+    expectText('250 / 2000 ml');
+  });
+
+  test('History opens on the day being shown', async () => {
+    await openWater({ drinks: [drinkOn('2026-03-01', 300)] });
+    await tap('Previous day');
+    await tap('History');
+    await meanwhile();
+    expect(
+      screen.getByRole('button', {
+        name: 'Yesterday, 300 / 2000 ml. Open the log',
+      }),
+    ).toBeOnTheScreen();
+  });
+
   test('an amount that was not touched is not converted back', async () => {
     const { stored } = await openWater({
       drinks,
@@ -183,7 +206,10 @@ describe('the goal', () => {
   });
 
   test('2.000 is 2000 on a German phone, and earlier days keep their goal', async () => {
-    await openWater({ locale: { separators: { decimal: ',', group: '.' } } });
+    await openWater({
+      drinks: [drinkOn('2026-02-27', 250)],
+      locale: { separators: { decimal: ',', group: '.' } },
+    });
     await setGoal('3.000');
     expectText('0 / 3000 ml');
     await setGoal('2.000');

@@ -64,15 +64,11 @@ test.each(['2026-02-27', '2026-02-28'])(
 test('when the deletion cannot be saved, the drink stays where it was', async () => {
   const { device } = await open();
   device.goOffline();
-  const { keyValue } = device.services;
-  const write = keyValue.write.bind(keyValue);
-  jest
-    .spyOn(keyValue, 'write')
-    .mockImplementation((...given) =>
-      JSON.stringify(given).includes('deletedAt')
-        ? Promise.reject(new Error('Full'))
-        : write(...given),
-    );
+  const set = device.values.set.bind(device.values);
+  jest.spyOn(device.values, 'set').mockImplementation((key, value) => {
+    if (value.includes('deletedAt')) throw new Error('disk full');
+    return set(key, value);
+  });
   await expect(device.run(moveDrink(TEA, '2026-02-27'))).rejects.toThrow();
   expect(await drinksOf(device)).toEqual(['2026-03-01T06:00 250']);
 });

@@ -26,6 +26,7 @@ import {
   saveWeighIn,
   setGoalWeight,
 } from '../../store/weighIns/commands';
+import { drinkOn } from '../support/drinks';
 import { createDevice, createWorld, EMAIL } from '../support/localDevice';
 
 const DATE = '2026-03-02';
@@ -67,6 +68,9 @@ describe.each(['A', 'B'])('when %s connects first', first => {
   }
 
   test("two goals hold beside another device's sound", async () => {
+    // A goal reaches back only while no drink was logged towards the default.
+    world.server.put(EMAIL, 'drinkLog', drinkOn('2026-03-01', 250));
+    await a.goOnline();
     goApart();
     await a.run(setGoalWeight(75));
     await a.run(setWaterGoal(2500));
