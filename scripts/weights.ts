@@ -21,6 +21,12 @@ type Outcome = ReadResult | { error: string };
 
 const VOICE: Voice = { t, decimal: '.' };
 
+function parseYear(text: string): number {
+  if (!/^(19|20)\d\d$/.test(text))
+    throw new InvalidArgumentError('Give a year, such as 2023.');
+  return Number(text);
+}
+
 function parseColumns(text: string): Answers['columns'] {
   const [, date, weight] = /^([1-9]\d*),([1-9]\d*)$/.exec(text) ?? [];
   if (!date)
@@ -77,6 +83,11 @@ const order = new Option(
   'where the dates leave it open',
 );
 
+const stones = new Option(
+  '--stones <point>',
+  'what follows the point in 12.10 stones',
+);
+
 new Command('npm run -s weights --')
   .description(
     'Reads weight exports as the app does, and prints one line of JSON for each.',
@@ -84,6 +95,12 @@ new Command('npm run -s weights --')
   .argument('<file...>')
   .addOption(unit.choices(['kg', 'lb', 'st', 'g']))
   .addOption(order.choices(['dmy', 'mdy', 'ymd']))
+  .addOption(stones.choices(['pounds', 'decimal']))
+  .option(
+    '--year <first>',
+    'the year of the oldest weigh-in, where the dates have none',
+    parseYear,
+  )
   .option('--person <name>', 'whose rows to take from a shared scale')
   .option(
     '--columns <date,weight>',

@@ -22,8 +22,6 @@ export default {
       '„{{cell}}“ kann ein Gewicht oder zwei Zellen sein. Schreib es mit Punkt.',
     notNumber: 'Das Gewicht „{{cell}}“ ist keine Zahl.',
     notUnit: '„{{cell}}“ ist keine Gewichtseinheit.',
-    unclearStones:
-      '„{{cell}}“ kann Stone und Pfund oder Stone mit Nachkommastellen sein. Schreib es wie 12 st 10 lb.',
     notPounds: 'Die Pfundangabe „{{cell}}“ ist keine Zahl unter 14.',
     oneCell: '„{{cell}}“ hat Datum und Gewicht nicht in getrennten Zellen.',
     notDate: '„{{cell}}“ ist kein Datum mit Tag, Monat und Jahr.',
@@ -33,11 +31,22 @@ export default {
     future: 'Das Datum {{date}} liegt in der Zukunft.',
     outOfRange:
       'Das Gewicht „{{cell}}“ liegt nicht zwischen {{min}} und {{max}} {{unit}}.',
+    odd: 'Der Wert weicht stark von den benachbarten ab.',
+    textRow: 'Die Zeile enthält nur Text.',
+    strayNumber: 'In der Zeile steht „{{cell}}“ außerhalb der Gewichtsspalte.',
   },
   cautions: {
     noteCut: '{{lines}}: Die Notiz wird auf {{length}} Zeichen gekürzt.',
     noteEncoding:
       '{{lines}}: Die Notiz hat Zeichen, die nicht UTF-8 sind. Speichere die Datei als „CSV UTF-8“, um sie zu behalten.',
+    rowEncoding:
+      '{{lines}}: Die Zeile hat Zeichen, die nicht UTF-8 sind, und entfällt. Speichere die Datei als „CSV UTF-8“, um sie zu behalten.',
+    nameEncoding:
+      'Die Spalte „{{name}}“ entfällt, und ihr Name hat Zeichen, die nicht UTF-8 sind. Enthält sie deine Notizen, speichere die Datei als „CSV UTF-8“.',
+    textColumn:
+      'Der Text unter „{{name}}“ entfällt. Nur eine Spalte für Notizen wird übernommen.',
+    unnamedText:
+      '{{lines}}: Text wie „{{cell}}“ entfällt. Nenne die Spalte „Notizen“, um ihn zu behalten.',
   },
   refusals: {
     empty: 'Die Datei ist leer.',
@@ -65,6 +74,9 @@ export default {
       'Keine Zeile gehört zu „{{person}}“. Die Datei nennt {{names}}.',
     nothingUsable:
       'Keine Zeile ist eine brauchbare Messung. Zeile {{line}}: {{reason}}',
+    notUtf8:
+      'Zeile {{line}} hat Zeichen, die nicht UTF-8 sind. Speichere die Datei als „CSV UTF-8“.',
+    drinks: 'Diese Datei enthält Getränke und keine Gewichte.',
   },
   progress: {
     stillSaving: 'Es wird noch gespeichert. Das dauert einen Moment.',
@@ -111,10 +123,20 @@ export default {
       replace: 'Meine ersetzen',
     },
     span: '{{from}} bis {{to}}',
-    unread_one:
-      '{{count}} Zeile war nicht lesbar. Siehe „Ignorierte Zeilen“ unten.',
-    unread_other:
-      '{{count}} Zeilen waren nicht lesbar. Siehe „Ignorierte Zeilen“ unten.',
+    warnings: {
+      unread_one:
+        '{{count}} Zeile war nicht lesbar. Siehe „Ignorierte Zeilen“ unten.',
+      unread_other:
+        '{{count}} Zeilen waren nicht lesbar. Siehe „Ignorierte Zeilen“ unten.',
+      oddLeft_one:
+        '{{count}} auffälliger Wert entfällt. Du kannst ihn unten anhaken.',
+      oddLeft_other:
+        '{{count}} auffällige Werte entfallen. Du kannst sie unten anhaken.',
+      numbersLeft_one:
+        '{{count}} Zeile mit einer Zahl entfällt. Siehe „Ignorierte Zeilen“ unten.',
+      numbersLeft_other:
+        '{{count}} Zeilen mit einer Zahl entfallen. Siehe „Ignorierte Zeilen“ unten.',
+    },
     differs_one: 'Dein Verlauf hat an {{count}} Tag einen anderen Eintrag.',
     differs_other: 'Dein Verlauf hat an {{count}} Tagen einen anderen Eintrag.',
     save_one: '{{count}} Messung importieren',
@@ -127,6 +149,13 @@ export default {
     close: 'Ohne Änderung schließen',
     showMore: '{{more}} weitere zeigen',
     showMoreOf: '{{more}} weitere zeigen: {{title}}',
+    oddReadings: 'Auffällige Werte',
+    oddIntro:
+      'Sie weichen stark von den benachbarten ab. Hake an, was von dir ist. Es wird dann die Messung dieses Tages.',
+    takeOdd: '{{weight}} am {{date}} importieren',
+    conflictIntro:
+      'Hake einen Tag an, um deinen Eintrag durch den der Datei zu ersetzen.',
+    replaceOn: 'Meinen Eintrag am {{date}} ersetzen',
   },
   result: {
     imported: {
@@ -187,5 +216,14 @@ export default {
     unitOpen: 'Die Datei nennt keine.',
     orderOpen: 'Die Datumsangaben lassen sich verschieden lesen.',
     noRealDate: 'Kein gültiges Datum: Die Zeile wird ignoriert',
+    whichStones: 'Was bedeutet {{example}}?',
+    stonesOpen: 'Stone mit Punkt oder Komma lässt sich auf zwei Arten lesen.',
+    stonesAndPounds: '{{stones}} st {{pounds}} lb',
+    whichYear: 'In welchem Jahr beginnt der Verlauf?',
+    yearOpen: 'Die Datumsangaben der Datei haben kein Jahr.',
+    points: {
+      pounds: 'Stone und Pfund',
+      decimal: 'Stone mit Nachkommastellen',
+    },
   },
 } satisfies Translation<typeof english>;

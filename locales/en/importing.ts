@@ -19,8 +19,6 @@ export default {
       '“{{cell}}” may be one weight or two cells. Write it with a point.',
     notNumber: 'The weight “{{cell}}” is not a number.',
     notUnit: '“{{cell}}” is not a unit of weight.',
-    unclearStones:
-      '“{{cell}}” may be stones and pounds, or decimal stones. Write it as 12 st 10 lb.',
     notPounds: 'The pounds “{{cell}}” are not a number below 14.',
     oneCell: '“{{cell}}” is not a date and a weight in separate cells.',
     notDate: '“{{cell}}” is not a date with a day, a month and a year.',
@@ -30,11 +28,22 @@ export default {
     laterThatDay: 'The date has an earlier weigh-in in this file.',
     future: 'The date {{date}} is in the future.',
     outOfRange: 'The weight “{{cell}}” is outside {{min}} to {{max}} {{unit}}.',
+    odd: 'The reading is far from those around it.',
+    textRow: 'The row holds only text.',
+    strayNumber: 'The row has “{{cell}}” outside the weight column.',
   },
   cautions: {
     noteCut: '{{lines}}: the note is cut to {{length}} characters.',
     noteEncoding:
       '{{lines}}: the note has letters that are not UTF-8. Save the file as “CSV UTF-8” to keep them.',
+    rowEncoding:
+      '{{lines}}: the row has letters that are not UTF-8, and is left out. Save the file as “CSV UTF-8” to keep it.',
+    nameEncoding:
+      'The column “{{name}}” is left out, and its name has letters that are not UTF-8. If it holds your notes, save the file as “CSV UTF-8”.',
+    textColumn:
+      'The text under “{{name}}” is left out. Only one column, named for notes, is kept.',
+    unnamedText:
+      '{{lines}}: text such as “{{cell}}” is left out. To keep it, name its column “Notes”.',
   },
   refusals: {
     empty: 'The file is empty.',
@@ -59,6 +68,9 @@ export default {
       'The file names more than {{people}} people. Keep one person’s rows, or remove the column of names.',
     unknownPerson: 'No row is for “{{person}}”. The file has {{names}}.',
     nothingUsable: 'No row is a usable weigh-in. Line {{line}}: {{reason}}',
+    notUtf8:
+      'Line {{line}} has letters that are not UTF-8. Save the file as “CSV UTF-8”.',
+    drinks: 'This file is a log of drinks, and holds no weights.',
   },
   progress: {
     stillSaving: 'Still saving. This takes a moment.',
@@ -104,8 +116,18 @@ export default {
       replace: 'Replace mine',
     },
     span: '{{from}} to {{to}}',
-    unread_one: '{{count}} row could not be read. See “Skipped rows” below.',
-    unread_other: '{{count}} rows could not be read. See “Skipped rows” below.',
+    warnings: {
+      unread_one: '{{count}} row could not be read. See “Skipped rows” below.',
+      unread_other:
+        '{{count}} rows could not be read. See “Skipped rows” below.',
+      oddLeft_one: '{{count}} odd reading is left out. You can tick it below.',
+      oddLeft_other:
+        '{{count}} odd readings are left out. You can tick them below.',
+      numbersLeft_one:
+        '{{count}} row with a number is left out. See “Skipped rows” below.',
+      numbersLeft_other:
+        '{{count}} rows with a number are left out. See “Skipped rows” below.',
+    },
     differs_one: 'Your log has a different entry on {{count}} date.',
     differs_other: 'Your log has a different entry on {{count}} dates.',
     save_one: 'Import {{count}} weigh-in',
@@ -118,6 +140,12 @@ export default {
     close: 'Close without changes',
     showMore: 'Show {{more}} more',
     showMoreOf: 'Show {{more}} more: {{title}}',
+    oddReadings: 'Odd readings',
+    oddIntro:
+      'These are far from the readings around them. Tick any that is yours, and it becomes that date’s weigh-in.',
+    takeOdd: 'Import {{weight}} on {{date}}',
+    conflictIntro: 'Tick a date to replace your entry with the file’s.',
+    replaceOn: 'Replace mine on {{date}}',
   },
   result: {
     imported: {
@@ -177,5 +205,14 @@ export default {
     unitOpen: 'The file doesn’t say.',
     orderOpen: 'The file’s dates can be read in more than one way.',
     noRealDate: 'No real date: its row is skipped',
+    whichStones: 'What does {{example}} mean?',
+    stonesOpen: 'Stones with a point can be read in two ways.',
+    stonesAndPounds: '{{stones}} st {{pounds}} lb',
+    whichYear: 'In which year does the log begin?',
+    yearOpen: 'The file’s dates have no year.',
+    points: {
+      pounds: 'Stones and pounds',
+      decimal: 'Decimal stones',
+    },
   },
 } as const;

@@ -22,8 +22,6 @@ export default {
       '“{{cell}}” puede ser un peso o dos celdas. Escríbelo con punto.',
     notNumber: 'El peso “{{cell}}” no es un número.',
     notUnit: '“{{cell}}” no es una unidad de peso.',
-    unclearStones:
-      '“{{cell}}” puede ser stones y libras, o stones con decimales. Escríbelo como 12 st 10 lb.',
     notPounds: 'Las libras “{{cell}}” no son un número menor que 14.',
     oneCell: '“{{cell}}” no es una fecha y un peso en celdas separadas.',
     notDate: '“{{cell}}” no es una fecha con día, mes y año.',
@@ -33,11 +31,22 @@ export default {
     laterThatDay: 'El archivo tiene un pesaje anterior en esa fecha.',
     future: 'La fecha {{date}} está en el futuro.',
     outOfRange: 'El peso “{{cell}}” no está entre {{min}} y {{max}} {{unit}}.',
+    odd: 'El valor se aleja mucho de los cercanos.',
+    textRow: 'La fila solo tiene texto.',
+    strayNumber: 'La fila tiene “{{cell}}” fuera de la columna del peso.',
   },
   cautions: {
     noteCut: '{{lines}}: la nota se recorta a {{length}} caracteres.',
     noteEncoding:
       '{{lines}}: la nota tiene letras que no son UTF-8. Guarda el archivo como “CSV UTF-8” para conservarlas.',
+    rowEncoding:
+      '{{lines}}: la fila tiene letras que no son UTF-8 y se omite. Guarda el archivo como “CSV UTF-8” para conservarla.',
+    nameEncoding:
+      'La columna “{{name}}” se omite, y su nombre tiene letras que no son UTF-8. Si contiene tus notas, guarda el archivo como “CSV UTF-8”.',
+    textColumn:
+      'El texto de “{{name}}” se omite. Solo se conserva una columna de notas.',
+    unnamedText:
+      '{{lines}}: se omite texto como “{{cell}}”. Para conservarlo, llama “Notas” a su columna.',
   },
   refusals: {
     empty: 'El archivo está vacío.',
@@ -64,6 +73,9 @@ export default {
       'Ninguna fila es de “{{person}}”. El archivo tiene a {{names}}.',
     nothingUsable:
       'Ninguna fila es un pesaje válido. Línea {{line}}: {{reason}}',
+    notUtf8:
+      'La línea {{line}} tiene letras que no son UTF-8. Guarda el archivo como “CSV UTF-8”.',
+    drinks: 'Este archivo es un historial de bebidas y no tiene pesos.',
   },
   progress: {
     stillSaving: 'Aún se está guardando. Tarda un momento.',
@@ -109,9 +121,19 @@ export default {
       replace: 'Reemplazar los míos',
     },
     span: 'Del {{from}} al {{to}}',
-    unread_one: 'No se pudo leer {{count}} fila. Mira “Filas omitidas” abajo.',
-    unread_other:
-      'No se pudieron leer {{count}} filas. Mira “Filas omitidas” abajo.',
+    warnings: {
+      unread_one:
+        'No se pudo leer {{count}} fila. Mira “Filas omitidas” abajo.',
+      unread_other:
+        'No se pudieron leer {{count}} filas. Mira “Filas omitidas” abajo.',
+      oddLeft_one: 'Se omite {{count}} valor atípico. Puedes marcarlo abajo.',
+      oddLeft_other:
+        'Se omiten {{count}} valores atípicos. Puedes marcarlos abajo.',
+      numbersLeft_one:
+        'Se omite {{count}} fila con un número. Mira “Filas omitidas” abajo.',
+      numbersLeft_other:
+        'Se omiten {{count}} filas con un número. Mira “Filas omitidas” abajo.',
+    },
     differs_one: 'Tu historial tiene otro registro en {{count}} fecha.',
     differs_other: 'Tu historial tiene otro registro en {{count}} fechas.',
     save_one: 'Importar {{count}} pesaje',
@@ -124,6 +146,13 @@ export default {
     close: 'Cerrar sin cambios',
     showMore: 'Mostrar {{more}} más',
     showMoreOf: 'Mostrar {{more}} más: {{title}}',
+    oddReadings: 'Valores atípicos',
+    oddIntro:
+      'Se alejan mucho de los cercanos. Marca el que sea tuyo y será el pesaje de esa fecha.',
+    takeOdd: 'Importar {{weight}} del {{date}}',
+    conflictIntro:
+      'Marca una fecha para reemplazar tu registro por el del archivo.',
+    replaceOn: 'Reemplazar el mío del {{date}}',
   },
   result: {
     imported: {
@@ -183,5 +212,14 @@ export default {
     unitOpen: 'El archivo no lo dice.',
     orderOpen: 'Las fechas del archivo se pueden leer de varias formas.',
     noRealDate: 'No es una fecha real: su fila se omite',
+    whichStones: '¿Qué significa {{example}}?',
+    stonesOpen: 'Los stones con punto o coma se pueden leer de dos formas.',
+    stonesAndPounds: '{{stones}} st {{pounds}} lb',
+    whichYear: '¿En qué año empieza el historial?',
+    yearOpen: 'Las fechas del archivo no tienen año.',
+    points: {
+      pounds: 'Stones y libras',
+      decimal: 'Stones con decimales',
+    },
   },
 } satisfies Translation<typeof english>;

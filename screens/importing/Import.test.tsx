@@ -67,6 +67,49 @@ test('conflicts are kept unless replaced, and Undo puts them back', async () => 
   expect(onServer()).toEqual(['2026-01-01 80.0']);
 });
 
+test('conflicts are settled one by one, on top of the choice for all', async () => {
+  const file = kg =>
+    `Date,kg\n2026-01-01,${kg}\n2026-01-02,${kg}\n2026-01-03,${kg}`;
+  await choose(file(80));
+  await tap('Import 3 weigh-ins');
+  await tap('Choose another file');
+  await choose(file(81));
+  await tap(/^Replace mine on .*3/, 'checkbox');
+  shows('Import 1 weigh-in');
+  await tap('Replace mine', 'radio');
+  await tap(/^Replace mine on .*1/, 'checkbox');
+  await tap('Import 2 weigh-ins');
+  expect(onServer()).toEqual([
+    '2026-01-01 80.0',
+    '2026-01-02 81.0',
+    '2026-01-03 81.0',
+  ]);
+});
+
+test('the preview warns of what is left out, and an odd reading can be ticked in', async () => {
+  await choose(
+    'Date,kg,Mood\n2026-01-01,80,good\n2026-01-01,81,\n2026-01-02,45,\n2026-01-03,80,',
+  );
+  shows(/1 odd reading is left out/);
+  shows(/1 row with a number is left out/);
+  shows(/The text under “Mood” is left out/);
+  shows('Import 2 weigh-ins');
+  await tap(/^Import 45.0 kg on/, 'checkbox');
+  expect(screen.queryByText(/odd reading is left out/)).toBeNull();
+  await tap('Import 3 weigh-ins');
+  expect(onServer()).toContain('2026-01-02 45.0');
+});
+
+test('asks what a point in stones means, and for a missing year', async () => {
+  await choose('Date,Stones\n12-30,12.10');
+  shows('What does 12.10 mean?');
+  shows('12 st 1.4 lb');
+  await tap(/^Stones and pounds/);
+  await tap(/^2024/);
+  await tap('Import 1 weigh-in');
+  expect(onServer()).toEqual(['2024-12-30 80.7']);
+});
+
 test('a closed picker and a refused file both leave the first step', async () => {
   await tap('Choose a file');
   await choose('');

@@ -5,24 +5,29 @@ import type { FileEntry } from '../../core/data/importing/types';
 import type { Preview } from '../../store/importing/commands';
 import useTheme from '../../styles/useTheme';
 import { linesText, skipText } from '../../utils/importWords';
+import ConflictsCard from './ConflictsCard';
+import OddReadingsCard from './OddReadingsCard';
 import RowsCard from './RowsCard';
 import { groupSkipped } from './skippedGroups';
+import type { PreviewChoices } from './usePreviewChoices';
 import useVoice from './useVoice';
 
-type Props = { preview: Preview };
+type Props = { preview: Preview; choices: PreviewChoices };
 
 const LINES_NAMED = 5;
 
-export default function PreviewLists({ preview }: Props): ReactNode {
+export default function PreviewLists({ preview, choices }: Props): ReactNode {
   const voice = useVoice();
   const { t } = voice;
   const { colors } = useTheme();
   const { longDate, weight } = useFormats();
-  const skipped = useMemo(() => groupSkipped(preview.skipped), [preview]);
-  const withNote = ({ weightKg, note }: FileEntry): string =>
-    note
-      ? t('importing.preview.withNote', { weight: weight(weightKg), note })
-      : weight(weightKg);
+  const skipped = useMemo(
+    () =>
+      groupSkipped(
+        preview.skipped.filter(({ reason }) => reason.code !== 'odd'),
+      ),
+    [preview],
+  );
   const entryRow = ({ date, weightKg, note }: FileEntry): ReactNode => (
     <ListRow
       key={date}
@@ -33,23 +38,8 @@ export default function PreviewLists({ preview }: Props): ReactNode {
   );
   return (
     <>
-      <RowsCard
-        title={t('importing.preview.conflictingDates')}
-        items={preview.conflicts}
-        renderRow={({ logged, incoming }) => (
-          <ListRow
-            key={logged.date}
-            title={longDate(logged.date)}
-            detail={t('importing.preview.conflict', {
-              logged: withNote(logged),
-              incoming:
-                incoming.note === logged.note
-                  ? weight(incoming.weightKg)
-                  : withNote(incoming),
-            })}
-          />
-        )}
-      />
+      <OddReadingsCard odd={preview.odd} choices={choices} />
+      <ConflictsCard choices={choices} />
       <RowsCard
         title={t('importing.preview.skippedRows')}
         items={skipped}
@@ -69,12 +59,12 @@ export default function PreviewLists({ preview }: Props): ReactNode {
       />
       <RowsCard
         title={t('importing.preview.newWeighIns')}
-        items={preview.fresh}
+        items={choices.fresh}
         renderRow={entryRow}
       />
       <RowsCard
         title={t('importing.preview.alreadyLogged')}
-        items={preview.identical}
+        items={choices.identical}
         renderRow={entryRow}
       />
     </>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import LeadCard from '../../components/LeadCard';
@@ -7,12 +7,16 @@ import Segments from '../../components/Segments';
 import SummaryCards from '../../components/SummaryCards';
 import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
+import { losesNumber } from '../../core/data/importing/leftOut';
+import { swapsFor } from '../../store/importing/commands';
 import { cautionText } from '../../utils/importWords';
 import PreviewLists from './PreviewLists';
+import usePreviewChoices from './usePreviewChoices';
 import type { StepProps } from './useWeightImport';
 import useVoice from './useVoice';
 
 const ON_CONFLICT = ['keep', 'replace'] as const;
+const WARNINGS = ['unread', 'oddLeft', 'numbersLeft'] as const;
 
 export default function PreviewStep({
   step: { source, preview },
@@ -23,16 +27,31 @@ export default function PreviewStep({
   const voice = useVoice();
   const { t } = voice;
   const { longDate } = useFormats();
-  const [choice, setChoice] = useState<'keep' | 'replace'>('keep');
-  const { entries, fresh, identical, conflicts, skipped, cautions } = preview;
+  const choices = usePreviewChoices(preview);
+  const { entries, fresh, identical, conflicts, replaces } = choices;
+  const { skipped, cautions, odd } = preview;
   const [from = '', to = ''] = [entries[0], entries.at(-1)].map(
     entry => entry && longDate(entry.date),
   );
-  const toSave = fresh.length + (choice === 'replace' ? conflicts.length : 0);
-  const unread = skipped.filter(({ fault }) => fault).length;
-  const warnings = cautions.map(caution => cautionText(caution, voice));
-  if (unread > 0)
-    warnings.unshift(t('importing.preview.unread', { count: unread }));
+  const replaced = conflicts.filter(({ logged }) => replaces(logged.date));
+  const toSave = fresh.length + replaced.length;
+  const forAll = ON_CONFLICT.find(
+    value => replaced.length === (value === 'keep' ? 0 : conflicts.length),
+  );
+  // A ticked reading is no longer skipped, but one that it displaces is.
+  const added = entries.length - preview.entries.length;
+  const oddLeft = odd.length - choices.takenCount;
+  const counts = {
+    unread: skipped.filter(({ fault }) => fault).length,
+    oddLeft,
+    numbersLeft: skipped.filter(losesNumber).length - added - oddLeft,
+  };
+  const warnings = [
+    ...WARNINGS.filter(kind => counts[kind] > 0).map(kind =>
+      t(`importing.preview.warnings.${kind}`, { count: counts[kind] }),
+    ),
+    ...cautions.map(caution => cautionText(caution, voice)),
+  ];
   return (
     <>
       <LeadCard
@@ -53,7 +72,7 @@ export default function PreviewStep({
           },
           {
             label: t('importing.preview.skipped'),
-            figure: String(skipped.length),
+            figure: String(skipped.length - added),
           },
         ]}
       />
@@ -69,8 +88,8 @@ export default function PreviewStep({
               value,
               label: t(`importing.preview.onConflict.${value}`),
             }))}
-            value={choice}
-            onChange={setChoice}
+            value={forAll}
+            onChange={value => choices.replaceAll(value === 'replace')}
           />
         </Card>
       )}
@@ -80,7 +99,7 @@ export default function PreviewStep({
       {toSave > 0 ? (
         <Button
           label={t('importing.preview.save', { count: toSave })}
-          onPress={() => save(choice === 'replace')}
+          onPress={() => save(swapsFor(choices, replaces))}
         />
       ) : (
         <Button
@@ -90,7 +109,7 @@ export default function PreviewStep({
         />
       )}
       <Button kind="link" label={t('importing.back')} onPress={back} />
-      <PreviewLists preview={preview} />
+      <PreviewLists preview={preview} choices={choices} />
     </>
   );
 }

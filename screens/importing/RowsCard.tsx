@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import ThemedText from '../../components/ThemedText';
+import { space } from '../../styles/theme';
 import useTheme from '../../styles/useTheme';
 
 type Props<Item> = {
   title: string;
+  /** A line above the rows that says what to do with them. */
+  intro?: string;
   items: readonly Item[];
   /** Returns a list row with its key. */
   renderRow: (item: Item) => ReactNode;
@@ -18,6 +22,7 @@ const MORE_ROWS = 50;
 /** The first few of a list that may be thousands long. Nothing shows for an empty one. */
 export default function RowsCard<Item>({
   title,
+  intro,
   items,
   renderRow,
 }: Props<Item>): ReactNode {
@@ -28,6 +33,14 @@ export default function RowsCard<Item>({
   if (items.length === 0) return null;
   return (
     <Card title={title} flush>
+      {intro !== undefined && (
+        <ThemedText
+          variant="muted"
+          style={{ paddingHorizontal: space.l, paddingBottom: space.m }}
+        >
+          {intro}
+        </ThemedText>
+      )}
       {items.slice(0, shown).map(renderRow)}
       {more > 0 && (
         <View style={surfaces.hairline}>

@@ -45,9 +45,46 @@ function columnsPrompt(
       };
 }
 
+function orderPrompt(
+  { example, readings, noYear }: NonNullable<Questions['dateOrder']>,
+  formats: Formats,
+  t: TFunction,
+): Prompt {
+  const dayText = noYear ? formats.day : formats.longDate;
+  return {
+    title: t('importing.ask.whichDay', { example }),
+    message: t('importing.ask.orderOpen'),
+    options: readings.map(({ order, date }) => ({
+      title: t(`importing.ask.orders.${order}`),
+      detail: date ? dayText(date) : t('importing.ask.noRealDate'),
+      answer: { dateOrder: order },
+    })),
+  };
+}
+
+function stonesPrompt(
+  { example, stones, pounds, decimalPounds }: NonNullable<Questions['stones']>,
+  formats: Formats,
+  t: TFunction,
+): Prompt {
+  const readings = [
+    ['pounds', String(pounds)],
+    ['decimal', formats.number(decimalPounds, 1)],
+  ] as const;
+  return {
+    title: t('importing.ask.whichStones', { example }),
+    message: t('importing.ask.stonesOpen'),
+    options: readings.map(([point, left]) => ({
+      title: t(`importing.ask.points.${point}`),
+      detail: t('importing.ask.stonesAndPounds', { stones, pounds: left }),
+      answer: { stones: point },
+    })),
+  };
+}
+
 /** The first of the open questions, in words. */
 export function promptFor(
-  { columns, person, unit, dateOrder }: Questions,
+  { columns, person, unit, dateOrder, stones, year }: Questions,
   formats: Formats,
   t: TFunction,
 ): Prompt | undefined {
@@ -75,14 +112,19 @@ export function promptFor(
         answer: { unit: one },
       })),
     };
+  if (dateOrder) return orderPrompt(dateOrder, formats, t);
+  if (stones) return stonesPrompt(stones, formats, t);
   return (
-    dateOrder && {
-      title: t('importing.ask.whichDay', { example: dateOrder.example }),
-      message: t('importing.ask.orderOpen'),
-      options: dateOrder.readings.map(({ order, date }) => ({
-        title: t(`importing.ask.orders.${order}`),
-        detail: date ? formats.longDate(date) : t('importing.ask.noRealDate'),
-        answer: { dateOrder: order },
+    year && {
+      title: t('importing.ask.whichYear'),
+      message: t('importing.ask.yearOpen'),
+      options: year.map(({ year: first, from, to }) => ({
+        title: String(first),
+        detail: t('importing.preview.span', {
+          from: formats.shortDate(from),
+          to: formats.shortDate(to),
+        }),
+        answer: { year: first },
       })),
     }
   );

@@ -7,9 +7,9 @@ import type {
 import { useAppDispatch } from '../../store/hooks';
 import {
   previewImport,
-  swapsFor,
   swapWeighIns,
   type Preview,
+  type Swap,
 } from '../../store/importing/commands';
 import errorText from '../../utils/errorText';
 import { refusalText } from '../../utils/importWords';
@@ -30,7 +30,7 @@ type Flow = {
   answer: (answer: Answers) => Promise<void>;
   /** To the question before, or to the start. */
   back: () => Promise<void>;
-  save: (replace: boolean) => Promise<void>;
+  save: (swaps: Swap[]) => Promise<void>;
   leave: () => void;
 };
 
@@ -82,9 +82,8 @@ export default function useWeightImport(table: Table, open: OpenImport): Flow {
         await read(step.source.answers.slice(0, -1));
       } else open.back();
     },
-    async save(replace) {
+    async save(swaps) {
       if (step.kind !== 'preview') return;
-      const swaps = swapsFor(step.preview, replace);
       await open.save({
         total: swaps.length,
         run: onProgress => swapWeighIns(swaps, onProgress),

@@ -67,8 +67,9 @@ async function onServer(email = EMAIL) {
 
 test('ten years reach the server, and a second import has nothing to do', async () => {
   const progress = [];
-  await swap(swapsFor(await preview(daily(3650)), true), done =>
-    progress.push(done),
+  await swap(
+    swapsFor(await preview(daily(3650)), () => true),
+    done => progress.push(done),
   );
   expect(await onServer()).toHaveLength(3650);
   expect(progress.length).toBeGreaterThan(5);
@@ -76,7 +77,7 @@ test('ten years reach the server, and a second import has nothing to do', async 
 
   const again = await preview(daily(3650));
   expect(again.identical).toHaveLength(3650);
-  expect(swapsFor(again, true)).toEqual([]);
+  expect(swapsFor(again, () => true)).toEqual([]);
 });
 
 describe('with a conflict', () => {
@@ -84,7 +85,7 @@ describe('with a conflict', () => {
   beforeEach(() => log('2026-01-01', 90, 'mine'));
 
   test('keeping adds only the new dates', async () => {
-    await swap(swapsFor(await preview(FILE), false));
+    await swap(swapsFor(await preview(FILE), () => false));
     expect(await onServer()).toEqual([
       '2026-01-01 90 mine',
       '2026-01-02 82 new',
@@ -92,26 +93,26 @@ describe('with a conflict', () => {
   });
 
   test('replacing can be undone, and done again', async () => {
-    const receipt = await swap(swapsFor(await preview(FILE), true));
+    const receipt = await swap(swapsFor(await preview(FILE), () => true));
     expect(await onServer()).toEqual([
       '2026-01-01 81 mine',
       '2026-01-02 82 new',
     ]);
     await undo(receipt);
     expect(await onServer()).toEqual(['2026-01-01 90 mine']);
-    await swap(swapsFor(await preview(FILE), true));
+    await swap(swapsFor(await preview(FILE), () => true));
     expect(await onServer()).toHaveLength(2);
   });
 
   test('an entry made after the preview is not overwritten', async () => {
-    const swaps = swapsFor(await preview(FILE), false);
+    const swaps = swapsFor(await preview(FILE), () => false);
     await log('2026-01-02', 70);
     expect(await swap(swaps)).toEqual({ edits: [], changedMeanwhile: 1 });
     expect(await onServer()).toContain('2026-01-02 70');
   });
 
   test('Undo leaves an entry that was edited after the import', async () => {
-    const receipt = await swap(swapsFor(await preview(FILE), true));
+    const receipt = await swap(swapsFor(await preview(FILE), () => true));
     await log('2026-01-02', 70);
     await undo(receipt);
     expect(await onServer()).toEqual(['2026-01-01 90 mine', '2026-01-02 70']);
@@ -120,9 +121,12 @@ describe('with a conflict', () => {
 
 test('an import that storage stops says so, and what it saved can be undone', async () => {
   device.goOffline();
-  const receipt = await swap(swapsFor(await preview(daily(700)), false), () => {
-    device.switches.storageFull = true;
-  });
+  const receipt = await swap(
+    swapsFor(await preview(daily(700)), () => false),
+    () => {
+      device.switches.storageFull = true;
+    },
+  );
   expect(receipt.failure).toEqual({ key: 'storageFailed' });
   device.switches.storageFull = false;
   expect((await preview(daily(700))).identical).toHaveLength(300);
@@ -131,7 +135,7 @@ test('an import that storage stops says so, and what it saved can be undone', as
 });
 
 test('the rest of an import never lands in the next account', async () => {
-  const swaps = swapsFor(await preview(daily(700)), false);
+  const swaps = swapsFor(await preview(daily(700)), () => false);
   world.server.addUser('other@example.com', 'another long phrase');
   const { clock } = device.services;
   const yieldToScreen = jest.spyOn(clock, 'yieldToScreen');

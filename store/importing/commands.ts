@@ -25,7 +25,11 @@ import type { Command } from '../types';
 import runBetweenFrames from './betweenFrames';
 import { saveInSlices, type Receipt } from './saving';
 
-export type Preview = FileContent & Comparison;
+export type Preview = FileContent &
+  Comparison & {
+    /** Compares other entries with the log as it was read for this preview. */
+    compare: (entries: readonly FileEntry[]) => Comparison;
+  };
 
 /** What a date holds and what it is to hold. */
 export type Swap = { date: string; from?: FileEntry; to: FileEntry };
@@ -56,24 +60,26 @@ export function previewImport(
     );
     if ('error' in outcome || 'ask' in outcome) return outcome;
     const log = await dispatch(readLog());
-    return {
-      ...outcome,
-      ...compareEntries(outcome.entries, date => log.get(date)),
-    };
+    const { weightUnit } = selectSettings(getState());
+    const compare: Preview['compare'] = entries =>
+      compareEntries(entries, date => log.get(date), weightUnit);
+    return { ...outcome, ...compare(outcome.entries), compare };
   };
 }
 
 export function swapsFor(
   { fresh, conflicts }: Comparison,
-  replace: boolean,
+  replaces: (date: string) => boolean,
 ): Swap[] {
   return [
     ...fresh.map(to => ({ date: to.date, to })),
-    ...(replace ? conflicts : []).map(({ logged, incoming }) => ({
-      date: logged.date,
-      from: logged,
-      to: incoming,
-    })),
+    ...conflicts
+      .filter(({ logged }) => replaces(logged.date))
+      .map(({ logged, incoming }) => ({
+        date: logged.date,
+        from: logged,
+        to: incoming,
+      })),
   ];
 }
 

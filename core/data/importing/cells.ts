@@ -1,16 +1,23 @@
 import { dateRank, UNNAMED_DATE_RANK } from './headers';
 import { readMass } from './masses';
-import { readMoment } from './moments';
+import { readMoment, readYearless } from './moments';
 
 /** A number or a date, as opposed to a name. */
 export function isValue(cell: string): boolean {
-  return /\d/.test(cell) && Boolean(readMass(cell) ?? readMoment(cell));
+  return (
+    /\d/.test(cell) &&
+    Boolean(readMass(cell) ?? readMoment(cell) ?? readYearless(cell))
+  );
 }
 
 /** A date that is plainly one: a short number alone may as well be a count of steps. */
 export function isDate(cell: string): boolean {
+  if (/^\s*\d{6}\s*$/.test(cell)) return Boolean(readMoment(cell)?.date);
   return (
-    !/^\s*\d{1,7}([.,]\d+)?\s*$/.test(cell) && Boolean(readMoment(cell)?.date)
+    /[\d０-９]/.test(cell) &&
+    !/^\s*\d{1,7}([.,]\d+)?\s*(st)?\s*$/i.test(cell) &&
+    !/\d\s*st\s*\d/i.test(cell) &&
+    Boolean(readMoment(cell)?.date ?? readYearless(cell))
   );
 }
 

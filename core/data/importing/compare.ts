@@ -1,7 +1,27 @@
+import type { WeightUnit } from '../../models/settings';
+import { fromStored, toShown } from '../units/units';
 import type { FileEntry } from './types';
 
-/** Less than any scale shows, so one weight written with fewer digits is not a conflict. */
-const SAME_WEIGHT_KG = 0.005;
+const UNITS: WeightUnit[] = ['kg', 'lb'];
+/** Other apps keep weights as 32-bit floats, which are this far off. */
+const FLOAT_NOISE = 1e-4;
+
+/** They read the same on screen, or the file's weight is the logged one as the other unit shows it. */
+function isSameWeight(
+  loggedKg: number,
+  fileKg: number,
+  shownIn: WeightUnit,
+): boolean {
+  return (
+    toShown(loggedKg, shownIn) === toShown(fileKg, shownIn) ||
+    Math.abs(loggedKg - fileKg) < FLOAT_NOISE ||
+    UNITS.some(
+      unit =>
+        Math.abs(toShown(loggedKg, unit) - fromStored(fileKg, unit)) <
+        FLOAT_NOISE,
+    )
+  );
+}
 
 export type Conflict = { logged: FileEntry; incoming: FileEntry };
 
@@ -15,6 +35,7 @@ export type Comparison = {
 export function compareEntries(
   entries: readonly FileEntry[],
   loggedOn: (date: string) => FileEntry | undefined,
+  shownIn: WeightUnit,
 ): Comparison {
   const comparison: Comparison = { fresh: [], identical: [], conflicts: [] };
   for (const entry of entries) {
@@ -23,7 +44,7 @@ export function compareEntries(
     const note = entry.note || (logged?.note ?? '');
     if (!logged) comparison.fresh.push(entry);
     else if (
-      Math.abs(logged.weightKg - entry.weightKg) < SAME_WEIGHT_KG &&
+      isSameWeight(logged.weightKg, entry.weightKg, shownIn) &&
       note === logged.note
     )
       comparison.identical.push(entry);

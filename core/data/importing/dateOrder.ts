@@ -4,7 +4,18 @@ import type { DateOrder, Questions } from './types';
 
 const ORDERS: DateOrder[] = ['dmy', 'mdy', 'ymd'];
 
-type DatesSeen = { count: number; first: string; last: string };
+type DatesSeen = {
+  count: number;
+  first: string;
+  last: string;
+  previous: string;
+  /** How often a date is later than the row above, and how often earlier. */
+  rises: number;
+  falls: number;
+};
+
+/** Fewer steps than this, each of a whole year, may still be a real log. */
+const YEARLY_STEPS = 3;
 
 export type OrderEvidence = {
   note: (date: WrittenDate, cell: string) => void;
@@ -21,11 +32,24 @@ export function createOrderEvidence(): OrderEvidence {
     { cell: string; date: Exclude<WrittenDate, string> }
   >();
   let total = 0;
+  let sixDigits = false;
 
   const daysIn = (order: DateOrder): number => {
     const span = spans[order];
     return span ? dayNumber(span.last) - dayNumber(span.first) : Infinity;
   };
+
+  const outOfTurn = (order: DateOrder): number =>
+    Math.min(spans[order]?.rises ?? 0, spans[order]?.falls ?? 0);
+
+  /** Read this way, a year-first log is shuffled, or has one row a year. */
+  function garblesYearFirst(order: DateOrder): boolean {
+    const steps = (spans[order]?.rises ?? 0) + (spans[order]?.falls ?? 0);
+    return (
+      (outOfTurn('ymd') === 0 && outOfTurn(order) > 0) ||
+      (steps >= YEARLY_STEPS && daysIn(order) >= steps * 365)
+    );
+  }
 
   function possibleOrders(): DateOrder[] {
     const fitsAll = (order: DateOrder): boolean =>
@@ -33,9 +57,13 @@ export function createOrderEvidence(): OrderEvidence {
     const usual = ORDERS.filter(order => order !== 'ymd' && fitsAll(order));
     // Nearly any two-digit year can be read as a day, so year-first is in the running only when it
     // draws the dates much closer together.
+    const others = Math.min(daysIn('dmy'), daysIn('mdy'));
+    const closer = fitsAll('ymd') && 2 * daysIn('ymd') < others;
+    if (closer && usual.length > 0 && usual.every(garblesYearFirst))
+      return ['ymd'];
+    // Six digits are year-first as often as not.
     const yearFirst =
-      fitsAll('ymd') &&
-      2 * daysIn('ymd') < Math.min(daysIn('dmy'), daysIn('mdy'));
+      closer || (sixDigits && fitsAll('ymd') && daysIn('ymd') <= 2 * others);
     const fitting = yearFirst ? [...usual, 'ymd' as const] : usual;
     return fitting.length > 0 ? fitting : ORDERS.filter(order => spans[order]);
   }
@@ -44,13 +72,24 @@ export function createOrderEvidence(): OrderEvidence {
     note(date, cell) {
       if (typeof date === 'string') return;
       total += 1;
+      sixDigits ||= /\d{6}/.test(cell);
       ORDERS.forEach(order => {
         const read = date[order];
         if (!read) return;
-        const span = spans[order] ?? { count: 0, first: read, last: read };
+        const span = spans[order] ?? {
+          count: 0,
+          first: read,
+          last: read,
+          previous: read,
+          rises: 0,
+          falls: 0,
+        };
         span.count += 1;
         if (read < span.first) span.first = read;
         if (read > span.last) span.last = read;
+        span.rises += Number(read > span.previous);
+        span.falls += Number(read < span.previous);
+        span.previous = read;
         spans[order] = span;
       });
       const kind = ORDERS.map(order =>

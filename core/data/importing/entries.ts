@@ -4,11 +4,21 @@ import { byText } from '../lists';
 import { shownRange } from '../units/units';
 import { isInRange, toKg } from './masses';
 import type { CautionReason } from './messages';
+import { dateIn, readMoment } from './moments';
 import { fitNote } from './notes';
+import { areFarApart, findOdd } from './oddReadings';
 import { ignored, faulty, type RawEntry } from './rows';
 import { forEachSliced, type Sliced } from './slices';
-import { excerpt, fold } from './text';
-import type { Answers, Caution, FileContent, LocalDay, Skipped } from './types';
+import { answeredMass } from './stones';
+import { excerpt, hasLostBytes } from './text';
+import type {
+  Answers,
+  Caution,
+  FileContent,
+  FileEntry,
+  LocalDay,
+  Skipped,
+} from './types';
 
 type Dated = {
   line: number;
@@ -38,20 +48,14 @@ function settle(
   { zone, today }: LocalDay,
 ): Dated | Skipped {
   const { line, note, timeMs } = draft;
-  if (
-    answers.person !== undefined &&
-    fold(draft.person) !== fold(answers.person)
-  )
-    return { line, ...ignored({ code: 'otherPerson' }) };
-  const written =
-    typeof draft.date === 'string'
-      ? draft.date
-      : answers.dateOrder && draft.date[answers.dateOrder];
+  const written = dateIn(draft.date, answers.dateOrder);
   if (!written)
     return {
       line,
       ...faulty({ code: 'otherDateOrder' }),
     };
+  if (draft.noYear && !readMoment(written))
+    return { line, ...faulty({ code: 'notDate', cell: written }) };
   const when =
     draft.utc && timeMs !== undefined
       ? inZone(written, timeMs, zone)
@@ -61,8 +65,14 @@ function settle(
       line,
       ...faulty({ code: 'future', date: when.date }),
     };
-  const unit = draft.unit ?? answers.unit;
-  const weightKg = unit ? toKg(draft.amount, unit) : NaN;
+  const mass = answeredMass(draft, answers);
+  if (!mass)
+    return {
+      line,
+      ...faulty({ code: 'notPounds', cell: excerpt(draft.written) }),
+    };
+  const { amount, unit } = mass;
+  const weightKg = unit ? toKg(amount, unit) : NaN;
   const shown = unit === 'lb' || unit === 'st' ? 'lb' : 'kg';
   const { min, max } = shownRange(LIMITS.weightKg, shown);
   return isInRange(weightKg)
@@ -92,42 +102,62 @@ function cautionsFor(kept: readonly Dated[]): Caution[] {
       code: 'noteCut',
       length: LIMITS.noteLength,
     }),
-    ...caution(note => note.includes('\ufffd'), { code: 'noteEncoding' }),
+    ...caution(hasLostBytes, { code: 'noteEncoding' }),
   ];
 }
 
-/** One entry for each date: its earliest reading, else its first row. */
+function earliestOf(readings: readonly Dated[]): Dated | undefined {
+  return readings.reduce<Dated | undefined>(
+    (held, next) =>
+      !held || (next.timeMs ?? Infinity) < (held.timeMs ?? -Infinity)
+        ? next
+        : held,
+    undefined,
+  );
+}
+
+function entryOf({ date, weightKg, note }: Dated): FileEntry {
+  return { date, weightKg, note: fitNote(note) };
+}
+
+/** One entry for each date: its earliest reading that is not odd, else its first such row. */
 export function* settleEntries(
   drafts: readonly RawEntry[],
   answers: Answers,
   here: LocalDay,
-): Sliced<FileContent> {
-  const byDate = new Map<string, Dated>();
+): Sliced<FileContent & { lines: Set<number> }> {
+  const byDate = new Map<string, Dated[]>();
   const skipped: Skipped[] = [];
   yield* forEachSliced(drafts, draft => {
     const next = settle(draft, answers, here);
-    if ('reason' in next) {
-      skipped.push(next);
-      return;
-    }
-    const held = byDate.get(next.date);
-    const earlier = (next.timeMs ?? Infinity) < (held?.timeMs ?? -Infinity);
-    if (!held || earlier) byDate.set(next.date, next);
-    if (held)
-      skipped.push({
-        line: earlier ? held.line : next.line,
-        ...ignored({ code: 'laterThatDay' }),
-      });
+    if ('reason' in next) skipped.push(next);
+    else if (byDate.has(next.date)) byDate.get(next.date)?.push(next);
+    else byDate.set(next.date, [next]);
   });
-  const kept = [...byDate.values()].sort(byText(({ date }) => date));
-  yield;
+  const amongDates = yield* findOdd(byDate);
+  const kept: Dated[] = [];
+  const odd: Dated[] = [];
+  yield* forEachSliced(
+    [...byDate].sort(byText(([date]) => date)),
+    ([, readings]) => {
+      const first = earliestOf(readings.filter(one => !amongDates.has(one)));
+      if (first) kept.push(first);
+      for (const other of readings.filter(one => one !== first)) {
+        const isOdd =
+          !first || amongDates.has(other) || areFarApart(first, other);
+        if (isOdd) odd.push(other);
+        skipped.push({
+          line: other.line,
+          ...ignored({ code: isOdd ? 'odd' : 'laterThatDay' }),
+        });
+      }
+    },
+  );
   return {
-    entries: kept.map(({ date, weightKg, note }) => ({
-      date,
-      weightKg,
-      note: fitNote(note),
-    })),
+    entries: kept.map(entryOf),
+    odd: odd.map(reading => ({ ...entryOf(reading), line: reading.line })),
     skipped,
     cautions: cautionsFor(kept),
+    lines: new Set(kept.map(({ line }) => line)),
   };
 }

@@ -3,11 +3,14 @@ import type { DateOrder, FileUnit } from './types';
 import {
   BIRTH_DATE,
   DATES,
+  DRINKS,
   NOT_A_READING,
+  NOTE_ONLY_ALONE,
   OTHER_DATE,
   ROLES,
   TIME,
   UNITS,
+  VOLUMES,
   WEIGHT,
   WEIGHT_ALONE,
   WEIGHT_FILLER,
@@ -61,6 +64,27 @@ export function unitNamed(text: string): FileUnit | undefined {
 
 export function hasRole(name: string, role: ColumnRole): boolean {
   return ROLES[role].includes(withoutBrackets(name));
+}
+
+/** A longer name with a word for notes in it, such as "Notes / comments" or "Tagesnotiz". */
+export function mentionsNotes(name: string): boolean {
+  const squeezed = squeeze(name);
+  return ROLES.note.some(
+    word => !NOTE_ONLY_ALONE.includes(word) && squeezed.includes(word),
+  );
+}
+
+/** As in "Amount (ml)", "250ml" and "fl oz". */
+export function namesVolume(text: string): boolean {
+  return fold(text.slice(0, LONGEST_NAME))
+    .replace(/\d/g, ' ')
+    .split(PUNCTUATION)
+    .some(word => VOLUMES.includes(word));
+}
+
+/** A column of amounts drunk, which is never offered as the weight. */
+export function namesDrinkAmount(name: string): boolean {
+  return namesVolume(name) || DRINKS.includes(squeeze(name));
 }
 
 export function namesTime(name: string): boolean {
@@ -135,7 +159,7 @@ export function namesUtc(name: string): boolean {
 /** The order spelled out in a name such as "Date (dd/mm/yyyy)" or "Datum (TT.MM.JJ)". */
 export function orderNamed(name: string): DateOrder | undefined {
   const text = fold(name);
-  if (/(yy|aa)\Wmm\W(dd|jj)/.test(text)) return 'ymd';
-  if (/(dd|tt|jj|gg)\Wmm\W(yy|jj|aa)/.test(text)) return 'dmy';
-  return /mm\Wdd\Wyy/.test(text) ? 'mdy' : undefined;
+  if (/(yy|aa|jj)\W?mm\W?(dd|tt)|aa\W?mm\W?jj/.test(text)) return 'ymd';
+  if (/(dd|tt|jj|gg)\W?mm/.test(text)) return 'dmy';
+  return /mm\W?dd/.test(text) ? 'mdy' : undefined;
 }

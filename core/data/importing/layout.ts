@@ -1,7 +1,9 @@
-import { isDate } from './cells';
+import { isDate, isValue } from './cells';
 import {
   dateRank,
   hasRole,
+  mentionsNotes,
+  namesDrinkAmount,
   namesTime,
   namesUtc,
   orderNamed,
@@ -14,8 +16,9 @@ import {
   type ColumnRole,
 } from './headers';
 import { plausibleUnits, POUNDS_PER_STONE, readMass } from './masses';
-import { readMoment } from './moments';
+import { readMoment, readYearless } from './moments';
 import type { Section } from './sections';
+import { splitSpaced } from './spacedRows';
 import { isBlank } from './text';
 import type {
   Answers,
@@ -33,6 +36,8 @@ export type Layout = Partial<
   /** The same weight in one or more units. A row's first filled one counts. */
   weights: { index: number; unit?: FileUnit }[];
   utc: boolean;
+  /** No date in the column has a year, so "14.03" is a day there and not a time. */
+  yearless: boolean;
   order?: DateOrder;
 };
 
@@ -72,11 +77,30 @@ function lowest(
   return columns.filter((_, at) => best < Infinity && ranks[at] === best);
 }
 
-function holdsDates({ name, cells }: Column): boolean {
-  if (dateRank(name) < UNNAMED_DATE_RANK)
-    return cells.some(cell => readMoment(cell)?.date);
+function dateExample({ name, cells }: Column): string | undefined {
+  const named = dateRank(name) < UNNAMED_DATE_RANK;
+  if (!named) return cells.find(isDate);
   return (
-    !hasRole(name, 'note') && cells.filter(isDate).length > cells.length / 2
+    cells.find(cell => readMoment(cell)?.date) ??
+    cells.find(namesTime(name) ? isDate : readYearless)
+  );
+}
+
+function holdsDates(column: Column): boolean {
+  const { name, cells } = column;
+  if (!dateExample(column)) return false;
+  if (dateRank(name) < UNNAMED_DATE_RANK) return true;
+  const dated = cells.filter(cell => isDate(cell) || splitSpaced(cell));
+  return !hasRole(name, 'note') && dated.length > cells.length / 2;
+}
+
+function noteColumn(columns: Column[]): number | undefined {
+  return (
+    indexOf(columns, 'note') ??
+    columns.find(
+      ({ name, cells }) =>
+        mentionsNotes(name) && !(cells[0] && cells.every(isValue)),
+    )?.index
   );
 }
 
@@ -177,6 +201,7 @@ export function layoutOf(
   const time = timeColumn(columns, date);
   const pounds = extraPounds(columns, weights);
   const inParts = !holdsDates(date);
+  const yearless = !date.cells.some(cell => readMoment(cell)?.date);
   return {
     date: date.index,
     weights: weights
@@ -186,13 +211,14 @@ export function layoutOf(
     time: time?.index,
     metric: metric?.index,
     kind: indexOf(others, 'metric'),
-    year: inParts ? indexOf(others, 'year') : undefined,
+    year: yearless ? indexOf(others, 'year') : undefined,
     month: inParts ? indexOf(others, 'month') : undefined,
-    note: indexOf(others, 'note'),
+    note: noteColumn(others.filter(column => column !== date)),
     unit: indexOf(others, 'unit'),
     person: indexOf(others, 'person'),
     deleted: indexOf(others, 'deleted'),
     estimated: indexOf(others, 'estimated'),
+    yearless,
     utc: namesUtc(date.name) || namesUtc(time?.name ?? ''),
     order: orderNamed(`${date.name} ${section.units[date.index] ?? ''}`),
   };
@@ -213,12 +239,12 @@ export function columnChoices(
     });
   return {
     dates: choices(column =>
-      holdsDates(column)
-        ? column.cells.find(cell => readMoment(cell)?.date)
-        : undefined,
+      holdsDates(column) ? dateExample(column) : undefined,
     ),
     weights: choices(column =>
-      holdsDates(column) ? undefined : weightExample(column),
+      holdsDates(column) || namesDrinkAmount(column.name)
+        ? undefined
+        : weightExample(column),
     ),
   };
 }

@@ -8,6 +8,8 @@ export type SkipReason =
   | { code: 'deleted' }
   | { code: 'estimated' }
   | { code: 'laterThatDay' }
+  | { code: 'odd' }
+  | { code: 'textRow' }
   | { code: 'noWeight' }
   | { code: 'noDate' }
   | { code: 'extraCells' }
@@ -17,7 +19,7 @@ export type SkipReason =
   | { code: 'notNumber'; cell: string }
   | { code: 'notUnit'; cell: string }
   | { code: 'notDate'; cell: string }
-  | { code: 'unclearStones'; cell: string }
+  | { code: 'strayNumber'; cell: string }
   | { code: 'notPounds'; cell: string }
   | { code: 'future'; date: string }
   | {
@@ -28,15 +30,22 @@ export type SkipReason =
       unit: string;
     };
 
-/** What is amiss with a row that is imported all the same. */
+/** What is amiss with a file that is imported all the same. */
 export type CautionReason =
-  { code: 'noteCut'; length: number } | { code: 'noteEncoding' };
+  | { code: 'noteCut'; length: number }
+  | { code: 'noteEncoding' }
+  | { code: 'rowEncoding' }
+  | { code: 'nameEncoding'; name: string }
+  | { code: 'textColumn'; name: string }
+  | { code: 'unnamedText'; cell: string };
 
 /** Why nothing of a file is imported. */
 export type FileRefusal =
   | { code: 'empty' }
   | { code: 'notText' }
   | { code: 'markup' }
+  | { code: 'notUtf8'; line: number }
+  | { code: 'drinks' }
   | { code: 'noRows' }
   | { code: 'noWeighIns' }
   | { code: 'noDateColumn' }

@@ -12,7 +12,19 @@ export type DateOrTime = {
   date?: WrittenDate;
   timeMs?: number;
   utc: boolean;
+  /** The cell gives only a day and a month, and `date` is in the stand-in year. */
+  noYear?: boolean;
 };
+
+/** A leap year, so that every day and month is a real date in it. */
+export const STAND_IN_YEAR = '2000';
+
+export function dateIn(
+  date: WrittenDate,
+  order: DateOrder | undefined,
+): string | undefined {
+  return typeof date === 'string' ? date : order && date[order];
+}
 
 const LONGEST_SPELLING = 100;
 const FIRST_YEAR = 1900;
@@ -48,10 +60,12 @@ MONTHS.forEach(names =>
   ),
 );
 
-const IGNORED_WORDS = new Set([
-  ...DATE_FILLER,
-  ...WEEKDAYS.flatMap(name => shortenings(name, 2)),
-]);
+const WEEKDAY_WORDS = new Set(WEEKDAYS.flatMap(name => shortenings(name, 2)));
+const IGNORED_WORDS = new Set([...DATE_FILLER, ...WEEKDAY_WORDS]);
+
+export function isWeekday(cell: string): boolean {
+  return WEEKDAY_WORDS.has(fold(cell).replace(/\.$/, ''));
+}
 
 function realDate(year = '', month = '', day = ''): string | undefined {
   if (month.length > 2 || day.length > 2) return undefined;
@@ -64,32 +78,54 @@ function realDate(year = '', month = '', day = ''): string | undefined {
     : undefined;
 }
 
-function readDate(text: string): WrittenDate | undefined {
-  const numbers = text.match(/\d+/g) ?? [];
+type DateParts = { numbers: string[]; month?: string; namesMonth: boolean };
+
+function partsOf(text: string): DateParts | undefined {
   const words = text.match(/[^\d\s.,/'"-]+/g) ?? [];
   if (!words.every(word => IGNORED_WORDS.has(word) || MONTH_OF_WORD.has(word)))
     return undefined;
-  const [a = '', b, c] = numbers;
-  if (numbers.length === 2) {
+  return {
+    numbers: text.match(/\d+/g) ?? [],
     // The month is the last such word, since "mar" can also open a date as a Tuesday.
-    const month = words
+    month: words
       .map(word => MONTH_OF_WORD.get(word))
       .filter(Boolean)
-      .at(-1);
-    if (!month) return undefined;
-    return a.length === 4
-      ? realDate(a, String(month), b)
-      : realDate(b, String(month), a);
-  }
-  if (numbers.length !== 3 || !words.every(word => IGNORED_WORDS.has(word)))
-    return undefined;
-  if (a.length === 4) return realDate(a, b, c);
+      .at(-1)
+      ?.toString(),
+    namesMonth: words.some(word => !IGNORED_WORDS.has(word)),
+  };
+}
+
+function inEachOrder(a = '', b = '', c = ''): WrittenDate | undefined {
   const dates = {
     dmy: realDate(c, b, a),
     mdy: realDate(c, a, b),
     ymd: realDate(a, b, c),
   };
   return (dates.dmy ?? dates.mdy ?? dates.ymd) ? dates : undefined;
+}
+
+function readDate(text: string): WrittenDate | undefined {
+  const { numbers = [], month, namesMonth } = partsOf(text) ?? {};
+  const [a = '', b, c] = numbers;
+  if (numbers.length === 2 && month)
+    return a.length === 4 ? realDate(a, month, b) : realDate(b, month, a);
+  if (numbers.length === 1 && a.length === 6 && !namesMonth)
+    return inEachOrder(a.slice(0, 2), a.slice(2, 4), a.slice(4));
+  if (numbers.length === 1 && a.length === 8 && !namesMonth)
+    return realDate(a.slice(0, 4), a.slice(4, 6), a.slice(6));
+  if (numbers.length !== 3 || namesMonth) return undefined;
+  return a.length === 4 ? realDate(a, b, c) : inEachOrder(a, b, c);
+}
+
+function readDayAndMonth(text: string): WrittenDate | undefined {
+  const { numbers = [], month, namesMonth } = partsOf(text) ?? {};
+  const [a, b] = numbers;
+  if (numbers.length === 1 && month) return realDate(STAND_IN_YEAR, month, a);
+  if (numbers.length !== 2 || namesMonth) return undefined;
+  return text.includes('月') || text.includes(fold('월'))
+    ? realDate(STAND_IN_YEAR, a, b)
+    : inEachOrder(a, b, STAND_IN_YEAR);
 }
 
 function atInstant(ms: number, utc: boolean): DateOrTime {
@@ -134,23 +170,43 @@ function readClock(match: RegExpExecArray): DateOrTime | undefined {
   };
 }
 
-/** Reads a cell as a date, a time or both. Every word in it must be accounted for. */
-export function readMoment(cell: string): DateOrTime | undefined {
-  if (cell.length > LONGEST_SPELLING || !/[\d０-９]/.test(cell))
-    return undefined;
-  const text = fold(cell)
+function plainSpelling(cell: string): string {
+  return fold(cell)
     .replace(/\(\D*\)|\[\D*\]/, '')
     .replace(fold('오전'), '午前')
     .replace(fold('오후'), '午後')
     .trim();
+}
+
+/** Reads a cell as a date, a time or both. Every word in it must be accounted for. */
+export function readMoment(cell: string): DateOrTime | undefined {
+  if (cell.length > LONGEST_SPELLING || !/[\d０-９]/.test(cell))
+    return undefined;
+  const text = plainSpelling(cell);
   const [, whole] = /^(\d+)(?:[.,]\d+)?$/.exec(text) ?? [];
   const numeric = whole && readNumeric(whole, Number(text.replace(',', '.')));
   if (numeric) return numeric;
 
+  return withClock(text, readDate);
+}
+
+/** A day and a month with no year, perhaps with a time. "14.03" is one, though it is a number too. */
+export function readYearless(cell: string): DateOrTime | undefined {
+  if (cell.length > LONGEST_SPELLING) return undefined;
+  const text = plainSpelling(cell);
+  const date = readDayAndMonth(text);
+  const moment = date ? { date, utc: false } : withClock(text, readDayAndMonth);
+  return moment?.date ? { ...moment, noYear: true } : undefined;
+}
+
+function withClock(
+  text: string,
+  readRest: (rest: string) => WrittenDate | undefined,
+): DateOrTime | undefined {
   const match = CLOCK.exec(text);
   const clock = match ? readClock(match) : { utc: false };
   const rest = match ? text.replace(match[0], ' ').trim() : text;
   if (!clock || !rest) return clock;
-  const date = readDate(rest);
+  const date = readRest(rest);
   return date ? { ...clock, date } : undefined;
 }

@@ -1,13 +1,23 @@
 import { isValue } from './cells';
 import { createOrderEvidence } from './dateOrder';
+import { holdsDrinks } from './drinkLogs';
 import { settleEntries } from './entries';
+import { namesDrinkAmount } from './headers';
 import { columnChoices, layoutOf, type Layout } from './layout';
+import { encodingCautions, textColumnCautions } from './leftOut';
 import { plausibleUnits } from './masses';
-import { createRowReader, NOT_ABOUT_WEIGHT, type RawEntry } from './rows';
+import { readMoment } from './moments';
+import {
+  createRowReader,
+  ignored,
+  NOT_ABOUT_WEIGHT,
+  type RawEntry,
+} from './rows';
 import { splitSections, type Section } from './sections';
 import { forEachSliced, type Sliced } from './slices';
 import { readTable } from './table';
-import { excerpt, fold } from './text';
+import { stonesVerdict } from './stones';
+import { excerpt, fold, hasLostBytes } from './text';
 import type {
   Answers,
   FileUnit,
@@ -18,6 +28,7 @@ import type {
   Skipped,
   Table,
 } from './types';
+import { askYear, withYears } from './years';
 
 /** More names than a household has are labels of some other kind. */
 const MOST_PEOPLE = 50;
@@ -26,9 +37,11 @@ function askColumns(section: Section): ReadResult {
   const columns = columnChoices(section);
   if (section.rows.length === 0) return { error: { code: 'noRows' } };
   if (columns.dates.length === 0) return { error: { code: 'noDateColumn' } };
-  return columns.weights.length > 0
-    ? { ask: { columns } }
-    : { error: { code: 'noWeightColumn' } };
+  if (columns.weights.length > 0) return { ask: { columns } };
+  const code = section.names.some(namesDrinkAmount)
+    ? 'drinks'
+    : 'noWeightColumn';
+  return { error: { code } };
 }
 
 function* askPerson(drafts: readonly RawEntry[]): Sliced<Questions['person']> {
@@ -65,18 +78,21 @@ function nothingUsable(skipped: readonly Skipped[]): FileError {
   };
 }
 
-/** Reads a table's weigh-ins. An answer counts only for what the file itself leaves open. */
-export function* readWeights(
-  { rows, delimiter }: Table,
+type Layouts = Map<Section, Layout | undefined>;
+
+/** Each section's layout, or the question or refusal where none has one. */
+function* findLayouts(
+  rows: Table['rows'],
   answers: Answers,
-  here: LocalDay,
-): Sliced<ReadResult> {
+): Sliced<Layouts | ReadResult> {
   const sections = yield* splitSections(rows);
-  const layouts = new Map<Section, Layout | undefined>();
+  const layouts: Layouts = new Map();
   for (const section of sections) {
     layouts.set(
       section,
-      section.rows.length > 0 ? layoutOf(section) : undefined,
+      section.rows.length > 0 && !holdsDrinks(section)
+        ? layoutOf(section)
+        : undefined,
     );
     yield;
   }
@@ -84,10 +100,21 @@ export function* readWeights(
     const largest = sections.reduce((a, b) =>
       b.rows.length > a.rows.length ? b : a,
     );
+    if (holdsDrinks(largest)) return { error: { code: 'drinks' } };
     const chosen = answers.columns && layoutOf(largest, answers.columns);
     if (!chosen) return askColumns(largest);
     layouts.set(largest, chosen);
   }
+  return layouts;
+}
+
+function* readRows(
+  { rows, delimiter }: Table,
+  answers: Answers,
+  here: LocalDay,
+): Sliced<ReadResult> {
+  const layouts = yield* findLayouts(rows, answers);
+  if (!(layouts instanceof Map)) return layouts;
 
   const drafts: RawEntry[] = [];
   const skipped: Skipped[] = [];
@@ -121,30 +148,67 @@ export function* readWeights(
       },
     };
 
-  const unit = answers.unit ? undefined : yield* askUnit(drafts);
+  const own: RawEntry[] = [];
+  yield* forEachSliced(drafts, draft => {
+    if (person === undefined || fold(draft.person) === fold(person))
+      own.push(draft);
+    else
+      skipped.push({ line: draft.line, ...ignored({ code: 'otherPerson' }) });
+  });
+
+  const unit = answers.unit ? undefined : yield* askUnit(own);
   const order = evidence.verdict();
   const dateOrder = typeof order === 'string' ? order : answers.dateOrder;
-  const needsOrder = drafts.some(({ date }) => typeof date !== 'string');
+  const needsOrder = own.some(({ date }) => typeof date !== 'string');
+  const point = stonesVerdict(own, answers);
+  const stones = typeof point === 'string' ? point : undefined;
+  const year = answers.year ? undefined : askYear(own, dateOrder, here.today);
   const ask: Questions = {
     ...(people && person === undefined && { person: people }),
     ...(unit && { unit }),
     ...(needsOrder &&
       !dateOrder &&
-      typeof order !== 'string' && { dateOrder: order }),
+      typeof order !== 'string' && {
+        dateOrder: { ...order, noYear: !readMoment(order.example)?.date },
+      }),
+    ...(typeof point !== 'string' && { stones: point }),
+    ...(year && { year }),
   };
   if (Object.keys(ask).length > 0) return { ask };
 
-  const content = yield* settleEntries(
-    drafts,
-    { unit: answers.unit, person, dateOrder },
+  const { lines, ...content } = yield* settleEntries(
+    withYears(own, dateOrder, answers.year),
+    { unit: answers.unit, dateOrder, stones },
     here,
   );
   const allSkipped = skipped
     .concat(content.skipped)
     .sort((a, b) => a.line - b.line);
-  return content.entries.length > 0
-    ? { ...content, skipped: allSkipped }
-    : nothingUsable(allSkipped);
+  if (content.entries.length === 0) return nothingUsable(allSkipped);
+  const cautions = [...encodingCautions(rows, allSkipped), ...content.cautions];
+  for (const [section, layout] of layouts)
+    if (layout)
+      cautions.push(...(yield* textColumnCautions(section, layout, lines)));
+  return { ...content, skipped: allSkipped, cautions };
+}
+
+/** The refusals that a misspelt heading or month can cause. */
+const UNREAD_WORDS = ['noDateColumn', 'noWeightColumn', 'nothingUsable'];
+
+/** Reads a table's weigh-ins. An answer counts only for what the file itself leaves open. */
+export function* readWeights(
+  table: Table,
+  answers: Answers,
+  here: LocalDay,
+): Sliced<ReadResult> {
+  const result = yield* readRows(table, answers, here);
+  if (!('error' in result) || !UNREAD_WORDS.includes(result.error.code))
+    return result;
+  const line = 'line' in result.error ? result.error.line : undefined;
+  const garbled = table.rows.find(
+    row => (line ?? row.line) === row.line && row.cells.some(hasLostBytes),
+  );
+  return garbled ? { error: { code: 'notUtf8', line: garbled.line } } : result;
 }
 
 export function* readWeightFile(

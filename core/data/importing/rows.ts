@@ -1,11 +1,22 @@
-import { filledCount, isValue } from './cells';
+import { filledCount, isDate, isValue } from './cells';
 import { readWeightMetric, unitNamed } from './headers';
 import type { Layout } from './layout';
-import { POUNDS_PER_STONE, readMass, type Mass } from './masses';
+import {
+  plausibleUnits,
+  POUNDS_PER_STONE,
+  readMass,
+  type Mass,
+} from './masses';
 import type { SkipReason } from './messages';
-import { readMoment, type DateOrTime, type WrittenDate } from './moments';
+import {
+  readMoment,
+  readYearless,
+  type DateOrTime,
+  type WrittenDate,
+} from './moments';
 import { readNote } from './notes';
 import type { Section } from './sections';
+import { splitSpaced } from './spacedRows';
 import { excerpt, fold, isBlank } from './text';
 import type { Row, Skipped } from './types';
 import { NO, PLANNED } from './vocabulary';
@@ -17,6 +28,8 @@ export type RawEntry = Mass &
     date: WrittenDate;
     /** The weight's cell, for messages. */
     written: string;
+    /** Its heading names both stones and pounds. */
+    underPounds?: boolean;
     note: string;
     person: string;
   };
@@ -44,13 +57,40 @@ function isTicked(cell: string): boolean {
 }
 
 function dateCell(row: Row, { date, month, year }: Layout): string {
-  return year === undefined || month === undefined
-    ? cellAt(row, date)
-    : [year, month, date].map(index => cellAt(row, index)).join('-');
+  if (year === undefined) return cellAt(row, date);
+  const parts = month === undefined ? [date, year] : [year, month, date];
+  return parts.map(index => cellAt(row, index)).join('-');
+}
+
+function momentIn(cell: string, { yearless }: Layout): DateOrTime | undefined {
+  const moment = readMoment(cell);
+  if (moment?.date || !(yearless || isDate(cell))) return moment;
+  return readYearless(cell) ?? moment;
+}
+
+function hasWeight(row: Row, { weights }: Layout): boolean {
+  return weights.some(({ index }) => !isBlank(cellAt(row, index)));
+}
+
+/** A row typed with spaces in place of the separator, with its cells put where they belong. */
+function respaced(row: Row, layout: Layout): Row {
+  const { date, weights, note } = layout;
+  const [typed = '', ...others] = row.cells.filter(cell => cell.trim());
+  const parts = !isValue(typed) && splitSpaced(typed);
+  // Digits in the next cell may be the decimals of a weight that a comma has split.
+  if (!parts || !weights[0] || /^\d/.test(others[0] ?? '')) return row;
+  const text = [parts.rest, ...others].join(' ').trim();
+  // The weight is then in the wrong one of several columns, or the text has no place.
+  if (weights.length > 1 || (text && note === undefined)) return row;
+  const cells: string[] = [];
+  cells[date] = parts.date;
+  cells[weights[0].index] = parts.weight;
+  if (note !== undefined) cells[note] = text;
+  return { line: row.line, cells: Array.from(cells, (cell = '') => cell) };
 }
 
 function hasOnlyTime(row: Row | undefined, layout: Layout): boolean {
-  const moment = row && readMoment(dateCell(row, layout));
+  const moment = row && momentIn(dateCell(row, layout), layout);
   return moment !== undefined && !moment.date;
 }
 
@@ -81,10 +121,22 @@ function shiftIn(
     : undefined;
 }
 
+/** A row with no weight may have it in the note, or in a column with no name. */
+function withoutWeight(row: Row, { layout, section }: Context): Skip {
+  const stray = row.cells.find((cell, at) => {
+    const loose = at === layout.note || !section.names[at]?.trim();
+    const mass = loose && at !== layout.date && readMass(cell);
+    return mass && plausibleUnits(mass).includes('lb');
+  });
+  return stray
+    ? faulty({ code: 'strayNumber', cell: excerpt(stray) })
+    : NO_WEIGHT;
+}
+
 function weightIn(
   row: Row,
   context: Context,
-): (Mass & { written: string }) | Skip {
+): (Mass & Pick<RawEntry, 'written' | 'underPounds'>) | Skip {
   const { layout, section } = context;
   const metric = readWeightMetric(cellAt(row, layout.metric));
   if (layout.metric !== undefined && !metric) return NOT_ABOUT_WEIGHT;
@@ -97,7 +149,7 @@ function weightIn(
   const column = layout.weights.find(
     ({ index }) => !isBlank(cellAt(row, index)),
   );
-  if (!column) return NO_WEIGHT;
+  if (!column) return withoutWeight(row, context);
 
   const unitCell = cellAt(row, layout.unit);
   const stated = column.unit ?? metric?.unit ?? unitNamed(unitCell);
@@ -108,10 +160,6 @@ function weightIn(
   if (mass.amount === 0) return NO_WEIGHT;
   if (!mass.unit && !stated && !isBlank(unitCell))
     return faulty({ code: 'notUnit', cell: excerpt(unitCell) });
-  const inTwoParts =
-    unit === 'st' && /lb/i.test(section.names[column.index] ?? '');
-  if (inTwoParts && !mass.unit && /[.,]/.test(written))
-    return faulty({ code: 'unclearStones', cell: excerpt(written) });
   const pounds = cellAt(row, layout.extraPounds);
   if (unit === 'st' && !isBlank(pounds)) {
     const left = readMass(pounds)?.amount ?? Infinity;
@@ -124,6 +172,8 @@ function weightIn(
       amount: mass.amount,
       unit: mass.unit ?? unit,
       written,
+      underPounds:
+        unit === 'st' && /lb|pound/i.test(section.names[column.index] ?? ''),
     }
   );
 }
@@ -142,33 +192,38 @@ export function createRowReader(
 ): (row: Row) => RawEntry | Skipped | undefined {
   const { section, layout, onDate } = context;
   /** A date with no weight beside it stands for the rows of times below it. */
-  let heading: WrittenDate | undefined;
+  let heading: DateOrTime | undefined;
 
   let at = 0;
 
-  return row => {
+  return typed => {
     at += 1;
-    const { line } = row;
+    const row = respaced(typed, layout);
+    const { line, cells } = row;
+    const alone = filledCount(cells) === 1;
+    if (!/[\d０-９]/.test(cells.join('')))
+      return alone ? undefined : { line, ...ignored({ code: 'textRow' }) };
     const cell = dateCell(row, layout);
-    const moment = readMoment(cell);
-    const alone = filledCount(row.cells) === 1;
+    const moment = momentIn(cell, layout);
+    const weighed = hasWeight(row, layout);
     if (moment?.date) onDate(moment.date, cell);
-    const weighed = layout.weights.some(
-      ({ index }) => !isBlank(cellAt(row, index)),
-    );
-    if (!moment || moment.date) heading = weighed ? undefined : moment?.date;
-    if (alone && !/\d/.test(row.cells.join(''))) return undefined;
+    if (!moment || moment.date) heading = weighed ? undefined : moment;
     if (heading && moment?.date && hasOnlyTime(section.rows[at], layout))
       return undefined;
-    if (alone && !moment && row.cells.length === 1)
+    if (
+      !moment &&
+      !weighed &&
+      /\d\D+\d/.test(cells[0] ?? '') &&
+      (alone || splitSpaced(cells[0] ?? ''))
+    )
       return {
         line,
-        ...faulty({ code: 'oneCell', cell: excerpt(row.cells.join('')) }),
+        ...faulty({ code: 'oneCell', cell: excerpt(cells[0] ?? '') }),
       };
 
     const weight = weightIn(row, context);
     if ('reason' in weight) return { line, ...weight };
-    const date = moment?.date ?? heading;
+    const { date, noYear } = (moment?.date ? moment : heading) ?? {};
     if (!moment || !date)
       return {
         line,
@@ -189,6 +244,7 @@ export function createRowReader(
         typeof date === 'string'
           ? date
           : ((layout.order && date[layout.order]) ?? date),
+      noYear,
       timeMs,
       utc: moment.utc || layout.utc || clockIsUtc,
       note: noteIn(row, context),

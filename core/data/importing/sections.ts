@@ -1,8 +1,10 @@
 import { filledCount, isDate, isHeader, isValue } from './cells';
+import { isRemark, ROWS_COMPARED } from './continuation';
 import { readWeightName, unitDeclared, unitNamed } from './headers';
 import { forEachSliced, type Sliced } from './slices';
+import { splitSpaced } from './spacedRows';
 import type { FileUnit, Row } from './types';
-import { PLANNED } from './vocabulary';
+import { PLANNED_TITLE } from './vocabulary';
 
 /** A header and the rows under it. A file may hold several, or one with no names. */
 export type Section = {
@@ -66,18 +68,28 @@ export function* splitSections(rows: readonly Row[]): Sliced<Section[]> {
   const sections = [top];
   let section = top;
   let declaredUnit: FileUnit | undefined;
+  let next = 0;
+
+  function opensSection(row: Row): boolean {
+    if (row === header) return true;
+    const couldBeHeader =
+      isHeader(row.cells) ||
+      (section.names.length > 0 && isLaterHeader(row, section.rows.at(-1)));
+    return (
+      couldBeHeader &&
+      !isRemark(row, section, rows.slice(next, next + ROWS_COMPARED))
+    );
+  }
+
   yield* forEachSliced(rows, row => {
     const { cells } = row;
     const opening = section.rows.length === 0;
+    next += 1;
     if (cells.some(isValue)) section.rows.push(row);
-    else if (
-      row === header ||
-      isHeader(cells) ||
-      (section.names.length > 0 && isLaterHeader(row, section.rows.at(-1)))
-    ) {
+    else if (opensSection(row)) {
       const above = section === top ? undefined : section.rows.at(-1);
       const planned =
-        above && isTitle(above) && PLANNED.test(above.cells.join(''));
+        above && isTitle(above) && PLANNED_TITLE.test(above.cells.join(''));
       section = { names: cells, units: [], declaredUnit, planned, rows: [] };
       sections.push(section);
     } else if (opening && section.names.length > 0 && isUnitRow(cells)) {
@@ -91,7 +103,8 @@ export function* splitSections(rows: readonly Row[]): Sliced<Section[]> {
   const first = top.rows.slice(0, PREAMBLE_ROWS).findIndex(isReading);
   if (first < 0 && sections.length > 1) return sections.slice(1);
   top.rows = top.rows.filter(
-    ({ cells }, at) => at >= first || cells.some(isValue),
+    ({ cells }, at) =>
+      at >= first || cells.some(cell => isValue(cell) || splitSpaced(cell)),
   );
   return sections;
 }

@@ -16,6 +16,11 @@ export function isBlank(cell: string): boolean {
   return /^([-–—]*|null|nil|nan|n\/a|undefined)$/i.test(cell.trim());
 }
 
+/** Decoding leaves this mark for bytes that are not UTF-8. */
+export function hasLostBytes(text: string): boolean {
+  return text.includes('\ufffd');
+}
+
 const EXCERPT_LENGTH = 40;
 
 /** As much of a cell as a message cites. */

@@ -3,10 +3,16 @@ import type { CautionReason, FileRefusal, SkipReason } from './messages';
 export type FileUnit = 'kg' | 'lb' | 'st' | 'g' | 'jin';
 export type DateOrder = 'dmy' | 'mdy' | 'ymd';
 
+/** What follows the point in a weight in stones. */
+export type StonesPoint = 'pounds' | 'decimal';
+
 export type Row = { line: number; cells: string[] };
 export type Table = { rows: Row[]; delimiter: string };
 
 export type FileEntry = { date: string; weightKg: number; note: string };
+
+/** A reading far from its neighbours, which the person may take back in. */
+export type OddReading = FileEntry & { line: number };
 
 /** `fault` is true for a row that could not be read, and false for one that is no weigh-in. */
 export type Skipped = { line: number; reason: SkipReason; fault: boolean };
@@ -20,6 +26,9 @@ export type Answers = {
   person?: string;
   unit?: FileUnit;
   dateOrder?: DateOrder;
+  stones?: StonesPoint;
+  /** The year of the oldest weigh-in. */
+  year?: number;
 };
 
 /** `name` is empty for a column with no heading. */
@@ -33,14 +42,27 @@ export type Questions = {
   dateOrder?: {
     example: string;
     readings: { order: DateOrder; date?: string }[];
+    /** The example has no year, so that of its readings means nothing. */
+    noYear?: boolean;
   };
+  /** The example's pounds, if they are written after the point and if that is a decimal. */
+  stones?: {
+    example: string;
+    stones: number;
+    pounds: number;
+    decimalPounds: number;
+  };
+  /** Each first year, with the dates that the log then spans. */
+  year?: { year: number; from: string; to: string }[];
 };
 
 export type FileContent = {
   /** Oldest first, one to a date. */
   entries: FileEntry[];
   skipped: Skipped[];
-  /** Changes made to notes that are imported all the same. */
+  /** Oldest first. Their lines are among the skipped too. */
+  odd: OddReading[];
+  /** Text that is changed or left out. */
   cautions: Caution[];
 };
 

@@ -54,7 +54,11 @@ export const ROLES = {
     bemerkungen anmerkung anmerkungen commentaire commentaires remarque remarques nota notas
     comentario comentarios observaciones observação observações obs commento commenti notitie
     notities opmerking opmerkingen anteckning anteckningar notatka uwagi komentarz poznámka заметка
-    заметки комментарий примечание 备注 備註 備考 メモ コメント 메모`),
+    заметки комментарий примечание 备注 備註 備考 メモ コメント 메모
+    description diary journal annotation annotations`),
+  drink: wordsOf(`
+    drink drinks drinktype drinkname beverage beverages beveragetype getränk getränke bebida bebidas
+    boisson bevanda напиток`),
   unit: wordsOf(`
     unit units uom weightunit weightunits massunit unitofmeasure einheit einheiten unité unidad
     unidade unità eenheid enhet jednostka единица 单位 単位 단위`),
@@ -80,9 +84,23 @@ export const ROLES = {
   repetitions: wordsOf('reps repetitions wiederholungen'),
 };
 
+/** Parts of many names that are not for notes, such as "Log ID" and "Obsolete". */
+export const NOTE_ONLY_ALONE = wordsOf('log obs');
+
+export const DRINKS = wordsOf(`
+  water tea coffee juice milk soda beer wine wasser tee kaffee saft milch bier wein agua café zumo
+  jugo leche cerveza vino eau thé hydration`);
+
+export const VOLUMES = wordsOf(`
+  ml cl dl l oz floz ounces cups glasses liter liters litre litres litros milliliters millilitres`);
+
 export const NO = wordsOf('false no n f 0 nein falsch non faux falso não nee');
 
-/** What marks a row's type, or a section's title, as being about a plan. */
+/** A title that says no more than that its section is a plan. "New goal!" is a remark. */
+export const PLANNED_TITLE =
+  /^\W*(my |weight )?(goal|target|trend|ziel|objectif|objetivo)\w*( weights?)?\W*$/i;
+
+/** What marks a row's type as being about a plan. */
 export const PLANNED = /goal|target|trend|ziel|objectif|objetivo/i;
 
 /** What marks a metric such as "Weight (goal)" as something other than a reading. */

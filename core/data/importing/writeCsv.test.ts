@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { readText } from '../../../tests/support/weightFiles';
 import { shiftDate } from '../time/calendar';
+import { withOddReadings } from './oddReadings';
 import { writeCsv } from './writeCsv';
 
 const dated = rows =>
@@ -38,12 +39,13 @@ describe.each(['kg', 'lb'])('an export in %s', unit => {
     );
     expect(readText(writeCsv(entries, unit))).toEqual({
       entries,
+      odd: [],
       skipped: [],
       cautions: [],
     });
   });
 
-  test('does so for any weights and notes', () => {
+  test('does so for any weights and notes, with the odd ones ticked', () => {
     const piece = fc.oneof(
       fc.constantFrom(...NOTES, ',', '\n', '2020-01-01;70'),
       fc.string({ unit: 'grapheme', maxLength: 3 }),
@@ -59,7 +61,8 @@ describe.each(['kg', 'lb'])('an export in %s', unit => {
       fc.property(
         fc.array(row, { minLength: 1, maxLength: 6 }).map(dated),
         entries => {
-          expect(readText(writeCsv(entries, unit)).entries).toEqual(entries);
+          const read = readText(writeCsv(entries, unit));
+          expect(withOddReadings(read.entries, read.odd)).toEqual(entries);
         },
       ),
       { seed: 1, numRuns: 300 },
