@@ -1,4 +1,4 @@
-import { isDate, isValue } from './cells';
+import { filledCount, isDate, isValue } from './cells';
 import { dateRank, readWeightName, UNNAMED_DATE_RANK } from './headers';
 import { readMass } from './masses';
 import type { Section } from './sections';
@@ -6,8 +6,6 @@ import type { Row } from './types';
 
 /** How many rows on each side of a text row are compared. */
 export const ROWS_COMPARED = 12;
-/** "Date" and "Day" are seldom anything but names. "Start" and "Time" are also remarks. */
-const PLAINEST_DATE_RANK = 1;
 /** Pounds are 2.2 times kilograms, so a change of unit is well outside this. */
 const SIMILAR_RATIO = 1.3;
 
@@ -23,9 +21,12 @@ function amountsIn(rows: readonly Row[], column: number): number[] {
 function carriesOn(section: Section, below: readonly Row[]): boolean {
   const above = section.rows.slice(-ROWS_COMPARED);
   const nextDate = below[0]?.cells.find(isDate);
-  const startsOver = section.rows
-    .slice(0, ROWS_COMPARED)
-    .some(({ cells }) => nextDate && cells.includes(nextDate));
+  const hasNextDate = ({ cells }: Row): boolean =>
+    nextDate !== undefined && cells.includes(nextDate);
+  // A remark may also stand between two readings of one date.
+  const startsOver =
+    section.rows.slice(0, ROWS_COMPARED).some(hasNextDate) &&
+    !above.slice(-1).some(hasNextDate);
   const weightAt = section.names.findIndex(readWeightName);
   const columns =
     weightAt < 0 ? [...(below[0]?.cells.keys() ?? [])] : [weightAt];
@@ -59,8 +60,8 @@ export function isRemark(
   const namesValues = next.some(
     (cell, at) => at !== dateAt && isValue(cell) && cells[at]?.trim(),
   );
-  if (namesValues && dateRank(cells[dateAt] ?? '') <= PLAINEST_DATE_RANK)
-    return false;
+  // "Date" is seldom anything but a name. "Day", "Start" and "Time" also open remarks.
+  if (namesValues && dateRank(cells[dateAt] ?? '') === 0) return false;
   const hasReadings = section.rows
     .slice(-ROWS_COMPARED)
     .some(
@@ -69,6 +70,15 @@ export function isRemark(
   const namesWeight = cells.some(
     (cell, at) => at !== dateAt && readWeightName(cell),
   );
-  if (!hasReadings) return !namesWeight && section.names.some(readWeightName);
+  const titled = section.rows
+    .slice(-1)
+    .some(row => filledCount(row.cells) === 1);
+  const namesDate = dateRank(cells[dateAt] ?? '') < UNNAMED_DATE_RANK;
+  if (!hasReadings)
+    return (
+      !namesWeight &&
+      !(titled && namesDate && namesValues) &&
+      section.names.some(readWeightName)
+    );
   return !namesValues || carriesOn(section, below);
 }

@@ -1,13 +1,14 @@
 import { isValue } from './cells';
-import { hasRole, namesVolume, readWeightMetric } from './headers';
+import { hasRole, mentionsNotes, readWeightMetric } from './headers';
 import type { Section } from './sections';
 import { fold, isBlank } from './text';
-import { DRINKS } from './vocabulary';
+import { DRINKS, VOLUMES } from './vocabulary';
 
 const ROWS_SAMPLED = 50;
 
 function isAboutDrink(cell: string): boolean {
-  return DRINKS.includes(fold(cell)) || namesVolume(cell);
+  const words = fold(cell).replace(/^[\d.,\s]*(fl\W*)?/, '');
+  return DRINKS.includes(words) || VOLUMES.includes(words);
 }
 
 /** Nothing names a weight, and most rows name a drink or a volume. */
@@ -16,9 +17,13 @@ export function holdsDrinks({ names, rows }: Section): boolean {
   if ([names, ...sample].some(cells => cells.some(readWeightMetric)))
     return false;
   const drinkAt = names.findIndex(name => hasRole(name, 'drink'));
+  const noteAt = names.findIndex(mentionsNotes);
   const drinks = sample.filter(cells => {
     const drink = cells[drinkAt] ?? '';
-    return cells.some(isAboutDrink) || !(isBlank(drink) || isValue(drink));
+    return (
+      cells.some((cell, at) => at !== noteAt && isAboutDrink(cell)) ||
+      !(isBlank(drink) || isValue(drink))
+    );
   });
   return drinks.length > sample.length / 2;
 }

@@ -74,17 +74,12 @@ export function mentionsNotes(name: string): boolean {
   );
 }
 
-/** As in "Amount (ml)", "250ml" and "fl oz". */
-export function namesVolume(text: string): boolean {
-  return fold(text.slice(0, LONGEST_NAME))
-    .replace(/\d/g, ' ')
-    .split(PUNCTUATION)
-    .some(word => VOLUMES.includes(word));
-}
-
-/** A column of amounts drunk, which is never offered as the weight. */
+/** A column of amounts drunk, such as "Water" or "Amount (ml)". It is never offered as the weight. */
 export function namesDrinkAmount(name: string): boolean {
-  return namesVolume(name) || DRINKS.includes(squeeze(name));
+  const words = fold(name).split(PUNCTUATION);
+  return (
+    DRINKS.includes(squeeze(name)) || words.some(word => VOLUMES.includes(word))
+  );
 }
 
 export function namesTime(name: string): boolean {

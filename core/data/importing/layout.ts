@@ -201,6 +201,7 @@ export function layoutOf(
   const time = timeColumn(columns, date);
   const pounds = extraPounds(columns, weights);
   const inParts = !holdsDates(date);
+  const month = inParts ? indexOf(others, 'month') : undefined;
   const yearless = !date.cells.some(cell => readMoment(cell)?.date);
   return {
     date: date.index,
@@ -212,7 +213,7 @@ export function layoutOf(
     metric: metric?.index,
     kind: indexOf(others, 'metric'),
     year: yearless ? indexOf(others, 'year') : undefined,
-    month: inParts ? indexOf(others, 'month') : undefined,
+    month,
     note: noteColumn(others.filter(column => column !== date)),
     unit: indexOf(others, 'unit'),
     person: indexOf(others, 'person'),
@@ -220,7 +221,11 @@ export function layoutOf(
     estimated: indexOf(others, 'estimated'),
     yearless,
     utc: namesUtc(date.name) || namesUtc(time?.name ?? ''),
-    order: orderNamed(`${date.name} ${section.units[date.index] ?? ''}`),
+    // A day and a month from columns of their own are joined in that order.
+    order:
+      month !== undefined
+        ? 'dmy'
+        : orderNamed(`${date.name} ${section.units[date.index] ?? ''}`),
   };
 }
 

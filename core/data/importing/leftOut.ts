@@ -30,15 +30,18 @@ export function* textColumnCautions(
   ]);
   // A note in the last column takes in the cells after it.
   const width = roles.note === names.length - 1 ? names.length : Infinity;
-  const cautions = new Map<number, Caution>();
-  const note = ({ line, cells }: Row): void =>
+  const cautions = new Map<string, Caution>();
+  const note = ({ line, cells }: Row): void => {
+    const counted = new Set<string>();
     cells.slice(0, width).forEach((cell, at) => {
       if (used.has(at) || !isText(cell)) return;
-      const known = cautions.get(at);
       const name = excerpt(names[at] ?? '');
+      const known = cautions.get(name);
+      if (counted.has(name)) return;
+      counted.add(name);
       if (known) known.more += 1;
       else if (cautions.size < MOST_COLUMNS_NAMED)
-        cautions.set(at, {
+        cautions.set(name, {
           line,
           more: 0,
           reason: name
@@ -46,6 +49,7 @@ export function* textColumnCautions(
             : { code: 'unnamedText', cell: excerpt(cell) },
         });
     });
+  };
   yield* forEachSliced(rows, row => {
     if (lines.has(row.line)) note(row);
   });

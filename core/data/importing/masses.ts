@@ -16,8 +16,8 @@ const POUNDS = String.raw`${NUMBER}\s*(?:lbs?|pounds?)?\.?$`;
 const STONES_AND_POUNDS = new RegExp(
   String.raw`^(\d+)\s*st(?:ones?)?[.,\s]*${POUNDS}`,
 );
-/** "12:4" and "12 4" are read only where the unit is known to be stones. */
-const BARE_STONES = new RegExp(String.raw`^(\d+)[:\s]+${POUNDS}`);
+/** "12:4", "12-4" and "12 4" are read only where the unit is known to be stones. */
+const BARE_STONES = new RegExp(String.raw`^(\d+)[:\s-]+${POUNDS}`);
 /** Some exports keep a reading as JSON inside one cell. */
 const IN_JSON = /^\s*\{.*?"weight"\s*:\s*"?([\d.]+)/i;
 

@@ -66,7 +66,9 @@ export function* findOdd<Item extends Reading>(
       .filter(({ weightKg }) => isOdd(weightKg, day, neighbours))
       .forEach(reading => odd.add(reading));
   });
-  return odd;
+  // With no reading left to judge by, none is odd.
+  const all = days.every(day => day.readings.every(one => odd.has(one)));
+  return all ? new Set() : odd;
 }
 
 /** The entries with odd readings taken back in, each in place of its date's other reading. */

@@ -57,9 +57,14 @@ function isTicked(cell: string): boolean {
 }
 
 function dateCell(row: Row, { date, month, year }: Layout): string {
-  if (year === undefined) return cellAt(row, date);
-  const parts = month === undefined ? [date, year] : [year, month, date];
-  return parts.map(index => cellAt(row, index)).join('-');
+  const parts =
+    month === undefined || year === undefined
+      ? [date, month, year]
+      : [year, month, date];
+  return parts
+    .filter(index => index !== undefined)
+    .map(index => cellAt(row, index))
+    .join('-');
 }
 
 function momentIn(cell: string, { yearless }: Layout): DateOrTime | undefined {

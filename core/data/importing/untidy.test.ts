@@ -22,6 +22,7 @@ describe('a text row ends nothing', () => {
     'Spring,,\nAway,no scale,',
     'Spring\nWeigh-in,forgotten,',
     'Next goal: fit the suit,,\nDate,Weight (kg),Notes',
+    'Day,off,',
     'Week 2,,',
     'March 2025,,',
   ])('%j', remark => {
@@ -31,6 +32,19 @@ describe('a text row ends nothing', () => {
         linesOf(log(...rows.slice(0, at), remark, ...rows.slice(at))),
       ).toEqual(['2025-03-01 80', '2025-03-02 80.4 ok', '2025-03-03 80.2']);
     });
+  });
+
+  test('between two readings of one date', () => {
+    expect(
+      linesOf(
+        log(
+          '2025-03-01,80,',
+          'Start,again',
+          '2025-03-01,81,',
+          '2025-03-02,81,',
+        ),
+      ),
+    ).toHaveLength(2);
   });
 
   test('in a file with no header either', () => {
@@ -239,6 +253,12 @@ describe('dates with no year', () => {
     ]);
   });
 
+  test('a month and a day may have columns of their own', () => {
+    expect(datesOf('Month,Day,kg\n1,2,80', { year: 2022 })).toEqual([
+      '2022-01-02',
+    ]);
+  });
+
   test('29 February needs a leap year', () => {
     expect(
       codes(readText(onDates('02-28 02-29'), { year: 2023 }).skipped),
@@ -297,6 +317,10 @@ describe('drinks', () => {
     '2025-03-01,200 ml',
   ])('are not offered as weights: %j', text => {
     expect(readText(text, { unit: 'kg' }).error).toEqual({ code: 'drinks' });
+  });
+
+  test('in a note do not make a file a drink log', () => {
+    expect(asked('Date,Mine,Remark\n2025-03-01,80,2 l')).toEqual(['columns']);
   });
 
   test('beside weights leave the weights readable', () => {
