@@ -1,5 +1,6 @@
 import type english from '../en/meals';
 import type { Translation } from '../translation';
+import schedules from './schedules';
 
 export default {
   duration: {
@@ -61,75 +62,5 @@ export default {
       skipped: 'Deshacer: {{meal}}, comida omitida',
     },
   },
-  types: {
-    weekly: {
-      label: 'Semanal',
-      hint: 'Horas fijas en los días que elijas.',
-      madeElsewhere:
-        'Otro dispositivo cambió este horario a semanal. Puede que los días y las horas de aquí no se apliquen; revísalos después de guardar.',
-    },
-    date: {
-      label: 'Una vez',
-      hint: 'Horas fijas en una fecha, en lugar de cualquier otro horario.',
-      madeElsewhere:
-        'Otro dispositivo cambió este horario a una sola vez. Puede que los días y las horas de aquí no se apliquen; revísalos después de guardar.',
-    },
-    hourly: {
-      label: 'Por horas',
-      hint: 'Las comidas cuentan desde la primera, sea cuando sea.',
-      madeElsewhere:
-        'Otro dispositivo cambió este horario al tipo por horas. Puede que los días y las horas de aquí no se apliquen; revísalos después de guardar.',
-    },
-  },
-  schedules: {
-    add: 'Nuevo horario',
-    none: 'Aún no hay horarios',
-    noneHint:
-      'Planifica una semana normal, una fecha especial o comidas que cuentan desde la primera.',
-    swipe: 'Desliza un horario a la izquierda para eliminarlo.',
-    edit: 'Editar',
-    editNamed: 'Editar {{name}}',
-    row: '{{name}}, {{type}}, {{days}}. Editar',
-    passed: 'pasado',
-    noDate: 'Sin fecha',
-    everyDay: 'Todos los días',
-    emptied:
-      '«{{name}}» se quedó sin comidas tras un cambio en otro dispositivo, así que no se aplica.',
-    overlap:
-      '«{{winner}}» y «{{loser}}» coinciden. «{{winner}}» se cambió al final, así que se aplica en esos días.',
-    surplus:
-      '«{{name}}» tiene {{meals}} comidas tras cambios en dos dispositivos. Se aplican las primeras {{most}}. Ábrelo para elegir cuáles se quedan.',
-    askDelete: '¿Eliminar «{{name}}»?',
-    deleteHint:
-      'Sus recordatorios se detienen. Las comidas que marcaste se conservan.',
-    deleted: 'Se eliminó «{{name}}»',
-  },
-  editor: {
-    name: 'Nombre',
-    nameExample: 'Por ejemplo, Entre semana',
-    type: 'Tipo',
-    days: 'Días',
-    date: 'Fecha',
-    previousMonth: 'Mes anterior',
-    nextMonth: 'Mes siguiente',
-    isOn: 'Horario activo',
-    prompt: 'Recordatorio de la primera comida',
-    promptTime: 'Hora del recordatorio',
-    promptToStart: 'Te pide que empieces tu día.',
-    promptToEat: 'Te pide que tomes tu primera comida.',
-    meal: 'Comida {{place}}',
-    removeMeal: 'Quitar la comida {{place}}',
-    mealLabel: 'Nombre de la comida {{place}}',
-    mealExample: 'Por ejemplo, Desayuno',
-    mealTime: 'Hora de la comida {{place}}',
-    offset: 'Tiempo tras la primera comida',
-    mealOffset: 'Comida {{place}}, minutos tras la primera comida',
-    addMeal: 'Añadir otra comida',
-    delete: 'Eliminar horario',
-    overLimit:
-      'Aún no se guardó. Una cuenta gratuita puede tener {{most}} horarios activos a la vez: desactiva este para guardarlo u obtén Premium.',
-    checkFields: 'Aún no se guardó. Revisa los campos marcados arriba.',
-    deletedElsewhere:
-      'Este horario se eliminó en otro dispositivo. Si guardas un cambio, se recupera.',
-  },
+  ...schedules,
 } satisfies Translation<typeof english>;

@@ -1,0 +1,72 @@
+export default {
+  types: {
+    weekly: {
+      label: 'Weekly',
+      hint: 'Fixed times on the days that you choose.',
+      madeElsewhere:
+        'Another device made this schedule weekly. Days and times set here may not apply, so check them after saving.',
+    },
+    date: {
+      label: 'One-time',
+      hint: 'Fixed times on one date, in place of any other schedule.',
+      madeElsewhere:
+        'Another device made this schedule one-time. Days and times set here may not apply, so check them after saving.',
+    },
+    hourly: {
+      label: 'Hour-based',
+      hint: 'Meals count from your first one, whenever that is.',
+      madeElsewhere:
+        'Another device made this schedule hour-based. Days and times set here may not apply, so check them after saving.',
+    },
+  },
+  schedules: {
+    add: 'New schedule',
+    none: 'No schedules yet',
+    noneHint:
+      'Plan a usual week, one special date, or meals that count from your first.',
+    swipe: 'Swipe a schedule left to delete it.',
+    edit: 'Edit',
+    editNamed: 'Edit {{name}}',
+    row: '{{name}}, {{type}}, {{days}}. Edit',
+    passed: 'passed',
+    noDate: 'No date',
+    everyDay: 'Every day',
+    emptied:
+      "'{{name}}' has no meals left after a change on another device, so it does not apply.",
+    overlap:
+      "'{{winner}}' and '{{loser}}' overlap. '{{winner}}' was changed last, so it applies where they do.",
+    surplus:
+      "'{{name}}' has {{meals}} meals after edits on two devices. The first {{most}} apply. Open it to choose which stay.",
+    askDelete: "Delete '{{name}}'?",
+    deleteHint: 'Its reminders stop. Meals that you have marked are kept.',
+    deleted: "'{{name}}' deleted",
+  },
+  editor: {
+    name: 'Name',
+    nameExample: 'Such as Work week',
+    type: 'Type',
+    days: 'Days',
+    date: 'Date',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    isOn: 'Schedule is on',
+    prompt: 'First-meal reminder',
+    promptTime: 'Remind me at',
+    promptToStart: 'It asks you to start your day.',
+    promptToEat: 'It asks you to eat your first meal.',
+    meal: 'Meal {{place}}',
+    removeMeal: 'Remove Meal {{place}}',
+    mealLabel: 'Meal {{place}} label',
+    mealExample: 'Such as Breakfast',
+    mealTime: 'Meal {{place}} time',
+    offset: 'Time after the first meal',
+    mealOffset: 'Meal {{place}} minutes after the first meal',
+    addMeal: 'Add another meal',
+    delete: 'Delete schedule',
+    overLimit:
+      'Not saved yet. A free account can have {{most}} schedules on at once: switch this one off to save it, or get Premium.',
+    checkFields: 'Not saved yet. Check the fields marked above.',
+    deletedElsewhere:
+      'This schedule was deleted on another device. Saving a change brings it back.',
+  },
+} as const;
