@@ -1,3 +1,4 @@
+import { EXPORT_FORMAT } from '../../core/data/importing/account/readAccountFile';
 import { byText } from '../../core/data/lists';
 import { toStamp } from '../../core/data/sync/stamps';
 import type { Entry } from '../../core/models/entries';
@@ -63,6 +64,7 @@ export default function exportAccount(): Command<Promise<boolean>> {
     const state = getState();
     if (selectAccountKey(state) !== accountKey) throw faultError('signedOut');
     const everything = {
+      format: EXPORT_FORMAT,
       exportedAt: toStamp(clock.now()),
       appVersion,
       complete: Boolean(sent),

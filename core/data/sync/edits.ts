@@ -43,6 +43,8 @@ type EditOf<Type extends RecordType> = {
   ) => Patch<Type> | null | undefined;
   /** What the person had before them, where that may be older than what is stored, as in a form. */
   seen?: Partial<Draft<Type>>;
+  /** When it was made, if that was before now, as with a record from a file. It still beats what it edits. */
+  madeAt?: string;
 } & (Type extends DatedType ? { date?: string } : { date?: undefined });
 
 export type Edit = { [Type in RecordType]: EditOf<Type> }[RecordType];
@@ -90,7 +92,8 @@ export function applyEdit(
 ): EditReceipt | undefined {
   const { type, id, date = id } = edit;
   const layout = layoutOf(type);
-  const stamp = nextStamp(nowMs, latestStamp(type, entry?.record));
+  const madeMs = Math.min(nowMs, edit.madeAt ? Date.parse(edit.madeAt) : nowMs);
+  const stamp = nextStamp(madeMs, latestStamp(type, entry?.record));
   const readable = entry && readableRecord(entry);
   const current = isLive(readable) ? readable : undefined;
   const changes = (

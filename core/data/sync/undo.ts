@@ -32,6 +32,15 @@ const shownOf = (item: Maybe): object | null =>
 const showAlike = (a: Maybe, b: Maybe): boolean =>
   sameContent(shownOf(a), shownOf(b));
 
+function shownWithParts(item: Maybe): object | null {
+  const values = shownOf(item);
+  if (!item || !values) return null;
+  const parts = [...item.parts]
+    .map(([key, part]) => [key, shownWithParts(part)] as const)
+    .filter(([, shown]) => shown);
+  return { values, parts: Object.fromEntries(parts) };
+}
+
 function earlierOf({ before, after, unseen }: Sides): Maybe {
   if (!unseen || showAlike(unseen, after)) return before;
   return before ? mergeItems(before, unseen) : unseen;
@@ -63,7 +72,9 @@ function takeBack(
   const wholeItem = !shownOf(before) || !shownOf(after);
   let item = now;
   if (wholeItem || !showAlike(before, after)) {
-    if (now && showAlike(now, after))
+    // Taking back a whole record would take the parts that it has gained since, too.
+    const shown = wholeItem ? shownWithParts : shownOf;
+    if (now && sameContent(shown(now), shown(after)))
       item = hasLeft(now)
         ? writtenOver(now, earlierOf(sides))
         : earlierOf(sides);
@@ -132,15 +143,6 @@ export function undoEdit(
     ...(before && lossFlags(before, record)),
     ...newerFlag(type, record),
   };
-}
-
-function shownWithParts(item: Maybe): object | null {
-  const values = shownOf(item);
-  if (!item || !values) return null;
-  const parts = [...item.parts]
-    .map(([key, part]) => [key, shownWithParts(part)] as const)
-    .filter(([, shown]) => shown);
-  return { values, parts: Object.fromEntries(parts) };
 }
 
 /** Whether taking back these edits of one record, last first, is allowed and would change it. */
