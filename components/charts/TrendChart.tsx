@@ -6,14 +6,10 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
-import {
-  nearestTo,
-  type Period,
-  type Stretch,
-} from '../../core/data/weighIns/weightChart';
+import { nearestTo, type Stretch } from '../../core/data/weighIns/weightChart';
 import { space } from '../../styles/theme';
 import useTheme, { themedStyles } from '../../styles/useTheme';
-import type { Formats } from '../../utils/formats';
+import { spoken, type Formats } from '../../utils/formats';
 import { hapticTick } from '../../utils/haptics';
 import Legend from './Legend';
 import LiveText, { type ShowText } from './LiveText';
@@ -33,7 +29,8 @@ import ThemedText from '../ThemedText';
 type Props = {
   /** With one entry at least. */
   stretch: Stretch;
-  period: Period;
+  /** How many entries it has, in words. */
+  counted: string;
   /** Memoise it. Unless `always`, a far goal is named in the legend and not drawn. */
   goal?: { kg: number; always: boolean };
   formats: Formats;
@@ -86,7 +83,7 @@ function TrendLegend({ goal, formats }: LegendProps): ReactNode {
 /** Readings as dots, the trend as a line and the goal as a dashed line, with a cursor to read them. */
 export default function TrendChart({
   stretch,
-  period,
+  counted,
   goal,
   formats,
   chosen,
@@ -96,7 +93,7 @@ export default function TrendChart({
   const styles = useStyles();
   const { text } = useTheme();
   const { points, from, to } = stretch;
-  const { weight, weightChange, shortDate, longDate } = formats;
+  const { weight, changeBetween, shortDate, longDate } = formats;
   const monthName = useMemo(
     () => formats.dateAs({ month: 'short' }),
     [formats],
@@ -166,21 +163,19 @@ export default function TrendChart({
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last) return null;
   const point = points[chosen ?? -1] ?? last;
-  const counted = t(`weighIns.periods.${period}.count`, {
-    count: points.length,
-  });
-  const change = weightChange(last.weightKg - first.weightKg);
+  const change = changeBetween(first.weightKg, last.weightKg);
+  const said = (kg: number): string => spoken(weight(kg));
   const summary =
     first === last
       ? t('weighIns.chart.summaryOfOne', { counted })
       : t('weighIns.chart.summary', {
           counted,
-          first: weight(first.weightKg),
+          first: said(first.weightKg),
           firstDate: longDate(first.date),
-          last: weight(last.weightKg),
+          last: said(last.weightKg),
           lastDate: longDate(last.date),
-          lowest: weight(stretch.lowKg),
-          highest: weight(stretch.highKg),
+          lowest: said(stretch.lowKg),
+          highest: said(stretch.highKg),
         });
 
   return (
@@ -200,9 +195,9 @@ export default function TrendChart({
         count={points.length}
         chosen={chosen}
         valueText={t('weighIns.chart.point', {
-          weight: weight(point.weightKg),
+          weight: said(point.weightKg),
           date: longDate(point.date),
-          trend: weight(point.trendKg),
+          trend: said(point.trendKg),
         })}
         onChoose={onChoose}
       >

@@ -10,12 +10,13 @@ const TODAY = '2026-03-10';
 const WIDTH = 312;
 
 /** The chart on a side axis where a pixel is a kg. */
-function chart(log, period, { weightUnit = 'kg', goal } = {}) {
+function chart(log, period, { weightUnit = 'kg', inStones, goal } = {}) {
   const formats = createFormats({
     locale: LOCALE,
     language: 'en',
     zone: 'UTC',
     weightUnit,
+    inStones,
   });
   const stretch = stretchOf(seriesOf(log).points, period, TODAY);
   const axis = weightAxis(stretch, formats, goal);
@@ -117,4 +118,25 @@ test.each([
   [0, 0, [0, 0.1]],
 ])('round ticks cover %d to %d', (low, high, ticks) => {
   expect(roundTicks(low, high)).toEqual(ticks);
+});
+
+test('in stones the side axis steps by parts of a stone', () => {
+  const side = log =>
+    chart(log, 'All', { weightUnit: 'lb', inStones: true }).side;
+  expect(side(MONTH)).toEqual([
+    '12 st 10',
+    '12 st 11',
+    '12 st 12',
+    '12 st 13',
+    '13 st',
+    '13 st 1',
+    '13 st 2',
+  ]);
+  expect(side(dailyLog(30, TODAY, ago => 78 + ago / 3))).toEqual([
+    '12 st',
+    '12 st 7',
+    '13 st',
+    '13 st 7',
+    '14 st',
+  ]);
 });

@@ -1,4 +1,5 @@
 import { dateOfDay } from '../../core/data/time/calendar';
+import { POUNDS_PER_STONE } from '../../core/data/units/stones';
 import { fromStored, toStored } from '../../core/data/units/units';
 import {
   LONG_GAP_DAYS,
@@ -29,12 +30,24 @@ const READINGS_SHARE = 1 / 5;
 /** At most two points are drawn in a column this wide. */
 const COLUMN_PX = { dots: 3, line: 6 };
 
-const trendPoints = ({ leadIn, points }: Stretch): TrendPoint[] =>
-  leadIn ? [leadIn].concat(points) : points;
+/** In pounds. Each divides a stone or is whole stones. */
+const STONE_STEPS = [1, 2, 7, 14, 28, 70, 140, 280];
+
+const trendPoints = ({ leadIn, points, leadOut }: Stretch): TrendPoint[] =>
+  (leadIn ? [leadIn] : []).concat(points, leadOut ?? []);
+
+/** 12 st, or 12 st 4 */
+function stoneLabel(pounds: number): string {
+  const [stones, rest] = [
+    Math.floor(pounds / POUNDS_PER_STONE),
+    pounds % POUNDS_PER_STONE,
+  ];
+  return rest > 0 ? `${stones} st ${rest}` : `${stones} st`;
+}
 
 export function weightAxis(
   stretch: Stretch,
-  { weightUnit, number }: Formats,
+  { weightUnit, inStones, number }: Formats,
   goal?: { kg: number; always: boolean },
 ): WeightAxis {
   let { lowKg: low, highKg: high } = stretch;
@@ -56,11 +69,12 @@ export function weightAxis(
     fromStored(low, weightUnit),
     fromStored(high, weightUnit),
     7,
+    inStones ? STONE_STEPS : undefined,
   );
   const decimals = amounts.every(Number.isInteger) ? 0 : 1;
   const ticks = amounts.map(amount => ({
     value: toStored(amount, weightUnit),
-    label: number(amount, decimals),
+    label: inStones ? stoneLabel(amount) : number(amount, decimals),
   }));
   if (!goal) return { ticks };
   const { kg } = goal;

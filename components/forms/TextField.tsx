@@ -13,7 +13,7 @@ import ThemedText from '../ThemedText';
 
 export type TextFieldProps<Values extends FieldValues> = Omit<
   TextInputProps,
-  'value' | 'onChangeText' | 'onBlur' | 'onFocus'
+  'onBlur' | 'onFocus'
 > & {
   /** Without it, the field belongs to the surrounding form. */
   control?: Control<Values, unknown, FieldValues>;

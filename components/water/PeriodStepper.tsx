@@ -8,9 +8,14 @@ import Heading from '../Heading';
 
 type Props = {
   label: string;
-  step: 'day' | 'week' | 'month';
+  /** Without it the arrows speak of periods. */
+  step?: 'day' | 'week' | 'month';
+  /** True where there is nothing earlier to show. */
+  atStart?: boolean;
   /** True where the next step would lie in the future. */
   atEnd: boolean;
+  /** On a plain card, not a blue one. */
+  plain?: boolean;
   onStep: (direction: -1 | 1) => void;
 };
 
@@ -19,37 +24,41 @@ const styles = StyleSheet.create({
   label: { flex: 1, textAlign: 'center' },
 });
 
-/** The head of a blue card that steps through days, weeks or months. */
+/** The head of a card that steps through days, weeks or longer periods. */
 export default function PeriodStepper({
   label,
   step,
+  atStart,
   atEnd,
+  plain,
   onStep,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const color = plain ? colors.text.blue : colors.text.onColor;
   return (
     <View style={styles.stepper}>
       <GlyphButton
-        name={t(`water.previous.${step}`)}
+        name={step ? t(`water.previous.${step}`) : t('weight.period.previous')}
         glyph="chevron-left"
         repeats
-        color={colors.text.onColor}
+        color={color}
+        disabled={atStart}
         onPress={() => onStep(-1)}
       />
       <Heading
         aria-live="polite"
         variant="strong"
-        tone="onColor"
+        tone={plain ? 'primary' : 'onColor'}
         style={styles.label}
       >
         {label}
       </Heading>
       <GlyphButton
-        name={t(`water.next.${step}`)}
+        name={step ? t(`water.next.${step}`) : t('weight.period.next')}
         glyph="chevron-right"
         repeats
-        color={colors.text.onColor}
+        color={color}
         disabled={atEnd}
         onPress={() => onStep(1)}
       />

@@ -9,6 +9,7 @@ import shell from './shell';
 import sync from './sync';
 import water from './water';
 import weighIns from './weighIns';
+import weight from './weight';
 
 export default {
   common,
@@ -19,6 +20,7 @@ export default {
   meals,
   reminders,
   weighIns,
+  weight,
   water,
   importing,
   faults,

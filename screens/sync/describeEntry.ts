@@ -14,7 +14,7 @@ const CONTENTS: {
   ) => string;
 } = {
   settings: ({ weightUnit, volumeUnit, waterGoalMl }, formats) =>
-    `${weightUnit}, ${volumeUnit}, ${formats.volume(waterGoalMl)}`,
+    `${formats.inStones ? 'st' : weightUnit}, ${volumeUnit}, ${formats.volume(waterGoalMl)}`,
   weighIn: ({ weightKg }, formats) => formats.weight(weightKg),
   drinkLog: ({ volumeMl }, formats) => formats.volume(volumeMl),
   drinkIcon: ({ id }, _formats, t) => t(`water.drinks.${id}`),

@@ -10,6 +10,7 @@ import {
 } from '../../store/meals/selectors';
 import { selectWaterEnabled } from '../../store/water/selectors';
 import TodayRing from '../water/TodayRing';
+import TodayWeight from '../weighIns/TodayWeight';
 import AddMealSheet from './AddMealSheet';
 import DayMealsCard from './DayMealsCard';
 import DayTimeSheet, { type DayTime } from './DayTimeSheet';
@@ -55,6 +56,7 @@ export default function Today(): ReactNode {
         }
       />
       {waterEnabled && <TodayRing />}
+      <TodayWeight />
       <ReminderCaveat />
       {adding && <AddMealSheet onClose={() => setAdding(false)} />}
       {editing && (

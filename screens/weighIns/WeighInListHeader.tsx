@@ -13,6 +13,7 @@ import { selectReadings } from '../../store/weighIns/selectors';
 import { layout, radius, space } from '../../styles/theme';
 import useTheme, { themedStyles } from '../../styles/useTheme';
 import HistoryNotice from '../sync/HistoryNotice';
+import BmiCard from './BmiCard';
 import HistoryHeading from './HistoryHeading';
 import ReplacedWeighInNotice from './ReplacedWeighInNotice';
 import TrendCards from './TrendCards';
@@ -22,6 +23,7 @@ type Props = {
   onAdd: () => void;
   onEdit: (date: string) => void;
   onEditGoal: (latestKg: number) => void;
+  onEditHeight: () => void;
 };
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -40,6 +42,7 @@ export default function WeighInListHeader({
   onAdd,
   onEdit,
   onEditGoal,
+  onEditHeight,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -64,7 +67,7 @@ export default function WeighInListHeader({
     first === latest
       ? t('weighIns.lead.first')
       : t('weighIns.lead.since', {
-          change: formats.weightChange(latest.weightKg - first.weightKg),
+          change: formats.changeBetween(first.weightKg, latest.weightKg),
           date: brief(first.date),
         });
   return (
@@ -93,6 +96,7 @@ export default function WeighInListHeader({
       />
       <HistoryNotice meanwhile={t('weighIns.lead.meanwhile')} />
       {!awaitsHistory && progress}
+      <BmiCard latestKg={latest.weightKg} onEditHeight={onEditHeight} />
       <HistoryHeading />
     </View>
   );

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { GlyphName } from '../../components/icons/Glyph';
 import ListRow from '../../components/ListRow';
 import Tag from '../../components/Tag';
-import { toShown } from '../../core/data/units/units';
+import { shownChange } from '../../core/data/units/units';
 import type { WeighInLine } from '../../store/weighIns/selectors';
 import { radius, space } from '../../styles/theme';
-import type { Formats } from '../../utils/formats';
+import { spoken, type Formats } from '../../utils/formats';
 import RefusedNotice from './RefusedNotice';
 
 type Props = {
@@ -32,17 +32,17 @@ const styles = StyleSheet.create({
 });
 
 export default function WeighInRow({
-  line: { weighIn, changeKg, unsent, endsMonth },
+  line: { weighIn, previousKg, unsent, endsMonth },
   formats,
   onEdit,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { date, weightKg, note } = weighIn;
   const [day, weight] = [formats.weekdayAndDay(date), formats.weight(weightKg)];
-  const first = changeKg === undefined;
+  const first = previousKg === undefined;
   const change = first
     ? t('weighIns.history.firstEntry')
-    : formats.weightChange(changeKg);
+    : formats.changeBetween(previousKg, weightKg);
   const state =
     unsent &&
     (unsent.failure
@@ -54,13 +54,15 @@ export default function WeighInRow({
         glyph={
           first
             ? 'flag-variant'
-            : arrowOf(toShown(changeKg, formats.weightUnit))
+            : arrowOf(shownChange(previousKg, weightKg, formats.weightUnit))
         }
         title={day}
         detail={note}
         figure={weight}
         figureDetail={change}
-        name={[day, weight, change, note, state].filter(Boolean).join(', ')}
+        name={[day, spoken(weight), spoken(change), note, state]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => onEdit(date)}
       >
         {state && <Tag label={state} tone={unsent.failure ? 'red' : 'grey'} />}

@@ -4,6 +4,7 @@ import Spinner from '../../components/Spinner';
 import { useAppSelector, useWeighInsLoaded } from '../../store/hooks';
 import { selectReadings } from '../../store/weighIns/selectors';
 import FirstWeighIn from './FirstWeighIn';
+import HeightSheet from './HeightSheet';
 import WeighInList from './WeighInList';
 import WeighInListHeader from './WeighInListHeader';
 import WeighInSheet from './WeighInSheet';
@@ -18,6 +19,7 @@ export default function WeighIns(): ReactNode {
   // The forms are held here, so that they outlast a sync that empties the log.
   const [form, setForm] = useState<{ date?: string }>();
   const [goalFromKg, setGoalFromKg] = useState<number>();
+  const [editsHeight, setEditsHeight] = useState(false);
   const add = useCallback(() => setForm({}), []);
   const edit = useCallback((date: string) => setForm({ date }), []);
   // Kept, so that opening and closing the form renders nothing behind it.
@@ -28,6 +30,7 @@ export default function WeighIns(): ReactNode {
           <WeighInListHeader
             onAdd={add}
             onEdit={edit}
+            onEditHeight={() => setEditsHeight(true)}
             onEditGoal={setGoalFromKg}
           />
         }
@@ -50,6 +53,7 @@ export default function WeighIns(): ReactNode {
           onClose={() => setGoalFromKg(undefined)}
         />
       )}
+      {editsHeight && <HeightSheet onClose={() => setEditsHeight(false)} />}
     </>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInputProps } from 'react-native';
 import TextField, {
   type TextFieldProps,
 } from '../../components/forms/TextField';
 import GlyphButton from '../../components/GlyphButton';
 import useFormats from '../../context/useFormats';
+import { joinStoneText, splitStoneText } from '../../core/data/units/stoneText';
 import {
   stepWeight,
   type WeightNotation,
@@ -14,6 +15,7 @@ import {
 import { radius, space } from '../../styles/theme';
 import { themedStyles } from '../../styles/useTheme';
 import { hapticTick } from '../../utils/haptics';
+import StonesInput from './StonesInput';
 
 type Props<Values extends FieldValues> = Pick<
   TextFieldProps<Values>,
@@ -22,6 +24,7 @@ type Props<Values extends FieldValues> = Pick<
 
 const useStyles = themedStyles(({ colors, text }) => ({
   figure: { ...text.figure, textAlign: 'center', paddingHorizontal: 0 },
+  besideStones: { fontSize: 28 },
   stepper: {
     margin: space.s,
     borderRadius: radius.round,
@@ -29,7 +32,7 @@ const useStyles = themedStyles(({ colors, text }) => ({
   },
 }));
 
-/** A large figure, selected for typing over, between steppers of a tenth. */
+/** A large figure, selected for typing over, between steppers of a tenth. Stones get a second box. */
 export default function WeightField<Values extends FieldValues>({
   notation,
   ...input
@@ -55,17 +58,53 @@ export default function WeightField<Values extends FieldValues>({
       />
     </View>
   );
+  const box = {
+    selectTextOnFocus: true,
+    inputMode: 'decimal',
+    autoComplete: 'off',
+    maxFontSizeMultiplier: notation.inStones ? 1.2 : 1.5,
+    style: [styles.figure, notation.inStones && styles.besideStones],
+    onSubmitEditing: input.onSubmitEditing,
+  } satisfies TextInputProps;
+  if (!notation.inStones)
+    return (
+      <TextField
+        {...input}
+        {...box}
+        label={`${input.label} (${notation.unit})`}
+        autoFocus
+        before={stepper(-1)}
+        after={stepper(1)}
+      />
+    );
+
+  const typed = splitStoneText(field.value);
   return (
     <TextField
       {...input}
-      label={`${input.label} (${notation.unit})`}
-      autoFocus
-      selectTextOnFocus
-      inputMode="decimal"
-      autoComplete="off"
-      maxFontSizeMultiplier={1.5}
-      style={styles.figure}
-      before={stepper(-1)}
+      {...box}
+      aria-label={t('weight.boxes.pounds', { label: input.label })}
+      unit={notation.unit}
+      // From one weigh-in to the next, it is mostly the pounds that change.
+      autoFocus={typed.stones !== ''}
+      value={typed.pounds}
+      onChangeText={pounds =>
+        field.onChange(joinStoneText({ ...typed, pounds }))
+      }
+      before={
+        <>
+          {stepper(-1)}
+          <StonesInput
+            {...box}
+            label={input.label}
+            autoFocus={typed.stones === ''}
+            value={typed.stones}
+            onChangeText={stones =>
+              field.onChange(joinStoneText({ ...typed, stones }))
+            }
+          />
+        </>
+      }
       after={stepper(1)}
     />
   );

@@ -15,8 +15,8 @@ import { selectFlagged } from '../sync/selectors';
 export type WeighInLine = {
   key: string;
   weighIn: WeighIn;
-  /** Since the entry before. The first entry has none. */
-  changeKg?: number;
+  /** The weight of the entry before. The first entry has none. */
+  previousKg?: number;
   unsent: RecordEntry['unsent'];
   endsMonth: boolean;
 };
@@ -34,16 +34,13 @@ const linesOf = weakMapMemoize(
   (entries: Entry[], kgBefore: number | undefined): LogLine[] => {
     const month = oldestFirst(entries);
     const flags = new Map(entries.map(at => [at.record.id, at.unsent]));
-    const rows = month.map((weighIn, at) => {
-      const previousKg = month[at - 1]?.weightKg ?? kgBefore;
-      return {
-        key: weighIn.date,
-        weighIn,
-        changeKg: previousKg && weighIn.weightKg - previousKg,
-        unsent: flags.get(weighIn.id),
-        endsMonth: at === 0,
-      };
-    });
+    const rows = month.map((weighIn, at) => ({
+      key: weighIn.date,
+      weighIn,
+      previousKg: month[at - 1]?.weightKg ?? kgBefore,
+      unsent: flags.get(weighIn.id),
+      endsMonth: at === 0,
+    }));
     const date = month[0]?.date ?? '';
     const totalKg = month.reduce((sum, { weightKg }) => sum + weightKg, 0);
     return [

@@ -78,6 +78,7 @@ const ROUTES = {
   Today: [
     via('Today', /Change time$/),
     via('Today', 'Add meal'),
+    via('Today', /^(Log|Edit today’s) weight$/),
     via('Today'),
     via('Today', /^Cloud sync/),
   ],
@@ -85,6 +86,7 @@ const ROUTES = {
   'Weigh-ins': [
     via('Weigh-ins', 'Add weigh-in'),
     via('Weigh-ins', /goal/i),
+    via('Weigh-ins', /BMI/),
     via('Weigh-ins'),
     via('Weigh-ins', 'Import'),
   ],

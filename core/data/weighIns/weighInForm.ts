@@ -7,28 +7,33 @@ import type { WeightUnit } from '../../models/settings';
 import { noteSchema } from '../../models/weighIn';
 import { amountSchema, readTypedNumber, toFieldText } from '../units/amounts';
 import type { Reading } from './trend';
-import { shownRange, toShown } from '../units/units';
+import { readStoneText, stonesSchema, toStoneText } from '../units/stoneText';
+import { shownRange, toShown, toStored } from '../units/units';
 
 export type NotedReading = Reading & { note: string };
 export type TypedWeighIn = Record<keyof NotedReading, string>;
 
 /** How the person writes weights. */
-export type WeightNotation = { unit: WeightUnit; separators: Separators };
+export type WeightNotation = {
+  unit: WeightUnit;
+  inStones: boolean;
+  separators: Separators;
+};
 
 const SLIP_SHARE = 0.1;
 const FIRST_DATE = '1900-01-01';
 /** Where the steppers start from an empty field. */
 const MIDDLING_KG = 70;
 
-const write = (amount: number, { separators }: WeightNotation): string =>
-  amount.toFixed(1).replace('.', separators.decimal);
-
 /** A weight as its field starts: always with one decimal, so that stepping keeps its shape. */
 export function weightText(
   kg: number | undefined,
   notation: WeightNotation,
 ): string {
-  return kg === undefined ? '' : write(toShown(kg, notation.unit), notation);
+  const { unit, inStones, separators } = notation;
+  if (kg === undefined) return '';
+  if (inStones) return toStoneText(kg, separators);
+  return toShown(kg, unit).toFixed(1).replace('.', separators.decimal);
 }
 
 /** The field's text a tenth up or down, within the accepted range. */
@@ -37,11 +42,13 @@ export function stepWeight(
   direction: 1 | -1,
   notation: WeightNotation,
 ): string {
-  const amount = readTypedNumber(typed, notation.separators);
+  const read = notation.inStones ? readStoneText : readTypedNumber;
+  const amount = read(typed, notation.separators);
   if (amount === undefined) return weightText(MIDDLING_KG, notation);
   const { min, max } = shownRange(LIMITS.weightKg, notation.unit);
   const stepped = (Math.round(amount * 10) + direction) / 10;
-  return write(Math.min(max, Math.max(min, stepped)), notation);
+  const within = Math.min(max, Math.max(min, stepped));
+  return weightText(toStored(within, notation.unit), notation);
 }
 
 /** Turns a weight field's text into kg. The text of `original` gives `original` exactly. */
@@ -49,6 +56,7 @@ export function weightSchema(
   notation: WeightNotation,
   original?: number,
 ): z.ZodType<number, string> {
+  if (notation.inStones) return stonesSchema(notation.separators, original);
   return z
     .string()
     .overwrite(text =>

@@ -72,3 +72,21 @@ test('thinning keeps the order, the ends and the extremes', () => {
     { seed: 1, numRuns: 50 },
   );
 });
+
+test.each(['1M', '3M', '1Y'])(
+  'stepping back by %s from a month’s end shows each entry once',
+  period => {
+    const { points } = seriesOf(dailyLog(800, '2026-03-31'));
+    const shown = Array.from(
+      { length: 28 },
+      (_, back) => stretchOf(points, period, '2026-03-31', back).points,
+    );
+    expect(shown.reverse().flat()).toEqual(points);
+  },
+);
+
+test('the trend of an earlier period runs on to its edge', () => {
+  const points = pointsOn('2026-02-20', '2026-03-10');
+  const { leadOut, to } = stretchOf(points, '1M', TODAY, 1);
+  expect(leadOut.day).toBe(to);
+});

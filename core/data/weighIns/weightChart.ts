@@ -12,6 +12,8 @@ export type Stretch = {
   points: ChartPoint[];
   /** The trend at the left edge, where it runs in from an earlier entry. */
   leadIn?: Pick<ChartPoint, 'day' | 'trendKg'>;
+  /** And at the right edge, where it runs on to a later one. */
+  leadOut?: Pick<ChartPoint, 'day' | 'trendKg'>;
   /** The lowest and highest readings. */
   lowKg: number;
   highKg: number;
@@ -49,40 +51,56 @@ function daysOf(
   points: readonly ChartPoint[],
   period: Period,
   today: string,
+  back = 0,
 ): [number, number] {
   const last = points.at(-1)?.day ?? dayNumber(today);
   if (period !== 'All')
     return [
-      monthsBefore(today, MONTHS[period]),
-      Math.max(last, dayNumber(today)),
+      monthsBefore(today, MONTHS[period] * (back + 1)),
+      back > 0
+        ? monthsBefore(today, MONTHS[period] * back) - 1
+        : Math.max(last, dayNumber(today)),
     ];
   const first = points[0]?.day ?? last;
   const margin = Math.ceil(Math.max(0, FEWEST_DAYS - (last - first)) / 2);
   return [first - margin, last + margin];
 }
 
+/** The trend on a day between two entries, unless a long gap parts them. */
+function trendBetween(
+  before: ChartPoint | undefined,
+  after: ChartPoint | undefined,
+  day: number,
+): Stretch['leadIn'] {
+  if (!before || !after || after.day - before.day > LONG_GAP_DAYS)
+    return undefined;
+  const share = (day - before.day) / (after.day - before.day);
+  return {
+    day,
+    trendKg: before.trendKg + share * (after.trendKg - before.trendKg),
+  };
+}
+
+/** `back` counts periods before the one that ends today. Every day lies in just one of them. */
 export function stretchOf(
   all: readonly ChartPoint[],
   period: Period,
   today: string,
+  back = 0,
 ): Stretch {
-  const [from, to] = daysOf(all, period, today);
+  const [from, to] = daysOf(all, period, today, back);
   const start = all.findLastIndex(({ day }) => day < from) + 1;
-  const points = all.slice(start);
-  const [before, first] = [all[start - 1], points[0]];
-  const stretch: Stretch = {
+  const end = all.findLastIndex(({ day }) => day <= to) + 1;
+  const points = all.slice(start, end);
+  return {
     from,
     to,
     points,
+    leadIn: trendBetween(all[start - 1], points[0], from),
+    leadOut: trendBetween(points.at(-1), all[end], to),
     lowKg: points.reduce((kg, at) => Math.min(kg, at.weightKg), Infinity),
     highKg: points.reduce((kg, at) => Math.max(kg, at.weightKg), -Infinity),
   };
-  if (before && first && first.day - before.day <= LONG_GAP_DAYS) {
-    const share = (from - before.day) / (first.day - before.day);
-    const trendKg = before.trendKg + share * (first.trendKg - before.trendKg);
-    stretch.leadIn = { day: from, trendKg };
-  }
-  return stretch;
 }
 
 /** The shortest period that has a line to show. */
