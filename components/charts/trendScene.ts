@@ -1,5 +1,5 @@
 import { dateOfDay } from '../../core/data/time/calendar';
-import { POUNDS_PER_STONE } from '../../core/data/units/stones';
+import { briefStones } from '../../core/data/units/stones';
 import { fromStored, toStored } from '../../core/data/units/units';
 import {
   LONG_GAP_DAYS,
@@ -36,15 +36,6 @@ const STONE_STEPS = [1, 2, 7, 14, 28, 70, 140, 280];
 const trendPoints = ({ leadIn, points, leadOut }: Stretch): TrendPoint[] =>
   (leadIn ? [leadIn] : []).concat(points, leadOut ?? []);
 
-/** 12 st, or 12 st 4 */
-function stoneLabel(pounds: number): string {
-  const [stones, rest] = [
-    Math.floor(pounds / POUNDS_PER_STONE),
-    pounds % POUNDS_PER_STONE,
-  ];
-  return rest > 0 ? `${stones} st ${rest}` : `${stones} st`;
-}
-
 export function weightAxis(
   stretch: Stretch,
   { weightUnit, inStones, number }: Formats,
@@ -74,7 +65,7 @@ export function weightAxis(
   const decimals = amounts.every(Number.isInteger) ? 0 : 1;
   const ticks = amounts.map(amount => ({
     value: toStored(amount, weightUnit),
-    label: inStones ? stoneLabel(amount) : number(amount, decimals),
+    label: inStones ? briefStones(amount) : number(amount, decimals),
   }));
   if (!goal) return { ticks };
   const { kg } = goal;

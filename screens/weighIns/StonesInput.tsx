@@ -12,7 +12,7 @@ type Props = TextInputProps & {
 const STONE_SYMBOL = 'st';
 
 const styles = StyleSheet.create({
-  input: { flex: 0.7, minWidth: 0, minHeight: 46 },
+  input: { flex: 0.6, minWidth: 0, minHeight: 46 },
 });
 
 /** The box for whole stones, which stands before a weight field's pounds. */

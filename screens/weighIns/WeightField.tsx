@@ -7,7 +7,11 @@ import TextField, {
 } from '../../components/forms/TextField';
 import GlyphButton from '../../components/GlyphButton';
 import useFormats from '../../context/useFormats';
-import { joinStoneText, splitStoneText } from '../../core/data/units/stoneText';
+import {
+  joinStoneText,
+  splitStoneText,
+  type TypedStones,
+} from '../../core/data/units/stoneText';
 import {
   stepWeight,
   type WeightNotation,
@@ -24,7 +28,12 @@ type Props<Values extends FieldValues> = Pick<
 
 const useStyles = themedStyles(({ colors, text }) => ({
   figure: { ...text.figure, textAlign: 'center', paddingHorizontal: 0 },
-  besideStones: { fontSize: 28 },
+  // Two figures in large text leave them no room in the box.
+  steppers: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    marginBottom: -space.l,
+  },
   stepper: {
     margin: space.s,
     borderRadius: radius.round,
@@ -62,8 +71,8 @@ export default function WeightField<Values extends FieldValues>({
     selectTextOnFocus: true,
     inputMode: 'decimal',
     autoComplete: 'off',
-    maxFontSizeMultiplier: notation.inStones ? 1.2 : 1.5,
-    style: [styles.figure, notation.inStones && styles.besideStones],
+    maxFontSizeMultiplier: 1.5,
+    style: styles.figure,
     onSubmitEditing: input.onSubmitEditing,
   } satisfies TextInputProps;
   if (!notation.inStones)
@@ -79,33 +88,33 @@ export default function WeightField<Values extends FieldValues>({
     );
 
   const typed = splitStoneText(field.value);
+  const type = (part: Partial<TypedStones>): void =>
+    field.onChange(joinStoneText({ ...typed, ...part }));
   return (
-    <TextField
-      {...input}
-      {...box}
-      aria-label={t('weight.boxes.pounds', { label: input.label })}
-      unit={notation.unit}
-      // From one weigh-in to the next, it is mostly the pounds that change.
-      autoFocus={typed.stones !== ''}
-      value={typed.pounds}
-      onChangeText={pounds =>
-        field.onChange(joinStoneText({ ...typed, pounds }))
-      }
-      before={
-        <>
-          {stepper(-1)}
+    <View>
+      <TextField
+        {...input}
+        {...box}
+        aria-label={t('weight.boxes.pounds', { label: input.label })}
+        unit={notation.unit}
+        // From one weigh-in to the next, it is mostly the pounds that change.
+        autoFocus={typed.stones !== ''}
+        value={typed.pounds}
+        onChangeText={pounds => type({ pounds })}
+        before={
           <StonesInput
             {...box}
             label={input.label}
             autoFocus={typed.stones === ''}
             value={typed.stones}
-            onChangeText={stones =>
-              field.onChange(joinStoneText({ ...typed, stones }))
-            }
+            onChangeText={stones => type({ stones })}
           />
-        </>
-      }
-      after={stepper(1)}
-    />
+        }
+      />
+      <View style={styles.steppers}>
+        {stepper(-1)}
+        {stepper(1)}
+      </View>
+    </View>
   );
 }

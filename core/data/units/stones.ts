@@ -18,3 +18,10 @@ export function writeStones(kg: number, { decimal }: Separators): string {
   const rest = `${pounds.toFixed(1).replace('.', decimal)} lb`;
   return stones > 0 ? `${stones} st ${rest}` : rest;
 }
+
+/** Whole pounds for an axis: 12 st, or 12 st 4. */
+export function briefStones(pounds: number): string {
+  const stones = Math.floor(pounds / POUNDS_PER_STONE);
+  const rest = pounds % POUNDS_PER_STONE;
+  return rest > 0 ? `${stones} st ${rest}` : `${stones} st`;
+}
