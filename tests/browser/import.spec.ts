@@ -91,6 +91,61 @@ test('Undo removes what was added and puts back what was replaced', async ({
   await expect.poll(() => logOf(api, account)).toEqual(before);
 });
 
+test('an untidy sheet is asked about, and settled row by row among thousands of conflicts', async ({
+  page,
+  api,
+}) => {
+  const account = await api.signUp();
+  const dates = Array.from({ length: 2000 }, (_, at) =>
+    shiftDate('2018-01-01', at),
+  );
+  await api.seed(
+    account,
+    'weighIn',
+    dates.slice(0, 1000).map(date => weighIn(date, 80)),
+  );
+  await api.seed(
+    account,
+    'weighIn',
+    dates.slice(1000).map(date => weighIn(date, 80)),
+  );
+  await openWeighIns(page, account);
+  await choose(
+    page,
+    [
+      'Date,Stones,Mood',
+      ...dates.map(date => `${date.slice(5)},12.10,fine`),
+      'Holiday,no scale,',
+      '06-25,6.10,',
+    ].join('\n'),
+  );
+  await expect(page.getByText('What does 12.10 mean?')).toBeVisible(SLOW);
+  await audit(page, 'import-stones');
+  await page.getByRole('button', { name: /^Stones and pounds/ }).click();
+  await expect(page.getByText('The file’s dates have no year.')).toBeVisible();
+  await audit(page, 'import-year');
+  await page.getByRole('button', { name: /^2018/ }).click();
+  await expect(page.getByText(/1 odd reading is left out/)).toBeVisible(SLOW);
+  await audit(page, 'import-warnings');
+  await page.getByRole('checkbox', { name: /^Import 42.6 kg/ }).click();
+  await page
+    .getByRole('checkbox', { name: /^Replace mine on/ })
+    .nth(2)
+    .click();
+  await audit(page, 'import-ticks');
+  await tap(page, 'Import 2 weigh-ins');
+  await expect
+    .poll(
+      async () =>
+        (await logOf(api, account))
+          .filter(({ weightKg }) => weightKg !== 80)
+          .map(({ date }) => date)
+          .sort(),
+      SLOW,
+    )
+    .toEqual(['2018-01-03', '2023-06-25']);
+});
+
 test('an export imports into an empty account identically', async ({
   page,
   api,
