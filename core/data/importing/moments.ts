@@ -178,6 +178,18 @@ function plainSpelling(cell: string): string {
     .trim();
 }
 
+function withClock(
+  text: string,
+  readRest: (rest: string) => WrittenDate | undefined,
+): DateOrTime | undefined {
+  const match = CLOCK.exec(text);
+  const clock = match ? readClock(match) : { utc: false };
+  const rest = match ? text.replace(match[0], ' ').trim() : text;
+  if (!clock || !rest) return clock;
+  const date = readRest(rest);
+  return date ? { ...clock, date } : undefined;
+}
+
 /** Reads a cell as a date, a time or both. Every word in it must be accounted for. */
 export function readMoment(cell: string): DateOrTime | undefined {
   if (cell.length > LONGEST_SPELLING || !/[\d０-９]/.test(cell))
@@ -197,16 +209,4 @@ export function readYearless(cell: string): DateOrTime | undefined {
   const date = readDayAndMonth(text);
   const moment = date ? { date, utc: false } : withClock(text, readDayAndMonth);
   return moment?.date ? { ...moment, noYear: true } : undefined;
-}
-
-function withClock(
-  text: string,
-  readRest: (rest: string) => WrittenDate | undefined,
-): DateOrTime | undefined {
-  const match = CLOCK.exec(text);
-  const clock = match ? readClock(match) : { utc: false };
-  const rest = match ? text.replace(match[0], ' ').trim() : text;
-  if (!clock || !rest) return clock;
-  const date = readRest(rest);
-  return date ? { ...clock, date } : undefined;
 }

@@ -13,8 +13,8 @@ export function splitSpaced(cell: string): SpacedCells | undefined {
   const text = (from: number, to?: number): string =>
     words.slice(from, to).join(' ');
   for (let at = Math.min(MOST_DATE_WORDS, words.length - 1); at > 0; at -= 1) {
-    if (!isDate(text(0, at))) continue;
-    for (let end = at + MOST_WEIGHT_WORDS; end > at; end -= 1) {
+    const last = isDate(text(0, at)) ? at + MOST_WEIGHT_WORDS : at;
+    for (let end = last; end > at; end -= 1) {
       // With a second number, nothing says which is the weight.
       if (readMass(text(at, end)) && !readMass(text(end, end + 1)))
         return { date: text(0, at), weight: text(at, end), rest: text(end) };

@@ -20,9 +20,10 @@ function place(
   const places = new Map<DateOrTime, Placed>();
   for (const moment of moments) {
     const date = moment.date && dateIn(moment.date, order);
-    if (!date) continue;
-    const year = moment.noYear ? undefined : Number(date.slice(0, 4));
-    places.set(moment, { day: date.slice(4), year, turn: 0 });
+    if (date) {
+      const year = moment.noYear ? undefined : Number(date.slice(0, 4));
+      places.set(moment, { day: date.slice(4), year, turn: 0 });
+    }
   }
   const rows = [...places.values()];
   const steps = rows.map(
@@ -31,12 +32,12 @@ function place(
   const back = steps.filter(step => step < 0 && step > -YEAR_DAYS / 2).length;
   const direction = back > steps.filter(Boolean).length / 2 ? -1 : 1;
   let turn = 0;
-  rows.forEach((row, at) => {
+  for (const [at, row] of rows.entries()) {
     const step = (steps[at] ?? 0) * direction;
     if (step < -LATE_DAYS) turn += direction;
     if (step > YEAR_DAYS - LATE_DAYS) turn -= direction;
     row.turn = turn;
-  });
+  }
   return places;
 }
 
