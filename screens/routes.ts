@@ -25,7 +25,7 @@ export type StackRoutes = {
   Feedback: undefined;
   Paywall: undefined;
 
-  Import: undefined;
+  Import: { drinks: true } | undefined;
 };
 
 /** Each carries the email that was typed last. */

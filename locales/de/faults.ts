@@ -94,6 +94,8 @@ export default {
   sizeGone: 'Diese Größe wurde auf einem anderen Gerät gelöscht.',
   drinkGone: 'Dieses Getränk wurde auf einem anderen Gerät gelöscht.',
   weighInGone: 'Diese Messung wurde auf einem anderen Gerät gelöscht.',
+  drinksOnTheirWay:
+    'Deine früheren Getränke sind noch unterwegs. Versuch es wieder, wenn sie da sind.',
   weighInsOnTheirWay:
     'Deine früheren Messungen sind noch unterwegs. Versuch es wieder, wenn sie da sind.',
 

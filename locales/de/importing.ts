@@ -13,6 +13,10 @@ export default {
   skipped: {
     otherSubject: 'In der Zeile geht es nicht um Gewicht.',
     noWeight: 'Die Zeile hat kein Gewicht.',
+    noAmount: 'Die Zeile hat keine Menge.',
+    notAmount: '„{{cell}}“ ist keine Menge in ml, l oder oz.',
+    amountOutOfRange:
+      'Die Menge „{{cell}}“ liegt nicht zwischen {{min}} und {{max}} ml.',
     noDate: 'Die Zeile hat kein Datum.',
     extraCells: 'Die Zeile hat mehr Zellen als die Kopfzeile Namen.',
     planned: 'Die Zeile ist ein Ziel oder Trend, keine Messung.',
@@ -64,6 +68,10 @@ export default {
       'Die Datei hat mehr als {{rows, number}} Zeilen. Exportiere nur die Gewichte oder einen kürzeren Zeitraum.',
     noRows: 'Die Datei hat eine Kopfzeile, aber keine Zeilen darunter.',
     noWeighIns: 'Die Datei hat eine Kopfzeile, aber keine Messungen darunter.',
+    noDrinks:
+      'Die Datei enthält keine Getränke. Jede Zeile braucht ein Datum und eine Menge in ml, l oder oz.',
+    noUsableDrink:
+      'Keine Zeile ist ein brauchbares Getränk. Zeile {{line}}: {{reason}}',
     noDateColumn:
       'Keine Spalte enthält ein Datum. Jede Zeile braucht ein Datum wie 2025-01-31 und ein Gewicht.',
     noWeightColumn:

@@ -1,5 +1,6 @@
 import type english from '../en/water';
 import type { Translation } from '../translation';
+import files from './drinkFiles';
 
 export default {
   title: 'Wasser',
@@ -146,6 +147,7 @@ export default {
     dayRow: '{{day}}, {{total}}. Einträge öffnen',
     shares: 'Was du getrunken hast',
   },
+  files,
   streaks: {
     current: 'Aktuelle Serie',
     best: 'Beste Serie',

@@ -88,6 +88,8 @@ export default {
   sizeGone: 'That size was deleted on another device.',
   drinkGone: 'That drink was deleted on another device.',
   weighInGone: 'That weigh-in was deleted on another device.',
+  drinksOnTheirWay:
+    'Your earlier drinks are still on their way. Try again when they are here.',
   weighInsOnTheirWay:
     'Your earlier weigh-ins are still on their way. Try again when they are here.',
 

@@ -10,6 +10,9 @@ export default {
   skipped: {
     otherSubject: 'The row is about something other than weight.',
     noWeight: 'The row has no weight.',
+    noAmount: 'The row has no amount.',
+    notAmount: '“{{cell}}” is not an amount in ml, l or oz.',
+    amountOutOfRange: 'The amount “{{cell}}” is outside {{min}} to {{max}} ml.',
     noDate: 'The row has no date.',
     extraCells: 'The row has more cells than the header has names.',
     planned: 'The row is a goal or a trend, not a reading.',
@@ -60,6 +63,9 @@ export default {
       'The file has more than {{rows, number}} rows. Export only the weights, or a shorter period.',
     noRows: 'The file has a header but no rows under it.',
     noWeighIns: 'The file has a header but no weigh-ins under it.',
+    noDrinks:
+      'The file holds no drinks. Each row needs a date and an amount in ml, l or oz.',
+    noUsableDrink: 'No row is a usable drink. Line {{line}}: {{reason}}',
     noDateColumn:
       'No column holds dates. Each row needs a date, such as 2025-01-31, and a weight.',
     noWeightColumn:

@@ -1,3 +1,5 @@
+import files from './drinkFiles';
+
 export default {
   title: 'Water',
   drink: 'Drink',
@@ -142,6 +144,7 @@ export default {
     dayRow: '{{day}}, {{total}}. Open the log',
     shares: 'What you drank',
   },
+  files,
   streaks: {
     current: 'Current streak',
     best: 'Best streak',

@@ -91,6 +91,8 @@ export default {
   sizeGone: 'Ese tamaño se eliminó en otro dispositivo.',
   drinkGone: 'Esa bebida se eliminó en otro dispositivo.',
   weighInGone: 'Ese pesaje se eliminó en otro dispositivo.',
+  drinksOnTheirWay:
+    'Tus bebidas anteriores aún están en camino. Inténtalo de nuevo cuando lleguen.',
   weighInsOnTheirWay:
     'Tus pesajes anteriores aún están en camino. Inténtalo de nuevo cuando lleguen.',
 

@@ -13,6 +13,10 @@ export default {
   skipped: {
     otherSubject: 'La fila no trata del peso.',
     noWeight: 'La fila no tiene peso.',
+    noAmount: 'La fila no tiene cantidad.',
+    notAmount: '«{{cell}}» no es una cantidad en ml, l u oz.',
+    amountOutOfRange:
+      'La cantidad «{{cell}}» no está entre {{min}} y {{max}} ml.',
     noDate: 'La fila no tiene fecha.',
     extraCells: 'La fila tiene más celdas que nombres el encabezado.',
     planned: 'La fila es un objetivo o una tendencia, no un pesaje.',
@@ -63,6 +67,10 @@ export default {
       'El archivo tiene más de {{rows, number}} filas. Exporta solo los pesos o un periodo más corto.',
     noRows: 'El archivo tiene encabezado, pero ninguna fila debajo.',
     noWeighIns: 'El archivo tiene encabezado, pero ningún pesaje debajo.',
+    noDrinks:
+      'El archivo no contiene bebidas. Cada fila necesita una fecha y una cantidad en ml, l u oz.',
+    noUsableDrink:
+      'Ninguna fila es una bebida válida. Línea {{line}}: {{reason}}',
     noDateColumn:
       'Ninguna columna tiene fechas. Cada fila necesita una fecha, como 2025-01-31, y un peso.',
     noWeightColumn:

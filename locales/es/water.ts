@@ -1,5 +1,6 @@
 import type english from '../en/water';
 import type { Translation } from '../translation';
+import files from './drinkFiles';
 
 export default {
   title: 'Agua',
@@ -147,6 +148,7 @@ export default {
     dayRow: '{{day}}, {{total}}. Ver los registros',
     shares: 'Lo que bebiste',
   },
+  files,
   streaks: {
     current: 'Racha actual',
     best: 'Mejor racha',

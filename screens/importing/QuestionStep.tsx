@@ -10,13 +10,17 @@ import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import { space } from '../../styles/theme';
 import { promptFor, type Prompt } from './prompts';
-import type { StepProps } from './useWeightImport';
+import type { Reading, Step } from './useReading';
+
+type Props = Omit<Reading<never>, 'step'> & {
+  step: Extract<Step<never>, { kind: 'question' }>;
+};
 
 export default function QuestionStep({
   step: { source, questions, refusal },
   answer,
   back,
-}: StepProps<'question'>): ReactNode {
+}: Props): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
   const [secondHalf, setSecondHalf] = useState<Prompt>();

@@ -84,11 +84,42 @@ function stonesPrompt(
 
 /** The first of the open questions, in words. */
 export function promptFor(
-  { columns, person, unit, dateOrder, stones, year }: Questions,
+  {
+    columns,
+    amountColumn,
+    volumeUnit,
+    person,
+    unit,
+    dateOrder,
+    stones,
+    year,
+  }: Questions,
   formats: Formats,
   t: TFunction,
 ): Prompt | undefined {
   if (columns) return columnsPrompt(columns, t);
+  if (amountColumn)
+    return {
+      title: t('water.files.whichAmount'),
+      message: t('importing.ask.columnsOpen'),
+      options: amountColumn.map(column => ({
+        ...describe(column, t),
+        answer: { amountColumn: column.index },
+      })),
+    };
+  if (volumeUnit)
+    return {
+      title: t('water.files.whichUnit'),
+      message: t('importing.ask.unitOpen'),
+      options: (['ml', 'l', 'oz'] as const).map(one => ({
+        title: t(`water.files.units.${one}`),
+        detail: t('importing.ask.firstIs', {
+          amount: volumeUnit.example,
+          unit: one,
+        }),
+        answer: { volumeUnit: one },
+      })),
+    };
   if (person)
     return {
       title: t('importing.ask.whichPerson'),

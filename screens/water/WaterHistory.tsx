@@ -25,6 +25,7 @@ import {
 } from '../../store/water/selectors';
 import HistoryNotice from '../sync/HistoryNotice';
 import DayBars from './DayBars';
+import DrinkFileButtons from './DrinkFileButtons';
 import PreloadHistory from './PreloadHistory';
 import StreakCards from './StreakCards';
 
@@ -100,6 +101,7 @@ export default function WaterHistory(): ReactNode {
         summary={t('water.history.chart', { period: label, standing })}
       />
       {shares.length > 0 && <DrinkSharesCard shares={shares} />}
+      <DrinkFileButtons />
       {drawn ? <PreloadHistory date={drawn} /> : null}
     </Page>
   );

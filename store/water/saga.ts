@@ -9,10 +9,9 @@ export default function* settleMoves(): Generator {
   while (true) {
     yield* take('*');
     const spare = yield* select(selectMovedTwice);
-    if (spare.length === 0 || (yield* select(selectCloudState)) !== 'saved')
-      continue;
-    yield* attempt(async dispatch => {
-      for (const drink of spare) await dispatch(deleteDrink(drink));
-    });
+    if (spare.length > 0 && (yield* select(selectCloudState)) === 'saved')
+      yield* attempt(async dispatch => {
+        for (const drink of spare) await dispatch(deleteDrink(drink));
+      });
   }
 }

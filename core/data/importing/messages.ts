@@ -11,6 +11,9 @@ export type SkipReason =
   | { code: 'odd' }
   | { code: 'textRow' }
   | { code: 'noWeight' }
+  | { code: 'noAmount' }
+  | { code: 'notAmount'; cell: string }
+  | { code: 'amountOutOfRange'; cell: string; min: number; max: number }
   | { code: 'noDate' }
   | { code: 'extraCells' }
   | { code: 'otherDateOrder' }
@@ -48,6 +51,8 @@ export type FileRefusal =
   | { code: 'drinks' }
   | { code: 'noRows' }
   | { code: 'noWeighIns' }
+  | { code: 'noDrinks' }
+  | { code: 'noUsableDrink'; line: number; reason: SkipReason }
   | { code: 'noDateColumn' }
   | { code: 'noWeightColumn' }
   | { code: 'tooLarge'; megabytes: number }

@@ -1,6 +1,7 @@
 import type { CautionReason, FileRefusal, SkipReason } from './messages';
 
 export type FileUnit = 'kg' | 'lb' | 'st' | 'g' | 'jin';
+export type FileVolumeUnit = 'ml' | 'cl' | 'l' | 'oz';
 export type DateOrder = 'dmy' | 'mdy' | 'ymd';
 
 /** What follows the point in a weight in stones. */
@@ -25,6 +26,8 @@ export type Answers = {
   columns?: { date: number; weight: number };
   person?: string;
   unit?: FileUnit;
+  amountColumn?: number;
+  volumeUnit?: FileVolumeUnit;
   dateOrder?: DateOrder;
   stones?: StonesPoint;
   /** The year of the oldest weigh-in. */
@@ -39,6 +42,8 @@ export type Questions = {
   columns?: { dates: ColumnChoice[]; weights: ColumnChoice[] };
   person?: { name: string; count: number }[];
   unit?: { example: number; units: FileUnit[] };
+  amountColumn?: ColumnChoice[];
+  volumeUnit?: { example: string };
   dateOrder?: {
     example: string;
     readings: { order: DateOrder; date?: string }[];

@@ -7,6 +7,13 @@ import type { FileEntry } from './types';
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
 
+export function csvOf(rows: (string | number)[][]): string {
+  const csv = Papa.unparse(rows, {
+    quotes: (cell: unknown) => /[;\t']/.test(String(cell)),
+  });
+  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+}
+
 /**
  * Kilograms are always written, unrounded, since not every stored weight has an exact value in
  * pounds. They come first, which makes them the column that an import reads.
@@ -16,17 +23,13 @@ export function writeCsv(
   unit: WeightUnit,
 ): string {
   const inPounds = unit === 'lb';
-  const csv = Papa.unparse(
-    [
-      ['Date', 'Weight (kg)', ...(inPounds ? ['Weight (lb)'] : []), 'Note'],
-      ...entries.map(({ date, weightKg, note }) => [
-        date,
-        weightKg,
-        ...(inPounds ? [toShown(weightKg, 'lb')] : []),
-        needsApostrophe(note) ? `'${note}` : note,
-      ]),
-    ],
-    { quotes: (cell: unknown) => /[;\t']/.test(String(cell)) },
-  );
-  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+  return csvOf([
+    ['Date', 'Weight (kg)', ...(inPounds ? ['Weight (lb)'] : []), 'Note'],
+    ...entries.map(({ date, weightKg, note }) => [
+      date,
+      weightKg,
+      ...(inPounds ? [toShown(weightKg, 'lb')] : []),
+      needsApostrophe(note) ? `'${note}` : note,
+    ]),
+  ]);
 }

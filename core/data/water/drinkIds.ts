@@ -13,6 +13,7 @@ function fingerprint(text: string): string {
   for (let at = 0; at < text.length; at += 1)
     hash = BigInt.asUintN(
       64,
+      // eslint-disable-next-line no-bitwise -- the hash is defined by it
       (hash ^ BigInt(text.charCodeAt(at))) * 0x100000001b3n,
     );
   return digits(hash, 16);
