@@ -5,6 +5,7 @@ import { showToast } from '../../components/toast';
 import { useAppSelector } from '../../store/hooks';
 import { selectAwaitsHistory } from '../../store/sync/selectors';
 import ChooseStep from './ChooseStep';
+import DrinkImport from './DrinkImport';
 import PickStep from './PickStep';
 import ProgressStep from './ProgressStep';
 import ResultStep from './ResultStep';
@@ -24,6 +25,9 @@ export default function Import(): ReactNode {
   if (stage.kind === 'open') {
     const { contents } = stage.file;
     const open = flow.importOf(stage.file);
+    const drinks = contents.drinks ?? contents.weights;
+    if (stage.subject === 'drinks' && drinks)
+      return <DrinkImport table={drinks} open={open} />;
     if (stage.subject === 'weights' && contents.weights)
       return <WeightImport table={contents.weights} open={open} />;
   }

@@ -34,6 +34,8 @@ export type OpenImport = {
   refuse: (refusal: string) => void;
   /** Returns to the step before this kind's first. */
   back: () => void;
+  /** For a table that turns out to hold drinks. */
+  readAsDrinks: () => void;
   /** Goes on to the progress and result steps, which offer Undo. */
   save: (job: SaveJob) => Promise<void>;
   leave: () => void;
@@ -115,6 +117,7 @@ export default function useImportFlow(): Flow {
         name: file.name,
         refuse: goBack,
         back: () => goBack(),
+        readAsDrinks: () => setStage({ kind: 'open', file, subject: 'drinks' }),
         save: job => save(file, job, false),
         leave,
       };

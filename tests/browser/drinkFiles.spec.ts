@@ -25,10 +25,10 @@ async function choose(page, buffer) {
 
 test('ten years of drinks are imported, and their export adds nothing', async ({
   page,
-  account,
+  api,
 }) => {
   test.slow();
-  await openWater(page, account);
+  await openWater(page, await api.signUp());
   await tap(page, 'History');
   await tap(page, 'Import drinks');
   await choose(page, Buffer.from(TEN_YEARS));
