@@ -33,3 +33,16 @@ test.each(['$t(common.save)', '$& {{cell}}', '<b>'])(
     );
   },
 );
+
+test('someone who weighs in stones is told the accepted pounds in stones', () => {
+  const reason = {
+    code: 'outOfRange',
+    cell: '2 st',
+    min: 44.1,
+    max: 881.8,
+    unit: 'lb',
+  };
+  expect(skipText(reason, { ...VOICE, inStones: true })).toBe(
+    'The weight “2 st” is outside 3 st 2,1 to 62 st 13,8 lb.',
+  );
+});

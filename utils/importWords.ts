@@ -1,9 +1,10 @@
 import type { ParseKeys, TFunction } from 'i18next';
 import type { FileRefusal, SkipReason } from '../core/data/importing/messages';
 import type { Caution } from '../core/data/importing/types';
+import { rangeInStones } from '../core/data/units/stones';
 
-/** The language, and the decimal mark that goes with it on this device. */
-export type Voice = { t: TFunction; decimal: string };
+/** The language, and how numbers and weights are written on this device. */
+export type Voice = { t: TFunction; decimal: string; inStones?: boolean };
 
 function fill(key: ParseKeys, values: object, { t, decimal }: Voice): string {
   const replace = Object.fromEntries(
@@ -31,7 +32,12 @@ export function linesText(
 }
 
 export function skipText(reason: SkipReason, voice: Voice): string {
-  return fill(`importing.skipped.${reason.code}`, reason, voice);
+  const inStones =
+    voice.inStones && reason.code === 'outOfRange' && reason.unit === 'lb';
+  const values = inStones
+    ? { ...reason, ...rangeInStones(voice.decimal) }
+    : reason;
+  return fill(`importing.skipped.${reason.code}`, values, voice);
 }
 
 export function cautionText(

@@ -4,5 +4,6 @@ import type { Voice } from '../../utils/importWords';
 
 export default function useVoice(): Voice {
   const { t } = useTranslation();
-  return { t, decimal: useFormats().locale.separators.decimal };
+  const { locale, inStones } = useFormats();
+  return { t, decimal: locale.separators.decimal, inStones };
 }

@@ -1,3 +1,4 @@
+import { POUNDS_PER_STONE } from '../units/stones';
 import { isDate, isValue } from './cells';
 import {
   dateRank,
@@ -15,7 +16,7 @@ import {
   UNNAMED_DATE_RANK,
   type ColumnRole,
 } from './headers';
-import { plausibleUnits, POUNDS_PER_STONE, readMass } from './masses';
+import { plausibleUnits, readMass } from './masses';
 import { readMoment, readYearless } from './moments';
 import type { Section } from './sections';
 import { splitSpaced } from './spacedRows';

@@ -1,4 +1,5 @@
 import LIMITS from '../../models/limits';
+import { POUNDS_PER_STONE } from '../units/stones';
 import { toStored } from '../units/units';
 import { unitNamed } from './headers';
 import { fold } from './text';
@@ -6,8 +7,6 @@ import type { FileUnit } from './types';
 
 /** A weight as a cell gives it, with the unit if the cell names one. */
 export type Mass = { amount: number; unit?: FileUnit };
-
-export const POUNDS_PER_STONE = 14;
 
 const LONGEST_SPELLING = 40;
 const NUMBER = String.raw`(\d+(?:[.,]\d*)?(?:e[+-]?\d+)?)`;

@@ -1,12 +1,8 @@
+import { POUNDS_PER_STONE } from '../units/stones';
 import { filledCount, isDate, isValue } from './cells';
 import { readWeightMetric, unitNamed } from './headers';
 import type { Layout } from './layout';
-import {
-  plausibleUnits,
-  POUNDS_PER_STONE,
-  readMass,
-  type Mass,
-} from './masses';
+import { plausibleUnits, readMass, type Mass } from './masses';
 import type { SkipReason } from './messages';
 import {
   readMoment,

@@ -1,4 +1,5 @@
-import { POUNDS_PER_STONE, type Mass } from './masses';
+import { POUNDS_PER_STONE } from '../units/stones';
+import type { Mass } from './masses';
 import { fold } from './text';
 import type { Answers, Questions, StonesPoint } from './types';
 

@@ -3,8 +3,8 @@ import { schemaFault } from '../../models/faults';
 import LIMITS from '../../models/limits';
 import type { Separators } from '../../models/locale';
 import { readTypedNumber, readWholeNumber } from './amounts';
-import { POUNDS_PER_STONE, splitStones } from './stones';
-import { shownRange, toStored } from './units';
+import { POUNDS_PER_STONE, rangeInStones, splitStones } from './stones';
+import { toStored } from './units';
 
 /** What the two boxes of a weight in stones hold. */
 export type TypedStones = { stones: string; pounds: string };
@@ -53,10 +53,7 @@ function faultIn(text: string, kg: number, separators: Separators): string {
     const max = `13${separators.decimal}9`;
     return schemaFault('notAmount', { values: { min: 0, max, unit: 'lb' } });
   }
-  const { min, max } = shownRange(LIMITS.weightKg, 'lb');
-  const write = (pounds: number): string =>
-    toStoneText(toStored(pounds, 'lb'), separators).replace(BETWEEN, ' st ');
-  const values = { min: write(min), max: write(max), unit: 'lb' };
+  const values = rangeInStones(separators.decimal);
   if (Number.isNaN(kg)) return schemaFault('outOfRange', { values });
   return schemaFault(
     kg < LIMITS.weightKg.min ? 'amountTooLow' : 'amountTooHigh',
