@@ -1,5 +1,10 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 /** Packages that ship only as ES modules or as source, which Jest must transform. */
 const throughBabel = names => [`/node_modules/(?!(${names.join('|')}))`];
+
+/** Jest runs CommonJS, where `import()` has to become `require`. */
+const DYNAMIC_IMPORT = '@babel/plugin-transform-dynamic-import';
 
 const plainNode = {
   testEnvironment: 'node',
@@ -9,11 +14,11 @@ const plainNode = {
       {
         configFile: false,
         presets: ['@babel/preset-typescript'],
-        plugins: ['@babel/plugin-transform-modules-commonjs'],
+        plugins: ['@babel/plugin-transform-modules-commonjs', DYNAMIC_IMPORT],
       },
     ],
   },
-  transformIgnorePatterns: throughBabel(['cookie', 'env-paths']),
+  transformIgnorePatterns: throughBabel(['cookie', 'env-paths', 'saxen']),
 };
 
 module.exports = {
@@ -39,6 +44,15 @@ module.exports = {
     {
       displayName: 'app',
       preset: 'jest-expo',
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          {
+            ...expoPreset.transform['\\.[jt]sx?$'][1],
+            plugins: [DYNAMIC_IMPORT],
+          },
+        ],
+      },
       testMatch: ['<rootDir>/**/*.test.tsx'],
       testEnvironment: '@shopify/react-native-skia/jestEnv.js',
       // Animations and navigators set timers. On real time they would fire between a test's steps.
@@ -73,6 +87,7 @@ module.exports = {
         'react-redux',
         '@reduxjs',
         'immer',
+        'saxen',
       ]),
     },
   ],

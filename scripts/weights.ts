@@ -1,12 +1,17 @@
-import { readFileSync, statSync } from 'node:fs';
+import { open as openHandle } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { t } from 'i18next';
 import { localDate } from '../core/data/time/calendar';
-import { readWeightFile } from '../core/data/importing/readWeights';
+import { readWeights } from '../core/data/importing/readWeights';
 import { runAtOnce } from '../core/data/importing/slices';
-import { refuseSize } from '../core/data/importing/table';
-import type { Answers, ReadResult } from '../core/data/importing/types';
+import type { Opened } from '../core/data/importing/sources/contents';
+import openFile from '../core/data/importing/sources/openFile';
+import type {
+  Answers,
+  LocalDay,
+  ReadResult,
+} from '../core/data/importing/types';
 import { trendOf } from '../core/data/weighIns/trend';
 import english from '../locales/en';
 import { speak } from '../locales/language';
@@ -34,24 +39,41 @@ function parseColumns(text: string): Answers['columns'] {
   return { date: Number(date) - 1, weight: Number(weight) - 1 };
 }
 
-function read(file: string, answers: Answers): Outcome {
-  // npm runs scripts from the package's root, and names the caller's folder in INIT_CWD.
-  const path = resolve(process.env.INIT_CWD ?? '', file);
-  let bytes: Uint8Array;
+async function open(path: string, here: LocalDay): Promise<Opened> {
+  const handle = await openHandle(path);
+  async function piece(start: number, length: number): Promise<Uint8Array> {
+    const { buffer, bytesRead } = await handle.read(
+      new Uint8Array(length),
+      0,
+      length,
+      start,
+    );
+    return buffer.subarray(0, bytesRead);
+  }
   try {
-    const tooLarge = refuseSize(statSync(path).size);
-    if (tooLarge) return tooLarge;
-    bytes = readFileSync(path);
+    const { size } = await handle.stat();
+    return await openFile({ size, read: piece }, here);
+  } finally {
+    await handle.close();
+  }
+}
+
+async function read(file: string, answers: Answers): Promise<Outcome> {
+  const zone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const here = { zone, today: localDate(Date.now(), zone) };
+  let opened: Opened;
+  try {
+    // npm runs scripts from the package's root, and names the caller's folder in INIT_CWD.
+    opened = await open(resolve(process.env.INIT_CWD ?? '', file), here);
   } catch (error) {
     return { error: `The file can’t be opened. ${(error as Error).message}` };
   }
-  const zone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-  return runAtOnce(
-    readWeightFile(bytes, answers, {
-      zone,
-      today: localDate(Date.now(), zone),
-    }),
-  );
+  if ('error' in opened) return opened;
+  if (opened.weights)
+    return runAtOnce(readWeights(opened.weights, answers, here));
+  return opened.drinks
+    ? { error: { code: 'drinks' } }
+    : { error: 'This is an account’s export. Import it in the app.' };
 }
 
 function report(outcome: Outcome): object {
@@ -110,7 +132,7 @@ new Command('npm run -s weights --')
   .action(async (files: string[], answers: Answers) => {
     await speak('en', english);
     for (const file of files) {
-      const outcome = read(file, answers);
+      const outcome = await read(file, answers);
       console.log(JSON.stringify(report(outcome)));
       if ('error' in outcome) process.exitCode = 1;
       else if ('ask' in outcome) process.exitCode ??= 2;

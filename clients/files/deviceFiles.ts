@@ -1,6 +1,8 @@
+import { isRunningInExpoGo } from 'expo';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { Files, OutgoingFile } from './files';
 
 /** iOS names file types by identifier, and Android by MIME type. */
@@ -9,14 +11,41 @@ const IOS_TYPES: Record<OutgoingFile['type'], string> = {
   'application/json': 'public.json',
 };
 
+/** The library's `slice` loads the whole file first. A handle reads only what is asked for. */
+function readPiece(file: File, start: number, length: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = start;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
 const deviceFiles: Files = {
   async pick() {
+    // Expo Go on Android may not read the folder that the picker copies to.
+    const copies = !(Platform.OS === 'android' && isRunningInExpoGo());
     // Providers label CSV files with many types, so a filter would grey out good files.
-    const { assets } = await getDocumentAsync({ type: '*/*' });
+    const { assets } = await getDocumentAsync({
+      type: '*/*',
+      copyToCacheDirectory: copies,
+    });
     const asset = assets?.[0];
     if (!asset) return undefined;
-    const copy = new File(asset.uri);
-    return { name: asset.name, size: copy.size, bytes: () => copy.bytes() };
+    const file = new File(asset.uri);
+    return {
+      name: asset.name,
+      size: file.size,
+      read: async (start, length) => readPiece(file, start, length),
+      release() {
+        try {
+          if (copies) file.delete();
+        } catch {
+          // It is in the cache, which the system clears.
+        }
+      },
+    };
   },
 
   async share({ name, type, text }) {

@@ -13,7 +13,8 @@ const browserFiles: Files = {
     return {
       name: file.name,
       size: file.size,
-      bytes: async () => new Uint8Array(await file.arrayBuffer()),
+      read: async (start, length) =>
+        new Uint8Array(await file.slice(start, start + length).arrayBuffer()),
     };
   },
 

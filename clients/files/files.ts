@@ -1,8 +1,10 @@
+import type { ByteSource } from '../../core/data/importing/sources/bytes';
+
 /** A file that the person chose. Its size is known before its content is loaded. */
-export type PickedFile = {
+export type PickedFile = ByteSource & {
   name: string;
-  size: number;
-  bytes: () => Promise<Uint8Array>;
+  /** Removes the picker's copy, where it made one. The file cannot be read after that. */
+  release?: () => void;
 };
 
 export type OutgoingFile = {

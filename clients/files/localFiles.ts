@@ -2,7 +2,7 @@ import type { Files, OutgoingFile } from './files';
 
 export type LocalFiles = Files & {
   /** What the picker returns next. Without it, the picker is closed. */
-  offer: (name: string, text: string) => void;
+  offer: (name: string, content: string | Uint8Array) => void;
   shared: OutgoingFile[];
 };
 
@@ -11,14 +11,24 @@ export function createLocalFiles(): LocalFiles {
   const shared: OutgoingFile[] = [];
   return {
     shared,
-    offer(name, text) {
-      offered.push({ name, bytes: new TextEncoder().encode(text) });
+    offer(name, content) {
+      offered.push({
+        name,
+        bytes:
+          typeof content === 'string'
+            ? new TextEncoder().encode(content)
+            : content,
+      });
     },
     async pick() {
       const next = offered.shift();
       if (!next) return undefined;
       const { name, bytes } = next;
-      return { name, size: bytes.length, bytes: async () => bytes };
+      return {
+        name,
+        size: bytes.length,
+        read: async (start, length) => bytes.subarray(start, start + length),
+      };
     },
     async share(file) {
       shared.push(file);

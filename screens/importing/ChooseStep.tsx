@@ -8,24 +8,23 @@ import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import ThemedText from '../../components/ThemedText';
 import { space } from '../../styles/theme';
-import type { Subject } from './useImportFlow';
-
-const SUBJECTS = ['weights', 'drinks'] as const;
+import type { OpenFile, Subject } from './useImportFlow';
 
 type Props = {
-  name: string;
+  file: OpenFile;
   refusal?: string;
-  choose: (subject: Subject) => void;
+  choose: (file: OpenFile, subject: Subject) => void;
   back: () => void;
 };
 
 export default function ChooseStep({
-  name,
+  file,
   refusal,
   choose,
   back,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const { name, contents } = file;
   return (
     <>
       <Notice tone="error" message={refusal} />
@@ -35,14 +34,33 @@ export default function ChooseStep({
         <ThemedText>{t('importing.choose.message')}</ThemedText>
       </View>
       <Card flush>
-        {SUBJECTS.map(subject => (
+        {contents.sheets?.map(sheet => (
           <ListRow
-            key={subject}
-            title={t(`importing.choose.${subject}`)}
+            key={sheet.name}
+            title={t('importing.choose.sheet', { name: sheet.name })}
             chevron
-            onPress={() => choose(subject)}
+            onPress={() =>
+              choose(
+                { name, contents: { ...contents, weights: sheet.table } },
+                'weights',
+              )
+            }
           />
         ))}
+        {!contents.sheets && (
+          <ListRow
+            title={t('importing.choose.weights')}
+            chevron
+            onPress={() => choose(file, 'weights')}
+          />
+        )}
+        {contents.drinks && (
+          <ListRow
+            title={t('importing.choose.drinks')}
+            chevron
+            onPress={() => choose(file, 'drinks')}
+          />
+        )}
       </Card>
       <Button kind="link" label={t('importing.back')} onPress={back} />
     </>

@@ -10,7 +10,7 @@ import PickStep from './PickStep';
 import ProgressStep from './ProgressStep';
 import ResultStep from './ResultStep';
 import StepPage from './StepPage';
-import useImportFlow, { holdsBoth } from './useImportFlow';
+import useImportFlow, { holdsSeveral } from './useImportFlow';
 import WeightImport from './WeightImport';
 
 export default function Import(): ReactNode {
@@ -41,13 +41,15 @@ export default function Import(): ReactNode {
         <ProgressStep
           title={t('importing.progress.reading')}
           message={stage.name}
+          share={stage.share}
+          cancel={flow.restart}
         />
       )}
       {stage.kind === 'choose' && (
         <ChooseStep
-          name={stage.file.name}
+          file={stage.file}
           refusal={stage.refusal}
-          choose={subject => flow.choose(stage.file, subject)}
+          choose={flow.choose}
           back={flow.restart}
         />
       )}
@@ -70,7 +72,7 @@ export default function Import(): ReactNode {
           {...stage}
           undo={flow.undo}
           more={
-            holdsBoth(stage.file) ? () => flow.choose(stage.file) : undefined
+            holdsSeveral(stage.file) ? () => flow.choose(stage.file) : undefined
           }
           restart={flow.restart}
           leave={flow.leave}

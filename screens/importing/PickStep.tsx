@@ -31,6 +31,18 @@ export default function PickStep({ refusal, pick }: Props): ReactNode {
       </EmptyState>
       <Card title={t('importing.pick.sources')} flush>
         <ListRow
+          glyph="heart-outline"
+          color={colors.fill.red}
+          title={t('importing.pick.health')}
+          detail={t('importing.pick.healthDetail')}
+        />
+        <ListRow
+          glyph="watch"
+          color={colors.fill.blue}
+          title={t('importing.pick.fitbit')}
+          detail={t('importing.pick.fitbitDetail')}
+        />
+        <ListRow
           glyph="cellphone"
           color={colors.fill.purple}
           title={t('importing.pick.app')}

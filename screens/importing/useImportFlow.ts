@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FileContents } from '../../core/data/importing/sources/contents';
 import { useAppDispatch } from '../../store/hooks';
 import { openPicked, pickFile } from '../../store/importing/opening';
@@ -41,11 +41,11 @@ export type OpenImport = {
   leave: () => void;
 };
 
-type OpenFile = { name: string; contents: FileContents };
+export type OpenFile = { name: string; contents: FileContents };
 
 type Stage =
   | { kind: 'pick'; refusal?: string }
-  | { kind: 'opening'; name: string }
+  | { kind: 'opening'; name: string; share?: number }
   | { kind: 'choose'; file: OpenFile; refusal?: string }
   | { kind: 'open'; file: OpenFile; subject: Subject }
   | { kind: 'saving'; undoing: boolean; done: number; total: number }
@@ -64,16 +64,17 @@ type Flow = {
   choose: (file: OpenFile, subject?: Subject) => void;
   importOf: (file: OpenFile) => OpenImport;
   undo: () => Promise<void>;
+  /** Also stops a file that is being opened. */
   restart: () => void;
   leave: () => void;
 };
 
-export function holdsBoth({ contents }: OpenFile): boolean {
-  return Boolean(contents.weights && contents.drinks);
+export function holdsSeveral({ contents }: OpenFile): boolean {
+  return Boolean(contents.sheets ?? (contents.weights && contents.drinks));
 }
 
 function firstStage(file: OpenFile): Stage {
-  if (holdsBoth(file)) return { kind: 'choose', file };
+  if (holdsSeveral(file)) return { kind: 'choose', file };
   if (file.contents.weights) return { kind: 'open', file, subject: 'weights' };
   const subject = file.contents.drinks ? 'drinks' : 'account';
   return { kind: 'open', file, subject };
@@ -84,6 +85,8 @@ export default function useImportFlow(): Flow {
   const navigation = useNavigation();
   const voice = useVoice();
   const [stage, setStage] = useState<Stage>({ kind: 'pick' });
+  const opening = useRef<AbortController>(undefined);
+  useEffect(() => () => opening.current?.abort(), []);
 
   const leave = (): void => navigation.goBack();
   const refuse = (refusal: string): void => setStage({ kind: 'pick', refusal });
@@ -103,13 +106,16 @@ export default function useImportFlow(): Flow {
   return {
     stage,
     leave,
-    restart: () => setStage({ kind: 'pick' }),
+    restart() {
+      opening.current?.abort();
+      setStage({ kind: 'pick' });
+    },
     choose: (file, subject) =>
       setStage(subject ? { kind: 'open', file, subject } : firstStage(file)),
     importOf(file) {
       const goBack = (refusal?: string): void =>
         setStage(
-          holdsBoth(file)
+          holdsSeveral(file)
             ? { kind: 'choose', file, refusal }
             : { kind: 'pick', refusal },
         );
@@ -123,16 +129,25 @@ export default function useImportFlow(): Flow {
       };
     },
     async pick() {
+      const attempt = new AbortController();
+      const { signal } = attempt;
       try {
         const file = await dispatch(pickFile());
         if (!file) return;
         const { name } = file;
-        setStage({ kind: 'opening', name });
-        const contents = await dispatch(openPicked(file));
+        opening.current?.abort();
+        opening.current = attempt;
+        const onProgress = (share?: number): void =>
+          setStage({ kind: 'opening', name, share });
+        onProgress();
+        const contents = await dispatch(
+          openPicked(file, { signal, onProgress }),
+        );
+        if (signal.aborted) return;
         if ('error' in contents) refuse(refusalText(contents.error, voice));
         else setStage(firstStage({ name, contents }));
       } catch (error) {
-        refuse(errorText(error));
+        if (!signal.aborted) refuse(errorText(error));
       }
     },
     async undo() {

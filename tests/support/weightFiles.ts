@@ -1,11 +1,12 @@
-import { readWeightFile } from '../../core/data/importing/readWeights';
+import { readWeights } from '../../core/data/importing/readWeights';
 import { runAtOnce } from '../../core/data/importing/slices';
+import { readTable } from '../../core/data/importing/table';
 
 export function readText(text, answers = {}, zone = 'UTC') {
   const bytes = new TextEncoder().encode(text);
-  return runAtOnce(
-    readWeightFile(bytes, answers, { zone, today: '2026-06-01' }),
-  );
+  const table = runAtOnce(readTable(bytes));
+  if ('error' in table) return table;
+  return runAtOnce(readWeights(table, answers, { zone, today: '2026-06-01' }));
 }
 
 /** Each entry as "date kg note", to one decimal. A question or a refusal comes back as it is. */

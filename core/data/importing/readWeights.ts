@@ -15,7 +15,6 @@ import {
 } from './rows';
 import { splitSections, type Section } from './sections';
 import { forEachSliced, type Sliced } from './slices';
-import { readTable } from './table';
 import { stonesVerdict } from './stones';
 import { excerpt, fold, hasLostBytes } from './text';
 import type {
@@ -209,13 +208,4 @@ export function* readWeights(
     row => (line ?? row.line) === row.line && row.cells.some(hasLostBytes),
   );
   return garbled ? { error: { code: 'notUtf8', line: garbled.line } } : result;
-}
-
-export function* readWeightFile(
-  bytes: Uint8Array,
-  answers: Answers,
-  here: LocalDay,
-): Sliced<ReadResult> {
-  const table = yield* readTable(bytes);
-  return 'error' in table ? table : yield* readWeights(table, answers, here);
 }

@@ -21,3 +21,14 @@ export function runAtOnce<Result>(work: Sliced<Result>): Result {
     if (step.done) return step.value;
   }
 }
+
+export async function runPausing<Result>(
+  work: Sliced<Result>,
+  pause: () => Promise<void>,
+): Promise<Result> {
+  for (;;) {
+    const step = work.next();
+    if (step.done) return step.value;
+    await pause();
+  }
+}
