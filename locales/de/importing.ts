@@ -55,9 +55,25 @@ export default {
   refusals: {
     empty: 'Die Datei ist leer.',
     notText:
-      'Das ist kein UTF-8-Text, vielleicht eine Arbeitsmappe, ein Archiv oder UTF-16. Entpacke die Datei oder speichere sie als „CSV UTF-8“.',
+      'Das ist kein UTF-8-Text, vielleicht eine ältere Arbeitsmappe, eine mit Passwort oder UTF-16. Speichere die Datei als .xlsx oder „CSV UTF-8“.',
     markup:
-      'Das ist eine JSON-, XML- oder Webdatei. Exportiere die Gewichte als CSV.',
+      'Das ist eine Webseite oder XML, das nicht aus Apple Health stammt. Exportiere die Gewichte als CSV.',
+    damaged:
+      'Die Datei ist beschädigt oder unvollständig. Exportiere oder lade sie noch einmal.',
+    lockedArchive:
+      'Das Archiv hat ein Passwort oder ist ungewöhnlich gepackt. Entpacke es und wähle die Datei mit den Gewichten.',
+    tooManyFiles:
+      'Das Archiv enthält zu viele Dateien. Exportiere nur die Gewichte.',
+    tooManyCells:
+      'Die Blätter der Arbeitsmappe umfassen zu viele Zellen. Speichere das Blatt mit den Gewichten als CSV.',
+    archiveWithoutWeights:
+      'In diesem Archiv sind keine Gewichte aus Apple Health oder Fitbit. Enthält es eine CSV-Datei oder Arbeitsmappe, entpacke es und wähle diese.',
+    healthWithoutWeights:
+      'Dieser Export aus Apple Health enthält weder Gewichte noch Wasser.',
+    jsonWithoutWeights:
+      'Das JSON enthält keine Gewichte. Bei Fitbit stehen sie in Dateien wie weight-2025-01-31.json.',
+    unpacksTooLarge:
+      'Entpackt ist die Datei größer als {{megabytes, number}} MB. Exportiere nur die Gewichte oder einen kürzeren Zeitraum.',
     tooLarge:
       'Die Datei ist größer als {{megabytes}} MB. Exportiere nur die Gewichte oder einen kürzeren Zeitraum.',
     longRow:
@@ -99,21 +115,26 @@ export default {
     refused: '{{refusal}} Es wurde nichts geändert.',
     title: 'Bring deinen Verlauf mit',
     message:
-      'Wähle eine CSV-Datei mit Datum und Gewicht. Du siehst ihren Inhalt, bevor etwas gespeichert wird.',
+      'Wähle eine Datei aus einer anderen App oder eine Tabelle. Du siehst ihren Inhalt, bevor etwas gespeichert wird.',
     choose: 'Datei wählen',
     sources: 'Woher du eine bekommst',
+    health: 'Apple Health',
+    healthDetail:
+      'Tippe in Health auf dein Bild und exportiere alle Daten. Wähle hier die ZIP-Datei.',
+    fitbit: 'Fitbit',
+    fitbitDetail:
+      'Exportiere Fitbit auf takeout.google.com. Wähle hier die ZIP-Datei.',
     app: 'Andere App oder smarte Waage',
-    appDetail:
-      'Suche in ihren Einstellungen nach Export und wähle CSV. Eine ZIP-Datei entpackst du zuerst.',
+    appDetail: 'Suche in ihren Einstellungen nach Export und wähle CSV.',
     sheet: 'Deine eigene Tabelle',
-    sheetDetail:
-      'Speichere sie als CSV. Kilogramm, Pfund (lb) und Stone sind möglich.',
+    sheetDetail: 'Wähle die .xlsx-Datei oder speichere sie als CSV.',
   },
   choose: {
     title: 'Was möchtest du importieren?',
     message:
-      'Die Datei enthält beides. Das andere kannst du danach importieren.',
+      'Die Datei enthält Verschiedenes. Den Rest kannst du danach importieren.',
     weights: 'Messungen',
+    sheet: 'Messungen in „{{name}}“',
     drinks: 'Getränke',
     more: 'Mehr aus dieser Datei importieren',
   },

@@ -51,8 +51,23 @@ export default {
   refusals: {
     empty: 'The file is empty.',
     notText:
-      'This is not UTF-8 text: it may be a workbook, an archive or UTF-16. Unpack it, or save it as “CSV UTF-8”.',
-    markup: 'This is a JSON, XML or web file. Export the weights as CSV.',
+      'This is not UTF-8 text: it may be an older workbook, one with a password, or UTF-16. Save it as .xlsx or “CSV UTF-8”.',
+    markup:
+      'This is a web page, or XML that is not Apple Health’s. Export the weights as CSV.',
+    damaged: 'The file is damaged or incomplete. Export or download it again.',
+    lockedArchive:
+      'The archive has a password or is packed in an unusual way. Unpack it, and choose the file with the weights.',
+    tooManyFiles: 'The archive holds too many files. Export only the weights.',
+    tooManyCells:
+      'The workbook’s sheets span too many cells. Save the sheet with the weights as CSV.',
+    archiveWithoutWeights:
+      'No weights from Apple Health or Fitbit are in this archive. If it holds a CSV file or a workbook, unpack it and choose that.',
+    healthWithoutWeights:
+      'This Apple Health export holds no weights and no water.',
+    jsonWithoutWeights:
+      'The JSON holds no weights. Fitbit’s are in files named like weight-2025-01-31.json.',
+    unpacksTooLarge:
+      'Unpacked, the file is larger than {{megabytes, number}} MB. Export only the weights, or a shorter period.',
     tooLarge:
       'The file is larger than {{megabytes}} MB. Export only the weights, or a shorter period.',
     longRow:
@@ -91,20 +106,24 @@ export default {
     refused: '{{refusal}} Nothing was changed.',
     title: 'Bring your history',
     message:
-      'Choose a CSV file with dates and weights. You’ll see what it holds before anything is saved.',
+      'Choose a file from another app or a spreadsheet. You’ll see what it holds before anything is saved.',
     choose: 'Choose a file',
     sources: 'Where to get one',
+    health: 'Apple Health',
+    healthDetail:
+      'In Health, tap your picture, then Export All Health Data. Choose export.zip here.',
+    fitbit: 'Fitbit',
+    fitbitDetail: 'Export Fitbit at takeout.google.com. Choose the ZIP here.',
     app: 'Another app or a smart scale',
-    appDetail:
-      'Look for Export in its settings, and choose CSV. If you get a ZIP, unpack it first.',
+    appDetail: 'Look for Export in its settings, and choose CSV.',
     sheet: 'Your own spreadsheet',
-    sheetDetail:
-      'Save or download it as CSV. Kilograms, pounds and stones all work.',
+    sheetDetail: 'Choose the .xlsx workbook, or save it as CSV.',
   },
   choose: {
     title: 'What do you want to import?',
-    message: 'The file holds both. You can come back for the other.',
+    message: 'The file holds several things. You can come back for the rest.',
     weights: 'Weigh-ins',
+    sheet: 'Weigh-ins in “{{name}}”',
     drinks: 'Drinks',
     more: 'Import more from this file',
   },

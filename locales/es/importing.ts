@@ -55,8 +55,25 @@ export default {
   refusals: {
     empty: 'El archivo está vacío.',
     notText:
-      'No es texto UTF-8: puede ser un libro de cálculo, un archivo comprimido o UTF-16. Descomprímelo o guárdalo como “CSV UTF-8”.',
-    markup: 'Es un archivo JSON, XML o web. Exporta los pesos como CSV.',
+      'No es texto UTF-8: puede ser un libro antiguo, uno con contraseña o UTF-16. Guárdalo como .xlsx o “CSV UTF-8”.',
+    markup:
+      'Es una página web o un XML que no es de Salud de Apple. Exporta los pesos como CSV.',
+    damaged:
+      'El archivo está dañado o incompleto. Expórtalo o descárgalo de nuevo.',
+    lockedArchive:
+      'El ZIP tiene contraseña o una compresión poco común. Descomprímelo y elige el archivo con los pesos.',
+    tooManyFiles:
+      'El ZIP contiene demasiados archivos. Exporta solo los pesos.',
+    tooManyCells:
+      'Las hojas del libro abarcan demasiadas celdas. Guarda la hoja de los pesos como CSV.',
+    archiveWithoutWeights:
+      'Este ZIP no tiene pesos de Salud de Apple ni de Fitbit. Si contiene un CSV o un libro, descomprímelo y elige ese archivo.',
+    healthWithoutWeights:
+      'Esta exportación de Salud de Apple no tiene pesos ni agua.',
+    jsonWithoutWeights:
+      'El JSON no tiene pesos. Los de Fitbit están en archivos como weight-2025-01-31.json.',
+    unpacksTooLarge:
+      'Descomprimido, el archivo supera los {{megabytes, number}} MB. Exporta solo los pesos o un periodo más corto.',
     tooLarge:
       'El archivo ocupa más de {{megabytes}} MB. Exporta solo los pesos o un periodo más corto.',
     longRow:
@@ -98,20 +115,25 @@ export default {
     refused: '{{refusal}} No se cambió nada.',
     title: 'Trae tu historial',
     message:
-      'Elige un archivo CSV con fechas y pesos. Verás qué contiene antes de guardar nada.',
+      'Elige un archivo de otra app o una hoja de cálculo. Verás qué contiene antes de guardar nada.',
     choose: 'Elegir un archivo',
     sources: 'Dónde conseguirlo',
+    health: 'Salud de Apple',
+    healthDetail:
+      'En Salud, toca tu foto y exporta todos los datos. Elige aquí el ZIP.',
+    fitbit: 'Fitbit',
+    fitbitDetail: 'Exporta Fitbit en takeout.google.com. Elige aquí el ZIP.',
     app: 'Otra app o una báscula inteligente',
-    appDetail:
-      'Busca Exportar en sus ajustes y elige CSV. Si recibes un ZIP, descomprímelo antes.',
+    appDetail: 'Busca Exportar en sus ajustes y elige CSV.',
     sheet: 'Tu propia hoja de cálculo',
-    sheetDetail:
-      'Guárdala o descárgala como CSV. Sirven kilogramos, libras y stones.',
+    sheetDetail: 'Elige el libro .xlsx o guárdalo como CSV.',
   },
   choose: {
     title: '¿Qué quieres importar?',
-    message: 'El archivo tiene ambas cosas. Puedes volver después por la otra.',
+    message:
+      'El archivo tiene varias cosas. Puedes volver después por el resto.',
     weights: 'Pesajes',
+    sheet: 'Pesajes en “{{name}}”',
     drinks: 'Bebidas',
     more: 'Importar más de este archivo',
   },

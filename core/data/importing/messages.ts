@@ -47,6 +47,14 @@ export type FileRefusal =
   | { code: 'empty' }
   | { code: 'notText' }
   | { code: 'markup' }
+  | { code: 'damaged' }
+  | { code: 'lockedArchive' }
+  | { code: 'tooManyFiles' }
+  | { code: 'tooManyCells' }
+  | { code: 'archiveWithoutWeights' }
+  | { code: 'healthWithoutWeights' }
+  | { code: 'jsonWithoutWeights' }
+  | { code: 'unpacksTooLarge'; megabytes: number }
   | { code: 'notUtf8'; line: number }
   | { code: 'drinks' }
   | { code: 'noRows' }
