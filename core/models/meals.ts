@@ -11,6 +11,7 @@ import {
   versionFields,
 } from './fields';
 import LIMITS from './limits';
+import { noteSchema } from './weighIn';
 import { schemaFault } from './faults';
 
 export const reminderSchema = z.object({
@@ -43,6 +44,10 @@ export const scheduleSchema = z.object({
   /** 0 is Sunday. */
   weekdays: z.array(z.int().min(0).max(6)).max(7),
   date: dateSchema.nullable(),
+  /** Makes a one-time schedule last from `date` to this day. */
+  lastDate: dateSchema.nullish(),
+  /** When it was made, or first came to apply on that day. Meals before then are not missed. */
+  activeFrom: stampSchema.optional(),
   enabled: z.boolean(),
   firstMealReminder: z.object({ enabled: z.boolean(), time: clockTimeSchema }),
 });
@@ -75,6 +80,11 @@ export const dayMealSchema = z.object({
   scheduleId: idSchema.optional(),
   /** When a snoozed reminder comes back. */
   snoozedUntil: stampSchema.optional(),
+  /** When it was eaten or skipped. */
+  markedAt: stampSchema.optional(),
+  note: noteSchema.optional(),
+  /** The later meals were moved by as much as this one was late. */
+  restMoved: z.boolean().optional(),
 });
 
 export const dayPlanSchema = z.object({
@@ -87,6 +97,49 @@ export const dayPlanSchema = z.object({
   meals: partsSchema(dayMealSchema, LIMITS.partsPerRecord),
 });
 
+const scheduleAsItWasSchema = scheduleSchema
+  .pick({
+    name: true,
+    type: true,
+    weekdays: true,
+    date: true,
+    lastDate: true,
+    enabled: true,
+  })
+  .extend({
+    activeFrom: stampSchema,
+    /** Its `updatedAt` then, which settles an overlap. */
+    changedAt: stampSchema,
+    meals: z
+      .array(
+        mealTemplateSchema.pick({
+          id: true,
+          label: true,
+          time: true,
+          offsetMin: true,
+          reminders: true,
+        }),
+      )
+      .max(LIMITS.mealsPerSchedule),
+  });
+
+/** The schedules that were changed on a date, as they were before. Earlier days follow these. */
+export const pastSchedulesSchema = z.object({
+  ...versionFields,
+  date: dateSchema,
+  schedules: partsSchema(
+    z.object({
+      ...versionFields,
+      was: scheduleAsItWasSchema,
+      /** When it was switched off or deleted. */
+      stoppedAt: stampSchema.optional(),
+    }),
+    LIMITS.partsPerRecord,
+  ),
+});
+
+export type ScheduleAsItWas = z.infer<typeof scheduleAsItWasSchema>;
+export type PastSchedules = z.infer<typeof pastSchedulesSchema>;
 export type Reminder = z.infer<typeof reminderSchema>;
 export type Schedule = z.infer<typeof scheduleSchema>;
 export type MealTemplate = z.infer<typeof mealTemplateSchema>;

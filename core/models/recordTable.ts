@@ -6,6 +6,7 @@ import {
   dayPlanSchema,
   mealTemplateSchema,
   mealTombstoneSchema,
+  pastSchedulesSchema,
   scheduleSchema,
 } from './meals';
 import { DEFAULT_PREFERENCES, settingsSchema } from './settings';
@@ -97,6 +98,13 @@ const RECORD_TABLE = {
     shard: { dateLetters: 7 },
     parts: { field: 'meals', max: LIMITS.partsPerRecord },
     stampFields: { startedAt: 'startUpdatedAt' },
+  },
+  pastSchedules: {
+    schema: pastSchedulesSchema,
+    tombstone: datedTombstone,
+    idIsDate: true,
+    shard: { dateLetters: 7 },
+    parts: { field: 'schedules', max: LIMITS.partsPerRecord },
   },
 } as const satisfies Record<string, RecordRules>;
 

@@ -42,6 +42,8 @@ const OPTIONS = {
   goalSetOn: dateSchema.nullable().default(null),
   /** The weigh-in that the goal started from when it was saved. It dates a goal that came without `goalSetOn`. */
   goalStartKg: goalWeightSchema.default(null),
+  /** Days before this one show only the meals that were marked, unless their schedule says when it began. */
+  mealHistoryFrom: dateSchema.nullable().default(null),
   /** The days on which the goal changed, oldest first. */
   earlierWaterGoals: z
     .array(goalChangeSchema)

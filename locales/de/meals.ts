@@ -16,6 +16,7 @@ export default {
     eaten: 'gegessen',
     skipped: 'ausgelassen',
     missed: 'verpasst',
+    earlier: 'früher',
   },
   marked: {
     eaten: '{{meal}} als gegessen markiert',

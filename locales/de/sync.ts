@@ -58,6 +58,7 @@ export default {
     schedule: 'Plan',
     mealTemplate: 'Geplante Mahlzeit',
     dayPlan: 'Mahlzeiten',
+    pastSchedules: 'Frühere Pläne',
     feedback: 'Feedback',
   },
   deleted: 'gelöscht',

@@ -14,6 +14,7 @@ export default {
     eaten: 'eaten',
     skipped: 'skipped',
     missed: 'missed',
+    earlier: 'earlier',
   },
   marked: {
     eaten: '{{meal}} marked eaten',

@@ -55,6 +55,7 @@ export default {
     schedule: 'Schedule',
     mealTemplate: 'Scheduled meal',
     dayPlan: 'Meals',
+    pastSchedules: 'Earlier schedules',
     feedback: 'Feedback',
   },
   deleted: 'deleted',

@@ -16,6 +16,7 @@ export default {
     eaten: 'tomada',
     skipped: 'omitida',
     missed: 'perdida',
+    earlier: 'anterior',
   },
   marked: {
     eaten: '{{meal}}: comida tomada',

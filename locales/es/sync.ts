@@ -58,6 +58,7 @@ export default {
     schedule: 'Horario',
     mealTemplate: 'Comida programada',
     dayPlan: 'Comidas',
+    pastSchedules: 'Horarios anteriores',
     feedback: 'Comentario',
   },
   deleted: 'se eliminó',

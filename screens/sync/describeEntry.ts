@@ -20,6 +20,11 @@ const CONTENTS: {
   drinkIcon: ({ id }, _formats, t) => t(`water.drinks.${id}`),
   schedule: ({ name }) => name,
   mealTemplate: ({ label }) => label,
+  pastSchedules: ({ schedules }) =>
+    schedules
+      .filter(isLive)
+      .map(({ was }) => was.name)
+      .join(', '),
   dayPlan: ({ meals }) =>
     meals
       .filter(isLive)

@@ -21,6 +21,7 @@ const LOOKS = {
   eaten: { glyph: 'check', fill: 'green', tone: 'green' },
   skipped: { glyph: 'debug-step-over', fill: 'grey', tone: 'grey' },
   missed: { glyph: 'clock-outline', fill: 'grey', tone: 'orange' },
+  earlier: { glyph: 'history', fill: 'grey', tone: 'grey' },
 } as const;
 
 type Props = { date: string; meal: DayMeal; onEdit: () => void };

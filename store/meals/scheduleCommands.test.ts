@@ -70,8 +70,15 @@ describe('saving', () => {
     const phone = await mealPhone(worldWith([work]));
     phone.goOffline();
     await phone.openEditor('work')(laterDinner);
-    expect(phone.select(selectWaiting).map(({ record }) => record.id)).toEqual([
-      'work-dinner',
+    expect(
+      phone
+        .select(selectWaiting)
+        .map(({ type, record }) => `${type} ${record.id}`)
+        .sort(),
+    ).toEqual([
+      'mealTemplate work-dinner',
+      'pastSchedules 2026-03-02',
+      'settings me',
     ]);
   });
 

@@ -18,6 +18,7 @@ import {
 import { editRecords } from '../records/commands';
 import { selectIsPremium } from '../account/selectors';
 import type { Command } from '../types';
+import { withHistory } from './history';
 import {
   selectEditableSchedule,
   selectRoutine,
@@ -54,7 +55,9 @@ function checkAndSave(
         passesFreeLimit({ before: standing?.schedule, after }, others, today)
       )
         return 'needsPremium';
-      await dispatch(editRecords(edits));
+      await dispatch(
+        editRecords(dispatch(withHistory(id, standing, after, edits))),
+      );
       return 'saved';
     });
 }
@@ -114,6 +117,13 @@ export function switchSchedule(
 export function deleteSchedule(id: string): Command {
   return async (dispatch, getState) => {
     const standing = selectEditableSchedule(getState(), id);
-    if (standing) await dispatch(editRecords(scheduleDeletion(standing)));
+    if (standing)
+      await dispatch(
+        editRecords(
+          dispatch(
+            withHistory(id, standing, undefined, scheduleDeletion(standing)),
+          ),
+        ),
+      );
   };
 }

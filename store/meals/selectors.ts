@@ -1,4 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { byText } from '../../core/data/lists';
+import type { History } from '../../core/data/meals/pastSchedules';
 import { shiftDate } from '../../core/data/time/calendar';
 import {
   daysReachingInto,
@@ -13,11 +16,17 @@ import {
   type WholeSchedule,
 } from '../../core/data/meals/wholeSchedules';
 import { readableRecord } from '../../core/data/sync/readable';
-import { shardOf } from '../../core/data/sync/shards';
-import type { DayPlan } from '../../core/models/meals';
+import { isShardOf, shardOf } from '../../core/data/sync/shards';
 import type { RootState } from '../types';
-import { selectToday, selectZone } from '../device/selectors';
-import { selectAll, selectRecord, selectShard } from '../records/selectors';
+import { selectNow, selectToday, selectZone } from '../device/selectors';
+import {
+  selectAll,
+  selectRecord,
+  selectShard,
+  selectShards,
+} from '../records/selectors';
+import { liveIn } from '../records/liveIn';
+import { selectSettings } from '../settings/selectors';
 
 /** A late start and a reminder before a small-hours meal both reach into the 48 hours from outside. */
 const DAYS_AROUND = [-2, -1, 0, 1, 2, 3];
@@ -66,21 +75,53 @@ export function selectEditableSchedule(
   );
 }
 
-export const selectRoutine = createSelector(
-  [selectWholeSchedules, selectZone],
-  (wholes, zone): Routine => ({
-    schedules: wholes.map(({ schedule }) => schedule),
-    templates: wholes.flatMap(({ templates }) => templates),
-    zone,
+const selectChangeShards = createSelector(
+  [selectShards],
+  shards =>
+    Object.keys(shards)
+      .filter(name => isShardOf('pastSchedules', name))
+      .map(name => shards[name] ?? []),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+export const selectHistory = createSelector(
+  [
+    selectToday,
+    (state: RootState) => selectSettings(state).mealHistoryFrom,
+    selectChangeShards,
+  ],
+  (today, from, shards): History => ({
+    today,
+    recordedFrom: from ?? today,
+    changes: shards
+      .flatMap(entries => liveIn(entries, 'pastSchedules'))
+      .sort(byText(({ date }) => date)),
   }),
 );
 
+export const selectRoutine = createSelector(
+  [selectWholeSchedules, selectZone, selectHistory],
+  (wholes, zone, history): Routine => ({
+    schedules: wholes.map(({ schedule }) => schedule),
+    templates: wholes.flatMap(({ templates }) => templates),
+    zone,
+    history,
+  }),
+);
+
+const resolveOnce = weakMapMemoize(resolveDay);
+
+/** Any day that `useMealDays` or `loadMealDays` has loaded. It stays the same object until it changes. */
+export function selectDay(state: RootState, date: string): Day {
+  return resolveOnce(
+    date,
+    selectRecord(state, { type: 'dayPlan', id: date }),
+    selectRoutine(state),
+  );
+}
+
 function selectDayAt(distance: number): (state: RootState) => Day {
-  const selectDate = (state: RootState): string =>
-    shiftDate(selectToday(state), distance);
-  const selectPlan = (state: RootState): DayPlan | undefined =>
-    selectRecord(state, { type: 'dayPlan', id: selectDate(state) });
-  return createSelector([selectDate, selectPlan, selectRoutine], resolveDay);
+  return state => selectDay(state, shiftDate(selectToday(state), distance));
 }
 
 export const selectThisDay = selectDayAt(0);
@@ -92,6 +133,6 @@ export const selectDays = createSelector(
 
 /** Days that began on another date and have meals on this one. */
 export const selectDaysReachingIn = createSelector(
-  [selectToday, selectDays, selectZone],
+  [selectToday, selectDays, selectZone, selectNow],
   daysReachingInto,
 );

@@ -31,6 +31,11 @@ export function loadCurrentDays(): Command {
       loadShards([
         ...UNDATED_SHARDS,
         ...shardsBetween('dayPlan', shiftDate(today, -2), shiftDate(today, 3)),
+        ...shardsBetween(
+          'pastSchedules',
+          shiftDate(today, -1),
+          shiftDate(today, 1),
+        ),
         ...shardsBetween('drinkLog', shiftDate(today, -1), today),
       ]),
     );

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { t } from 'i18next';
 import type { Reminders } from '../../clients/reminders/reminders';
-import { MISSED_AFTER_MS } from '../../core/data/meals/days';
+import { MISSED_AFTER_MS } from '../../core/data/meals/pastSchedules';
 import {
   compareNotifications,
   SNOOZE_MINUTES,

@@ -32,9 +32,13 @@ export default async function judge(server, { token, user }, phones, edits) {
     ({ type, id }) =>
     entry =>
       nameOf(entry) === `${type}/${id}`;
+  const editedSchedules = made.some(({ thing }) =>
+    ['schedule', 'mealTemplate'].includes(thing.type),
+  );
   records.forEach(stored =>
     assert.ok(
-      made.some(({ thing }) => isOf(thing)(stored)) ||
+      (stored.type === 'pastSchedules' && editedSchedules) ||
+        made.some(({ thing }) => isOf(thing)(stored)) ||
         seedOf(stored.type, stored.record.id),
       `Leaked: ${nameOf(stored)}`,
     ),

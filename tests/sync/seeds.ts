@@ -14,6 +14,7 @@ const schedule = (id, enabled) => ({
   type: 'weekly',
   weekdays: [1, 2, 3, 4, 5, 6],
   date: null,
+  activeFrom: updatedAt,
   enabled,
   firstMealReminder: { enabled: false, time: '07:00' },
 });

@@ -1,11 +1,11 @@
 import type { DayMeal } from '../../models/meals';
 import type { Edit } from '../sync/edits';
 import type { PartPatch, Patch } from '../sync/patch';
-import { resolveDay, type Day, type Routine } from './days';
+import { resolveDay, type Day, type Routine, type ShownMeal } from './days';
 
 /** Sets these fields of a meal. The rest of it is stored as it is shown, and beats no other device's edit. */
 export function mealPatch(
-  meal: DayMeal,
+  { plannedAt, beforeStart, ...meal }: ShownMeal,
   changes: Partial<DayMeal>,
 ): PartPatch<DayMeal> {
   return { ...changes, id: meal.id, generated: meal };

@@ -6,18 +6,30 @@ import type {
   MealTemplate,
   Schedule,
 } from '../../models/meals';
-import { HOUR_MS, instantOf, localDate, shiftDate } from '../time/calendar';
 import { byText } from '../lists';
-import { scheduleOn, templatesOf } from './schedules';
 import { NEVER, toStamp } from '../sync/stamps';
+import { instantOf, localDate, shiftDate } from '../time/calendar';
+import {
+  MISSED_AFTER_MS,
+  schedulesOnEarlierDay,
+  type History,
+  type ScheduleThen,
+} from './pastSchedules';
+import { scheduleOn, templatesOf } from './schedules';
 
-export const MISSED_AFTER_MS = 2 * HOUR_MS;
-
-/** What days are worked out from. */
+/** What days are worked out from. Without a history, every day follows the schedules as they stand. */
 export type Routine = {
   schedules: Schedule[];
   templates: MealTemplate[];
   zone: string;
+  history?: History;
+};
+
+export type ShownMeal = DayMeal & {
+  /** Where its schedule puts it, whatever move was made. */
+  plannedAt?: string;
+  /** Its time had passed when its schedule began. It can be marked, but neither reminds nor is missed. */
+  beforeStart?: true;
 };
 
 /** A day as it stands: its schedule's meals, with what the person did to them laid on top. */
@@ -27,7 +39,7 @@ export type Day = {
   /** When an hour-based day was started. */
   startedAt?: string;
   /** Earliest first. */
-  meals: DayMeal[];
+  meals: ShownMeal[];
   /** The meals of an hour-based day that has not been started. They have no time yet. */
   waiting: MealTemplate[];
 };
@@ -36,8 +48,12 @@ export function isMealMarked({ status }: DayMeal): boolean {
   return status === 'eaten' || status === 'skipped';
 }
 
-export function statusOf(meal: DayMeal, nowMs: number): DayMeal['status'] {
+export function statusOf(
+  meal: ShownMeal,
+  nowMs: number,
+): DayMeal['status'] | 'earlier' {
   if (isMealMarked(meal)) return meal.status;
+  if (meal.beforeStart) return 'earlier';
   return nowMs - Date.parse(meal.time) >= MISSED_AFTER_MS
     ? 'missed'
     : 'upcoming';
@@ -47,23 +63,43 @@ export function mealIdOf(date: string, templateId: string): string {
   return `${date}.${templateId}`;
 }
 
+function scheduleThen(
+  date: string,
+  { schedules, templates, zone, history }: Routine,
+): ScheduleThen | undefined {
+  const standing = schedules.map(schedule => ({
+    schedule,
+    templates: templatesOf(schedule, templates),
+    activeFrom: schedule.activeFrom ?? NEVER,
+  }));
+  const wholes =
+    history && date < history.today
+      ? schedulesOnEarlierDay(date, standing, history, zone)
+      : standing;
+  const applies = scheduleOn(
+    date,
+    wholes.map(({ schedule }) => schedule),
+  );
+  return wholes.find(({ schedule }) => schedule === applies);
+}
+
 export function resolveDay(
   date: string,
   plan: DayPlan | undefined,
-  { schedules, templates, zone }: Routine,
+  routine: Routine,
 ): Day {
-  const schedule = scheduleOn(date, schedules);
+  const { zone, history } = routine;
+  const {
+    schedule,
+    templates = [],
+    activeFrom = NEVER,
+    stoppedAt,
+  } = scheduleThen(date, routine) ?? {};
+  const isEarlier = date < (history?.today ?? '');
   const hourly = schedule?.type === 'hourly';
   const startedAt = (hourly && plan?.startedAt) || undefined;
-  const stored = plan?.meals.filter(isLive) ?? [];
-  const kept = stored.filter(
-    meal =>
-      meal.source === 'extra' ||
-      isMealMarked(meal) ||
-      (meal.edited && schedule && meal.scheduleId === schedule.id),
-  );
-  const untouched = (schedule ? templatesOf(schedule, templates) : []).filter(
-    template => !kept.some(({ id }) => id === mealIdOf(date, template.id)),
+  const stored = new Map(
+    plan?.meals.filter(isLive).map(meal => [meal.id, meal]),
   );
 
   const timeOf = ({ time, offsetMin }: MealTemplate): string | null => {
@@ -72,78 +108,89 @@ export function resolveDay(
       ? addMinutes(startedAt, offsetMin).toISOString()
       : null;
   };
-  const generated = untouched.flatMap((template): DayMeal[] => {
+  const planned = templates.flatMap((template): ShownMeal[] => {
     const [id, time] = [mealIdOf(date, template.id), timeOf(template)];
     if (!time) return [];
     const { label, reminders, scheduleId } = template;
+    const { snoozedUntil, note } = stored.get(id) ?? {};
+    const meal: DayMeal = {
+      id,
+      updatedAt: NEVER,
+      label,
+      time,
+      source: 'template',
+      scheduleId,
+      templateId: template.id,
+      status: 'upcoming',
+      reminders,
+      edited: false,
+      snoozedUntil,
+      note,
+    };
+    // A start is the person's own doing, so it counts wherever they put it.
     return [
-      {
-        id,
-        updatedAt: NEVER,
-        label,
-        time,
-        source: 'template',
-        scheduleId,
-        templateId: template.id,
-        status: 'upcoming',
-        reminders,
-        edited: false,
-        snoozedUntil: stored.find(meal => meal.id === id)?.snoozedUntil,
-      },
+      !hourly && time < activeFrom ? { ...meal, beforeStart: true } : meal,
     ];
   });
+  const kept = [...stored.values()]
+    .filter(
+      meal =>
+        meal.source === 'extra' ||
+        isMealMarked(meal) ||
+        (meal.edited && schedule && meal.scheduleId === schedule.id),
+    )
+    .map((meal): ShownMeal => ({
+      ...meal,
+      plannedAt: planned.find(({ id }) => id === meal.id)?.time,
+    }));
+  const isKept = (id: string): boolean => kept.some(meal => meal.id === id);
+  const cameAbout = (meal: ShownMeal): boolean =>
+    meal.source === 'extra' ||
+    isMealMarked(meal) ||
+    !(isEarlier && (meal.beforeStart ?? (stoppedAt && meal.time > stoppedAt)));
 
+  const waits =
+    hourly &&
+    !startedAt &&
+    !(isEarlier && Date.parse(activeFrom) > instantOf(date, '00:00', zone));
   return {
     date,
     schedule,
     startedAt,
-    meals: [...kept, ...generated].sort(byText(({ time, id }) => time + id)),
-    waiting: hourly && !startedAt ? untouched : [],
+    meals: [...kept, ...planned.filter(({ id }) => !isKept(id))]
+      .filter(cameAbout)
+      .sort(byText(({ time, id }) => time + id)),
+    waiting: waits
+      ? templates.filter(({ id }) => !isKept(mealIdOf(date, id)))
+      : [],
   };
 }
 
-/** The other days that have meals on this date, with only those meals. */
+/** The other days with meals for Today: those that fall on its date, and last night's until they would be missed. */
 export function daysReachingInto(
   date: string,
   days: Day[],
   zone: string,
+  nowMs: number,
 ): Day[] {
+  const isToday = ({ time }: DayMeal): boolean => {
+    const on = localDate(Date.parse(time), zone);
+    return (
+      on === date || (on < date && nowMs - Date.parse(time) < MISSED_AFTER_MS)
+    );
+  };
   return days
     .filter(day => day.date !== date && day.date <= shiftDate(date, 1))
-    .map(day => ({
-      ...day,
-      waiting: [],
-      meals: day.meals.filter(
-        ({ time }) => localDate(Date.parse(time), zone) === date,
-      ),
-    }))
+    .map(day => ({ ...day, waiting: [], meals: day.meals.filter(isToday) }))
     .filter(({ meals }) => meals.length > 0);
 }
 
 export function nextMealOf(
   days: Day[],
   nowMs: number,
-): { date: string; meal: DayMeal } | undefined {
+): { date: string; meal: ShownMeal } | undefined {
   return days
     .flatMap(({ date, meals }) => meals.map(meal => ({ date, meal })))
     .filter(({ meal }) => statusOf(meal, nowMs) === 'upcoming')
     .sort(byText(({ meal }) => meal.time))[0];
-}
-
-const SMALL_HOURS_END = '06:00';
-
-/**
- * The instant that a clock time means for a meal of `date`. A day can run past midnight, so seen
- * from 23:00, or from a meal that is past midnight already, 00:30 is on the next date.
- */
-export function mealInstant(
-  time: string,
-  { date, nearMs, zone }: { date: string; nearMs: number; zone: string },
-): number {
-  const sameDate = instantOf(date, time, zone);
-  const nextDate = instantOf(shiftDate(date, 1), time, zone);
-  const mayRunOver = time < SMALL_HOURS_END || localDate(nearMs, zone) > date;
-  return mayRunOver && Math.abs(nextDate - nearMs) < Math.abs(sameDate - nearMs)
-    ? nextDate
-    : sameDate;
 }

@@ -6,7 +6,27 @@ import type { Draft } from '../sync/edits';
 import { byText } from '../lists';
 import type { WholeSchedule } from './wholeSchedules';
 
-type Cover = Pick<Schedule, 'type' | 'weekdays' | 'date' | 'enabled'>;
+type Cover = Pick<
+  Schedule,
+  'type' | 'weekdays' | 'date' | 'lastDate' | 'enabled'
+>;
+
+/** The first and last day of a one-time schedule. */
+export function datesOf({ date, lastDate }: Cover): {
+  first: string;
+  last: string;
+} {
+  const first = date ?? '';
+  return { first, last: lastDate && lastDate > first ? lastDate : first };
+}
+
+export function covers(schedule: Cover, date: string): boolean {
+  if (!schedule.enabled) return false;
+  if (schedule.type !== 'date')
+    return schedule.weekdays.includes(weekdayOf(date));
+  const { first, last } = datesOf(schedule);
+  return first <= date && date <= last;
+}
 
 /** The seven weekday numbers, from the day on which the person's week starts. */
 export function weekFrom(firstWeekday: number): number[] {
@@ -25,13 +45,8 @@ export function scheduleOn(
   date: string,
   schedules: Schedule[],
 ): Schedule | undefined {
-  const ranked = strongestFirst(schedules);
-  return (
-    ranked.find(one => one.type === 'date' && one.date === date) ??
-    ranked.find(
-      one => one.type !== 'date' && one.weekdays.includes(weekdayOf(date)),
-    )
-  );
+  const ranked = strongestFirst(schedules).filter(one => covers(one, date));
+  return ranked.find(({ type }) => type === 'date') ?? ranked[0];
 }
 
 /** The meals that apply, out of those in order. Edits on two devices can leave more. */
@@ -75,7 +90,10 @@ function sharedDay(
 ): (typeof COVERED)[number] | 'dateCovered' | undefined {
   if (!a.enabled || !b.enabled) return undefined;
   if (a.type === 'date' || b.type === 'date')
-    return a.type === b.type && a.date === b.date ? 'dateCovered' : undefined;
+    return a.type === b.type &&
+      (covers(a, datesOf(b).first) || covers(b, datesOf(a).first))
+      ? 'dateCovered'
+      : undefined;
   const weekday = weekFrom(1).find(
     day => a.weekdays.includes(day) && b.weekdays.includes(day),
   );
@@ -93,8 +111,12 @@ export function overlapFault(
   })[0];
 }
 
-export function hasPassed({ type, date }: Cover, today: string): boolean {
-  return type === 'date' && date !== null && date < today;
+export function hasPassed(schedule: Cover, today: string): boolean {
+  return (
+    schedule.type === 'date' &&
+    schedule.date !== null &&
+    datesOf(schedule).last < today
+  );
 }
 
 function isInUse(schedule: Cover | undefined, today: string): boolean {

@@ -1,10 +1,14 @@
-import type { DayMeal } from '../../models/meals';
 import type { AppNotification } from '../../models/reminders';
 import type { ReminderSound } from '../../models/settings';
 import { HOUR_MS, instantOf, localTime, MINUTE_MS } from '../time/calendar';
-import { isMealMarked, type Day, type Routine } from '../meals/days';
+import {
+  isMealMarked,
+  type Day,
+  type Routine,
+  type ShownMeal,
+} from '../meals/days';
 import { sameContent } from '../sync/stampedItem';
-import { templatesOf } from '../meals/schedules';
+import { datesOf, templatesOf } from '../meals/schedules';
 
 export const WINDOW_MS = 48 * HOUR_MS;
 export const MAX_PENDING = 60;
@@ -40,10 +44,10 @@ export type ReminderInputs = {
 
 function mealNotifications(
   date: string,
-  meal: DayMeal,
+  meal: ShownMeal,
   say: Say,
 ): NotificationContent[] {
-  if (isMealMarked(meal)) return [];
+  if (isMealMarked(meal) || meal.beforeStart) return [];
   const content = (
     slot: string,
     at: number,
@@ -88,7 +92,7 @@ function firstMealNotifications(
       : [];
   }
   const first = meals.find(({ scheduleId }) => scheduleId === schedule.id);
-  if (!first || isMealMarked(first)) return [];
+  if (!first || isMealMarked(first) || first.beforeStart) return [];
   return [
     {
       id,
@@ -124,8 +128,9 @@ function notificationGroups({
 function remindsLater({ days, routine }: ReminderInputs): boolean {
   const lastDate = days.at(-1)?.date ?? '';
   return routine.schedules.some(schedule => {
-    const { enabled, type, date, firstMealReminder } = schedule;
-    if (!enabled || (type === 'date' && (date ?? '') <= lastDate)) return false;
+    const { enabled, type, firstMealReminder } = schedule;
+    if (!enabled || (type === 'date' && datesOf(schedule).last <= lastDate))
+      return false;
     return templatesOf(schedule, routine.templates).some(
       ({ reminders }) =>
         firstMealReminder.enabled ||
