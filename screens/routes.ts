@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DrinkKey } from '../core/models/drinks';
 
 export type TabRoutes = {
-  Today: undefined;
+  Today: { date?: string } | undefined;
   Schedules: undefined;
   WeighIns: undefined;
   Water: undefined;
@@ -16,6 +16,7 @@ export type StackRoutes = {
   CloudSync: undefined;
 
   ScheduleEditor: { id: string } | undefined;
+  Progress: undefined;
 
   DrinkSizes: { drink: DrinkKey };
   WaterHistory: undefined;

@@ -25,6 +25,7 @@ export default {
   screens: {
     ScheduleEditor: 'Plan ändern',
     newSchedule: 'Neuer Plan',
+    Progress: 'Fortschritt',
     CloudSync: 'Cloud-Sync',
     DrinkSizes: 'Größen',
     WaterHistory: 'Verlauf',

@@ -22,6 +22,7 @@ export default {
   screens: {
     ScheduleEditor: 'Edit schedule',
     newSchedule: 'New schedule',
+    Progress: 'Progress',
     CloudSync: 'Cloud sync',
     DrinkSizes: 'Drink sizes',
     WaterHistory: 'History',

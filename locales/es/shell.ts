@@ -25,6 +25,7 @@ export default {
   screens: {
     ScheduleEditor: 'Horario',
     newSchedule: 'Nuevo horario',
+    Progress: 'Progreso',
     CloudSync: 'Nube',
     DrinkSizes: 'Tamaños',
     WaterHistory: 'Historial',
