@@ -1,4 +1,4 @@
-import { POUNDS_PER_STONE } from '../masses';
+import { POUNDS_PER_STONE } from '../../units/stones';
 import { damaged, RefusedFile, type ByteStream, type Pause } from './bytes';
 import type { FileContents } from './contents';
 import { limitRows, tableOfRecords } from './records';
