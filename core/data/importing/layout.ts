@@ -96,13 +96,11 @@ function holdsDates(column: Column): boolean {
 }
 
 function noteColumn(columns: Column[]): number | undefined {
-  return (
-    indexOf(columns, 'note') ??
-    columns.find(
-      ({ name, cells }) =>
-        mentionsNotes(name) && !(cells[0] && cells.every(isValue)),
-    )?.index
-  );
+  return columns.find(
+    ({ name, cells }) =>
+      hasRole(name, 'note') ||
+      (mentionsNotes(name) && !(cells[0] && cells.every(isValue))),
+  )?.index;
 }
 
 function weightExample({ cells, unit }: Column): string | undefined {

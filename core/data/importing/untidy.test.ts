@@ -105,9 +105,9 @@ describe('text', () => {
   test.each(['Notes & remarks', 'MY COMMENTS', 'Tagesnotiz', 'user_note'])(
     'under "%s" is the note',
     name => {
-      expect(linesOf(`Date,Note ID,kg,${name}\n2025-03-01,7,80,tired`)).toEqual(
-        ['2025-03-01 80 tired'],
-      );
+      expect(
+        linesOf(`Date,Note ID,kg,${name},Memo\n2025-03-01,7,80,tired,seen`),
+      ).toEqual(['2025-03-01 80 tired']);
     },
   );
 
