@@ -6,12 +6,14 @@ import EmptyState from '../../components/EmptyState';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import useTheme from '../../styles/useTheme';
+import useWantsDrinks from './useWantsDrinks';
 
 type Props = { refusal?: string; pick: () => void };
 
 export default function PickStep({ refusal, pick }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const wantsDrinks = useWantsDrinks();
   return (
     <>
       <Notice
@@ -21,7 +23,9 @@ export default function PickStep({ refusal, pick }: Props): ReactNode {
       <EmptyState
         glyph="file-import-outline"
         title={t('importing.pick.title')}
-        message={t('importing.pick.message')}
+        message={
+          wantsDrinks ? t('water.files.pick') : t('importing.pick.message')
+        }
       >
         <Button
           label={t('importing.pick.choose')}
@@ -36,23 +40,31 @@ export default function PickStep({ refusal, pick }: Props): ReactNode {
           title={t('importing.pick.health')}
           detail={t('importing.pick.healthDetail')}
         />
-        <ListRow
-          glyph="watch"
-          color={colors.fill.blue}
-          title={t('importing.pick.fitbit')}
-          detail={t('importing.pick.fitbitDetail')}
-        />
-        <ListRow
-          glyph="cellphone"
-          color={colors.fill.purple}
-          title={t('importing.pick.app')}
-          detail={t('importing.pick.appDetail')}
-        />
+        {!wantsDrinks && (
+          <ListRow
+            glyph="watch"
+            color={colors.fill.blue}
+            title={t('importing.pick.fitbit')}
+            detail={t('importing.pick.fitbitDetail')}
+          />
+        )}
+        {!wantsDrinks && (
+          <ListRow
+            glyph="cellphone"
+            color={colors.fill.purple}
+            title={t('importing.pick.app')}
+            detail={t('importing.pick.appDetail')}
+          />
+        )}
         <ListRow
           glyph="table"
           color={colors.fill.green}
           title={t('importing.pick.sheet')}
-          detail={t('importing.pick.sheetDetail')}
+          detail={
+            wantsDrinks
+              ? t('water.files.sheet')
+              : t('importing.pick.sheetDetail')
+          }
         />
       </Card>
     </>

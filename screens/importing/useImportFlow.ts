@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
+import { mayHoldDrinks } from '../../core/data/importing/drinks/columns';
 import type { FileContents } from '../../core/data/importing/sources/contents';
 import { useAppDispatch } from '../../store/hooks';
 import { openPicked, pickFile } from '../../store/importing/opening';
@@ -9,6 +10,7 @@ import type { Command } from '../../store/types';
 import errorText from '../../utils/errorText';
 import { refusalText } from '../../utils/importWords';
 import useVoice from './useVoice';
+import useWantsDrinks from './useWantsDrinks';
 
 export type Subject = keyof FileContents;
 
@@ -73,10 +75,13 @@ export function holdsSeveral({ contents }: OpenFile): boolean {
   return Boolean(contents.sheets ?? (contents.weights && contents.drinks));
 }
 
-function firstStage(file: OpenFile): Stage {
+function firstStage(file: OpenFile, wantsDrinks = false): Stage {
+  const { weights, drinks } = file.contents;
+  if (wantsDrinks && (drinks ?? (weights && mayHoldDrinks(weights))))
+    return { kind: 'open', file, subject: 'drinks' };
   if (holdsSeveral(file)) return { kind: 'choose', file };
-  if (file.contents.weights) return { kind: 'open', file, subject: 'weights' };
-  const subject = file.contents.drinks ? 'drinks' : 'account';
+  if (weights) return { kind: 'open', file, subject: 'weights' };
+  const subject = drinks ? 'drinks' : 'account';
   return { kind: 'open', file, subject };
 }
 
@@ -84,6 +89,7 @@ export default function useImportFlow(): Flow {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const voice = useVoice();
+  const wantsDrinks = useWantsDrinks();
   const [stage, setStage] = useState<Stage>({ kind: 'pick' });
   const opening = useRef<AbortController>(undefined);
   useEffect(() => () => opening.current?.abort(), []);
@@ -145,7 +151,7 @@ export default function useImportFlow(): Flow {
         );
         if (signal.aborted) return;
         if ('error' in contents) refuse(refusalText(contents.error, voice));
-        else setStage(firstStage({ name, contents }));
+        else setStage(firstStage({ name, contents }, wantsDrinks));
       } catch (error) {
         if (!signal.aborted) refuse(errorText(error));
       }
