@@ -167,6 +167,20 @@ describe('a workbook', () => {
     expect(contents.sheets).toBeUndefined();
   });
 
+  test('gives a sheet of drinks beside that of weights', async () => {
+    const water = [
+      ['Date', 'Drink', 'Amount (ml)'],
+      [{ serial: 45717 }, 'Water', 250],
+    ];
+    const contents = await open(workbookOf({ Water: water, Log: log(45717) }));
+    expect(weighIns(contents)).toEqual(['2025-03-01 82.40']);
+    expect(contents.drinks.rows[1].cells).toEqual([
+      '2025-03-01',
+      'Water',
+      '250',
+    ]);
+  });
+
   test('offers each of several such sheets', async () => {
     const { sheets } = await open(
       workbookOf({ Ana: log(45717), Bo: log(45717, 60) }),

@@ -14,8 +14,3 @@ export type FileContents = {
 };
 
 export type Opened = FileContents | FileError;
-
-/** What a table from a text file or a workbook's sheet is about. */
-export function contentsOf(table: Table): FileContents {
-  return { weights: table };
-}

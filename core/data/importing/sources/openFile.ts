@@ -13,7 +13,7 @@ import {
   type ByteStream,
   type Pause,
 } from './bytes';
-import { contentsOf, type Opened } from './contents';
+import type { Opened } from './contents';
 import { fitbitTable, parseJson, readJson } from './json';
 import openWorkbook from './workbook';
 import { listZip } from './zip';
@@ -28,7 +28,7 @@ const MOST_HEALTH_CANDIDATES = 5;
 
 async function openText(text: ByteStream, pause: Pause): Promise<Opened> {
   const table = await runPausing(readTable(await collect(text, pause)), pause);
-  return 'error' in table ? table : contentsOf(table);
+  return 'error' in table ? table : { weights: table };
 }
 
 async function openArchive(

@@ -2,7 +2,7 @@ import { zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 import { readWeights } from '../readWeights';
 import { runPausing } from '../slices';
-import type { LocalDay, Table } from '../types';
+import type { LocalDay, ReadResult } from '../types';
 import {
   collect,
   damaged,
@@ -11,7 +11,7 @@ import {
   SOURCE_LIMITS,
   type Pause,
 } from './bytes';
-import { contentsOf, type FileContents, type Sheet } from './contents';
+import type { FileContents, Sheet } from './contents';
 import { tableOfRows } from './records';
 import { forEachTag } from './xml';
 import type { ZipEntry } from './zip';
@@ -86,15 +86,12 @@ async function readSheets(
   }));
 }
 
-/** 2 where the reader finds the weights, 1 where it has to ask for their column, else 0. */
-async function fitOf(
-  table: Table,
-  here: LocalDay,
-  pause: Pause,
-): Promise<number> {
-  const result = await runPausing(readWeights(table, {}, here), pause);
-  if ('error' in result) return 0;
-  return 'ask' in result && result.ask.columns ? 1 : 2;
+function findingOf(
+  result: ReadResult,
+): 'weights' | 'unclear' | 'drinks' | 'nothing' {
+  if ('error' in result)
+    return result.error.code === 'drinks' ? 'drinks' : 'nothing';
+  return 'ask' in result && result.ask.columns ? 'unclear' : 'weights';
 }
 
 export default async function openWorkbook(
@@ -107,18 +104,21 @@ export default async function openWorkbook(
     .sort((a, b) => b.table.rows.length - a.table.rows.length);
   if (sheets.length === 0) throw new RefusedFile({ code: 'empty' });
 
-  let drinks: Table | undefined;
-  let best: Sheet[] = [];
-  let bestFit = 0;
+  const found: Record<ReturnType<typeof findingOf>, Sheet[]> = {
+    weights: [],
+    unclear: [],
+    drinks: [],
+    nothing: [],
+  };
   for (const sheet of sheets) {
-    const contents = contentsOf(sheet.table);
-    drinks ??= contents.drinks;
-    const fit = contents.weights ? await fitOf(sheet.table, here, pause) : -1;
-    if (fit > bestFit) [best, bestFit] = [[], fit];
-    if (fit === bestFit) best.push(sheet);
+    const result = await runPausing(readWeights(sheet.table, {}, here), pause);
+    found[findingOf(result)].push(sheet);
   }
+  const best = found.weights.length > 0 ? found.weights : found.unclear;
+  const drinks = found.drinks[0]?.table;
   // With no usable sheet, the reader says what is wrong with the fullest.
-  if (bestFit === 0) best = drinks ? [] : best.slice(0, 1);
+  if (best.length === 0)
+    return drinks ? { drinks } : { weights: sheets[0]?.table };
   return {
     weights: best[0]?.table,
     drinks,
