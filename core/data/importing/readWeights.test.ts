@@ -240,7 +240,7 @@ describe('a refusal names its cause', () => {
       [/Line 2: “March 2025” is not a date/, 'Date,kg\nMarch 2025,80'],
       [/workbook/, 'PK\u0003\u0004'],
       [/UTF-16/, 'D\0a\0t\0e\0'],
-      [/JSON/, '[{"weight": 80}]'],
+      [/web page/, '<html><td>80</td></html>'],
       [/too long/, `Date,kg\n${'x'.repeat(40_000)}\n2025-01-01,80`],
       [/never closed/, `Date,kg,Note\n${'2025-01-01,80,"a"b\n'.repeat(300)}`],
     ].map(([cause, text]) => ({ cause, text })),

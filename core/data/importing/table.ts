@@ -19,7 +19,7 @@ const DELIMITERS = [',', ';', '\t', '|', ', ', '; ', ' '];
 type Dialect = { delimiter: string; newline: '\n' | '\r' };
 type Parsed = { cells: string[]; raw: string; strayQuote: boolean };
 
-export function refuseSize(byteCount: number): FileError | undefined {
+function refuseSize(byteCount: number): FileError | undefined {
   return byteCount > IMPORT_LIMITS.megabytes * 2 ** 20
     ? { error: { code: 'tooLarge', megabytes: IMPORT_LIMITS.megabytes } }
     : undefined;
@@ -104,7 +104,7 @@ function refuseKind(text: string): FileError | undefined {
   if (!/\S/.test(text)) return { error: { code: 'empty' } };
   if (start.includes('\0') || /^(PK\W|%PDF)/.test(start))
     return { error: { code: 'notText' } };
-  return /^\s*(\{\s*"|\[\s*\{|<[?!a-z])/i.test(start)
+  return /^\s*<[?!a-z]/i.test(start)
     ? { error: { code: 'markup' } }
     : undefined;
 }
