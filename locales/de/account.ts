@@ -1,5 +1,6 @@
 import type english from '../en/account';
 import type { Translation } from '../translation';
+import accountImport from './accountImport';
 
 export default {
   since: 'Seit {{date}}',
@@ -153,6 +154,7 @@ export default {
       'Das Gerät ist seit {{date}} angemeldet. Es braucht dein Passwort, um das Konto wieder zu öffnen.',
     done: '{{device}} ist abgemeldet.',
   },
+  import: accountImport,
   export: {
     title: 'Deine Daten',
     intro:

@@ -1,3 +1,5 @@
+import accountImport from './accountImport';
+
 export default {
   since: 'Since {{date}}',
   onServer: 'On {{server}}',
@@ -147,6 +149,7 @@ export default {
       'It signed in on {{date}}. It will need your password to open the account again.',
     done: '{{device}} is signed out.',
   },
+  import: accountImport,
   export: {
     title: 'Your data',
     intro:

@@ -1,5 +1,6 @@
 import type english from '../en/account';
 import type { Translation } from '../translation';
+import accountImport from './accountImport';
 
 export default {
   since: 'Desde el {{date}}',
@@ -151,6 +152,7 @@ export default {
       'Inició sesión el {{date}}. Necesitará tu contraseña para volver a abrir la cuenta.',
     done: 'Se cerró la sesión en {{device}}.',
   },
+  import: accountImport,
   export: {
     title: 'Tus datos',
     intro:

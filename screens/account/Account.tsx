@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import GlyphCircle from '../../components/icons/GlyphCircle';
 import ListRow from '../../components/ListRow';
@@ -12,6 +13,7 @@ import { selectServer, selectUser } from '../../store/account/selectors';
 import { layout, space } from '../../styles/theme';
 import useTheme, { themedStyles } from '../../styles/useTheme';
 import SyncCards from '../sync/SyncCards';
+import useAppNavigation from '../useAppNavigation';
 import ChangeEmail from './ChangeEmail';
 import ChangePassword from './ChangePassword';
 import ConfirmEmailCard from './ConfirmEmailCard';
@@ -31,6 +33,7 @@ export default function Account(): ReactNode {
   const user = useAppSelector(selectUser);
   const server = useAppSelector(selectServer);
   const { dateAt } = useFormats();
+  const navigation = useAppNavigation();
   const refresh = useRefresh();
   const [changing, setChanging] = useState<'email' | 'password'>();
   // A new password signs the other devices out, so their list starts afresh.
@@ -75,6 +78,12 @@ export default function Account(): ReactNode {
       <Card title={t('account.export.title')}>
         <ThemedText>{t('account.export.intro')}</ThemedText>
         <ExportButton />
+        <Button
+          kind="secondary"
+          glyph="file-import-outline"
+          label={t('account.import.open')}
+          onPress={() => navigation.navigate('Import')}
+        />
       </Card>
       <LeaveCard />
       {changing === 'email' && (

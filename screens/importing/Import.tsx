@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/toast';
 import { useAppSelector } from '../../store/hooks';
 import { selectAwaitsHistory } from '../../store/sync/selectors';
+import AccountImport from './AccountImport';
 import ChooseStep from './ChooseStep';
 import DrinkImport from './DrinkImport';
 import PickStep from './PickStep';
@@ -25,6 +26,8 @@ export default function Import(): ReactNode {
   if (stage.kind === 'open') {
     const { contents } = stage.file;
     const open = flow.importOf(stage.file);
+    if (stage.subject === 'account')
+      return <AccountImport json={contents.account} open={open} />;
     const drinks = contents.drinks ?? contents.weights;
     if (stage.subject === 'drinks' && drinks)
       return <DrinkImport table={drinks} open={open} />;
