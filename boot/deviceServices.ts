@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import clearFileCopies from '../clients/files/deviceCache';
 import deviceClock from '../clients/clock/deviceClock';
 import readDeviceLocale from '../clients/locale/deviceLocale';
+import devicePrinter from '../clients/printer/devicePrinter';
 import deviceReminders from '../clients/reminders/deviceReminders';
 import { onForeground, onReconnect } from '../clients/signals/deviceSignals';
 import deviceFiles from '../clients/files/deviceFiles';
@@ -27,6 +28,7 @@ const deviceServices: Services = {
   billing: createLocalBilling(deviceClock),
   files: deviceFiles,
   clearFileCopies,
+  printer: devicePrinter,
   reminders: deviceReminders,
   onForeground,
   onReconnect,

@@ -17,6 +17,7 @@ import Account from './account/Account';
 import DeleteAccount from './account/DeleteAccount';
 import BackButton from './BackButton';
 import Import from './importing/Import';
+import Progress from './progress/Progress';
 import type { StackRoutes } from './routes';
 import Feedback from './settings/Feedback';
 import Paywall from './settings/Paywall';
@@ -79,6 +80,7 @@ export default function RootNavigator(): ReactNode {
             route.params ? {} : { title: t('shell.screens.newSchedule') }
           }
         />
+        <Stack.Screen name="Progress" component={Progress} />
         <Stack.Screen name="CloudSync" component={CloudSync} />
         {waterEnabled && (
           <>

@@ -2,6 +2,7 @@ import type { Fetch } from '../clients/api/request';
 import type { Billing } from '../clients/billing/billing';
 import type { Clock } from '../clients/clock/clock';
 import type { Files } from '../clients/files/files';
+import type { Printer } from '../clients/printer/printer';
 import type { Reminders } from '../clients/reminders/reminders';
 import type { Signal } from '../clients/signals/signal';
 import type { Language, Locale } from '../core/models/locale';
@@ -18,6 +19,7 @@ export type Services = {
   billing: Billing;
   files: Files;
   clearFileCopies: () => Promise<void>;
+  printer: Printer;
   reminders: Reminders;
   onForeground: Signal;
   onReconnect: Signal;

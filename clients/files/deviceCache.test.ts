@@ -3,6 +3,8 @@ import clearFileCopies from './deviceCache';
 const mockCache = new Set([
   'meal-reminder-2026-03-02.json',
   'weigh-ins-2026-03-02.csv',
+  'report-2026-03-02-2026-03-08.pdf',
+  'Print',
   'DocumentPicker',
   'ExponentAsset-1f3a.ttf',
 ]);

@@ -1,7 +1,7 @@
 import { Paths } from 'expo-file-system';
 
-/** Exports that went to the share sheet, and the folder where the picker copies what it picked. */
-const PERSONAL = /\.(csv|json)$|^DocumentPicker$/;
+/** Exports that went to the share sheet, and the folders that the picker and the printer write to. */
+const PERSONAL = /\.(csv|json|pdf)$|^(DocumentPicker|Print)$/;
 
 /** Removes the copies of a person's files that sharing and picking leave in the app's cache. */
 export default async function clearFileCopies(): Promise<void> {

@@ -3,6 +3,7 @@ import common from './common';
 import faults from './faults';
 import importing from './importing';
 import meals from './meals';
+import progress from './progress';
 import reminders from './reminders';
 import settings from './settings';
 import shell from './shell';
@@ -18,6 +19,7 @@ export default {
   sync,
   settings,
   meals,
+  progress,
   reminders,
   weighIns,
   weight,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { createLocalFiles } from '../../clients/files/localFiles';
+import createLocalPrinter from '../../clients/printer/localPrinter';
 import createLocalBilling from '../../clients/billing/localBilling';
 import createLocalClock from '../../clients/clock/localClock';
 import createLocalReminders from '../../clients/reminders/localReminders';
@@ -75,6 +76,7 @@ export function createDevice(
     deviceName: 'Test phone',
     appVersion: '1.0.0',
     files: createLocalFiles(),
+    printer: createLocalPrinter(),
     clearFileCopies: async () => {
       services.files.shared.length = 0;
     },

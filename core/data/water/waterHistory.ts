@@ -3,7 +3,9 @@ import { dateOfDay, dayNumber, shiftDate, weekdayOf } from '../time/calendar';
 import { totalOf, totalsByDate } from './drinkLog';
 import { progressOn, type DayProgress, type GoalSettings } from './waterGoal';
 
-export type Span = 'week' | 'month';
+export const SPANS = ['week', 'month'] as const;
+
+export type Span = (typeof SPANS)[number];
 
 /** Both ends are included. */
 export type DateRange = { from: string; to: string };

@@ -81,14 +81,11 @@ function trendBetween(
   };
 }
 
-/** `back` counts periods before the one that ends today. Every day lies in just one of them. */
-export function stretchOf(
+export function stretchBetween(
   all: readonly ChartPoint[],
-  period: Period,
-  today: string,
-  back = 0,
+  from: number,
+  to: number,
 ): Stretch {
-  const [from, to] = daysOf(all, period, today, back);
   const start = all.findLastIndex(({ day }) => day < from) + 1;
   const end = all.findLastIndex(({ day }) => day <= to) + 1;
   const points = all.slice(start, end);
@@ -101,6 +98,16 @@ export function stretchOf(
     lowKg: points.reduce((kg, at) => Math.min(kg, at.weightKg), Infinity),
     highKg: points.reduce((kg, at) => Math.max(kg, at.weightKg), -Infinity),
   };
+}
+
+/** `back` counts periods before the one that ends today. Every day lies in just one of them. */
+export function stretchOf(
+  all: readonly ChartPoint[],
+  period: Period,
+  today: string,
+  back = 0,
+): Stretch {
+  return stretchBetween(all, ...daysOf(all, period, today, back));
 }
 
 /** The shortest period that has a line to show. */
