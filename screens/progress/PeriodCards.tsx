@@ -6,6 +6,7 @@ import type { MealFigures } from '../../core/data/progress/mealFigures';
 import { trendChangeIn } from '../../core/data/progress/trendChange';
 import type { DateRange } from '../../core/data/water/waterHistory';
 import { useAppSelector, useDays, useWeighInsLoaded } from '../../store/hooks';
+import { selectAwaitsHistory } from '../../store/sync/selectors';
 import selectRangeSummary from '../../store/water/rangeSummary';
 import { selectWaterEnabled } from '../../store/water/selectors';
 import { selectReadings, seriesFor } from '../../store/weighIns/selectors';
@@ -29,7 +30,7 @@ export default function PeriodCards({ range, meals }: Props): ReactNode {
   // The trend rests on the whole log, which the Weigh-ins tab shares. The screen does not wait for it.
   const hasLog = useDeferredValue(useWeighInsLoaded(), false);
   const readings = useAppSelector(state =>
-    hasLog ? selectReadings(state) : undefined,
+    hasLog && !selectAwaitsHistory(state) ? selectReadings(state) : undefined,
   );
   const loading = (label: string): Figure => ({
     label,
