@@ -99,6 +99,13 @@ export default {
   weighInsOnTheirWay:
     'Deine früheren Messungen sind noch unterwegs. Versuch es wieder, wenn sie da sind.',
 
+  // Reports
+  daysOnTheirWay:
+    'Deine früheren Tage sind noch unterwegs. Versuch es wieder, wenn sie da sind.',
+  reportDateOutside: 'Wähle einen Tag zwischen dem Jahr {{year}} und heute.',
+  reportEndsEarly: 'Der letzte Tag kann nicht vor dem ersten liegen.',
+  reportTooLong: 'Das sind {{days}} Tage. Wähle höchstens {{max}}.',
+
   // This device
   changedSince: 'Das wurde inzwischen geändert und bleibt deshalb.',
   dayOnItsWay:

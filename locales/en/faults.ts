@@ -93,6 +93,13 @@ export default {
   weighInsOnTheirWay:
     'Your earlier weigh-ins are still on their way. Try again when they are here.',
 
+  // Reports
+  daysOnTheirWay:
+    'Your earlier days are still on their way. Try again when they are here.',
+  reportDateOutside: 'Choose a day from the year {{year}} up to today.',
+  reportEndsEarly: 'The last day cannot be before the first.',
+  reportTooLong: 'That is {{days}} days. Choose up to {{max}}.',
+
   // This device
   changedSince: 'That has changed since, so it was kept.',
   dayOnItsWay:

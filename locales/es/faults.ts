@@ -96,6 +96,13 @@ export default {
   weighInsOnTheirWay:
     'Tus pesajes anteriores aún están en camino. Inténtalo de nuevo cuando lleguen.',
 
+  // Reports
+  daysOnTheirWay:
+    'Tus días anteriores aún están en camino. Inténtalo de nuevo cuando lleguen.',
+  reportDateOutside: 'Elige un día entre el año {{year}} y hoy.',
+  reportEndsEarly: 'El último día no puede ser anterior al primero.',
+  reportTooLong: 'Son {{days}} días. Elige como máximo {{max}}.',
+
   // This device
   changedSince: 'Eso ha cambiado desde entonces, así que se conservó.',
   dayOnItsWay:

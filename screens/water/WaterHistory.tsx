@@ -1,6 +1,5 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 import LeadCard from '../../components/LeadCard';
 import Page from '../../components/Page';
 import Segments from '../../components/Segments';
@@ -11,32 +10,25 @@ import useFormats from '../../context/useFormats';
 import { shiftDate } from '../../core/data/time/calendar';
 import {
   rangeAround,
-  summarise,
+  SPANS,
   type DrinkShare,
   type Span,
 } from '../../core/data/water/waterHistory';
 import { useAppSelector, useDays } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
-import { liveIn } from '../../store/records/liveIn';
-import {
-  selectDrinkShards,
-  selectEarlierDay,
-  selectGoals,
-} from '../../store/water/selectors';
+import selectRangeSummary from '../../store/water/rangeSummary';
+import { selectEarlierDay } from '../../store/water/selectors';
 import HistoryNotice from '../sync/HistoryNotice';
 import DayBars from './DayBars';
 import DrinkFileButtons from './DrinkFileButtons';
 import PreloadHistory from './PreloadHistory';
 import StreakCards from './StreakCards';
 
-const SPANS: Span[] = ['week', 'month'];
-
 const NO_SHARES: DrinkShare[] = [];
 
 export default function WaterHistory(): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
-  const settings = useAppSelector(selectGoals);
   const today = useAppSelector(selectToday);
   const [span, setSpan] = useState<Span>('week');
   const [picked, setPicked] = useState(useAppSelector(selectEarlierDay));
@@ -46,18 +38,8 @@ export default function WaterHistory(): ReactNode {
   const loaded = useDays('drinkLog', from, to);
   // What is not in view yet is read once the rest has been drawn.
   const drawn = useDeferredValue(loaded ? chosen : undefined, '');
-  const shards = useAppSelector(
-    state => selectDrinkShards(state, { from, to }),
-    shallowEqual,
-  );
-  const summary = useMemo(
-    () =>
-      summarise(
-        shards.flatMap(entries => liveIn(entries, 'drinkLog')),
-        { from, to },
-        settings,
-      ),
-    [shards, from, to, settings],
+  const summary = useAppSelector(state =>
+    selectRangeSummary(state, { from, to }),
   );
   // The list starts below the screen's edge, so it can follow the rest.
   const shares = useDeferredValue(summary.shares, NO_SHARES);

@@ -2,19 +2,12 @@ import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { Day } from '../../core/data/meals/days';
 import { shardsBetween } from '../../core/data/sync/shards';
-import { dateOfDay, dayNumber } from '../../core/data/time/calendar';
+import { datesBetween } from '../../core/data/time/calendar';
 import { selectToday } from '../device/selectors';
 import { useAppSelector, useDays } from '../hooks';
 import { loadShards } from '../records/loading';
 import type { Command } from '../types';
 import { selectDay } from './selectors';
-
-function datesBetween(from: string, to: string): string[] {
-  return Array.from(
-    { length: dayNumber(to) - dayNumber(from) + 1 },
-    (_, index) => dateOfDay(dayNumber(from) + index),
-  );
-}
 
 /** The days from one date to another. An earlier day also needs every change of a schedule since. */
 export function loadMealDays(

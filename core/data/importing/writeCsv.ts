@@ -7,6 +7,11 @@ import type { FileEntry } from './types';
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
 
+/** A person's words, which no spreadsheet may run as a formula. */
+export function textCell(text: string): string {
+  return needsApostrophe(text) ? `'${text}` : text;
+}
+
 export function csvOf(rows: (string | number)[][]): string {
   const csv = Papa.unparse(rows, {
     quotes: (cell: unknown) => /[;\t']/.test(String(cell)),
@@ -29,7 +34,7 @@ export function writeCsv(
       date,
       weightKg,
       ...(inPounds ? [toShown(weightKg, 'lb')] : []),
-      needsApostrophe(note) ? `'${note}` : note,
+      textCell(note),
     ]),
   ]);
 }

@@ -81,6 +81,14 @@ export function shiftDate(date: string, days: number): string {
   return dateOfDay(dayNumber(date) + days);
 }
 
+/** Both ends are included. */
+export function datesBetween(from: string, to: string): string[] {
+  return Array.from(
+    { length: dayNumber(to) - dayNumber(from) + 1 },
+    (_, index) => dateOfDay(dayNumber(from) + index),
+  );
+}
+
 /** 0 is Sunday. */
 export function weekdayOf(date: string): number {
   return new Date(date).getUTCDay();

@@ -1,5 +1,10 @@
 import { DRINK_KEYS, type DrinkKey, type DrinkLog } from '../../models/drinks';
-import { dateOfDay, dayNumber, shiftDate, weekdayOf } from '../time/calendar';
+import {
+  datesBetween,
+  dayNumber,
+  shiftDate,
+  weekdayOf,
+} from '../time/calendar';
 import { totalOf, totalsByDate } from './drinkLog';
 import { progressOn, type DayProgress, type GoalSettings } from './waterGoal';
 
@@ -67,12 +72,8 @@ export function summarise(
 ): RangeSummary {
   const within = logs.filter(({ date }) => date >= from && date <= to);
   const totals = totalsByDate(within);
-  const days = Array.from(
-    { length: dayNumber(to) - dayNumber(from) + 1 },
-    (_, index) => {
-      const date = dateOfDay(dayNumber(from) + index);
-      return progressOn(settings, date, totals[date] ?? 0);
-    },
+  const days = datesBetween(from, to).map(date =>
+    progressOn(settings, date, totals[date] ?? 0),
   );
   const loggedDays = Object.keys(totals).length;
   return {

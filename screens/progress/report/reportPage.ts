@@ -31,7 +31,13 @@ const figureBox = ({ label, figure, line }: Figure): Content =>
     'div',
     {},
     element('dt', {}, label),
-    element('dd', {}, element('b', {}, figure), ' ', element('small', {}, line)),
+    element(
+      'dd',
+      {},
+      element('b', {}, figure),
+      ' ',
+      element('small', {}, line),
+    ),
   );
 
 function weightPart(

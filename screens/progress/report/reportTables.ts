@@ -47,7 +47,11 @@ export function tableByMeal(
   type Row = MealFigures['byName'][number];
   return table<Row>(
     [
-      { heading: t('progress.report.meal'), cell: row => row.label, wide: true },
+      {
+        heading: t('progress.report.meal'),
+        cell: row => row.label,
+        wide: true,
+      },
       ...outcomesToList(tally).map(outcome => ({
         heading: t(`progress.report.outcomes.${outcome}`),
         cell: (row: Row) => row.tally[outcome],
@@ -62,7 +66,7 @@ function mealEntry(
   formats: Formats,
   t: TFunction,
 ): Markup {
-  const time = meal?.markedAt && formats.timeAt(meal.markedAt);
+  const time = meal?.markedAt ? formats.timeAt(meal.markedAt) : '';
   return element(
     'span',
     { class: 'meal' },

@@ -1,4 +1,8 @@
-import { across, type Frame, type Shape } from '../../../components/charts/shapes';
+import {
+  across,
+  type Frame,
+  type Shape,
+} from '../../../components/charts/shapes';
 import {
   dateLabels,
   trendShapes,
