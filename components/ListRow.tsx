@@ -22,6 +22,8 @@ type Props = {
   name?: string;
   /** Shows that the row leads to another screen. */
   chevron?: boolean;
+  /** A wide control, in a row without `onPress`. It drops under the words when they need the room. */
+  aside?: ReactNode;
   /** Controls at the right, outside the row's own tap area. */
   controls?: ReactNode;
 };
@@ -69,6 +71,7 @@ export default function ListRow({
   onPress,
   name,
   chevron,
+  aside,
   controls,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -91,6 +94,7 @@ export default function ListRow({
             )}
           </View>
         )}
+        {aside}
       </View>
       {chevron && <Glyph name="chevron-right" color={colors.text.muted} />}
     </>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 // eslint-disable-next-line no-restricted-imports -- the one place that wraps it
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { TextTone } from '../styles/colors';
-import type { TextVariant } from '../styles/theme';
+import { LARGE_TEXT_SCALE, type TextVariant } from '../styles/theme';
 import useTheme from '../styles/useTheme';
 
 type Props = TextProps & {
@@ -22,8 +22,10 @@ export default function ThemedText({
   ...rest
 }: Props): ReactNode {
   const { colors, text } = useTheme();
+  const isLarge = variant === 'figure' || variant === 'header';
   return (
     <Text
+      maxFontSizeMultiplier={isLarge ? LARGE_TEXT_SCALE : undefined}
       style={[
         styles.contained,
         text[variant],

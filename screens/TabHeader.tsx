@@ -7,9 +7,6 @@ import CloudBadge from './sync/CloudBadge';
 
 type Props = { title: string };
 
-/** Past this, the longest title breaks within its word on a small phone. */
-const HEADER_SCALE = 1.5;
-
 const styles = StyleSheet.create({
   header: {
     ...layout.page,
@@ -24,7 +21,7 @@ export default function TabHeader({ title }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top + space.m }]}>
-      <Heading level={1} variant="header" maxFontSizeMultiplier={HEADER_SCALE}>
+      <Heading level={1} variant="header">
         {title}
       </Heading>
       <CloudBadge />

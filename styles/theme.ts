@@ -9,6 +9,9 @@ export const PAGE_WIDTH = 640;
 /** Left free at the foot of a page, so that its last control scrolls clear of a toast. */
 export const TOAST_ROOM = 64;
 
+/** How far a phone's text size enlarges figures and headers. Past it, their words break on a small phone. */
+export const LARGE_TEXT_SCALE = 1.5;
+
 /** The navigators choose another family in a browser unless told. */
 export const SYSTEM_FONT = 'System';
 

@@ -14,7 +14,7 @@ export default {
   status: {
     upcoming: 'geplant',
     eaten: 'gegessen',
-    skipped: 'ausgelassen',
+    skipped: 'aus\u00adgelassen',
     missed: 'verpasst',
     earlier: 'früher',
   },
@@ -41,7 +41,7 @@ export default {
     title: 'Mahlzeiten',
     from: 'Von {{day}}',
     add: 'Neue Mahlzeit',
-    example: 'Zum Beispiel Snack',
+    example: 'z. B. Snack',
     startedAt: 'Gestartet um {{time}}',
     changeStart: 'Gestartet um {{time}}. Start ändern',
     waiting: 'wartet auf den Start',

@@ -4,10 +4,10 @@ import type { Translation } from '../translation';
 export default {
   types: {
     weekly: {
-      label: 'Wöchentlich',
+      label: 'Jede Woche',
       hint: 'Feste Zeiten an den Tagen, die du wählst.',
       madeElsewhere:
-        'Ein anderes Gerät hat diesen Plan auf „Wöchentlich“ gestellt. Tage und Zeiten von hier gelten vielleicht nicht. Prüfe sie nach dem Speichern.',
+        'Ein anderes Gerät hat diesen Plan auf „Jede Woche“ gestellt. Tage und Zeiten von hier gelten vielleicht nicht. Prüfe sie nach dem Speichern.',
     },
     date: {
       label: 'Einmalig',
@@ -47,7 +47,7 @@ export default {
   },
   editor: {
     name: 'Name',
-    nameExample: 'Zum Beispiel Arbeitswoche',
+    nameExample: 'z. B. Werktage',
     type: 'Art',
     days: 'Tage',
     date: 'Datum',
@@ -61,7 +61,7 @@ export default {
     meal: 'Mahlzeit {{place}}',
     removeMeal: 'Mahlzeit {{place}} entfernen',
     mealLabel: 'Name von Mahlzeit {{place}}',
-    mealExample: 'Zum Beispiel Frühstück',
+    mealExample: 'z. B. Frühstück',
     mealTime: 'Uhrzeit von Mahlzeit {{place}}',
     offset: 'Zeit nach der ersten Mahlzeit',
     mealOffset: 'Mahlzeit {{place}}, Minuten nach der ersten Mahlzeit',

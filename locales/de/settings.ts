@@ -29,10 +29,10 @@ export default {
   premium: {
     title: 'Premium',
     purchase: 'Kaufen',
-    restore: 'Wiederherstellen',
+    restore: 'Wieder\u00adherstellen',
     on: 'Premium ist aktiv',
     free: 'Kostenloses Konto',
-    unlimited: 'Beliebig viele Pläne',
+    unlimited: 'Belie\u00adbig viele Pläne',
     unlimitedUntil: 'Beliebig viele Pläne, bis {{date}}',
     limit_one: '{{count}} aktiver Plan',
     limit_other: '{{count}} Pläne gleichzeitig aktiv',

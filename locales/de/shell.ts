@@ -26,7 +26,7 @@ export default {
     ScheduleEditor: 'Plan ändern',
     newSchedule: 'Neuer Plan',
     Progress: 'Fortschritt',
-    CloudSync: 'Cloud-Sync',
+    CloudSync: 'Abgleich',
     DrinkSizes: 'Größen',
     WaterHistory: 'Verlauf',
     Account: 'Konto',

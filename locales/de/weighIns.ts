@@ -92,8 +92,8 @@ export default {
     export: 'Export',
     average: 'Im Schnitt {{weight}}',
     firstEntry: 'Erster Eintrag',
-    refused: 'Nicht synchronisiert',
-    waiting: 'Wartet auf Sync',
+    refused: 'Nicht abgeglichen',
+    waiting: 'Wartet auf Abgleich',
   },
   refused: {
     title: 'Diese Änderung verwerfen?',

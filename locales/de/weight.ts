@@ -32,7 +32,7 @@ export default {
   },
   today: {
     title: 'Dein Gewicht',
-    trend: 'Gewichtstrend {{weight}}',
+    trend: 'Gewichts\u00adtrend {{weight}}',
     loading: 'Wird geladen…',
     none: 'Noch nichts eingetragen',
     done: 'Heute gewogen',

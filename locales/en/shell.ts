@@ -20,8 +20,8 @@ export default {
     Settings: 'Settings',
   },
   screens: {
-    ScheduleEditor: 'Edit schedule',
-    newSchedule: 'New schedule',
+    ScheduleEditor: 'Schedule',
+    newSchedule: 'Schedule',
     Progress: 'Progress',
     CloudSync: 'Cloud sync',
     DrinkSizes: 'Drink sizes',

@@ -2,7 +2,7 @@ import type english from '../en/importing';
 import type { Translation } from '../translation';
 
 export default {
-  quoted: '“{{name}}”',
+  quoted: '«{{name}}»',
   lines_one: 'Línea {{lines}}',
   lines_other: 'Líneas {{lines}}',
   linesAndMore_one: 'Línea {{lines}} y {{more}} más',
@@ -23,39 +23,39 @@ export default {
     deleted: 'La fila está marcada como eliminada.',
     estimated: 'La otra app estimó el peso, no lo midió.',
     splitWeight:
-      '“{{cell}}” puede ser un peso o dos celdas. Escríbelo con punto.',
-    notNumber: 'El peso “{{cell}}” no es un número.',
-    notUnit: '“{{cell}}” no es una unidad de peso.',
-    notPounds: 'Las libras “{{cell}}” no son un número menor que 14.',
-    oneCell: '“{{cell}}” no es una fecha y un peso en celdas separadas.',
-    notDate: '“{{cell}}” no es una fecha con día, mes y año.',
+      '«{{cell}}» puede ser un peso o dos celdas. Escríbelo con punto.',
+    notNumber: 'El peso «{{cell}}» no es un número.',
+    notUnit: '«{{cell}}» no es una unidad de peso.',
+    notPounds: 'Las libras «{{cell}}» no son un número menor que 14.',
+    oneCell: '«{{cell}}» no es una fecha y un peso en celdas separadas.',
+    notDate: '«{{cell}}» no es una fecha con día, mes y año.',
     otherPerson: 'La fila es de otra persona.',
     otherDateOrder:
       'La fecha tiene el día y el mes en otro orden que las demás.',
     laterThatDay: 'El archivo tiene un pesaje anterior en esa fecha.',
     future: 'La fecha {{date}} está en el futuro.',
-    outOfRange: 'El peso “{{cell}}” no está entre {{min}} y {{max}} {{unit}}.',
+    outOfRange: 'El peso «{{cell}}» no está entre {{min}} y {{max}} {{unit}}.',
     odd: 'El valor se aleja mucho de los cercanos.',
     textRow: 'La fila solo tiene texto.',
-    strayNumber: 'La fila tiene “{{cell}}” fuera de la columna del peso.',
+    strayNumber: 'La fila tiene «{{cell}}» fuera de la columna del peso.',
   },
   cautions: {
     noteCut: '{{lines}}: la nota se recorta a {{length}} caracteres.',
     noteEncoding:
-      '{{lines}}: la nota tiene letras que no son UTF-8. Guarda el archivo como “CSV UTF-8” para conservarlas.',
+      '{{lines}}: la nota tiene letras que no son UTF-8. Guarda el archivo como «CSV UTF-8» para conservarlas.',
     rowEncoding:
-      '{{lines}}: la fila tiene letras que no son UTF-8 y se omite. Guarda el archivo como “CSV UTF-8” para conservarla.',
+      '{{lines}}: la fila tiene letras que no son UTF-8 y se omite. Guarda el archivo como «CSV UTF-8» para conservarla.',
     nameEncoding:
-      'La columna “{{name}}” se omite, y su nombre tiene letras que no son UTF-8. Si contiene tus notas, guarda el archivo como “CSV UTF-8”.',
+      'La columna «{{name}}» se omite, y su nombre tiene letras que no son UTF-8. Si contiene tus notas, guarda el archivo como «CSV UTF-8».',
     textColumn:
-      'El texto de “{{name}}” se omite. Solo se conserva una columna de notas.',
+      'El texto de «{{name}}» se omite. Solo se conserva una columna de notas.',
     unnamedText:
-      '{{lines}}: se omite texto como “{{cell}}”. Para conservarlo, llama “Notas” a su columna.',
+      '{{lines}}: se omite texto como «{{cell}}». Para conservarlo, llama «Notas» a su columna.',
   },
   refusals: {
     empty: 'El archivo está vacío.',
     notText:
-      'No es texto UTF-8: puede ser un libro antiguo, uno con contraseña o UTF-16. Guárdalo como .xlsx o “CSV UTF-8”.',
+      'No es texto UTF-8: puede ser un libro antiguo, uno con contraseña o UTF-16. Guárdalo como .xlsx o «CSV UTF-8».',
     markup:
       'Es una página web o un XML que no es de Salud de Apple. Exporta los pesos como CSV.',
     damaged:
@@ -95,11 +95,11 @@ export default {
     tooManyPeople:
       'El archivo nombra a más de {{people}} personas. Deja las filas de una sola o quita la columna de nombres.',
     unknownPerson:
-      'Ninguna fila es de “{{person}}”. El archivo tiene a {{names}}.',
+      'Ninguna fila es de «{{person}}». El archivo tiene a {{names}}.',
     nothingUsable:
       'Ninguna fila es un pesaje válido. Línea {{line}}: {{reason}}',
     notUtf8:
-      'La línea {{line}} tiene letras que no son UTF-8. Guarda el archivo como “CSV UTF-8”.',
+      'La línea {{line}} tiene letras que no son UTF-8. Guarda el archivo como «CSV UTF-8».',
     drinks: 'Este archivo es un historial de bebidas y no tiene pesos.',
   },
   progress: {
@@ -133,14 +133,14 @@ export default {
     message:
       'El archivo tiene varias cosas. Puedes volver después por el resto.',
     weights: 'Pesajes',
-    sheet: 'Pesajes en “{{name}}”',
+    sheet: 'Pesajes en «{{name}}»',
     drinks: 'Bebidas',
     more: 'Importar más de este archivo',
   },
   preview: {
     found_one: '{{count}} pesaje',
     found_other: '{{count}} pesajes',
-    withNote: '{{weight}}, “{{note}}”',
+    withNote: '{{weight}}, «{{note}}»',
     conflict: 'Tuyo: {{logged}}\nArchivo: {{incoming}}',
     conflictingDates: 'Fechas en conflicto',
     skippedRows: 'Filas omitidas',
@@ -153,16 +153,16 @@ export default {
     span: 'Del {{from}} al {{to}}',
     warnings: {
       unread_one:
-        'No se pudo leer {{count}} fila. Mira “Filas omitidas” abajo.',
+        'No se pudo leer {{count}} fila. Mira «Filas omitidas» abajo.',
       unread_other:
-        'No se pudieron leer {{count}} filas. Mira “Filas omitidas” abajo.',
+        'No se pudieron leer {{count}} filas. Mira «Filas omitidas» abajo.',
       oddLeft_one: 'Se omite {{count}} valor atípico. Puedes marcarlo abajo.',
       oddLeft_other:
         'Se omiten {{count}} valores atípicos. Puedes marcarlos abajo.',
       numbersLeft_one:
-        'Se omite {{count}} fila con un número. Mira “Filas omitidas” abajo.',
+        'Se omite {{count}} fila con un número. Mira «Filas omitidas» abajo.',
       numbersLeft_other:
-        'Se omiten {{count}} filas con un número. Mira “Filas omitidas” abajo.',
+        'Se omiten {{count}} filas con un número. Mira «Filas omitidas» abajo.',
     },
     differs_one: 'Tu historial tiene otro registro en {{count}} fecha.',
     differs_other: 'Tu historial tiene otro registro en {{count}} fechas.',

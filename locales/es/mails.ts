@@ -2,7 +2,7 @@ import type english from '../en/mails';
 import type { Translation } from '../translation';
 
 export default {
-  resetSubject: 'Tu código de restablecimiento de Meal Reminder',
+  resetSubject: 'Tu código de recuperación de Meal Reminder',
   resetText:
     'Tu código es {{code}}\n\nEscríbelo en Meal Reminder antes de {{minutes}} minutos para elegir una contraseña nueva.',
   resetSpareCode: 'Si no se acepta, usa este: {{code}}',

@@ -42,7 +42,7 @@ export default {
     title: 'Comidas',
     from: 'Del {{day}}',
     add: 'Añadir comida',
-    example: 'Por ejemplo, Merienda',
+    example: 'Ej.: Merienda',
     startedAt: 'Inicio: {{time}}',
     changeStart: 'Inicio: {{time}}. Cambiar el inicio',
     waiting: 'esperando el inicio',

@@ -47,7 +47,7 @@ export default {
   },
   editor: {
     name: 'Nombre',
-    nameExample: 'Por ejemplo, Entre semana',
+    nameExample: 'Ej.: Trabajo',
     type: 'Tipo',
     days: 'Días',
     date: 'Fecha',
@@ -61,7 +61,7 @@ export default {
     meal: 'Comida {{place}}',
     removeMeal: 'Quitar la comida {{place}}',
     mealLabel: 'Nombre de la comida {{place}}',
-    mealExample: 'Por ejemplo, Desayuno',
+    mealExample: 'Ej.: Desayuno',
     mealTime: 'Hora de la comida {{place}}',
     offset: 'Tiempo tras la primera comida',
     mealOffset: 'Comida {{place}}, minutos tras la primera comida',

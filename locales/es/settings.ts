@@ -32,7 +32,7 @@ export default {
     restore: 'Restaurar',
     on: 'Premium está activo',
     free: 'Cuenta gratuita',
-    unlimited: 'Horarios sin límite',
+    unlimited: 'Hora\u00adrios sin límite',
     unlimitedUntil: 'Horarios sin límite, hasta el {{date}}',
     limit_one: '{{count}} horario activo a la vez',
     limit_other: '{{count}} horarios activos a la vez',
@@ -51,7 +51,7 @@ export default {
       'Los recordatorios, los pesajes, el registro de agua y las catorce bebidas son siempre gratis. Si Premium termina, conservas todos tus horarios.',
   },
   feedback: {
-    open: 'Enviar comentarios',
+    open: 'Enviar comen\u00adtarios',
     loading: 'Cargando tu borrador',
     privacy:
       'Se envía a quien administra tu servidor, con tu correo y la versión de la app. Hasta que lo envíes, se guarda en este dispositivo.',

@@ -24,7 +24,7 @@ export default {
   },
   screens: {
     ScheduleEditor: 'Horario',
-    newSchedule: 'Nuevo horario',
+    newSchedule: 'Horario',
     Progress: 'Progreso',
     CloudSync: 'Nube',
     DrinkSizes: 'Tamaños',

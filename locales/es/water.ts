@@ -152,7 +152,7 @@ export default {
   streaks: {
     current: 'Racha actual',
     best: 'Mejor racha',
-    counting: 'Contando…',
+    counting: 'Con\u00adtando…',
     days_one: '{{count}} día',
     days_other: '{{count}} días',
   },

@@ -5,7 +5,7 @@ export default {
   add: 'Pesaje',
   addName: 'Añadir pesaje',
   loading: 'Cargando tus pesajes',
-  withNote: '{{weight}} (“{{note}}”)',
+  withNote: '{{weight}} («{{note}}»)',
   periods: {
     '1M': {
       label: '1M',
@@ -116,7 +116,7 @@ export default {
   },
   trend: {
     asOf: 'Al {{date}}',
-    weight: 'Tendencia',
+    weight: 'Tenden\u00adcia',
     perWeek: 'Por semana',
     early: 'Aparece tras dos semanas',
   },

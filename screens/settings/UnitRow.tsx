@@ -42,7 +42,7 @@ export default function UnitRow({ setting }: Props): ReactNode {
       glyph={glyph}
       color={colors.fill[fill]}
       title={title}
-      controls={
+      aside={
         <Segments
           quiet
           name={title}
