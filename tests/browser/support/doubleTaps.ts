@@ -3,7 +3,8 @@ import { openSheets } from './app';
 
 const CONTROLS =
   ':is(button, a, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch])';
-const SPINNERS = '[role=progressbar]:has(svg circle):not([aria-valuenow])';
+export const SPINNERS =
+  '[role=progressbar]:has(svg circle):not([aria-valuenow])';
 const GAPS_MS = [120, 190, 260];
 
 /** Touches a control's middle twice. The events carry their own times, so a slow machine keeps the gap. */

@@ -5,7 +5,10 @@ const FIXED_TEXT = 'svg *, [role="tab"] *, [style*="material-community"]';
 
 export const WIDTHS = [320, 390, 768];
 
-/** Doubles the text that is on the page now, as a phone's text size does. Returns the way back. */
+/**
+ * Doubles the text that is on the page now, as a phone's text size does. Figures and headers, from
+ * 28 px up, grow by half, as `ThemedText` has them do there. Returns the way back.
+ */
 export async function doubleText(page: Page) {
   await page.evaluate(fixed => {
     const sized = [...document.body.querySelectorAll<HTMLElement>('*')]
@@ -26,9 +29,12 @@ export async function doubleText(page: Page) {
     );
     sheet.textContent = sized
       .map(({ fontSize, lineHeight }) => {
+        const scale = parseFloat(fontSize) >= 28 ? 1.5 : 2;
         const height =
-          lineHeight === 'normal' ? lineHeight : `calc(2 * ${lineHeight})`;
-        return `[data-doubled="${fontSize} ${lineHeight}"] { font-size: calc(2 * ${fontSize}) !important; line-height: ${height} !important }`;
+          lineHeight === 'normal'
+            ? lineHeight
+            : `calc(${scale} * ${lineHeight})`;
+        return `[data-doubled="${fontSize} ${lineHeight}"] { font-size: calc(${scale} * ${fontSize}) !important; line-height: ${height} !important }`;
       })
       .join('\n');
     document.head.append(sheet);
@@ -92,11 +98,37 @@ export function findClippedText(page: Page): Promise<string[]> {
   });
 }
 
+/** The visible words that a line's end splits. An email or a word with a soft hyphen may break. */
+export function findBrokenWords(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const broken: string[] = [];
+    const texts = document.createTreeWalker(
+      document.body,
+      NodeFilter.SHOW_TEXT,
+    );
+    while (texts.nextNode()) {
+      const node = texts.currentNode;
+      const text = /[@\u00ad]/.test(node.textContent) ? '' : node.textContent;
+      for (const { 0: word, index } of text.matchAll(/\p{L}+/gu)) {
+        const range = document.createRange();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        if (range.getClientRects().length > 1) broken.push(word);
+      }
+    }
+    return broken;
+  });
+}
+
 /**
  * Checks the screen as it stands at each width, with plain and doubled text. With SCREENSHOTS set
  * to a folder, it leaves a picture of each there.
  */
-export async function expectNothingClipped(page: Page, name: string) {
+export async function expectNothingClipped(
+  page: Page,
+  name: string,
+  widths = WIDTHS,
+) {
   const before = page.viewportSize();
   const check = async (label: string) => {
     await expect
@@ -107,7 +139,7 @@ export async function expectNothingClipped(page: Page, name: string) {
         path: `${process.env.SCREENSHOTS}/${label}.png`,
       });
   };
-  for (const width of WIDTHS) {
+  for (const width of widths) {
     await page.setViewportSize({ width, height: before.height });
     await check(`${name}-${width}`);
     const undo = await doubleText(page);
