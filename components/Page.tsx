@@ -1,6 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, space, TOAST_ROOM } from '../styles/theme';
 import useTheme from '../styles/useTheme';
@@ -10,6 +13,8 @@ type Props = {
   refresh?: { refreshing: boolean; onRefresh: () => void };
   /** For a screen with no header: it scrolls below the status bar, and is centred. */
   bare?: boolean;
+  /** Stays in reach at the screen's foot, and above the keyboard. */
+  footer?: ReactNode;
 };
 
 const styles = StyleSheet.create({
@@ -20,12 +25,19 @@ const styles = StyleSheet.create({
     paddingTop: space.s,
     paddingBottom: TOAST_ROOM,
   },
+  footer: { ...layout.page, gap: space.s, paddingVertical: space.s },
 });
 
 /** A scrolling screen that keeps the focused field above the keyboard. */
-export default function Page({ children, refresh, bare }: Props): ReactNode {
-  const { surfaces } = useTheme();
+export default function Page({
+  children,
+  refresh,
+  bare,
+  footer,
+}: Props): ReactNode {
+  const { colors, surfaces } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={[surfaces.screen, bare && { paddingTop: top }]}>
       <KeyboardAwareScrollView
@@ -34,12 +46,28 @@ export default function Page({ children, refresh, bare }: Props): ReactNode {
           { paddingBottom: bottom },
           bare && styles.centred,
         ]}
-        bottomOffset={space.xxl * 2}
+        bottomOffset={space.xxl * 2 + footerHeight}
         keyboardShouldPersistTaps="handled"
         refreshControl={refresh && <RefreshControl {...refresh} />}
       >
         <View style={styles.content}>{children}</View>
       </KeyboardAwareScrollView>
+      {Boolean(footer) && (
+        <KeyboardStickyView
+          offset={{ opened: bottom }}
+          style={[
+            surfaces.hairline,
+            { backgroundColor: colors.page, paddingBottom: bottom },
+          ]}
+        >
+          <View
+            style={styles.footer}
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
     </View>
   );
 }

@@ -77,7 +77,7 @@ export default function RootNavigator(): ReactNode {
           name="ScheduleEditor"
           component={ScheduleEditor}
           options={({ route }) =>
-            route.params ? {} : { title: t('shell.screens.newSchedule') }
+            route.params?.id ? {} : { title: t('shell.screens.newSchedule') }
           }
         />
         <Stack.Screen name="Progress" component={Progress} />

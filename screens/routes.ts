@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ScheduleForm } from '../core/data/meals/mealForms';
 import type { DrinkKey } from '../core/models/drinks';
 
 export type TabRoutes = {
@@ -15,7 +16,8 @@ export type StackRoutes = {
 
   CloudSync: undefined;
 
-  ScheduleEditor: { id: string } | undefined;
+  /** Edits the schedule with that id, or makes a new one, blank unless `prefilled`. */
+  ScheduleEditor: { id?: string; prefilled?: ScheduleForm } | undefined;
   Progress: undefined;
 
   DrinkSizes: { drink: DrinkKey };

@@ -20,7 +20,7 @@ import { drinkOn } from '../tests/support/drinks';
 import { EMAIL } from '../tests/support/localDevice';
 import { mealPhone, worldWith } from '../tests/support/mealDevice';
 import { mealRecords } from '../tests/support/mealRecords';
-import { mealRows } from '../tests/support/mealScreens';
+import { mealRows, tapMeal } from '../tests/support/mealScreens';
 import {
   meanwhile,
   openApp,
@@ -259,6 +259,7 @@ describe('the schedule editor', () => {
 
   test('keeps the type and name set elsewhere, and says so', async () => {
     const { elsewhere, routine } = await openWork();
+    await tapMeal(2);
     await typeInto('Meal 2 label', 'Supper');
     await elsewhere(edit(() => ({ type: 'hourly', name: 'Shifts' })));
     expectSaid(/Another device made this schedule hour-based/);
@@ -280,6 +281,7 @@ describe('the schedule editor', () => {
     ],
   ])('%s', async (_, row, action, labels) => {
     const { elsewhere, routine } = await openWork();
+    await tapMeal(row);
     await typeInto(`Meal ${row} label`, 'Soup');
     await elsewhere(action);
     await tap('Save');

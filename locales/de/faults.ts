@@ -64,6 +64,7 @@ export default {
     'Verwende höchstens {{max}} Erinnerungen vor einer Mahlzeit und ebenso viele danach.',
   wrongMealCount: 'Ein Plan hat 1 bis {{max}} Mahlzeiten.',
   mealTimeTaken: 'Zu dieser Zeit gibt es schon eine Mahlzeit.',
+  wrongOffset: 'Gib ganze Stunden und Minuten ein, zusammen unter 24 Stunden.',
   firstMealNotAtZero: 'Die erste Mahlzeit liegt bei 0 Minuten.',
   weekdayMissing: 'Wähle mindestens einen Tag.',
   sundayCovered: 'Der Sonntag ist schon durch „{{name}}“ belegt.',

@@ -11,7 +11,7 @@ export default {
     },
     date: {
       label: 'Einmalig',
-      hint: 'Feste Zeiten an einem Datum, anstelle jedes anderen Plans.',
+      hint: 'Feste Zeiten an einem Datum oder mehreren in Folge, anstelle jedes anderen Plans.',
       madeElsewhere:
         'Ein anderes Gerät hat diesen Plan auf „Einmalig“ gestellt. Tage und Zeiten von hier gelten vielleicht nicht. Prüfe sie nach dem Speichern.',
     },
@@ -30,10 +30,9 @@ export default {
     swipe: 'Wische einen Plan nach links, um ihn zu löschen.',
     edit: 'Bearbeiten',
     editNamed: '{{name}} bearbeiten',
-    row: '{{name}}, {{type}}, {{days}}. Bearbeiten',
+    row: '{{name}}, {{type}}, {{days}}, {{times}}. Bearbeiten',
     passed: 'vorbei',
     noDate: 'Kein Datum',
-    everyDay: 'Jeden Tag',
     emptied:
       '„{{name}}“ hat nach einer Änderung auf einem anderen Gerät keine Mahlzeiten mehr und gilt deshalb nicht.',
     overlap:
@@ -44,10 +43,52 @@ export default {
     deleteHint:
       'Seine Erinnerungen enden. Markierte Mahlzeiten bleiben erhalten.',
     deleted: '„{{name}}“ gelöscht',
+    addHoliday: 'Urlaub planen',
+    span: '{{first}} – {{last}}',
+    atStart: 'Start',
+  },
+  daySets: {
+    everyDay: 'Jeden Tag',
+    weekdays: 'Mo–Fr',
+    weekend: 'Wochenende',
+  },
+  week: {
+    title: 'Nächste sieben Tage',
+    none: 'Kein Plan',
+    free: 'Ohne regelmäßigen Plan: {{days}}',
+    allFree: 'Kein regelmäßiger Plan ist aktiv.',
+  },
+  starters: {
+    title: 'Fertige Pläne',
+    startWith: 'Beginnen mit: {{name}}, {{detail}}',
+    fromFirstMeal: 'Ab der ersten Mahlzeit',
+    names: {
+      threeMeals: 'Drei Mahlzeiten',
+      withSnacks: 'Drei Mahlzeiten, zwei Snacks',
+      everyFewHours: 'Alle paar Stunden',
+      eatingWindow: 'Acht-Stunden-Fenster',
+    },
+  },
+  scheduleNames: {
+    workWeek: 'Arbeitswoche',
+    weekend: 'Wochenende',
+    holiday: 'Urlaub',
+  },
+  mealNames: {
+    breakfast: 'Frühstück',
+    lunch: 'Mittagessen',
+    dinner: 'Abendessen',
+    snack: 'Snack',
+    morningSnack: 'Snack am Vormittag',
+    afternoonSnack: 'Snack am Nachmittag',
+    first: 'Erste Mahlzeit',
+    second: 'Zweite Mahlzeit',
+    third: 'Dritte Mahlzeit',
+    fourth: 'Vierte Mahlzeit',
+    fifth: 'Fünfte Mahlzeit',
   },
   editor: {
     name: 'Name',
-    nameExample: 'z. B. Werktage',
     type: 'Art',
     days: 'Tage',
     date: 'Datum',
@@ -61,10 +102,8 @@ export default {
     meal: 'Mahlzeit {{place}}',
     removeMeal: 'Mahlzeit {{place}} entfernen',
     mealLabel: 'Name von Mahlzeit {{place}}',
-    mealExample: 'z. B. Frühstück',
     mealTime: 'Uhrzeit von Mahlzeit {{place}}',
     offset: 'Zeit nach der ersten Mahlzeit',
-    mealOffset: 'Mahlzeit {{place}}, Minuten nach der ersten Mahlzeit',
     addMeal: 'Weitere Mahlzeit',
     delete: 'Plan löschen',
     overLimit:
@@ -72,5 +111,29 @@ export default {
     checkFields: 'Noch nicht gespeichert. Prüfe die oben markierten Felder.',
     deletedElsewhere:
       'Dieser Plan wurde auf einem anderen Gerät gelöscht. Speicherst du eine Änderung, kommt er zurück.',
+    suggestions: 'Namensvorschläge',
+    useName: '{{name}} als Namen wählen',
+    usualDays: 'Übliche Tage',
+    tapFirst: 'Tippe auf das Datum oder den ersten Tag.',
+    tapLast: 'Für mehrere Tage tippe auf den letzten.',
+    chosenDates_one: '{{dates}} · {{count}} Tag',
+    chosenDates_other: '{{dates}} · {{count}} Tage',
+    meals: 'Mahlzeiten',
+    add: 'Weitere',
+    gap: 'Abstand der Mahlzeiten',
+    remindAll: 'An alle Mahlzeiten so erinnern',
+    duplicate: 'Plan duplizieren',
+    startsOff:
+      'Jeder Wochentag hat schon einen Plan, deshalb ist dieser zunächst aus.',
+    offsetParts: {
+      hours: {
+        label: 'Stunden',
+        name: 'Mahlzeit {{place}}, Stunden nach der ersten Mahlzeit',
+      },
+      minutes: {
+        label: 'Minuten',
+        name: 'Mahlzeit {{place}}, Minuten nach der ersten Mahlzeit',
+      },
+    },
   },
 } satisfies Translation<typeof english>;

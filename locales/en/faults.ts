@@ -60,6 +60,7 @@ export default {
     'Use at most {{max}} reminders before a meal and as many after it.',
   wrongMealCount: 'A schedule has 1 to {{max}} meals.',
   mealTimeTaken: 'Another meal is already at this time.',
+  wrongOffset: 'Enter whole hours and minutes, under 24 hours in all.',
   firstMealNotAtZero: 'The first meal is at 0 minutes.',
   weekdayMissing: 'Choose at least one day.',
   sundayCovered: "Sunday is already covered by '{{name}}'.",

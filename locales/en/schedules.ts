@@ -8,7 +8,7 @@ export default {
     },
     date: {
       label: 'One-time',
-      hint: 'Fixed times on one date, in place of any other schedule.',
+      hint: 'Fixed times on a date or a run of dates, in place of any other schedule.',
       madeElsewhere:
         'Another device made this schedule one-time. Days and times set here may not apply, so check them after saving.',
     },
@@ -27,10 +27,9 @@ export default {
     swipe: 'Swipe a schedule left to delete it.',
     edit: 'Edit',
     editNamed: 'Edit {{name}}',
-    row: '{{name}}, {{type}}, {{days}}. Edit',
+    row: '{{name}}, {{type}}, {{days}}, {{times}}. Edit',
     passed: 'passed',
     noDate: 'No date',
-    everyDay: 'Every day',
     emptied:
       "'{{name}}' has no meals left after a change on another device, so it does not apply.",
     overlap:
@@ -40,10 +39,52 @@ export default {
     askDelete: "Delete '{{name}}'?",
     deleteHint: 'Its reminders stop. Meals that you have marked are kept.',
     deleted: "'{{name}}' deleted",
+    addHoliday: 'Plan a holiday',
+    span: '{{first}} – {{last}}',
+    atStart: 'Start',
+  },
+  daySets: {
+    everyDay: 'Every day',
+    weekdays: 'Weekdays',
+    weekend: 'Weekend',
+  },
+  week: {
+    title: 'Next seven days',
+    none: 'No schedule',
+    free: 'No repeating schedule: {{days}}',
+    allFree: 'No repeating schedule is on.',
+  },
+  starters: {
+    title: 'Ready-made schedules',
+    startWith: 'Start with {{name}}, {{detail}}',
+    fromFirstMeal: 'From your first meal',
+    names: {
+      threeMeals: 'Three meals',
+      withSnacks: 'Three meals, two snacks',
+      everyFewHours: 'Every few hours',
+      eatingWindow: 'Eight-hour window',
+    },
+  },
+  scheduleNames: {
+    workWeek: 'Work week',
+    weekend: 'Weekend',
+    holiday: 'Holiday',
+  },
+  mealNames: {
+    breakfast: 'Breakfast',
+    lunch: 'Lunch',
+    dinner: 'Dinner',
+    snack: 'Snack',
+    morningSnack: 'Morning snack',
+    afternoonSnack: 'Afternoon snack',
+    first: 'First meal',
+    second: 'Second meal',
+    third: 'Third meal',
+    fourth: 'Fourth meal',
+    fifth: 'Fifth meal',
   },
   editor: {
     name: 'Name',
-    nameExample: 'Such as Work week',
     type: 'Type',
     days: 'Days',
     date: 'Date',
@@ -57,10 +98,8 @@ export default {
     meal: 'Meal {{place}}',
     removeMeal: 'Remove Meal {{place}}',
     mealLabel: 'Meal {{place}} label',
-    mealExample: 'Such as Breakfast',
     mealTime: 'Meal {{place}} time',
     offset: 'Time after the first meal',
-    mealOffset: 'Meal {{place}} minutes after the first meal',
     addMeal: 'Add another meal',
     delete: 'Delete schedule',
     overLimit:
@@ -68,5 +107,29 @@ export default {
     checkFields: 'Not saved yet. Check the fields marked above.',
     deletedElsewhere:
       'This schedule was deleted on another device. Saving a change brings it back.',
+    suggestions: 'Suggested names',
+    useName: 'Name it {{name}}',
+    usualDays: 'Usual days',
+    tapFirst: 'Tap the date, or the first of several.',
+    tapLast: 'For more than one day, tap the last.',
+    chosenDates_one: '{{dates}} · {{count}} day',
+    chosenDates_other: '{{dates}} · {{count}} days',
+    meals: 'Meals',
+    add: 'Add',
+    gap: 'Time between meals',
+    remindAll: 'Use these reminders for all meals',
+    duplicate: 'Duplicate schedule',
+    startsOff:
+      'Every weekday has a schedule already, so this one starts switched off.',
+    offsetParts: {
+      hours: {
+        label: 'Hours',
+        name: 'Meal {{place}} hours after the first meal',
+      },
+      minutes: {
+        label: 'Minutes',
+        name: 'Meal {{place}} minutes after the first meal',
+      },
+    },
   },
 } as const;

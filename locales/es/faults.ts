@@ -63,6 +63,7 @@ export default {
     'Usa como máximo {{max}} recordatorios antes de una comida y otros tantos después.',
   wrongMealCount: 'Un horario tiene de 1 a {{max}} comidas.',
   mealTimeTaken: 'Ya hay otra comida a esta hora.',
+  wrongOffset: 'Escribe horas y minutos enteros, menos de 24 horas en total.',
   firstMealNotAtZero: 'La primera comida va a los 0 minutos.',
   weekdayMissing: 'Elige al menos un día.',
   sundayCovered: 'El domingo ya está cubierto por «{{name}}».',

@@ -11,7 +11,7 @@ export default {
     },
     date: {
       label: 'Una vez',
-      hint: 'Horas fijas en una fecha, en lugar de cualquier otro horario.',
+      hint: 'Horas fijas en una fecha o en varias seguidas, en lugar de cualquier otro horario.',
       madeElsewhere:
         'Otro dispositivo cambió este horario a una sola vez. Puede que los días y las horas de aquí no se apliquen; revísalos después de guardar.',
     },
@@ -30,10 +30,9 @@ export default {
     swipe: 'Desliza un horario a la izquierda para eliminarlo.',
     edit: 'Editar',
     editNamed: 'Editar {{name}}',
-    row: '{{name}}, {{type}}, {{days}}. Editar',
+    row: '{{name}}, {{type}}, {{days}}, {{times}}. Editar',
     passed: 'pasado',
     noDate: 'Sin fecha',
-    everyDay: 'Todos los días',
     emptied:
       '«{{name}}» se quedó sin comidas tras un cambio en otro dispositivo, así que no se aplica.',
     overlap:
@@ -44,10 +43,52 @@ export default {
     deleteHint:
       'Sus recordatorios se detienen. Las comidas que marcaste se conservan.',
     deleted: 'Se eliminó «{{name}}»',
+    addHoliday: 'Planear vacaciones',
+    span: '{{first}} – {{last}}',
+    atStart: 'Inicio',
+  },
+  daySets: {
+    everyDay: 'Todos los días',
+    weekdays: 'Entre semana',
+    weekend: 'Fin de semana',
+  },
+  week: {
+    title: 'Próximos siete días',
+    none: 'Sin horario',
+    free: 'Sin horario habitual: {{days}}',
+    allFree: 'No hay ningún horario habitual activo.',
+  },
+  starters: {
+    title: 'Horarios listos',
+    startWith: 'Empezar con {{name}}, {{detail}}',
+    fromFirstMeal: 'Desde tu primera comida',
+    names: {
+      threeMeals: 'Tres comidas',
+      withSnacks: 'Tres comidas y dos tentempiés',
+      everyFewHours: 'Cada pocas horas',
+      eatingWindow: 'Ventana de ocho horas',
+    },
+  },
+  scheduleNames: {
+    workWeek: 'Entre semana',
+    weekend: 'Fin de semana',
+    holiday: 'Vacaciones',
+  },
+  mealNames: {
+    breakfast: 'Desayuno',
+    lunch: 'Almuerzo',
+    dinner: 'Cena',
+    snack: 'Tentempié',
+    morningSnack: 'Media mañana',
+    afternoonSnack: 'Merienda',
+    first: 'Primera comida',
+    second: 'Segunda comida',
+    third: 'Tercera comida',
+    fourth: 'Cuarta comida',
+    fifth: 'Quinta comida',
   },
   editor: {
     name: 'Nombre',
-    nameExample: 'Ej.: Trabajo',
     type: 'Tipo',
     days: 'Días',
     date: 'Fecha',
@@ -61,10 +102,8 @@ export default {
     meal: 'Comida {{place}}',
     removeMeal: 'Quitar la comida {{place}}',
     mealLabel: 'Nombre de la comida {{place}}',
-    mealExample: 'Ej.: Desayuno',
     mealTime: 'Hora de la comida {{place}}',
     offset: 'Tiempo tras la primera comida',
-    mealOffset: 'Comida {{place}}, minutos tras la primera comida',
     addMeal: 'Añadir otra comida',
     delete: 'Eliminar horario',
     overLimit:
@@ -72,5 +111,29 @@ export default {
     checkFields: 'Aún no se guardó. Revisa los campos marcados arriba.',
     deletedElsewhere:
       'Este horario se eliminó en otro dispositivo. Si guardas un cambio, se recupera.',
+    suggestions: 'Nombres sugeridos',
+    useName: 'Usar el nombre {{name}}',
+    usualDays: 'Días habituales',
+    tapFirst: 'Toca la fecha, o la primera de varias.',
+    tapLast: 'Para más de un día, toca el último.',
+    chosenDates_one: '{{dates}} · {{count}} día',
+    chosenDates_other: '{{dates}} · {{count}} días',
+    meals: 'Comidas',
+    add: 'Añadir',
+    gap: 'Tiempo entre comidas',
+    remindAll: 'Usar estos recordatorios en todas las comidas',
+    duplicate: 'Duplicar horario',
+    startsOff:
+      'Todos los días ya tienen horario, así que este empieza desactivado.',
+    offsetParts: {
+      hours: {
+        label: 'Horas',
+        name: 'Comida {{place}}, horas tras la primera comida',
+      },
+      minutes: {
+        label: 'Minutos',
+        name: 'Comida {{place}}, minutos tras la primera comida',
+      },
+    },
   },
 } satisfies Translation<typeof english>;

@@ -6,7 +6,7 @@ import Calendar from 'react-native-calendars/src/calendar';
 import type { DateData } from 'react-native-calendars/src/types';
 import Field from '../../components/forms/Field';
 import useFormats from '../../context/useFormats';
-import { shiftDate } from '../../core/data/time/calendar';
+import { dayNumber, shiftDate } from '../../core/data/time/calendar';
 import { weekFrom } from '../../core/data/meals/schedules';
 import { selectToday } from '../../store/device/selectors';
 import { useAppSelector } from '../../store/hooks';
@@ -15,11 +15,12 @@ import { themedStyles } from '../../styles/useTheme';
 import GlyphButton from '../../components/GlyphButton';
 import Tappable from '../../components/Tappable';
 import ThemedText from '../../components/ThemedText';
+import { dateWords } from './scheduleWords';
 
 type DayProps = {
   date?: DateData;
   state?: string;
-  marking?: { selected?: boolean };
+  marking?: { selected?: boolean; startingDay?: boolean; endingDay?: boolean };
   onPress?: (date?: DateData) => void;
 };
 
@@ -34,18 +35,45 @@ const useStyles = themedStyles(({ colors }) => ({
     alignSelf: 'stretch',
     alignItems: 'center',
     minWidth: 0,
-    borderRadius: radius.round,
+  },
+  first: {
+    borderTopLeftRadius: radius.round,
+    borderBottomLeftRadius: radius.round,
+  },
+  last: {
+    borderTopRightRadius: radius.round,
+    borderBottomRightRadius: radius.round,
   },
   chosen: { backgroundColor: colors.fill.blue },
   chosenLabel: { color: colors.text.onColor, fontWeight: '700' },
 }));
 
 // The library reads its theme only once, so it paints nothing and the card shows through.
-const THEME = { weekVerticalMargin: 0, calendarBackground: 'transparent' };
+const THEME = { weekVerticalMargin: 1, calendarBackground: 'transparent' };
 function NoHeader(): null {
   return null;
 }
 const monthOf = (date: string): string => `${date.slice(0, 7)}-01`;
+
+/** Marks the days of a range that can show in a month, however long the range is. */
+function marksIn(
+  month: string,
+  first: string,
+  last: string,
+): Record<string, NonNullable<DayProps['marking']>> {
+  return Object.fromEntries(
+    Array.from({ length: 31 }, (_, day) => shiftDate(month, day))
+      .filter(date => first <= date && date <= last)
+      .map(date => [
+        date,
+        {
+          selected: true,
+          startingDay: date === first,
+          endingDay: date === last,
+        },
+      ]),
+  );
+}
 
 function DayButton({ date, state, marking, onPress }: DayProps): ReactNode {
   const styles = useStyles();
@@ -53,12 +81,17 @@ function DayButton({ date, state, marking, onPress }: DayProps): ReactNode {
   const chosen = Boolean(marking?.selected);
   return (
     <Tappable
-      role="radio"
+      role="checkbox"
       aria-label={date && longDate(date.dateString)}
       aria-checked={chosen}
       disabled={state === 'disabled'}
       onPress={() => onPress?.(date)}
-      style={[styles.day, chosen && styles.chosen]}
+      style={[
+        styles.day,
+        chosen && styles.chosen,
+        marking?.startingDay && styles.first,
+        marking?.endingDay && styles.last,
+      ]}
     >
       <ThemedText variant="name" style={chosen && styles.chosenLabel}>
         {date?.day}
@@ -67,17 +100,45 @@ function DayButton({ date, state, marking, onPress }: DayProps): ReactNode {
   );
 }
 
-/** The library's own arrows have no names and its days are smaller than a thumb, so both are ours. */
+/**
+ * One tap chooses a date, and a second on a later day makes it a range. The library's own arrows
+ * have no names and its days are smaller than a thumb, so both are ours.
+ */
 export default function DateCalendar(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { field, fieldState } = useController({ name: 'date' });
+  const { field: lastField } = useController({ name: 'lastDate' });
+  const first: string = field.value;
+  const last: string = lastField.value || first;
   const formats = useFormats();
   const today = useAppSelector(selectToday);
-  const [month, setMonth] = useState(monthOf(field.value || today));
+  const [month, setMonth] = useState(monthOf(first > today ? first : today));
+  // The first day of a range that has begun cannot be tapped again, so a tap moves its end.
+  const [awaitsLast, setAwaitsLast] = useState(first < today && today <= last);
+  const choose = (date: string): void => {
+    const ends = awaitsLast && date >= first;
+    if (!ends) field.onChange(date);
+    lastField.onChange(ends && date > first ? date : '');
+    setAwaitsLast(!ends);
+  };
+  const chosen =
+    first &&
+    t('meals.editor.chosenDates', {
+      dates: dateWords(first, last, formats, t),
+      count: dayNumber(last) - dayNumber(first) + 1,
+    });
   const { firstWeekday } = formats.locale;
   return (
-    <Field label={t('meals.editor.date')} error={fieldState.error?.message}>
+    <Field
+      label={t('meals.editor.date')}
+      error={fieldState.error?.message}
+      hint={
+        awaitsLast
+          ? t('meals.editor.tapLast')
+          : chosen || t('meals.editor.tapFirst')
+      }
+    >
       <View style={styles.frame}>
         <View style={styles.head}>
           <GlyphButton
@@ -102,14 +163,14 @@ export default function DateCalendar(): ReactNode {
             </ThemedText>
           ))}
         </View>
-        <View role="radiogroup" aria-label={t('meals.editor.date')}>
+        <View role="group" aria-label={t('meals.editor.date')}>
           <Calendar
             initialDate={month}
             minDate={today}
             firstDay={firstWeekday}
             hideExtraDays
-            markedDates={{ [field.value]: { selected: true } }}
-            onDayPress={({ dateString }) => field.onChange(dateString)}
+            markedDates={marksIn(month, first, last)}
+            onDayPress={({ dateString }) => choose(dateString)}
             customHeader={NoHeader}
             dayComponent={DayButton}
             theme={THEME}

@@ -1,60 +1,53 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import useFormats from '../../context/useFormats';
-import useTheme from '../../styles/useTheme';
-import Card from '../../components/Card';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
 import TextField from '../../components/forms/TextField';
-import GlyphButton from '../../components/GlyphButton';
-import ReminderFields from '../../components/meals/ReminderFields';
 import TimeField from '../../components/forms/TimeField';
+import ReminderFields from '../../components/meals/ReminderFields';
+import SuggestedNames from '../../components/meals/SuggestedNames';
+import useFormats from '../../context/useFormats';
+import { layout, space } from '../../styles/theme';
+import OffsetField from './OffsetField';
 
-type Props = {
+export type MealFieldsProps = {
   index: number;
   hourly: boolean;
   /** Missing for a schedule's only meal. */
   onRemove?: () => void;
+  /** Missing where every meal has the same reminders. */
+  onRemindAll?: () => void;
 };
+
+const USUAL_MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
+
+const styles = StyleSheet.create({
+  fields: { ...layout.inset, gap: space.m, paddingBottom: space.m },
+});
 
 /** One meal of the surrounding schedule form. */
 export default function MealFields({
   index,
   hourly,
   onRemove,
-}: Props): ReactNode {
+  onRemindAll,
+}: MealFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const formats = useFormats();
   const [path, place] = [`meals.${index}`, index + 1];
-  const meal = t('meals.editor.meal', { place });
   return (
-    <Card
-      title={meal}
-      action={
-        onRemove && (
-          <GlyphButton
-            name={t('meals.editor.removeMeal', { place })}
-            glyph="trash-can-outline"
-            color={colors.text.red}
-            onPress={onRemove}
-          />
-        )
-      }
-    >
+    <View style={styles.fields}>
       <TextField
         name={`${path}.label`}
         label={t('meals.label')}
         aria-label={t('meals.editor.mealLabel', { place })}
-        placeholder={index === 0 ? t('meals.editor.mealExample') : undefined}
+      />
+      <SuggestedNames
+        field={`${path}.label`}
+        names={USUAL_MEALS.map(meal => t(`meals.mealNames.${meal}`))}
       />
       {hourly ? (
-        <TextField
-          name={`${path}.offset`}
-          label={t('meals.editor.offset')}
-          aria-label={t('meals.editor.mealOffset', { place })}
-          unit={t('meals.minuteUnit')}
-          inputMode="numeric"
-          selectTextOnFocus
-        />
+        <OffsetField name={`${path}.offset`} place={place} />
       ) : (
         <TimeField
           name={`${path}.time`}
@@ -62,7 +55,24 @@ export default function MealFields({
           formats={formats}
         />
       )}
-      <ReminderFields name={`${path}.reminders`} meal={meal} />
-    </Card>
+      <ReminderFields
+        name={`${path}.reminders`}
+        meal={t('meals.editor.meal', { place })}
+      />
+      {onRemindAll && (
+        <Button
+          kind="link"
+          label={t('meals.editor.remindAll')}
+          onPress={onRemindAll}
+        />
+      )}
+      {onRemove && (
+        <Button
+          kind="dangerLink"
+          label={t('meals.editor.removeMeal', { place })}
+          onPress={onRemove}
+        />
+      )}
+    </View>
   );
 }

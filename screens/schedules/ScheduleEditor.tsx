@@ -1,39 +1,46 @@
 import { useState, type ReactNode } from 'react';
-import { FormProvider, useFieldArray, useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import { useDiscardGuard } from '../../components/forms/discarding';
 import useSavingForm from '../../components/forms/useSavingForm';
-import MealFields from './MealFields';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import { showFailure } from '../../components/toast';
 import {
   NEW_SCHEDULE,
-  nextMealRow,
   scheduleFormOf,
   scheduleFormSchema,
 } from '../../core/data/meals/mealForms';
+import { copyForm, fittedBeside } from '../../core/data/meals/starters';
 import LIMITS from '../../core/models/limits';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { allowRemindersOnce } from '../../store/reminders/commands';
 import { saveSchedule } from '../../store/meals/scheduleCommands';
-import { selectEditableSchedule } from '../../store/meals/selectors';
+import {
+  selectEditableSchedule,
+  selectRoutine,
+} from '../../store/meals/selectors';
 import { selectIsPremium } from '../../store/account/selectors';
 import type { ScreenProps } from '../routes';
 import usePaywall from '../settings/usePaywall';
+import MealList from './MealList';
 import ScheduleFields from './ScheduleFields';
+import ScheduleSwitches from './ScheduleSwitches';
 import { changeElsewhereWords } from './scheduleWords';
 import useDeleteSchedule from './useDeleteSchedule';
 
 export default function ScheduleEditor({
   route,
+  navigation,
 }: ScreenProps<'ScheduleEditor'>): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const openPaywall = usePaywall();
   const askAndDelete = useDeleteSchedule();
   const premium = useAppSelector(selectIsPremium);
+  const { schedules } = useAppSelector(selectRoutine);
+  const prefilled = route.params?.prefilled;
   const standing = useAppSelector(state =>
     selectEditableSchedule(state, route.params?.id),
   );
@@ -46,7 +53,7 @@ export default function ScheduleEditor({
     schema: scheduleFormSchema,
     initial: opened
       ? scheduleFormOf(opened.schedule, opened.templates)
-      : NEW_SCHEDULE,
+      : (prefilled ?? NEW_SCHEDULE),
     async save(draft): Promise<void> {
       const result = await dispatch(saveSchedule(draft, opened));
       setOverLimit(result === 'needsPremium');
@@ -57,10 +64,9 @@ export default function ScheduleEditor({
       }
     },
   });
-  const { control, formState, getValues } = form;
+  const { control, formState } = form;
   useDiscardGuard(formState.isDirty, finished);
-  const { fields, append, remove } = useFieldArray({ control, name: 'meals' });
-  const [type, enabled] = useWatch({ control, name: ['type', 'enabled'] });
+  const enabled = useWatch({ control, name: 'enabled' });
   const { errors } = formState;
   const fault =
     form.problem ??
@@ -70,26 +76,8 @@ export default function ScheduleEditor({
       ? t('meals.editor.checkFields')
       : undefined);
 
-  return (
-    <Page>
-      <FormProvider {...form}>
-        <ScheduleFields />
-        {fields.map(({ id }, index) => (
-          <MealFields
-            key={id}
-            index={index}
-            hourly={type === 'hourly'}
-            onRemove={fields.length > 1 ? () => remove(index) : undefined}
-          />
-        ))}
-      </FormProvider>
-      <Button
-        kind="secondary"
-        glyph="plus"
-        label={t('meals.editor.addMeal')}
-        disabled={fields.length >= LIMITS.mealsPerSchedule}
-        onPress={() => append(nextMealRow(getValues('meals').at(-1)))}
-      />
+  const footer = (
+    <>
       {opened && !form.busy && !finished && (
         <Notice
           tone="warning"
@@ -106,12 +94,38 @@ export default function ScheduleEditor({
         />
       )}
       <Button label={t('common.save')} busy={form.busy} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Page footer={footer}>
+      {prefilled?.enabled === false && !enabled && (
+        <Notice message={t('meals.editor.startsOff')} />
+      )}
+      <FormProvider {...form}>
+        <ScheduleFields />
+        <MealList />
+        <ScheduleSwitches />
+      </FormProvider>
       {opened && (
-        <Button
-          kind="dangerLink"
-          label={t('meals.editor.delete')}
-          onPress={() => askAndDelete(opened.schedule).then(setFinished)}
-        />
+        <>
+          <Button
+            kind="link"
+            label={t('meals.editor.duplicate')}
+            onPress={() =>
+              navigation.replace('ScheduleEditor', {
+                prefilled: fittedBeside(
+                  schedules,
+                  copyForm(standing ?? opened),
+                ),
+              })
+            }
+          />
+          <Button
+            kind="dangerLink"
+            label={t('meals.editor.delete')}
+            onPress={() => askAndDelete(opened.schedule).then(setFinished)}
+          />
+        </>
       )}
     </Page>
   );

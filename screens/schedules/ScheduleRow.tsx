@@ -5,10 +5,11 @@ import Toggle from '../../components/forms/Toggle';
 import ListRow from '../../components/ListRow';
 import SwipeToDelete from '../../components/meals/SwipeToDelete';
 import Tag from '../../components/Tag';
+import ThemedText from '../../components/ThemedText';
 import { showFailure } from '../../components/toast';
 import useFormats from '../../context/useFormats';
-import { hasPassed } from '../../core/data/meals/schedules';
-import type { Schedule } from '../../core/models/meals';
+import { hasPassed, templatesOf } from '../../core/data/meals/schedules';
+import type { WholeSchedule } from '../../core/data/meals/wholeSchedules';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { switchSchedule } from '../../store/meals/scheduleCommands';
 import { selectToday } from '../../store/device/selectors';
@@ -16,7 +17,7 @@ import { layout } from '../../styles/theme';
 import useTheme from '../../styles/useTheme';
 import usePaywall from '../settings/usePaywall';
 import useAppNavigation from '../useAppNavigation';
-import { daysOf } from './scheduleWords';
+import { daysOf, timesOf } from './scheduleWords';
 import useDeleteSchedule from './useDeleteSchedule';
 
 const LOOKS = {
@@ -25,16 +26,19 @@ const LOOKS = {
   hourly: { glyph: 'timer-outline', fill: 'purple' },
 } as const;
 
-type Props = { schedule: Schedule };
-
-export default function ScheduleRow({ schedule }: Props): ReactNode {
+export default function ScheduleRow({
+  schedule,
+  templates,
+}: WholeSchedule): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const openPaywall = usePaywall();
   const askAndDelete = useDeleteSchedule();
-  const days = daysOf(schedule, useFormats(), t);
+  const formats = useFormats();
+  const days = daysOf(schedule, formats, t);
+  const times = timesOf(templatesOf(schedule, templates), formats, t);
   const passed = hasPassed(schedule, useAppSelector(selectToday));
   const { id, name, type, enabled } = schedule;
   const { glyph, fill } = LOOKS[type];
@@ -53,7 +57,7 @@ export default function ScheduleRow({ schedule }: Props): ReactNode {
       detail={days}
       glyph={glyph}
       color={colors.fill[enabled && !passed ? fill : 'grey']}
-      name={t('meals.schedules.row', { name, type: label, days })}
+      name={t('meals.schedules.row', { name, type: label, days, times })}
       onPress={() => !swiping && navigation.navigate('ScheduleEditor', { id })}
       controls={
         <Toggle
@@ -63,6 +67,7 @@ export default function ScheduleRow({ schedule }: Props): ReactNode {
         />
       }
     >
+      <ThemedText variant="muted">{times}</ThemedText>
       <View style={layout.wrap}>
         <Tag label={label} tone="blue" />
         {passed && <Tag label={t('meals.schedules.passed')} />}

@@ -35,14 +35,14 @@ test('an hour-based schedule is checked field by field, then saved as typed', as
   await tap('New schedule');
   await tap('Hour-based', 'radio');
   await tap('Add another meal');
-  await typeInto('Meal 2 minutes after the first meal', '1440');
+  await typeInto('Meal 2 hours after the first meal', '24');
   await typeInto('Meal 2 label', 'Second');
   await tap('Save');
   expect(faults()).toEqual([
     'Enter a name.',
     'Choose at least one day.',
     'Enter a name.',
-    'Enter 0 to 1439 whole minutes.',
+    'Enter whole hours and minutes, under 24 hours in all.',
     'Not saved yet. Check the fields marked above.',
   ]);
 
@@ -50,10 +50,11 @@ test('an hour-based schedule is checked field by field, then saved as typed', as
   await tap('Sunday', 'checkbox');
   await tap('First-meal reminder', 'switch');
   await typeInto('Meal 1 label', 'First');
-  await typeInto('Meal 2 minutes after the first meal', '200');
-  await tap('Remove Meal 1 reminder 1');
-  for (let count = 0; count < 3; count += 1)
-    await tap('Add a reminder before Meal 2');
+  await typeInto('Meal 2 hours after the first meal', '3');
+  await typeInto('Meal 2 minutes after the first meal', '20');
+  await tap('10 min before Meal 1', 'checkbox');
+  for (const minutes of [30, 60, 5])
+    await tap(`${minutes} min before Meal 2`, 'checkbox');
   await tap('Save');
   expect(server.records(EMAIL, 'schedule')).toMatchObject([
     { type: 'hourly', weekdays: [0], firstMealReminder: { enabled: true } },

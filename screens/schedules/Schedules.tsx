@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
@@ -8,7 +9,7 @@ import Page from '../../components/Page';
 import ThemedText from '../../components/ThemedText';
 import { byText } from '../../core/data/lists';
 import { overlapsAmong, surplusesAmong } from '../../core/data/meals/schedules';
-import type { Schedule } from '../../core/models/meals';
+import type { WholeSchedule } from '../../core/data/meals/wholeSchedules';
 import { useAppSelector, useRefresh } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import {
@@ -16,12 +17,19 @@ import {
   selectRoutine,
   selectWholeSchedules,
 } from '../../store/meals/selectors';
+import { layout } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
 import ScheduleRow from './ScheduleRow';
+import Starters from './Starters';
+import useNewSchedule from './useNewSchedule';
+import WeekCard from './WeekCard';
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: '100%' } });
 
 /** Repeating ones by name, then dates in order. A switch never moves a row. */
-const listOrder = byText<Schedule>(
-  ({ date, name, id }) => `${date ?? ''} ${name.toLowerCase()} ${id}`,
+const listOrder = byText<WholeSchedule>(
+  ({ schedule: { date, name, id } }) =>
+    `${date ?? ''} ${name.toLowerCase()} ${id}`,
 );
 
 export default function Schedules(): ReactNode {
@@ -31,12 +39,24 @@ export default function Schedules(): ReactNode {
   const wholes = useAppSelector(selectWholeSchedules);
   const emptied = useAppSelector(selectEmptiedSchedules);
   const today = useAppSelector(selectToday);
-  const newButton = (
-    <Button
-      glyph="plus"
-      label={t('meals.schedules.add')}
-      onPress={() => navigation.navigate('ScheduleEditor')}
-    />
+  const { openHoliday } = useNewSchedule();
+  const newButtons = (
+    <View style={layout.tiles}>
+      <View style={styles.action}>
+        <Button
+          glyph="plus"
+          label={t('meals.schedules.add')}
+          onPress={() => navigation.navigate('ScheduleEditor')}
+        />
+      </View>
+      <View style={styles.action}>
+        <Button
+          kind="secondary"
+          label={t('meals.schedules.addHoliday')}
+          onPress={openHoliday}
+        />
+      </View>
+    </View>
   );
   return (
     <Page refresh={useRefresh()}>
@@ -71,17 +91,22 @@ export default function Schedules(): ReactNode {
           title={t('meals.schedules.none')}
           message={t('meals.schedules.noneHint')}
         >
-          {newButton}
+          <Starters />
+          {newButtons}
         </EmptyState>
       ) : (
         <>
-          {newButton}
+          {newButtons}
+          <WeekCard schedules={schedules} today={today} />
           <Card flush>
-            {[...schedules].sort(listOrder).map(schedule => (
-              <ScheduleRow key={schedule.id} schedule={schedule} />
+            {[...wholes].sort(listOrder).map(whole => (
+              <ScheduleRow key={whole.schedule.id} {...whole} />
             ))}
           </Card>
           <ThemedText variant="muted">{t('meals.schedules.swipe')}</ThemedText>
+          <Card title={t('meals.starters.title')}>
+            <Starters />
+          </Card>
         </>
       )}
     </Page>

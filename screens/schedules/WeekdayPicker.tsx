@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import Chip from '../../components/Chip';
 import Field from '../../components/forms/Field';
 import useFormats from '../../context/useFormats';
 import { weekFrom } from '../../core/data/meals/schedules';
+import { WEEKDAY_SETS } from '../../core/data/meals/week';
 import { layout, radius } from '../../styles/theme';
 import { themedStyles } from '../../styles/useTheme';
 import Tappable from '../../components/Tappable';
@@ -12,6 +14,8 @@ import ThemedText from '../../components/ThemedText';
 
 /** The narrowest screen on which seven thumb-sized days fit in a row. */
 const ONE_ROW_WIDTH = 390;
+
+const SETS = Object.keys(WEEKDAY_SETS) as (keyof typeof WEEKDAY_SETS)[];
 
 const useStyles = themedStyles(({ colors }) => ({
   days: { ...layout.wrap, gap: 3 },
@@ -40,6 +44,21 @@ export default function WeekdayPicker(): ReactNode {
     );
   return (
     <Field label={t('meals.editor.days')} error={fieldState.error?.message}>
+      <View
+        role="radiogroup"
+        aria-label={t('meals.editor.usualDays')}
+        style={layout.wrap}
+      >
+        {SETS.map(set => (
+          <Chip
+            key={set}
+            exclusive
+            label={t(`meals.daySets.${set}`)}
+            chosen={[...days].sort().join() === WEEKDAY_SETS[set].join()}
+            onPress={() => field.onChange([...WEEKDAY_SETS[set]])}
+          />
+        ))}
+      </View>
       <View
         role="group"
         aria-label={t('meals.editor.days')}

@@ -1,20 +1,104 @@
 import type { TFunction } from 'i18next';
-import { weekFrom } from '../../core/data/meals/schedules';
-import type { Schedule } from '../../core/models/meals';
+import {
+  minutesOfOffset,
+  type MealRow,
+  type ReminderRow,
+} from '../../core/data/meals/mealForms';
+import { datesOf, weekFrom } from '../../core/data/meals/schedules';
+import { readWholeNumber } from '../../core/data/units/amounts';
+import type { MealTemplate, Schedule } from '../../core/models/meals';
+import durationWords from '../../store/meals/durationWords';
 import type { Formats } from '../../utils/formats';
 
-/** "Mon, Wed", "Every day" or "2 March 2026" */
-export function daysOf(
-  { type, date, weekdays }: Schedule,
+/** "Mon, Wed" or "Every day" */
+export function weekdayWords(
+  weekdays: number[],
   formats: Formats,
   t: TFunction,
 ): string {
-  if (type === 'date')
-    return date ? formats.longDate(date) : t('meals.schedules.noDate');
   const names = weekFrom(formats.locale.firstWeekday)
     .filter(day => weekdays.includes(day))
     .map(formats.shortWeekday);
-  return names.length === 7 ? t('meals.schedules.everyDay') : names.join(', ');
+  return names.length === 7 ? t('meals.daySets.everyDay') : names.join(', ');
+}
+
+/** "2 March 2026" or "2 Mar – 11 Mar 2026" */
+export function dateWords(
+  first: string,
+  last: string,
+  formats: Formats,
+  t: TFunction,
+): string {
+  if (first === last) return formats.longDate(first);
+  const sameYear = first.slice(0, 4) === last.slice(0, 4);
+  return t('meals.schedules.span', {
+    first: sameYear ? formats.day(first) : formats.shortDate(first),
+    last: formats.shortDate(last),
+  });
+}
+
+export function daysOf(
+  schedule: Schedule,
+  formats: Formats,
+  t: TFunction,
+): string {
+  if (schedule.type !== 'date')
+    return weekdayWords(schedule.weekdays, formats, t);
+  const { first, last } = datesOf(schedule);
+  return first
+    ? dateWords(first, last, formats, t)
+    : t('meals.schedules.noDate');
+}
+
+function offsetWords(minutes: number, t: TFunction): string {
+  return minutes === 0
+    ? t('meals.schedules.atStart')
+    : `+${durationWords(minutes, t)}`;
+}
+
+/** "08:00 · 13:00" or "Start · +3 h", which wraps only between meals. */
+export function timesOf(
+  meals: MealTemplate[],
+  formats: Formats,
+  t: TFunction,
+): string {
+  return meals
+    .map(({ time, offsetMin }) =>
+      time ? formats.time(time) : offsetWords(offsetMin ?? 0, t),
+    )
+    .map(words => words.replaceAll(' ', '\u00A0'))
+    .join(' · ');
+}
+
+/** A meal's time or offset in the editor. It is empty while that is half typed. */
+export function typedPlaceWords(
+  { time, offset }: MealRow,
+  hourly: boolean,
+  formats: Formats,
+  t: TFunction,
+): string {
+  if (!hourly) return time && formats.time(time);
+  const minutes = minutesOfOffset(offset);
+  return Number.isNaN(minutes) ? '' : offsetWords(minutes, t);
+}
+
+/** "10 min before · 30 min after", in the order in which they come. */
+export function reminderWords(rows: ReminderRow[], t: TFunction): string {
+  const words = rows
+    .map(({ direction, minutes: typed }) => {
+      const minutes = readWholeNumber(typed);
+      return {
+        direction,
+        minutes,
+        at: direction === 'before' ? -minutes : minutes,
+      };
+    })
+    .filter(({ minutes }) => minutes > 0)
+    .sort((a, b) => a.at - b.at)
+    .map(({ direction, minutes }) =>
+      t(`reminders.fields.${direction}.summary`, { minutes }),
+    );
+  return words.join(' · ') || t('reminders.fields.none');
 }
 
 /** What an open editor must say of another device's change, since it bears on what saving does. */

@@ -3,6 +3,7 @@ import {
   nextMealRow,
   scheduleFormOf,
   scheduleFormSchema,
+  offsetRow,
 } from '../../core/data/meals/mealForms';
 import { clockTimeAt } from '../../core/data/meals/mealPlaces';
 import { surplusesAmong } from '../../core/data/meals/schedules';
@@ -239,7 +240,7 @@ test('after any edits and syncs, a schedule is gone or valid with every meal tha
   const index = fc.nat(3);
   const place = fc
     .constantFrom(0, 1, 720, 1439)
-    .map(minute => ({ time: clockTimeAt(minute), offset: String(minute) }));
+    .map(minute => ({ time: clockTimeAt(minute), offset: offsetRow(minute) }));
   const step = fc.record({
     on: fc.nat(1),
     index,

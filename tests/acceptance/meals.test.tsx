@@ -67,8 +67,8 @@ test('check 6: an extra meal gets reminders', async () => {
   await tap('Add meal');
   await typeInto('Label', 'Snack');
   await pick('Time', '14:30');
-  await tap('Remove this meal reminder 1');
-  await tap('Add a reminder after this meal');
+  await tap('10 min before this meal', 'checkbox');
+  await tap('10 min after this meal', 'checkbox');
   await tap('Save');
   expect(mealRows()[0]).toBe('Snack, 14:30, upcoming, extra');
   expect(screen.getByText('extra')).toBeVisible();

@@ -107,8 +107,8 @@ test('check 6: an extra meal gets reminders', async ({ page, api }) => {
   await tap(page, 'Add meal');
   await typeInto(page, 'Label', 'Snack');
   await typeInto(page, 'Time', '14:30');
-  await tap(page, 'Remove this meal reminder 1');
-  await tap(page, 'Add a reminder after this meal');
+  await tap(page, '10 min before this meal', 'checkbox');
+  await tap(page, '10 min after this meal', 'checkbox');
   await tap(page, 'Save');
   await expect(mealRow(page, 'Snack, 14:30').getByText('extra')).toBeVisible();
 

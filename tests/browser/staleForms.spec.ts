@@ -9,6 +9,7 @@ import {
   typeInto,
 } from './support/app';
 import { expect, test } from './support/fixtures';
+import { tapMeal } from './support/meals';
 import { METRIC, openLog, rowsOf, saveWeight } from './support/weighIns';
 
 test.use({ locale: METRIC });
@@ -53,6 +54,7 @@ test('the editor says that its schedule was deleted, and a change brings it back
     await openTab(device, 'Schedules');
     await device.getByRole('button', { name: /^Work, Weekly/ }).click();
   }
+  await tapMeal(page, 1);
   await typeInto(page, 'Meal 1 label', 'Soup');
   await tap(other, 'Delete schedule');
   await tap(other, 'Delete');

@@ -16,6 +16,9 @@ export const mealRows = () =>
     .queryAllByRole('button', { name: /Change time$/ })
     .map(row => row.props.accessibilityLabel.replace('. Change time', ''));
 
+/** Opens or closes a meal's row in the editor. The first is 1. */
+export const tapMeal = place => tap(new RegExp(`^Meal ${place},`));
+
 /** Fills in and saves a schedule of one meal, for Mondays unless it has a date. */
 export async function addSchedule({ name, date, day = 'Monday', label, time }) {
   await tap('Schedules');
@@ -23,7 +26,7 @@ export async function addSchedule({ name, date, day = 'Monday', label, time }) {
   await typeInto('Name', name);
   if (date) {
     await tap('One-time', 'radio');
-    await tap(date, 'radio');
+    await tap(date, 'checkbox');
   } else await tap(day, 'checkbox');
   await typeInto('Meal 1 label', label);
   await pick('Meal 1 time', time);

@@ -30,30 +30,53 @@ export type ScheduleDraft = {
   meals: (Omit<Draft<'mealTemplate'>, 'scheduleId'> & { id: string | null })[];
 };
 
-function typedMinutes(range: {
-  min: number;
-  max: number;
-}): z.ZodType<number, string> {
-  return z
-    .string()
-    .transform(readWholeNumber)
-    .pipe(minutesSchema(range, 'notWholeMinutes'));
+/** The reminders that are offered as chips, on either side of a meal. */
+export const USUAL_REMINDER_MINUTES = [5, 10, 15, 30, 60];
+
+const offsetParts = z.object({ hours: z.string(), minutes: z.string() });
+type OffsetRow = z.infer<typeof offsetParts>;
+
+export function offsetRow(minutes: number): OffsetRow {
+  return {
+    hours: String(Math.floor(minutes / 60)),
+    minutes: String(minutes % 60),
+  };
 }
+
+/** NaN unless the parts are whole numbers. One of them may be left empty. */
+export function minutesOfOffset({ hours, minutes }: OffsetRow): number {
+  if (!hours && !minutes) return NaN;
+  return readWholeNumber(hours || '0') * 60 + readWholeNumber(minutes || '0');
+}
+
+const WRONG_OFFSET = schemaFault('wrongOffset');
+const typedOffset = offsetParts
+  .transform(minutesOfOffset)
+  .pipe(z.number(WRONG_OFFSET).max(LIMITS.offsetMinutes.max, WRONG_OFFSET));
 
 const repeatsAt = (keys: unknown[], index: number): boolean =>
   keys.indexOf(keys[index]) < index;
 
 const typedReminders = z
   .array(
-    reminderSchema.extend({ minutes: typedMinutes(LIMITS.reminderMinutes) }),
+    reminderSchema.extend({
+      minutes: z
+        .string()
+        .transform(readWholeNumber)
+        .pipe(minutesSchema(LIMITS.reminderMinutes, 'notWholeMinutes')),
+      /** It has a text field, where the others are chips. */
+      typed: z.boolean().optional(),
+    }),
   )
   .superRefine((reminders, context) => {
     const keys = reminders.map(({ direction, minutes }) => direction + minutes);
-    keys.forEach((_, index) => {
+    keys.forEach((key, index) => {
+      // A chip has no place for an error.
+      const blamed = reminders[index]?.typed ? index : keys.indexOf(key);
       if (repeatsAt(keys, index))
         context.addIssue({
           code: 'custom',
-          path: [index, 'minutes'],
+          path: [blamed, 'minutes'],
           message: schemaFault('reminderRepeated'),
         });
     });
@@ -71,7 +94,7 @@ export const timeFormSchema = typedMeal.pick({ time: true });
 
 const templateRow = typedMeal.extend({
   templateId: z.string().nullable(),
-  offset: z.string(),
+  offset: offsetParts,
 });
 
 function mealList<Row extends z.ZodType<Record<string, unknown>>>(
@@ -107,6 +130,7 @@ const sharedFields = z.object({
   enabled: z.boolean(),
   weekdays: scheduleSchema.shape.weekdays.min(1, schemaFault('weekdayMissing')),
   date: z.string(),
+  lastDate: z.string(),
   firstMealReminder: z
     .object({ enabled: z.boolean(), time: z.string() })
     .transform(({ enabled, time }) => ({
@@ -129,7 +153,7 @@ const typedSchedule = z.discriminatedUnion('type', [
     meals: mealList(
       templateRow.extend({
         time: z.string(),
-        offset: typedMinutes(LIMITS.offsetMinutes),
+        offset: typedOffset,
       }),
       'offset',
     ),
@@ -144,6 +168,8 @@ export const scheduleFormSchema = typedSchedule.transform(
         ...fields,
         weekdays: dated ? [] : [...fields.weekdays].sort(),
         date: dated ? fields.date : null,
+        lastDate:
+          dated && fields.lastDate > fields.date ? fields.lastDate : null,
       },
       meals: meals
         .map(({ templateId, label, time, offset, reminders }) => ({
@@ -167,34 +193,40 @@ export type ExtraMeal = z.output<typeof extraMealSchema>;
 const reminderRow = ({ direction, minutes }: Reminder): ReminderRow => ({
   direction,
   minutes: String(minutes),
+  ...(!USUAL_REMINDER_MINUTES.includes(minutes) && { typed: true }),
 });
 
-/** One more reminder on that side of a meal, at a distance that is not taken. */
-export function nextReminderRow(
-  direction: Reminder['direction'],
-  rows: ReminderRow[] = [],
-): ReminderRow {
-  const taken = rows.filter(row => row.direction === direction);
-  const minutes = ['10', '30', '60'].find(
-    free => !taken.some(row => readWholeNumber(row.minutes) === Number(free)),
-  );
-  return { direction, minutes: minutes ?? '' };
+/** The reminder that a meal starts with. */
+export function nextReminderRow(direction: Reminder['direction']): ReminderRow {
+  return reminderRow({ direction, minutes: 10 });
 }
 
-/** The row of a new meal, three hours after the one before it where the day has room. */
+export function remindAlike(meals: MealRow[]): boolean {
+  const lists = meals.map(({ reminders }) =>
+    reminders
+      .map(({ direction, minutes }) => direction + readWholeNumber(minutes))
+      .sort()
+      .join(),
+  );
+  return new Set(lists).size <= 1;
+}
+
+/** The row of a new meal: reminded as the one before it, and three hours on where the day has room. */
 export function nextMealRow(previous?: MealRow): MealRow {
   const row = {
     templateId: null,
     label: '',
-    reminders: [nextReminderRow('before')],
+    reminders: previous?.reminders.map(reminder => ({ ...reminder })) ?? [
+      nextReminderRow('before'),
+    ],
   };
-  if (!previous) return { ...row, time: FIRST_MEAL_TIME, offset: '0' };
+  if (!previous) return { ...row, time: FIRST_MEAL_TIME, offset: offsetRow(0) };
   const later = (minutes: number): number =>
     Math.min((minutes || 0) + MEAL_GAP_MINUTES, LIMITS.offsetMinutes.max);
   return {
     ...row,
     time: clockTimeAt(later(minuteOfDay(previous.time))),
-    offset: String(later(readWholeNumber(previous.offset))),
+    offset: offsetRow(later(minutesOfOffset(previous.offset))),
   };
 }
 
@@ -204,12 +236,21 @@ export const NEW_SCHEDULE: ScheduleForm = {
   enabled: true,
   weekdays: [],
   date: '',
+  lastDate: '',
   firstMealReminder: { enabled: false, time: '07:00' },
   meals: [nextMealRow()],
 };
 
 export function scheduleFormOf(
-  { name, type, enabled, weekdays, date, firstMealReminder }: Schedule,
+  {
+    name,
+    type,
+    enabled,
+    weekdays,
+    date,
+    lastDate,
+    firstMealReminder,
+  }: Schedule,
   templates: MealTemplate[],
 ): ScheduleForm {
   const meals: MealRow[] = [];
@@ -220,10 +261,10 @@ export function scheduleFormOf(
       templateId: id,
       label,
       time: time ?? usual.time,
-      offset: String(offsetMin ?? usual.offset),
+      offset: offsetMin === null ? usual.offset : offsetRow(offsetMin),
       reminders: reminders.map(reminderRow),
     });
   });
   const fields = { name, enabled, weekdays, firstMealReminder, meals };
-  return { ...fields, type, date: date ?? '' };
+  return { ...fields, type, date: date ?? '', lastDate: lastDate ?? '' };
 }

@@ -39,20 +39,25 @@ function removals(earlier: StoredMeal[], { meals }: Typed): Edit[] {
     .map(({ id }) => mealEdit(id, { deleted: true }));
 }
 
-/** What was changed in the editor. A type is set with its days, which mean nothing apart. */
+/** What was changed in the editor. A type is set with its days, and a date with the last, which mean nothing apart. */
 export function scheduleChanges(
   { schedule }: Typed,
   opened: Schedule,
   standing: Schedule,
 ): Partial<Draft<'schedule'>> {
-  const { weekdays, date, firstMealReminder } = schedule;
+  const { weekdays, date, lastDate, firstMealReminder } = schedule;
   const changes = changedFields(
-    { ...opened, weekdays: [...opened.weekdays].sort() },
+    {
+      ...opened,
+      weekdays: [...opened.weekdays].sort(),
+      lastDate: opened.lastDate ?? null,
+    },
     schedule,
   );
   return {
     ...changes,
-    ...(changes.type && { weekdays, date }),
+    ...(changes.type && { weekdays, date, lastDate }),
+    ...(('date' in changes || 'lastDate' in changes) && { date, lastDate }),
     ...(changes.firstMealReminder && {
       firstMealReminder: {
         ...standing.firstMealReminder,

@@ -31,6 +31,10 @@ export async function expectNoReminder(page, nextMeal) {
   await expect(reminder(page)).toBeHidden();
 }
 
+/** Opens or closes a meal's row in the editor. The first is 1. */
+export const tapMeal = (page, place) =>
+  tap(page, new RegExp(`^Meal ${place},`));
+
 /** Fills in and saves a schedule of one meal, for Mondays unless it has a date. */
 export async function addSchedule(page, { name, date, label, time }) {
   await openTab(page, 'Schedules');
@@ -38,7 +42,7 @@ export async function addSchedule(page, { name, date, label, time }) {
   await typeInto(page, 'Name', name);
   if (date) {
     await tap(page, 'One-time', 'radio');
-    await tap(page, date, 'radio');
+    await tap(page, date, 'checkbox');
   } else await tap(page, 'Monday', 'checkbox');
   await typeInto(page, 'Meal 1 label', label);
   await typeInto(page, 'Meal 1 time', time);

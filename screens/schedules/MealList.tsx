@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import {
+  useFieldArray,
+  useFormContext,
+  useFormState,
+  useWatch,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Chip from '../../components/Chip';
+import Field from '../../components/forms/Field';
+import {
+  minutesOfOffset,
+  nextMealRow,
+  remindAlike,
+  type MealRow as Meal,
+  type ScheduleForm,
+} from '../../core/data/meals/mealForms';
+import { spacedEvenly } from '../../core/data/meals/starters';
+import LIMITS from '../../core/models/limits';
+import durationWords from '../../store/meals/durationWords';
+import { layout } from '../../styles/theme';
+import MealRow from './MealRow';
+
+const GAPS_IN_MINUTES = [120, 180, 240, 300];
+
+/** The meals of the surrounding schedule form. */
+export default function MealList(): ReactNode {
+  const { t } = useTranslation();
+  const { control } = useFormContext<ScheduleForm>();
+  const { errors } = useFormState({ control });
+  const { fields, append, remove, replace } = useFieldArray({
+    control,
+    name: 'meals',
+  });
+  const [type, watched] = useWatch({ control, name: ['type', 'meals'] });
+  // What is watched follows an added or removed row one render later.
+  const meals: Meal[] = watched.length === fields.length ? watched : fields;
+  const several = meals.length > 1;
+  const alike = remindAlike(meals);
+  const remindAllAs = ({ reminders }: Meal): void =>
+    replace(meals.map(meal => ({ ...meal, reminders })));
+  return (
+    <Card
+      flush
+      title={t('meals.editor.meals')}
+      action={
+        <Button
+          kind="link"
+          glyph="plus"
+          label={t('meals.editor.add')}
+          name={t('meals.editor.addMeal')}
+          disabled={meals.length >= LIMITS.mealsPerSchedule}
+          onPress={() => append(nextMealRow(meals.at(-1)))}
+        />
+      }
+    >
+      {type === 'hourly' && several && (
+        <View style={layout.inset}>
+          <Field label={t('meals.editor.gap')}>
+            <View
+              role="radiogroup"
+              aria-label={t('meals.editor.gap')}
+              style={layout.wrap}
+            >
+              {GAPS_IN_MINUTES.map(gap => (
+                <Chip
+                  key={gap}
+                  exclusive
+                  label={durationWords(gap, t)}
+                  chosen={meals.every(
+                    ({ offset }, index) =>
+                      minutesOfOffset(offset) === index * gap,
+                  )}
+                  disabled={(meals.length - 1) * gap > LIMITS.offsetMinutes.max}
+                  onPress={() => replace(spacedEvenly(meals, gap))}
+                />
+              ))}
+            </View>
+          </Field>
+        </View>
+      )}
+      {meals.map((meal, index) => (
+        <MealRow
+          key={fields[index]?.id}
+          meal={meal}
+          index={index}
+          hourly={type === 'hourly'}
+          startsOpen={!several || fields[index]?.label === ''}
+          wrong={Boolean(errors.meals?.[index])}
+          onRemove={several ? () => remove(index) : undefined}
+          onRemindAll={alike ? undefined : () => remindAllAs(meal)}
+        />
+      ))}
+    </Card>
+  );
+}
