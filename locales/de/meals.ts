@@ -1,6 +1,7 @@
 import type english from '../en/meals';
 import type { Translation } from '../translation';
 import schedules from './schedules';
+import today from './today';
 
 export default {
   duration: {
@@ -33,7 +34,6 @@ export default {
     countFromStart: 'Deine Mahlzeiten zählen ab deinem Start.',
     eatenOf_one: '{{eaten}} von {{count}} gegessen',
     eatenOf_other: '{{eaten}} von {{count}} gegessen',
-    noMore: 'Heute ist keine Mahlzeit mehr geplant.',
     next: 'Nächste Mahlzeit',
     markEaten: 'Gegessen',
   },
@@ -63,5 +63,6 @@ export default {
       skipped: 'Rückgängig: {{meal}} ausgelassen',
     },
   },
+  ...today,
   ...schedules,
 } satisfies Translation<typeof english>;

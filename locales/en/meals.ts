@@ -1,4 +1,5 @@
 import schedules from './schedules';
+import today from './today';
 
 export default {
   duration: {
@@ -31,7 +32,6 @@ export default {
     countFromStart: 'Your meals count from when you start.',
     eatenOf_one: '{{eaten}} of {{count}} eaten',
     eatenOf_other: '{{eaten}} of {{count}} eaten',
-    noMore: 'No more meals are planned today.',
     next: 'Next meal',
     markEaten: 'Mark eaten',
   },
@@ -60,5 +60,6 @@ export default {
       skipped: 'Undo {{meal}} skipped',
     },
   },
+  ...today,
   ...schedules,
 } as const;

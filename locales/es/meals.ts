@@ -1,6 +1,7 @@
 import type english from '../en/meals';
 import type { Translation } from '../translation';
 import schedules from './schedules';
+import today from './today';
 
 export default {
   duration: {
@@ -34,7 +35,6 @@ export default {
     countFromStart: 'Tus comidas cuentan desde que empiezas.',
     eatenOf_one: '{{eaten}} de {{count}} tomada',
     eatenOf_other: '{{eaten}} de {{count}} tomadas',
-    noMore: 'No hay más comidas previstas hoy.',
     next: 'Próxima comida',
     markEaten: 'Marcar tomada',
   },
@@ -63,5 +63,6 @@ export default {
       skipped: 'Deshacer: {{meal}}, comida omitida',
     },
   },
+  ...today,
   ...schedules,
 } satisfies Translation<typeof english>;

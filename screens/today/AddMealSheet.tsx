@@ -17,11 +17,18 @@ import { addExtraMeal } from '../../store/meals/commands';
 import { allowRemindersOnce } from '../../store/reminders/commands';
 import { selectNow } from '../../store/device/selectors';
 
-type Props = { onClose: () => void };
+type Props = {
+  /** The day of a meal that was forgotten. It is saved as eaten. */
+  earlierDay?: string;
+  onClose: () => void;
+};
 
 const AHEAD_MS = 30 * MINUTE_MS;
 
-export default function AddMealSheet({ onClose }: Props): ReactNode {
+export default function AddMealSheet({
+  earlierDay,
+  onClose,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const formats = useFormats();
@@ -30,11 +37,11 @@ export default function AddMealSheet({ onClose }: Props): ReactNode {
     schema: extraMealSchema,
     initial: {
       label: '',
-      time: localTime(now + AHEAD_MS, formats.zone),
-      reminders: [nextReminderRow('before')],
+      time: earlierDay ? '12:00' : localTime(now + AHEAD_MS, formats.zone),
+      reminders: earlierDay ? [] : [nextReminderRow('before')],
     },
     async save(meal) {
-      await dispatch(addExtraMeal(meal));
+      await dispatch(addExtraMeal(meal, earlierDay));
       onClose();
       if (meal.reminders.length > 0)
         dispatch(allowRemindersOnce()).catch(showFailure);
@@ -47,8 +54,21 @@ export default function AddMealSheet({ onClose }: Props): ReactNode {
         label={t('meals.label')}
         placeholder={t('meals.day.example')}
       />
-      <TimeField name="time" label={t('meals.time')} formats={formats} />
-      <ReminderFields name="reminders" meal={t('reminders.fields.thisMeal')} />
+      <TimeField
+        name="time"
+        label={t('meals.time')}
+        hint={
+          earlierDay &&
+          t('meals.earlier.addHint', { day: formats.weekdayAndDay(earlierDay) })
+        }
+        formats={formats}
+      />
+      {!earlierDay && (
+        <ReminderFields
+          name="reminders"
+          meal={t('reminders.fields.thisMeal')}
+        />
+      )}
     </FormSheet>
   );
 }

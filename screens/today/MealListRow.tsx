@@ -1,17 +1,19 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import useFormats from '../../context/useFormats';
-import { statusOf } from '../../core/data/meals/days';
+import useUndoToast from '../../context/useUndoToast';
+import { statusOf, type ShownMeal } from '../../core/data/meals/days';
 import { localDate } from '../../core/data/time/calendar';
-import type { DayMeal } from '../../core/models/meals';
 import { selectNow, selectToday } from '../../store/device/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { markMeal } from '../../store/meals/commands';
-import { layout } from '../../styles/theme';
-import useTheme from '../../styles/useTheme';
+import { selectDay } from '../../store/meals/selectors';
+import { layout, space } from '../../styles/theme';
+import useTheme, { themedStyles } from '../../styles/useTheme';
 import GlyphButton from '../../components/GlyphButton';
-import ListRow from '../../components/ListRow';
+import GlyphCircle from '../../components/icons/GlyphCircle';
+import Tappable from '../../components/Tappable';
 import Tag from '../../components/Tag';
 import ThemedText from '../../components/ThemedText';
 import { hapticSaved } from '../../utils/haptics';
@@ -24,70 +26,106 @@ const LOOKS = {
   earlier: { glyph: 'history', fill: 'grey', tone: 'grey' },
 } as const;
 
-type Props = { date: string; meal: DayMeal; onEdit: () => void };
+type Props = { date: string; meal: ShownMeal; onEdit: () => void };
 
-const styles = StyleSheet.create({
+// Tighter than a ListRow, so that six meals leave room for water.
+const useStyles = themedStyles(({ surfaces }) => ({
+  row: { ...surfaces.hairline, ...layout.row, gap: 0, paddingRight: space.s },
+  main: {
+    ...layout.row,
+    flex: 1,
+    paddingLeft: space.l,
+    paddingVertical: space.xs,
+  },
   facts: { ...layout.wrap, columnGap: 6, rowGap: 2 },
   time: { fontWeight: '600' },
-});
+}));
 
 export default function MealListRow({ date, meal, onEdit }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const styles = useStyles();
+  const hintId = useId();
+  const offerUndo = useUndoToast();
   const dispatch = useAppDispatch();
   const { timeAt, zone } = useFormats();
   const status = statusOf(meal, useAppSelector(selectNow));
   const today = useAppSelector(selectToday);
-  const { id, label, source } = meal;
+  const { id, label, source, note } = meal;
   const extra = source === 'extra';
   const tomorrow = localDate(Date.parse(meal.time), zone) > today;
   const clock = timeAt(meal.time);
   const time = tomorrow ? t('meals.row.tomorrow', { time: clock }) : clock;
   const facts = [label, time, t(`meals.status.${status}`)];
   if (extra) facts.push(t('meals.row.extra'));
-  const mark = (as: 'eaten' | 'skipped' | 'upcoming'): Promise<void> =>
+  const marked = status === 'eaten' || status === 'skipped';
+  const markedAt = marked && meal.markedAt && timeAt(meal.markedAt);
+  const details = [markedAt && t('meals.mark.at', { time: markedAt }), note];
+  const hint = details.filter(Boolean).join('. ');
+  const unmark = async (): Promise<void> => {
+    const receipts = await dispatch(markMeal({ date, mealId: id }, 'upcoming'));
+    hapticSaved();
+    // Only its mark kept a meal whose schedule no longer has it.
+    const { meals } = dispatch((_, getState) => selectDay(getState(), date));
+    if (!meals.some(other => other.id === id))
+      offerUndo(t('meals.mark.gone', { meal: label }), receipts);
+  };
+  const mark = (as: 'eaten' | 'skipped'): Promise<void> =>
     dispatch(markMeal({ date, mealId: id }, as)).then(hapticSaved);
   const { glyph, fill, tone } = LOOKS[status];
-  const controls =
-    status === 'eaten' || status === 'skipped' ? (
+  const controls = marked ? (
+    <GlyphButton
+      name={t(`meals.row.undo.${status}`, { meal: label })}
+      glyph="undo"
+      color={colors.text.muted}
+      onPress={unmark}
+    />
+  ) : (
+    <>
       <GlyphButton
-        name={t(`meals.row.undo.${status}`, { meal: label })}
-        glyph="undo"
+        name={t('meals.row.skip', { meal: label })}
+        glyph="close-circle-outline"
         color={colors.text.muted}
-        onPress={() => mark('upcoming')}
+        onPress={() => mark('skipped')}
       />
-    ) : (
-      <>
-        <GlyphButton
-          name={t('meals.row.skip', { meal: label })}
-          glyph="close-circle-outline"
-          color={colors.text.muted}
-          onPress={() => mark('skipped')}
-        />
-        <GlyphButton
-          name={t('meals.row.markEaten', { meal: label })}
-          glyph="check-circle-outline"
-          color={colors.text.green}
-          onPress={() => mark('eaten')}
-        />
-      </>
-    );
+      <GlyphButton
+        name={t('meals.row.markEaten', { meal: label })}
+        glyph="check-circle-outline"
+        color={colors.text.green}
+        onPress={() => mark('eaten')}
+      />
+    </>
+  );
   return (
-    <ListRow
-      title={label}
-      glyph={glyph}
-      color={colors.fill[fill]}
-      name={t('meals.row.changeTime', { facts: facts.join(', ') })}
-      onPress={onEdit}
-      controls={controls}
-    >
-      <View style={styles.facts}>
-        <ThemedText variant="label" tone="blue" style={styles.time}>
-          {time}
-        </ThemedText>
-        <Tag label={t(`meals.status.${status}`)} tone={tone} />
-        {extra && <Tag label={t('meals.row.extra')} />}
-      </View>
-    </ListRow>
+    <View style={styles.row}>
+      <Tappable
+        aria-label={t('meals.row.changeTime', { facts: facts.join(', ') })}
+        accessibilityHint={hint}
+        aria-describedby={hint ? hintId : undefined}
+        onPress={onEdit}
+        style={styles.main}
+      >
+        <GlyphCircle name={glyph} color={colors.fill[fill]} />
+        <View id={hintId} style={layout.fill}>
+          <ThemedText variant="name">{label}</ThemedText>
+          <View style={styles.facts}>
+            <ThemedText variant="label" tone="blue" style={styles.time}>
+              {time}
+            </ThemedText>
+            <Tag
+              label={
+                markedAt
+                  ? t(`meals.mark.tag.${status}`, { time: markedAt })
+                  : t(`meals.status.${status}`)
+              }
+              tone={tone}
+            />
+            {extra && <Tag label={t('meals.row.extra')} />}
+          </View>
+          {Boolean(note) && <ThemedText variant="muted">{note}</ThemedText>}
+        </View>
+      </Tappable>
+      {controls}
+    </View>
   );
 }

@@ -1,67 +1,53 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
 import Page from '../../components/Page';
-import useFormats from '../../context/useFormats';
 import { useAppSelector, useRefresh } from '../../store/hooks';
 import {
   selectDaysReachingIn,
   selectThisDay,
 } from '../../store/meals/selectors';
 import { selectWaterEnabled } from '../../store/water/selectors';
-import TodayRing from '../water/TodayRing';
-import TodayWeight from '../weighIns/TodayWeight';
-import AddMealSheet from './AddMealSheet';
-import DayMealsCard from './DayMealsCard';
-import DayTimeSheet, { type DayTime } from './DayTimeSheet';
 import ReminderBanner from '../reminders/ReminderBanner';
 import ReminderCaveat from '../reminders/ReminderCaveat';
+import TodayRing from '../water/TodayRing';
+import TodayWeight from '../weighIns/TodayWeight';
+import DayBar from './DayBar';
+import DayMealsCard from './DayMealsCard';
+import DaySheet, { type OpenSheet } from './DaySheet';
+import EarlierDay from './EarlierDay';
 import TodayLead from './TodayLead';
+import useShownDate from './useShownDate';
 
 export default function Today(): ReactNode {
-  const { t } = useTranslation();
-  const formats = useFormats();
   const day = useAppSelector(selectThisDay);
   const otherDays = useAppSelector(selectDaysReachingIn);
   const waterEnabled = useAppSelector(selectWaterEnabled);
-  const [adding, setAdding] = useState(false);
-  // Held here, so that its form outlasts the card that midnight or a sync takes away.
-  const [editing, setEditing] = useState<DayTime>();
+  const [date, show] = useShownDate();
+  // Held here, so that a form outlasts the card that midnight or a sync takes away.
+  const [sheet, setSheet] = useState<OpenSheet>();
   return (
     <Page refresh={useRefresh()}>
-      <ReminderBanner />
-      <TodayLead day={day} otherDays={otherDays} />
-      {otherDays.map(other => (
-        <DayMealsCard
-          key={other.date}
-          day={other}
-          title={t('meals.day.from', {
-            day: formats.weekdayAndDay(other.date),
-          })}
-          onEdit={setEditing}
-        />
-      ))}
-      <DayMealsCard
-        key={day.date}
-        day={day}
-        title={day.schedule?.name ?? t('meals.day.title')}
-        onEdit={setEditing}
-        action={
-          <Button
-            kind="link"
-            glyph="plus"
-            label={t('meals.day.add')}
-            onPress={() => setAdding(true)}
-          />
-        }
-      />
-      {waterEnabled && <TodayRing />}
-      <TodayWeight />
-      <ReminderCaveat />
-      {adding && <AddMealSheet onClose={() => setAdding(false)} />}
-      {editing && (
-        <DayTimeSheet opened={editing} onClose={() => setEditing(undefined)} />
+      <DayBar date={date} today={day.date} onShow={show} />
+      {date < day.date ? (
+        <EarlierDay date={date} onOpen={setSheet} onBack={() => show()} />
+      ) : (
+        <>
+          <ReminderBanner />
+          <TodayLead day={day} otherDays={otherDays} />
+          {otherDays.map(other => (
+            <DayMealsCard
+              key={other.date}
+              reachingIn
+              day={other}
+              onOpen={setSheet}
+            />
+          ))}
+          <DayMealsCard key={day.date} day={day} onOpen={setSheet} />
+          {waterEnabled && <TodayRing />}
+          <TodayWeight />
+          <ReminderCaveat />
+        </>
       )}
+      {sheet && <DaySheet opened={sheet} onClose={() => setSheet(undefined)} />}
     </Page>
   );
 }

@@ -4,16 +4,20 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import LeadCard from '../../components/LeadCard';
+import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import useUndoToast from '../../context/useUndoToast';
-import { MINUTE_MS } from '../../core/data/time/calendar';
+import { MINUTE_MS, shiftDate } from '../../core/data/time/calendar';
 import { nextMealOf, type Day } from '../../core/data/meals/days';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { markMeal, startDay } from '../../store/meals/commands';
+import { markMeal } from '../../store/meals/commands';
 import { selectNow } from '../../store/device/selectors';
 import { hapticSaved } from '../../utils/haptics';
 import useAppNavigation from '../useAppNavigation';
 import durationWords from '../../store/meals/durationWords';
+import { selectDay } from '../../store/meals/selectors';
+import DaySummary from './DaySummary';
+import StartDayButton from './StartDayButton';
 
 type Props = { day: Day; otherDays: Day[] };
 
@@ -26,6 +30,28 @@ function whenWords(time: string, msAhead: number, t: TFunction): string {
     : t('meals.lead.ago', { time, duration });
 }
 
+function Tomorrow({ date }: { date: string }): ReactNode {
+  const { t } = useTranslation();
+  const { timeAt } = useFormats();
+  const day = useAppSelector(state => selectDay(state, date));
+  const first = nextMealOf([day], useAppSelector(selectNow))?.meal;
+  function words(): string {
+    if (first)
+      return t('meals.done.tomorrow', {
+        meal: first.label,
+        time: timeAt(first.time),
+      });
+    return day.waiting.length > 0
+      ? t('meals.done.tomorrowWaits')
+      : t('meals.done.tomorrowFree');
+  }
+  return (
+    <ThemedText variant="strong" tone="onColor">
+      {words()}
+    </ThemedText>
+  );
+}
+
 /** The one thing to do next. */
 export default function TodayLead({ day, otherDays }: Props): ReactNode {
   const { t } = useTranslation();
@@ -35,9 +61,10 @@ export default function TodayLead({ day, otherDays }: Props): ReactNode {
   const formats = useFormats();
   const now = useAppSelector(selectNow);
   const next = nextMealOf([...otherDays, day], now);
-  const title = formats.weekdayAndDay(day.date);
+  const lastNightLeads = Boolean(nextMealOf(otherDays, now));
+  const waits = day.waiting.length > 0;
 
-  if (!day.schedule && !nextMealOf(otherDays, now)) {
+  if (!day.schedule && !lastNightLeads) {
     return (
       <EmptyState
         glyph="silverware-fork-knife"
@@ -51,32 +78,21 @@ export default function TodayLead({ day, otherDays }: Props): ReactNode {
       </EmptyState>
     );
   }
-  if (day.waiting.length > 0) {
+  if (waits && !lastNightLeads) {
     return (
       <LeadCard
-        title={title}
         figure={t('meals.lead.ready')}
         line={t('meals.lead.countFromStart')}
       >
-        <Button
-          kind="secondary"
-          label={t('reminders.actions.start')}
-          onPress={() => dispatch(startDay()).then(hapticSaved)}
-        />
+        <StartDayButton />
       </LeadCard>
     );
   }
   if (!next) {
-    const eaten = day.meals.filter(({ status }) => status === 'eaten');
     return (
-      <LeadCard
-        title={title}
-        figure={t('meals.lead.eatenOf', {
-          eaten: eaten.length,
-          count: day.meals.length,
-        })}
-        line={t('meals.lead.noMore')}
-      />
+      <DaySummary day={day} none={t('meals.done.nothingLeft')}>
+        <Tomorrow date={shiftDate(day.date, 1)} />
+      </DaySummary>
     );
   }
   const { label, time, id } = next.meal;
@@ -88,17 +104,20 @@ export default function TodayLead({ day, otherDays }: Props): ReactNode {
     offerUndo(t('meals.marked.eaten', { meal: label }), receipts);
   };
   return (
-    <LeadCard
-      title={t('meals.lead.next')}
-      figure={label}
-      line={whenWords(formats.timeAt(time), Date.parse(time) - now, t)}
-    >
-      <Button
-        kind="secondary"
-        glyph="check"
-        label={t('meals.lead.markEaten')}
-        onPress={markEaten}
+    <>
+      <LeadCard
+        title={t('meals.lead.next')}
+        figure={label}
+        line={whenWords(formats.timeAt(time), Date.parse(time) - now, t)}
+        aside={
+          <Button
+            kind="secondary"
+            label={t('meals.lead.markEaten')}
+            onPress={markEaten}
+          />
+        }
       />
-    </LeadCard>
+      {waits && <StartDayButton />}
+    </>
   );
 }

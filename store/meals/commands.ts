@@ -85,6 +85,14 @@ export function editMeal(
           : meal.time;
         if (movedTo !== meal.time)
           Object.assign(changes, { time: movedTo, edited: true });
+        // A forgotten meal has one time, so correcting it must not make it late.
+        if (
+          changes.time &&
+          meal.source === 'extra' &&
+          meal.markedAt === meal.time &&
+          Date.parse(movedTo) <= now
+        )
+          changes.markedAt = movedTo;
         if (markedAt && isMealMarked(meal)) {
           const markedMs = placeMark(markedAt, Date.parse(movedTo), {
             now,

@@ -16,6 +16,7 @@ import {
   outcomeChanged,
   permissionAsked,
   refilled,
+  reminderAnswered,
 } from './slice';
 import { readTime } from '../device/saga';
 import { selectReminderInputs } from './selectors';
@@ -124,6 +125,7 @@ function applyAnswer({
 export function answerNotification(answer: NotificationAnswer): Command {
   return async (dispatch, getState) => {
     if (answer.notification.owner !== selectAccountKey(getState())) return;
+    dispatch(reminderAnswered());
     try {
       const message = await dispatch(applyAnswer(answer));
       dispatch(notificationDismissed(answer.notification.id));

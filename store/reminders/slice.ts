@@ -22,9 +22,11 @@ type RemindersState = Report & {
   outcome?: Outcome;
   /** Whether permission was asked for since the app opened. */
   asked?: boolean;
+  /** How many were opened or acted on. Each brings Today back from an earlier day. */
+  answers: number;
 };
 
-const initialState: RemindersState = { inUse: false, due: [] };
+const initialState: RemindersState = { inUse: false, due: [], answers: 0 };
 
 const remindersSlice = createSlice({
   name: 'reminders',
@@ -47,6 +49,9 @@ const remindersSlice = createSlice({
     notificationDismissed(state, { payload }: PayloadAction<string>) {
       state.due = state.due.filter(({ id }) => id !== payload);
     },
+    reminderAnswered(state) {
+      state.answers += 1;
+    },
     outcomeChanged(state, { payload }: PayloadAction<Outcome | undefined>) {
       state.outcome = payload;
     },
@@ -59,6 +64,7 @@ export const {
   permissionAsked,
   notificationCameDue,
   notificationDismissed,
+  reminderAnswered,
   outcomeChanged,
 } = remindersSlice.actions;
 export default remindersSlice.reducer;

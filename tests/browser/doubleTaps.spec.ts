@@ -34,6 +34,7 @@ async function openWithEntries(page, api) {
     { weekdays: EVERY_DAY },
   );
   const updatedAt = '2026-01-01T00:00:00.000Z';
+  const yesterday = shiftDate(TODAY, -1);
   const drinks = [
     drinkOn(TODAY, 200, 'tea'),
     drinkOn(TODAY, 500, 'milk'),
@@ -43,8 +44,30 @@ async function openWithEntries(page, api) {
     settings: [{ ...DEFAULT_PREFERENCES, id: 'me', updatedAt }],
     schedule: [schedule],
     mealTemplate: templates,
+    dayPlan: [
+      {
+        id: yesterday,
+        date: yesterday,
+        updatedAt,
+        scheduleId: null,
+        startedAt: null,
+        meals: [
+          {
+            id: 'snack',
+            updatedAt,
+            label: 'Snack',
+            time: `${yesterday}T12:00:00.000Z`,
+            source: 'extra',
+            templateId: null,
+            status: 'eaten',
+            reminders: [],
+            edited: false,
+          },
+        ],
+      },
+    ],
     drinkLog: drinks.map(drink => ({ ...drink, updatedAt })),
-    weighIn: dailyLog(2, shiftDate(TODAY, -1)),
+    weighIn: dailyLog(2, yesterday),
   };
   for (const [type, list] of Object.entries(records))
     await api.seed(account, type, list);
@@ -57,6 +80,14 @@ const via =
   async page => {
     await openTab(page, tab);
     for (const name of names) await button(page, name).click();
+  };
+
+/** Opens yesterday, which has an eaten meal, then taps these buttons. */
+const onYesterday =
+  (...names) =>
+  async page => {
+    await page.reload();
+    await via('Today', 'Previous day', ...names)(page);
   };
 
 const importPreview = async page => {
@@ -81,6 +112,11 @@ const ROUTES = {
     via('Today', /^(Log|Edit today’s) weight$/),
     via('Today'),
     via('Today', /^Cloud sync/),
+  ],
+  'Earlier days': [
+    onYesterday(/eaten.*Change time$/),
+    onYesterday('Add meal'),
+    onYesterday(),
   ],
   Schedules: [via('Schedules', 'New schedule'), via('Schedules')],
   'Weigh-ins': [

@@ -70,14 +70,14 @@ export function shiftOffer(
   day: Day,
   nowMs: number,
 ): { after: ShownMeal; minutes: number; meals: ShownMeal[] } | undefined {
-  const after = day.meals.findLast(isMealMarked);
+  const after = day.meals.findLast(({ status }) => status === 'eaten');
   const minutes = (after && minutesLate(after)) ?? 0;
   if (!after || after.restMoved || minutes < LATE_FROM_MINUTES)
     return undefined;
   const stillToCome = ({ time }: ShownMeal): boolean =>
     time > after.time && Date.parse(time) + minutes * MINUTE_MS > nowMs;
   const meals = day.meals.filter(
-    meal => !meal.beforeStart && stillToCome(meal),
+    meal => !meal.beforeStart && !isMealMarked(meal) && stillToCome(meal),
   );
   return meals.length > 0 ? { after, minutes, meals } : undefined;
 }

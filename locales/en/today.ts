@@ -1,0 +1,51 @@
+export default {
+  mark: {
+    at: 'Marked at {{time}}',
+    tag: {
+      eaten: 'eaten {{time}}',
+      skipped: 'skipped {{time}}',
+    },
+    field: {
+      eaten: 'Eaten at',
+      skipped: 'Skipped at',
+    },
+    gone: '{{meal}} is no longer planned, so it left the list',
+  },
+  start: {
+    takeBack: 'Take the start back',
+    takenBack: 'Start taken back',
+    none: 'Not started',
+    set: 'Set when it began',
+  },
+  rest: {
+    move: 'Move the rest by {{duration}}',
+    moved: 'Later meals moved by {{duration}}',
+    skip: 'Skip the rest',
+    skipped: 'The rest of the day is skipped',
+  },
+  done: {
+    nothingLeft: 'Nothing more today',
+    tomorrow: 'Tomorrow: {{meal}} at {{time}}',
+    tomorrowWaits: 'Tomorrow begins when you start it.',
+    tomorrowFree: 'No meals are planned tomorrow.',
+    tally: {
+      onTime_one: '{{count}} on time',
+      onTime_other: '{{count}} on time',
+      late_one: '{{count}} late',
+      late_other: '{{count}} late',
+      skipped_one: '{{count}} skipped',
+      skipped_other: '{{count}} skipped',
+      missed_one: '{{count}} missed',
+      missed_other: '{{count}} missed',
+    },
+  },
+  earlier: {
+    progress: 'Progress',
+    loading: 'Loading the day',
+    fetching: 'On its way',
+    none: 'No meals',
+    meanwhile: 'This day will show once they are here.',
+    dayOnly: 'This changes that day only.',
+    addHint: 'It is saved as eaten on {{day}}.',
+  },
+} as const;
