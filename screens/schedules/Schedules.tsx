@@ -52,6 +52,7 @@ export default function Schedules(): ReactNode {
       <View style={styles.action}>
         <Button
           kind="secondary"
+          glyph="beach"
           label={t('meals.schedules.addHoliday')}
           onPress={openHoliday}
         />

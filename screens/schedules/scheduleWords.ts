@@ -67,7 +67,7 @@ export function timesOf(
       time ? formats.time(time) : offsetWords(offsetMin ?? 0, t),
     )
     .map(words => words.replaceAll(' ', '\u00A0'))
-    .join(' · ');
+    .join('\u00A0· ');
 }
 
 /** A meal's time or offset in the editor. It is empty while that is half typed. */

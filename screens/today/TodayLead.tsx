@@ -13,6 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { markMeal } from '../../store/meals/commands';
 import { selectNow } from '../../store/device/selectors';
 import { hapticSaved } from '../../utils/haptics';
+import Starters from '../schedules/Starters';
 import useAppNavigation from '../useAppNavigation';
 import durationWords from '../../store/meals/durationWords';
 import { selectDay } from '../../store/meals/selectors';
@@ -71,6 +72,7 @@ export default function TodayLead({ day, otherDays }: Props): ReactNode {
         title={t('meals.lead.noSchedule')}
         message={t('meals.lead.planOnce')}
       >
+        <Starters />
         <Button
           label={t('meals.lead.goToSchedules')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Schedules' })}

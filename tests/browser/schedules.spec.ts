@@ -48,7 +48,7 @@ test('three meals take three taps and no typing, with the one that signs up', as
   await openTab(page, 'Schedules');
   await expect(
     page.getByRole('button', {
-      name: /^Three meals, Weekly, Every day, 08:00 · 13:00 · 19:00/,
+      name: /^Three meals, Weekly, Every day, 08:00\s· 13:00\s· 19:00/,
     }),
   ).toBeVisible();
 });
@@ -69,7 +69,7 @@ test("a ten-day holiday across next month's end takes seven taps, on a free acco
   await tap(page, 'Save');
   await expect(
     page.getByRole('button', {
-      name: /^Holiday, One-time, 25 Apr – 4 May 2026, 07:30 · 12:30 · 18:30/,
+      name: /^Holiday, One-time, 25 Apr – 4 May 2026, 07:30\s· 12:30\s· 18:30/,
     }),
   ).toBeVisible();
   expect(await effort()).toEqual({ click: 7, input: 0 });
