@@ -51,3 +51,17 @@ test('a late, a finished and an earlier day pass axe, and cut nothing off', asyn
   await expect(page.getByText('6 missed')).toBeVisible();
   await audit(page, 'earlier-day');
 });
+
+test('a day that is chosen in Progress opens on Today', async ({
+  page,
+  api,
+}) => {
+  await openMeals(page, api, { plans: [SIX] });
+  await tap(page, 'Progress');
+  await tap(page, 'Previous week');
+  await page.getByRole('button', { name: /^Thu 26 Feb/ }).click();
+  await expect(page.getByRole('heading', { name: 'Thu 26 Feb' })).toBeVisible();
+  await expect(mealRow(page, 'Supper, 21:00, missed')).toBeVisible();
+  await tap(page, 'Back to today');
+  await expect(page.getByText('07:30, in 30 min')).toBeVisible();
+});
