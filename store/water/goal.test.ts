@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../core/data/time/calendar';
 import { toShown, toStored } from '../../core/data/units/units';
 import { drinkOn } from '../../tests/support/drinks';
 import {
@@ -65,6 +66,35 @@ test('days that were drunk towards the default keep it', async () => {
   const device = await createDevice(world).signIn();
   await device.run(setWaterGoal(3000));
   expect(dayOf(device, YESTERDAY)).toMatchObject({ met: true, goalMl: 2000 });
+});
+
+test('a device that has been offline for days leaves them the default', async () => {
+  const world = createWorld();
+  const device = await createDevice(world).signIn();
+  device.goOffline();
+  world.server.put(EMAIL, 'drinkLog', drinkOn(TODAY, 2000));
+  await device.advance(DAY_MS);
+  await device.run(setWaterGoal(3000));
+  await device.goOnline();
+  expect(dayOf(device, TODAY)).toMatchObject({ met: true, goalMl: 2000 });
+  device.close();
+});
+
+test('of two devices’ first goals the later holds, on every day', async () => {
+  const world = createWorld();
+  const a = await createDevice(world).signIn();
+  const b = await createDevice(world).signIn();
+  a.goOffline();
+  b.goOffline();
+  await a.run(setWaterGoal(1500));
+  await a.advance(1000);
+  await b.run(setWaterGoal(2500));
+  for (const device of [b, a, b]) await device.goOnline();
+  expect(
+    [a, b].flatMap(device =>
+      [YESTERDAY, TODAY].map(date => dayOf(device, date).goalMl),
+    ),
+  ).toEqual([2500, 2500, 2500, 2500]);
 });
 
 test('a goal set in Auckland is today’s goal in Honolulu', async () => {

@@ -32,9 +32,11 @@ export function loadRecentDrinks(): Command {
   };
 }
 
-/** Whether a drink was saved before that instant, or may have been and is still on its way. */
+/** Whether a drink was saved before that instant, or may have been without this device having heard. */
 export function hasLoggedBefore(instant: number): Command<Promise<boolean>> {
   return async (dispatch, getState, { clock }) => {
+    const lastSyncAt = getState().sync.progress?.lastSyncAt;
+    if (lastSyncAt && Date.parse(lastSyncAt) < instant) return true;
     if (selectAwaitsHistory(getState())) return true;
     const names = await dispatch(listShards('drinkLog'));
     for (const slice of inSlices(names, SHARDS_PER_SLICE)) {

@@ -50,6 +50,17 @@ const EXTRA_MEAL = {
 };
 
 const RECORDS = {
+  // Drunk towards the default goal, so no later goal may reach back to earlier days.
+  drinkLog: [
+    {
+      id: 'first-drink',
+      updatedAt,
+      date: '2026-01-01',
+      at: updatedAt,
+      iconId: 'water',
+      volumeMl: 250,
+    },
+  ],
   schedule: [
     ...ROUTINE.schedules,
     schedule('spare', false),

@@ -131,7 +131,11 @@ function sizeDeeds({ thing, slot, shown, current, serial }) {
   if (!shown)
     return slot === 0
       ? []
-      : [deed(thing, fresh, saveSize('tea', fresh), { newId: thing.part })];
+      : [
+          deed(thing, things.OWN_SIZE, saveSize('tea', things.OWN_SIZE), {
+            newId: thing.part,
+          }),
+        ];
   const typed = { label: shown.label, volumeMl: shown.volumeMl };
   return [
     ...[...oneEach(fresh), ...oneEach(fresh)].map(sets =>

@@ -1,4 +1,5 @@
 import { resolveDay } from '../../core/data/meals/days';
+import { sizeId } from '../../core/data/water/drinkIds';
 import { sizesOf } from '../../core/data/water/sizes';
 import { goalOn } from '../../core/data/water/waterGoal';
 import { isLive } from '../../core/models/fields';
@@ -70,9 +71,12 @@ export const waterGoal = date =>
     find: record => ({ goalMl: goalOn(withDefaults(record), date) }),
   });
 
+/** A size's id follows from how it was added, so every phone adds this one. */
+export const OWN_SIZE = { label: 'own size', volumeMl: 499 };
+
 /** Slot 0 is a default size, whose volume follows the unit until it is stored. */
 export function size(slot) {
-  const part = ['tea-0', 'own-size'][slot];
+  const part = ['tea-0', sizeId(OWN_SIZE.label, OWN_SIZE.volumeMl)][slot];
   const [inMl, inOz] = ['ml', 'oz'].map(unit =>
     thing({ type: 'drinkIcon', id: 'tea' }, ['label', 'volumeMl'], {
       part,
