@@ -29,6 +29,15 @@ test('one reading of 81 near a goal of 78 leaves figures that agree', async () =
   shows(/−0\.1 kg a week.* between April 2026 and May 2026\./);
 });
 
+test('what remains is the difference of the weights beside it', async () => {
+  await openWithGoal(
+    77.96,
+    dailyLog(10, TODAY, () => 80.04),
+  );
+  shows('By your trend weight, 80.0 kg');
+  shows('2.0 kg to lose');
+});
+
 test('a range within one month is named as that month', async () => {
   await openWithGoal(
     79,

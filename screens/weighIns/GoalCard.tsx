@@ -7,6 +7,7 @@ import ListRow from '../../components/ListRow';
 import ProgressBar from '../../components/ProgressBar';
 import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
+import { shownChange } from '../../core/data/units/units';
 import { forecastOf } from '../../core/data/weighIns/goalForecast';
 import type { Series } from '../../core/data/weighIns/weightChart';
 import { goalProgress } from '../../core/data/weighIns/weightGoal';
@@ -50,6 +51,11 @@ export default function GoalCard({ series, onEdit }: Props): ReactNode {
 
   const { aim, start, remainingKg, share, reachedOn } = progress;
   const held = remainingKg === 0;
+  const shownGapKg = shownChange(
+    latest.trendKg,
+    goal.goalKg,
+    formats.weightUnit,
+  );
 
   const outlook = (): string => {
     if (held) return t('weighIns.goal.held');
@@ -82,7 +88,7 @@ export default function GoalCard({ series, onEdit }: Props): ReactNode {
             {held
               ? t('weighIns.goal.reached')
               : t(`weighIns.goal.remaining.${aim}`, {
-                  weight: formats.weight(remainingKg),
+                  weight: formats.weight(Math.abs(shownGapKg)),
                 })}
           </ThemedText>
           <ThemedText variant="muted">
