@@ -74,6 +74,10 @@ export default class SignedInStorage {
     return this.locked(() => this.readAndTell(names));
   }
 
+  flaggedNames(): Promise<string[]> {
+    return this.locked(() => this.accountStorage.flaggedNames());
+  }
+
   /** Every shard that has an unsent, failed or lost entry. */
   readFlagged(): Promise<Shards> {
     return this.locked(async () =>

@@ -24,6 +24,7 @@ import {
 } from '../../core/models/errors';
 import { isVersion, type AnyRecord } from '../../core/models/records';
 import type { Change } from '../../storage/signedInStorage';
+import { SHARDS_PER_SLICE } from '../records/loading';
 import type { Link } from './pull';
 
 /** 401 waits for a sign-in, and 408 and 429 for a better moment. Any other 4xx is the last word. */
@@ -109,10 +110,21 @@ async function sendFeedback(
   }
 }
 
-async function readWaiting({ storage }: Link): Promise<Entry[]> {
-  return Object.values(await storage.readFlagged())
-    .flat()
-    .filter(({ unsent }) => unsent && !unsent.failure);
+/** Reads on through `unread` until a batch is full, since an import can leave years of shards unsent. */
+async function fillBatch(
+  { storage, paces }: Link,
+  unread: string[],
+  waiting: Entry[],
+): Promise<void> {
+  while (unread.length > 0 && waiting.length < paces.batches.size) {
+    const shards = await storage.read(unread.splice(0, SHARDS_PER_SLICE));
+    waiting.push(
+      ...Object.values(shards)
+        .flat()
+        .filter(({ type }) => type !== 'feedback')
+        .filter(({ unsent }) => unsent && !unsent.failure),
+    );
+  }
 }
 
 /**
@@ -124,9 +136,9 @@ export async function pushRecords(
   serverNowMs: number,
   turnIsOver: () => boolean,
 ): Promise<boolean> {
-  const waiting = (await readWaiting(link)).filter(
-    entry => entry.type !== 'feedback',
-  );
+  const unread = await link.storage.flaggedNames();
+  const waiting: Entry[] = [];
+  await fillBatch(link, unread, waiting);
   while (waiting.length > 0) {
     const slice = waiting.splice(0, link.paces.batches.size);
     const batch: RecordEntry[] = [];
@@ -141,6 +153,7 @@ export async function pushRecords(
       })),
     );
     if (batch.length > 0) await sendBatch(link, batch);
+    await fillBatch(link, unread, waiting);
     if (turnIsOver()) break;
   }
   return waiting.length > 0;
