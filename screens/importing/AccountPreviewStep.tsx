@@ -60,7 +60,7 @@ export default function AccountPreviewStep({
     open.save({
       total,
       run: onProgress => importAccount(changes, onProgress),
-      describe: describeAccount(schedules.switchedOff),
+      describe: describeAccount(changes),
     });
 
   return (

@@ -4,7 +4,10 @@ import type { SwitchedOff } from '../../core/data/importing/account/schedulePlan
 import type { EditReceipt } from '../../core/data/sync/edits';
 import LIMITS from '../../core/models/limits';
 import type { Version } from '../../core/models/records';
-import type { AccountPreview } from '../../store/importing/account';
+import type {
+  AccountChanges,
+  AccountPreview,
+} from '../../store/importing/account';
 import type { Describe } from './useImportFlow';
 
 const STANDINGS = ['fresh', 'identical', 'different', 'deleted'] as const;
@@ -53,7 +56,16 @@ function entryOf({ before, after }: EditReceipt): string {
   return `schedule/${String(meal.scheduleId ?? meal.deletedWith)}`;
 }
 
-export function describeAccount(switchedOff: SwitchedOff[]): Describe {
+export function describeAccount({
+  records,
+  schedules,
+}: AccountChanges): Describe {
+  const { switchedOff, saves } = schedules;
+  // What was saved only to keep earlier days as they were is no entry of the file.
+  const planned = new Set([
+    ...records.map(({ type, record }) => `${type}/${record.id}`),
+    ...saves.map(({ after }) => `schedule/${after.id}`),
+  ]);
   return ({ edits, failure, changedMeanwhile }, undoing, t) => {
     const work = undoing ? 'undone' : 'imported';
     const notices = undoing || failure ? [] : switchedOffTexts(switchedOff, t);
@@ -61,7 +73,8 @@ export function describeAccount(switchedOff: SwitchedOff[]): Describe {
       notices.push(
         t('account.import.changedMeanwhile', { count: changedMeanwhile }),
       );
-    const count = new Set(edits.map(entryOf)).size;
+    const count = new Set(edits.map(entryOf).filter(one => planned.has(one)))
+      .size;
     return {
       summary: failure
         ? t(`account.import.${work}.partly`)

@@ -175,7 +175,10 @@ describe.each(['sent', 'unsent'])('Undo of an import that is %s', state => {
 });
 
 test('Undo leaves what was edited since', async () => {
-  const { undo } = await importInto(device, oldFile());
+  const file = oldFile();
+  // Beside a schedule without a start, the first mark would change the settings too.
+  file.records.schedule[0].activeFrom = '2026-03-01T00:00:00.000Z';
+  const { undo } = await importInto(device, file);
   await device.pass(1);
   await weigh(device, '2026-03-01', 90);
   await device.run(markMeal(device.address('Lunch'), 'eaten'));

@@ -17,6 +17,7 @@ import {
   schedulesIn,
   type FileSchedule,
   type SchedulePlan,
+  type ScheduleSave,
   type ScheduleSetting,
 } from '../../core/data/importing/account/schedulePlan';
 import { forEachSliced } from '../../core/data/importing/slices';
@@ -26,7 +27,8 @@ import type { Entry, RecordEntry } from '../../core/models/entries';
 import { faultError } from '../../core/models/faults';
 import { selectIsPremium } from '../account/selectors';
 import { selectToday } from '../device/selectors';
-import { selectRoutine } from '../meals/selectors';
+import { withHistory } from '../meals/history';
+import { selectRoutine, selectWholeSchedule } from '../meals/selectors';
 import { editRecords } from '../records/commands';
 import { scanShards } from '../records/loading';
 import { selectShard } from '../records/selectors';
@@ -122,29 +124,54 @@ export function changesFor(
     one => takenIn(one, choices).length > 0,
   );
   const schedules = planSchedules(preview.schedules, setting, choices);
-  const total = records.length + schedules.edits.length;
+  const total = records.length + schedules.saves.length;
   return { records, schedules, choices, total };
+}
+
+function scheduleEdits({
+  after,
+  edits,
+  untilToday,
+}: ScheduleSave): Command<Edit[]> {
+  return (dispatch, getState) => {
+    const before = selectWholeSchedule(getState(), after.id) ?? untilToday;
+    return before
+      ? dispatch(withHistory(after.id, before, after, edits))
+      : edits;
+  };
 }
 
 export function importAccount(
   { records, schedules, choices }: AccountChanges,
   onProgress: (done: number) => void,
 ): Command<Promise<Receipt>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     const edits: EditReceipt[] = [];
     let changedMeanwhile = 0;
-    const editsOf = (thing: Edit[] | Compared): Edit[] | Edit =>
-      Array.isArray(thing)
-        ? thing
+    const editsOf = (thing: ScheduleSave | Compared): Edit[] | Edit =>
+      'after' in thing
+        ? dispatch(scheduleEdits(thing))
         : editOf(thing, takenIn(thing, choices), () => {
             changedMeanwhile += 1;
           });
-    const save = (slice: (Edit[] | Compared)[]): Command =>
+    const save = (slice: (ScheduleSave | Compared)[]): Command =>
       editRecords(slice.flatMap(editsOf), edit => edits.push(edit));
-    // Schedules go first, while the account is still as they were planned for.
-    const failure = await dispatch(
-      saveInSlices([...schedules.edits, ...records], save, onProgress),
-    );
+
+    // Saving a schedule reads and writes these, so they go before it. The schedules follow at once,
+    // while the account is still as they were planned for.
+    const today = selectToday(getState());
+    const goesFirst = ({ type, record }: Compared): boolean =>
+      type === 'settings' || (type === 'pastSchedules' && record.id === today);
+    const first = records.filter(goesFirst);
+    const rest = [
+      ...schedules.saves,
+      ...records.filter(one => !goesFirst(one)),
+    ];
+    const failure =
+      (await dispatch(saveInSlices(first, save, onProgress))) ??
+      (await dispatch(
+        saveInSlices(rest, save, done => onProgress(first.length + done)),
+      ));
     return { edits, changedMeanwhile, failure };
   };
 }

@@ -1,7 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { toItem } from '../../core/data/sync/stampedItem';
-import { NEVER } from '../../core/data/sync/stamps';
-import type { LiveRecord } from '../../core/models/records';
+import stonesStand from '../../core/data/units/stoneSetting';
 import {
   DEFAULT_OPTIONS,
   DEFAULT_PREFERENCES,
@@ -21,14 +19,6 @@ export const selectDefaultPreferences = createSelector(
     timezone,
   }),
 );
-
-/** A release that knows no stones sets `weightUnit` alone, and that later choice stands. */
-function stonesStand(stored: LiveRecord<'settings'>): boolean {
-  if (!stored.inStones || stored.weightUnit !== 'lb') return false;
-  const { fields } = toItem('settings', stored);
-  const stampOf = (field: string): string => fields.get(field)?.stamp ?? NEVER;
-  return stampOf('inStones') >= stampOf('weightUnit');
-}
 
 export const selectSettings = createSelector(
   [

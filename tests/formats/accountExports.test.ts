@@ -1,4 +1,5 @@
 import { shiftDate } from '../../core/data/time/calendar';
+import { switchSchedule } from '../../store/meals/scheduleCommands';
 import { editSettings } from '../../store/settings/commands';
 import { deleteSize, saveSize } from '../../store/water/commands';
 import { setGoalWeight } from '../../store/weighIns/commands';
@@ -31,7 +32,7 @@ function storeTenYears(world) {
     mealRecords(
       'Week',
       { Lunch: '12:00', Dinner: '19:00' },
-      { weekdays: [1, 2, 3, 4, 5] },
+      { weekdays: [1, 2, 3, 4, 5], activeFrom: `${DATES[0]}T00:00:00.000Z` },
     ),
     mealRecords('Weekend', { First: 0, Second: 240 }, { weekdays: [0, 6] }),
   ]);
@@ -43,6 +44,7 @@ function storeTenYears(world) {
     waterEnabled: true,
     waterGoalMl: goalMl(DATES.length),
     timezone: 'UTC',
+    mealHistoryFrom: '2026-02-01',
     earlierWaterGoals: DATES.flatMap((until, at) =>
       at % 200 === 0 && at > 0 ? { until, goalMl: goalMl(at - 1) } : [],
     ),
@@ -101,10 +103,14 @@ test('ten years exported, and imported on another server, give the same figures'
   await source.run(setGoalWeight(75));
   await source.run(saveSize('tea', { label: 'Pot', volumeMl: 900 }));
   await source.run(deleteSize('water', 'water-0'));
+  await source.run(switchSchedule('week', false));
   const file = await exportOf(source);
   const expected = await figuresOf(source, DATES);
   source.close();
   expect(expected.series.points).toHaveLength(3650);
+  expect(
+    expected.days.filter(({ day }) => day.meals.length > 1).length,
+  ).toBeGreaterThan(2600);
   expect(expected.goal.goalKg).toBe(75);
   expect(expected.streaks.best).toBeGreaterThan(100);
 
@@ -112,7 +118,7 @@ test('ten years exported, and imported on another server, give the same figures'
   const progress = [];
   await importInto(target, file, {}, done => progress.push(done));
   expect(progress.length).toBeGreaterThan(100);
-  expect(progress.at(-1)).toBe(36_505);
+  expect(progress.at(-1)).toBe(36_506);
   await uploaded(target);
   expect(there.server.records(EMAIL, 'drinkLog')).toHaveLength(29_200);
   expect(await figuresOf(target, DATES)).toEqual(expected);

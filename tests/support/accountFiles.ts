@@ -1,4 +1,3 @@
-import { resolveDay } from '../../core/data/meals/days';
 import {
   KEEP_MINE,
   talliesOf,
@@ -13,16 +12,12 @@ import {
   selectScheduleSetting,
 } from '../../store/importing/account';
 import { undoImport } from '../../store/importing/saving';
-import {
-  selectRoutine,
-  selectWholeSchedules,
-} from '../../store/meals/selectors';
+import { selectDay, selectWholeSchedules } from '../../store/meals/selectors';
 import {
   listShards,
   loadShards,
   loadWeighIns,
 } from '../../store/records/loading';
-import { selectRecord } from '../../store/records/selectors';
 import { selectSettings } from '../../store/settings/selectors';
 import { selectFlagged } from '../../store/sync/selectors';
 import { loadDayTotals } from '../../store/water/loading';
@@ -87,16 +82,27 @@ export async function uploaded(device) {
   expect(device.select(selectFlagged).slice(0, 1)).toEqual([]);
 }
 
+const STAMPS = [
+  'updatedAt',
+  'fieldStamps',
+  'basedOn',
+  'replaced',
+  'unsent',
+  'activeFrom',
+];
+
 const withoutStamps = value =>
   JSON.parse(
     JSON.stringify(value, (name, field) =>
-      ['updatedAt', 'fieldStamps', 'basedOn', 'replaced', 'unsent'].includes(
-        name,
-      )
-        ? undefined
-        : field,
+      STAMPS.includes(name) ? undefined : field,
     ),
   );
+
+/** An earlier day keeps no more of its schedule than it shows. */
+function mealsShownOn(state, date) {
+  const { schedule, ...day } = selectDay(state, date);
+  return { ...day, schedule: schedule?.name };
+}
 
 /** What the screens are drawn from, with the water and meals of these dates. */
 export async function figuresOf(device, dates) {
@@ -135,11 +141,7 @@ export async function figuresOf(device, dates) {
     days: dates.map(date => ({
       drinks: selectDrinksOn(state, date),
       water: selectProgressOn(state, date),
-      day: resolveDay(
-        date,
-        selectRecord(state, { type: 'dayPlan', id: date }),
-        selectRoutine(state),
-      ),
+      day: mealsShownOn(state, date),
     })),
   });
 }

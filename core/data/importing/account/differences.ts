@@ -1,11 +1,9 @@
-import type { DrinkKey } from '../../../models/drinks';
 import type { RecordEntry } from '../../../models/entries';
 import {
   checkRecord,
   type RecordType,
   type Version,
 } from '../../../models/records';
-import { DEFAULT_OPTIONS, type Settings } from '../../../models/settings';
 import type { AnyPatch } from '../../sync/patch';
 import {
   layoutOf,
@@ -15,10 +13,9 @@ import {
   valuesOf,
   type StampedItem,
 } from '../../sync/stampedItem';
-import { shiftDate } from '../../time/calendar';
-import { defaultSizes } from '../../water/sizes';
-import { goalOn } from '../../water/waterGoal';
 import type { FileRecord } from './readAccountFile';
+import { inGroups, valueIn, withoutLapsedStones } from './settingsFields';
+import { overUnstored, UNSTORED_PART } from './unstoredParts';
 
 /** What the file has and the account lacks, holds otherwise, or has deleted. */
 export type DifferenceKind = 'fresh' | 'different' | 'deleted';
@@ -32,7 +29,10 @@ export type Difference = {
 };
 
 /** These say how a record came about, so two that differ only in them are the same. */
-const ORIGIN = ['createdAt', 'basedOn'];
+const ORIGIN = ['createdAt', 'basedOn', 'activeFrom'];
+
+/** The account's earlier days rest on these, so a file sets them only where they are missing. */
+const ONLY_ONCE = ['mealHistoryFrom'];
 
 /** These mean something else in a patch, or are set by saving. */
 const NOT_IMPORTED = ['generated', 'deleted', 'basedOn'];
@@ -47,21 +47,6 @@ function isUndone(stamp: string, fileStamp: string): boolean {
   const sinceMs = Date.parse(stamp) - Date.parse(fileStamp);
   return sinceMs > 0 && sinceMs <= UNDONE_WITHIN_MS;
 }
-
-/** What the app shows for a part that is not stored. Undo returns to it, where deleting the part would not do. */
-const UNSTORED_PART: Partial<
-  Record<RecordType, (stored: Version, key: string) => AnyPatch | undefined>
-> = {
-  drinkIcon: ({ id }, key) =>
-    defaultSizes(id as DrinkKey, 'ml').find(size => size.id === key),
-  settings(stored, until) {
-    const settings = { ...DEFAULT_OPTIONS, ...stored } as unknown as Settings;
-    return {
-      goalMl: goalOn(settings, shiftDate(until, -1)),
-      nextGoalMl: goalOn(settings, until),
-    };
-  },
-};
 
 function importedFields(item: StampedItem): [string, unknown][] {
   return Object.entries(valuesOf(item)).filter(
@@ -94,26 +79,27 @@ function differencesIn(
       { kind: givesWay ? 'fresh' : 'different', patch: wholePatch(theirs) },
     ];
 
-  return importedFields(theirs).flatMap(([name, value]): Difference[] => {
+  const differs = (name: string): boolean =>
+    !sameContent(valueIn(mine, name), valueIn(theirs, name));
+  const isOpen = (name: string): boolean => {
     const own = mine.fields.get(name);
-    if (ORIGIN.includes(name) || sameContent(own?.value, value)) return [];
-    const fresh =
-      !own ||
-      isUnchosen(mine.updatedAt) ||
-      isUndone(own.stamp, fileStamp) ||
-      (isUnchosen(own.stamp) &&
-        !isUnchosen(theirs.fields.get(name)?.stamp ?? fileStamp));
-    return [{ kind: fresh ? 'fresh' : 'different', patch: { [name]: value } }];
+    if (!own || isUnchosen(mine.updatedAt) || isUndone(own.stamp, fileStamp))
+      return true;
+    const theirStamp = theirs.fields.get(name)?.stamp ?? fileStamp;
+    return isUnchosen(own.stamp) && !(differs(name) && isUnchosen(theirStamp));
+  };
+  const names = importedFields(theirs)
+    .map(([name]) => name)
+    .filter(name => !ORIGIN.includes(name))
+    .filter(name => !(ONLY_ONCE.includes(name) && valueIn(mine, name)));
+  return inGroups(names).flatMap((group): Difference[] => {
+    const taken = group
+      .filter(differs)
+      .map(name => [name, valueIn(theirs, name)] as const);
+    if (taken.length === 0) return [];
+    const kind = group.every(isOpen) ? 'fresh' : 'different';
+    return [{ kind, patch: Object.fromEntries(taken) }];
   });
-}
-
-/** An unstored part gets only the fields that the file's has, or one would outlast the import. */
-function overUnstored(patch: AnyPatch, shown: AnyPatch | undefined): AnyPatch {
-  if (!shown) return patch;
-  const fields = Object.entries(shown).filter(
-    ([name]) => patch.deleted ?? name in patch,
-  );
-  return { ...patch, generated: Object.fromEntries(fields) };
 }
 
 function differencesBetween(
@@ -122,8 +108,8 @@ function differencesBetween(
   incoming: Version,
 ): Difference[] {
   const [mine, theirs] = [
-    stored && toItem(type, stored),
-    toItem(type, incoming),
+    stored && toItem(type, withoutLapsedStones(stored)),
+    toItem(type, withoutLapsedStones(incoming)),
   ];
   const ofRecord = differencesIn(mine, theirs, theirs.updatedAt);
   const ofParts = [...theirs.parts].flatMap(([key, part]): Difference[] => {

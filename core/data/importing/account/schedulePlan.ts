@@ -1,9 +1,10 @@
 import type { RecordEntry } from '../../../models/entries';
 import { isLive } from '../../../models/fields';
-import type { Schedule } from '../../../models/meals';
+import type { MealTemplate, Schedule } from '../../../models/meals';
 import type { RecordType, Version } from '../../../models/records';
 import { byText } from '../../lists';
 import { overlapFault, passesFreeLimit } from '../../meals/schedules';
+import type { WholeSchedule } from '../../meals/wholeSchedules';
 import type { Edit } from '../../sync/edits';
 import {
   compareRecord,
@@ -31,10 +32,17 @@ export type ScheduleSetting = {
 
 export type SwitchedOff = { name: string; reason: 'overlap' | 'freeLimit' };
 
+/** A schedule that changes. Its edits are saved together. */
+export type ScheduleSave = {
+  after: Schedule;
+  edits: Edit[];
+  /** How it stood until today, if the account lacks it and its earlier days are not to follow `after`. */
+  untilToday?: WholeSchedule;
+};
+
 export type SchedulePlan = {
   counted: Counted[];
-  /** For each schedule that changes. They are saved together. */
-  edits: Edit[][];
+  saves: ScheduleSave[];
   switchedOff: SwitchedOff[];
 };
 
@@ -129,6 +137,13 @@ function editsOf({ records, surplus }: ComparedSchedule): Edit[] {
 const scheduleOf = ({ schedule }: FileSchedule): Schedule =>
   schedule.known as Schedule;
 
+function wholeOf(one: FileSchedule): WholeSchedule {
+  const templates = one.meals
+    .map(({ known }) => known as MealTemplate)
+    .sort((a, b) => a.order - b.order);
+  return { schedule: scheduleOf(one), templates };
+}
+
 /** Each schedule is taken whole or not at all. One that cannot be on beside the others arrives switched off. */
 export function planSchedules(
   inFile: FileSchedule[],
@@ -168,7 +183,7 @@ export function planSchedules(
 
   const plan: SchedulePlan = {
     counted: compared.map(({ counted }) => counted),
-    edits: [],
+    saves: [],
     switchedOff: [],
   };
   const placed = schedules.filter(
@@ -184,7 +199,15 @@ export function planSchedules(
     const arriving = reason ? switchedOff(one) : one;
     if (reason) plan.switchedOff.push({ name: scheduleOf(one).name, reason });
     if (one.meals.length > 0) placed.push(scheduleOf(arriving));
-    plan.edits.push(editsOf(compareSchedule(arriving, setting)));
+    const comparison = compareSchedule(arriving, setting);
+    const save: ScheduleSave = {
+      after: scheduleOf(arriving),
+      edits: editsOf(comparison),
+    };
+    if (standingOf(comparison) === 'deleted')
+      save.untilToday = wholeOf(switchedOff(one));
+    else if (reason === 'freeLimit') save.untilToday = wholeOf(one);
+    plan.saves.push(save);
   });
   return plan;
 }
