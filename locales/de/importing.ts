@@ -128,6 +128,9 @@ export default {
     appDetail: 'Suche in ihren Einstellungen nach Export und wähle CSV.',
     sheet: 'Deine eigene Tabelle',
     sheetDetail: 'Wähle die .xlsx-Datei oder speichere sie als CSV.',
+    account: 'Ein anderes Konto bei Meal Reminder',
+    accountDetail:
+      'Tippe dort unter Konto auf „Alles exportieren“. Wähle hier die JSON-Datei.',
   },
   choose: {
     title: 'Was möchtest du importieren?',

@@ -118,6 +118,9 @@ export default {
     appDetail: 'Look for Export in its settings, and choose CSV.',
     sheet: 'Your own spreadsheet',
     sheetDetail: 'Choose the .xlsx workbook, or save it as CSV.',
+    account: 'Another Meal Reminder account',
+    accountDetail:
+      'In its Account screen, tap Export everything. Choose the JSON file here.',
   },
   choose: {
     title: 'What do you want to import?',

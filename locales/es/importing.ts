@@ -127,6 +127,9 @@ export default {
     appDetail: 'Busca Exportar en sus ajustes y elige CSV.',
     sheet: 'Tu propia hoja de cálculo',
     sheetDetail: 'Elige el libro .xlsx o guárdalo como CSV.',
+    account: 'Otra cuenta de Meal Reminder',
+    accountDetail:
+      'En su pantalla Cuenta, toca Exportar todo. Elige aquí el archivo JSON.',
   },
   choose: {
     title: '¿Qué quieres importar?',

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Table } from '../../core/data/importing/types';
 import {
   previewDrinks,
@@ -7,9 +6,7 @@ import {
   type DrinkPreview,
 } from '../../store/importing/drinks';
 import DrinkPreviewStep from './DrinkPreviewStep';
-import ProgressStep from './ProgressStep';
-import QuestionStep from './QuestionStep';
-import StepPage from './StepPage';
+import ReadingSteps from './ReadingSteps';
 import type { Describe, OpenImport } from './useImportFlow';
 import useReading from './useReading';
 
@@ -33,37 +30,27 @@ const describe: Describe = (
 };
 
 export default function DrinkImport({ table, open }: Props): ReactNode {
-  const { t } = useTranslation();
-  const { step, answer, back } = useReading<DrinkPreview>(
+  const reading = useReading<DrinkPreview>(
     answers => previewDrinks(table, answers),
     open,
   );
   return (
-    <StepPage step={step.kind}>
-      {step.kind === 'reading' && (
-        <ProgressStep
-          title={t('importing.progress.reading')}
-          message={open.name}
-        />
-      )}
-      {step.kind === 'question' && (
-        <QuestionStep step={step} answer={answer} back={back} />
-      )}
-      {step.kind === 'preview' && (
+    <ReadingSteps name={open.name} reading={reading}>
+      {preview => (
         <DrinkPreviewStep
           name={open.name}
-          preview={step.preview}
+          preview={preview}
           save={() =>
             open.save({
-              total: step.preview.fresh.length,
-              run: onProgress => saveDrinks(step.preview.fresh, onProgress),
+              total: preview.fresh.length,
+              run: onProgress => saveDrinks(preview.fresh, onProgress),
               describe,
             })
           }
-          back={back}
+          back={reading.back}
           leave={open.leave}
         />
       )}
-    </StepPage>
+    </ReadingSteps>
   );
 }

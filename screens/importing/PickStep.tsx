@@ -66,6 +66,14 @@ export default function PickStep({ refusal, pick }: Props): ReactNode {
               : t('importing.pick.sheetDetail')
           }
         />
+        {!wantsDrinks && (
+          <ListRow
+            glyph="account-outline"
+            color={colors.fill.blue}
+            title={t('importing.pick.account')}
+            detail={t('importing.pick.accountDetail')}
+          />
+        )}
       </Card>
     </>
   );

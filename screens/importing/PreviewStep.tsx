@@ -8,22 +8,34 @@ import SummaryCards from '../../components/SummaryCards';
 import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import { losesNumber } from '../../core/data/importing/leftOut';
-import { swapsFor } from '../../store/importing/commands';
+import {
+  swapsFor,
+  type Preview,
+  type Swap,
+} from '../../store/importing/commands';
 import { cautionText } from '../../utils/importWords';
 import PreviewLists from './PreviewLists';
 import usePreviewChoices from './usePreviewChoices';
-import type { StepProps } from './useWeightImport';
 import useVoice from './useVoice';
+
+type Props = {
+  name: string;
+  preview: Preview;
+  save: (swaps: Swap[]) => Promise<void>;
+  back: () => Promise<void>;
+  leave: () => void;
+};
 
 const ON_CONFLICT = ['keep', 'replace'] as const;
 const WARNINGS = ['unread', 'oddLeft', 'numbersLeft'] as const;
 
 export default function PreviewStep({
-  step: { source, preview },
+  name,
+  preview,
   save,
   back,
   leave,
-}: StepProps<'preview'>): ReactNode {
+}: Props): ReactNode {
   const voice = useVoice();
   const { t } = voice;
   const { longDate } = useFormats();
@@ -55,7 +67,7 @@ export default function PreviewStep({
   return (
     <>
       <LeadCard
-        title={source.name}
+        title={name}
         figure={t('importing.preview.found', { count: entries.length })}
         line={from === to ? from : t('importing.preview.span', { from, to })}
       />

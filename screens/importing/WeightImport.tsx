@@ -1,28 +1,40 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Table } from '../../core/data/importing/types';
+import {
+  previewImport,
+  swapWeighIns,
+  type Preview,
+} from '../../store/importing/commands';
 import PreviewStep from './PreviewStep';
-import ProgressStep from './ProgressStep';
-import QuestionStep from './QuestionStep';
-import StepPage from './StepPage';
+import ReadingSteps from './ReadingSteps';
 import type { OpenImport } from './useImportFlow';
-import useWeightImport from './useWeightImport';
+import useReading from './useReading';
+import describeWeights from './weightOutcome';
 
 type Props = { table: Table; open: OpenImport };
 
 export default function WeightImport({ table, open }: Props): ReactNode {
-  const { t } = useTranslation();
-  const { step, ...actions } = useWeightImport(table, open);
+  const reading = useReading<Preview>(
+    answers => previewImport(table, answers),
+    open,
+  );
   return (
-    <StepPage step={step.kind}>
-      {step.kind === 'reading' && (
-        <ProgressStep
-          title={t('importing.progress.reading')}
-          message={open.name}
+    <ReadingSteps name={open.name} reading={reading}>
+      {preview => (
+        <PreviewStep
+          name={open.name}
+          preview={preview}
+          save={swaps =>
+            open.save({
+              total: swaps.length,
+              run: onProgress => swapWeighIns(swaps, onProgress),
+              describe: describeWeights,
+            })
+          }
+          back={reading.back}
+          leave={open.leave}
         />
       )}
-      {step.kind === 'question' && <QuestionStep step={step} {...actions} />}
-      {step.kind === 'preview' && <PreviewStep step={step} {...actions} />}
-    </StepPage>
+    </ReadingSteps>
   );
 }
