@@ -4,6 +4,7 @@ import { LAUNCH_OPTIONS } from './tests/browser/support/chromium';
 export default defineConfig({
   testDir: 'tests/browser',
   testMatch: '*.spec.ts',
+  globalSetup: './tests/browser/support/bundleServer.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

@@ -21,9 +21,11 @@ const messagesOf = (group, path = []) =>
       ? [[[...path, name].join('.'), value]]
       : messagesOf(value, [...path, name]),
   );
+// A singular may spell its number out, and a `fault` is a validator's English.
+const OPTIONAL_VALUES = ['{{count', '{{fault'];
 const valuesIn = message =>
   [...new Set(message.match(/{{\w+/g))]
-    .filter(name => name !== '{{count')
+    .filter(name => !OPTIONAL_VALUES.includes(name))
     .sort();
 
 const english = messagesOf(CATALOGUES.en);

@@ -139,7 +139,7 @@ export default {
     'Der Server kann seine Datenbank gerade nicht nutzen. Versuch es gleich noch einmal.',
 
   // Malformed calls and records, which other programs meet more often than people do
-  invalidInput: 'Diese Eingabe ist ungültig ({{fault}}).',
+  invalidInput: 'Diese Eingabe ist ungültig.',
   malformedRequest: 'Adresse, Header oder Länge der Anfrage sind fehlerhaft.',
   wrongContentType: 'Verwende application/json.',
   notJson: 'Sende gültiges JSON in UTF-8.',
@@ -149,8 +149,7 @@ export default {
   tooManyEntries: 'Eine Liste hat mehr als {{max}} Einträge.',
   tooManyValues: 'Es sind mehr als {{max}} Werte.',
   tooManyObjects: 'Es sind mehr als {{max}} Objekte.',
-  tooManyMalformed:
-    'Zu viele sind fehlerhaft. Der letzte Fehler war: {{fault}}',
+  tooManyMalformed: 'Zu viele sind fehlerhaft.',
   tooManyLargeRecords: 'Sende weniger große Einträge auf einmal.',
   tooManyParts: 'Ein Eintrag fasst höchstens {{max}}, gelöschte mitgezählt.',
   tooManyFieldStamps: 'Nenne höchstens {{max}} Felder.',

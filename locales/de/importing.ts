@@ -36,6 +36,8 @@ export default {
     outOfRange:
       'Das Gewicht „{{cell}}“ liegt nicht zwischen {{min}} und {{max}} {{unit}}.',
     odd: 'Der Wert weicht stark von den benachbarten ab.',
+    oneOrTenPounds:
+      '„{{cell}}“ kann 1 lb oder 10 lb bedeuten, da eine Arbeitsmappe die letzte Null weglässt. Schreibe es wie 12 st 10 lb.',
     textRow: 'Die Zeile enthält nur Text.',
     strayNumber: 'In der Zeile steht „{{cell}}“ außerhalb der Gewichtsspalte.',
   },

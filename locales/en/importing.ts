@@ -32,6 +32,8 @@ export default {
     future: 'The date {{date}} is in the future.',
     outOfRange: 'The weight “{{cell}}” is outside {{min}} to {{max}} {{unit}}.',
     odd: 'The reading is far from those around it.',
+    oneOrTenPounds:
+      '“{{cell}}” may mean 1 lb or 10 lb, as a workbook drops a last zero. Type it as in 12 st 10 lb.',
     textRow: 'The row holds only text.',
     strayNumber: 'The row has “{{cell}}” outside the weight column.',
   },

@@ -137,7 +137,7 @@ export default {
     'El servidor no puede usar su base de datos ahora. Inténtalo de nuevo en breve.',
 
   // Malformed calls and records, which other programs meet more often than people do
-  invalidInput: 'Este dato no es válido ({{fault}}).',
+  invalidInput: 'Este dato no es válido.',
   malformedRequest:
     'La dirección, las cabeceras o la longitud de la solicitud son incorrectas.',
   wrongContentType: 'Usa application/json.',
@@ -148,7 +148,7 @@ export default {
   tooManyEntries: 'Contiene más de {{max}} elementos en una lista.',
   tooManyValues: 'Contiene más de {{max}} valores.',
   tooManyObjects: 'Contiene más de {{max}} objetos.',
-  tooManyMalformed: 'Hay demasiados con errores. El último fue: {{fault}}',
+  tooManyMalformed: 'Hay demasiados con errores.',
   tooManyLargeRecords: 'Envía menos registros grandes a la vez.',
   tooManyParts:
     'Un registro admite {{max}} como máximo, incluidos los eliminados.',

@@ -36,6 +36,8 @@ export default {
     future: 'La fecha {{date}} está en el futuro.',
     outOfRange: 'El peso «{{cell}}» no está entre {{min}} y {{max}} {{unit}}.',
     odd: 'El valor se aleja mucho de los cercanos.',
+    oneOrTenPounds:
+      '«{{cell}}» puede ser 1 lb o 10 lb, porque un libro omite el último cero. Escríbelo como 12 st 10 lb.',
     textRow: 'La fila solo tiene texto.',
     strayNumber: 'La fila tiene «{{cell}}» fuera de la columna del peso.',
   },

@@ -251,3 +251,18 @@ test('JSON is an account, or is refused with its cause', async () => {
   expect(await refusal('[{"steps": 5}]')).toBe('jsonWithoutWeights');
   expect(await refusal('[{"weight": 5')).toBe('damaged');
 });
+
+test("a workbook's 12.10 stones, which arrive as 12.1, are not read as 12 st 1 lb", async () => {
+  const rows = [
+    ['Date', 'Weight (st)'],
+    ['2025-03-01', 12.9],
+    ['2025-03-02', 12.1],
+    ['2025-03-03', 12.11],
+  ];
+  const contents = await open(workbookOf({ Log: rows }));
+  expect(read(contents, { stones: 'pounds' })).toMatchObject({
+    entries: [{ date: '2025-03-01' }, { date: '2025-03-03' }],
+    skipped: [{ line: 3, fault: true, reason: { code: 'oneOrTenPounds' } }],
+  });
+  expect(read(contents, { stones: 'decimal' }).entries).toHaveLength(3);
+});

@@ -24,6 +24,7 @@ export type SkipReason =
   | { code: 'notDate'; cell: string }
   | { code: 'strayNumber'; cell: string }
   | { code: 'notPounds'; cell: string }
+  | { code: 'oneOrTenPounds'; cell: string }
   | { code: 'future'; date: string }
   | {
       code: 'outOfRange';

@@ -9,13 +9,14 @@ import { plausibleUnits } from './masses';
 import { readMoment } from './moments';
 import {
   createRowReader,
+  faulty,
   ignored,
   NOT_ABOUT_WEIGHT,
   type RawEntry,
 } from './rows';
 import { splitSections, type Section } from './sections';
 import { forEachSliced, type Sliced } from './slices';
-import { stonesVerdict } from './stones';
+import { endsInOnePound, stonesVerdict } from './stones';
 import { excerpt, fold, hasLostBytes } from './text';
 import type {
   Answers,
@@ -108,7 +109,7 @@ function* findLayouts(
 }
 
 function* readRows(
-  { rows, delimiter }: Table,
+  { rows, delimiter, dropsZeros }: Table,
   answers: Answers,
   here: LocalDay,
 ): Sliced<ReadResult> {
@@ -175,9 +176,18 @@ function* readRows(
   };
   if (Object.keys(ask).length > 0) return { ask };
 
+  const settled = { unit: answers.unit, dateOrder, stones };
+  const clear = own.filter(draft => {
+    if (!dropsZeros || !endsInOnePound(draft, settled)) return true;
+    skipped.push({
+      line: draft.line,
+      ...faulty({ code: 'oneOrTenPounds', cell: draft.written }),
+    });
+    return false;
+  });
   const { lines, ...content } = yield* settleEntries(
-    withYears(own, dateOrder, answers.year),
-    { unit: answers.unit, dateOrder, stones },
+    withYears(clear, dateOrder, answers.year),
+    settled,
     here,
   );
   const allSkipped = skipped

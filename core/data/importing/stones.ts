@@ -55,3 +55,12 @@ export function answeredMass(
     ? { amount: parts.stones * POUNDS_PER_STONE + parts.fraction, unit: 'lb' }
     : undefined;
 }
+
+/** Whether stones and pounds read "12.1", which is also how a number cell holds 12.10. */
+export function endsInOnePound(mass: WrittenMass, answers: Answers): boolean {
+  return (
+    answers.stones === 'pounds' &&
+    Boolean(pointed(mass, answers)) &&
+    /\.1$/.test(mass.written)
+  );
+}

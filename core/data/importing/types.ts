@@ -8,7 +8,12 @@ export type DateOrder = 'dmy' | 'mdy' | 'ymd';
 export type StonesPoint = 'pounds' | 'decimal';
 
 export type Row = { line: number; cells: string[] };
-export type Table = { rows: Row[]; delimiter: string };
+export type Table = {
+  rows: Row[];
+  delimiter: string;
+  /** Its numbers lost their last zeros, as a workbook's do. */
+  dropsZeros?: true;
+};
 
 export type FileEntry = { date: string; weightKg: number; note: string };
 

@@ -6,6 +6,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { PROGRAM } from '../../../scripts/build/server';
 import { createApiDriver, type ApiDriver } from '../../support/apiDriver';
 import {
   createServerProcess,
@@ -40,11 +41,14 @@ export const test = base.extend<Fixtures>({
   serverEnv: [{}, { option: true }],
 
   async server({ serverEnv }, provide, testInfo) {
-    const server = createServerProcess({
-      TEST_PURCHASES: 'on',
-      WEB_DIR,
-      ...serverEnv,
-    });
+    const server = createServerProcess(
+      {
+        TEST_PURCHASES: 'on',
+        WEB_DIR,
+        ...serverEnv,
+      },
+      { cwd: join(__dirname, '../../..'), program: [PROGRAM] },
+    );
     await provide(await server.start());
     await server.dispose();
     if (testInfo.status !== testInfo.expectedStatus)

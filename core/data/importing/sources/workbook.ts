@@ -78,11 +78,14 @@ async function readSheets(
   });
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
-    table: tableOfRows(
-      data
-        .map((row, at) => ({ line: at + 1, cells: row.map(cellText) }))
-        .filter(row => row.cells.some(Boolean)),
-    ),
+    table: {
+      dropsZeros: true,
+      ...tableOfRows(
+        data
+          .map((row, at) => ({ line: at + 1, cells: row.map(cellText) }))
+          .filter(row => row.cells.some(Boolean)),
+      ),
+    },
   }));
 }
 
