@@ -21,7 +21,7 @@ type Props = {
   onOpen: (date: string) => void;
 };
 
-const MARK = { small: 12, large: 18 };
+const MARK = { small: 10, large: 18 };
 
 const useStyles = themedStyles(({ colors }) => ({
   day: {

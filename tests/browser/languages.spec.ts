@@ -21,6 +21,8 @@ const ROUTES = {
   Today: {
     today: [],
     'add-meal': ['meals.day.add'],
+    progress: ['shell.screens.Progress'],
+    report: ['shell.screens.Progress', 'progress.form.title'],
   },
   Schedules: {
     schedules: [],

@@ -5,8 +5,9 @@ import type { Page } from '@playwright/test';
 import { localDate } from '../../core/data/time/calendar';
 import { CALLS } from '../../core/models/calls';
 import { dailyLog } from '../support/weighInLog';
-import { cloudBadge, openTab, signIn } from './support/app';
+import { cloudBadge, openTab, signIn, tap } from './support/app';
 import { expect, test, WEB_DIR } from './support/fixtures';
+import { printedBy } from './support/report';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -65,6 +66,23 @@ test('the app and its chart open offline once visited', async ({
     page.evaluate(() => [...document.fonts].map(font => font.status));
   await expect.poll(fontStates).toEqual(['loaded']);
   await expect(cloudBadge(page)).toBeHidden();
+});
+
+test('a first report is made offline', async ({
+  page,
+  context,
+  server,
+  api,
+}) => {
+  await signInWithLog(page, api);
+  await workerInCharge(page);
+  await server.stop();
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Network.clearBrowserCache');
+  await page.reload();
+  await tap(page, 'Progress');
+  await tap(page, 'Make a report');
+  expect(await printedBy(page, 'Print or save as PDF')).toContain('181.7 lb');
 });
 
 test('a chart that shows before the worker is ready is kept too', async ({

@@ -48,3 +48,24 @@ export async function addSchedule(page, { name, date, label, time }) {
   await typeInto(page, 'Meal 1 time', time);
   await tap(page, 'Save');
 }
+
+/** Each waits until the mark is saved. */
+export async function markEaten(page, label) {
+  await tap(page, `Mark ${label} eaten`);
+  await page.getByRole('button', { name: `Undo ${label} eaten` }).waitFor();
+}
+
+export async function skipMeal(page, label) {
+  await tap(page, `Skip ${label}`);
+  await page.getByRole('button', { name: `Undo ${label} skipped` }).waitFor();
+}
+
+/** Gives a schedule's meal another time, and returns to Today. The first meal is 1. */
+export async function retimeMeal(page, schedule, place, time) {
+  await openTab(page, 'Schedules');
+  await tap(page, new RegExp(`^${schedule},`));
+  await tapMeal(page, place);
+  await typeInto(page, `Meal ${place} time`, time);
+  await tap(page, 'Save');
+  await openTab(page, 'Today');
+}
