@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { tap } from './app';
 
 /** Presses a print button, and returns the document for which the print dialog was asked. */
@@ -14,7 +15,14 @@ export async function printedBy(page, button) {
     });
   });
   await tap(page, button);
-  return page.evaluate(() => window.printed);
+  const html = await page.evaluate(() => window.printed);
+  // A headless browser has no dialog to close, and sends nothing after `beforeprint`.
+  const frame = page.locator('iframe');
+  await frame.evaluate(({ contentWindow }) =>
+    contentWindow.dispatchEvent(new Event('afterprint')),
+  );
+  await expect(frame).toHaveCount(0);
+  return html;
 }
 
 /** Prints the page to PDF. With SCREENSHOTS set to a folder, it leaves the file there. */
