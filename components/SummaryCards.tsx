@@ -8,7 +8,15 @@ type Props = { cards: { label: string; figure: string; line?: string }[] };
 
 const useStyles = themedStyles(({ surfaces }) => ({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
-  card: { ...surfaces.card, flexGrow: 1, flexBasis: '40%', gap: space.xs },
+  // In a browser, a card takes a row of its own sooner than break a word.
+  card: {
+    ...surfaces.card,
+    flexGrow: 1,
+    flexBasis: '40%',
+    minWidth: 'auto',
+    maxWidth: '100%',
+    gap: space.xs,
+  },
 }));
 
 /** Small figures, two to a row. */

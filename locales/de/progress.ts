@@ -56,7 +56,7 @@ export default {
     },
     hints: {
       pages:
-        'Mahlzeiten mit Notizen, Getränke und dein Gewicht, zum Mitnehmen in die Ernährungsberatung. Bis zu {{max}} Tage.',
+        'Mahlzeiten mit Notizen, Getränke und dein Gewicht, zum Mitnehmen in die Beratung. Bis zu {{max}} Tage.',
       csv: 'Eine Zeile pro Mahlzeit, auch für verpasste, für eine Tabelle. Bis zu {{max}} Tage.',
     },
     ends: {

@@ -118,6 +118,10 @@ const ROUTES = {
     onYesterday('Add meal'),
     onYesterday(),
   ],
+  Progress: [
+    via('Today', 'Progress', 'Make a report'),
+    via('Today', 'Progress'),
+  ],
   Schedules: [via('Schedules', 'New schedule'), via('Schedules')],
   'Weigh-ins': [
     via('Weigh-ins', 'Add weigh-in'),
