@@ -122,7 +122,12 @@ const ROUTES = {
     via('Today', 'Progress', 'Make a report'),
     via('Today', 'Progress'),
   ],
-  Schedules: [via('Schedules', 'New schedule'), via('Schedules')],
+  Schedules: [
+    via('Schedules', 'New schedule'),
+    via('Schedules', 'Plan a holiday'),
+    via('Schedules', /^Start with Every few hours/),
+    via('Schedules'),
+  ],
   'Weigh-ins': [
     via('Weigh-ins', 'Add weigh-in'),
     via('Weigh-ins', /goal/i),
