@@ -17,6 +17,7 @@ import clearCopiesOnLeaving from './account/fileCopies';
 import { keepReminded, silenceClosedAccounts } from './reminders/saga';
 import keepSynced from './sync/saga';
 import keepTime from './device/saga';
+import noteHistoryStart from './meals/saga';
 import settleMoves from './water/saga';
 import preloadWeighIns from './weighIns/saga';
 
@@ -28,6 +29,7 @@ const ACCOUNT_SAGAS: ((services: Services) => Generator)[] = [
   keepReminded,
   preloadWeighIns,
   settleMoves,
+  noteHistoryStart,
 ];
 
 function* serveAccounts(services: Services): Generator {

@@ -48,8 +48,7 @@ test('a late start is corrected, and its meals lead Today after midnight', async
 });
 
 test("a meal's form outlasts its day's card", async () => {
-  const activeFrom = '2026-03-01T00:00:00.000Z';
-  const plan = mealRecords('Work', { Dinner: '18:00' }, { activeFrom });
+  const plan = mealRecords('Work', { Dinner: '18:00' });
   const { pass, phone } = await openMeals([plan], { time: '23:58' });
   await tap(/^Dinner, 18:00/);
   await pick('Time', '19:00');

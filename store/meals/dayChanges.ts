@@ -2,12 +2,7 @@ import { dayEdit } from '../../core/data/meals/dayEdits';
 import type { Day } from '../../core/data/meals/days';
 import type { Patch } from '../../core/data/sync/patch';
 import { readTime } from '../device/saga';
-import {
-  editRecords,
-  editUndoably,
-  type UndoableCommand,
-} from '../records/commands';
-import { historyStartEdits } from './history';
+import { editUndoably, type UndoableCommand } from '../records/commands';
 import { selectHistory, selectRoutine } from './selectors';
 
 type DayChange = [
@@ -18,8 +13,6 @@ type DayChange = [
 /** Changes days as they stand at this moment, which the store's minute may not have reached. */
 export function changeDays(...changes: DayChange[]): UndoableCommand {
   return async (dispatch, getState, { clock }) => {
-    const historyStart = dispatch(historyStartEdits());
-    if (historyStart.length > 0) await dispatch(editRecords(historyStart));
     const { zone, today } = readTime(clock);
     const routine = {
       ...selectRoutine(getState()),

@@ -219,6 +219,17 @@ describe('earlier days', () => {
     ]);
   });
 
+  test('of a schedule from 1.0.0 count from the first sync, with nothing marked, and a later device leaves that', async () => {
+    const phone = await phoneAt('03-10T12:05', [daily({ Lunch: '12:00' })]);
+    await jump(phone, 2 * DAY_MINUTES);
+    const other = await phoneAt('', [], phone.world);
+    expect(await outcomes(other, '03-09', '03-11')).toEqual([
+      '',
+      'Lunch missed',
+      'Lunch missed',
+    ]);
+  });
+
   test('can be corrected', async () => {
     const phone = await phoneAt('03-02T07:00', []);
     await create(phone, { Lunch: '12:00' });

@@ -8,41 +8,10 @@ import type { WholeSchedule } from '../../core/data/meals/wholeSchedules';
 import type { Draft, Edit } from '../../core/data/sync/edits';
 import { toStamp } from '../../core/data/sync/stamps';
 import { isLive } from '../../core/models/fields';
-import { SETTINGS_ID } from '../../core/models/settings';
 import { readTime } from '../device/saga';
 import { selectRecord } from '../records/selectors';
-import {
-  selectDefaultPreferences,
-  selectSettings,
-} from '../settings/selectors';
+import { selectSettings } from '../settings/selectors';
 import type { Command } from '../types';
-import { selectRoutine } from './selectors';
-
-/** Notes the first day on which meals were used with a history, where a schedule does not say when it began. */
-export function historyStartEdits(): Command<Edit[]> {
-  return (_, getState, { clock }) => {
-    const state = getState();
-    const undated = selectRoutine(state).schedules.some(
-      ({ activeFrom }) => !activeFrom,
-    );
-    if (!undated || selectSettings(state).mealHistoryFrom) return [];
-    const mealHistoryFrom = readTime(clock).today;
-    const change: Edit & { type: 'settings' } = {
-      type: 'settings',
-      id: SETTINGS_ID,
-      change: stored =>
-        stored?.mealHistoryFrom
-          ? undefined
-          : {
-              generated: {
-                ...(!stored && selectDefaultPreferences(state)),
-                mealHistoryFrom,
-              },
-            },
-    };
-    return [change];
-  };
-}
 
 /**
  * A change of a schedule with what keeps earlier days as they were, which is saved first, and the
@@ -54,7 +23,7 @@ export function withHistory(
   after: Draft<'schedule'> | undefined,
   edits: Edit[],
 ): Command<Edit[]> {
-  return (dispatch, getState, { clock }) => {
+  return (_, getState, { clock }) => {
     const { now, zone, today } = readTime(clock);
     const setStart = (activeFrom: string): Edit => ({
       type: 'schedule',
@@ -95,7 +64,6 @@ export function withHistory(
       templates: templatesOf(schedule, before.templates),
     };
     return [
-      ...dispatch(historyStartEdits()),
       keepAsItWas(whole, { today, activeFrom, stops: !after?.enabled }),
       ...edits,
       ...(startsNow ? [setStart(toStamp(now))] : []),

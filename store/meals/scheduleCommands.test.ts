@@ -75,11 +75,7 @@ describe('saving', () => {
         .select(selectWaiting)
         .map(({ type, record }) => `${type} ${record.id}`)
         .sort(),
-    ).toEqual([
-      'mealTemplate work-dinner',
-      'pastSchedules 2026-03-02',
-      'settings me',
-    ]);
+    ).toEqual(['mealTemplate work-dinner', 'pastSchedules 2026-03-02']);
   });
 
   test('keeps what another device changed while the editor was open', async () => {
