@@ -13,7 +13,7 @@ import {
   valuesOf,
   type StampedItem,
 } from './stampedItem';
-import { justAfter, laterStamp } from './stamps';
+import { justAfter, laterStamp, NEVER } from './stamps';
 
 type Maybe = StampedItem | undefined;
 
@@ -64,10 +64,25 @@ function writtenOver(now: StampedItem, earlier: Maybe): StampedItem {
   return { ...earlier, updatedAt, fields };
 }
 
+/** A field that the app has filled in since is no edit, so it stays and stops no Undo. */
+function withGeneratedSince(sides: Sides): Sides {
+  const { before, after, now } = sides;
+  const added = [...(now?.fields ?? [])].filter(
+    ([name, { stamp }]) => stamp === NEVER && !after.fields.has(name),
+  );
+  if (!before || before.deletedAt || after.deletedAt) return sides;
+  const withAdded = (item: StampedItem): StampedItem => ({
+    ...item,
+    fields: new Map([...added, ...item.fields]),
+  });
+  return { ...sides, before: withAdded(before), after: withAdded(after) };
+}
+
 function takeBack(
-  sides: Sides,
+  given: Sides,
   hasLeft: (item: StampedItem) => boolean,
 ): Maybe {
+  const sides = withGeneratedSince(given);
   const { before, after, now, unseen } = sides;
   const wholeItem = !shownOf(before) || !shownOf(after);
   let item = now;
@@ -75,9 +90,10 @@ function takeBack(
     // Taking back a whole record would take the parts that it has gained since, too.
     const shown = wholeItem ? shownWithParts : shownOf;
     if (now && sameContent(shown(now), shown(after)))
-      item = hasLeft(now)
-        ? writtenOver(now, earlierOf(sides))
-        : earlierOf(sides);
+      item =
+        hasLeft(now) || hasLeft(after)
+          ? writtenOver(now, earlierOf(sides))
+          : earlierOf(sides);
     else if (!showAlike(now, before)) throw new ChangedSince();
   }
   if (wholeItem || !item || item.deletedAt) return item;
