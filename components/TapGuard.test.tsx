@@ -15,7 +15,9 @@ function touch(target, at, x = 100, endX = x) {
     nativeEvent: { pageX, pageY: 300, timestamp },
   });
   const held = props.onStartShouldSetResponderCapture(event(x, at));
-  act(() => props.onTouchEndCapture(event(endX, at + 40)));
+  act(() => {
+    props.onTouchEndCapture(event(endX, at + 40));
+  });
   return !held;
 }
 

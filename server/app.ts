@@ -60,11 +60,14 @@ export async function buildServer(
   // A scrub can take long, so the server starts without waiting for it.
   const firstExpiry = expire();
   let lastUpkeep = firstExpiry.then(scrub);
-  function upkeep() {
+  function queueUpkeep() {
     lastUpkeep = lastUpkeep.then(expire).then(scrub);
+  }
+  function upkeep() {
+    queueUpkeep();
     return lastUpkeep;
   }
-  const timer = setInterval(upkeep, UPKEEP_MS);
+  const timer = setInterval(queueUpkeep, UPKEEP_MS);
   app.addHook('onClose', async () => {
     clearInterval(timer);
     await Promise.all([lastUpkeep, mailer.drain()]);

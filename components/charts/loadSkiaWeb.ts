@@ -3,7 +3,7 @@ import type { DrawingProps } from './shapes';
 
 const WASM = '/canvaskit.wasm';
 
-export const NO_WEBGL = new Error('This browser has no WebGL.');
+export const NO_WEBGL = new Error('noWebGl');
 
 function hasWebGl(): boolean {
   const context = document.createElement('canvas').getContext('webgl2');

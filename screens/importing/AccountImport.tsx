@@ -18,7 +18,7 @@ export default function AccountImport({ json, open }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const [preview, setPreview] = useState<AccountPreview>();
 
-  const read = useEffectEvent(() =>
+  const read = useEffectEvent(() => {
     dispatch(previewAccount(json)).then(
       result => {
         if ('refusal' in result) {
@@ -27,11 +27,9 @@ export default function AccountImport({ json, open }: Props): ReactNode {
         } else setPreview(result);
       },
       (error: unknown) => open.refuse(errorText(error)),
-    ),
-  );
-  useEffect(() => {
-    read();
-  }, []);
+    );
+  });
+  useEffect(() => read(), []);
 
   return (
     <StepPage step={preview ? 'preview' : 'reading'}>

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
+import type { Handler } from '../../components/handler';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import useTheme from '../../styles/useTheme';
 import useWantsDrinks from './useWantsDrinks';
 
-type Props = { refusal?: string; pick: () => void };
+type Props = { refusal?: string; pick: Handler };
 
 export default function PickStep({ refusal, pick }: Props): ReactNode {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import type { Handler } from '../../components/handler';
 import Notice from '../../components/Notice';
 import { faultText } from '../../utils/errorText';
 import type { Receipt } from '../../store/importing/saving';
@@ -12,7 +13,7 @@ type Props = {
   receipt: Receipt;
   undoing: boolean;
   describe: Describe;
-  undo: () => void;
+  undo: Handler;
   /** Absent unless the file holds something else too. */
   more?: () => void;
   restart: () => void;

@@ -1,6 +1,6 @@
 import type { DeviceChoices } from '../../core/models/deviceChoices';
 import { speak } from '../../locales/language';
-import { changeDeviceChoices, readDeviceChoices } from '../../storage/deviceChoices';
+import { changeDeviceChoices, readDeviceChoices } from '../../storage/choices';
 import type { Command } from '../types';
 import { selectWantedLanguage } from './selectors';
 import { choicesRead, languageLoaded } from './slice';

@@ -73,7 +73,8 @@ test('a device that has been offline for days leaves them the default', async ()
   const device = await createDevice(world).signIn();
   device.goOffline();
   world.server.put(EMAIL, 'drinkLog', drinkOn(TODAY, 2000));
-  await device.advance(DAY_MS);
+  world.clock.set(world.clock.now() + DAY_MS);
+  await device.foreground();
   await device.run(setWaterGoal(3000));
   await device.goOnline();
   expect(dayOf(device, TODAY)).toMatchObject({ met: true, goalMl: 2000 });

@@ -65,7 +65,7 @@ test('the calendar steps twice, and the paywall sells once', async ({
   const month = new Date(
     Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 2),
   ).toLocaleString('en', { month: 'long', timeZone: 'UTC' });
-  const day = page.getByRole('radio', { name: `15 ${month}` });
+  const day = page.getByRole('checkbox', { name: `15 ${month}` });
   await doubleTap(day);
   await expect(day).toBeChecked();
   await doubleTap(button(page, 'Save'));

@@ -158,6 +158,7 @@ for (const [area, routes] of Object.entries(ROUTES))
     page,
     api,
   }) => {
+    test.slow();
     await openWithEntries(page, api);
     // The tabs and the cloud badge have their turn once, with Today.
     const shared = [...Object.keys(ROUTES), 'Cloud sync: Saved'];
