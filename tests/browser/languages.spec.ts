@@ -79,7 +79,8 @@ async function expectToReadWhole(page, name) {
   await expect(page.locator(SPINNERS).filter({ visible: true })).toHaveCount(0);
   await expectNothingClipped(page, name, [320]);
   const undo = await doubleText(page);
-  expect.soft(await findBrokenWords(page), name).toEqual([]);
+  // A chart lays its labels out again once it has measured the larger text.
+  await expect.poll(() => findBrokenWords(page), { message: name }).toEqual([]);
   await undo();
 }
 
