@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { parseJson } from './json';
 
+const refusedAs = fault => expect.objectContaining({ fault });
+
 test('any JSON within the limits reads as JSON.parse reads it', () => {
   fc.assert(
     fc.property(fc.json({ maxDepth: 6, stringUnit: 'binary' }), text => {
@@ -18,9 +20,13 @@ test('brackets, commas and escaped quotes inside text are not structure', () => 
 test('sixteen levels pass, and seventeen do not', () => {
   const nested = depth => Buffer.from('['.repeat(depth) + ']'.repeat(depth));
   expect(parseJson(nested(16))).toHaveLength(1);
-  expect(() => parseJson(nested(17))).toThrow('body: Nest at most 16 levels.');
+  expect(() => parseJson(nested(17))).toThrow(
+    refusedAs({ key: 'tooDeep', field: 'body', values: { max: 16 } }),
+  );
 });
 
 test('bytes that are not UTF-8 are refused, not replaced', () => {
-  expect(() => parseJson(Buffer.from('"caf\xe9"', 'latin1'))).toThrow('UTF-8');
+  expect(() => parseJson(Buffer.from('"caf\xe9"', 'latin1'))).toThrow(
+    refusedAs({ key: 'notJson', field: 'body' }),
+  );
 });

@@ -8,7 +8,6 @@ import { deleteSchedule } from '../meals/scheduleCommands';
 import { editSettings } from '../settings/commands';
 import { selectSettings } from '../settings/selectors';
 
-const DAY_MINUTES = 24 * 60;
 const activeFrom = '2026-02-01T00:00:00.000Z';
 const daily = meals =>
   mealRecords('Daily', meals, { weekdays: EVERY_DAY, activeFrom });
@@ -43,7 +42,8 @@ test('a schedule that is brought back gives no meals to the days without it', as
   device = await mealPhone(worldWith([daily({ Lunch: '12:00' })]));
   const file = await exportOf(device);
   await device.run(deleteSchedule('daily'));
-  await device.pass(2 * DAY_MINUTES);
+  device.services.clock.set(Date.parse('2026-03-04T07:00Z'));
+  await device.foreground();
   await importInto(device, file, { deleted: true });
   expect(await mealsIn('2026-03-01', '2026-03-04')).toEqual([
     'Lunch',
