@@ -129,6 +129,16 @@ const deviceReminders: Reminders = {
     const requests = await Notifications.getAllScheduledNotificationsAsync();
     return requests.flatMap(request => notificationIn(request) ?? []);
   },
+  async shown() {
+    const showing = await Notifications.getPresentedNotificationsAsync();
+    return showing.flatMap(({ request }) => notificationIn(request) ?? []);
+  },
+  async dismiss(ids) {
+    await Promise.all(
+      ids.map(id => Notifications.dismissNotificationAsync(id)),
+    );
+  },
+  blockedChannels: async () => [],
   permission,
   async askPermission() {
     if ((await permission()) !== 'undetermined') return;

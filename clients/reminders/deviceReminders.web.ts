@@ -50,6 +50,9 @@ const deviceReminders: Reminders = {
   schedule: timers.schedule,
   cancel: timers.cancel,
   pending: timers.pending,
+  shown: timers.shown,
+  dismiss: timers.dismiss,
+  blockedChannels: timers.blockedChannels,
   async cancelAll() {
     await timers.cancelAll();
     const showing = await (await worker())?.getNotifications();

@@ -7,6 +7,7 @@ import type {
   AppNotification,
   NotificationAnswer,
   Permission,
+  ReminderChannel,
 } from '../../core/models/reminders';
 import type { Clock } from '../clock/clock';
 import type { Reminders } from './reminders';
@@ -14,7 +15,11 @@ import { createSignal } from '../signals/signal';
 
 export type LocalReminders = Reminders & {
   /** `reply` is what the person says when asked. */
-  switches: { permission: Permission; reply: Permission };
+  switches: {
+    permission: Permission;
+    reply: Permission;
+    blocked: ReminderChannel[];
+  };
   /** What has fired, oldest first. */
   delivered: AppNotification[];
   settingsOpened: string[];
@@ -33,7 +38,9 @@ export default function createLocalReminders(
   const switches: LocalReminders['switches'] = {
     permission: 'undetermined',
     reply: 'granted',
+    blocked: [],
   };
+  const showing = new Map<string, AppNotification>();
   const delivered: AppNotification[] = [];
   const settingsOpened: string[] = [];
   const unheard: NotificationAnswer[] = [];
@@ -49,6 +56,8 @@ export default function createLocalReminders(
         pending.delete(notification.id);
         const tooLate = now - notification.at > LATEST_DELIVERY_MS;
         if (tooLate || switches.permission === 'denied') return;
+        if (switches.blocked.includes(notification.channel)) return;
+        showing.set(notification.id, notification);
         delivered.push(notification);
         onFired?.(notification);
       });
@@ -72,7 +81,13 @@ export default function createLocalReminders(
       fireDue();
     },
     cancel: async ids => ids.forEach(id => pending.delete(id)),
-    cancelAll: async () => pending.clear(),
+    async cancelAll() {
+      pending.clear();
+      showing.clear();
+    },
+    shown: async () => [...showing.values()],
+    dismiss: async ids => ids.forEach(id => showing.delete(id)),
+    blockedChannels: async () => switches.blocked,
     async pending() {
       fireDue();
       return soonestFirst();

@@ -2,6 +2,7 @@ import type {
   AppNotification,
   NotificationAnswer,
   Permission,
+  ReminderChannel,
 } from '../../core/models/reminders';
 import type { Signal } from '../signals/signal';
 
@@ -15,6 +16,11 @@ export type Reminders = {
   /** Also takes away those that are showing. */
   cancelAll: () => Promise<void>;
   pending: () => Promise<AppNotification[]>;
+  /** Those that have fired and are still showing. */
+  shown: () => Promise<AppNotification[]>;
+  dismiss: (ids: string[]) => Promise<void>;
+  /** The channels that the person has switched off in the system's settings. */
+  blockedChannels: () => Promise<ReminderChannel[]>;
   permission: () => Promise<Permission>;
   /** Asks the person, if the system still allows that. */
   askPermission: () => Promise<void>;

@@ -60,6 +60,8 @@ export const mealTemplateSchema = z.object({
   offsetMin: minutesSchema(LIMITS.offsetMinutes).int().nullable(),
   order: z.int().min(0),
   reminders: remindersSchema,
+  /** Reminds at the meal's own time too. */
+  atTime: z.boolean().optional(),
 });
 
 export const mealTombstoneSchema = tombstoneSchema.extend({
@@ -75,6 +77,7 @@ export const dayMealSchema = z.object({
   templateId: idSchema.nullable(),
   status: z.enum(['upcoming', 'eaten', 'skipped', 'missed']),
   reminders: remindersSchema,
+  atTime: mealTemplateSchema.shape.atTime,
   edited: z.boolean(),
   /** The schedule that it came from. A moved meal lasts only while that one applies. */
   scheduleId: idSchema.optional(),
@@ -118,6 +121,7 @@ const scheduleAsItWasSchema = scheduleSchema
           time: true,
           offsetMin: true,
           reminders: true,
+          atTime: true,
         }),
       )
       .max(LIMITS.mealsPerSchedule),

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import {
   dateSchema,
+  minutesSchema,
   rangeSchema,
+  stampSchema,
   timeZoneSchema,
   versionFields,
 } from './fields';
@@ -34,6 +36,8 @@ const PREFERENCES = {
 /** The settings that a stored record may lack. A new one goes here. */
 const OPTIONS = {
   reminderSound: z.enum(REMINDER_SOUNDS).default('default'),
+  snoozeMinutes: minutesSchema(LIMITS.reminderMinutes).int().default(10),
+  remindersPausedUntil: stampSchema.nullable().default(null),
   /** Pounds show as stones and pounds. It lapses once `weightUnit` is set without it. */
   inStones: z.boolean().default(false),
   heightCm: rangeSchema(LIMITS.heightCm, 'cm').nullable().default(null),

@@ -9,7 +9,6 @@ import {
 import type { ExtraMeal } from '../../core/data/meals/mealForms';
 import { restOf, shiftOffer } from '../../core/data/meals/outcomes';
 import { MISSED_AFTER_MS } from '../../core/data/meals/pastSchedules';
-import { SNOOZE_MINUTES } from '../../core/data/reminders/notifications';
 import { unlessEmpty } from '../../core/data/sync/patch';
 import { toStamp } from '../../core/data/sync/stamps';
 import { instantOf, localDate, MINUTE_MS } from '../../core/data/time/calendar';
@@ -17,6 +16,7 @@ import { faultError } from '../../core/models/faults';
 import type { DayMeal } from '../../core/models/meals';
 import { readTime } from '../device/saga';
 import type { UndoableCommand } from '../records/commands';
+import { selectSettings } from '../settings/selectors';
 import { changeDay, changeDays } from './dayChanges';
 import { selectDay } from './selectors';
 
@@ -112,7 +112,7 @@ export function moveMeal(address: MealAddress, time: string): UndoableCommand {
 }
 
 export function snoozeMeal(address: MealAddress): UndoableCommand {
-  return (dispatch, _, { clock }) =>
+  return (dispatch, getState, { clock }) =>
     dispatch(
       changeMeal(address, meal => {
         if (isMealMarked(meal))
@@ -120,7 +120,8 @@ export function snoozeMeal(address: MealAddress): UndoableCommand {
             meal.status === 'eaten' ? 'alreadyEaten' : 'alreadySkipped',
             { values: { meal: meal.label } },
           );
-        const backMs = clock.now() + SNOOZE_MINUTES * MINUTE_MS;
+        const { snoozeMinutes } = selectSettings(getState());
+        const backMs = clock.now() + snoozeMinutes * MINUTE_MS;
         return { snoozedUntil: toStamp(backMs) };
       }),
     );
@@ -161,7 +162,7 @@ export function skipRestOfDay(date: string): UndoableCommand {
 
 /** Adds a meal around now, or one that was eaten on an earlier day. */
 export function addExtraMeal(
-  { label, time, reminders }: ExtraMeal,
+  { label, time, reminders, atTime }: ExtraMeal & Pick<DayMeal, 'atTime'>,
   earlierDay?: string,
 ): UndoableCommand {
   return async (dispatch, _, { clock, newId }) => {
@@ -173,7 +174,7 @@ export function addExtraMeal(
     const at = toStamp(placed.ms);
     const state = earlierDay
       ? { status: 'eaten' as const, markedAt: at, reminders: [] }
-      : { status: 'upcoming' as const, reminders };
+      : { status: 'upcoming' as const, reminders, ...(atTime && { atTime }) };
     return dispatch(
       changeDay(placed.date, () => ({
         meals: [

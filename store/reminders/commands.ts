@@ -1,16 +1,10 @@
 import { Mutex } from 'async-mutex';
-import { t } from 'i18next';
 import type { Reminders } from '../../clients/reminders/reminders';
-import { MISSED_AFTER_MS } from '../../core/data/meals/pastSchedules';
-import {
-  compareNotifications,
-  SNOOZE_MINUTES,
-} from '../../core/data/reminders/notifications';
+import { compareNotifications } from '../../core/data/reminders/notifications';
 import type { NotificationAnswer } from '../../core/models/reminders';
 import { faultOf } from '../../core/models/faults';
 import { ticked } from '../device/slice';
 import { loadCurrentDays } from '../records/loading';
-import { markMeal, snoozeMeal, startDay } from '../meals/commands';
 import {
   notificationDismissed,
   outcomeChanged,
@@ -20,6 +14,7 @@ import {
 } from './slice';
 import { readTime } from '../device/saga';
 import { selectReminderInputs } from './selectors';
+import SUBJECTS from './sources';
 import { selectAccountKey } from '../account/selectors';
 import { openSession } from '../account/session';
 import { createPaces } from '../sync/pace';
@@ -98,36 +93,15 @@ export function openReminderSettings(
   return (_, __, { reminders }) => reminders.openSettings(page);
 }
 
-/** Resolves to what the person is told. */
-function applyAnswer({
-  notification: { about, at, title },
-  action,
-}: NotificationAnswer): Command<Promise<string | undefined>> {
-  return async (dispatch, _, { clock }) => {
-    if (about.kind === 'start') {
-      // A prompt answered just after midnight starts its own day, and a forgotten one starts today.
-      const fresh = clock.now() - at < MISSED_AFTER_MS;
-      await dispatch(startDay(fresh ? about.date : undefined));
-      return t('reminders.dayStarted');
-    }
-    if (about.kind !== 'meal' || !action) return undefined;
-    if (action === 'snooze') {
-      await dispatch(snoozeMeal(about));
-      return t('reminders.snoozed', { meal: title, minutes: SNOOZE_MINUTES });
-    }
-    const status = action === 'eaten' ? 'eaten' : 'skipped';
-    await dispatch(markMeal(about, status));
-    return t(`meals.marked.${status}`, { meal: title });
-  };
-}
-
 /** Acts on a reminder of the open account, and leaves the outcome for the screen to show. */
 export function answerNotification(answer: NotificationAnswer): Command {
   return async (dispatch, getState) => {
     if (answer.notification.owner !== selectAccountKey(getState())) return;
     dispatch(reminderAnswered());
     try {
-      const message = await dispatch(applyAnswer(answer));
+      const { kind } = answer.notification.about;
+      const subject = SUBJECTS.find(({ kinds }) => kinds.includes(kind));
+      const message = subject && (await dispatch(subject.answer(answer)));
       dispatch(notificationDismissed(answer.notification.id));
       if (message) dispatch(outcomeChanged({ message }));
     } catch (error) {

@@ -8,7 +8,7 @@ import {
   take,
   takeEvery,
 } from 'typed-redux-saga';
-import { isShardOf } from '../../core/data/sync/shards';
+import { shardOf } from '../../core/data/sync/shards';
 import { languageLoaded, ticked } from '../device/slice';
 import { accountClosed, foregrounded } from '../events';
 import { shardsSeen } from '../records/slice';
@@ -18,6 +18,7 @@ import {
   refillReminders,
 } from './commands';
 import { notificationCameDue } from './slice';
+import SUBJECTS from './sources';
 import type { Services } from '../services';
 import { sessionRead } from '../account/slice';
 import { attempt, follow, run } from '../sagaEffects';
@@ -28,7 +29,10 @@ function bearsOnReminders(action: Action): boolean {
     return isAnyOf(ticked, foregrounded, languageLoaded)(action);
   return Object.keys(action.payload).some(
     name =>
-      name === 'schedule' || name === 'settings' || isShardOf('dayPlan', name),
+      name === 'settings' ||
+      SUBJECTS.some(({ reads }) =>
+        reads.some(type => name.startsWith(shardOf({ type, id: '' }))),
+      ),
   );
 }
 

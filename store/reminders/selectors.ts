@@ -1,38 +1,36 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { t } from 'i18next';
 import {
   stillStanding,
   type ReminderInputs,
-  type Say,
 } from '../../core/data/reminders/notifications';
+import type { AppNotification } from '../../core/models/reminders';
 import { selectAccountKey } from '../account/selectors';
-import { selectDays, selectRoutine } from '../meals/selectors';
+import { selectNow, selectZone } from '../device/selectors';
 import { selectSettings } from '../settings/selectors';
 import type { RootState } from '../types';
-import durationWords from '../meals/durationWords';
+import SUBJECTS from './sources';
 
-const say: Say = (phrase, minutes = 0) =>
-  t(`reminders.phrases.${phrase}`, { duration: durationWords(minutes, t) });
+export function selectReminderInputs(state: RootState): ReminderInputs {
+  const { reminderSound, remindersPausedUntil } = selectSettings(state);
+  return {
+    sources: SUBJECTS.map(({ select }) => select(state)),
+    zone: selectZone(state),
+    sound: reminderSound,
+    owner: selectAccountKey(state) ?? '',
+    pausedUntilMs: remindersPausedUntil ? Date.parse(remindersPausedUntil) : 0,
+    refillWords: {
+      title: t('reminders.phrases.refillTitle'),
+      body: t('reminders.phrases.refillBody'),
+    },
+  };
+}
 
-export const selectReminderInputs = createSelector(
-  [
-    selectDays,
-    selectRoutine,
-    (state: RootState) => selectSettings(state).reminderSound,
-    (state: RootState) => selectAccountKey(state) ?? '',
-  ],
-  (days, routine, sound, owner): ReminderInputs => ({
-    days,
-    routine,
-    sound,
-    owner,
-    say,
-  }),
-);
-
-/** The newest reminder that the page has to show. It goes once its meal is dealt with, in any tab. */
-export const selectDueNotification = createSelector(
-  [(state: RootState) => state.reminders.due, selectReminderInputs],
-  (due, inputs) =>
-    due.length > 0 ? stillStanding(due, inputs).at(-1) : undefined,
-);
+/** The newest reminder that the page has to show. It goes once it is stale or dealt with, in any tab. */
+export function selectDueNotification(
+  state: RootState,
+): AppNotification | undefined {
+  const { due } = state.reminders;
+  return due.length > 0
+    ? stillStanding(due, selectReminderInputs(state), selectNow(state)).at(-1)
+    : undefined;
+}

@@ -4,7 +4,6 @@
  * person means to set, or is null for a deletion. Values come from a serial number where they can,
  * so that the judge can tell whose they are.
  */
-import { SNOOZE_MINUTES } from '../../core/data/reminders/notifications';
 import { DRINK_KEYS } from '../../core/models/drinks';
 import { REMINDER_SOUNDS } from '../../core/models/settings';
 import {
@@ -152,7 +151,7 @@ function mealDeeds({ thing, slot, current, serial, clockMs }) {
   const unsnoozed = current.snoozedUntil && { snoozedUntil: null };
   const status = after(current.status, ['upcoming', 'eaten', 'skipped']);
   const time = timeOf(serial);
-  const snoozedUntil = stamp(clockMs + SNOOZE_MINUTES * MINUTE);
+  const snoozedUntil = stamp(clockMs + 10 * MINUTE);
   const changes = [
     deed(thing, { ...unsnoozed, status }, markMeal(address, status)),
     deed(

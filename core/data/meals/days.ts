@@ -111,7 +111,7 @@ export function resolveDay(
   const planned = templates.flatMap((template): ShownMeal[] => {
     const [id, time] = [mealIdOf(date, template.id), timeOf(template)];
     if (!time) return [];
-    const { label, reminders, scheduleId } = template;
+    const { label, reminders, atTime, scheduleId } = template;
     const { snoozedUntil, note } = stored.get(id) ?? {};
     const meal: DayMeal = {
       id,
@@ -123,6 +123,7 @@ export function resolveDay(
       templateId: template.id,
       status: 'upcoming',
       reminders,
+      ...(atTime && { atTime }),
       edited: false,
       snoozedUntil,
       note,

@@ -105,12 +105,13 @@ export function keepAsItWas(
   const { id, name, type, weekdays, date, lastDate, enabled, updatedAt } =
     schedule;
   const meals = templates.map(
-    ({ id: mealId, label, time, offsetMin, reminders }) => ({
+    ({ id: mealId, label, time, offsetMin, reminders, atTime }) => ({
       id: mealId,
       label,
       time,
       offsetMin,
       reminders,
+      ...(atTime && { atTime }),
     }),
   );
   const was = {

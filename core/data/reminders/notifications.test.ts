@@ -7,6 +7,7 @@ import {
 } from '../../../tests/support/mealRecords';
 import { HOUR_MS, localDate, MINUTE_MS, shiftDate } from '../time/calendar';
 import { resolveDay } from '../meals/days';
+import { mealSource } from '../meals/mealReminders';
 import { compareNotifications, wantedNotifications } from './notifications';
 
 const daily = (meals, fields = {}) =>
@@ -23,10 +24,12 @@ function outlookAt(now, { schedule, templates }, zone = 'UTC', startedAt = '') {
   );
   return {
     days,
-    routine,
+    sources: [mealSource(days, routine, phrase => phrase)],
+    zone,
     sound: 'default',
     owner: 'me',
-    say: phrase => phrase,
+    pausedUntilMs: 0,
+    refillWords: { title: 'refillTitle', body: 'refillBody' },
   };
 }
 
@@ -154,6 +157,8 @@ describe('a clock change', () => {
     const start = '2027-03-28T00:00:00.000Z';
     expect(times(wantedAt(start, plan, BERLIN, start), 'start')).toEqual([
       '03-29T05:00',
+      '03-29T05:30',
+      '03-29T06:30',
     ]);
   });
 });

@@ -1,0 +1,43 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { t } from 'i18next';
+import { mealSource } from '../../core/data/meals/mealReminders';
+import { MISSED_AFTER_MS } from '../../core/data/meals/pastSchedules';
+import type { NotificationAnswer } from '../../core/models/reminders';
+import selectFormats from '../settings/formats';
+import { selectSettings } from '../settings/selectors';
+import type { Command } from '../types';
+import { markMeal, snoozeMeal, startDay } from './commands';
+import { selectDays, selectRoutine } from './selectors';
+
+export const selectMealSource = createSelector(
+  [selectDays, selectRoutine, selectFormats],
+  (days, routine, formats) =>
+    mealSource(days, routine, (phrase, mealMs) =>
+      t(`reminders.phrases.${phrase}`, {
+        time: mealMs === undefined ? '' : formats.timeAt(mealMs),
+      }),
+    ),
+);
+
+export function answerMealReminder({
+  notification: { about, at, title },
+  action,
+}: NotificationAnswer): Command<Promise<string | undefined>> {
+  return async (dispatch, getState, { clock }) => {
+    if (about.kind === 'start') {
+      // A prompt answered just after midnight starts its own day, and a forgotten one starts today.
+      const fresh = clock.now() - at < MISSED_AFTER_MS;
+      await dispatch(startDay(fresh ? about.date : undefined));
+      return t('reminders.dayStarted');
+    }
+    if (about.kind !== 'meal' || !action) return undefined;
+    if (action === 'snooze') {
+      await dispatch(snoozeMeal(about));
+      const minutes = selectSettings(getState()).snoozeMinutes;
+      return t('reminders.snoozed', { meal: title, minutes });
+    }
+    const status = action === 'eaten' ? 'eaten' : 'skipped';
+    await dispatch(markMeal(about, status));
+    return t(`meals.marked.${status}`, { meal: title });
+  };
+}
