@@ -14,7 +14,7 @@ const MAY_IMPORT = {
   clients: ['core'],
   storage: ['core'],
   utils: ['core', 'locales'],
-  store: ['core', 'locales', 'clients', 'storage'],
+  store: ['core', 'locales', 'clients', 'storage', 'utils'],
   boot: ['core', 'locales', 'clients', 'storage', 'store'],
   components: ['core', 'styles', 'utils'],
   context: ['core', 'styles', 'utils', 'components', 'store'],

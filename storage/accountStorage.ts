@@ -7,6 +7,7 @@ import {
 } from '../core/models/feedback';
 import {
   accountPrefix,
+  ANSWERS_KEY,
   FEEDBACK_DRAFT_KEY,
   FLAGGED_SHARDS_KEY,
   PROGRESS_KEY,
@@ -28,6 +29,8 @@ import {
   readValue,
   writeValue,
 } from './values';
+
+const ANSWERS_KEPT = 100;
 
 /** One account's stored values. The caller holds the storage lock. */
 export default class AccountStorage {
@@ -70,6 +73,16 @@ export default class AccountStorage {
     return draft
       ? writeValue(this.store, key, draft)
       : this.store.remove([key]);
+  }
+
+  async answers(): Promise<string[]> {
+    const key = this.prefix + ANSWERS_KEY;
+    return (await readValue(this.store, key, z.array(z.string()))) ?? [];
+  }
+
+  async addAnswer(answer: string): Promise<void> {
+    const kept = [...(await this.answers()), answer].slice(-ANSWERS_KEPT);
+    await writeValue(this.store, this.prefix + ANSWERS_KEY, kept);
   }
 
   shardsAmong(keys: readonly string[]): string[] {

@@ -27,3 +27,6 @@ export const UNKNOWN_OFFERS_KEY = 'offers';
 /** An account is named by its server and its user id, neither of which has a slash. */
 export const isProgressKey = (key: string): boolean =>
   key === accountPrefix(key.split('/').slice(1, 3).join('/')) + PROGRESS_KEY;
+
+/** The last answers to notifications, so that one which is delivered twice acts once. */
+export const ANSWERS_KEY = 'answers';

@@ -152,6 +152,14 @@ export default class SignedInStorage {
     return this.locked(() => this.accountStorage.saveFeedbackDraft(draft));
   }
 
+  answers(): Promise<string[]> {
+    return this.locked(() => this.accountStorage.answers());
+  }
+
+  addAnswer(answer: string): Promise<void> {
+    return this.locked(() => this.accountStorage.addAnswer(answer));
+  }
+
   /** Reads the progress, and saves what `change` makes of it. */
   progress(
     change: (progress: Progress) => Progress = same => same,

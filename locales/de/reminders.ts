@@ -31,6 +31,7 @@ export default {
     refillTitle: 'Öffne die App für weitere Erinnerungen',
     refillBody: 'Sie werden zwei Tage im Voraus gestellt, und die sind um.',
   },
+  outOfDate: 'Die Erinnerung galt einem früheren Tag. Nichts wurde geändert',
   dayStarted: 'Dein Tag hat begonnen',
   snoozed: '{{meal}}: neue Erinnerung in {{minutes}} Minuten',
   name: 'Erinnerung',

@@ -27,6 +27,7 @@ export default {
     refillTitle: 'Open the app to keep reminders coming',
     refillBody: 'They are set two days ahead, and those have run out.',
   },
+  outOfDate: 'That reminder was for an earlier day, so nothing was changed',
   dayStarted: 'Your day has started',
   snoozed: '{{meal}} snoozed for {{minutes}} minutes',
   name: 'Reminder',

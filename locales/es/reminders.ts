@@ -31,6 +31,7 @@ export default {
     refillTitle: 'Abre la app para seguir con los recordatorios',
     refillBody: 'Se programan con dos días de antelación, y ya se agotaron.',
   },
+  outOfDate: 'Ese recordatorio era de un día anterior, así que no cambió nada',
   dayStarted: 'Tu día ha empezado',
   snoozed: '{{meal}}: se pospuso {{minutes}} minutos',
   name: 'Recordatorio',

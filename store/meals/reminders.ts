@@ -2,7 +2,9 @@ import { createSelector } from '@reduxjs/toolkit';
 import { t } from 'i18next';
 import { mealSource } from '../../core/data/meals/mealReminders';
 import { MISSED_AFTER_MS } from '../../core/data/meals/pastSchedules';
+import { localDate } from '../../core/data/time/calendar';
 import type { NotificationAnswer } from '../../core/models/reminders';
+import { readTime } from '../device/saga';
 import selectFormats from '../settings/formats';
 import { selectSettings } from '../settings/selectors';
 import type { Command } from '../types';
@@ -20,7 +22,7 @@ export const selectMealSource = createSelector(
 );
 
 export function answerMealReminder({
-  notification: { about, at, title },
+  notification: { id, about, at, title },
   action,
 }: NotificationAnswer): Command<Promise<string | undefined>> {
   return async (dispatch, getState, { clock }) => {
@@ -31,6 +33,15 @@ export function answerMealReminder({
       return t('reminders.dayStarted');
     }
     if (about.kind !== 'meal' || !action) return undefined;
+    // Next morning, a person would take it for today's meal of the same name.
+    const { now, zone, today } = readTime(clock);
+    const holds = selectMealSource(getState())
+      .groups.flat()
+      .some(
+        planned =>
+          planned.id === id && planned.at === at && planned.staleAt > now,
+      );
+    if (localDate(at, zone) < today && !holds) return t('reminders.outOfDate');
     if (action === 'snooze') {
       await dispatch(snoozeMeal(about));
       const minutes = selectSettings(getState()).snoozeMinutes;

@@ -239,6 +239,8 @@ describe('an action', () => {
       expect(await phone.pending()).toEqual([
         '03-02 09:55 Second',
         '03-03 07:00 Ready for your first meal?',
+        '03-03 07:30 Ready for your first meal?',
+        '03-03 08:30 Ready for your first meal?',
         '03-04 07:00 Ready for your first meal?',
       ]);
     },

@@ -1,9 +1,18 @@
 import { Mutex } from 'async-mutex';
+import { t } from 'i18next';
 import type { Reminders } from '../../clients/reminders/reminders';
-import { compareNotifications } from '../../core/data/reminders/notifications';
-import type { NotificationAnswer } from '../../core/models/reminders';
+import {
+  compareNotifications,
+  isAtNight,
+  stillStanding,
+} from '../../core/data/reminders/notifications';
+import type {
+  AppNotification,
+  NotificationAnswer,
+} from '../../core/models/reminders';
 import { faultOf } from '../../core/models/faults';
 import { ticked } from '../device/slice';
+import { openStorage } from '../records/storage';
 import { loadCurrentDays } from '../records/loading';
 import {
   notificationDismissed,
@@ -21,25 +30,45 @@ import { createPaces } from '../sync/pace';
 import { syncRecords } from '../sync/round';
 import type { Command } from '../types';
 
-const locks = new WeakMap<Reminders, Mutex>();
+/** Long enough for the system to accept a notification that is meant for now. */
+const SHORTLY_MS = 5000;
 
-/** Changes to the pending list go one at a time, so that none lands after the cancel that follows it. */
-function withPendingListLocked(
-  reminders: Reminders,
-  work: () => Promise<void>,
-): Promise<void> {
-  const lock = locks.get(reminders) ?? new Mutex();
-  locks.set(reminders, lock);
+const locks = new WeakMap<object, Mutex>();
+
+/** Work on one service goes one at a time, so that no reminder lands after the cancel that follows it. */
+function inTurn(service: object, work: () => Promise<void>): Promise<void> {
+  const lock = locks.get(service) ?? new Mutex();
+  locks.set(service, lock);
   return lock.runExclusive(work);
+}
+
+const idsOf = (notifications: AppNotification[]): string[] =>
+  notifications.map(({ id }) => id);
+
+function plainNotification(
+  kind: 'test' | 'notice',
+  fields: Pick<AppNotification, 'at' | 'title' | 'body' | 'sound' | 'owner'>,
+): AppNotification {
+  return {
+    ...fields,
+    id: kind,
+    about: { kind },
+    channel: 'meals',
+    actions: [],
+  };
 }
 
 /**
  * Makes the system's pending list match the plan. `afresh` also sets again what the system lists:
- * Android keeps its list, but loses the alarms, when the app is force-stopped.
+ * Android keeps its list, but loses the alarms, when the app is force-stopped. Stale
+ * notifications that are showing are withdrawn.
  */
-export function refillReminders({ afresh = false } = {}): Command {
+export function refillReminders({
+  afresh = false,
+  withTest = false,
+} = {}): Command {
   return (dispatch, getState, { clock, reminders }) =>
-    withPendingListLocked(reminders, async () => {
+    inTurn(reminders, async () => {
       const owner = selectAccountKey(getState());
       const isOpen = (): boolean =>
         getState().session.open && selectAccountKey(getState()) === owner;
@@ -50,16 +79,36 @@ export function refillReminders({ afresh = false } = {}): Command {
       try {
         report.permission = await reminders.permission();
         await dispatch(loadCurrentDays());
+        report.blocked = await reminders.blockedChannels();
         const pending = await reminders.pending();
+        const shown = await reminders.shown();
         if (!isOpen()) return;
+        const inputs = selectReminderInputs(getState());
+        const now = clock.now();
+        const tests = withTest
+          ? [
+              plainNotification('test', {
+                at: now + SHORTLY_MS,
+                title: t('reminders.phrases.testTitle'),
+                body: t('reminders.phrases.testBody'),
+                sound: inputs.sound,
+                owner: inputs.owner,
+              }),
+            ]
+          : [];
         const { wanted, missing, surplusIds } = compareNotifications(
-          pending,
-          selectReminderInputs(getState()),
-          clock.now(),
+          [...pending, ...tests],
+          inputs,
+          now,
         );
         report.inUse = wanted.length > 0;
         await reminders.cancel(surplusIds);
-        await reminders.schedule(afresh ? wanted : missing);
+        await reminders.schedule([...tests, ...(afresh ? wanted : missing)]);
+        report.coming = wanted;
+        const standing = stillStanding(shown, inputs, now);
+        await reminders.dismiss(
+          idsOf(shown.filter(one => !standing.includes(one))),
+        );
       } catch (error) {
         report.problem = faultOf(error);
       }
@@ -67,9 +116,39 @@ export function refillReminders({ afresh = false } = {}): Command {
     });
 }
 
+/** It arrives in a few seconds, during a pause too, and takes one of the 60 places until then. */
+export function sendTestReminder(): Command {
+  return refillReminders({ withTest: true });
+}
+
+/** When a session that ended by itself costs the person their reminders, a last one says so. */
 export function cancelReminders(): Command {
-  return (_, __, { reminders }) =>
-    withPendingListLocked(reminders, () => reminders.cancelAll());
+  return (_, getState, { clock, reminders }) =>
+    inTurn(reminders, async () => {
+      if (getState().session.stored?.ended?.reason !== 'expired') {
+        await reminders.cancelAll();
+        return;
+      }
+      const isOrdinary = ({ about }: AppNotification): boolean =>
+        about.kind !== 'notice';
+      const pending = (await reminders.pending()).filter(isOrdinary);
+      await reminders.cancel(idsOf(pending));
+      const [lost] = pending;
+      const at = clock.now() + SHORTLY_MS;
+      if (lost)
+        await reminders.schedule([
+          plainNotification('notice', {
+            at,
+            title: t('reminders.phrases.endedTitle'),
+            body: t('reminders.phrases.endedBody'),
+            sound: isAtNight(at, clock.zone()) ? 'silent' : lost.sound,
+            owner: lost.owner,
+          }),
+        ]);
+      await reminders.dismiss(
+        idsOf((await reminders.shown()).filter(isOrdinary)),
+      );
+    });
 }
 
 export function allowReminders(): Command {
@@ -93,21 +172,29 @@ export function openReminderSettings(
   return (_, __, { reminders }) => reminders.openSettings(page);
 }
 
-/** Acts on a reminder of the open account, and leaves the outcome for the screen to show. */
+/** Acts once on a reminder of the open account, and leaves the outcome for the screen to show. */
 export function answerNotification(answer: NotificationAnswer): Command {
-  return async (dispatch, getState) => {
-    if (answer.notification.owner !== selectAccountKey(getState())) return;
-    dispatch(reminderAnswered());
-    try {
-      const { kind } = answer.notification.about;
-      const subject = SUBJECTS.find(({ kinds }) => kinds.includes(kind));
-      const message = subject && (await dispatch(subject.answer(answer)));
-      dispatch(notificationDismissed(answer.notification.id));
-      if (message) dispatch(outcomeChanged({ message }));
-    } catch (error) {
-      dispatch(outcomeChanged({ fault: faultOf(error) }));
-    }
-  };
+  return (dispatch, getState, { keyValue, reminders }) =>
+    inTurn(keyValue, async () => {
+      const { id, at, owner, about } = answer.notification;
+      if (owner !== selectAccountKey(getState())) return;
+      const key = `${id}@${at}/${answer.action ?? 'tap'}`;
+      const subject = SUBJECTS.find(({ kinds }) => kinds.includes(about.kind));
+      dispatch(reminderAnswered());
+      try {
+        const storage = dispatch(openStorage());
+        if (!(await storage.answers()).includes(key)) {
+          const message = subject && (await dispatch(subject.answer(answer)));
+          if (message) dispatch(outcomeChanged({ message }));
+          // The answer itself is saved, so a full device must not report it as failed.
+          await storage.addAnswer(key).catch(() => undefined);
+        }
+        dispatch(notificationDismissed(id));
+        await reminders.dismiss([id]);
+      } catch (error) {
+        dispatch(outcomeChanged({ fault: faultOf(error) }));
+      }
+    });
 }
 
 /** The background task's work. The refill comes first, since the sync may use up the time given. */
@@ -121,7 +208,10 @@ export function refillInBackground(): Command {
     try {
       await dispatch(syncRecords(createPaces(clock)));
     } finally {
-      await dispatch(refillReminders());
+      // The sync may have found that the session has ended.
+      await dispatch(
+        getState().session.open ? refillReminders() : cancelReminders(),
+      );
     }
   };
 }

@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { t } from 'i18next';
 import {
   stillStanding,
@@ -34,3 +35,16 @@ export function selectDueNotification(
     ? stillStanding(due, selectReminderInputs(state), selectNow(state)).at(-1)
     : undefined;
 }
+
+const NEXT_FEW = 5;
+
+/** The next few reminders, and when those that are set run out. No end means that none follow them. */
+export const selectReminderOutlook = createSelector(
+  [(state: RootState) => state.reminders.coming],
+  (coming = []): { next: AppNotification[]; runsOutAt?: number } => ({
+    next: coming
+      .filter(({ about }) => about.kind !== 'refill')
+      .slice(0, NEXT_FEW),
+    runsOutAt: coming.find(({ about }) => about.kind === 'refill')?.at,
+  }),
+);

@@ -1,6 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReminderCaveat } from '../../clients/reminders/reminders';
-import type { AppNotification, Permission } from '../../core/models/reminders';
+import type {
+  AppNotification,
+  Permission,
+  ReminderChannel,
+} from '../../core/models/reminders';
 import type { Fault } from '../../core/models/faults';
 import { accountClosed } from '../events';
 
@@ -10,6 +14,9 @@ type Report = {
   caveat?: ReminderCaveat;
   /** Whether there is anything to remind of. */
   inUse: boolean;
+  blocked?: ReminderChannel[];
+  /** What is set to arrive, soonest first. */
+  coming?: AppNotification[];
   problem?: Fault;
 };
 

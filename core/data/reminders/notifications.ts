@@ -30,6 +30,12 @@ function notificationOf(
   return { ...reminder, channel, sound, owner };
 }
 
+/** Whether a notice that nobody asked for would wake someone. */
+export function isAtNight(ms: number, zone: string): boolean {
+  const time = localTime(ms, zone);
+  return time >= QUIET_HOURS.from || time < QUIET_HOURS.until;
+}
+
 function refillNotice(
   inputs: ReminderInputs,
   endMs: number,
@@ -40,14 +46,13 @@ function refillNotice(
     endMs,
     Math.max(endMs - (endMs % HOUR_MS), lastMs + MINUTE_MS),
   );
-  const time = localTime(at, inputs.zone);
-  const atNight = time >= QUIET_HOURS.from || time < QUIET_HOURS.until;
+  const quiet = isAtNight(at, inputs.zone) || at < inputs.pausedUntilMs;
   return {
     id: 'refill',
     at,
     ...inputs.refillWords,
     // It comes during a pause too, or a closed app would never remind again.
-    sound: atNight || at < inputs.pausedUntilMs ? 'silent' : inputs.sound,
+    sound: quiet ? 'silent' : inputs.sound,
     owner: inputs.owner,
     channel: 'meals',
     actions: [],
