@@ -27,6 +27,7 @@ import useNavigationTheme from './useNavigationTheme';
 import TabNavigator from './TabNavigator';
 import DrinkSizes from './water/DrinkSizes';
 import WaterHistory from './water/WaterHistory';
+import TodaysWeighInHost from './weighIns/TodaysWeighInHost';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -94,6 +95,7 @@ export default function RootNavigator(): ReactNode {
         <Stack.Screen name="Paywall" component={Paywall} />
         <Stack.Screen name="Import" component={Import} />
       </Stack.Navigator>
+      <TodaysWeighInHost />
     </NavigationContainer>
   );
 }

@@ -5,6 +5,7 @@ import reminders from './reminders/slice';
 import session from './account/slice';
 import sync from './sync/slice';
 import water from './water/slice';
+import weighIns from './weighIns/slice';
 
 const rootReducer = combineReducers({
   device,
@@ -13,6 +14,7 @@ const rootReducer = combineReducers({
   session,
   sync,
   water,
+  weighIns,
 });
 
 export default rootReducer;

@@ -1,18 +1,8 @@
 import type { TFunction } from 'i18next';
 import { shiftDate } from '../../core/data/time/calendar';
-import type { Serving } from '../../core/data/water/drinkLog';
 import type { DayProgress } from '../../core/data/water/waterGoal';
 import type { DateRange, Span } from '../../core/data/water/waterHistory';
 import type { Formats } from '../../utils/formats';
-
-/** "Tea, 330 ml" */
-export function servingWords(
-  serving: Serving,
-  formats: Formats,
-  t: TFunction,
-): string {
-  return `${t(`water.drinks.${serving.iconId}`)}, ${formats.volume(serving.volumeMl)}`;
-}
 
 /** "660 / 2000 ml" */
 export function totalWords(day: DayProgress, formats: Formats): string {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DRINK_KEYS } from './drinks';
 import { dateSchema, idSchema } from './fields';
 import { REMINDER_SOUNDS } from './settings';
 
@@ -14,7 +15,7 @@ const aboutSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('water'),
     date: dateSchema,
-    iconId: idSchema,
+    iconId: z.enum(DRINK_KEYS),
     volumeMl: z.number(),
   }),
   z.object({ kind: z.literal('weighIn'), date: dateSchema }),

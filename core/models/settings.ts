@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  clockTimeSchema,
   dateSchema,
   minutesSchema,
   rangeSchema,
@@ -48,6 +49,17 @@ const OPTIONS = {
   goalStartKg: goalWeightSchema.default(null),
   /** Days before this one show only the meals that were marked, unless their schedule says when it began. */
   mealHistoryFrom: dateSchema.nullable().default(null),
+  waterReminders: z.boolean().default(false),
+  /** Waking hours, which set the pace to the water goal. They pass midnight if they end before they begin. */
+  wakingFrom: clockTimeSchema.default('08:00'),
+  wakingUntil: clockTimeSchema.default('22:00'),
+  weighInReminder: z.boolean().default(false),
+  /** 0 is Sunday. */
+  weighInWeekdays: z
+    .array(z.int().min(0).max(6))
+    .max(7)
+    .default([0, 1, 2, 3, 4, 5, 6]),
+  weighInTime: clockTimeSchema.default('07:30'),
   /** The days on which the goal changed, oldest first. */
   earlierWaterGoals: z
     .array(goalChangeSchema)

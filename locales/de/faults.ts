@@ -86,6 +86,7 @@ export default {
   // Drinks and weigh-ins
   dayNotCome: 'Dieser Tag liegt in der Zukunft.',
   timeNotCome: 'Diese Uhrzeit liegt in der Zukunft.',
+  sameAsStart: 'Wähle eine andere Uhrzeit als den Beginn.',
   lastSize: 'Ein Getränk braucht mindestens eine Größe.',
   sizesFull:
     'Ein Getränk hat Platz für {{max}} Größen. Lösche eine, um eine neue anzulegen.',

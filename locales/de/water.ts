@@ -155,4 +155,21 @@ export default {
     days_one: '{{count}} Tag',
     days_other: '{{count}} Tage',
   },
+  reminders: {
+    title: 'Trinkerinnerungen',
+    off: 'Aus',
+    hours: '{{from}} bis {{until}}',
+    on: 'Ans Trinken erinnern',
+    from: 'Wach ab',
+    until: 'Wach bis',
+    hint: 'Höchstens fünf am Tag, und nur, wenn du hinter einem gleichmäßigen Tempo zum Ziel liegst. Eine halbe Stunde vor und nach einem Getränk oder der Erinnerung an eine Mahlzeit kommt keine.',
+    notification: {
+      title: 'Zeit, etwas zu trinken?',
+      body: 'Wie üblich: {{serving}}',
+    },
+  },
+  pace: {
+    even: 'Du liegst gut in der Zeit',
+    behind: 'Richtwert jetzt: {{amount}}',
+  },
 } satisfies Translation<typeof english>;

@@ -170,4 +170,15 @@ export default {
       below: 'Ziel {{weight}}, unter dem Diagramm',
     },
   },
+  reminder: {
+    title: 'Erinnerung ans Wiegen',
+    off: 'Aus',
+    on: 'Ans Wiegen erinnern',
+    time: 'Uhrzeit',
+    hint: 'An einem Tag, der schon einen Eintrag hat, bleibt sie aus.',
+    notification: {
+      title: 'Zeit zum Wiegen',
+      body: 'Trag dein Gewicht für heute ein.',
+    },
+  },
 } satisfies Translation<typeof english>;

@@ -81,6 +81,7 @@ export default {
   // Drinks and weigh-ins
   dayNotCome: 'That day has not come yet.',
   timeNotCome: 'That time has not come yet.',
+  sameAsStart: 'Choose a time that differs from the start.',
   lastSize: 'A drink needs at least one size.',
   sizesFull: 'A drink has room for {{max}} sizes. Delete one to add another.',
   sizeTwice: 'This drink already has that size.',

@@ -152,4 +152,21 @@ export default {
     days_one: '{{count}} day',
     days_other: '{{count}} days',
   },
+  reminders: {
+    title: 'Water reminders',
+    off: 'Off',
+    hours: '{{from}} to {{until}}',
+    on: 'Remind me to drink',
+    from: 'Awake from',
+    until: 'Awake until',
+    hint: 'At most five a day, and only while you are behind an even pace to your goal. None comes within half an hour of a drink or a meal’s reminder.',
+    notification: {
+      title: 'Time for a drink?',
+      body: 'Your usual: {{serving}}',
+    },
+  },
+  pace: {
+    even: 'On pace for today',
+    behind: 'Even pace: {{amount}} by now',
+  },
 } as const;

@@ -166,4 +166,12 @@ export default {
       below: 'Goal {{weight}}, below the chart',
     },
   },
+  reminder: {
+    title: 'Weigh-in reminder',
+    off: 'Off',
+    on: 'Remind me to weigh in',
+    time: 'Time',
+    hint: 'It stays away on a day that already has an entry.',
+    notification: { title: 'Time to weigh in', body: 'Log today’s weight.' },
+  },
 } as const;

@@ -84,6 +84,7 @@ export default {
   // Drinks and weigh-ins
   dayNotCome: 'Ese día aún no ha llegado.',
   timeNotCome: 'Esa hora aún no ha llegado.',
+  sameAsStart: 'Elige una hora distinta de la de inicio.',
   lastSize: 'Una bebida necesita al menos un tamaño.',
   sizesFull: 'Una bebida admite {{max}} tamaños. Elimina uno para añadir otro.',
   sizeTwice: 'Esta bebida ya tiene ese tamaño.',

@@ -156,4 +156,21 @@ export default {
     days_one: '{{count}} día',
     days_other: '{{count}} días',
   },
+  reminders: {
+    title: 'Recordatorios de agua',
+    off: 'Desactivados',
+    hours: 'De {{from}} a {{until}}',
+    on: 'Recordarme beber',
+    from: 'Mi día empieza',
+    until: 'Mi día termina',
+    hint: 'Cinco al día como máximo, y solo si vas por detrás de un ritmo constante hacia tu objetivo. Ninguno llega a menos de media hora de una bebida o del recordatorio de una comida.',
+    notification: {
+      title: '¿Hora de beber algo?',
+      body: 'Lo de siempre: {{serving}}',
+    },
+  },
+  pace: {
+    even: 'Hoy vas a buen ritmo',
+    behind: 'Ritmo: {{amount}} a esta hora',
+  },
 } satisfies Translation<typeof english>;

@@ -172,4 +172,15 @@ export default {
       below: 'Objetivo {{weight}}, por debajo del gráfico',
     },
   },
+  reminder: {
+    title: 'Recordatorio de pesaje',
+    off: 'Desactivado',
+    on: 'Recordarme pesarme',
+    time: 'Hora',
+    hint: 'No llega si ese día ya tiene un registro.',
+    notification: {
+      title: 'Hora de pesarte',
+      body: 'Registra tu peso de hoy.',
+    },
+  },
 } satisfies Translation<typeof english>;

@@ -12,6 +12,8 @@ import { themedStyles } from '../../styles/useTheme';
 import Tappable from '../../components/Tappable';
 import ThemedText from '../../components/ThemedText';
 
+type Props = { name?: string };
+
 /** The narrowest screen on which seven thumb-sized days fit in a row. */
 const ONE_ROW_WIDTH = 390;
 
@@ -31,10 +33,10 @@ const useStyles = themedStyles(({ colors }) => ({
   chosenLabel: { color: colors.text.onColor, fontWeight: '700' },
 }));
 
-export default function WeekdayPicker(): ReactNode {
+export default function WeekdayPicker({ name = 'weekdays' }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { field, fieldState } = useController({ name: 'weekdays' });
+  const { field, fieldState } = useController({ name });
   const days: number[] = field.value;
   const formats = useFormats();
   const narrow = useWindowDimensions().width < ONE_ROW_WIDTH;

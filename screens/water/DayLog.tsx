@@ -4,7 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 import Card from '../../components/Card';
 import { showFailure } from '../../components/toast';
 import DrinkRow from './DrinkRow';
-import { servingWords } from '../../components/water/waterWords';
+import servingWords from '../../store/water/servingWords';
 import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
 import useUndoToast from '../../context/useUndoToast';

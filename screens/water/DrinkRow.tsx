@@ -6,7 +6,7 @@ import useTheme from '../../styles/useTheme';
 import GlyphButton from '../../components/GlyphButton';
 import ListRow from '../../components/ListRow';
 import DRINKS from '../../components/water/drinks';
-import { servingWords } from '../../components/water/waterWords';
+import servingWords from '../../store/water/servingWords';
 
 /** The drink comes as flat fields: a save reads its whole shard anew, and only changed rows should draw. */
 type Props = DrinkLog & {

@@ -8,7 +8,7 @@ import useTheme, { themedStyles } from '../../styles/useTheme';
 import Glyph from '../../components/icons/Glyph';
 import Tappable from '../../components/Tappable';
 import DrinkCircle from '../../components/water/DrinkCircle';
-import { servingWords } from '../../components/water/waterWords';
+import servingWords from '../../store/water/servingWords';
 import ThemedText from '../../components/ThemedText';
 import useDrinkLogger from './useDrinkLogger';
 

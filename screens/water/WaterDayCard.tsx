@@ -15,6 +15,7 @@ import { selectProgressOn } from '../../store/water/selectors';
 import { showWaterDay } from '../../store/water/commands';
 import { layout, space } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
+import PaceLine from './PaceLine';
 import WaterGoalSheet from './WaterGoalSheet';
 
 type Props = { date: string };
@@ -51,6 +52,7 @@ export default function WaterDayCard({ date }: Props): ReactNode {
       figure={<TotalOfGoal onBlue day={day} />}
       line={standingWords(day, today, formats, t)}
     >
+      {date === today && <PaceLine day={day} />}
       <View style={styles.pills}>
         <PillButton
           label={t('water.history.title')}

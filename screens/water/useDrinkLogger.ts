@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { dayWords, servingWords } from '../../components/water/waterWords';
+import { dayWords } from '../../components/water/waterWords';
+import servingWords from '../../store/water/servingWords';
 import useFormats from '../../context/useFormats';
 import useUndoToast from '../../context/useUndoToast';
 import type { Serving } from '../../core/data/water/drinkLog';

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import GlyphButton from '../../components/GlyphButton';
@@ -6,13 +6,12 @@ import ListRow from '../../components/ListRow';
 import useFormats from '../../context/useFormats';
 import { selectToday } from '../../store/device/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { loadWeighIns } from '../../store/records/loading';
 import { selectAwaitsHistory } from '../../store/sync/selectors';
+import { openTodaysForm } from '../../store/weighIns/reminders';
 import { selectReadings, seriesFor } from '../../store/weighIns/selectors';
 import useTheme from '../../styles/useTheme';
 import { spoken } from '../../utils/formats';
 import useAppNavigation from '../useAppNavigation';
-import WeighInSheet from './WeighInSheet';
 import { briefDate } from './weighInWords';
 
 /** One row on Today. It reads nothing at launch: its trend shows once the log has been preloaded. */
@@ -23,7 +22,6 @@ export default function TodayWeight(): ReactNode {
   const navigation = useAppNavigation();
   const formats = useFormats();
   const today = useAppSelector(selectToday);
-  const [form, setForm] = useState<{ date?: string }>();
   const readings = useDeferredValue(
     useAppSelector(state =>
       state.records.weighIns === 'loaded' && !selectAwaitsHistory(state)
@@ -34,14 +32,6 @@ export default function TodayWeight(): ReactNode {
   const latest = readings && seriesFor(readings).points.at(-1);
   const weighed =
     readings?.findLast(({ date }) => date <= today)?.date === today;
-
-  const open = async (): Promise<void> => {
-    await dispatch(loadWeighIns());
-    const logged = dispatch((_, getState) =>
-      selectReadings(getState()).some(({ date }) => date === today),
-    );
-    setForm(logged ? { date: today } : {});
-  };
 
   function standing(): string {
     if (!readings) return t('weight.today.loading');
@@ -57,27 +47,22 @@ export default function TodayWeight(): ReactNode {
     : t('weight.today.title');
   const detail = standing();
   return (
-    <>
-      <Card flush>
-        <ListRow
-          glyph="scale-bathroom"
-          color={colors.fill.purple}
-          title={title}
-          detail={detail}
-          name={[spoken(title), detail].join(', ')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'WeighIns' })}
-          controls={
-            <GlyphButton
-              name={weighed ? t('weight.today.edit') : t('weight.today.log')}
-              glyph={weighed ? 'pencil-outline' : 'plus'}
-              onPress={open}
-            />
-          }
-        />
-      </Card>
-      {form && (
-        <WeighInSheet date={form.date} onClose={() => setForm(undefined)} />
-      )}
-    </>
+    <Card flush>
+      <ListRow
+        glyph="scale-bathroom"
+        color={colors.fill.purple}
+        title={title}
+        detail={detail}
+        name={[spoken(title), detail].join(', ')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'WeighIns' })}
+        controls={
+          <GlyphButton
+            name={weighed ? t('weight.today.edit') : t('weight.today.log')}
+            glyph={weighed ? 'pencil-outline' : 'plus'}
+            onPress={() => dispatch(openTodaysForm())}
+          />
+        }
+      />
+    </Card>
   );
 }

@@ -6,9 +6,14 @@ import {
   UNDATED_SHARDS,
   type Shards,
 } from '../../core/data/sync/shards';
+import {
+  remindsOfWater,
+  USUAL_DAYS,
+} from '../../core/data/water/waterReminders';
 import type { DatedType } from '../../core/models/records';
 import { openStorage } from './storage';
 import { shardsWanted, weighInsProgressed } from './slice';
+import { selectSettings } from '../settings/selectors';
 import type { Command } from '../types';
 
 /** Shards read between two frames. */
@@ -25,9 +30,9 @@ export function loadShards(names: string[]): Command {
 
 /** What Today and the reminders need: no more of the history than the days around today. */
 export function loadCurrentDays(): Command {
-  return (dispatch, getState) => {
+  return async (dispatch, getState) => {
     const { today } = getState().device;
-    return dispatch(
+    await dispatch(
       loadShards([
         ...UNDATED_SHARDS,
         ...shardsBetween('dayPlan', shiftDate(today, -2), shiftDate(today, 3)),
@@ -39,6 +44,17 @@ export function loadCurrentDays(): Command {
         ...shardsBetween('drinkLog', shiftDate(today, -1), today),
       ]),
     );
+    const settings = selectSettings(getState());
+    if (remindsOfWater(settings))
+      await dispatch(
+        loadShards(
+          shardsBetween('drinkLog', shiftDate(today, -USUAL_DAYS), today),
+        ),
+      );
+    if (settings.weighInReminder)
+      await dispatch(
+        loadShards(shardsBetween('weighIn', today, shiftDate(today, 3))),
+      );
   };
 }
 

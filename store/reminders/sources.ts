@@ -6,6 +6,8 @@ import type {
 } from '../../core/models/reminders';
 import { answerMealReminder, selectMealSource } from '../meals/reminders';
 import type { Command, RootState } from '../types';
+import { answerWaterReminder, selectWaterSource } from '../water/reminders';
+import { openTodaysForm, selectWeighInSource } from '../weighIns/reminders';
 
 type Subject = {
   select: (state: RootState) => ReminderSource;
@@ -23,6 +25,18 @@ const SUBJECTS: Subject[] = [
     reads: ['schedule', 'mealTemplate', 'dayPlan'],
     kinds: ['meal', 'start'],
     answer: answerMealReminder,
+  },
+  {
+    select: selectWeighInSource,
+    reads: ['weighIn'],
+    kinds: ['weighIn'],
+    answer: openTodaysForm,
+  },
+  {
+    select: selectWaterSource,
+    reads: ['drinkLog', 'drinkIcon', 'schedule', 'mealTemplate', 'dayPlan'],
+    kinds: ['water'],
+    answer: answerWaterReminder,
   },
 ];
 

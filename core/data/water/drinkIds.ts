@@ -33,6 +33,15 @@ export function moveThatMade(id: string): string | undefined {
   return MOVED.test(id) ? id.slice(0, -8) : undefined;
 }
 
+/** How the id starts of the drink that answers a reminder, on whichever day. */
+export function answerTo(reminderId: string): string {
+  return fingerprint(reminderId).replace(/^(.{8})(.{4})/, '$1-$2-8001-b000-');
+}
+
+export function answeredId(reminderId: string, date: string): string {
+  return answerTo(reminderId) + date.replaceAll('-', '');
+}
+
 /** `repeat` counts the equal drinks before it in its file. */
 export function importedId(
   written: { date: string; time?: string },

@@ -1,6 +1,6 @@
-import type { DrinkLog } from '../../models/drinks';
+import type { DrinkKey, DrinkLog, DrinkSize } from '../../models/drinks';
 import { faultError } from '../../models/faults';
-import { instantOf, localDate } from '../time/calendar';
+import { HOUR_MS, instantOf, localDate } from '../time/calendar';
 import { byText } from '../lists';
 import { toStamp } from '../sync/stamps';
 
@@ -11,6 +11,12 @@ type LocalNow = { now: number; zone: string };
 
 /** Where a drink that was forgotten on an earlier day is put, until its time is edited. */
 const FORGOTTEN_AT = '12:00';
+
+/** A reminder that is answered later than this was forgotten. */
+const FRESH_MS = 3 * HOUR_MS;
+
+/** No reminder urges these. */
+const ALCOHOL: DrinkKey[] = ['beer', 'wine'];
 
 export function totalOf(servings: readonly Serving[]): number {
   return servings.reduce((sum, { volumeMl }) => sum + volumeMl, 0);
@@ -49,6 +55,20 @@ export function distinctServings(
   return [...byKey.values()].slice(0, count);
 }
 
+/** The commonest serving, the latest among equals. Without any it is the first of water's sizes. */
+export function usualServing(
+  logs: readonly DrinkLog[],
+  [glass]: readonly DrinkSize[],
+): Serving {
+  const soft = newestFirst(logs).filter(log => !ALCOHOL.includes(log.iconId));
+  const timesOf = (serving: Serving): number =>
+    soft.filter(log => servingKey(log) === servingKey(serving)).length;
+  const [usual] = distinctServings(soft, Infinity).sort(
+    (a, b) => timesOf(b) - timesOf(a),
+  );
+  return usual ?? { iconId: 'water', volumeMl: glass?.volumeMl ?? 250 };
+}
+
 /** When a new drink counts as drunk: now, or on an earlier day. */
 export function placeDrink(
   { now, zone }: LocalNow,
@@ -59,6 +79,17 @@ export function placeDrink(
   if (date > today) throw faultError('dayNotCome');
   const at = date === today ? now : instantOf(date, FORGOTTEN_AT, zone);
   return { date, at: toStamp(at) };
+}
+
+/** A reminder that is answered just after midnight counts for its own day, and a forgotten one for today. */
+export function placeAnswer(
+  here: LocalNow,
+  reminder: { date: string; at: number },
+): Pick<DrinkLog, 'date' | 'at'> {
+  const placed = placeDrink(here);
+  return reminder.date < placed.date && here.now - reminder.at <= FRESH_MS
+    ? { date: reminder.date, at: toStamp(Math.min(reminder.at, here.now)) }
+    : placed;
 }
 
 /** The stamp of a clock time on a drink's own day. */
