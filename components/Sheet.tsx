@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, PAGE_WIDTH, radius, space } from '../styles/theme';
 import useTheme, { themedStyles } from '../styles/useTheme';
+import { SheetShown } from './forms/useAutoFocus';
 import GlyphButton from './GlyphButton';
 import Heading from './Heading';
 import { TapCover } from './TapGuard';
@@ -54,6 +55,7 @@ export default function Sheet({
   const styles = useStyles();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const [shown, setShown] = useState(false);
   return (
     <Modal
       transparent
@@ -61,6 +63,7 @@ export default function Sheet({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
+      onShow={() => setShown(true)}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
@@ -87,7 +90,7 @@ export default function Sheet({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}
           >
-            {children}
+            <SheetShown value={shown}>{children}</SheetShown>
           </ScrollView>
         </View>
         <Pressable

@@ -70,21 +70,23 @@ beforeEach(() => {
   Object.assign(timeDialog, { open });
 });
 
-test('the date dialog opens once, and its pick is that calendar date', async () => {
+test('the date dialog opens once, ends on the last date, and its pick is that calendar date', async () => {
   const props = { mode: 'date', value: '2026-03-01', maxDate: '2026-03-02' };
   render(field(props));
   press();
   screen.rerender(field(props));
-  await answer('dateSetAction', '2026-02-28T12:00Z');
+  await answer('dateSetAction', '2026-02-28T12:00+13:00');
   screen.rerender(field({ ...props, value: '2026-02-28' }));
 
   expect(onChange.mock.calls).toEqual([['2026-02-28']]);
   expect(dateDialog.open.mock.calls).toMatchObject([
     [
       {
-        timeZoneName: 'UTC',
-        value: Date.parse('2026-03-01T12:00Z'),
-        maximumDate: Date.parse('2026-03-02T12:00Z'),
+        // The dialog moves the limit to the end of its day in the named zone, or else the phone's,
+        // and Android reads that instant in the phone's. From UTC it would be 3 March in Auckland.
+        timeZoneName: undefined,
+        value: Date.parse('2026-03-01T12:00+13:00'),
+        maximumDate: Date.parse('2026-03-02T12:00+13:00'),
       },
     ],
   ]);

@@ -24,8 +24,6 @@ const useStyles = themedStyles(({ surfaces }) => ({
   box: { ...surfaces.input, paddingHorizontal: space.m },
 }));
 
-// The picker works in UTC, where every date and clock time exists once, whatever the phone's zone.
-const ZONE = 'UTC';
 const ANY_DATE = '2026-01-15';
 
 export default function PickerField({
@@ -40,13 +38,17 @@ export default function PickerField({
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const isDate = mode === 'date';
+  // In UTC every date and clock time exists once. But Android's calendar reads its last day in the
+  // phone's zone, whatever zone it is given.
+  const inPhoneZone = isDate && Platform.OS === 'android';
+  const zone = inPhoneZone ? formats.zone : 'UTC';
   const shown = isDate ? formats.longDate(value) : formats.time(value);
   // Android reopens its dialog whenever a callback changes, so these two never do.
   const close = useLatestCallback(() => setOpen(false));
   const pick = useLatestCallback((_: unknown, picked: Date) => {
     // Android's dialog has now closed. The wheel on iOS stays.
     setOpen(Platform.OS === 'ios');
-    onChange((isDate ? localDate : localTime)(picked.getTime(), ZONE));
+    onChange((isDate ? localDate : localTime)(picked.getTime(), zone));
   });
   return (
     <Field {...words}>
@@ -69,16 +71,16 @@ export default function PickerField({
           display={Platform.OS === 'ios' ? 'spinner' : 'default'}
           themeVariant={scheme}
           is24Hour={formats.locale.uses24Hours}
-          timeZoneName={ZONE}
+          timeZoneName={inPhoneZone ? undefined : zone}
           value={
             new Date(
               isDate
-                ? instantOf(value, '12:00', ZONE)
-                : instantOf(ANY_DATE, value, ZONE),
+                ? instantOf(value, '12:00', zone)
+                : instantOf(ANY_DATE, value, zone),
             )
           }
           maximumDate={
-            maxDate ? new Date(instantOf(maxDate, '12:00', ZONE)) : undefined
+            maxDate ? new Date(instantOf(maxDate, '12:00', zone)) : undefined
           }
           onDismiss={close}
           onValueChange={pick}

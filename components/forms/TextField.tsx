@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useImperativeHandle, useState, type ReactNode } from 'react';
 import {
   useController,
   type Control,
@@ -9,6 +9,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { radius, space } from '../../styles/theme';
 import useTheme, { themedStyles } from '../../styles/useTheme';
 import Field from './Field';
+import useAutoFocus from './useAutoFocus';
 import ThemedText from '../ThemedText';
 
 export type TextFieldProps<Values extends FieldValues> = Omit<
@@ -61,6 +62,7 @@ export default function TextField<Values extends FieldValues>({
   before,
   after,
   style,
+  autoFocus,
   ...input
 }: TextFieldProps<Values>): ReactNode {
   const styles = useStyles();
@@ -69,6 +71,9 @@ export default function TextField<Values extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const focus = useAutoFocus(autoFocus);
+  // The form needs the input too, to focus a field that it refuses.
+  useImperativeHandle(ref, () => focus.ref.current);
   const [focused, setFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error?.message}>
@@ -77,7 +82,7 @@ export default function TextField<Values extends FieldValues>({
       >
         {before}
         <TextInput
-          ref={ref}
+          {...focus}
           aria-label={unit ? `${label} (${unit})` : label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error?.message ?? hint}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import useAutoFocus from '../../components/forms/useAutoFocus';
 import ThemedText from '../../components/ThemedText';
 import useTheme from '../../styles/useTheme';
 
@@ -19,13 +20,16 @@ const styles = StyleSheet.create({
 export default function StonesInput({
   label,
   style,
+  autoFocus,
   ...input
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const focus = useAutoFocus(autoFocus);
   return (
     <>
       <TextInput
         {...input}
+        {...focus}
         aria-label={t('weight.boxes.stones', { label })}
         keyboardAppearance={useTheme().scheme}
         inputMode="numeric"

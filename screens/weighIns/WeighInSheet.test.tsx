@@ -24,7 +24,6 @@ test('the form opens on today with the last weight, and steps by a tenth', async
   expect(field().props).toMatchObject({
     value: '82.0',
     inputMode: 'decimal',
-    autoFocus: true,
     selectTextOnFocus: true,
   });
   await tap('0.1 kg less');

@@ -11,6 +11,7 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
+import { parseArgs } from 'node:util';
 import { AndroidConfig } from 'expo/config-plugins';
 import { LANGUAGES } from '../../core/models/locale';
 import { version } from '../../package.json';
@@ -81,14 +82,32 @@ function checkIos(target: string): void {
   [version, 'processing', 'Automatic', ...LANGUAGES].forEach(value => {
     assert(info.includes(`<string>${value}<`), `Info.plist lacks ${value}.`);
   });
-  assert.doesNotMatch(
-    readFileSync(join(target, 'MealReminder.entitlements'), 'utf8'),
-    /<key>/,
+  // Built for iOS 27, an app without the scene life cycle stops at launch.
+  assert.match(
+    info,
+    /<key>UIApplicationSceneManifest<.*<string>EXExpoAppSceneDelegate</s,
+  );
+  assert.match(
+    readFileSync(join(target, 'AppDelegate.swift'), 'utf8'),
+    /class AppDelegate: .*ExpoReactNativeFactoryProvider/,
+  );
+  const entitlements = readFileSync(
+    join(target, 'MealReminder.entitlements'),
+    'utf8',
+  );
+  assert.deepEqual(
+    [...entitlements.matchAll(/<key>(.*)<\/key>\s*(\S+)/g)].map(entry =>
+      entry.slice(1),
+    ),
+    [['com.apple.developer.usernotifications.time-sensitive', '<true/>']],
   );
   assert(existsSync(join(target, 'chime.wav')), 'iOS has no chime.');
 }
 
 runScript(async () => {
+  const { values } = parseArgs({
+    options: { 'projects-only': { type: 'boolean' } },
+  });
   // In a copy, so that the checkout keeps its own ios/ and android/.
   const copy = mkdtempSync(join(tmpdir(), 'meal-reminder-'));
   try {
@@ -107,8 +126,10 @@ runScript(async () => {
     );
     await checkAndroid(join(copy, 'android'));
     checkIos(join(copy, 'ios/MealReminder'));
+    console.log('The native projects are as stated.');
+    if (values['projects-only']) return;
     checkBundles(copy);
-    console.log('The phone bundles build, and the permissions are as stated.');
+    console.log('The phone bundles build.');
   } finally {
     rmSync(copy, { recursive: true, force: true });
   }

@@ -36,3 +36,21 @@ test('dates shift across months, and weekday 0 is Sunday', () => {
   expect(shiftDate('2026-03-01', -1)).toBe('2026-02-28');
   expect(weekdayOf('2026-03-01')).toBe(0);
 });
+
+test('a phone that insists on a 12-hour clock gives the same times', () => {
+  const { DateTimeFormat } = Intl;
+  const twelveHours = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(
+      (locale, options) =>
+        new DateTimeFormat(locale, { ...options, hour12: true }),
+    );
+  // A zone's format is made once, and no other test uses this zone.
+  const times = ['00:30', '11:59', '12:00', '13:05', '23:59'];
+  const read = times.map(time =>
+    localTime(Date.parse(`2026-03-02T${time}+03:00`), 'Africa/Djibouti'),
+  );
+  expect(twelveHours).toHaveBeenCalledTimes(1);
+  twelveHours.mockRestore();
+  expect(read).toEqual(times);
+});

@@ -26,6 +26,12 @@ function clockIn(timeZone: string): Intl.DateTimeFormat {
  */
 const FIXED_ZONE = /^GMT([+-])(\d\d):(\d\d)$|^Etc\/Unknown$/;
 
+/** Some engines write midnight as 24:00, and an iPhone's 12-hour setting may override `hour12`. */
+function hourOfDay(hour: number, text: string): number {
+  if (/PM/i.test(text)) return (hour % 12) + 12;
+  return hour % (/AM/i.test(text) ? 12 : 24);
+}
+
 // Hermes is unreliable with `timeZoneName` and `formatToParts`, on which the date libraries' zone
 // support rests. So the offset comes from the digits of a plainly formatted time.
 function offsetMs(ms: number, zone: string): number {
@@ -36,10 +42,12 @@ function offsetMs(ms: number, zone: string): number {
     return sign === '-' ? -size : size;
   }
   const minuteMs = Math.floor(ms / MINUTE_MS) * MINUTE_MS;
+  const text = clockIn(zone).format(minuteMs);
   const [month = NaN, day, year = NaN, hour = NaN, minute] =
-    clockIn(zone).format(minuteMs).match(/\d+/g)?.map(Number) ?? [];
-  // Some engines write midnight as 24:00.
-  return Date.UTC(year, month - 1, day, hour % 24, minute) - minuteMs;
+    text.match(/\d+/g)?.map(Number) ?? [];
+  return (
+    Date.UTC(year, month - 1, day, hourOfDay(hour, text), minute) - minuteMs
+  );
 }
 
 function wallClock(ms: number, zone: string): string {
