@@ -10,10 +10,11 @@ export default {
     drink: 'Getränk eintragen',
   },
   channels: {
-    default: 'Erinnerungen an Mahlzeiten',
-    chime: 'Erinnerungen mit Glockenton',
-    silent: 'Lautlose Erinnerungen',
+    meals: 'Mahlzeiten',
+    water: 'Wasser',
+    weighIns: 'Messungen',
   },
+  answerFailed: 'Deine Antwort wurde nicht gespeichert. {{problem}}',
   phrases: {
     comingUp: 'Um {{time}} ist es so weit.',
     dueNow: 'Es ist {{time}}, Zeit zu essen.',

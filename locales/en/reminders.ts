@@ -7,10 +7,11 @@ export default {
     drink: 'Log a drink',
   },
   channels: {
-    default: 'Meal reminders',
-    chime: 'Meal reminders with a chime',
-    silent: 'Silent meal reminders',
+    meals: 'Meal reminders',
+    water: 'Water reminders',
+    weighIns: 'Weigh-in reminders',
   },
+  answerFailed: 'Your answer was not saved. {{problem}}',
   phrases: {
     comingUp: 'Coming up at {{time}}.',
     dueNow: 'It is {{time}}, time to eat.',

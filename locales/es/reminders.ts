@@ -10,10 +10,11 @@ export default {
     drink: 'Registrar bebida',
   },
   channels: {
-    default: 'Recordatorios de comidas',
-    chime: 'Recordatorios con campanilla',
-    silent: 'Recordatorios silenciosos',
+    meals: 'Comidas',
+    water: 'Agua',
+    weighIns: 'Pesajes',
   },
+  answerFailed: 'Tu respuesta no se guardó. {{problem}}',
   phrases: {
     comingUp: 'Toca pronto ({{time}}).',
     dueNow: 'Es hora de comer ({{time}}).',

@@ -36,7 +36,10 @@ const SHORTLY_MS = 5000;
 const locks = new WeakMap<object, Mutex>();
 
 /** Work on one service goes one at a time, so that no reminder lands after the cancel that follows it. */
-function inTurn(service: object, work: () => Promise<void>): Promise<void> {
+function inTurn<Result>(
+  service: object,
+  work: () => Promise<Result>,
+): Promise<Result> {
   const lock = locks.get(service) ?? new Mutex();
   locks.set(service, lock);
   return lock.runExclusive(work);
@@ -172,29 +175,39 @@ export function openReminderSettings(
   return (_, __, { reminders }) => reminders.openSettings(page);
 }
 
-/** Acts once on a reminder of the open account, and leaves the outcome for the screen to show. */
-export function answerNotification(answer: NotificationAnswer): Command {
-  return (dispatch, getState, { keyValue, reminders }) =>
+/** Saves an answer once, however often it comes, and resolves to what the person is told. */
+export function applyAnswer(
+  answer: NotificationAnswer,
+): Command<Promise<string | undefined>> {
+  return (dispatch, _, { keyValue }) =>
     inTurn(keyValue, async () => {
-      const { id, at, owner, about } = answer.notification;
-      if (owner !== selectAccountKey(getState())) return;
+      const { id, at, about } = answer.notification;
       const key = `${id}@${at}/${answer.action ?? 'tap'}`;
+      const storage = dispatch(openStorage());
+      if ((await storage.answers()).includes(key)) return undefined;
       const subject = SUBJECTS.find(({ kinds }) => kinds.includes(about.kind));
-      dispatch(reminderAnswered());
-      try {
-        const storage = dispatch(openStorage());
-        if (!(await storage.answers()).includes(key)) {
-          const message = subject && (await dispatch(subject.answer(answer)));
-          if (message) dispatch(outcomeChanged({ message }));
-          // The answer itself is saved, so a full device must not report it as failed.
-          await storage.addAnswer(key).catch(() => undefined);
-        }
-        dispatch(notificationDismissed(id));
-        await reminders.dismiss([id]);
-      } catch (error) {
-        dispatch(outcomeChanged({ fault: faultOf(error) }));
-      }
+      const message = subject && (await dispatch(subject.answer(answer)));
+      // The answer itself is saved, so a full device must not report it as failed.
+      await storage.addAnswer(key).catch(() => undefined);
+      return message;
     });
+}
+
+/** Acts on a reminder of the open account, and leaves the outcome for the screen to show. */
+export function answerNotification(answer: NotificationAnswer): Command {
+  return async (dispatch, getState, { reminders }) => {
+    const { id, owner } = answer.notification;
+    if (owner !== selectAccountKey(getState())) return;
+    dispatch(reminderAnswered());
+    try {
+      const message = await dispatch(applyAnswer(answer));
+      if (message) dispatch(outcomeChanged({ message }));
+      dispatch(notificationDismissed(id));
+      await reminders.dismiss([id]);
+    } catch (error) {
+      dispatch(outcomeChanged({ fault: faultOf(error) }));
+    }
+  };
 }
 
 /** The background task's work. The refill comes first, since the sync may use up the time given. */

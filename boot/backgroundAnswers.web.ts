@@ -1,0 +1,2 @@
+// A browser's reminders are answered in the page.
+export {};
