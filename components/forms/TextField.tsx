@@ -73,7 +73,7 @@ export default function TextField<Values extends FieldValues>({
   } = useController({ control, name });
   const focus = useAutoFocus(autoFocus);
   // The form needs the input too, to focus a field that it refuses.
-  useImperativeHandle(ref, () => focus.ref.current);
+  useImperativeHandle(ref, () => focus.ref.current, [focus.ref]);
   const [focused, setFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error?.message}>
