@@ -18,6 +18,7 @@ import DeleteAccount from './account/DeleteAccount';
 import BackButton from './BackButton';
 import Import from './importing/Import';
 import Progress from './progress/Progress';
+import ReminderCheck from './reminders/ReminderCheck';
 import type { StackRoutes } from './routes';
 import Feedback from './settings/Feedback';
 import Paywall from './settings/Paywall';
@@ -91,6 +92,7 @@ export default function RootNavigator(): ReactNode {
         )}
         <Stack.Screen name="Account" component={Account} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccount} />
+        <Stack.Screen name="ReminderCheck" component={ReminderCheck} />
         <Stack.Screen name="Feedback" component={Feedback} />
         <Stack.Screen name="Paywall" component={Paywall} />
         <Stack.Screen name="Import" component={Import} />

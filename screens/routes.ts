@@ -25,6 +25,7 @@ export type StackRoutes = {
 
   Account: undefined;
   DeleteAccount: undefined;
+  ReminderCheck: undefined;
   Feedback: undefined;
   Paywall: undefined;
 

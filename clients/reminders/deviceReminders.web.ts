@@ -1,5 +1,9 @@
+import chime from '../../assets/chime.wav';
 import { MINUTE_MS } from '../../core/data/time/calendar';
-import type { AppNotification } from '../../core/models/reminders';
+import {
+  notificationSchema,
+  type AppNotification,
+} from '../../core/models/reminders';
 import { faultError } from '../../core/models/faults';
 import deviceClock from '../clock/deviceClock';
 import createLocalReminders from './localReminders';
@@ -21,19 +25,43 @@ const worker = async (): Promise<ServiceWorkerRegistration | undefined> =>
     ? navigator.serviceWorker.getRegistration()
     : undefined;
 
+async function closeWhere(
+  matches: (notification: Notification) => boolean,
+): Promise<void> {
+  const showing = await (await worker())?.getNotifications();
+  showing?.filter(matches).forEach(notification => notification.close());
+}
+
+/** Only a system notification has the default sound, so the chime stands in where none can show. */
+async function announce(
+  notification: AppNotification,
+  tag: string,
+): Promise<void> {
+  const { title, body, sound } = notification;
+  const system = await worker();
+  const chimes = sound === 'chime' || (sound === 'default' && !system);
+  // A browser refuses to play in a page that nobody has touched. The system's sound is left then.
+  const chimed =
+    chimes &&
+    (await new Audio(chime).play().then(
+      () => true,
+      () => false,
+    ));
+  const silent = chimed || sound === 'silent';
+  await system?.showNotification(title, {
+    tag,
+    body,
+    silent,
+    data: notification,
+  });
+}
+
 /** Every open tab comes here, and the first to claim the notification shows it. */
-function notifyOnce({
-  id,
-  at,
-  title,
-  body,
-  sound,
-}: AppNotification): Promise<unknown> {
-  const tag = `${id}@${at}`;
+function notifyOnce(notification: AppNotification): Promise<unknown> {
+  const tag = `${notification.id}@${notification.at}`;
   return navigator.locks.request(tag, { ifAvailable: true }, async claim => {
     if (!claim) return;
-    const options = { tag, body, silent: sound === 'silent' };
-    await (await worker())?.showNotification(title, options);
+    await announce(notification, tag);
     await new Promise<void>(release => {
       deviceClock.after(CLAIM_MS, release);
     });
@@ -46,17 +74,26 @@ const timers = createLocalReminders(deviceClock, notification => {
   notifyOnce(notification).catch(() => undefined);
 });
 
+// The service worker passes on a tap on a system notification.
+if ('serviceWorker' in navigator)
+  navigator.serviceWorker.addEventListener('message', ({ data }) => {
+    const notification = notificationSchema.safeParse(data).data;
+    if (notification) timers.answer({ notification });
+  });
+
 const deviceReminders: Reminders = {
   schedule: timers.schedule,
   cancel: timers.cancel,
   pending: timers.pending,
   shown: timers.shown,
-  dismiss: timers.dismiss,
+  async dismiss(ids) {
+    await timers.dismiss(ids);
+    await closeWhere(({ tag }) => ids.some(id => tag.startsWith(`${id}@`)));
+  },
   blockedChannels: timers.blockedChannels,
   async cancelAll() {
     await timers.cancelAll();
-    const showing = await (await worker())?.getNotifications();
-    showing?.forEach(notification => notification.close());
+    await closeWhere(() => true);
   },
   async permission() {
     const permission = browserPermission();

@@ -1,25 +1,30 @@
 import { Fragment, type ReactNode } from 'react';
-import { useFieldArray, useWatch } from 'react-hook-form';
+import { useController, useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ReminderRow } from '../../core/data/meals/mealForms';
 import { reminderSchema } from '../../core/models/meals';
 import useTheme from '../../styles/useTheme';
 import Field from '../forms/Field';
 import TextField from '../forms/TextField';
+import ToggleLine from '../forms/ToggleLine';
 import GlyphButton from '../GlyphButton';
 import ReminderChips from './ReminderChips';
+import ReminderStyles from './ReminderStyles';
 
 type Props = {
-  /** Where the list is in the surrounding form. */
-  name: string;
+  /** Where the meal is in the surrounding form, unless it is the whole form. */
+  path?: string;
   /** Names the meal for a screen reader. */
   meal: string;
 };
 
-export default function ReminderFields({ name, meal }: Props): ReactNode {
+export default function ReminderFields({ path, meal }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { fields, append, remove } = useFieldArray({ name });
+  const prefix = path ? `${path}.` : '';
+  const name = `${prefix}reminders`;
+  const { field: atTime } = useController({ name: `${prefix}atTime` });
+  const { fields, append, remove, replace } = useFieldArray({ name });
   const rows: ReminderRow[] = useWatch({ name });
 
   const renderTyped = (
@@ -47,7 +52,7 @@ export default function ReminderFields({ name, meal }: Props): ReactNode {
       }
     />
   );
-  return reminderSchema.shape.direction.options.map(side => (
+  const sides = reminderSchema.shape.direction.options.map(side => (
     <Fragment key={side}>
       <Field label={t(`reminders.fields.${side}.label`)}>
         <ReminderChips
@@ -69,4 +74,24 @@ export default function ReminderFields({ name, meal }: Props): ReactNode {
       )}
     </Fragment>
   ));
+  return (
+    <>
+      <ReminderStyles
+        label={t('reminding.style')}
+        meal={meal}
+        meals={[{ atTime: atTime.value, reminders: rows }]}
+        onChoose={chosen => {
+          atTime.onChange(chosen.atTime);
+          replace(chosen.reminders);
+        }}
+      />
+      <ToggleLine
+        label={t('reminding.atTime.label')}
+        name={t('reminding.atTime.name', { meal })}
+        value={Boolean(atTime.value)}
+        onChange={atTime.onChange}
+      />
+      {sides}
+    </>
+  );
 }

@@ -7,8 +7,14 @@ export const THEMES = ['system', 'light', 'dark'] as const;
 export const deviceChoicesSchema = z.object({
   theme: z.enum(THEMES).catch('system'),
   language: z.enum(['system', ...LANGUAGES]).catch('system'),
+  /** What reminders cannot do on this device no longer shows on Today. */
+  caveatRead: z.boolean().catch(false),
 });
 
 export type DeviceChoices = z.infer<typeof deviceChoicesSchema>;
 
-export const DEFAULT_CHOICES: DeviceChoices = { theme: 'system', language: 'system' };
+export const DEFAULT_CHOICES: DeviceChoices = {
+  theme: 'system',
+  language: 'system',
+  caveatRead: false,
+};

@@ -78,6 +78,7 @@ export default {
   mealGone: 'Diese Mahlzeit ist nicht mehr geplant.',
   alreadyEaten: '{{meal}} ist schon als gegessen markiert.',
   alreadySkipped: '{{meal}} ist schon als ausgelassen markiert.',
+  timePassed: 'Wähle eine Zeit, die noch bevorsteht.',
   timeTooLongAgo:
     'Wähle eine Zeit, die weniger als eine Stunde zurückliegt, oder eine spätere.',
   notHourly: 'Heute gilt kein Plan nach Stunden.',

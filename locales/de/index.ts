@@ -5,6 +5,7 @@ import importing from './importing';
 import meals from './meals';
 import progress from './progress';
 import reminders from './reminders';
+import reminding from './reminding';
 import settings from './settings';
 import shell from './shell';
 import sync from './sync';
@@ -21,6 +22,7 @@ export default {
   meals,
   progress,
   reminders,
+  reminding,
   weighIns,
   weight,
   water,

@@ -31,6 +31,7 @@ export default {
     WaterHistory: 'Verlauf',
     Account: 'Konto',
     DeleteAccount: 'Löschen',
+    ReminderCheck: 'Werde ich erinnert?',
     Feedback: 'Feedback',
     Paywall: 'Premium',
     Import: 'Import',

@@ -74,6 +74,7 @@ export default {
   mealGone: 'That meal is no longer planned.',
   alreadyEaten: '{{meal}} is already marked eaten.',
   alreadySkipped: '{{meal}} is already marked skipped.',
+  timePassed: 'Choose a time that is still to come.',
   timeTooLongAgo: 'Choose a time less than an hour ago, or later.',
   notHourly: 'No hour-based schedule applies today.',
   scheduleGone: 'That schedule was deleted.',

@@ -28,6 +28,7 @@ export default {
     WaterHistory: 'History',
     Account: 'Account',
     DeleteAccount: 'Delete',
+    ReminderCheck: 'Will I be reminded?',
     Feedback: 'Feedback',
     Paywall: 'Premium',
     Import: 'Import',

@@ -77,6 +77,7 @@ export default {
   mealGone: 'Esa comida ya no está prevista.',
   alreadyEaten: '{{meal}} ya figura como comida tomada.',
   alreadySkipped: '{{meal}} ya figura como comida omitida.',
+  timePassed: 'Elige una hora que aún no haya pasado.',
   timeTooLongAgo: 'Elige una hora de hace menos de una hora, o posterior.',
   notHourly: 'Hoy no se aplica ningún horario por horas.',
   scheduleGone: 'Ese horario se eliminó.',

@@ -31,6 +31,7 @@ export default {
     WaterHistory: 'Historial',
     Account: 'Cuenta',
     DeleteAccount: 'Eliminar',
+    ReminderCheck: '¿Me llegará el aviso?',
     Feedback: 'Comentarios',
     Paywall: 'Premium',
     Import: 'Importar',

@@ -2,39 +2,62 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
+import { chooseForDevice } from '../../store/device/commands';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   allowReminders,
   openReminderSettings,
 } from '../../store/reminders/commands';
 
+type Props = {
+  /** On Today it shows once it matters, and goes when it has been read. */
+  untilRead?: boolean;
+};
+
 /** What reminders cannot do on this kind of device. */
-export default function ReminderCaveat(): ReactNode {
+export default function ReminderCaveat({ untilRead }: Props): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { permission, caveat, inUse } = useAppSelector(
     state => state.reminders,
   );
+  const read = useAppSelector(({ device }) => device.choices.caveatRead);
+  if (untilRead && read) return null;
+  const matters = inUse || !untilRead;
+  const dismiss = untilRead && (
+    <Button
+      kind="link"
+      label={t('reminding.gotIt')}
+      onPress={() => dispatch(chooseForDevice({ caveatRead: true }))}
+    />
+  );
   if (caveat === 'pageMustBeOpen') {
     const inPage = t('reminders.notices.inPage');
-    const blocked = inUse && permission === 'denied';
+    const blocked = matters && permission === 'denied';
+    const allow = matters && permission === 'undetermined' && (
+      <Button
+        kind="link"
+        label={t('reminders.notices.allowNotifications')}
+        onPress={() => dispatch(allowReminders())}
+      />
+    );
     return (
       <Notice
         message={
           blocked ? `${inPage} ${t('reminders.notices.blocked')}` : inPage
         }
       >
-        {inUse && permission === 'undetermined' && (
-          <Button
-            kind="link"
-            label={t('reminders.notices.allowNotifications')}
-            onPress={() => dispatch(allowReminders())}
-          />
+        {(allow || dismiss) && (
+          <>
+            {allow}
+            {dismiss}
+          </>
         )}
       </Notice>
     );
   }
-  if (caveat !== 'mayBeLate' || !inUse || permission !== 'granted') return null;
+  if (caveat !== 'mayBeLate' || !matters) return null;
+  if (untilRead && permission !== 'granted') return null;
   return (
     <Notice message={t('reminders.notices.mayBeLate')}>
       <Button
@@ -42,6 +65,7 @@ export default function ReminderCaveat(): ReactNode {
         label={t('reminders.notices.alarms')}
         onPress={() => dispatch(openReminderSettings('alarms'))}
       />
+      {dismiss}
     </Notice>
   );
 }

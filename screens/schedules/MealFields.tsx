@@ -55,10 +55,7 @@ export default function MealFields({
           formats={formats}
         />
       )}
-      <ReminderFields
-        name={`${path}.reminders`}
-        meal={t('meals.editor.meal', { place })}
-      />
+      <ReminderFields path={path} meal={t('meals.editor.meal', { place })} />
       {onRemindAll && (
         <Button
           kind="link"

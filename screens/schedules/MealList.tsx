@@ -11,24 +11,35 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import Field from '../../components/forms/Field';
+import ReminderStyles from '../../components/meals/ReminderStyles';
 import {
   minutesOfOffset,
   nextMealRow,
-  remindAlike,
   type MealRow as Meal,
   type ScheduleForm,
 } from '../../core/data/meals/mealForms';
+import {
+  remindAlike,
+  remindingOf,
+  type Reminding,
+} from '../../core/data/meals/reminderStyles';
 import { spacedEvenly } from '../../core/data/meals/starters';
 import LIMITS from '../../core/models/limits';
 import durationWords from '../../store/meals/durationWords';
-import { layout } from '../../styles/theme';
+import { layout, space } from '../../styles/theme';
+import { themedStyles } from '../../styles/useTheme';
 import MealRow from './MealRow';
 
 const GAPS_IN_MINUTES = [120, 180, 240, 300];
 
+const useStyles = themedStyles(({ surfaces }) => ({
+  foot: { ...surfaces.hairline, ...layout.inset, paddingVertical: space.m },
+}));
+
 /** The meals of the surrounding schedule form. */
 export default function MealList(): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { control } = useFormContext<ScheduleForm>();
   const { errors } = useFormState({ control });
   const { fields, append, remove, replace } = useFieldArray({
@@ -40,8 +51,8 @@ export default function MealList(): ReactNode {
   const meals: Meal[] = watched.length === fields.length ? watched : fields;
   const several = meals.length > 1;
   const alike = remindAlike(meals);
-  const remindAllAs = ({ reminders }: Meal): void =>
-    replace(meals.map(meal => ({ ...meal, reminders })));
+  const remindAllAs = (model: Reminding): void =>
+    replace(meals.map(meal => ({ ...meal, ...remindingOf(model) })));
   return (
     <Card
       flush
@@ -94,6 +105,16 @@ export default function MealList(): ReactNode {
           onRemindAll={alike ? undefined : () => remindAllAs(meal)}
         />
       ))}
+      {several && (
+        <View style={styles.foot}>
+          <ReminderStyles
+            label={t('reminding.styleOfAll')}
+            meal={t('reminding.allMeals')}
+            meals={meals}
+            onChoose={remindAllAs}
+          />
+        </View>
+      )}
     </Card>
   );
 }

@@ -44,7 +44,7 @@ export default function MealRow({
   const numbered = t('meals.editor.meal', { place: fields.index + 1 });
   const label = meal.label.trim();
   const when = typedPlaceWords(meal, fields.hourly, formats, t);
-  const reminders = reminderWords(meal.reminders, t);
+  const reminders = reminderWords(meal, t);
   return (
     <View style={surfaces.hairline}>
       <Tappable

@@ -161,3 +161,44 @@ test('a range moved on two devices is one of the two, never a mix', async () => 
   await pass(1);
   expect(stored('Trip')).toMatchObject({ ...dates, lastDate: '2026-03-12' });
 });
+
+test('a style goes to all meals, and then one meal takes another', async () => {
+  const { stored } = await openSchedules([WORK]);
+  await tap(/^Work, Weekly/);
+  await tap('Persistent for all meals', 'radio');
+  await tapMeal(1);
+  await tap('Once for Meal 1', 'radio');
+  await tapMeal(2);
+  await tap('At the meal’s time for Meal 2', 'switch');
+  expect(
+    screen.queryAllByRole('radio', { name: / for /, checked: true }),
+  ).toHaveLength(1);
+  await tap('Save');
+  const persistent = [10, 30, 60].map(after);
+  expect(
+    stored('Work').meals.map(({ atTime, reminders }) => ({
+      atTime,
+      reminders,
+    })),
+  ).toEqual([
+    { atTime: true, reminders: [] },
+    { atTime: undefined, reminders: persistent },
+    { atTime: true, reminders: persistent },
+  ]);
+});
+
+test("a new schedule's first-meal reminder follows its type until it is touched", async () => {
+  await openSchedules([]);
+  const prompt = () =>
+    screen.getByRole('switch', { name: 'First-meal reminder' });
+  await tap('New schedule');
+  await tap('Hour-based', 'radio');
+  expect(prompt()).toBeChecked();
+  await tap('Weekly', 'radio');
+  expect(prompt()).not.toBeChecked();
+  await tap('Hour-based', 'radio');
+  await tap('First-meal reminder', 'switch');
+  await tap('Weekly', 'radio');
+  await tap('Hour-based', 'radio');
+  expect(prompt()).not.toBeChecked();
+});

@@ -102,7 +102,7 @@ export default function ScheduleEditor({
         <Notice message={t('meals.editor.startsOff')} />
       )}
       <FormProvider {...form}>
-        <ScheduleFields />
+        <ScheduleFields isNew={!opened} />
         <MealList />
         <ScheduleSwitches />
       </FormProvider>

@@ -12,12 +12,27 @@ import type { ScheduleForm } from '../../core/data/meals/mealForms';
 import { scheduleSchema } from '../../core/models/meals';
 
 const USUAL_NAMES = ['workWeek', 'weekend', 'holiday'] as const;
+const PROMPT = 'firstMealReminder.enabled';
 
 /** The name, type and days of the surrounding form's schedule. */
-export default function ScheduleFields(): ReactNode {
+export default function ScheduleFields({
+  isNew,
+}: {
+  isNew: boolean;
+}): ReactNode {
   const { t } = useTranslation();
-  const { control } = useFormContext<ScheduleForm>();
+  const { control, formState, getFieldState, setValue } =
+    useFormContext<ScheduleForm>();
   const { field: type } = useController({ control, name: 'type' });
+  const changeType = (chosen: ScheduleForm['type']): void => {
+    type.onChange(chosen);
+    if (!isNew || getFieldState(PROMPT).isTouched) return;
+    const opened = formState.defaultValues;
+    // Nothing else would remind of a day that has not been started.
+    if (chosen === 'hourly') setValue(PROMPT, true);
+    else if (opened?.type === 'hourly') setValue(PROMPT, false);
+    else setValue(PROMPT, Boolean(opened?.firstMealReminder?.enabled));
+  };
   return (
     <Card>
       <TextField name="name" label={t('meals.editor.name')} />
@@ -36,7 +51,7 @@ export default function ScheduleFields(): ReactNode {
             label: t(`meals.types.${value}.label`),
           }))}
           value={type.value}
-          onChange={type.onChange}
+          onChange={changeType}
         />
       </Field>
       {type.value === 'date' ? <DateCalendar /> : <WeekdayPicker />}

@@ -3,26 +3,10 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Card from '../../components/Card';
-import Toggle from '../../components/forms/Toggle';
 import TimeField from '../../components/forms/TimeField';
-import ThemedText from '../../components/ThemedText';
+import ToggleLine from '../../components/forms/ToggleLine';
 import useFormats from '../../context/useFormats';
 import type { ScheduleForm } from '../../core/data/meals/mealForms';
-import { layout } from '../../styles/theme';
-
-function switchRow(
-  label: string,
-  { value, onChange }: { value: boolean; onChange: (on: boolean) => void },
-): ReactNode {
-  return (
-    <View style={layout.row}>
-      <ThemedText variant="name" style={layout.fill}>
-        {label}
-      </ThemedText>
-      <Toggle name={label} value={value} onChange={onChange} />
-    </View>
-  );
-}
 
 /** Whether the surrounding form's schedule is on, and its first-meal reminder. */
 export default function ScheduleSwitches(): ReactNode {
@@ -35,8 +19,20 @@ export default function ScheduleSwitches(): ReactNode {
   return (
     <Card>
       <View>
-        {switchRow(t('meals.editor.isOn'), enabled.field)}
-        {switchRow(t('meals.editor.prompt'), prompt.field)}
+        <ToggleLine
+          label={t('meals.editor.isOn')}
+          value={enabled.field.value}
+          onChange={enabled.field.onChange}
+        />
+        <ToggleLine
+          label={t('meals.editor.prompt')}
+          value={prompt.field.value}
+          onChange={on => {
+            prompt.field.onChange(on);
+            // Once touched, it no longer follows the schedule's type.
+            prompt.field.onBlur();
+          }}
+        />
       </View>
       {prompt.field.value && (
         <TimeField

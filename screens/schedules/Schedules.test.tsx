@@ -48,7 +48,6 @@ test('an hour-based schedule is checked field by field, then saved as typed', as
 
   await typeInto('Name', 'Shifts');
   await tap('Sunday', 'checkbox');
-  await tap('First-meal reminder', 'switch');
   await typeInto('Meal 1 label', 'First');
   await typeInto('Meal 2 hours after the first meal', '3');
   await typeInto('Meal 2 minutes after the first meal', '20');

@@ -1,11 +1,10 @@
 import type { TFunction } from 'i18next';
+import { minutesOfOffset, type MealRow } from '../../core/data/meals/mealForms';
 import {
-  minutesOfOffset,
-  type MealRow,
-  type ReminderRow,
-} from '../../core/data/meals/mealForms';
+  reminderDistances,
+  type Reminding,
+} from '../../core/data/meals/reminderStyles';
 import { datesOf, weekFrom } from '../../core/data/meals/schedules';
-import { readWholeNumber } from '../../core/data/units/amounts';
 import type { MealTemplate, Schedule } from '../../core/models/meals';
 import durationWords from '../../store/meals/durationWords';
 import type { Formats } from '../../utils/formats';
@@ -83,21 +82,14 @@ export function typedPlaceWords(
 }
 
 /** "10 min before · 30 min after", in the order in which they come. */
-export function reminderWords(rows: ReminderRow[], t: TFunction): string {
-  const words = rows
-    .map(({ direction, minutes: typed }) => {
-      const minutes = readWholeNumber(typed);
-      return {
-        direction,
-        minutes,
-        at: direction === 'before' ? -minutes : minutes,
-      };
-    })
-    .filter(({ minutes }) => minutes > 0)
-    .sort((a, b) => a.at - b.at)
-    .map(({ direction, minutes }) =>
-      t(`reminders.fields.${direction}.summary`, { minutes }),
-    );
+export function reminderWords(meal: Reminding, t: TFunction): string {
+  const words = reminderDistances(meal).map(distance => {
+    if (distance === 0) return t('reminding.atTime.summary');
+    const side = distance < 0 ? 'before' : 'after';
+    return t(`reminders.fields.${side}.summary`, {
+      minutes: Math.abs(distance),
+    });
+  });
   return words.join(' · ') || t('reminders.fields.none');
 }
 

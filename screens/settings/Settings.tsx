@@ -17,6 +17,7 @@ import WaterSettings from '../water/WaterSettings';
 import ChoiceRow from './ChoiceRow';
 import DeviceCard from './DeviceCard';
 import PremiumCard from './PremiumCard';
+import SnoozeRow from './SnoozeRow';
 import UnitRow from './UnitRow';
 
 const SOUNDS = ['default', 'chime', 'silent'] as const;
@@ -47,6 +48,13 @@ export default function Settings(): ReactNode {
       </Card>
       <WaterSettings />
       <Card flush title={t('settings.reminders')}>
+        <ListRow
+          chevron
+          glyph="bell-check-outline"
+          color={colors.fill.green}
+          title={t('shell.screens.ReminderCheck')}
+          onPress={() => navigation.navigate('ReminderCheck')}
+        />
         <ChoiceRow
           glyph="bell"
           color={colors.fill.orange}
@@ -60,6 +68,7 @@ export default function Settings(): ReactNode {
             dispatch(editSettings(() => ({ reminderSound: sound })))
           }
         />
+        <SnoozeRow />
       </Card>
       <DeviceCard />
       <PremiumCard />

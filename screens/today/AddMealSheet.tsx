@@ -8,10 +8,11 @@ import TimeField from '../../components/forms/TimeField';
 import { showFailure } from '../../components/toast';
 import useFormats from '../../context/useFormats';
 import { localTime, MINUTE_MS } from '../../core/data/time/calendar';
+import { extraMealSchema } from '../../core/data/meals/mealForms';
 import {
-  extraMealSchema,
-  nextReminderRow,
-} from '../../core/data/meals/mealForms';
+  NEW_MEAL_STYLE,
+  remindingIn,
+} from '../../core/data/meals/reminderStyles';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { addExtraMeal } from '../../store/meals/commands';
 import { allowRemindersOnce } from '../../store/reminders/commands';
@@ -38,12 +39,12 @@ export default function AddMealSheet({
     initial: {
       label: '',
       time: earlierDay ? '12:00' : localTime(now + AHEAD_MS, formats.zone),
-      reminders: earlierDay ? [] : [nextReminderRow('before')],
+      ...(earlierDay ? { reminders: [] } : remindingIn(NEW_MEAL_STYLE)),
     },
     async save(meal) {
       await dispatch(addExtraMeal(meal, earlierDay));
       onClose();
-      if (meal.reminders.length > 0)
+      if (meal.atTime || meal.reminders.length > 0)
         dispatch(allowRemindersOnce()).catch(showFailure);
     },
   });
@@ -63,12 +64,7 @@ export default function AddMealSheet({
         }
         formats={formats}
       />
-      {!earlierDay && (
-        <ReminderFields
-          name="reminders"
-          meal={t('reminders.fields.thisMeal')}
-        />
-      )}
+      {!earlierDay && <ReminderFields meal={t('reminders.fields.thisMeal')} />}
     </FormSheet>
   );
 }

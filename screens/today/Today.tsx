@@ -6,6 +6,7 @@ import {
   selectThisDay,
 } from '../../store/meals/selectors';
 import { selectWaterEnabled } from '../../store/water/selectors';
+import PausedNotice from '../reminders/PausedNotice';
 import ReminderBanner from '../reminders/ReminderBanner';
 import ReminderCaveat from '../reminders/ReminderCaveat';
 import TodayRing from '../water/TodayRing';
@@ -32,6 +33,7 @@ export default function Today(): ReactNode {
       ) : (
         <>
           <ReminderBanner />
+          <PausedNotice />
           <TodayLead day={day} otherDays={otherDays} />
           {otherDays.map(other => (
             <DayMealsCard
@@ -44,7 +46,7 @@ export default function Today(): ReactNode {
           <DayMealsCard key={day.date} day={day} onOpen={setSheet} />
           {waterEnabled && <TodayRing />}
           <TodayWeight />
-          <ReminderCaveat />
+          <ReminderCaveat untilRead />
         </>
       )}
       {sheet && <DaySheet opened={sheet} onClose={() => setSheet(undefined)} />}

@@ -38,16 +38,20 @@ async function dropEarlierSkia() {
   );
 }
 
+/** One page hears of the tap. A page that has to be opened gets the message once it listens. */
+async function passOnTap(notification) {
+  const [open] = await globalThis.clients.matchAll({ type: 'window' });
+  const page = open ?? (await globalThis.clients.openWindow('/'));
+  page?.postMessage(notification);
+  await open?.focus();
+}
+
 globalThis.addEventListener('install', () => globalThis.skipWaiting());
 globalThis.addEventListener('activate', event => {
   event.waitUntil(dropEarlierSkia());
 });
 globalThis.addEventListener('notificationclick', event => {
   event.notification.close();
-  event.waitUntil(
-    globalThis.clients
-      .matchAll({ type: 'window' })
-      .then(([page]) => page?.focus() ?? globalThis.clients.openWindow('/')),
-  );
+  event.waitUntil(passOnTap(event.notification.data));
 });
 clientsClaim();

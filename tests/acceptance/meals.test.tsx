@@ -15,6 +15,8 @@ test('check 1: a weekly schedule fires reminders', async () => {
   expect(phone.fired()).toEqual([]);
   await pass(1);
   expect(phone.fired()).toEqual(['11:50 Lunch']);
+  await pass(10);
+  expect(phone.fired()).toEqual(['11:50 Lunch', '12:00 Lunch']);
 });
 
 test('check 2: a date schedule overrides a weekly one', async () => {
@@ -73,6 +75,7 @@ test('check 6: an extra meal gets reminders', async () => {
   expect(mealRows()[0]).toBe('Snack, 14:30, upcoming, extra');
   expect(screen.getByText('extra')).toBeVisible();
   expect(await phone.pending()).toEqual([
+    '03-02 14:30 Snack',
     '03-02 14:40 Snack',
     '03-02 17:50 Dinner',
   ]);

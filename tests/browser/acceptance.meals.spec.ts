@@ -22,7 +22,9 @@ test('check 1: a weekly schedule fires reminders', async ({ page, api }) => {
   await expectNoReminder(page, '12:00, in 11 min');
   await passMinutes(page, 1);
   await expect(reminder(page)).toContainText('Lunch');
-  await expect(reminder(page)).toContainText('Coming up in 10 min.');
+  await expect(reminder(page)).toContainText('Coming up at 12:00.');
+  await passMinutes(page, 10);
+  await expect(reminder(page)).toContainText('It is 12:00, time to eat.');
 });
 
 test('check 2: a date schedule overrides a weekly one', async ({
@@ -112,7 +114,12 @@ test('check 6: an extra meal gets reminders', async ({ page, api }) => {
   await tap(page, 'Save');
   await expect(mealRow(page, 'Snack, 14:30').getByText('extra')).toBeVisible();
 
-  await passMinutes(page, 39);
+  await passMinutes(page, 29);
+  await expectNoReminder(page, '14:30, in 1 min');
+  await passMinutes(page, 1);
+  await expect(reminder(page)).toContainText('Snack');
+  await tap(page, 'Dismiss reminder');
+  await passMinutes(page, 9);
   await expectNoReminder(page, '14:30, 9 min ago');
   await passMinutes(page, 1);
   await expect(reminder(page)).toContainText('Snack');

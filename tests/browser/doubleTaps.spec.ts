@@ -144,6 +144,8 @@ const ROUTES = {
     via('Water'),
   ],
   Settings: [
+    via('Settings', 'Will I be reminded?', 'Pause all reminders'),
+    via('Settings', 'Will I be reminded?'),
     via('Settings', /feedback/i),
     via('Settings', /^Account/, /^Change email/),
     via('Settings', /^Account/, /^Change password/),

@@ -23,6 +23,7 @@ import {
   MEAL_GAP_MINUTES,
   minuteOfDay,
 } from './mealPlaces';
+import { NEW_MEAL_STYLE, remindingIn, remindingOf } from './reminderStyles';
 
 /** A schedule with its meals in order. A meal has no id until it is first saved. */
 export type ScheduleDraft = {
@@ -86,6 +87,7 @@ const typedReminders = z
 const typedMeal = z.object({
   label: labelSchema(LIMITS.mealLabelLength),
   time: clockTimeSchema,
+  atTime: z.boolean().default(false),
   reminders: typedReminders,
 });
 
@@ -172,11 +174,12 @@ export const scheduleFormSchema = typedSchedule.transform(
           dated && fields.lastDate > fields.date ? fields.lastDate : null,
       },
       meals: meals
-        .map(({ templateId, label, time, offset, reminders }) => ({
+        .map(({ templateId, label, time, offset, atTime, reminders }) => ({
           id: templateId,
           label,
           time: hourly ? null : time,
           offsetMin: hourly ? Number(offset) : null,
+          atTime,
           reminders,
         }))
         .sort(byText(meal => meal.time ?? `${meal.offsetMin}`.padStart(4, '0')))
@@ -196,29 +199,12 @@ const reminderRow = ({ direction, minutes }: Reminder): ReminderRow => ({
   ...(!USUAL_REMINDER_MINUTES.includes(minutes) && { typed: true }),
 });
 
-/** The reminder that a meal starts with. */
-export function nextReminderRow(direction: Reminder['direction']): ReminderRow {
-  return reminderRow({ direction, minutes: 10 });
-}
-
-export function remindAlike(meals: MealRow[]): boolean {
-  const lists = meals.map(({ reminders }) =>
-    reminders
-      .map(({ direction, minutes }) => direction + readWholeNumber(minutes))
-      .sort()
-      .join(),
-  );
-  return new Set(lists).size <= 1;
-}
-
 /** The row of a new meal: reminded as the one before it, and three hours on where the day has room. */
 export function nextMealRow(previous?: MealRow): MealRow {
   const row = {
     templateId: null,
     label: '',
-    reminders: previous?.reminders.map(reminder => ({ ...reminder })) ?? [
-      nextReminderRow('before'),
-    ],
+    ...(previous ? remindingOf(previous) : remindingIn(NEW_MEAL_STYLE)),
   };
   if (!previous) return { ...row, time: FIRST_MEAL_TIME, offset: offsetRow(0) };
   const later = (minutes: number): number =>
@@ -254,7 +240,7 @@ export function scheduleFormOf(
   templates: MealTemplate[],
 ): ScheduleForm {
   const meals: MealRow[] = [];
-  templates.forEach(({ id, label, time, offsetMin, reminders }) => {
+  templates.forEach(({ id, label, time, offsetMin, atTime, reminders }) => {
     // A change of type then finds a time and an offset to start from.
     const usual = nextMealRow(meals.at(-1));
     meals.push({
@@ -262,6 +248,7 @@ export function scheduleFormOf(
       label,
       time: time ?? usual.time,
       offset: offsetMin === null ? usual.offset : offsetRow(offsetMin),
+      atTime: atTime ?? false,
       reminders: reminders.map(reminderRow),
     });
   });

@@ -74,7 +74,12 @@ function mealChanges(
 ): Partial<MealDraft> | undefined {
   const before = opened.find(({ id }) => id === meal.id);
   const { order, ...fields } = meal;
-  const changes = unlessEmpty(changedFields(before, fields));
+  const changes = unlessEmpty(
+    changedFields(
+      before && { ...before, atTime: before.atTime ?? false },
+      fields,
+    ),
+  );
   return changes && { ...changes, order };
 }
 
