@@ -16,13 +16,13 @@ test('pending reminders are reworded when the language changes', async () => {
   const phone = await mealPhone(worldWith([plan], { at: '2026-03-02T07:00Z' }));
   const bodies = async () =>
     (await phone.reminders.pending()).map(({ body }) => body);
-  expect((await bodies())[0]).toBe('Coming up in 1 h 30 min.');
+  expect((await bodies())[0]).toBe('Coming up at 12:00.');
 
   await phone.run(chooseForDevice({ language: 'de' }));
   await settle();
   expect(await bodies()).toEqual([
-    'In 1 Std. 30 Min. ist es so weit.',
-    'In 1 Std. 30 Min. ist es so weit.',
+    'Um 12:00 ist es so weit.',
+    'Um 12:00 ist es so weit.',
     'Sie werden zwei Tage im Voraus gestellt, und die sind um.',
   ]);
 });

@@ -25,7 +25,9 @@ test('a reminder in the page is snoozed, comes back and is marked', async ({
   await tap(page, 'Snooze');
   await expect(reminder(page)).toBeHidden();
   await passMinutes(page, 10);
-  await expect(reminder(page)).toContainText('12:00 · Ready to eat?');
+  await expect(reminder(page)).toContainText(
+    'Planned for 12:00. Ready to eat?',
+  );
   await tap(page, 'Eaten');
   await openTab(page, 'Today');
   await expect(mealRow(page, 'Lunch, 12:00, eaten')).toBeVisible();
