@@ -13,7 +13,9 @@ import useTheme from '../../styles/useTheme';
 import ConfirmEmailCard from '../account/ConfirmEmailCard';
 import LeaveCard from '../account/LeaveCard';
 import useAppNavigation from '../useAppNavigation';
+import WaterRemindersRow from '../water/WaterRemindersRow';
 import WaterSettings from '../water/WaterSettings';
+import WeighInReminderRow from '../weighIns/WeighInReminderRow';
 import ChoiceRow from './ChoiceRow';
 import DeviceCard from './DeviceCard';
 import PremiumCard from './PremiumCard';
@@ -69,6 +71,8 @@ export default function Settings(): ReactNode {
           }
         />
         <SnoozeRow />
+        {waterEnabled && <WaterRemindersRow />}
+        <WeighInReminderRow />
       </Card>
       <DeviceCard />
       <PremiumCard />

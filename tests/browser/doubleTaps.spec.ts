@@ -143,6 +143,10 @@ const ROUTES = {
     via('Water', 'History'),
     via('Water'),
   ],
+  'Reminder sheets': [
+    via('Settings', /^Water reminders/),
+    via('Settings', /^Weigh-in reminder/),
+  ],
   Settings: [
     via('Settings', 'Will I be reminded?', 'Pause all reminders'),
     via('Settings', 'Will I be reminded?'),
