@@ -41,16 +41,9 @@ const clockTime = minutes =>
 const line = ({ at, what }) => `${new Date(at).toISOString()} ${what}`;
 
 /** Each deed is done in the app, and noted in `life` for the oracle. It returns false when there is no occasion. */
-function deedsOf({
-  phone,
-  world,
-  life,
-  pick,
-  between,
-  reminders,
-  templates,
-  answered,
-}) {
+function deedsOf(month) {
+  const { phone, world, life, pick, between, reminders, templates, answered } =
+    month;
   const now = () => world.clock.now();
   const today = () => dateAt(now(), life.zone);
   const note = ({ date, label }, deeds) => {
@@ -120,6 +113,8 @@ function deedsOf({
     editElsewhere() {
       const template = pick(templates.slice(1));
       const time = clockTime(between(7 * 60, 21 * 60));
+      // A schedule never has two meals on one minute.
+      if (Object.values(life.fixed).includes(time)) return false;
       life.fixed[template.label] = time;
       const updatedAt = new Date(now()).toISOString();
       world.server.put(EMAIL, 'mealTemplate', { ...template, time, updatedAt });
@@ -144,7 +139,8 @@ function deedsOf({
 }
 
 /** A phone's notification system. It notes what fires, and the most that the app ever asked it to hold. */
-function watchedSystem(clock, seen) {
+function watchedSystem(clock) {
+  const seen = { fired: [], wanted: [], mostPending: 0, deeds: new Set() };
   const system = createLocalReminders(clock, ({ about, title }) => {
     if (about.kind === 'refill') return;
     const what = `${about.kind} ${about.date}${about.kind === 'meal' ? ` ${title}` : ''}`;
@@ -152,6 +148,7 @@ function watchedSystem(clock, seen) {
   });
   return {
     ...system,
+    seen,
     async schedule(notifications) {
       const ids = [...(await system.pending()), ...notifications].map(
         ({ id }) => id,
@@ -217,8 +214,7 @@ export default async function liveMonth({
     zone: life.zone,
   });
   const { clock } = world;
-  const seen = { fired: [], wanted: [], mostPending: 0, deeds: new Set() };
-  const system = watchedSystem(clock, seen);
+  const { seen, ...system } = watchedSystem(clock);
   const phone = await mealPhone(world, {
     reminders: { ...system, ...spoil(system) },
   });
