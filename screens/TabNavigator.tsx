@@ -10,6 +10,7 @@ import { useAppSelector } from '../store/hooks';
 import { selectWaterEnabled } from '../store/water/selectors';
 import { SYSTEM_FONT, type Theme } from '../styles/theme';
 import useTheme from '../styles/useTheme';
+import useFollowAnswers from './reminders/useFollowAnswers';
 import type { TabRoutes } from './routes';
 import Schedules from './schedules/Schedules';
 import Settings from './settings/Settings';
@@ -71,6 +72,7 @@ export default function TabNavigator(): ReactNode {
   const theme = useTheme();
   const { bottom } = useSafeAreaInsets();
   const waterEnabled = useAppSelector(selectWaterEnabled);
+  useFollowAnswers();
   return (
     <Tab.Navigator
       screenOptions={({ route }) =>

@@ -1,5 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
+import App from '../../App';
+import { selectAccountKey } from '../../store/account/selectors';
 import { foregrounded } from '../../store/events';
+import { answerNotification } from '../../store/reminders/commands';
+import { createDevice, createWorld } from '../../tests/support/localDevice';
 import { EVERY_DAY, mealRecords } from '../../tests/support/mealRecords';
 import { openMeals } from '../../tests/support/mealScreens';
 import { goBack, meanwhile, pick, tap } from '../../tests/support/openApp';
@@ -115,3 +119,30 @@ test('a snooze lasts as long as Settings says, and leads to Today', async () => 
     screen.getByRole('button', { name: 'Mark Lunch eaten' }),
   ).toBeVisible();
 });
+
+test.each([
+  [
+    { kind: 'water', date: '2026-03-02', iconId: 'water', volumeMl: 250 },
+    'Water',
+  ],
+  [{ kind: 'weighIn', date: '2026-03-02' }, 'Weigh-ins'],
+])(
+  'a tap on %j leads to %s, also when it starts the app',
+  async (about, tab) => {
+    const device = await createDevice(createWorld()).signIn();
+    const owner = device.select(selectAccountKey);
+    await device.run(
+      answerNotification({ notification: { id: 'a', at: 0, owner, about } }),
+    );
+    render(<App store={device.store} />);
+    await meanwhile();
+    expect(
+      screen.getByRole('button', {
+        name: tab,
+        selected: true,
+        includeHiddenElements: true,
+      }),
+    ).toBeOnTheScreen();
+    device.close();
+  },
+);

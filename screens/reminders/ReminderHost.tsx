@@ -6,9 +6,9 @@ import Button from '../../components/Button';
 import GlyphButton from '../../components/GlyphButton';
 import GlyphCircle from '../../components/icons/GlyphCircle';
 import { showFailure, showToast } from '../../components/toast';
+import Tappable from '../../components/Tappable';
 import ThemedText from '../../components/ThemedText';
 import useFormats from '../../context/useFormats';
-import { ACTIONS_OF } from '../../core/models/reminders';
 import { FaultError } from '../../core/models/faults';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { answerNotification } from '../../store/reminders/commands';
@@ -29,7 +29,12 @@ const useStyles = themedStyles(({ colors, surfaces }) => ({
     borderWidth: 2,
     borderColor: colors.fill.blue,
   },
-  actions: { ...layout.wrap, gap: 0, justifyContent: 'space-evenly' },
+  actions: {
+    ...layout.wrap,
+    minHeight: space.m,
+    gap: 0,
+    justifyContent: 'space-evenly',
+  },
 }));
 
 /** Above every screen: the reminder that a browser has to show itself, and what came of an action. */
@@ -58,12 +63,15 @@ export default function ReminderHost(): ReactNode {
       <View role="alert" aria-label={t('reminders.name')} style={styles.card}>
         <View style={layout.row}>
           <GlyphCircle name="bell-ring-outline" />
-          <View style={layout.fill}>
+          <Tappable
+            style={layout.fill}
+            onPress={() => dispatch(answerNotification({ notification }))}
+          >
             <ThemedText variant="strong">{notification.title}</ThemedText>
             <ThemedText variant="muted">
               {`${formats.timeAt(notification.at)} · ${notification.body}`}
             </ThemedText>
-          </View>
+          </Tappable>
           <GlyphButton
             name={t('reminders.dismiss')}
             glyph="close"
@@ -72,7 +80,7 @@ export default function ReminderHost(): ReactNode {
           />
         </View>
         <View style={styles.actions}>
-          {ACTIONS_OF[notification.about.kind].map(action => (
+          {notification.actions.map(action => (
             <Button
               key={action}
               kind="link"

@@ -198,7 +198,7 @@ export function answerNotification(answer: NotificationAnswer): Command {
   return async (dispatch, getState, { reminders }) => {
     const { id, owner } = answer.notification;
     if (owner !== selectAccountKey(getState())) return;
-    dispatch(reminderAnswered());
+    dispatch(reminderAnswered(answer.notification));
     try {
       const message = await dispatch(applyAnswer(answer));
       if (message) dispatch(outcomeChanged({ message }));

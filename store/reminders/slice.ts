@@ -31,6 +31,8 @@ type RemindersState = Report & {
   asked?: boolean;
   /** How many were opened or acted on. Each brings Today back from an earlier day. */
   answers: number;
+  /** What the last of them was about. */
+  answered?: AppNotification['about']['kind'];
 };
 
 const initialState: RemindersState = { inUse: false, due: [], answers: 0 };
@@ -56,7 +58,8 @@ const remindersSlice = createSlice({
     notificationDismissed(state, { payload }: PayloadAction<string>) {
       state.due = state.due.filter(({ id }) => id !== payload);
     },
-    reminderAnswered(state) {
+    reminderAnswered(state, { payload }: PayloadAction<AppNotification>) {
+      state.answered = payload.about.kind;
       state.answers += 1;
     },
     outcomeChanged(state, { payload }: PayloadAction<Outcome | undefined>) {
