@@ -26,6 +26,7 @@ export default {
     summary: 'Pünktlich',
   },
   snooze: 'Dauer von „Später“',
+  open: 'Werde ich erinnert?',
   gotIt: 'Verstanden',
   device: {
     title: 'Auf diesem Gerät',
@@ -58,7 +59,7 @@ export default {
       'Erinnerungen stehen bis {{day}}, {{time}}. Wenn du die App öffnest, folgen die späteren.',
   },
   pause: {
-    title: 'Alle Erinnerungen pausieren',
+    title: 'Alles pausieren',
     hint: 'Auf allen deinen Geräten. Mahlzeiten stehen weiter unter Heute.',
     spans: {
       hour: '1 Stunde',

@@ -31,7 +31,7 @@ export default {
     WaterHistory: 'Verlauf',
     Account: 'Konto',
     DeleteAccount: 'Löschen',
-    ReminderCheck: 'Werde ich erinnert?',
+    ReminderCheck: 'Erinnern',
     Feedback: 'Feedback',
     Paywall: 'Premium',
     Import: 'Import',

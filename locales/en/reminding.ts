@@ -23,6 +23,7 @@ export default {
     summary: 'On time',
   },
   snooze: 'Snooze length',
+  open: 'Will I be reminded?',
   gotIt: 'Got it',
   device: {
     title: 'On this device',

@@ -28,7 +28,7 @@ export default {
     WaterHistory: 'History',
     Account: 'Account',
     DeleteAccount: 'Delete',
-    ReminderCheck: 'Will I be reminded?',
+    ReminderCheck: 'Reminders',
     Feedback: 'Feedback',
     Paywall: 'Premium',
     Import: 'Import',

@@ -26,6 +26,7 @@ export default {
     summary: 'A su hora',
   },
   snooze: 'Tiempo al posponer',
+  open: '¿Me llegará el aviso?',
   gotIt: 'Entendido',
   device: {
     title: 'En este dispositivo',
@@ -58,7 +59,7 @@ export default {
       'Hay recordatorios hasta el {{day}}, {{time}}. Al abrir la app se programan los siguientes.',
   },
   pause: {
-    title: 'Pausar todos los recordatorios',
+    title: 'Pausar todo',
     hint: 'En todos tus dispositivos. Las comidas siguen en Hoy.',
     spans: {
       hour: '1 hora',

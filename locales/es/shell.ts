@@ -31,7 +31,7 @@ export default {
     WaterHistory: 'Historial',
     Account: 'Cuenta',
     DeleteAccount: 'Eliminar',
-    ReminderCheck: '¿Me llegará el aviso?',
+    ReminderCheck: 'Avisos',
     Feedback: 'Comentarios',
     Paywall: 'Premium',
     Import: 'Importar',

@@ -6,8 +6,13 @@ import type { TabRoutes } from '../routes';
 import useAppNavigation from '../useAppNavigation';
 
 const TAB_OF: Partial<
-  Record<AppNotification['about']['kind'], keyof TabRoutes>
-> = { meal: 'Today', start: 'Today', water: 'Water', weighIn: 'WeighIns' };
+  Record<AppNotification['about']['kind'], { screen: keyof TabRoutes }>
+> = {
+  meal: { screen: 'Today' },
+  start: { screen: 'Today' },
+  water: { screen: 'Water' },
+  weighIn: { screen: 'WeighIns' },
+};
 
 /** Shows the tab of a reminder that was answered or tapped, also before the tabs were there. */
 export default function useFollowAnswers(): void {
@@ -19,7 +24,7 @@ export default function useFollowAnswers(): void {
   useEffect(() => {
     if (followed.current === answers) return;
     followed.current = answers;
-    const screen = kind && TAB_OF[kind];
+    const screen = kind && TAB_OF[kind]?.screen;
     if (!screen || (screen === 'Water' && !waterEnabled)) return;
     navigation.navigate('Tabs', { screen }, { pop: true });
   }, [navigation, answers, kind, waterEnabled]);

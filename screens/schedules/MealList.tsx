@@ -33,7 +33,7 @@ import MealRow from './MealRow';
 const GAPS_IN_MINUTES = [120, 180, 240, 300];
 
 const useStyles = themedStyles(({ surfaces }) => ({
-  foot: { ...surfaces.hairline, ...layout.inset, paddingVertical: space.m },
+  foot: { ...surfaces.hairline, ...layout.inset, paddingTop: space.m },
 }));
 
 /** The meals of the surrounding schedule form. */

@@ -54,7 +54,7 @@ export default function Settings(): ReactNode {
           chevron
           glyph="bell-check-outline"
           color={colors.fill.green}
-          title={t('shell.screens.ReminderCheck')}
+          title={t('reminding.open')}
           onPress={() => navigation.navigate('ReminderCheck')}
         />
         <ChoiceRow

@@ -162,7 +162,7 @@ export function skipRestOfDay(date: string): UndoableCommand {
 
 /** Adds a meal around now, or one that was eaten on an earlier day. */
 export function addExtraMeal(
-  { label, time, reminders, atTime }: ExtraMeal & Pick<DayMeal, 'atTime'>,
+  { label, time, reminders, atTime }: ExtraMeal,
   earlierDay?: string,
 ): UndoableCommand {
   return async (dispatch, _, { clock, newId }) => {

@@ -154,7 +154,10 @@ describe('a clean start', () => {
       'Lunch 12:00 earlier',
       'Dinner 18:00 upcoming',
     ]);
-    expect((await phone.pending())[0]).toBe('03-02 22:00 Dinner');
+    expect((await phone.pending()).slice(0, 2)).toEqual([
+      '03-02 18:00 Dinner',
+      '03-02 22:00 Dinner',
+    ]);
     await jump(phone, DAY_MINUTES);
     expect(await outcomes(phone, '03-01', '03-02')).toEqual([
       '',

@@ -265,7 +265,9 @@ test('after any edits and syncs, a schedule is gone or valid with every meal tha
     const { meals } = scheduleFormSchema.parse(
       scheduleFormOf(schedule, templates),
     );
-    expect(templates).toMatchObject(meals);
+    expect(templates.map(meal => ({ atTime: false, ...meal }))).toMatchObject(
+      meals,
+    );
   };
 
   await fc.assert(

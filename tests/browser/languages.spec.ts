@@ -44,8 +44,8 @@ const ROUTES = {
   },
   Settings: {
     settings: [],
-    reminded: ['shell.screens.ReminderCheck'],
-    pause: ['shell.screens.ReminderCheck', 'reminding.pause.title'],
+    reminded: ['reminding.open'],
+    pause: ['reminding.open', 'reminding.pause.title'],
     paywall: ['settings.premium.purchase'],
     feedback: ['settings.feedback.open'],
     account: ['settings.accountOf'],

@@ -38,10 +38,16 @@ test('a first meal reminds at its time and 10 minutes before, and the next as th
 });
 
 test('a meal from 1.0.0 opens with the switch off, and is not edited unless it was changed', () => {
-  expect(opened.meals.map(meal => meal.atTime)).toEqual([false, false]);
+  expect(opened.meals.map(reminderDistances)).toEqual([[-10], [-10]]);
   expect(isUntouched(typed(opened), OLD)).toBe(true);
   const [lunch, dinner] = opened.meals;
-  const form = { ...opened, meals: [lunch, { ...dinner, atTime: true }] };
+  const form = {
+    ...opened,
+    meals: [
+      { ...lunch, atTime: false },
+      { ...dinner, atTime: true },
+    ],
+  };
   const [, ...edits] = changedScheduleEdits(typed(form), OLD, OLD);
   expect(
     edits.map(({ change }, index) => change(OLD.templates[index])),
