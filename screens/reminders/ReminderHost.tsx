@@ -8,7 +8,6 @@ import GlyphCircle from '../../components/icons/GlyphCircle';
 import { showFailure, showToast } from '../../components/toast';
 import Tappable from '../../components/Tappable';
 import ThemedText from '../../components/ThemedText';
-import useFormats from '../../context/useFormats';
 import { FaultError } from '../../core/models/faults';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { answerNotification } from '../../store/reminders/commands';
@@ -44,7 +43,6 @@ export default function ReminderHost(): ReactNode {
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const { top } = useSafeAreaInsets();
-  const formats = useFormats();
   const notification = useAppSelector(selectDueNotification);
   const outcome = useAppSelector(({ reminders }) => reminders.outcome);
 
@@ -68,9 +66,7 @@ export default function ReminderHost(): ReactNode {
             onPress={() => dispatch(answerNotification({ notification }))}
           >
             <ThemedText variant="strong">{notification.title}</ThemedText>
-            <ThemedText variant="muted">
-              {`${formats.timeAt(notification.at)} · ${notification.body}`}
-            </ThemedText>
+            <ThemedText variant="muted">{notification.body}</ThemedText>
           </Tappable>
           <GlyphButton
             name={t('reminders.dismiss')}
