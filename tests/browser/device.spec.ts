@@ -77,7 +77,7 @@ test('the first save asks for persistent storage, and waits for no answer', asyn
     await page.reload();
     await context.unrouteAll();
     await expect.poll(() => drinksOf(api, account)).toEqual(['coffee', 'tea']);
-    await tap(page, 'Got it');
+    await page.getByRole('button', { name: 'Got it' }).first().click();
     await expect(notice(page, /browser cleared/)).toHaveCount(0);
   }),
 );

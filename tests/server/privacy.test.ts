@@ -12,6 +12,7 @@ import {
   mailbox,
   serve,
   times,
+  until,
   weighIn,
 } from './harness';
 
@@ -138,10 +139,11 @@ test('codes, counts and idle tokens go by themselves, within ten minutes of thei
     ['tokens', 90 * DAY_MS],
   ] as const) {
     server.clock.ms = start + ms - 1;
-    await tick();
+    await server.upkeep();
     expect(filled(await server.dump())).toContain(table);
     server.clock.ms += 1;
-    await tick();
+    tick();
+    await until(async () => !filled(await server.dump()).includes(table));
     const left = filled(await server.dump());
     expect(left).not.toContain(table);
     expect(left.includes('counters')).toBe(ms < DAY_MS);
