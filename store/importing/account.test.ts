@@ -357,3 +357,14 @@ test.each([
     { refusal, field },
   );
 });
+
+test('Undo takes back the settings of an account that had none', async () => {
+  device.close();
+  world = createWorld({ at: '2026-03-02T09:00:00Z' });
+  device = await mealPhone(world);
+  const { undo } = await importInto(device, oldFile());
+  await uploaded(device);
+  await device.pass(1);
+  expect((await undo()).changedMeanwhile).toBe(0);
+  expect((await figures()).settings.reminderSound).toBe('default');
+});

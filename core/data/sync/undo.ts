@@ -64,18 +64,22 @@ function writtenOver(now: StampedItem, earlier: Maybe): StampedItem {
   return { ...earlier, updatedAt, fields };
 }
 
-/** A field that the app has filled in since is no edit, so it stays and stops no Undo. */
+/** A field that the app has filled in since is no edit, so it stops no Undo. */
 function withGeneratedSince(sides: Sides): Sides {
   const { before, after, now } = sides;
   const added = [...(now?.fields ?? [])].filter(
     ([name, { stamp }]) => stamp === NEVER && !after.fields.has(name),
   );
-  if (!before || before.deletedAt || after.deletedAt) return sides;
-  const withAdded = (item: StampedItem): StampedItem => ({
-    ...item,
-    fields: new Map([...added, ...item.fields]),
-  });
-  return { ...sides, before: withAdded(before), after: withAdded(after) };
+  if (after.deletedAt) return sides;
+  const withAdded = (item: StampedItem): StampedItem =>
+    item.deletedAt
+      ? item
+      : { ...item, fields: new Map([...added, ...item.fields]) };
+  return {
+    ...sides,
+    before: before && withAdded(before),
+    after: withAdded(after),
+  };
 }
 
 function takeBack(
