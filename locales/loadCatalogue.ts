@@ -8,6 +8,8 @@ const IMPORTS: Record<Language, () => Promise<{ default: Catalogue }>> = {
 };
 
 /** A browser fetches, and a phone evaluates, only the language that is asked for. */
-export default async function loadCatalogue(language: Language): Promise<Catalogue> {
+export default async function loadCatalogue(
+  language: Language,
+): Promise<Catalogue> {
   return (await IMPORTS[language]()).default;
 }

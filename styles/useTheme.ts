@@ -11,12 +11,15 @@ export default function useTheme(): Theme {
 
 /** A stylesheet that follows the theme, as a hook. It is made once for each. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  describe: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+  describe: (
+    theme: Theme,
+  ) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
   const sheets: Partial<Record<Scheme, Styles>> = {};
   return function useStyles() {
     const theme = useTheme();
-    const sheet = sheets[theme.scheme] ?? StyleSheet.create<Styles>(describe(theme));
+    const sheet =
+      sheets[theme.scheme] ?? StyleSheet.create<Styles>(describe(theme));
     sheets[theme.scheme] = sheet;
     return sheet;
   };

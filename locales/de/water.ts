@@ -156,7 +156,7 @@ export default {
     days_other: '{{count}} Tage',
   },
   reminders: {
-    title: 'Trinkerinnerungen',
+    title: 'Trink\u00aderinne\u00adrungen',
     off: 'Aus',
     hours: '{{from}} bis {{until}}',
     on: 'Ans Trinken erinnern',

@@ -157,7 +157,7 @@ export default {
     days_other: '{{count}} días',
   },
   reminders: {
-    title: 'Recordatorios de agua',
+    title: 'Recorda\u00adtorios de agua',
     off: 'Desactivados',
     hours: 'De {{from}} a {{until}}',
     on: 'Recordarme beber',

@@ -173,7 +173,7 @@ export default {
     },
   },
   reminder: {
-    title: 'Recordatorio de pesaje',
+    title: 'Recorda\u00adtorio de pesaje',
     off: 'Desactivado',
     on: 'Recordarme pesarme',
     time: 'Hora',
