@@ -187,7 +187,7 @@ test('the chart is drawn again after another screen has covered it', async ({
   await openWith(page, api, dailyLog(30, today()));
   await plotOf(page);
   await tap(page, 'Import');
-  await expect(page.getByText('Choose a file')).toBeVisible();
+  await expect(page.getByText('Choose a file', { exact: true })).toBeVisible();
   await page.goBack();
   await plotOf(page);
   await expect.poll(() => trendPixels(page)).toBeGreaterThan(200);
