@@ -30,7 +30,12 @@ import {
   writeValue,
 } from './values';
 
+type Pair = [key: string, value: string];
+
 const ANSWERS_KEPT = 100;
+
+/** Stands in the place of a summary whose shard has changed. */
+const BLANK = 'null';
 
 /** One account's stored values. The caller holds the storage lock. */
 export default class AccountStorage {
@@ -134,8 +139,11 @@ export default class AccountStorage {
     const after = during.filter(
       name => !(name in shards) || flagged.includes(name),
     );
-    if (during.length > before.length) await this.saveFlaggedNames(during);
-    await this.dropSummaries(names);
+    // One write for both, as a tap waits for each.
+    const first = await this.blanksForSummaries(names);
+    if (during.length > before.length)
+      first.push([this.prefix + FLAGGED_SHARDS_KEY, JSON.stringify(during)]);
+    if (first.length > 0) await this.store.write(first);
     await this.store.write(
       names.map(name => [
         this.shardPrefix + name,
@@ -151,13 +159,17 @@ export default class AccountStorage {
     return texts.map(text => text && parseJson(text));
   }
 
-  saveSummaries(summaries: [name: string, summary: unknown][]): Promise<void> {
-    return this.store.write(
-      summaries.map(([name, summary]) => [
-        this.summaryKey(name),
-        JSON.stringify(summary),
-      ]),
-    );
+  /** Writes those that are not stored yet. */
+  async saveSummaries(
+    summaries: [name: string, summary: unknown][],
+  ): Promise<void> {
+    const pairs = summaries.map(([name, summary]): Pair => [
+      this.summaryKey(name),
+      JSON.stringify(summary),
+    ]);
+    const stored = await this.store.read(pairs.map(([key]) => key));
+    const due = pairs.filter(([, text], index) => text !== stored[index]);
+    if (due.length > 0) await this.store.write(due);
   }
 
   /** Removes all but what waits for the server or for the person. Returns whether anything is left. */
@@ -173,7 +185,7 @@ export default class AccountStorage {
     const shards = Object.fromEntries(kept);
     await this.write(shards);
     const others = (await this.shardNames()).filter(name => !(name in shards));
-    await this.dropSummaries(others);
+    await this.store.remove(others.map(this.summaryKey));
     await this.store.remove(others.map(name => this.shardPrefix + name));
     const offers = await this.unknown.keepOnlyOffers();
     const drafted = (await this.feedbackDraft()) !== undefined;
@@ -196,12 +208,13 @@ export default class AccountStorage {
   private readonly summaryKey = (name: string): string =>
     this.prefix + SUMMARY_PREFIX + name;
 
-  /** Before their shards change, so that a crash leaves no summary that is out of date. */
-  private async dropSummaries(names: string[]): Promise<void> {
+  /** To write before their shards change, so that a crash leaves no summary that is out of date. */
+  private async blanksForSummaries(names: string[]): Promise<Pair[]> {
     const keys = names.map(this.summaryKey);
     const texts = await this.store.read(keys);
-    const stored = keys.filter((_, index) => texts[index] !== null);
-    if (stored.length > 0) await this.store.remove(stored);
+    return keys
+      .filter((_, index) => (texts[index] ?? BLANK) !== BLANK)
+      .map(key => [key, BLANK]);
   }
 
   private saveFlaggedNames(names: string[]): Promise<void> {
@@ -224,7 +237,7 @@ export default class AccountStorage {
   ): Promise<void> {
     await keepDamagedCopy(this.store, this.shardPrefix + name, text);
     await this.noteDamage();
-    await this.dropSummaries([name]);
+    await this.store.remove([this.summaryKey(name)]);
     await writeValue(this.store, this.shardPrefix + name, readable);
   }
 }

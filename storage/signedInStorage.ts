@@ -27,6 +27,9 @@ export type StorageListener = {
   progress: (progress: Progress) => void;
 };
 
+/** A shard's summary, if its kind has one. */
+export type Summariser = (name: string, entries: Entry[]) => unknown;
+
 const slotOf = ({ type, id }: Address): string => `${type}/${id}`;
 
 function applyChanges(stored: Shards, changes: AnyChange[]): Shards {
@@ -62,6 +65,7 @@ export default class SignedInStorage {
     private readonly store: KeyValue,
     private readonly accountKey: string,
     private readonly listener: StorageListener,
+    private readonly summaryOf: Summariser,
   ) {
     this.accountStorage = new AccountStorage(store, accountKey);
   }
@@ -85,27 +89,16 @@ export default class SignedInStorage {
     );
   }
 
-  /** The summaries that `summarise` stored of these shards, in order. Writing a shard drops its own. */
+  /** The stored summaries of these shards, in order. A shard may lack its own, but never has an outdated one. */
   summaries(names: string[]): Promise<unknown[]> {
     return this.locked(() => this.accountStorage.summaries(names));
   }
 
   /** Reads shards, and stores a summary of each to spare the next reading. */
-  summarise(
-    names: string[],
-    summaryOf: (entries: Entry[]) => unknown,
-  ): Promise<void> {
-    return this.locked(async () => {
-      const shards = Object.entries(await this.readAndTell(names))
-        // An upgrade reads more of a later release's record, without the shard changing.
-        .filter(([, entries]) => !entries.some(entry => 'newer' in entry));
-      // A summary only saves time, so a full device does without.
-      await this.accountStorage
-        .saveSummaries(
-          shards.map(([name, entries]) => [name, summaryOf(entries)]),
-        )
-        .catch(() => undefined);
-    });
+  summarise(names: string[]): Promise<void> {
+    return this.locked(async () =>
+      this.saveSummaries(Object.entries(await this.readAndTell(names))),
+    );
   }
 
   /** Takes in what another tab wrote to these storage keys. */
@@ -121,19 +114,15 @@ export default class SignedInStorage {
       const names = [
         ...new Set(changes.map(({ address }) => shardOf(address))),
       ];
-      const changed = applyChanges(
-        await this.accountStorage.read(names),
-        changes,
+      const stored = await this.accountStorage.read(names);
+      const changed = applyChanges(stored, changes);
+      if (Object.keys(changed).length > 0) await this.writeAndTell(changed);
+      // A shard with an unsent entry is soon written again, so its summary waits for that.
+      await this.saveSummaries(
+        Object.entries({ ...stored, ...changed }).filter(
+          ([, entries]) => !entries.some(({ unsent }) => unsent),
+        ),
       );
-      if (Object.keys(changed).length === 0) return;
-      try {
-        await this.accountStorage.write(changed);
-      } catch (error) {
-        // Some shards may have been written all the same.
-        await this.readAndTell(Object.keys(changed));
-        throw error;
-      }
-      this.listener.shards(changed);
     });
   }
 
@@ -177,6 +166,31 @@ export default class SignedInStorage {
     const shards = await this.accountStorage.read(names);
     if (names.length > 0) this.listener.shards(shards);
     return shards;
+  }
+
+  private async writeAndTell(shards: Shards): Promise<void> {
+    try {
+      await this.accountStorage.write(shards);
+    } catch (error) {
+      // Some shards may have been written all the same.
+      await this.readAndTell(Object.keys(shards));
+      throw error;
+    }
+    this.listener.shards(shards);
+  }
+
+  private async saveSummaries(shards: [string, Entry[]][]): Promise<void> {
+    const summaries = shards
+      // An upgrade reads more of a later release's record, without the shard changing.
+      .filter(([, entries]) => !entries.some(entry => 'newer' in entry))
+      .map(([name, entries]): [string, unknown] => [
+        name,
+        this.summaryOf(name, entries),
+      ])
+      .filter(([, summary]) => summary !== undefined);
+    if (summaries.length === 0) return;
+    // A summary only saves time, so a full device does without.
+    await this.accountStorage.saveSummaries(summaries).catch(() => undefined);
   }
 
   /** A reply that arrives after its account signed out must not put data back. */

@@ -2,6 +2,7 @@ import SignedInStorage from '../../storage/signedInStorage';
 import { shardsSeen } from './slice';
 import { selectAccountKey } from '../account/selectors';
 import { progressSeen } from '../sync/slice';
+import { summaryOfShard } from '../water/slice';
 import type { Command } from '../types';
 import { faultError } from '../../core/models/faults';
 
@@ -12,9 +13,14 @@ export function openStorage(): Command<SignedInStorage> {
     if (!accountKey) throw faultError('signedOut');
     const stillOpen = (): boolean =>
       selectAccountKey(getState()) === accountKey;
-    return new SignedInStorage(keyValue, accountKey, {
-      shards: shards => stillOpen() && dispatch(shardsSeen(shards)),
-      progress: progress => stillOpen() && dispatch(progressSeen(progress)),
-    });
+    return new SignedInStorage(
+      keyValue,
+      accountKey,
+      {
+        shards: shards => stillOpen() && dispatch(shardsSeen(shards)),
+        progress: progress => stillOpen() && dispatch(progressSeen(progress)),
+      },
+      summaryOfShard,
+    );
   };
 }

@@ -194,6 +194,22 @@ describe('history', () => {
   const metOn = (from, to) =>
     datesFrom(from, to).map(date => drinkOn(date, 2000));
 
+  async function oldShardsReadForStreaks(device) {
+    const read = jest.spyOn(device.services.keyValue, 'read');
+    read.mockClear();
+    await device.relaunch();
+    await device.run(loadDayTotals());
+    const keys = read.mock.calls.flat(2);
+    const old = keys.filter(key => /shard.drinkLog.202[45]/.test(key));
+    return [...new Set(old.map(key => key.slice(-9)))];
+  }
+
+  function loseSummaries({ values }) {
+    [...values.keys()]
+      .filter(key => key.includes('/summary/'))
+      .forEach(key => values.delete(key));
+  }
+
   test('streaks are 3 and 5 before and after a backfill, and follow later changes', async () => {
     const { device } = await open({
       at: '2026-03-11T20:00:00Z',
@@ -227,13 +243,13 @@ describe('history', () => {
     expect(drinksOn(device, '2025-02-01')).toHaveLength(1);
   });
 
-  test('after a restart only the drinks that changed are read again, and signing out leaves no totals', async () => {
+  test('after a restart only drinks that are unsent are read again, and signing out leaves no totals', async () => {
     const { device, server } = await open({
       stored: metOn('2025-01-01', '2025-03-31'),
     });
-    await device.run(loadDayTotals());
     server.put(EMAIL, 'drinkLog', drinkOn('2024-12-31', 2000));
     await device.foreground();
+    device.goOffline();
     await device.run(
       deleteDrink(
         server
@@ -241,18 +257,14 @@ describe('history', () => {
           .find(({ date }) => date === '2025-03-31'),
       ),
     );
-    const read = jest.spyOn(device.services.keyValue, 'read');
-    await device.relaunch();
-    read.mockClear();
 
-    await device.run(loadDayTotals());
+    expect(await oldShardsReadForStreaks(device)).toEqual(['2025-03-3']);
     expect(device.select(selectStreaks)).toEqual({ current: 0, best: 90 });
-    expect(
-      read.mock.calls
-        .flat(2)
-        .filter(key => /shard.drinkLog/.test(key))
-        .map(key => key.slice(-9)),
-    ).toEqual(['2025-03-3', '2024-12-3']);
+
+    await device.goOnline();
+    await device.foreground();
+    expect(await oldShardsReadForStreaks(device)).toEqual([]);
+    expect(device.select(selectStreaks)).toEqual({ current: 0, best: 90 });
 
     device.goOffline();
     await device.run(logDrink(water(250)));
@@ -262,6 +274,47 @@ describe('history', () => {
     ).toEqual([]);
   });
 
+  test('missing totals are stored by the next count, or by fetching the same drinks again', async () => {
+    const { device } = await open({
+      stored: metOn('2025-01-01', '2025-01-19'),
+    });
+    loseSummaries(device);
+    expect(await oldShardsReadForStreaks(device)).toHaveLength(2);
+    expect(await oldShardsReadForStreaks(device)).toEqual([]);
+
+    loseSummaries(device);
+    device.values.set('format', '1');
+    await device.relaunch();
+    expect(await oldShardsReadForStreaks(device)).toEqual([]);
+    expect(device.select(selectStreaks)).toEqual({ current: 0, best: 19 });
+  });
+
+  test('a save that is cut off at any write leaves no outdated total', async () => {
+    for (let writes = 0; writes < 8; writes += 1) {
+      const { device } = await open({
+        stored: metOn('2025-01-01', '2025-01-03'),
+      });
+      const { keyValue } = device.services;
+      const { write } = keyValue;
+      let left = writes;
+      keyValue.write = async pairs => {
+        for (const pair of pairs) {
+          left -= 1;
+          if (left < 0) throw new Error('killed');
+          await write([pair]);
+        }
+      };
+      const saved = await device.run(logDrink(water(2000), '2025-01-04')).then(
+        () => true,
+        () => false,
+      );
+      keyValue.write = write;
+      device.goOffline();
+      await oldShardsReadForStreaks(device);
+      expect(device.select(selectStreaks).best).toBe(saved ? 4 : 3);
+    }
+  });
+
   test('the current streak shows before the scan ends, and never too short', async () => {
     const { device } = await open({
       stored: [
@@ -269,6 +322,7 @@ describe('history', () => {
         ...metOn('2025-11-23', TODAY),
       ],
     });
+    loseSummaries(device);
     const seen = new Set();
     device.store.subscribe(() =>
       seen.add(JSON.stringify(device.select(selectStreaks))),

@@ -7,7 +7,6 @@ import { selectAwaitsHistory } from '../sync/selectors';
 import { selectRecentServings } from './selectors';
 import type { Command } from '../types';
 import {
-  summaryOf,
   summarySchema,
   summariesRead,
   drinksScanned,
@@ -68,10 +67,10 @@ function summariseAll(): Command {
       });
       dispatch(summariesRead(summaries));
       for (const slice of inSlices(
-        names.filter(name => !(name in summaries)),
+        names.filter(name => !(name in getState().water.summaries)),
         SHARDS_PER_SLICE,
       )) {
-        await storage.summarise(slice, summaryOf);
+        await storage.summarise(slice);
         dispatch(scanReached(slice.at(-1)));
         await clock.yieldToScreen();
       }
@@ -81,7 +80,7 @@ function summariseAll(): Command {
   };
 }
 
-/** Gets every day's total, for the streaks. A shard of drinks is read only if it has changed since the last time. */
+/** Gets every day's total, for the streaks. A shard of drinks is read only if it lacks its summary. */
 export function loadDayTotals(): Command {
   return async (dispatch, getState) => {
     if (getState().water.scan !== 'due') return;

@@ -1,4 +1,8 @@
-import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  weakMapMemoize,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { z } from 'zod';
 import {
   distinctServings,
@@ -49,7 +53,7 @@ export const dayPicked = createAction<WaterState['picked']>('water/dayPicked');
 
 const initialState: WaterState = { summaries: {}, scan: 'due' };
 
-export function summaryOf(entries: Entry[]): DrinkSummary {
+const summaryOf = weakMapMemoize((entries: Entry[]): DrinkSummary => {
   const logs = liveIn(entries, 'drinkLog');
   return {
     totals: totalsByDate(logs),
@@ -58,6 +62,14 @@ export function summaryOf(entries: Entry[]): DrinkSummary {
       .filter(({ id }) => moveThatMade(id))
       .map(({ id, date }) => ({ id, date })),
   };
+});
+
+/** Only shards of drinks have one. */
+export function summaryOfShard(
+  name: string,
+  entries: Entry[],
+): DrinkSummary | undefined {
+  return isShardOf('drinkLog', name) ? summaryOf(entries) : undefined;
 }
 
 export default function water(
@@ -72,9 +84,10 @@ export default function water(
     return { ...state, summaries: { ...action.payload, ...state.summaries } };
   if (dayPicked.match(action)) return { ...state, picked: action.payload };
   if (!shardsSeen.match(action)) return state;
-  const seen = Object.entries(action.payload)
-    .filter(([name]) => isShardOf('drinkLog', name))
-    .map(([name, entries]) => [name, summaryOf(entries)] as const);
+  const seen = Object.entries(action.payload).flatMap(([name, entries]) => {
+    const summary = summaryOfShard(name, entries);
+    return summary ? [[name, summary] as const] : [];
+  });
   return seen.length > 0
     ? {
         ...state,
