@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Glyph, { type GlyphName } from '../components/icons/Glyph';
 import { useAppSelector } from '../store/hooks';
 import { selectWaterEnabled } from '../store/water/selectors';
-import { SYSTEM_FONT, type Theme } from '../styles/theme';
+import { layout, SYSTEM_FONT, type Theme } from '../styles/theme';
 import useTheme from '../styles/useTheme';
 import useFollowAnswers from './reminders/useFollowAnswers';
 import type { TabRoutes } from './routes';
@@ -16,6 +16,7 @@ import Schedules from './schedules/Schedules';
 import Settings from './settings/Settings';
 import DeviceNotices from './sync/DeviceNotices';
 import TabHeader from './TabHeader';
+import TabPart from './TabPart';
 import Today from './today/Today';
 import Water from './water/Water';
 import WeighIns from './weighIns/WeighIns';
@@ -44,10 +45,10 @@ function optionsOf(
   return {
     title,
     header: () => (
-      <>
+      <TabPart>
         <TabHeader title={title} />
         <DeviceNotices />
-      </>
+      </TabPart>
     ),
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ color }) => <Glyph name={glyph} color={color} size={24} />,
@@ -75,6 +76,9 @@ export default function TabNavigator(): ReactNode {
   useFollowAnswers();
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => (
+        <TabPart style={layout.fill}>{children}</TabPart>
+      )}
       screenOptions={({ route }) =>
         optionsOf(
           t(`shell.tabs.${route.name}`),

@@ -1,7 +1,6 @@
 import { openSheets, openTab, tap, typeInto } from './support/app';
 import audit from './support/audit';
 import { expect, test } from './support/fixtures';
-import { expectNothingClipped } from './support/largeText';
 import { openMeals, passMinutes, reminder } from './support/meals';
 import { expectText } from './support/water';
 import { METRIC } from './support/weighIns';
@@ -24,7 +23,7 @@ test('a water reminder logs the serving that it names', async ({
 
   await passMinutes(page, 20);
   await expect(reminder(page)).toContainText('Your usual: Water, 250 ml');
-  await expectNothingClipped(page, 'water-reminder-due');
+  await audit(page, 'water-reminder-due');
   await tap(page, 'Log a drink');
   await expectText(page, '250 / 2000 ml');
   await expectText(page, 'On pace for today');
