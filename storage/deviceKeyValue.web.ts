@@ -1,9 +1,16 @@
-import { openDB, type IDBPDatabase } from 'idb';
+import { openDB, type IDBPDatabase, type IDBPObjectStore } from 'idb';
 import { BROWSER_DATABASE, BROWSER_TABLE as TABLE } from './keys';
 import type { KeyValue } from './keyValue';
 import { faultError } from '../core/models/faults';
 
-type Database = IDBPDatabase<{ [TABLE]: { key: string; value: string } }>;
+type Tables = { [TABLE]: { key: string; value: string } };
+type Database = IDBPDatabase<Tables>;
+type Table<Mode extends IDBTransactionMode> = IDBPObjectStore<
+  Tables,
+  [typeof TABLE],
+  typeof TABLE,
+  Mode
+>;
 
 let opening: Promise<Database> | undefined;
 /** The connection that the lock's holder began with. If it is lost, the rest of that work fails. */
@@ -24,7 +31,11 @@ function connectionLost(): void {
 function database(): Promise<Database> {
   if (inUse) return inUse;
   opening ??= openDB(BROWSER_DATABASE, 1, {
-    upgrade: (db: Database) => db.createObjectStore(TABLE),
+    upgrade(db: Database, _from, _to, { done }) {
+      // If this fails, so does the opening.
+      done.catch(() => undefined);
+      db.createObjectStore(TABLE);
+    },
     terminated: connectionLost,
     blocking(_current, _wanted, { target }) {
       (target as IDBDatabase).close();
@@ -37,27 +48,40 @@ function database(): Promise<Database> {
   return opening;
 }
 
-async function change(pairs: [key: string, value?: string][]): Promise<void> {
-  const { store, done } = (await database()).transaction(TABLE, 'readwrite', {
+/**
+ * Every request goes through here. idb gives each transaction a promise, which fails with its
+ * requests, and which its own shortcuts for reading leave unheard.
+ */
+async function transact<Mode extends 'readonly' | 'readwrite', Result>(
+  mode: Mode,
+  requests: (table: Table<Mode>) => Promise<Result>,
+): Promise<Result> {
+  const { store, done } = (await database()).transaction(TABLE, mode, {
     durability: 'strict',
   });
-  await Promise.all([
-    done,
-    ...pairs.map(([key, value]) =>
-      value === undefined ? store.delete(key) : store.put(value, key),
+  const [result] = await Promise.all([requests(store), done]);
+  return result;
+}
+
+async function change(pairs: [key: string, value?: string][]): Promise<void> {
+  await transact('readwrite', table =>
+    Promise.all(
+      pairs.map(async ([key, value]) =>
+        value === undefined ? table.delete(key) : table.put(value, key),
+      ),
     ),
-  ]);
+  );
   otherTabs.postMessage(pairs.map(([key]) => key));
 }
 
 const deviceKeyValue: KeyValue = {
-  async read(keys) {
-    const { store } = (await database()).transaction(TABLE);
-    return Promise.all(keys.map(async key => (await store.get(key)) ?? null));
-  },
+  read: keys =>
+    transact('readonly', table =>
+      Promise.all(keys.map(async key => (await table.get(key)) ?? null)),
+    ),
   write: change,
   remove: keys => change(keys.map(key => [key])),
-  keys: async () => (await database()).getAllKeys(TABLE),
+  keys: () => transact('readonly', async table => table.getAllKeys()),
   async exclusive(work) {
     if (!window.isSecureContext) {
       throw faultError('needsHttps');

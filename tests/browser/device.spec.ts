@@ -1,3 +1,4 @@
+import { BROWSER_DATABASE, BROWSER_TABLE } from '../../storage/keys';
 import { cloudBadge, openTab, signIn, syncNow, tap } from './support/app';
 import audit from './support/audit';
 import { expect, test } from './support/fixtures';
@@ -21,6 +22,34 @@ async function logFirstSize(page, drink) {
 
 const drinksOf = async (api, account) =>
   (await api.records(account, 'drinkLog')).map(({ iconId }) => iconId).sort();
+
+async function clearStorage(page, server) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Storage.clearDataForOrigin', {
+    origin: server.url,
+    storageTypes: 'all',
+  });
+}
+
+/** Keeps the table busy without end, and returns once a read of the app waits for it. */
+async function holdStorageUntilRead([database, table]) {
+  const opened = await new Promise(resolve => {
+    indexedDB.open(database).onsuccess = ({ target }) => resolve(target.result);
+  });
+  const reading = Promise.withResolvers();
+  await navigator.locks.request(database, () => {
+    const store = opened.transaction(table, 'readwrite').objectStore(table);
+    const keepBusy = () => (store.count().onsuccess = keepBusy);
+    keepBusy();
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function tell(key) {
+      reading.resolve();
+      return get.call(this, key);
+    };
+  });
+  document.dispatchEvent(new Event('visibilitychange'));
+  await reading.promise;
+}
 
 test('the first save asks for persistent storage, and waits for no answer', async ({
   page,
@@ -59,11 +88,7 @@ test('the first save asks for persistent storage, and waits for no answer', asyn
     await logFirstSize(page, 'Tea');
     await expect(cloudBadge(page, 'Waiting')).toBeVisible();
 
-    const browser = await context.newCDPSession(page);
-    await browser.send('Storage.clearDataForOrigin', {
-      origin: server.url,
-      storageTypes: 'all',
-    });
+    await clearStorage(page, server);
     for (const tab of context.pages())
       await expect(notice(tab, /browser cleared/)).toBeVisible();
     await expect(
@@ -81,6 +106,20 @@ test('the first save asks for persistent storage, and waits for no answer', asyn
     await expect(notice(page, /browser cleared/)).toHaveCount(0);
   }),
 );
+
+test('storage cleared in the middle of a read is told, and the app goes on', async ({
+  page,
+  api,
+  server,
+}) => {
+  const account = await api.signUp();
+  await signIn(page, account);
+  await page.evaluate(holdStorageUntilRead, [BROWSER_DATABASE, BROWSER_TABLE]);
+  await clearStorage(page, server);
+  await expect(notice(page, /browser cleared/)).toBeVisible();
+  await logFirstSize(page, 'Tea');
+  await expect.poll(() => drinksOf(api, account)).toEqual(['tea']);
+});
 
 test('a clock three years out is told before a drink is saved', async ({
   page,
