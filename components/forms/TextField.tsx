@@ -1,14 +1,15 @@
-import { useImperativeHandle, useState, type ReactNode } from 'react';
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import {
   useController,
   type Control,
   type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { View, type TextInput, type TextInputProps } from 'react-native';
 import { radius, space } from '../../styles/theme';
 import useTheme, { themedStyles } from '../../styles/useTheme';
 import Field from './Field';
+import Input from './Input';
 import useAutoFocus from './useAutoFocus';
 import ThemedText from '../ThemedText';
 
@@ -16,6 +17,8 @@ export type TextFieldProps<Values extends FieldValues> = Omit<
   TextInputProps,
   'onBlur' | 'onFocus'
 > & {
+  /** To move the focus here at once. The form's `setFocus` waits for a timer, and keys do not. */
+  ref?: Ref<TextInput | null>;
   /** Without it, the field belongs to the surrounding form. */
   control?: Control<Values, unknown, FieldValues>;
   name: FieldPath<Values>;
@@ -54,6 +57,7 @@ const useStyles = themedStyles(({ colors, surfaces, text }) => ({
 
 /** A text input bound to one field of a form. What was typed stays as typed. */
 export default function TextField<Values extends FieldValues>({
+  ref,
   control,
   name,
   label,
@@ -68,12 +72,17 @@ export default function TextField<Values extends FieldValues>({
   const styles = useStyles();
   const { scheme, colors } = useTheme();
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref: formRef, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
   const focus = useAutoFocus(autoFocus);
   // The form needs the input too, to focus a field that it refuses.
-  useImperativeHandle(ref, () => focus.ref.current, [focus.ref]);
+  useImperativeHandle(formRef, () => focus.ref.current, [focus.ref]);
+  useImperativeHandle<TextInput | null, TextInput | null>(
+    ref,
+    () => focus.ref.current,
+    [focus.ref],
+  );
   const [focused, setFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error?.message}>
@@ -81,7 +90,7 @@ export default function TextField<Values extends FieldValues>({
         style={[styles.box, focused && styles.focused, error && styles.refused]}
       >
         {before}
-        <TextInput
+        <Input
           {...focus}
           aria-label={unit ? `${label} (${unit})` : label}
           aria-invalid={Boolean(error)}

@@ -25,8 +25,7 @@ export default function CredentialField<Values extends FieldValues>({
   ...field
 }: CredentialProps<Values>): ReactNode {
   const returnKey = Platform.select<TextInputProps>({
-    // react-native-web would drop the focus, also from a field that was just refused.
-    web: { blurOnSubmit: false },
+    web: {},
     default: {
       returnKeyType: next ? 'next' : 'go',
       submitBehavior: next ? 'submit' : 'blurAndSubmit',

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { z } from 'zod';
 import FormSheet from '../../components/forms/FormSheet';
 import TextField from '../../components/forms/TextField';
@@ -30,6 +31,7 @@ export default function SizeFormSheet({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const volume = useVolumeField(LIMITS.drinkMl, size?.volumeMl);
+  const volumeInput = useRef<TextInput>(null);
   const form = useSavingForm({
     schema: z.object({
       label: drinkSizeSchema.shape.label,
@@ -52,10 +54,11 @@ export default function SizeFormSheet({
         hint={t('water.sizes.nameHint', { most: LIMITS.sizeLabelLength })}
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('volumeMl')}
+        onSubmitEditing={() => volumeInput.current?.focus()}
       />
       <TextField
         {...volume.props}
+        ref={volumeInput}
         control={form.control}
         name="volumeMl"
         label={t('water.sizes.volume')}

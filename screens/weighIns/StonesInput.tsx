@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInputProps } from 'react-native';
+import Input from '../../components/forms/Input';
 import useAutoFocus from '../../components/forms/useAutoFocus';
 import ThemedText from '../../components/ThemedText';
 import useTheme from '../../styles/useTheme';
@@ -27,7 +28,7 @@ export default function StonesInput({
   const focus = useAutoFocus(autoFocus);
   return (
     <>
-      <TextInput
+      <Input
         {...input}
         {...focus}
         aria-label={t('weight.boxes.stones', { label })}
