@@ -2,7 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Glyph, { type GlyphName } from '../components/icons/Glyph';
@@ -68,6 +68,10 @@ function optionsOf(
   };
 }
 
+function layOutTab({ children }: { children: ReactNode }): ReactElement {
+  return <TabPart style={layout.fill}>{children}</TabPart>;
+}
+
 export default function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
@@ -76,9 +80,7 @@ export default function TabNavigator(): ReactNode {
   useFollowAnswers();
   return (
     <Tab.Navigator
-      screenLayout={({ children }) => (
-        <TabPart style={layout.fill}>{children}</TabPart>
-      )}
+      screenLayout={layOutTab}
       screenOptions={({ route }) =>
         optionsOf(
           t(`shell.tabs.${route.name}`),

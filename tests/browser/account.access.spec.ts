@@ -61,6 +61,24 @@ test('Settings and its screens pass axe, and fit at 320 px with doubled text', a
   }
 });
 
+test('the keyboard reaches nothing on a tab that is not showing', async ({
+  page,
+  api,
+}) => {
+  await signIn(page, await api.signUp());
+  await openTab(page, 'Water');
+  await expect(page.getByRole('button', { name: 'Tea' })).toBeVisible();
+  await openTab(page, 'Settings');
+  await tabTo(page, cloudBadge(page));
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+
+  await openTab(page, 'Today');
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.locator(':focus')).toBeAttached();
+  await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+});
+
 test('the keyboard alone signs up, changes the password and signs out', async ({
   page,
 }) => {
