@@ -1,4 +1,4 @@
-import { openTab, signIn, tap, typeInto } from './support/app';
+import { openTab, signIn, storedIn, tap, typeInto } from './support/app';
 import { expect, test } from './support/fixtures';
 
 const LINK = 'Remove entries kept on this device';
@@ -43,9 +43,7 @@ test('of two accounts kept on a device, one is removed by choice and one by its 
   });
   await page.reload();
   await expect(page.getByText(/The account was deleted/)).toBeVisible();
-  expect(
-    JSON.stringify(await page.context().storageState({ indexedDB: true })),
-  ).not.toMatch(/weightKg|example\.com/);
+  expect(await storedIn(page)).not.toMatch(/weightKg|example\.com/);
 });
 
 test('a sign-up whose reply is lost says that it may have worked, and then gets in', async ({

@@ -1,6 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { weighIn } from '../support/weighInLog';
-import { cloudBadge, openTab, signIn, tap, typeInto } from './support/app';
+import {
+  cloudBadge,
+  openTab,
+  signIn,
+  storedIn,
+  tap,
+  typeInto,
+} from './support/app';
 import { expect, test as base } from './support/fixtures';
 import openMailbox from './support/mailbox';
 
@@ -38,10 +45,6 @@ async function expectSentToWelcome(page, why) {
   );
   await expect(page.getByText(why)).toBeVisible();
 }
-
-/** All that the browser keeps for the app, IndexedDB included. */
-const storedIn = async page =>
-  JSON.stringify(await page.context().storageState({ indexedDB: true }));
 
 test('an account from sign-up to deletion', async ({
   page,

@@ -39,7 +39,7 @@ async function holdStorageUntilRead([database, table]) {
   const reading = Promise.withResolvers();
   await navigator.locks.request(database, () => {
     const store = opened.transaction(table, 'readwrite').objectStore(table);
-    const keepBusy = () => (store.count().onsuccess = keepBusy);
+    const keepBusy = () => store.count().addEventListener('success', keepBusy);
     keepBusy();
     const { get } = IDBObjectStore.prototype;
     IDBObjectStore.prototype.get = function tell(key) {

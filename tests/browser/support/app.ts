@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import settled from './settled';
 
 /** The cloud badge of the tab that is showing. */
 export const cloudBadge = (page, state = 'Saved') =>
@@ -12,8 +13,13 @@ export const tap = (page, name, role = 'button') =>
 
 export const openTab = (page, name) => tap(page, name, 'tab');
 
+/** A covered screen keeps its fields in the page, and the one above it may still be loading. */
 export const typeInto = (page, label, value) =>
-  page.getByLabel(label, { exact: true }).last().fill(value);
+  page
+    .getByLabel(label, { exact: true })
+    .filter({ visible: true })
+    .last()
+    .fill(value);
 
 export async function signIn(page, { email, password }) {
   await page.goto('/');
@@ -43,6 +49,12 @@ export async function pull(page) {
 export async function syncNow(page) {
   await pull(page);
   await expect(cloudBadge(page)).toBeVisible();
+}
+
+/** All that the browser keeps for the app, IndexedDB included. */
+export async function storedIn(page) {
+  await settled(page);
+  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
 }
 
 /** Tabs to a control, backwards if it lies behind: past the page's end the browser takes the focus. */

@@ -1,18 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { expectNothingClipped } from './largeText';
+import settled from './settled';
 
 /** The screen as it stands passes axe-core in both themes, and cuts no text off at any width or text size. */
 export default async function audit(page, name) {
-  // A sheet that is fading in has too little contrast. A spinner never ends.
-  await page.waitForFunction(() =>
-    document
-      .getAnimations()
-      .every(
-        ({ playState, effect }) =>
-          playState !== 'running' || effect.getTiming().iterations === Infinity,
-      ),
-  );
+  await settled(page);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await expect(page.locator('html')).toHaveAttribute(

@@ -1,10 +1,9 @@
 import { expect } from '@playwright/test';
 import { openSheets } from './app';
+import settled from './settled';
 
 const CONTROLS =
   ':is(button, a, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch])';
-export const SPINNERS =
-  '[role=progressbar]:has(svg circle):not([aria-valuenow])';
 const GAPS_MS = [120, 190, 260];
 
 /** Touches a control's middle twice. The events carry their own times, so a slow machine keeps the gap. */
@@ -85,9 +84,7 @@ async function returnToTabs(page) {
 export async function doubleTapEverything(page, open, { repeating, tried }) {
   const arrive = async () => {
     await open(page);
-    await expect(page.locator(SPINNERS).filter({ visible: true })).toHaveCount(
-      0,
-    );
+    await settled(page);
   };
   await arrive();
   await page.waitForFunction(markNext, [CONTROLS, tried]);
@@ -104,6 +101,7 @@ export async function doubleTapEverything(page, open, { repeating, tried }) {
     expect
       .soft(await page.evaluate(() => window.taps), `${place}: ${next.name}`)
       .toBe(repeating.test(next.name) ? 2 : 1);
+    await settled(page);
     if ((await placeOf(page)) !== place) {
       await returnToTabs(page);
       await arrive();

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import settled from './settled';
 
 /** Text that a phone does not enlarge either: glyphs, figures inside drawings, and tab labels. */
 const FIXED_TEXT = 'svg *, [role="tab"] *, [style*="material-community"]';
@@ -10,6 +11,7 @@ export const WIDTHS = [320, 390, 768];
  * 28 px up, grow by half, as `ThemedText` has them do there. Returns the way back.
  */
 export async function doubleText(page: Page) {
+  await settled(page);
   await page.evaluate(fixed => {
     const sized = [...document.body.querySelectorAll<HTMLElement>('*')]
       .filter(
@@ -129,6 +131,7 @@ export async function expectNothingClipped(
   name: string,
   widths = WIDTHS,
 ) {
+  await settled(page);
   const before = page.viewportSize();
   const check = async (label: string) => {
     await expect

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { openTab, signInAt, tap, typeInto } from './app';
+import settled from './settled';
 
 /** Signs in to a new account that has these schedules, on Monday 2 March 2026. */
 export async function openMeals(page, api, { time = '07:00', plans = [] }) {
@@ -13,8 +14,9 @@ export async function openMeals(page, api, { time = '07:00', plans = [] }) {
   return account;
 }
 
-/** Moves the date on, then runs the timers that have come due. */
+/** Moves the date on once the reminders are set, then runs the timers that have come due. */
 export async function passMinutes(page, minutes) {
+  for (const tab of page.context().pages()) await settled(tab);
   const ms = minutes * 60_000;
   await page.clock.setFixedTime((await page.evaluate(() => Date.now())) + ms);
   await page.clock.fastForward(ms);
