@@ -23,8 +23,13 @@ const useStyles = themedStyles(({ surfaces }) => ({
     paddingHorizontal: space.l,
     paddingVertical: space.xs,
   },
-  // The padding shows only once the action has wrapped beneath the title.
-  title: { paddingVertical: space.s, flexShrink: 1 },
+  // A long title takes a second line. The action goes beneath only where it leaves the title too little.
+  title: {
+    paddingVertical: space.s,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 120,
+  },
   body: { ...layout.stack, padding: space.l },
   underTitle: { paddingTop: 0 },
   // Hides the hairline above a first row that has no title over it.

@@ -27,6 +27,7 @@ const useStyles = themedStyles(({ colors }) => ({
   row: {
     ...layout.row,
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     rowGap: 0,
     minHeight: 48,

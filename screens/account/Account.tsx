@@ -80,7 +80,7 @@ export default function Account(): ReactNode {
         <ExportButton />
         <Button
           kind="secondary"
-          glyph="file-import-outline"
+          glyph="tray-arrow-down"
           label={t('account.import.open')}
           onPress={() => navigation.navigate('Import')}
         />

@@ -19,7 +19,7 @@ export default function ExportButton(): ReactNode {
     <>
       <Button
         kind="secondary"
-        glyph="tray-arrow-down"
+        glyph="tray-arrow-up"
         label={t('account.export.action')}
         busy={busy}
         onPress={start}
