@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { correctStart, moveMeal } from '../store/meals/commands';
+import { correctStart, editMeal } from '../store/meals/commands';
 import { deleteSchedule } from '../store/meals/scheduleCommands';
 import { selectRoutine } from '../store/meals/selectors';
 import { editSettings } from '../store/settings/commands';
@@ -207,7 +207,7 @@ describe("a meal's time", () => {
   test('stays as it was moved elsewhere', async () => {
     const { elsewhere } = await openTwo('Today');
     await tap(/^Lunch, 12:00/);
-    await elsewhere(moveMeal(other.address('Lunch'), '13:00'));
+    await elsewhere(editMeal(other.address('Lunch'), { time: '13:00' }));
     await tap('Save');
     expect(mealRows()[0]).toBe('Lunch, 13:00, upcoming');
   });

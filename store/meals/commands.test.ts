@@ -6,7 +6,7 @@ import {
   correctStart,
   deleteExtraMeal,
   markMeal,
-  moveMeal,
+  editMeal,
   snoozeMeal,
   startDay,
 } from './commands';
@@ -77,7 +77,7 @@ describe('a day that was lived in', () => {
   async function livedIn(...others) {
     const phone = await phoneAt('08:30', WORK, ...others);
     await phone.run(markMeal(phone.address('Breakfast'), 'eaten'));
-    await phone.run(moveMeal(phone.address('Dinner'), '19:15'));
+    await phone.run(editMeal(phone.address('Dinner'), { time: '19:15' }));
     await phone.run(snoozeMeal(phone.address('Lunch')));
     await phone.run(addExtraMeal(snack('15:00')));
     return phone;
@@ -126,7 +126,7 @@ describe('a day that was lived in', () => {
   test('is not rewritten by a later edit, and passes nothing on to next week', async () => {
     const world = worldWith([WORK]);
     const phone = await mealPhone(world);
-    await phone.run(moveMeal(phone.address('Dinner'), '19:15'));
+    await phone.run(editMeal(phone.address('Dinner'), { time: '19:15' }));
     const stored = world.server.records(EMAIL, 'dayPlan');
     world.clock.set(Date.parse('2026-03-09T07:00Z'));
     await phone.foreground();
@@ -147,7 +147,7 @@ describe('an hour-based day', () => {
     await phone.run(startDay());
     expect(phone.select(selectThisDay).startedAt).toMatch('07:30:00.000');
 
-    await phone.run(moveMeal(phone.address('Third'), '14:00'));
+    await phone.run(editMeal(phone.address('Third'), { time: '14:00' }));
     await phone.run(correctStart('2026-03-02', '07:00'));
     expect(await phone.pending()).toEqual([
       '03-02 09:50 Second',
@@ -169,7 +169,7 @@ describe('an hour-based day', () => {
       '03-03 04:05 Third',
     ]);
     await phone.pass(150);
-    await phone.run(moveMeal(phone.address('Third'), '07:00'));
+    await phone.run(editMeal(phone.address('Third'), { time: '07:00' }));
     expect(phone.rows()).toEqual([
       'Second 01:00 upcoming',
       'Third 07:00 upcoming',
@@ -198,7 +198,7 @@ describe('two phones, offline', () => {
     markMeal(phone.address(label), status);
 
   test('a mark and a move both hold', async () => {
-    const move = phone => moveMeal(phone.address('Dinner'), '19:15');
+    const move = phone => editMeal(phone.address('Dinner'), { time: '19:15' });
     expect(await afterBoth(WORK, mark('Lunch', 'eaten'), move)).toEqual([
       'Breakfast 08:00 upcoming',
       'Lunch 12:00 eaten',

@@ -107,10 +107,6 @@ export function editMeal(
     );
 }
 
-export function moveMeal(address: MealAddress, time: string): UndoableCommand {
-  return editMeal(address, { time });
-}
-
 export function snoozeMeal(address: MealAddress): UndoableCommand {
   return (dispatch, getState, { clock }) =>
     dispatch(

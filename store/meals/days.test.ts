@@ -11,7 +11,6 @@ import {
   correctStart,
   editMeal,
   markMeal,
-  moveMeal,
   shiftRestOfDay,
   skipRestOfDay,
   startDay,
@@ -91,8 +90,8 @@ describe('around midnight', () => {
 
   test('a meal moved to the small hours by a slip comes back to today', async () => {
     const phone = await phoneAt('03-02T12:00', [daily({ Dinner: '18:00' })]);
-    await phone.run(moveMeal(phone.address('Dinner'), '05:00'));
-    await phone.run(moveMeal(phone.address('Dinner'), '16:45'));
+    await phone.run(editMeal(phone.address('Dinner'), { time: '05:00' }));
+    await phone.run(editMeal(phone.address('Dinner'), { time: '16:45' }));
     expect(phone.select(selectThisDay).meals[0].time).toBe(
       '2026-03-02T16:45:00.000Z',
     );

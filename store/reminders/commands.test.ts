@@ -9,7 +9,7 @@ import {
   mealRecords,
 } from '../../tests/support/mealRecords';
 import { editSettings } from '../settings/commands';
-import { markMeal, moveMeal } from '../meals/commands';
+import { markMeal, editMeal } from '../meals/commands';
 import { refillInBackground } from './commands';
 import { switchSchedule } from '../meals/scheduleCommands';
 import { signOut } from '../account/commands';
@@ -143,7 +143,7 @@ describe('the pending list', () => {
 describe('what fires', () => {
   test('only the new time of a moved meal, after reopening and syncing', async () => {
     const phone = await phoneAt('15:30', daily({ Dinner: '16:00' }));
-    await phone.run(moveMeal(phone.address('Dinner'), '17:50'));
+    await phone.run(editMeal(phone.address('Dinner'), { time: '17:50' }));
     await phone.relaunch();
     await phone.pass(150);
     expect(phone.rows()).toEqual(['Dinner 17:50 upcoming']);
@@ -166,6 +166,18 @@ describe('what fires', () => {
     await answerLast(phone, 'snooze');
     await phone.pass(30);
     expect(phone.fired()).toEqual(['11:50 Lunch', '12:02 Lunch']);
+  });
+
+  test("one reminder, where a snooze ends in the minute of the meal's next", async () => {
+    const reminders = [before(5), after(5)];
+    const phone = await phoneAt(
+      '11:50',
+      daily({ Lunch: '12:00' }, { reminders }),
+    );
+    await phone.pass(5.5);
+    await answerLast(phone, 'snooze');
+    await phone.pass(30);
+    expect(phone.fired()).toEqual(['11:55 Lunch', '12:05 Lunch']);
   });
 
   test('nothing more for a meal that was snoozed and then eaten', async () => {

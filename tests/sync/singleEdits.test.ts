@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '../../core/data/time/calendar';
 import { goalOn } from '../../core/data/water/waterGoal';
 import { swapWeighIns } from '../../store/importing/commands';
 import { undoImport } from '../../store/importing/saving';
-import { markMeal, moveMeal, snoozeMeal } from '../../store/meals/commands';
+import { markMeal, editMeal, snoozeMeal } from '../../store/meals/commands';
 import { selectThisDay } from '../../store/meals/selectors';
 import { editRecords, undoEdits } from '../../store/records/commands';
 import { loadWeighIns } from '../../store/records/loading';
@@ -121,7 +121,7 @@ describe.each(['A', 'B'])('when %s connects first', first => {
       .meals.map(({ id }) => ({ date: DATE, mealId: id }));
     goApart();
     await a.run(markMeal(lunch, 'eaten'));
-    await a.run(moveMeal(dinner, '19:15'));
+    await a.run(editMeal(dinner, { time: '19:15' }));
     later();
     await b.run(snoozeMeal(lunch));
     await b.run(snoozeMeal(dinner));

@@ -10,7 +10,7 @@ import {
   correctStart,
   deleteExtraMeal,
   markMeal,
-  moveMeal,
+  editMeal,
   snoozeMeal,
 } from '../../store/meals/commands';
 import { editSettings } from '../../store/settings/commands';
@@ -157,7 +157,7 @@ function mealDeeds({ thing, slot, current, serial, clockMs }) {
     deed(
       thing,
       { ...unsnoozed, time: instant(TODAY, time) },
-      moveMeal(address, time),
+      editMeal(address, { time }),
     ),
     current.status === 'upcoming' &&
       deed(thing, { snoozedUntil }, snoozeMeal(address)),

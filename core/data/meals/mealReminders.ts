@@ -56,10 +56,10 @@ function remindersOfMeal(
   if (isMealMarked(meal) || meal.beforeStart) return [];
   const { date, schedule, meals } = day;
   const mealMs = Date.parse(meal.time);
-  // By time, so that two which fall together arrive as one.
+  // By minute, so that two which fall together arrive as one. A snooze ends on any second.
   const planned = new Map<number, PlannedReminder>();
   const plan = (id: string, at: number, phrase: Phrase): void => {
-    planned.set(at, {
+    planned.set(Math.floor(at / MINUTE_MS), {
       id,
       at,
       title: meal.label,
