@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import Page from '../../components/Page';
+import { isLongOver } from '../../core/data/meals/days';
+import { selectNow } from '../../store/device/selectors';
 import { useAppSelector, useRefresh } from '../../store/hooks';
 import {
   selectDaysReachingIn,
@@ -21,6 +23,13 @@ import useShownDate from './useShownDate';
 export default function Today(): ReactNode {
   const day = useAppSelector(selectThisDay);
   const otherDays = useAppSelector(selectDaysReachingIn);
+  const now = useAppSelector(selectNow);
+  // Last night's meals stand above today's only while they matter.
+  const days = [
+    ...otherDays.filter(other => !isLongOver(other, now)),
+    day,
+    ...otherDays.filter(other => isLongOver(other, now)),
+  ];
   const waterEnabled = useAppSelector(selectWaterEnabled);
   const [date, show] = useShownDate();
   // Held here, so that a form outlasts the card that midnight or a sync takes away.
@@ -35,15 +44,14 @@ export default function Today(): ReactNode {
           <ReminderBanner />
           <PausedNotice />
           <TodayLead day={day} otherDays={otherDays} />
-          {otherDays.map(other => (
+          {days.map(shown => (
             <DayMealsCard
-              key={other.date}
-              reachingIn
-              day={other}
+              key={shown.date}
+              reachingIn={shown !== day}
+              day={shown}
               onOpen={setSheet}
             />
           ))}
-          <DayMealsCard key={day.date} day={day} onOpen={setSheet} />
           {waterEnabled && <TodayRing />}
           <TodayWeight />
           <ReminderCaveat untilRead />

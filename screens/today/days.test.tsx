@@ -42,6 +42,23 @@ describe('the day that a meal belongs to', () => {
     expect(await phone.pending()).toContain('03-03 23:20 Supper');
   });
 
+  test("last night's 00:30 supper stays all day, below today's meals once it is two hours past", async () => {
+    const { pass } = await openMeals([daily({ Lunch: '12:00' })], {
+      time: '23:58',
+    });
+    await tap('Add meal');
+    await typeInto('Label', 'Supper');
+    await pick('Time', '00:30');
+    await tap('Save');
+    await pass(32);
+    await tap('Mark eaten');
+    const rows = ['Supper, 00:30, eaten, extra', 'Lunch, 12:00, upcoming'];
+    await pass(119);
+    expect(mealRows()).toEqual(rows);
+    await pass(1);
+    expect(mealRows()).toEqual(rows.toReversed());
+  });
+
   test("at 00:40 yesterday's 01:00 meal leads, and today's start is made and taken back", async () => {
     const { pass } = await openMeals([SHIFTS], { time: '23:58' });
     await tap('Start my day');

@@ -186,6 +186,11 @@ export function daysReachingInto(
     .filter(({ meals }) => meals.length > 0);
 }
 
+/** Whether every meal of a day lies so far back that it would be missed. */
+export function isLongOver({ meals }: Day, nowMs: number): boolean {
+  return meals.every(({ time }) => nowMs - Date.parse(time) >= MISSED_AFTER_MS);
+}
+
 export function nextMealOf(
   days: Day[],
   nowMs: number,
