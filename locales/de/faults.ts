@@ -31,7 +31,7 @@ export default {
   notEmailCode: 'Der Code hat {{digits}} Ziffern.',
   commonPassword: 'Dieses Passwort ist zu verbreitet. Wähle ein anderes.',
   wrongCode:
-    'Er ist falsch oder gilt nicht mehr. Prüfe ihn oder fordere einen neuen an.',
+    'Der Code ist falsch oder gilt nicht mehr. Prüfe ihn oder fordere einen neuen an.',
   wrongCredentials: 'Die E-Mail-Adresse oder das Passwort ist falsch.',
   wrongPassword: 'Das ist nicht dein Passwort.',
   unauthorized: 'Melde dich erneut an.',

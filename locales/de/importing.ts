@@ -119,7 +119,7 @@ export default {
     message:
       'Wähle eine Datei aus einer anderen App oder eine Tabelle. Du siehst ihren Inhalt, bevor etwas gespeichert wird.',
     choose: 'Datei wählen',
-    sources: 'Woher du eine bekommst',
+    sources: 'Woher du die Datei bekommst',
     health: 'Apple Health',
     healthDetail:
       'Tippe in Health auf dein Bild und exportiere alle Daten. Wähle hier die ZIP-Datei.',

@@ -27,7 +27,7 @@ export default {
   },
   snooze: 'Dauer von „Später“',
   open: 'Werde ich erinnert?',
-  gotIt: 'Verstanden',
+  hideCaveat: 'Nicht mehr zeigen',
   device: {
     title: 'Auf diesem Gerät',
     notifications: 'Mitteilungen',

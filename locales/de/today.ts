@@ -31,16 +31,6 @@ export default {
     tomorrow: 'Morgen: {{meal}} um {{time}}',
     tomorrowWaits: 'Morgen geht es los, wenn du startest.',
     tomorrowFree: 'Morgen ist keine Mahlzeit geplant.',
-    tally: {
-      onTime_one: '{{count}} pünktlich',
-      onTime_other: '{{count}} pünktlich',
-      late_one: '{{count}} später',
-      late_other: '{{count}} später',
-      skipped_one: '{{count}} ausgelassen',
-      skipped_other: '{{count}} ausgelassen',
-      missed_one: '{{count}} verpasst',
-      missed_other: '{{count}} verpasst',
-    },
   },
   earlier: {
     progress: 'Fortschritt',

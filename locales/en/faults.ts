@@ -28,7 +28,8 @@ export default {
   notResetCode: 'The code has {{short}} or {{long}} digits.',
   notEmailCode: 'The code has {{digits}} digits.',
   commonPassword: 'That password is too common. Choose another.',
-  wrongCode: 'It is wrong, or no longer good. Check it, or ask for a new one.',
+  wrongCode:
+    'That code is wrong, or no longer good. Check it, or ask for a new one.',
   wrongCredentials: 'The email or the password is wrong.',
   wrongPassword: 'That is not your password.',
   unauthorized: 'Sign in again.',

@@ -24,7 +24,7 @@ export default {
   },
   snooze: 'Snooze length',
   open: 'Will I be reminded?',
-  gotIt: 'Got it',
+  hideCaveat: 'Don’t show again',
   device: {
     title: 'On this device',
     notifications: 'Notifications',
@@ -50,7 +50,7 @@ export default {
     nonePaused:
       'Nothing is due in the next two days, apart from what is paused.',
     runsOut:
-      'Reminders are set up to {{day}}, {{time}}. Opening the app sets the later ones.',
+      'Reminders are set until {{day}}, {{time}}. Opening the app sets the later ones.',
   },
   pause: {
     title: 'Pause all reminders',

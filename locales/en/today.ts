@@ -28,16 +28,6 @@ export default {
     tomorrow: 'Tomorrow: {{meal}} at {{time}}',
     tomorrowWaits: 'Tomorrow begins when you start it.',
     tomorrowFree: 'No meals are planned tomorrow.',
-    tally: {
-      onTime_one: '{{count}} on time',
-      onTime_other: '{{count}} on time',
-      late_one: '{{count}} late',
-      late_other: '{{count}} late',
-      skipped_one: '{{count}} skipped',
-      skipped_other: '{{count}} skipped',
-      missed_one: '{{count}} missed',
-      missed_other: '{{count}} missed',
-    },
   },
   earlier: {
     progress: 'Progress',

@@ -30,7 +30,7 @@ export default {
   notResetCode: 'El código tiene {{short}} o {{long}} dígitos.',
   notEmailCode: 'El código tiene {{digits}} dígitos.',
   commonPassword: 'Esa contraseña es demasiado común. Elige otra.',
-  wrongCode: 'Es incorrecto o ya no vale. Revísalo o pide uno nuevo.',
+  wrongCode: 'El código es incorrecto o ya no vale. Revísalo o pide uno nuevo.',
   wrongCredentials: 'El correo o la contraseña son incorrectos.',
   wrongPassword: 'Esa no es tu contraseña.',
   unauthorized: 'Vuelve a iniciar sesión.',

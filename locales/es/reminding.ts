@@ -27,7 +27,7 @@ export default {
   },
   snooze: 'Tiempo al posponer',
   open: '¿Me llegará el aviso?',
-  gotIt: 'Entendido',
+  hideCaveat: 'No mostrar más',
   device: {
     title: 'En este dispositivo',
     notifications: 'Notificaciones',

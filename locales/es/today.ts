@@ -31,16 +31,6 @@ export default {
     tomorrow: 'Mañana: {{meal}}, {{time}}',
     tomorrowWaits: 'Mañana empiezas cuando quieras.',
     tomorrowFree: 'No hay comidas previstas mañana.',
-    tally: {
-      onTime_one: '{{count}} a tiempo',
-      onTime_other: '{{count}} a tiempo',
-      late_one: '{{count}} más tarde',
-      late_other: '{{count}} más tarde',
-      skipped_one: '{{count}} omitida',
-      skipped_other: '{{count}} omitidas',
-      missed_one: '{{count}} perdida',
-      missed_other: '{{count}} perdidas',
-    },
   },
   earlier: {
     progress: 'Progreso',

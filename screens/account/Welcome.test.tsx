@@ -165,7 +165,7 @@ describe('resetting', () => {
     expect(screen.getByText(/a code is on its way/)).toBeVisible();
     await resetWith('0000 0000');
     expect(alerts()).toEqual([
-      'It is wrong, or no longer good. Check it, or ask for a new one.',
+      'That code is wrong, or no longer good. Check it, or ask for a new one.',
     ]);
     await resetWith(server.resetCode(EMAIL));
     expect(isInside()).toBe(true);

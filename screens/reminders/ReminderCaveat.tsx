@@ -22,19 +22,18 @@ export default function ReminderCaveat({ untilRead }: Props): ReactNode {
     state => state.reminders,
   );
   const read = useAppSelector(({ device }) => device.choices.caveatRead);
-  if (untilRead && read) return null;
-  const matters = inUse || !untilRead;
+  if (untilRead && (read || !inUse)) return null;
   const dismiss = untilRead && (
     <Button
       kind="link"
-      label={t('reminding.gotIt')}
+      label={t('reminding.hideCaveat')}
       onPress={() => dispatch(chooseForDevice({ caveatRead: true }))}
     />
   );
   if (caveat === 'pageMustBeOpen') {
     const inPage = t('reminders.notices.inPage');
-    const blocked = matters && permission === 'denied';
-    const allow = matters && permission === 'undetermined' && (
+    const blocked = permission === 'denied';
+    const allow = permission === 'undetermined' && (
       <Button
         kind="link"
         label={t('reminders.notices.allowNotifications')}
@@ -56,7 +55,7 @@ export default function ReminderCaveat({ untilRead }: Props): ReactNode {
       </Notice>
     );
   }
-  if (caveat !== 'mayBeLate' || !matters) return null;
+  if (caveat !== 'mayBeLate') return null;
   if (untilRead && permission !== 'granted') return null;
   return (
     <Notice message={t('reminders.notices.mayBeLate')}>

@@ -5,7 +5,7 @@ import { foregrounded } from '../../store/events';
 import { answerNotification } from '../../store/reminders/commands';
 import { createDevice, createWorld } from '../../tests/support/localDevice';
 import { EVERY_DAY, mealRecords } from '../../tests/support/mealRecords';
-import { openMeals } from '../../tests/support/mealScreens';
+import { addSchedule, openMeals } from '../../tests/support/mealScreens';
 import { goBack, meanwhile, pick, tap } from '../../tests/support/openApp';
 
 const WORK = mealRecords('Work', { Lunch: '12:00' }, { weekdays: EVERY_DAY });
@@ -30,7 +30,7 @@ test('it asks for permission, lists what comes, and sends a test', async () => {
   expect(screen.getByText('Allowed')).toBeVisible();
   expect(screen.getAllByText('11:50')).toHaveLength(2);
   expect(
-    screen.getByText(/^Reminders are set up to Wed,? 4 Mar, 07:00/),
+    screen.getByText(/^Reminders are set until Wed,? 4 Mar, 07:00/),
   ).toBeVisible();
   await tap('Send a test reminder');
   await tap('Send a test reminder');
@@ -95,12 +95,22 @@ test('"may be late" leaves Today once dismissed, and stays here', async () => {
   phone.reminders.caveat = 'mayBeLate';
   phone.reminders.switches.permission = 'granted';
   await backFromSettings(phone);
-  await tap('Got it');
+  await tap('Don’t show again');
   expect(screen.queryByText(/up to an hour late/)).toBeNull();
   await tap('Settings');
   await tap('Will I be reminded?');
   await tap('Alarms & reminders');
   expect(phone.reminders.settingsOpened).toEqual(['alarms']);
+});
+
+test("a browser's caveat waits until there is something to remind of", async () => {
+  const { phone } = await openMeals([]);
+  phone.reminders.caveat = 'pageMustBeOpen';
+  await backFromSettings(phone);
+  expect(screen.queryByText(/only while this page is open/)).toBeNull();
+  await addSchedule({ name: 'Work', label: 'Lunch', time: '12:00' });
+  await tap('Today');
+  expect(screen.getByText(/only while this page is open/)).toBeVisible();
 });
 
 test('a snooze lasts as long as Settings says, and leads to Today', async () => {

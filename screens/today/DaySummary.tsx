@@ -24,7 +24,7 @@ export default function DaySummary({ day, none, ...card }: Props): ReactNode {
   const eaten = tally.onTime + tally.late + tally.eaten;
   const count = eaten + tally.skipped + tally.missed;
   const facts = TOLD.filter(outcome => tally[outcome] > 0).map(outcome =>
-    t(`meals.done.tally.${outcome}`, { count: tally[outcome] }),
+    t(`progress.counts.${outcome}`, { count: tally[outcome] }),
   );
   return (
     <LeadCard
