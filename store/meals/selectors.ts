@@ -41,6 +41,7 @@ export const selectStoredMeals = createSelector(
     entries.flatMap(entry =>
       entry.type === 'mealTemplate' ? (readableRecord(entry) ?? []) : [],
     ) as StoredMeal[],
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 export const selectWholeSchedules = createSelector(
@@ -75,12 +76,12 @@ export function selectEditableSchedule(
   );
 }
 
-const selectChangeShards = createSelector(
+const selectChangeLists = createSelector(
   [selectShards],
   shards =>
     Object.keys(shards)
       .filter(name => isShardOf('pastSchedules', name))
-      .map(name => shards[name] ?? []),
+      .map(name => liveIn(shards[name] ?? [], 'pastSchedules')),
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
@@ -88,14 +89,12 @@ export const selectHistory = createSelector(
   [
     selectToday,
     (state: RootState) => selectSettings(state).mealHistoryFrom,
-    selectChangeShards,
+    selectChangeLists,
   ],
-  (today, from, shards): History => ({
+  (today, from, lists): History => ({
     today,
     recordedFrom: from ?? today,
-    changes: shards
-      .flatMap(entries => liveIn(entries, 'pastSchedules'))
-      .sort(byText(({ date }) => date)),
+    changes: lists.flat().sort(byText(({ date }) => date)),
   }),
 );
 

@@ -2,6 +2,7 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { isShardOf, type Shards } from '../../core/data/sync/shards';
 import { isFlagged } from '../../core/models/entries';
 import { accountClosed } from '../events';
+import keepUnchanged from './unchanged';
 
 /** A mirror of the shards that screens have asked for, and of those with unsent flags. */
 type RecordsState = {
@@ -52,7 +53,11 @@ export default function records(
       (state.weighIns !== 'unwanted' && isShardOf('weighIn', name)) ||
       entries.some(isFlagged),
   );
-  return kept.length > 0
-    ? { ...state, shards: { ...state.shards, ...Object.fromEntries(kept) } }
+  const changed = kept.flatMap(([name, read]) => {
+    const entries = keepUnchanged(state.shards[name], read);
+    return entries === state.shards[name] ? [] : [[name, entries] as const];
+  });
+  return changed.length > 0
+    ? { ...state, shards: { ...state.shards, ...Object.fromEntries(changed) } }
     : state;
 }

@@ -11,6 +11,7 @@ import {
 } from '../../core/data/water/drinkLog';
 import { moveThatMade } from '../../core/data/water/drinkIds';
 import { isShardOf } from '../../core/data/sync/shards';
+import { sameContent } from '../../core/data/sync/stampedItem';
 import { drinkLogSchema } from '../../core/models/drinks';
 import type { Entry } from '../../core/models/entries';
 import { accountClosed } from '../events';
@@ -86,7 +87,9 @@ export default function water(
   if (!shardsSeen.match(action)) return state;
   const seen = Object.entries(action.payload).flatMap(([name, entries]) => {
     const summary = summaryOfShard(name, entries);
-    return summary ? [[name, summary] as const] : [];
+    return summary && !sameContent(summary, state.summaries[name])
+      ? [[name, summary] as const]
+      : [];
   });
   return seen.length > 0
     ? {

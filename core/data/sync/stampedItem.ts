@@ -36,8 +36,14 @@ const OTHERS = '*';
 
 const BOOKKEEPING = ['updatedAt', 'deletedAt', 'fieldStamps', 'replaced'];
 
+/** Whether two values would be stored alike: a field that is undefined counts as absent. */
 export function sameContent(a: unknown, b: unknown): boolean {
-  return a === b || canonical(a) === canonical(b);
+  // Most values that are alike also list their fields alike, which is far quicker to see.
+  return (
+    a === b ||
+    JSON.stringify(a) === JSON.stringify(b) ||
+    canonical(a) === canonical(b)
+  );
 }
 
 export function layoutOf(type: RecordType): Layout {
