@@ -1,24 +1,30 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { t } from 'i18next';
-import { mealSource } from '../../core/data/meals/mealReminders';
+import { mealSource, type Say } from '../../core/data/meals/mealReminders';
 import { MISSED_AFTER_MS } from '../../core/data/meals/pastSchedules';
 import { localDate } from '../../core/data/time/calendar';
 import type { NotificationAnswer } from '../../core/models/reminders';
 import { readTime } from '../device/saga';
 import selectFormats from '../settings/formats';
 import { selectSettings } from '../settings/selectors';
-import type { Command } from '../types';
+import type { Command, RootState } from '../types';
 import { markMeal, snoozeMeal, startDay } from './commands';
 import { selectDays, selectRoutine } from './selectors';
 
-export const selectMealSource = createSelector(
-  [selectDays, selectRoutine, selectFormats],
-  (days, routine, formats) =>
-    mealSource(days, routine, (phrase, mealMs) =>
+/** Each change to a meal plans several days anew, nearly all in the same words. */
+const selectSay = createSelector(
+  [selectFormats, ({ device }: RootState) => device.language],
+  (formats): Say =>
+    weakMapMemoize<Say>((phrase, mealMs) =>
       t(`reminders.phrases.${phrase}`, {
         time: mealMs === undefined ? '' : formats.timeAt(mealMs),
       }),
     ),
+);
+
+export const selectMealSource = createSelector(
+  [selectDays, selectRoutine, selectSay],
+  mealSource,
 );
 
 export function answerMealReminder({

@@ -1,12 +1,18 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { t } from 'i18next';
 import { mealSource } from '../../core/data/meals/mealReminders';
+import type { ReminderSource } from '../../core/data/reminders/source';
 import { shardsBetween } from '../../core/data/sync/shards';
 import { datesBetween, shiftDate } from '../../core/data/time/calendar';
 import { answeredId, answerTo } from '../../core/data/water/drinkIds';
 import { placeAnswer, usualServing } from '../../core/data/water/drinkLog';
 import { sizesOf } from '../../core/data/water/sizes';
-import { USUAL_DAYS, waterSource } from '../../core/data/water/waterReminders';
+import {
+  NO_WATER_REMINDERS,
+  remindsOfWater,
+  USUAL_DAYS,
+  waterSource,
+} from '../../core/data/water/waterReminders';
 import type { NotificationAnswer } from '../../core/models/reminders';
 import { readTime } from '../device/saga';
 import { selectToday, selectZone } from '../device/selectors';
@@ -16,7 +22,7 @@ import { selectShards } from '../records/selectors';
 import { openStorage } from '../records/storage';
 import selectFormats from '../settings/formats';
 import { selectSettings } from '../settings/selectors';
-import type { Command } from '../types';
+import type { Command, RootState } from '../types';
 import { changeDrink } from './commands';
 import { selectGoals, selectSizeSources } from './selectors';
 import servingWords from './servingWords';
@@ -50,7 +56,7 @@ const selectMealTimes = createSelector(
   },
 );
 
-export const selectWaterSource = createSelector(
+const selectPlannedSource = createSelector(
   [
     selectToday,
     selectZone,
@@ -78,6 +84,13 @@ export const selectWaterSource = createSelector(
       }),
     }),
 );
+
+/** Planning reads the drinks and every meal's reminders, so it waits for the switch. */
+export function selectWaterSource(state: RootState): ReminderSource {
+  return remindsOfWater(selectSettings(state))
+    ? selectPlannedSource(state)
+    : NO_WATER_REMINDERS;
+}
 
 /** Logs the serving that the reminder names. The same answer again, on any later day too, adds nothing. */
 export function answerWaterReminder({

@@ -34,20 +34,32 @@ function hourOfDay(hour: number, text: string): number {
 
 // Hermes is unreliable with `timeZoneName` and `formatToParts`, on which the date libraries' zone
 // support rests. So the offset comes from the digits of a plainly formatted time.
-function offsetMs(ms: number, zone: string): number {
+function readOffsetMs(minuteMs: number, zone: string): number {
   const fixed = FIXED_ZONE.exec(zone);
   if (fixed) {
     const [, sign, hours = 0, minutes = 0] = fixed;
     const size = Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS;
     return sign === '-' ? -size : size;
   }
-  const minuteMs = Math.floor(ms / MINUTE_MS) * MINUTE_MS;
   const text = clockIn(zone).format(minuteMs);
   const [month = NaN, day, year = NaN, hour = NaN, minute] =
     text.match(/\d+/g)?.map(Number) ?? [];
   return (
     Date.UTC(year, month - 1, day, hourOfDay(hour, text), minute) - minuteMs
   );
+}
+
+/** Intl is slow, and every plan of the coming days asks about the same minutes. */
+const offsets = new Map<string, number>();
+const OFFSETS_KEPT = 2000;
+
+function offsetMs(ms: number, zone: string): number {
+  const minute = Math.floor(ms / MINUTE_MS);
+  const key = `${zone} ${minute}`;
+  const offset = offsets.get(key) ?? readOffsetMs(minute * MINUTE_MS, zone);
+  if (offsets.size >= OFFSETS_KEPT) offsets.clear();
+  offsets.set(key, offset);
+  return offset;
 }
 
 function wallClock(ms: number, zone: string): string {

@@ -61,8 +61,11 @@ export function usualServing(
   [glass]: readonly DrinkSize[],
 ): Serving {
   const soft = newestFirst(logs).filter(log => !ALCOHOL.includes(log.iconId));
-  const timesOf = (serving: Serving): number =>
-    soft.filter(log => servingKey(log) === servingKey(serving)).length;
+  const keys = soft.map(servingKey);
+  const timesOf = (serving: Serving): number => {
+    const wanted = servingKey(serving);
+    return keys.filter(key => key === wanted).length;
+  };
   const [usual] = distinctServings(soft, Infinity).sort(
     (a, b) => timesOf(b) - timesOf(a),
   );

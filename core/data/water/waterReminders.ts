@@ -87,13 +87,19 @@ function remindersOn(
   });
 }
 
+export const NO_WATER_REMINDERS: ReminderSource = {
+  channel: 'water',
+  priority: 2,
+  groups: [],
+  continuesLater: false,
+};
+
 /** Planned as if nothing more is drunk. A drink also withdraws the reminders before it. */
 export function waterSource(inputs: WaterReminderInputs): ReminderSource {
-  const on = remindsOfWater(inputs.settings);
+  if (!remindsOfWater(inputs.settings)) return NO_WATER_REMINDERS;
   return {
-    channel: 'water',
-    priority: 2,
-    groups: on ? inputs.dates.map(date => remindersOn(date, inputs)) : [],
-    continuesLater: on,
+    ...NO_WATER_REMINDERS,
+    groups: inputs.dates.map(date => remindersOn(date, inputs)),
+    continuesLater: true,
   };
 }
