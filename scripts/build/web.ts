@@ -18,7 +18,7 @@ const STAMP_FILE = 'dist/web.stamp';
 
 /** What cannot change the web build. Whatever else changes makes it stale. */
 const NOT_SOURCE =
-  /^(\..*|node_modules|dist|android|ios|server|tests|test-results|coverage|bench|docs)$|\.(md|tgz|tsbuildinfo|test\.tsx?)$/;
+  /^(\..*|node_modules|dist|android|ios|server|tests|test-results|coverage|bench|docs|generated)$|\.(md|tgz|tsbuildinfo|test\.tsx?)$/;
 
 /** Brotli's last two levels take many times longer, for a tenth less. */
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
