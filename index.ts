@@ -1,5 +1,6 @@
 import './boot/validation';
 import './boot/pluralRules';
+import './boot/splash';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import App from './App';
@@ -7,4 +8,7 @@ import './boot/backgroundAnswers';
 import './boot/backgroundRefill';
 import store from './boot/deviceStore';
 
-registerRootComponent(() => createElement(App, { store }));
+// Made here, so that storage is being read before React starts.
+const app = createElement(App, { store });
+
+registerRootComponent(() => app);

@@ -38,11 +38,12 @@ const deviceServices: Services = {
   defaultServer: inBrowser
     ? window.location.origin
     : (process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
-  deviceName: writeDeviceName(
-    inBrowser
-      ? { kind: 'browser', system: Device.osName }
-      : { kind: 'phone', model: Device.modelName },
-  ),
+  readDeviceName: () =>
+    writeDeviceName(
+      inBrowser
+        ? { kind: 'browser', system: Device.osName }
+        : { kind: 'phone', model: Device.modelName },
+    ),
   appVersion: Constants.expoConfig?.version ?? 'unknown',
 };
 

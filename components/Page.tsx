@@ -1,12 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, space, TOAST_ROOM } from '../styles/theme';
 import useTheme from '../styles/useTheme';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 
 type Props = {
   children: ReactNode;

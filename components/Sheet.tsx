@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, PAGE_WIDTH, radius, space } from '../styles/theme';
 import useTheme, { themedStyles } from '../styles/useTheme';
 import { SheetShown } from './forms/useAutoFocus';
 import GlyphButton from './GlyphButton';
 import Heading from './Heading';
+import { KeyboardAvoidingView } from './keyboard';
 import { TapCover } from './TapGuard';
 
 type Props = {

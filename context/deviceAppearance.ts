@@ -1,4 +1,4 @@
-import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { hide } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
 import type { DeviceChoices } from '../core/models/deviceChoices';
@@ -12,9 +12,6 @@ export type DeviceAppearance = {
   scheme: Scheme;
   language: Language;
 };
-
-// The splash would otherwise go at the first empty view, before the theme is known.
-preventAutoHideAsync().catch(() => undefined);
 
 /** Makes what the system draws follow the app: dialogs, pickers, keyboards and the root view. */
 export default function applyAppearance({

@@ -23,19 +23,19 @@ function Opening(): ReactNode {
   return <Spinner name={t('shell.opening')} />;
 }
 
-const SCREENS: Record<Phase, ReactNode> = {
-  opening: <Opening />,
-  blocked: <StorageProblem />,
-  signedOut: <Welcome />,
-  firstSync: <FirstSync />,
-  ready: (
+function screensOf(phase: Phase): ReactNode {
+  if (phase === 'opening') return <Opening />;
+  if (phase === 'blocked') return <StorageProblem />;
+  if (phase === 'signedOut') return <Welcome />;
+  if (phase === 'firstSync') return <FirstSync />;
+  return (
     <>
       <ReminderHost />
       <RootNavigator />
       <EarlierAccountOffer />
     </>
-  ),
-};
+  );
+}
 
 /** Shows the screens that the session allows. Nothing on screen outlives a change of account. */
 export default function Gate(): ReactNode {
@@ -44,7 +44,7 @@ export default function Gate(): ReactNode {
   const accountKey = useAppSelector(selectAccountKey);
   return (
     <View key={accountKey} role="main" style={surfaces.screen}>
-      {SCREENS[phase]}
+      {screensOf(phase)}
       <ToastHost />
       <AskHost />
     </View>

@@ -13,21 +13,12 @@ import { useAppSelector } from '../store/hooks';
 import { selectWaterEnabled } from '../store/water/selectors';
 import { SYSTEM_FONT, type Theme } from '../styles/theme';
 import useTheme from '../styles/useTheme';
-import Account from './account/Account';
-import DeleteAccount from './account/DeleteAccount';
 import BackButton from './BackButton';
-import Import from './importing/Import';
-import Progress from './progress/Progress';
-import ReminderCheck from './reminders/ReminderCheck';
+import { usePreloading } from './later/loading';
+import LaterScreen from './later/LaterScreen';
 import type { StackRoutes } from './routes';
-import Feedback from './settings/Feedback';
-import Paywall from './settings/Paywall';
-import ScheduleEditor from './schedules/ScheduleEditor';
-import CloudSync from './sync/CloudSync';
 import useNavigationTheme from './useNavigationTheme';
 import TabNavigator from './TabNavigator';
-import DrinkSizes from './water/DrinkSizes';
-import WaterHistory from './water/WaterHistory';
 import TodaysWeighInHost from './weighIns/TodaysWeighInHost';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -53,6 +44,7 @@ export default function RootNavigator(): ReactNode {
   const theme = useTheme();
   const waterEnabled = useAppSelector(selectWaterEnabled);
   const navigationTheme = useNavigationTheme();
+  usePreloading();
   return (
     <NavigationContainer
       theme={navigationTheme}
@@ -77,25 +69,25 @@ export default function RootNavigator(): ReactNode {
         />
         <Stack.Screen
           name="ScheduleEditor"
-          component={ScheduleEditor}
+          component={LaterScreen}
           options={({ route }) =>
             route.params?.id ? {} : { title: t('shell.screens.newSchedule') }
           }
         />
-        <Stack.Screen name="Progress" component={Progress} />
-        <Stack.Screen name="CloudSync" component={CloudSync} />
+        <Stack.Screen name="Progress" component={LaterScreen} />
+        <Stack.Screen name="CloudSync" component={LaterScreen} />
         {waterEnabled && (
           <>
-            <Stack.Screen name="DrinkSizes" component={DrinkSizes} />
-            <Stack.Screen name="WaterHistory" component={WaterHistory} />
+            <Stack.Screen name="DrinkSizes" component={LaterScreen} />
+            <Stack.Screen name="WaterHistory" component={LaterScreen} />
           </>
         )}
-        <Stack.Screen name="Account" component={Account} />
-        <Stack.Screen name="DeleteAccount" component={DeleteAccount} />
-        <Stack.Screen name="ReminderCheck" component={ReminderCheck} />
-        <Stack.Screen name="Feedback" component={Feedback} />
-        <Stack.Screen name="Paywall" component={Paywall} />
-        <Stack.Screen name="Import" component={Import} />
+        <Stack.Screen name="Account" component={LaterScreen} />
+        <Stack.Screen name="DeleteAccount" component={LaterScreen} />
+        <Stack.Screen name="ReminderCheck" component={LaterScreen} />
+        <Stack.Screen name="Feedback" component={LaterScreen} />
+        <Stack.Screen name="Paywall" component={LaterScreen} />
+        <Stack.Screen name="Import" component={LaterScreen} />
       </Stack.Navigator>
       <TodaysWeighInHost />
     </NavigationContainer>

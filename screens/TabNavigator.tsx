@@ -10,16 +10,13 @@ import { useAppSelector } from '../store/hooks';
 import { selectWaterEnabled } from '../store/water/selectors';
 import { layout, SYSTEM_FONT, type Theme } from '../styles/theme';
 import useTheme from '../styles/useTheme';
+import LaterScreen from './later/LaterScreen';
 import useFollowAnswers from './reminders/useFollowAnswers';
 import type { TabRoutes } from './routes';
-import Schedules from './schedules/Schedules';
-import Settings from './settings/Settings';
 import DeviceNotices from './sync/DeviceNotices';
 import TabHeader from './TabHeader';
 import TabPart from './TabPart';
 import Today from './today/Today';
-import Water from './water/Water';
-import WeighIns from './weighIns/WeighIns';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -92,13 +89,13 @@ export default function TabNavigator(): ReactNode {
     >
       <Tab.Screen name="Today" component={Today} />
 
-      <Tab.Screen name="Schedules" component={Schedules} />
+      <Tab.Screen name="Schedules" component={LaterScreen} />
 
-      <Tab.Screen name="WeighIns" component={WeighIns} />
+      <Tab.Screen name="WeighIns" component={LaterScreen} />
 
-      {waterEnabled && <Tab.Screen name="Water" component={Water} />}
+      {waterEnabled && <Tab.Screen name="Water" component={LaterScreen} />}
 
-      <Tab.Screen name="Settings" component={Settings} />
+      <Tab.Screen name="Settings" component={LaterScreen} />
     </Tab.Navigator>
   );
 }

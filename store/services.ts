@@ -28,6 +28,6 @@ export type Services = {
   loadCatalogue: (language: Language) => Promise<Catalogue>;
   /** The server to use unless the person chooses another. Empty in a build that names none. */
   defaultServer: string;
-  deviceName: string;
+  readDeviceName: () => string;
   appVersion: string;
 };

@@ -1,31 +1,21 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  ReduceMotion,
-  useAnimatedProps,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
-import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg, {
+  Circle,
+  Path,
+  Text as SvgText,
+  type PathProps,
+} from 'react-native-svg';
 import { radius } from '../../styles/theme';
 import type { Colors } from '../../styles/colors';
 import useTheme from '../../styles/useTheme';
 
-type Props = {
+export type RingProps = {
   /** Past 100 a second lap runs over the first. */
   percent: number;
   size: number;
   tone: keyof Colors['ring'];
-};
-
-const MOTION = {
-  duration: 700,
-  easing: Easing.out(Easing.cubic),
-  reduceMotion: ReduceMotion.System,
 };
 
 /** The share of the ring's width that the liquid inside it takes. */
@@ -45,13 +35,7 @@ const styles = StyleSheet.create({
   bowl: { borderRadius: radius.round, overflow: 'hidden' },
 });
 
-type LapProps = {
-  /** How far the ring has come, in laps. */
-  laps: SharedValue<number>;
-  /** The lap that this arc draws, from 0. */
-  lap: number;
-  color: string;
-};
+const LAPS = ['lap', 'secondLap'] as const;
 
 const RING_BOX = 100;
 const RING = { cx: 50, cy: 50, r: 45, strokeWidth: 9, fill: 'none' };
@@ -59,48 +43,61 @@ const RING = { cx: 50, cy: 50, r: 45, strokeWidth: 9, fill: 'none' };
 const LENGTH = 2 * Math.PI * RING.r;
 const CLOCKWISE_FROM_TOP = 'M50 5A45 45 0 0 1 50 95A45 45 0 0 1 50 5';
 
-const AnimatedPath = Animated.createAnimatedComponent(Path);
+/** `laps` is how far the ring has come, and `lap` the one that an arc draws, from 0. */
+export type LapProps = PathProps & { laps: number; lap: number };
+export type LevelProps = { laps: number; bowl: number; children: ReactNode };
 
-function RingLap({ laps, lap, color }: LapProps): ReactNode {
-  const drawn = useAnimatedProps(() => {
-    const share = Math.min(Math.max(laps.get() - lap, 0), 1);
-    return {
-      strokeDashoffset: LENGTH * (1 - share),
-      // An arc of no length would still show its round cap.
-      strokeOpacity: share > 0 ? 1 : 0,
-    };
-  });
-  return (
-    <AnimatedPath
-      testID={`lap-${lap}`}
-      d={CLOCKWISE_FROM_TOP}
-      fill="none"
-      stroke={color}
-      strokeWidth={RING.strokeWidth}
-      strokeLinecap="round"
-      strokeDasharray={[LENGTH, LENGTH * 2]}
-      animatedProps={drawn}
-    />
-  );
+export function arcAt(laps: number, lap: number): PathProps {
+  'worklet';
+
+  const share = Math.min(Math.max(laps - lap, 0), 1);
+  return {
+    strokeDashoffset: LENGTH * (1 - share),
+    // An arc of no length would still show its round cap.
+    strokeOpacity: share > 0 ? 1 : 0,
+  };
 }
 
-/** A ring around a bowl that fills with it. */
-export default function Ring({ percent, size, tone }: Props): ReactNode {
+/** The wave slides sideways as it rises, so the liquid sloshes only while the total changes. */
+export function levelAt(
+  laps: number,
+  bowl: number,
+): Pick<ViewStyle, 'transform'> {
+  'worklet';
+
+  return {
+    transform: [
+      { translateX: -((laps * 4) % 1) * bowl },
+      { translateY: (1 - Math.min(laps, 1) * (1 + CREST)) * bowl },
+    ],
+  };
+}
+
+function StillLap({ laps, lap, ...path }: LapProps): ReactNode {
+  return <Path {...path} {...arcAt(laps, lap)} />;
+}
+
+function StillLevel({ laps, bowl, children }: LevelProps): ReactNode {
+  return <View style={levelAt(laps, bowl)}>{children}</View>;
+}
+
+type Props = RingProps & {
+  Lap?: ComponentType<LapProps>;
+  Level?: ComponentType<LevelProps>;
+};
+
+/** A ring around a bowl that fills with it. It stands still, and so needs no Reanimated. */
+export default function Ring({
+  percent,
+  size,
+  tone,
+  Lap = StillLap,
+  Level = StillLevel,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const paint = useTheme().colors.ring[tone];
   const bowl = size * BOWL;
-  const laps = useSharedValue(percent / 100);
-  useEffect(() => {
-    laps.set(withTiming(percent / 100, MOTION));
-  }, [laps, percent]);
-  // The wave slides sideways as it rises, so the liquid sloshes only while the total changes.
-  const level = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: -((laps.get() * 4) % 1) * bowl },
-      { translateY: (1 - Math.min(laps.get(), 1) * (1 + CREST)) * bowl },
-    ],
-  }));
-
+  const laps = percent / 100;
   return (
     <View
       accessible
@@ -109,7 +106,7 @@ export default function Ring({ percent, size, tone }: Props): ReactNode {
       style={[styles.ring, { width: size, height: size }]}
     >
       <View style={[styles.bowl, { width: bowl, height: bowl }]}>
-        <Animated.View style={level}>
+        <Level laps={laps} bowl={bowl}>
           <Svg
             width={bowl * 2}
             height={bowl * (1 + CREST)}
@@ -117,13 +114,25 @@ export default function Ring({ percent, size, tone }: Props): ReactNode {
           >
             <Path d={LIQUID} fill={paint.liquid} />
           </Svg>
-        </Animated.View>
+        </Level>
       </View>
       <View style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size} viewBox={`0 0 ${RING_BOX} ${RING_BOX}`}>
           <Circle {...RING} stroke={paint.track} />
-          <RingLap laps={laps} lap={0} color={paint.lap} />
-          <RingLap laps={laps} lap={1} color={paint.secondLap} />
+          {LAPS.map((name, lap) => (
+            <Lap
+              key={name}
+              laps={laps}
+              lap={lap}
+              testID={`lap-${lap}`}
+              d={CLOCKWISE_FROM_TOP}
+              fill="none"
+              stroke={paint[name]}
+              strokeWidth={RING.strokeWidth}
+              strokeLinecap="round"
+              strokeDasharray={[LENGTH, LENGTH * 2]}
+            />
+          ))}
           <SvgText
             x={RING.cx}
             y={RING.cy + 7}

@@ -9,6 +9,11 @@ export default {
     title: 'Diese Seite konnte nicht angezeigt werden',
     message: 'Was du gespeichert hast, ist sicher. {{reason}}',
   },
+  notLoaded: {
+    title: 'Diese Ansicht ist noch nicht geladen',
+    message:
+      'Prüfe deine Verbindung und versuche es noch einmal. Wenn du online bist, lade die Seite neu.',
+  },
   discard: {
     title: 'Änderungen verwerfen?',
     yes: 'Verwerfen',

@@ -6,6 +6,11 @@ export default {
     title: 'This screen could not be shown',
     message: 'What you saved is safe. {{reason}}',
   },
+  notLoaded: {
+    title: 'This screen has not been downloaded yet',
+    message:
+      'Check your connection and try again. If you are online, reload the page.',
+  },
   discard: {
     title: 'Discard your changes?',
     yes: 'Discard',

@@ -9,6 +9,11 @@ export default {
     title: 'No se pudo mostrar esta pantalla',
     message: 'Lo que guardaste está a salvo. {{reason}}',
   },
+  notLoaded: {
+    title: 'Esta pantalla aún no se ha descargado',
+    message:
+      'Revisa tu conexión e inténtalo de nuevo. Si tienes conexión, vuelve a cargar la página.',
+  },
   discard: {
     title: '¿Descartar los cambios?',
     yes: 'Descartar',

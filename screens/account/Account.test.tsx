@@ -31,7 +31,7 @@ afterEach(() => tablet?.close());
 
 async function openWithTablet() {
   const world = createWorld();
-  tablet = createDevice(world, { deviceName: 'Kitchen tablet' });
+  tablet = createDevice(world, { readDeviceName: () => 'Kitchen tablet' });
   await settle();
   await tablet.run(signIn({ email: EMAIL, password: PASSWORD }));
   const app = await openApp({ world });
@@ -86,7 +86,7 @@ test('a new password needs the current one, and signs out only the other devices
 test('the list of devices follows each sync, and tells two of one name apart', async () => {
   const { world, device } = await openWithTablet();
   await meanwhile(() => device.advance(60_000));
-  const twin = createDevice(world, { deviceName: 'Kitchen tablet' });
+  const twin = createDevice(world, { readDeviceName: () => 'Kitchen tablet' });
   await settle();
   await twin.run(signIn({ email: EMAIL, password: PASSWORD }));
   await tap('Sync now');

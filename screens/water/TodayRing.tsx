@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Glyph from '../../components/icons/Glyph';
@@ -19,6 +19,7 @@ import {
 import { showWaterDay } from '../../store/water/commands';
 import { layout, space } from '../../styles/theme';
 import useTheme, { themedStyles } from '../../styles/useTheme';
+import { usePart } from '../later/loading';
 import useAppNavigation from '../useAppNavigation';
 import useRecentServings from './useRecentServings';
 
@@ -42,6 +43,12 @@ export default function TodayRing(): ReactNode {
   const serving =
     useRecentServings()[0] ??
     (glass && { iconId: 'water' as const, volumeMl: glass.volumeMl });
+  // The ring stands still until Reanimated has loaded, which a launch does not wait for.
+  const ring = createElement(usePart('MovingRing') ?? Ring, {
+    percent: day.percent,
+    size: 80,
+    tone: 'onCard',
+  });
   const standing = standingWords(day, today, formats, t);
 
   return (
@@ -57,7 +64,7 @@ export default function TodayRing(): ReactNode {
           navigation.navigate('Tabs', { screen: 'Water' });
         }}
       >
-        <Ring percent={day.percent} size={80} tone="onCard" />
+        {ring}
         <View style={styles.words}>
           <View style={styles.title}>
             <ThemedText variant="label">{t('water.title')}</ThemedText>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import LeadCard from '../../components/LeadCard';
 import PillButton from '../../components/water/PillButton';
-import Ring from '../../components/water/Ring';
+import MovingRing from '../../components/water/MovingRing';
 import PeriodStepper from '../../components/water/PeriodStepper';
 import TotalOfGoal from './TotalOfGoal';
 import { dayWords, standingWords } from '../../components/water/waterWords';
@@ -48,7 +48,7 @@ export default function WaterDayCard({ date }: Props): ReactNode {
           onStep={days => dispatch(showWaterDay(shiftDate(date, days)))}
         />
       }
-      ring={<Ring percent={day.percent} size={ringSize} tone="onBlue" />}
+      ring={<MovingRing percent={day.percent} size={ringSize} tone="onBlue" />}
       figure={<TotalOfGoal onBlue day={day} />}
       line={standingWords(day, today, formats, t)}
     >

@@ -24,10 +24,10 @@ function enterBy(
   call: 'signIn' | 'signUp' | 'confirmReset',
   typed: SignIn | SignUp | ResetConfirm,
 ): Command {
-  return async (dispatch, getState, { deviceName }) => {
+  return async (dispatch, getState, { readDeviceName }) => {
     // The person can choose another server while this one is answering.
     const server = selectServer(getState());
-    const body = { ...typed, deviceName };
+    const body = { ...typed, deviceName: readDeviceName() };
     const signedIn = await dispatch(callServer(call, { body }));
     await dispatch(
       enterAccount(signedIn, { isNew: call === 'signUp', server }),
@@ -71,12 +71,16 @@ export function signUp(typed: SignUp): Command {
 export const signOut = (): Command => leaveAccount('signedOut');
 
 export function changePassword(body: CallBody<'changePassword'>): Command {
-  return (dispatch, getState, { deviceName }) => {
+  return (dispatch, getState, { readDeviceName }) => {
     const call = dispatch(connect());
     const { id, email = '' } = selectUser(getState()) ?? {};
     const signsIn = async (): Promise<boolean> => {
       const signedIn = await call('signIn', {
-        body: { email, password: body.newPassword, deviceName },
+        body: {
+          email,
+          password: body.newPassword,
+          deviceName: readDeviceName(),
+        },
       });
       // The new session takes the old one's place, so that the device is listed once.
       if (signedIn.user.id === selectUser(getState())?.id)

@@ -73,7 +73,7 @@ export function createDevice(
     readLocale: () => ({ ...LOCALE, ...locale }),
     loadCatalogue: async language => CATALOGUES[language],
     defaultServer: SERVER,
-    deviceName: 'Test phone',
+    readDeviceName: () => 'Test phone',
     appVersion: '1.0.0',
     files: createLocalFiles(),
     printer: createLocalPrinter(),

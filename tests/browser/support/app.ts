@@ -11,7 +11,15 @@ export const openSheets = page => page.locator('[aria-modal]');
 export const tap = (page, name, role = 'button') =>
   page.getByRole(role, { name, exact: true }).last().click();
 
-export const openTab = (page, name) => tap(page, name, 'tab');
+export async function openTab(page, name) {
+  await tap(page, name, 'tab');
+  await page
+    .getByLabel('Opening', { exact: true })
+    .waitFor({ state: 'hidden' });
+}
+
+/** The bundle of the screens that a launch does not need. */
+export const LATER_PARTS = /\/parts-\w+\.js$/;
 
 /** A covered screen keeps its fields in the page, and the one above it may still be loading. */
 export const typeInto = (page, label, value) =>
@@ -21,11 +29,14 @@ export const typeInto = (page, label, value) =>
     .last()
     .fill(value);
 
+/** It ends once all screens have arrived, so that a test can go offline. */
 export async function signIn(page, { email, password }) {
   await page.goto('/');
   await typeInto(page, 'Email', email);
   await typeInto(page, 'Password', password);
+  const parts = page.waitForResponse(LATER_PARTS, { timeout: 60_000 });
   await tap(page, 'Sign in');
+  await (await parts).finished();
   await expect(cloudBadge(page)).toBeVisible({ timeout: 60_000 });
 }
 

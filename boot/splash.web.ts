@@ -1,0 +1,2 @@
+// A browser's splash is in public/index.html.
+export {};
