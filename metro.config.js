@@ -8,6 +8,11 @@ const { default: cutIconFont } = require('./scripts/build/iconFont.ts');
 const LEFT_OUT = [
   // Zod's messages in some fifty languages. English is imported apart.
   { from: /[\\/]zod[\\/]/, name: /^\.\.\/locales\/index\./ },
+  // Zod's compiler and its readers and writers of schemas, which only the server uses.
+  {
+    from: /[\\/]zod[\\/]/,
+    name: /\/(compile|(de)?serialize|from-json-schema|json-schema-generator)\.js$/,
+  },
   // Skia works without Reanimated. Expo would load at launch whatever two later bundles share.
   {
     from: /[\\/]react-native-skia[\\/]/,

@@ -19,6 +19,7 @@ import type { DateRange } from '../../core/data/water/waterHistory';
 import { selectToday } from '../../store/device/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { exportMeals, printReport } from '../../store/progress/commands';
+import reportPage from './report/reportPage';
 
 type Props = { range: DateRange; onClose: () => void };
 
@@ -32,9 +33,8 @@ export default function ReportSheet({ range, onClose }: Props): ReactNode {
   const form = useSavingForm<ReportRequest, ReportRequest>({
     schema: reportFormSchema(today),
     initial: { kind: 'pages', ...range },
-    async save({ kind, ...dates }) {
+    save({ kind, ...dates }) {
       if (kind === 'csv') return dispatch(exportMeals(dates));
-      const { default: reportPage } = await import('./report/reportPage');
       return dispatch(
         printReport(
           dates,

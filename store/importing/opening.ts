@@ -1,5 +1,6 @@
 import type { PickedFile } from '../../clients/files/files';
 import type { Opened } from '../../core/data/importing/sources/contents';
+import openFile from '../../core/data/importing/sources/openFile';
 import type { Command } from '../types';
 import { createFramePause } from './betweenFrames';
 
@@ -31,9 +32,6 @@ export function openPicked(
     }
 
     try {
-      // One import for all sources: Metro would load at launch whatever two such imports share.
-      const { default: openFile } =
-        await import('../../core/data/importing/sources/openFile');
       return await openFile(file, getState().device, pause);
     } finally {
       file.release?.();
