@@ -60,7 +60,9 @@ test('a drink that was logged by hand, edited or moved is not imported again', a
   expect(rest).toEqual([]);
   await importInto(device, FILE);
   await device.run(editDrink(first, { volumeMl: 300 }));
-  await device.run(moveDrink(second, '2026-01-05'));
+  const [{ after }] = await device.run(moveDrink(second, '2026-01-05'));
+  expect(await freshIn(device, FILE)).toEqual([]);
+  await device.run(moveDrink(after.record, '2026-01-06'));
   expect(await freshIn(device, FILE)).toEqual([]);
 });
 

@@ -1,16 +1,22 @@
 import { changedFields, unlessEmpty } from '../../core/data/sync/patch';
 import { shardOf } from '../../core/data/sync/shards';
 import { localTime } from '../../core/data/time/calendar';
-import { movedId } from '../../core/data/water/drinkIds';
+import { firstDateOf, movedId, moveOf } from '../../core/data/water/drinkIds';
 import { stampWithin, type Serving } from '../../core/data/water/drinkLog';
+import joinMoved from '../../core/data/water/moves';
 import type { DrinkLog } from '../../core/models/drinks';
 import { faultError } from '../../core/models/faults';
 import { readTime } from '../device/saga';
-import { undoEdits, type UndoableCommand } from '../records/commands';
+import {
+  editRecords,
+  undoEdits,
+  type UndoableCommand,
+} from '../records/commands';
 import { liveIn } from '../records/liveIn';
 import { openStorage } from '../records/storage';
 import type { Command } from '../types';
 import { changeDrink, deleteDrink, type DrinkAddress } from './commands';
+import { selectMovedDrinks } from './selectors';
 
 function readDrink(
   address: DrinkAddress,
@@ -33,7 +39,7 @@ export default function moveDrink(
   return async (dispatch, _, { clock }) => {
     const here = readTime(clock);
     if (date > here.today) throw faultError('dayNotCome', { field: 'date' });
-    const to = { id: movedId(from.id, date), date };
+    const to = { id: movedId(from, date), date };
     const log = await dispatch(readDrink(from));
     if (!log) {
       if (await dispatch(readDrink(to))) return [];
@@ -56,6 +62,32 @@ export default function moveDrink(
       // A save that reports a failure may have been written all the same.
       if (await dispatch(readDrink(from))) await dispatch(undoEdits(added));
       throw error;
+    }
+  };
+}
+
+/** Makes one drink again of each moved one that stands twice, where one of these shards has a part in it. */
+export function joinMovedDrinks(seen: Set<string>): Command {
+  return async (dispatch, getState, { clock }) => {
+    const moved = selectMovedDrinks(getState());
+    for (const move of new Set(moved.map(moveOf))) {
+      const dates = [
+        firstDateOf(move),
+        ...moved
+          .filter(({ id }) => id.startsWith(move))
+          .map(({ date }) => date),
+      ];
+      const names = dates.map(date => shardOf({ type: 'drinkLog', id: date }));
+      if (names.some(name => seen.has(name))) {
+        const shards = await dispatch(openStorage()).read([...new Set(names)]);
+        const edits = joinMoved(
+          liveIn(Object.values(shards).flat(), 'drinkLog').filter(
+            log => dates.includes(log.date) && moveOf(log) === move,
+          ),
+          readTime(clock),
+        );
+        if (edits.length > 0) await dispatch(editRecords(edits));
+      }
     }
   };
 }

@@ -1,17 +1,19 @@
 import { select, take } from 'typed-redux-saga';
+import { shardsSeen } from '../records/slice';
 import { attempt } from '../sagaEffects';
 import { selectCloudState } from '../sync/selectors';
-import { deleteDrink } from './commands';
-import { selectMovedTwice } from './selectors';
+import { joinMovedDrinks } from './moving';
 
-/** Keeps one of a drink that two devices moved to different days. Each device picks the same one. */
+/** A device that had not heard of a move can double the drink. All that is looked at once it is in sync. */
 export default function* settleMoves(): Generator {
+  let seen = new Set<string>();
   while (true) {
-    yield* take('*');
-    const spare = yield* select(selectMovedTwice);
-    if (spare.length > 0 && (yield* select(selectCloudState)) === 'saved')
-      yield* attempt(async dispatch => {
-        for (const drink of spare) await dispatch(deleteDrink(drink));
-      });
+    const action = yield* take('*');
+    if (shardsSeen.match(action))
+      seen = new Set([...seen, ...Object.keys(action.payload)]);
+    if (seen.size > 0 && (yield* select(selectCloudState)) === 'saved') {
+      yield* attempt(joinMovedDrinks(seen));
+      seen = new Set();
+    }
   }
 }

@@ -5,7 +5,6 @@ import {
   newestFirst,
   totalOf,
 } from '../../core/data/water/drinkLog';
-import { movedTwice } from '../../core/data/water/drinkIds';
 import { shardOf, shardsBetween } from '../../core/data/sync/shards';
 import type { SizeSource } from '../../core/data/water/sizes';
 import {
@@ -43,10 +42,10 @@ export const selectGoals = createSelector(
   goalsAsOf,
 );
 
-export const selectMovedTwice = createSelector(
+/** Of the shards that have a summary. */
+export const selectMovedDrinks = createSelector(
   [(state: RootState) => state.water.summaries],
-  summaries =>
-    movedTwice(Object.values(summaries).flatMap(({ moved }) => moved)),
+  summaries => Object.values(summaries).flatMap(({ moved }) => moved),
 );
 
 const dateGiven = (_: RootState, date: string): string => date;

@@ -1,8 +1,11 @@
 /* Ids that every device works out alike. Each is a UUID of version 8, whose digits are its maker's to choose. */
-import { DRINK_KEYS } from '../../models/drinks';
+import { DRINK_KEYS, type DrinkLog } from '../../models/drinks';
 import type { Serving } from './drinkLog';
 
-const MOVED = /^\w{8}-\w{4}-8000-b000-\w{12}$/;
+type Address = Pick<DrinkLog, 'id' | 'date'>;
+
+/** The drink's first date and a print of its first id, then how often it was moved, then its date. */
+const MOVED = /^(\d{8}-\w{4}-8002-b\w{3}-\w)(\w{3})\d{8}$/;
 
 const digits = (value: number | bigint, length: number): string =>
   value.toString(16).padStart(length, '0');
@@ -19,18 +22,32 @@ function fingerprint(text: string): string {
   return digits(hash, 16);
 }
 
-/** How the id starts of whatever a drink becomes by a move, to any day. */
-export function moveOf(id: string): string {
-  return fingerprint(id).replace(/^(.{8})(.{4})/, '$1-$2-8000-b000-');
-}
-
-export function movedId(id: string, date: string): string {
-  return moveOf(id) + date.replaceAll('-', '');
-}
-
-/** The move that made a drink, if one did. */
+/** How a drink's id starts, if a move made it. All moves of one drink share this. */
 export function moveThatMade(id: string): string | undefined {
-  return MOVED.test(id) ? id.slice(0, -8) : undefined;
+  return MOVED.exec(id)?.[1];
+}
+
+export function moveCount(id: string): number {
+  return parseInt(MOVED.exec(id)?.[2] ?? '0', 16);
+}
+
+/** How the id starts of whatever a drink becomes by moves, to any day. */
+export function moveOf({ id, date }: Address): string {
+  return (
+    moveThatMade(id) ??
+    date.replaceAll('-', '') +
+      fingerprint(id).replace(/^(.{4})(.{3})(.).*/, '-$1-8002-b$2-$3')
+  );
+}
+
+export function movedId(from: Address, date: string): string {
+  const count = digits(moveCount(from.id) + 1, 3);
+  return moveOf(from) + count + date.replaceAll('-', '');
+}
+
+/** The day on which a moved drink was logged. */
+export function firstDateOf(id: string): string {
+  return id.replace(/^(.{4})(.{2})(.{2}).*/, '$1-$2-$3');
 }
 
 /** How the id starts of the drink that answers a reminder, on whichever day. */
@@ -61,16 +78,5 @@ export function sizeId(label: string, volumeMl: number): string {
   return fingerprint(`${label} ${volumeMl}`).replace(
     /^(.{8})(.{4})(.{4})/,
     '$1-$2-8000-9000-00000000$3',
-  );
-}
-
-type Moved = { id: string; date: string };
-
-/** Where two devices moved one drink to different days, all but the one on the earliest day. */
-export function movedTwice(moved: readonly Moved[]): Moved[] {
-  return moved.filter(({ id }) =>
-    moved.some(
-      other => other.id < id && moveThatMade(other.id) === moveThatMade(id),
-    ),
   );
 }

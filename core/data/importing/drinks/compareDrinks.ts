@@ -49,7 +49,8 @@ export function* findNewDrinks(
     const first = importedId(drink.written, drink, 0);
     for (let repeat = repeats.get(first) ?? 0; ; repeat += 1) {
       const id = importedId(drink.written, drink, repeat);
-      const holder = holders.get(id) ?? holders.get(moveOf(id));
+      const holder =
+        holders.get(id) ?? holders.get(moveOf({ id, date: drink.date }));
       repeats.set(first, repeat + 1);
       if (!holder) fresh.push({ ...drink, id });
       if (!holder || !used.has(holder)) return;
