@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type Button from '../Button';
 import Sheet from '../Sheet';
 import { showFailure } from '../toast';
-import { mayDiscard } from './discarding';
+import { mayDiscard, useUnsaved } from './discarding';
 import SaveButton from './SaveButton';
 import type { SavingForm } from './useSavingForm';
 
@@ -26,6 +26,7 @@ export default function FormSheet<Typed extends FieldValues, Valid>({
 }: Props<Typed, Valid>): ReactNode {
   const { t } = useTranslation();
   const { isDirty } = form.formState;
+  useUnsaved(isDirty);
   const close = (): void => {
     // A save that is on its way cannot be discarded, and its answer must be seen.
     if (form.busy) return;

@@ -4,6 +4,22 @@ import { useEffect } from 'react';
 import { ask } from '../ask';
 import { showFailure } from '../toast';
 
+let unsavedForms = 0;
+
+export function hasUnsavedForm(): boolean {
+  return unsavedForms > 0;
+}
+
+/** Counts a form among the unsaved ones, from which nothing may lead away unasked. */
+export function useUnsaved(dirty: boolean): void {
+  useEffect(() => {
+    unsavedForms += Number(dirty);
+    return () => {
+      unsavedForms -= Number(dirty);
+    };
+  }, [dirty]);
+}
+
 /** Whether a form may close. It asks only if something typed would be lost. */
 export async function mayDiscard(dirty: boolean): Promise<boolean> {
   return (
@@ -20,6 +36,7 @@ export async function mayDiscard(dirty: boolean): Promise<boolean> {
 /** Asks before a screen with unsaved changes is left. Once `finished`, it leaves unasked. */
 export function useDiscardGuard(dirty: boolean, finished: boolean): void {
   const navigation = useNavigation();
+  useUnsaved(dirty);
   usePreventRemove(dirty, ({ data }) => {
     mayDiscard(dirty && !finished)
       .then(may => may && navigation.dispatch(data.action))

@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { hasUnsavedForm } from '../../components/forms/discarding';
 import type { AppNotification } from '../../core/models/reminders';
 import { useAppSelector } from '../../store/hooks';
 import { selectWaterEnabled } from '../../store/water/selectors';
@@ -26,6 +27,7 @@ export default function useFollowAnswers(): void {
     followed.current = answers;
     const screen = kind && TAB_OF[kind]?.screen;
     if (!screen || (screen === 'Water' && !waterEnabled)) return;
+    if (hasUnsavedForm()) return;
     navigation.navigate('Tabs', { screen }, { pop: true });
   }, [navigation, answers, kind, waterEnabled]);
 }
