@@ -1,4 +1,8 @@
 import { z } from 'zod';
+import {
+  occasionsSchema,
+  type Occasions,
+} from '../core/data/reminders/occasions';
 import type { Shards } from '../core/data/sync/shards';
 import { isEntry, isFlagged, type Entry } from '../core/models/entries';
 import {
@@ -10,6 +14,7 @@ import {
   ANSWERS_KEY,
   FEEDBACK_DRAFT_KEY,
   FLAGGED_SHARDS_KEY,
+  OCCASIONS_KEY,
   PROGRESS_KEY,
   SHARD_PREFIX,
   SUMMARY_PREFIX,
@@ -88,6 +93,15 @@ export default class AccountStorage {
   async addAnswer(answer: string): Promise<void> {
     const kept = [...(await this.answers()), answer].slice(-ANSWERS_KEPT);
     await writeValue(this.store, this.prefix + ANSWERS_KEY, kept);
+  }
+
+  async occasions(): Promise<Occasions> {
+    const key = this.prefix + OCCASIONS_KEY;
+    return (await readValue(this.store, key, occasionsSchema)) ?? {};
+  }
+
+  saveOccasions(occasions: Occasions): Promise<void> {
+    return writeValue(this.store, this.prefix + OCCASIONS_KEY, occasions);
   }
 
   shardsAmong(keys: readonly string[]): string[] {

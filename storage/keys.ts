@@ -30,3 +30,4 @@ export const isProgressKey = (key: string): boolean =>
 
 /** The last answers to notifications, so that one which is delivered twice acts once. */
 export const ANSWERS_KEY = 'answers';
+export const OCCASIONS_KEY = 'occasions';

@@ -1,3 +1,4 @@
+import type { Occasions } from '../core/data/reminders/occasions';
 import {
   addressOf,
   shardOf,
@@ -147,6 +148,14 @@ export default class SignedInStorage {
 
   addAnswer(answer: string): Promise<void> {
     return this.locked(() => this.accountStorage.addAnswer(answer));
+  }
+
+  occasions(): Promise<Occasions> {
+    return this.locked(() => this.accountStorage.occasions());
+  }
+
+  saveOccasions(occasions: Occasions): Promise<void> {
+    return this.locked(() => this.accountStorage.saveOccasions(occasions));
   }
 
   /** Reads the progress, and saves what `change` makes of it. */

@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { localDate } from '../../core/data/time/calendar';
 import type { Draft, Edit } from '../../core/data/sync/edits';
 import type { ScheduleDraft } from '../../core/data/meals/mealForms';
@@ -15,6 +14,7 @@ import {
   storedMealsOf,
   type WholeSchedule,
 } from '../../core/data/meals/wholeSchedules';
+import inTurn from '../inTurn';
 import { editRecords } from '../records/commands';
 import { selectIsPremium } from '../account/selectors';
 import type { Command } from '../types';
@@ -30,17 +30,15 @@ import { FaultError, faultError } from '../../core/models/faults';
 /** With `needsPremium` nothing was saved. An overlap rejects, with its fault. */
 export type SaveResult = 'saved' | 'needsPremium';
 
-// Two quick switches must not both be checked against the state before either.
-const oneAtATime = new Mutex();
-
 type Proposal = { after: Draft<'schedule'>; edits: Edit[] };
 
+/** One at a time in a store, or two quick switches would both be checked against the state before either. */
 function checkAndSave(
   id: string,
   propose: (standing: WholeSchedule | undefined) => Proposal,
 ): Command<Promise<SaveResult>> {
   return (dispatch, getState, { clock }) =>
-    oneAtATime.runExclusive(async () => {
+    inTurn(getState, async () => {
       const state = getState();
       const standing = selectWholeSchedule(state, id);
       const { after, edits } = propose(standing);

@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { t } from 'i18next';
 import type { Reminders } from '../../clients/reminders/reminders';
 import {
@@ -6,12 +5,18 @@ import {
   isAtNight,
   stillStanding,
 } from '../../core/data/reminders/notifications';
+import {
+  occasionsAfter,
+  withoutRepeats,
+} from '../../core/data/reminders/occasions';
+import { sameContent } from '../../core/data/sync/stampedItem';
 import type {
   AppNotification,
   NotificationAnswer,
 } from '../../core/models/reminders';
 import { faultOf } from '../../core/models/faults';
 import { ticked } from '../device/slice';
+import inTurn from '../inTurn';
 import { openStorage } from '../records/storage';
 import { loadCurrentDays } from '../records/loading';
 import {
@@ -33,18 +38,6 @@ import type { Command } from '../types';
 /** Long enough for the system to accept a notification that is meant for now. */
 const SHORTLY_MS = 5000;
 
-const locks = new WeakMap<object, Mutex>();
-
-/** Work on one service goes one at a time, so that no reminder lands after the cancel that follows it. */
-function inTurn<Result>(
-  service: object,
-  work: () => Promise<Result>,
-): Promise<Result> {
-  const lock = locks.get(service) ?? new Mutex();
-  locks.set(service, lock);
-  return lock.runExclusive(work);
-}
-
 const idsOf = (notifications: AppNotification[]): string[] =>
   notifications.map(({ id }) => id);
 
@@ -64,7 +57,8 @@ function plainNotification(
 /**
  * Makes the system's pending list match the plan. `afresh` also sets again what the system lists:
  * Android keeps its list, but loses the alarms, when the app is force-stopped. Stale
- * notifications that are showing are withdrawn.
+ * notifications that are showing are withdrawn. Refills and cancels take turns, so that no
+ * reminder lands after the cancel that follows it.
  */
 export function refillReminders({
   afresh = false,
@@ -82,6 +76,9 @@ export function refillReminders({
       try {
         report.permission = await reminders.permission();
         await dispatch(loadCurrentDays());
+        // These only keep a reminder from coming twice, so a failing device does without.
+        const storage = dispatch(openStorage());
+        const set = await storage.occasions().catch(() => ({}));
         report.blocked = await reminders.blockedChannels();
         const pending = await reminders.pending();
         const shown = await reminders.shown();
@@ -101,7 +98,10 @@ export function refillReminders({
           : [];
         const { wanted, missing, surplusIds } = compareNotifications(
           [...pending, ...tests],
-          inputs,
+          {
+            ...inputs,
+            sources: withoutRepeats(inputs.sources, set, pending, now),
+          },
           now,
         );
         report.inUse = wanted.length > 0;
@@ -112,6 +112,9 @@ export function refillReminders({
         await reminders.dismiss(
           idsOf(shown.filter(one => !standing.includes(one))),
         );
+        const setNow = occasionsAfter(inputs.sources, set, wanted, now);
+        if (!sameContent(set, setNow))
+          await storage.saveOccasions(setNow).catch(() => undefined);
       } catch (error) {
         report.problem = faultOf(error);
       }

@@ -193,6 +193,7 @@ export default async function liveMonth({
     extras: {},
     drinks: [],
     weighed: [],
+    came: [],
     pausedUntil: 0,
   };
   const reminders = distances

@@ -69,20 +69,26 @@ function mealReminders(life, date) {
     ...prompts.map(minutes => ({
       at: instant(date, life.promptTime, life.zone) + minutes * MINUTE,
       what: `start ${date}`,
+      once: minutes,
     })),
-    ...mealsOn(life, date).flatMap(({ label, ms, mark, snoozedUntil }) =>
-      [
-        ...new Set([
-          ...life.distances.map(minutes => ms + minutes * MINUTE),
-          snoozedUntil,
-        ]),
-      ]
-        .filter(Boolean)
-        .map(at => ({
-          at,
-          what: `meal ${date} ${label}`,
-          marked: Boolean(mark),
-        })),
+    ...mealsOn(life, date).flatMap(
+      ({ label, ms, mark, snoozedUntil, movedTo }) =>
+        [
+          ...new Set([
+            ...life.distances.map(minutes => ms + minutes * MINUTE),
+            snoozedUntil,
+          ]),
+        ]
+          .filter(Boolean)
+          .map(at => ({
+            at,
+            what: `meal ${date} ${label}`,
+            marked: Boolean(mark),
+            ...(!isWeekend(date) &&
+              label in life.fixed &&
+              !movedTo &&
+              at !== snoozedUntil && { once: [life.fixed[label], at - ms] }),
+          })),
     ),
   ];
 }
@@ -95,14 +101,22 @@ function waterReminders(life, date, busy) {
     .reduce((sum, { ml }) => sum + ml, 0);
   const lastDrink = life.drinks.at(-1)?.at ?? 0;
   return [2, 4, 6, 8, 10]
-    .map(hours =>
-      [0, 15, 30, 45, 60]
+    .map(hours => ({
+      at: [0, 15, 30, 45, 60]
         .map(minutes => wake + hours * HOUR - minutes * MINUTE)
         .find(at => busy.every(other => Math.abs(other - at) > 30 * MINUTE)),
-    )
-    .filter(at => at > lastDrink + 30 * MINUTE)
-    .filter(at => (2000 * (at - wake)) / (12 * HOUR) - drunk > 100)
-    .map(at => ({ at, what: `water ${date}` }));
+      what: `water ${date}`,
+      once: hours,
+    }))
+    .filter(({ at }) => at > lastDrink + 30 * MINUTE)
+    .filter(({ at }) => (2000 * (at - wake)) / (12 * HOUR) - drunk > 100);
+}
+
+/** What goes by the wall clock comes once. This notes each that has come. */
+function comesFirstTime(life, { what, once }) {
+  if (once === undefined) return true;
+  const key = `${what} ${once}`;
+  return !life.came.includes(key) && life.came.push(key) > 0;
 }
 
 /** Everything that should fire after `from`, up to and including `until`, if nothing more is done. */
@@ -126,6 +140,9 @@ export function wantedBetween(life, from, until) {
       .map(date => ({
         at: instant(date, life.weighInTime, life.zone),
         what: `weighIn ${date}`,
+        once: life.weighInTime,
       })),
-  ].filter(({ at }) => at > from && at <= until && at >= life.pausedUntil);
+  ]
+    .filter(({ at }) => at > from && at <= until && at >= life.pausedUntil)
+    .filter(one => comesFirstTime(life, one));
 }

@@ -1,4 +1,5 @@
 import { ACTIONS_OF } from '../../models/reminders';
+import { occasionOf } from '../reminders/occasions';
 import type { PlannedReminder, ReminderSource } from '../reminders/source';
 import { HOUR_MS, instantOf, MINUTE_MS } from '../time/calendar';
 import { isMealMarked, type Day, type Routine, type ShownMeal } from './days';
@@ -35,8 +36,10 @@ function startPrompts(day: Day, zone: string, say: Say): PlannedReminder[] {
   if (firstMs === undefined || day.waiting.length === 0) return [];
   return [0, ...ASKS_AGAIN_MINUTES].map(minutes => {
     const at = firstMs + minutes * MINUTE_MS;
+    const id = `${day.date}/${minutes ? `again-${minutes}` : 'first'}`;
     return {
-      id: `${day.date}/${minutes ? `again-${minutes}` : 'first'}`,
+      id,
+      occasion: occasionOf(id, firstMs, zone),
       at,
       title: say('startTitle'),
       body: say(minutes ? 'startAgain' : 'startBody'),
@@ -58,9 +61,16 @@ function remindersOfMeal(
   const mealMs = Date.parse(meal.time);
   // By minute, so that two which fall together arrive as one. A snooze ends on any second.
   const planned = new Map<number, PlannedReminder>();
-  const plan = (id: string, at: number, phrase: Phrase): void => {
+  const plan = (
+    id: string,
+    at: number,
+    phrase: Phrase,
+    clockMs?: number,
+  ): void => {
     planned.set(Math.floor(at / MINUTE_MS), {
       id,
+      occasion:
+        clockMs === undefined ? undefined : occasionOf(id, clockMs, zone),
       at,
       title: meal.label,
       body: say(phrase, mealMs),
@@ -75,16 +85,21 @@ function remindersOfMeal(
     schedule?.type !== 'hourly' &&
     meal === meals.find(({ scheduleId }) => scheduleId === schedule?.id);
   if (promptMs !== undefined && opensFixedDay)
-    plan(`${date}/first`, promptMs, 'firstMeal');
+    plan(`${date}/first`, promptMs, 'firstMeal', promptMs);
+  // Any other meal keeps its moment on a journey.
+  const followsClock =
+    schedule?.type !== 'hourly' && meal.source === 'template' && !meal.edited;
+  const clockMs = followsClock ? mealMs : undefined;
   meal.reminders.forEach(({ direction, minutes }) => {
     const early = direction === 'before';
     plan(
       `${meal.id}/${direction}-${minutes}`,
       mealMs + (early ? -minutes : minutes) * MINUTE_MS,
       early ? 'comingUp' : 'wasDue',
+      clockMs,
     );
   });
-  if (meal.atTime) plan(`${meal.id}/at`, mealMs, 'dueNow');
+  if (meal.atTime) plan(`${meal.id}/at`, mealMs, 'dueNow', clockMs);
   if (meal.snoozedUntil)
     plan(`${meal.id}/snooze`, Date.parse(meal.snoozedUntil), 'snoozeOver');
   return [...planned.values()];

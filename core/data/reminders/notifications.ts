@@ -23,7 +23,7 @@ export type ReminderInputs = {
 };
 
 function notificationOf(
-  { staleAt, ...reminder }: PlannedReminder,
+  { staleAt, occasion, ...reminder }: PlannedReminder,
   { channel }: ReminderSource,
   { sound, owner }: ReminderInputs,
 ): AppNotification {

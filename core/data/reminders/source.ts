@@ -6,6 +6,8 @@ export type PlannedReminder = Pick<
 > & {
   /** When it is withdrawn if it is still showing, in milliseconds. */
   staleAt: number;
+  /** Names a reminder that travel or other plans can move. It comes once, wherever they put it. */
+  occasion?: string;
 };
 
 /** What one subject wants to remind of. */

@@ -1,6 +1,7 @@
 import type { DrinkLog } from '../../models/drinks';
 import { ACTIONS_OF } from '../../models/reminders';
 import type { Settings } from '../../models/settings';
+import { occasionOf } from '../reminders/occasions';
 import type { PlannedReminder, ReminderSource } from '../reminders/source';
 import { HOUR_MS, MINUTE_MS } from '../time/calendar';
 import { totalOf, type Serving } from './drinkLog';
@@ -20,7 +21,7 @@ const QUIET_MS = 30 * MINUTE_MS;
 const MOST_A_DAY = 5;
 const LEAST_SPACING_MS = 2 * HOUR_MS;
 const ROUNDED_TO_MS = 5 * MINUTE_MS;
-/** A reminder gives way to a meal's by coming earlier, so that new plans never bring back one that has fired. */
+/** A reminder gives way to a meal's by coming earlier. */
 const MINUTES_EARLIER = [0, 15, 30, 45, 60];
 
 type Switches = Pick<Settings, 'waterEnabled' | 'waterReminders'>;
@@ -77,6 +78,7 @@ function remindersOn(
     return [
       {
         id: `water/${turn}`,
+        occasion: occasionOf(`${date}/water`, turn, zone),
         at,
         ...say(serving),
         about: { kind: 'water', date, ...serving },

@@ -32,6 +32,7 @@ export function weighInSource({
       .map(date => [
         {
           id: `${date}/weighIn`,
+          occasion: `${date}/weighIn@${settings.weighInTime}`,
           at: instantOf(date, settings.weighInTime, zone),
           ...words,
           about: { kind: 'weighIn', date },
