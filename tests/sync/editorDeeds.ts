@@ -8,23 +8,26 @@ import * as things from './things';
 
 const SCHEDULE = things.schedule();
 const MEALS = [0, 1].map(things.template);
-const SCHEDULE_FIELDS = [...SCHEDULE.fields, 'type', 'date', 'enabled'];
-const MEAL_FIELDS = [...MEALS[0].fields, 'id', 'offsetMin', 'order'];
+const SCHEDULE_FIELDS = [...SCHEDULE.fields, 'enabled'];
+const MEAL_FIELDS = [...MEALS[0].fields, 'id', 'order'];
 
 /** The schedule as a screen shows it, or undefined where it is gone. */
-const wholeIn = recordOf =>
+export const wholeIn = recordOf =>
   wholeSchedules([recordOf(SCHEDULE)].filter(isLive), MEALS.map(recordOf))[0];
-const isIn = (whole, { id }) => whole.templates.some(meal => meal.id === id);
+const shownIn = ({ schedule, templates }, { id }) =>
+  [schedule, ...templates].find(record => record.id === id);
+const isIn = (whole, meal) => Boolean(shownIn(whole, meal));
 
-/** The editor saves the schedule as it opened, with one field changed or one meal removed, or deletes it. */
-export default function editorDeeds(valuesFor) {
+/** The editor saves the schedule as it opened, with one field or its type changed or one meal removed, or deletes it. */
+export default function editorDeeds(changesFor) {
   return ({ thing, shown, recordOf, currentOf, serial }) => {
     const [opened, standing] = [recordOf, currentOf].map(wholeIn);
     if (!opened || !shown) return [];
     const meals = MEALS.filter(meal => isIn(opened, meal));
 
-    function save(sets) {
-      const setsOn = ({ id }) => (id === thing.id ? sets : {});
+    function save({ sets, mealSets = {} }) {
+      const setsOn = ({ id }) =>
+        id === thing.id ? sets : (mealSets[id] ?? {});
       const typed = (record, fields) => ({
         ...Object.fromEntries(fields.map(field => [field, record[field]])),
         ...setsOn(record),
@@ -38,12 +41,16 @@ export default function editorDeeds(valuesFor) {
       // What was deleted meanwhile comes back as the form shows it.
       const effectOn = one => {
         const stands = standing && (one === SCHEDULE || isIn(standing, one));
-        const back = !stands && one.read(recordOf(one));
+        const back = !stands && one.read(shownIn(opened, one));
         return { thing: one, sets: setsOn(one) && { ...back, ...setsOn(one) } };
       };
       // Removing a meal keeps the last one, whoever else removes that.
       const saved = [SCHEDULE, ...meals].filter(
-        one => !standing || one.id === thing.id || (!sets && one !== SCHEDULE),
+        one =>
+          !standing ||
+          one.id === thing.id ||
+          one.id in mealSets ||
+          (!sets && one !== SCHEDULE),
       );
       const remains = MEALS.filter(
         meal =>
@@ -51,8 +58,19 @@ export default function editorDeeds(valuesFor) {
           !meals.includes(meal) &&
           (isLive(currentOf(meal)) || currentOf(meal).deletedWith),
       );
+      // A save may store the place that the app had worked out for a meal.
+      const place = standing?.schedule.type === 'hourly' ? 'offsetMin' : 'time';
+      const placed = meals
+        .filter(meal => standing && isIn(standing, meal) && setsOn(meal))
+        .map(meal => ({
+          thing: meal,
+          sets: { [place]: shownIn(standing, meal)[place] },
+          perhaps: true,
+        }))
+        .filter(one => currentOf(one.thing)[place] !== one.sets[place]);
       return {
         effects: [
+          ...placed,
           ...saved.map(effectOn),
           ...remains.map(one => ({ thing: one, sets: null })),
         ],
@@ -61,9 +79,7 @@ export default function editorDeeds(valuesFor) {
       };
     }
 
-    const changes = Object.entries(valuesFor(serial, shown)).map(
-      ([field, value]) => save({ [field]: value }),
-    );
+    const changes = changesFor({ serial, opened, thing }).map(save);
     const deletion =
       thing.type === 'schedule'
         ? standing && {
@@ -74,7 +90,7 @@ export default function editorDeeds(valuesFor) {
             command: deleteSchedule(SCHEDULE.id),
             final: true,
           }
-        : meals.length > 1 && save(null);
+        : meals.length > 1 && save({ sets: null });
     return [...changes, ...changes, ...changes, deletion];
   };
 }

@@ -1,4 +1,9 @@
 import assert from 'node:assert/strict';
+import {
+  scheduleFormOf,
+  scheduleFormSchema,
+} from '../../core/data/meals/mealForms';
+import { wholeIn } from './editorDeeds';
 import { checkFeedback, checkNotices, checkOutcome } from './promise';
 import { seedOf, START_MS } from './seeds';
 import { THINGS } from './things';
@@ -9,6 +14,16 @@ const sorted = entries =>
 
 const describeEdit = ({ thing, at, ...edit }) =>
   `${(at - START_MS) / 1000} s ${thing.part} ${JSON.stringify(edit)}`;
+
+/** Every meal has what its schedule's type needs, and the editor would save the whole as it stands. */
+function checkSchedule({ schedule, templates }) {
+  const place = schedule.type === 'hourly' ? 'offsetMin' : 'time';
+  assert.ok(
+    templates.every(meal => meal[place] !== null) &&
+      scheduleFormSchema.safeParse(scheduleFormOf(schedule, templates)).success,
+    `Invalid: ${JSON.stringify({ schedule, templates })}`,
+  );
+}
 
 /** Checks the promise for one account, once every phone has synced. */
 export default async function judge(server, { token, user }, phones, edits) {
@@ -60,6 +75,8 @@ export default async function judge(server, { token, user }, phones, edits) {
       throw new Error([error.message, ...lines].join('\n'));
     }
   });
+  const whole = wholeIn(thing => records.find(isOf(thing)).record);
+  if (whole) checkSchedule(whole);
   const { feedback } = (await server.call('GET', '/feedback', { token })).body;
   checkFeedback(
     edits.filter(edit => edit.feedback),

@@ -33,7 +33,8 @@ export default async function simulate({ runs, seed, from = histories }) {
           .filter(({ device }) => Number.isInteger(device))
           .forEach(({ thing, sets }) => {
             const [field, ...others] = Object.keys(sets ?? {});
-            if (field && others.length === 0)
+            // A schedule's type is saved with its days.
+            if (field && (others.length === 0 || field === 'type'))
               savedAlone.add(`${thing.type}.${field}`);
           });
       }),

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import * as mealPlaces from '../../core/data/meals/mealPlaces';
 import * as edits from '../../core/data/sync/edits';
 import * as losses from '../../core/data/sync/losses';
 import * as merge from '../../core/data/sync/merge';
@@ -13,10 +14,12 @@ import { THINGS } from './things';
 
 const LONG_ENOUGH_MS = 600_000;
 
+const about = (...topics) => historiesOn(fc.constant(topics));
+
 afterEach(() => jest.restoreAllMocks());
 
 test(
-  '120 histories end with nothing lost or doubled, and every phone the same',
+  '150 histories end with nothing lost or doubled, and every phone the same',
   async () => {
     const { histories, confirmedEdits, undos, savedAlone } = await simulate({
       runs: 120,
@@ -25,7 +28,13 @@ test(
     expect(histories).toBe(120);
     expect(confirmedEdits).toBeGreaterThan(1000);
     expect(undos).toBeGreaterThan(100);
-    expect(new Set(savedAlone)).toEqual(
+    // A meal has an offset to edit only after its schedule's type was changed.
+    const retyping = await simulate({
+      runs: 30,
+      seed: 1,
+      from: about('schedule', 'template'),
+    });
+    expect(new Set([...savedAlone, ...retyping.savedAlone])).toEqual(
       new Set(
         THINGS.flatMap(({ type, fields }) =>
           fields.map(field => `${type}.${field}`),
@@ -75,7 +84,6 @@ const FAULTS = {
   },
 };
 
-const about = topic => historiesOn(fc.constant([topic]));
 const withoutUndo = ({ steps, ...history }) => ({
   ...history,
   steps: steps
@@ -133,6 +141,15 @@ const OLD_RULES = [
         return unseen ? flags : { ...flags, lost: flags.lost && entry.lost };
       });
     },
+  ],
+  [
+    'a meal has only the time or offset that it was saved with',
+    about('schedule', 'template'),
+    /Invalid: /,
+    () =>
+      jest
+        .spyOn(mealPlaces, 'placeMeals')
+        .mockImplementation((_, meals) => meals),
   ],
 ];
 

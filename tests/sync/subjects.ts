@@ -4,6 +4,7 @@
  * person means to set, or is null for a deletion. Values come from a serial number where they can,
  * so that the judge can tell whose they are.
  */
+import { shiftDate } from '../../core/data/time/calendar';
 import { DRINK_KEYS } from '../../core/models/drinks';
 import { REMINDER_SOUNDS } from '../../core/models/settings';
 import {
@@ -35,6 +36,7 @@ const MINUTE = 60_000;
 
 const stamp = ms => new Date(ms).toISOString();
 const timeOf = serial => stamp((13 * 60 + serial) * MINUTE).slice(11, 16);
+const laterDate = serial => shiftDate('2027-01-01', serial);
 const instant = (date, time) => `${date}T${time}:00.000Z`;
 const after = (value, values) =>
   values[(values.indexOf(value) + 1) % values.length];
@@ -172,6 +174,55 @@ function startDeeds({ thing, serial }) {
   return [deed(thing, sets, correctStart(thing.id, time))];
 }
 
+/** Another type needs its own days, and gives each meal a time or an offset. */
+function retyped(type, serial, { schedule, templates }) {
+  const [dated, hourly] = [type === 'date', type === 'hourly'];
+  const sets = {
+    type,
+    weekdays: dated ? [] : [serial % 7],
+    date: dated ? laterDate(serial) : null,
+  };
+  const place = index => ({
+    time: hourly ? null : timeOf(serial + 200 * index),
+    offsetMin: hourly ? index * (1 + serial) : null,
+  });
+  const replaced = hourly || schedule.type === 'hourly' ? templates : [];
+  return {
+    sets,
+    mealSets: Object.fromEntries(replaced.map(({ id }, at) => [id, place(at)])),
+  };
+}
+
+function scheduleChanges({ serial, opened }) {
+  const { type, weekdays } = opened.schedule;
+  const values = {
+    name: `schedule ${serial}`,
+    ...(type === 'date'
+      ? { date: laterDate(serial) }
+      : { weekdays: [(weekdays[0] + 1) % 7] }),
+    firstMealReminder: { enabled: true, time: timeOf(serial) },
+  };
+  return [
+    ...oneEach(values).map(sets => ({ sets })),
+    ...['weekly', 'date', 'hourly']
+      .filter(other => other !== type)
+      .map(other => retyped(other, serial, opened)),
+  ];
+}
+
+/** The first meal of an hour-based day stays at its start. */
+function templateChanges({ serial, opened, thing }) {
+  const { time, offsetMin } = opened.templates.find(
+    ({ id }) => id === thing.id,
+  );
+  return oneEach({
+    label: `meal ${serial}`,
+    ...(time && time !== timeOf(serial) && { time: timeOf(serial) }),
+    ...(offsetMin && offsetMin !== 1 + serial && { offsetMin: 1 + serial }),
+    reminders: [{ direction: 'before', minutes: 5 + (serial % 200) }],
+  }).map(sets => ({ sets }));
+}
+
 /** One with `form` can be left open while other devices change it. A `final` deed has no Undo. */
 export default {
   weighIn: { thingAt: things.weighIn, deeds: weighInDeeds, form: true },
@@ -187,19 +238,11 @@ export default {
   schedule: {
     thingAt: things.schedule,
     form: true,
-    deeds: editorDeeds((serial, { weekdays }) => ({
-      name: `schedule ${serial}`,
-      weekdays: [(weekdays[0] + 1) % 7],
-      firstMealReminder: { enabled: true, time: timeOf(serial) },
-    })),
+    deeds: editorDeeds(scheduleChanges),
   },
   template: {
     thingAt: things.template,
     form: true,
-    deeds: editorDeeds(serial => ({
-      label: `meal ${serial}`,
-      time: timeOf(serial),
-      reminders: [{ direction: 'before', minutes: 5 + (serial % 200) }],
-    })),
+    deeds: editorDeeds(templateChanges),
   },
 };

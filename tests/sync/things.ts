@@ -108,7 +108,9 @@ export const start = () =>
 export const schedule = () =>
   thing({ type: 'schedule', id: 'spare' }, [
     'name',
+    'type',
     'weekdays',
+    'date',
     'firstMealReminder',
   ]);
 
@@ -116,6 +118,7 @@ export const template = slot =>
   thing({ type: 'mealTemplate', id: `spare-${slot}` }, [
     'label',
     'time',
+    'offsetMin',
     'reminders',
   ]);
 
