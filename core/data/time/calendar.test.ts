@@ -32,6 +32,23 @@ test('23:30 in Los Angeles is still that day', () => {
   ]).toEqual(['2026-03-02', '23:30']);
 });
 
+test.each(['Europe/Berlin', 'Australia/Lord_Howe', 'Africa/Casablanca'])(
+  'every half hour of a spring in %s reads as Intl has it',
+  timeZone => {
+    const { format } = new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      timeStyle: 'short',
+    });
+    const instants = Array.from(
+      { length: 60 * 48 },
+      (_, index) => Date.parse('2026-02-10') + index * 30 * 60_000,
+    );
+    expect(instants.map(ms => localTime(ms, timeZone))).toEqual(
+      instants.map(ms => format(ms)),
+    );
+  },
+);
+
 test('dates shift across months, and weekday 0 is Sunday', () => {
   expect(shiftDate('2026-03-01', -1)).toBe('2026-02-28');
   expect(weekdayOf('2026-03-01')).toBe(0);

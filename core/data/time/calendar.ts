@@ -49,17 +49,25 @@ function readOffsetMs(minuteMs: number, zone: string): number {
   );
 }
 
-/** Intl is slow, and every plan of the coming days asks about the same minutes. */
 const offsets = new Map<string, number>();
 const OFFSETS_KEPT = 2000;
 
-function offsetMs(ms: number, zone: string): number {
+function keptOffsetMs(ms: number, zone: string): number {
   const minute = Math.floor(ms / MINUTE_MS);
   const key = `${zone} ${minute}`;
   const offset = offsets.get(key) ?? readOffsetMs(minute * MINUTE_MS, zone);
   if (offsets.size >= OFFSETS_KEPT) offsets.clear();
   offsets.set(key, offset);
   return offset;
+}
+
+/** Intl is slow, so it is asked about a day's two ends, and about the minute only where they differ. */
+function offsetMs(ms: number, zone: string): number {
+  const dayStart = Math.floor(ms / DAY_MS) * DAY_MS;
+  const atStart = keptOffsetMs(dayStart, zone);
+  return atStart === keptOffsetMs(dayStart + DAY_MS, zone)
+    ? atStart
+    : keptOffsetMs(ms, zone);
 }
 
 function wallClock(ms: number, zone: string): string {
