@@ -8,6 +8,7 @@ import {
   EVERY_DAY,
   mealRecords,
 } from '../../tests/support/mealRecords';
+import { openStorage } from '../records/storage';
 import { editSettings } from '../settings/commands';
 import { markMeal, editMeal } from '../meals/commands';
 import { refillInBackground } from './commands';
@@ -42,6 +43,17 @@ describe('the pending list', () => {
       '03-05 00:00 Late',
     ]);
     expect(phone.fired()).toEqual(['00:00 Late']);
+  });
+
+  test('is left alone while days long past are read', async () => {
+    const phone = await phoneAt('07:00', LUNCH);
+    const pending = jest.spyOn(phone.reminders, 'pending');
+    const read = name =>
+      phone.run(dispatch => dispatch(openStorage()).read([name]));
+    await read('dayPlan/2020-01');
+    expect(pending).not.toHaveBeenCalled();
+    await read('dayPlan/2026-03');
+    expect(pending).toHaveBeenCalledTimes(1);
   });
 
   test('is filled again when the system has lost it', async () => {

@@ -5,6 +5,7 @@ import {
   flush,
   fork,
   put,
+  select,
   take,
   takeEvery,
 } from 'typed-redux-saga';
@@ -20,6 +21,7 @@ import {
 import { notificationCameDue } from './slice';
 import SUBJECTS from './sources';
 import type { Services } from '../services';
+import type { RootState } from '../types';
 import { sessionRead } from '../account/slice';
 import { attempt, follow, run } from '../sagaEffects';
 
@@ -33,6 +35,14 @@ function bearsOnReminders(action: Action): boolean {
       SUBJECTS.some(({ reads }) =>
         reads.some(type => name.startsWith(shardOf({ type, id: '' }))),
       ),
+  );
+}
+
+/** A refill asks for the shards that it needs, so an import, export or fetch of other days needs none. */
+function isOfOtherDays({ records }: RootState, action: Action): boolean {
+  return (
+    shardsSeen.match(action) &&
+    !Object.keys(action.payload).some(name => name in records.wanted)
   );
 }
 
@@ -50,11 +60,12 @@ export function* keepReminded({ reminders }: Services): Generator {
     follow(reminders.onAnswer, answer => run(answerNotification(answer))),
   );
   try {
-    let afresh = true;
+    yield* run(refillReminders({ afresh: true }));
     while (true) {
-      yield* run(refillReminders({ afresh }));
       const since = [yield* take(causes), ...(yield* flush(causes))];
-      afresh = since.some(foregrounded.match);
+      const state: RootState = yield* select();
+      if (!since.every(cause => isOfOtherDays(state, cause)))
+        yield* run(refillReminders({ afresh: since.some(foregrounded.match) }));
     }
   } finally {
     causes.close();
