@@ -14,6 +14,7 @@ import {
   KEEP_MINE,
   talliesOf,
 } from '../../core/data/importing/account/accountPlan';
+import { planSchedules } from '../../core/data/importing/account/schedulePlan';
 import { useAppSelector } from '../../store/hooks';
 import {
   changesFor,
@@ -49,9 +50,17 @@ export default function AccountPreviewStep({
     [preview, setting, choices],
   );
   const { total, schedules } = changes;
-  const things = [...preview.records, ...schedules.counted];
-  const different = things.filter(one => hasKind(one, 'different')).length;
-  const deleted = things.filter(one => hasKind(one, 'deleted')).length;
+  // No choice changes these, and a file may hold tens of thousands of entries.
+  const { found, tallies, different, deleted } = useMemo(() => {
+    const { counted } = planSchedules(preview.schedules, setting, KEEP_MINE);
+    const things = [...preview.records, ...counted];
+    return {
+      found: things.length,
+      tallies: talliesOf(things),
+      different: things.filter(one => hasKind(one, 'different')).length,
+      deleted: things.filter(one => hasKind(one, 'deleted')).length,
+    };
+  }, [preview, setting]);
   const warnings = [
     ...fileWarnings(preview, t),
     ...switchedOffTexts(schedules.switchedOff, t),
@@ -67,15 +76,15 @@ export default function AccountPreviewStep({
     <>
       <LeadCard
         title={open.name}
-        figure={t('account.import.found', { count: things.length })}
+        figure={t('account.import.found', { count: found })}
         line={t('account.import.exported', {
           date: dateAt(preview.exportedAt),
         })}
       />
       <Notice tone="warning" message={warnings.join('\n')} />
-      {things.length > 0 && (
+      {found > 0 && (
         <Card flush title={t('account.import.inFile')}>
-          {talliesOf(things).map(tally => (
+          {tallies.map(tally => (
             <ListRow
               key={tally.type}
               title={kindText(tally, t)}

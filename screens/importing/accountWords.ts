@@ -61,11 +61,6 @@ export function describeAccount({
   schedules,
 }: AccountChanges): Describe {
   const { switchedOff, saves } = schedules;
-  // What was saved only to keep earlier days as they were is no entry of the file.
-  const planned = new Set([
-    ...records.map(({ type, record }) => `${type}/${record.id}`),
-    ...saves.map(({ after }) => `schedule/${after.id}`),
-  ]);
   return ({ edits, failure, changedMeanwhile }, undoing, t) => {
     const work = undoing ? 'undone' : 'imported';
     const notices = undoing || failure ? [] : switchedOffTexts(switchedOff, t);
@@ -73,6 +68,11 @@ export function describeAccount({
       notices.push(
         t('account.import.changedMeanwhile', { count: changedMeanwhile }),
       );
+    // What was saved only to keep earlier days as they were is no entry of the file.
+    const planned = new Set([
+      ...records.map(({ type, record }) => `${type}/${record.id}`),
+      ...saves.map(({ after }) => `schedule/${after.id}`),
+    ]);
     const count = new Set(edits.map(entryOf).filter(one => planned.has(one)))
       .size;
     return {

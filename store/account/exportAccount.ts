@@ -1,5 +1,5 @@
 import { EXPORT_FORMAT } from '../../core/data/importing/account/readAccountFile';
-import { byText } from '../../core/data/lists';
+import { byText, joined } from '../../core/data/lists';
 import { toStamp } from '../../core/data/sync/stamps';
 import type { Entry } from '../../core/models/entries';
 import { faultError } from '../../core/models/faults';
@@ -19,9 +19,7 @@ import type { Command } from '../types';
 const NO_LISTENER = { serverTime: () => undefined, received: () => undefined };
 
 /** A drink's id says nothing of its time. Every other dated record's id is its date. */
-const inOrder = byText(({ record }: Entry) =>
-  String((record as Version).at ?? record.id),
-);
+const inOrder = byText(({ at, id }: Version) => String(at ?? id));
 
 /**
  * Hands over the whole account as JSON, unsent changes included. Resolves to whether the server
@@ -43,12 +41,21 @@ export default function exportAccount(): Command<Promise<boolean>> {
     await dispatch(
       scanShards(undefined, shards => stored.push(...Object.values(shards))),
     );
-    const entries = stored.flat().sort(inOrder);
+    const entries = joined(stored);
     const unknown = await readUnknown(link.storage);
     const types = new Set([
       ...RECORD_TYPES,
       ...unknown.map(({ type }) => type),
     ]);
+    const all = [...entries, ...unknown];
+    const records: Record<string, Version[]> = {};
+    for (const type of types) {
+      records[type] = all
+        .filter(entry => entry.type === type && isLive(entry.record))
+        .map(({ record }) => record as Version)
+        .sort(inOrder);
+      await clock.yieldToScreen();
+    }
 
     // Asked after the scan, so that a message on its way is in one list or the other.
     const sent = pulled
@@ -62,7 +69,6 @@ export default function exportAccount(): Command<Promise<boolean>> {
     ];
 
     const state = getState();
-    if (selectAccountKey(state) !== accountKey) throw faultError('signedOut');
     const everything = {
       format: EXPORT_FORMAT,
       exportedAt: toStamp(clock.now()),
@@ -72,20 +78,17 @@ export default function exportAccount(): Command<Promise<boolean>> {
         ...selectUser(state),
         ...preferencesSchema.parse(selectSettings(state)),
       },
-      records: Object.fromEntries(
-        [...types].map(type => [
-          type,
-          [...entries, ...unknown].flatMap(entry =>
-            entry.type === type && isLive(entry.record) ? [entry.record] : [],
-          ),
-        ]),
-      ),
+      records,
       feedback: [...new Map(messages.map(one => [one.id, one])).values()],
     };
+    const text = JSON.stringify(everything, null, 2);
+    await clock.yieldToScreen();
+    if (selectAccountKey(getState()) !== accountKey)
+      throw faultError('signedOut');
     await files.share({
       name: `meal-reminder-${state.device.today}.json`,
       type: 'application/json',
-      text: JSON.stringify(everything, null, 2),
+      text,
     });
     return everything.complete;
   };

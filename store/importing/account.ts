@@ -29,7 +29,7 @@ import { selectIsPremium } from '../account/selectors';
 import { selectToday } from '../device/selectors';
 import { withHistory } from '../meals/history';
 import { selectRoutine, selectWholeSchedule } from '../meals/selectors';
-import { editRecords } from '../records/commands';
+import { saveEdits } from '../records/commands';
 import { scanShards } from '../records/loading';
 import { selectShard } from '../records/selectors';
 import { selectSettings } from '../settings/selectors';
@@ -155,7 +155,7 @@ export function importAccount(
             changedMeanwhile += 1;
           });
     const save = (slice: (ScheduleSave | Compared)[]): Command =>
-      editRecords(slice.flatMap(editsOf), edit => edits.push(edit));
+      saveEdits(slice.flatMap(editsOf), edit => edits.push(edit));
 
     // Saving a schedule reads and writes these, so they go before it. The schedules follow at once,
     // while the account is still as they were planned for.

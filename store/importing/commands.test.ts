@@ -134,6 +134,16 @@ test('an import that storage stops says so, and what it saved can be undone', as
   expect((await preview(daily(700))).fresh).toHaveLength(700);
 });
 
+test('an import is sent once all of it is saved', async () => {
+  const sentMeanwhile = [];
+  await swap(
+    swapsFor(await preview(daily(700)), () => false),
+    () => sentMeanwhile.push(world.server.records(EMAIL, 'weighIn').length),
+  );
+  expect(sentMeanwhile).toEqual([0, 0, 0]);
+  expect(await onServer()).toHaveLength(700);
+});
+
 test('the rest of an import never lands in the next account', async () => {
   const swaps = swapsFor(await preview(daily(700)), () => false);
   world.server.addUser('other@example.com', 'another long phrase');

@@ -16,7 +16,7 @@ import { writeCsv } from '../../core/data/importing/writeCsv';
 import { byText } from '../../core/data/lists';
 import type { WeighIn } from '../../core/models/weighIn';
 import { faultError } from '../../core/models/faults';
-import { editRecords } from '../records/commands';
+import { saveEdits } from '../records/commands';
 import { scanShards } from '../records/loading';
 import { liveIn } from '../records/liveIn';
 import { selectSettings } from '../settings/selectors';
@@ -115,7 +115,7 @@ export function swapWeighIns(
     });
     // Each is listed before it is saved, since a save that fails may still have written some months.
     const save = (slice: Swap[]): Command =>
-      editRecords(slice.map(editFor), edit => edits.push(edit));
+      saveEdits(slice.map(editFor), edit => edits.push(edit));
     const failure = await dispatch(saveInSlices(swaps, save, onProgress));
     return { edits, changedMeanwhile, failure };
   };

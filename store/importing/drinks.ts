@@ -18,7 +18,7 @@ import type { Edit, EditReceipt } from '../../core/data/sync/edits';
 import type { DrinkLog } from '../../core/models/drinks';
 import { faultError } from '../../core/models/faults';
 import { readTime } from '../device/saga';
-import { editRecords } from '../records/commands';
+import { saveEdits } from '../records/commands';
 import { liveIn } from '../records/liveIn';
 import { scanShards } from '../records/loading';
 import { selectSettings } from '../settings/selectors';
@@ -76,7 +76,7 @@ export function saveDrinks(
       change: logged => (logged ? undefined : { date, at, iconId, volumeMl }),
     });
     const save = (slice: NewDrink[]): Command =>
-      editRecords(slice.map(editFor), edit => edits.push(edit));
+      saveEdits(slice.map(editFor), edit => edits.push(edit));
     const failure = await dispatch(saveInSlices(drinks, save, onProgress));
     return { edits, changedMeanwhile: 0, failure };
   };

@@ -2,6 +2,7 @@ import { inSlices } from '../../core/data/lists';
 import type { EditReceipt } from '../../core/data/sync/edits';
 import { faultError, faultOf, type Fault } from '../../core/models/faults';
 import { selectAccountKey } from '../account/selectors';
+import { syncRequested } from '../events';
 import { undoEdits } from '../records/commands';
 import type { Command } from '../types';
 
@@ -16,7 +17,10 @@ export type Receipt = {
 
 const ENTRIES_PER_SAVE = 300;
 
-/** Saves a few months at a time, and stops at the first failure, which it returns. */
+/**
+ * Saves a few months at a time, and stops at the first failure, which it returns. The sync is woken
+ * at the end, since it would take every other turn at the storage.
+ */
 export function saveInSlices<Item>(
   items: Item[],
   save: (slice: Item[]) => Command,
@@ -37,6 +41,8 @@ export function saveInSlices<Item>(
       return undefined;
     } catch (error) {
       return faultOf(error);
+    } finally {
+      dispatch(syncRequested());
     }
   };
 }

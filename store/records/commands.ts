@@ -18,10 +18,10 @@ import { openStorage } from './storage';
 import type { Command } from '../types';
 
 /**
- * Saves edits on the device and queues them for the server. It rejects if they were not saved.
+ * Saves edits on the device, where the next sync finds them. It rejects if they were not saved.
  * Edits within one shard are saved together or not at all.
  */
-export function editRecords(
+export function saveEdits(
   edits: Edit[],
   onEdit?: (receipt: EditReceipt) => void,
 ): Command {
@@ -50,6 +50,16 @@ export function editRecords(
         },
       })),
     );
+  };
+}
+
+/** Saves edits, and has them sent at once. */
+export function editRecords(
+  edits: Edit[],
+  onEdit?: (receipt: EditReceipt) => void,
+): Command {
+  return async dispatch => {
+    await dispatch(saveEdits(edits, onEdit));
     dispatch(syncRequested());
   };
 }

@@ -1,4 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { joined } from '../../core/data/lists';
 import { isFlagged, type Entry } from '../../core/models/entries';
 import type { RootState } from '../types';
 import { selectShards } from '../records/selectors';
@@ -8,7 +9,7 @@ const flaggedIn = weakMapMemoize((entries: Entry[]) =>
 );
 
 export const selectFlagged = createSelector([selectShards], shards =>
-  Object.values(shards).flatMap(entries => flaggedIn(entries)),
+  joined(Object.values(shards).map(entries => flaggedIn(entries))),
 );
 
 /** Refused by the server, and waiting for Retry or Discard. */

@@ -1,6 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { byText } from '../../core/data/lists';
+import { byText, joined } from '../../core/data/lists';
 import { readableRecord } from '../../core/data/sync/readable';
 import { isShardOf } from '../../core/data/sync/shards';
 import type { Reading } from '../../core/data/weighIns/trend';
@@ -60,10 +60,6 @@ const selectMonths = createSelector(
       .filter(entries => oldestFirst(entries).length > 0),
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
-
-/** Several times faster than `flat` on thousands of items. */
-const joined = <Item>(lists: Item[][]): Item[] =>
-  ([] as Item[]).concat(...lists);
 
 /** The list: newest first, each month under its heading. */
 export const selectLogLines = createSelector([selectMonths], months => {

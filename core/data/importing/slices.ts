@@ -3,7 +3,7 @@ import { inSlices } from '../lists';
 /** Work that yields wherever it can pause, so that a screen can draw in between. */
 export type Sliced<Result> = Generator<void, Result, void>;
 
-const ITEMS_PER_SLICE = 200;
+export const ITEMS_PER_SLICE = 200;
 
 export function* forEachSliced<Item>(
   items: readonly Item[],

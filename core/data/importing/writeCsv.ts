@@ -12,11 +12,19 @@ export function textCell(text: string): string {
   return needsApostrophe(text) ? `'${text}` : text;
 }
 
-export function csvOf(rows: (string | number)[][]): string {
+type Row = (string | number)[];
+
+/** One row at least. */
+export function csvLines(rows: Row[]): string {
   const csv = Papa.unparse(rows, {
     quotes: (cell: unknown) => /[;\t']/.test(String(cell)),
   });
-  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+  return `${csv}\r\n`;
+}
+
+/** A file, or its start, to which more lines can be added. */
+export function csvOf(rows: Row[]): string {
+  return BYTE_ORDER_MARK + csvLines(rows);
 }
 
 /**

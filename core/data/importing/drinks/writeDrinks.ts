@@ -1,9 +1,10 @@
 import type { DrinkLog } from '../../../models/drinks';
 import type { VolumeUnit } from '../../../models/settings';
+import { inSlices } from '../../lists';
 import { localTime } from '../../time/calendar';
 import { toShown } from '../../units/units';
-import { forEachSliced, type Sliced } from '../slices';
-import { csvOf } from '../writeCsv';
+import { ITEMS_PER_SLICE, type Sliced } from '../slices';
+import { csvLines, csvOf } from '../writeCsv';
 
 /** With it the file reads back the same in another time zone. */
 export const INSTANT_HEADING = 'Instant (UTC)';
@@ -15,7 +16,7 @@ export function* writeDrinks(
   zone: string,
 ): Sliced<string> {
   const inOunces = unit === 'oz';
-  const rows: (string | number)[][] = [
+  let text = csvOf([
     [
       'Date',
       'Time',
@@ -24,16 +25,19 @@ export function* writeDrinks(
       ...(inOunces ? ['Amount (oz)'] : []),
       INSTANT_HEADING,
     ],
-  ];
-  yield* forEachSliced(logs, ({ date, at, iconId, volumeMl }) => {
-    rows.push([
-      date,
-      localTime(Date.parse(at), zone),
-      iconId,
-      volumeMl,
-      ...(inOunces ? [toShown(volumeMl, 'oz')] : []),
-      at,
-    ]);
-  });
-  return csvOf(rows);
+  ]);
+  for (const slice of inSlices(logs, ITEMS_PER_SLICE)) {
+    text += csvLines(
+      slice.map(({ date, at, iconId, volumeMl }) => [
+        date,
+        localTime(Date.parse(at), zone),
+        iconId,
+        volumeMl,
+        ...(inOunces ? [toShown(volumeMl, 'oz')] : []),
+        at,
+      ]),
+    );
+    yield;
+  }
+  return text;
 }
