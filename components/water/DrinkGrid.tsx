@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { DRINK_KEYS, type DrinkKey } from '../../core/models/drinks';
@@ -37,11 +37,7 @@ const useStyles = themedStyles(({ colors }) => ({
 }));
 
 /** The fourteen drinks, in as many columns as the longest name allows. */
-export default function DrinkGrid({
-  onPress,
-  onLongPress,
-  chosen,
-}: Props): ReactNode {
+function DrinkGrid({ onPress, onLongPress, chosen }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
@@ -91,3 +87,5 @@ export default function DrinkGrid({
     </View>
   );
 }
+
+export default memo(DrinkGrid);

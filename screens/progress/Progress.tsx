@@ -1,6 +1,5 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
 import Page from '../../components/Page';
 import ThemedText from '../../components/ThemedText';
 import { LATE_FROM_MINUTES } from '../../core/data/meals/outcomes';
@@ -15,7 +14,7 @@ import type { ScreenProps } from '../routes';
 import MealCalendar from './MealCalendar';
 import PeriodCards from './PeriodCards';
 import { NO_FIGURE, onTimeFigure } from './progressWords';
-import ReportSheet from './ReportSheet';
+import ReportButton from './ReportButton';
 
 export default function Progress({
   navigation,
@@ -23,7 +22,6 @@ export default function Progress({
   const { t } = useTranslation();
   const today = useAppSelector(selectToday);
   const now = useAppSelector(selectNow);
-  const [reporting, setReporting] = useState(false);
   const period = usePeriod();
   const { range } = period;
   const { from, to } = range;
@@ -56,21 +54,10 @@ export default function Progress({
         onOpen={openDay}
       />
       <PeriodCards range={range} meals={figures} />
-      <Button
-        kind="secondary"
-        glyph="file-document-outline"
-        label={t('progress.form.title')}
-        onPress={() => setReporting(true)}
-      />
+      <ReportButton range={{ from, to: lastShown }} />
       <ThemedText variant="footnote">
         {t('progress.rule', { minutes: LATE_FROM_MINUTES })}
       </ThemedText>
-      {reporting && (
-        <ReportSheet
-          range={{ from, to: lastShown }}
-          onClose={() => setReporting(false)}
-        />
-      )}
     </Page>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import Card from '../../components/Card';
 import DrinkGrid from '../../components/water/DrinkGrid';
 import useFormats from '../../context/useFormats';
@@ -21,6 +22,13 @@ export default function AddDrink({ earlierDay }: Props): ReactNode {
     setOpened(undefined);
     navigation.navigate('DrinkSizes', { drink });
   };
+  const open = useLatestCallback((drink: DrinkKey) =>
+    setOpened({ drink, earlierDay }),
+  );
+  const hold = useLatestCallback((drink: DrinkKey) => {
+    hapticTick();
+    editSizes(drink);
+  });
   return (
     <Card
       title={
@@ -30,13 +38,7 @@ export default function AddDrink({ earlierDay }: Props): ReactNode {
       }
     >
       <RecentServings earlierDay={earlierDay} />
-      <DrinkGrid
-        onPress={drink => setOpened({ drink, earlierDay })}
-        onLongPress={drink => {
-          hapticTick();
-          editSizes(drink);
-        }}
-      />
+      <DrinkGrid onPress={open} onLongPress={hold} />
       {opened && (
         <LogDrinkSheet
           {...opened}

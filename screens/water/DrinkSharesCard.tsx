@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormats from '../../context/useFormats';
@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   },
 });
 
-export default function DrinkSharesCard({ shares }: Props): ReactNode {
+function DrinkSharesCard({ shares }: Props): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
   return (
@@ -48,3 +48,5 @@ export default function DrinkSharesCard({ shares }: Props): ReactNode {
     </Card>
   );
 }
+
+export default memo(DrinkSharesCard);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ServingButton from './ServingButton';
@@ -9,7 +9,7 @@ import useRecentServings from './useRecentServings';
 
 type Props = { earlierDay: string | undefined };
 
-export default function RecentServings({ earlierDay }: Props): ReactNode {
+function RecentServings({ earlierDay }: Props): ReactNode {
   const { t } = useTranslation();
   // In the grid's order, not by time, so that a button stays under the finger for a second tap.
   const servings = [...useRecentServings()].sort(
@@ -30,3 +30,5 @@ export default function RecentServings({ earlierDay }: Props): ReactNode {
     </View>
   );
 }
+
+export default memo(RecentServings);

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import equal from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { GlyphName } from '../../components/icons/Glyph';
@@ -31,7 +32,7 @@ const styles = StyleSheet.create({
   },
 });
 
-export default function WeighInRow({
+function WeighInRow({
   line: { weighIn, previousKg, unsent, endsMonth },
   formats,
   onEdit,
@@ -71,3 +72,6 @@ export default function WeighInRow({
     </View>
   );
 }
+
+// A save makes its whole month's lines anew.
+export default memo(WeighInRow, equal);

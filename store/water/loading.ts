@@ -17,7 +17,7 @@ import {
 } from './slice';
 
 /** Stored summaries read between two frames. */
-const SUMMARIES_PER_SLICE = 60;
+const SUMMARIES_PER_SLICE = 200;
 
 /** Reads the newest few shards of drinks, unless today's has enough recent servings. */
 export function loadRecentDrinks(): Command {
@@ -54,6 +54,7 @@ function summariseAll(): Command {
       dispatch(openStorage()),
       selectAccountKey(getState()),
     ];
+    // Each reading of storage lets the screen draw.
     for (const names of inSlices(
       await dispatch(listShards('drinkLog')),
       SUMMARIES_PER_SLICE,
@@ -75,7 +76,6 @@ function summariseAll(): Command {
         await clock.yieldToScreen();
       }
       dispatch(scanReached(names.at(-1)));
-      await clock.yieldToScreen();
     }
   };
 }

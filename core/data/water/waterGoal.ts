@@ -85,7 +85,7 @@ export function goalsAsOf(settings: GoalSettings, today: string): GoalSettings {
 }
 
 /** Amounts that came from ounces are no whole millilitres, and are compared as ounces too. */
-function reaches(totalMl: number, goalMl: number): boolean {
+export function reaches(totalMl: number, goalMl: number): boolean {
   if ([totalMl, goalMl].every(Number.isInteger)) return totalMl >= goalMl;
   return (['ml', 'oz'] as const).some(
     unit => toShown(totalMl, unit) >= toShown(goalMl, unit),

@@ -6,7 +6,13 @@ import {
   weekdayOf,
 } from '../time/calendar';
 import { totalOf, totalsByDate } from './drinkLog';
-import { progressOn, type DayProgress, type GoalSettings } from './waterGoal';
+import {
+  goalOn,
+  progressOn,
+  reaches,
+  type DayProgress,
+  type GoalSettings,
+} from './waterGoal';
 
 export const SPANS = ['week', 'month'] as const;
 
@@ -92,7 +98,7 @@ export function metDaysOf(
   settings: GoalSettings,
 ): number[] {
   return Object.entries(totals)
-    .filter(([date, totalMl]) => progressOn(settings, date, totalMl).met)
+    .filter(([date, totalMl]) => reaches(totalMl, goalOn(settings, date)))
     .map(([date]) => dayNumber(date));
 }
 
