@@ -5,13 +5,16 @@ import { tap } from './app';
 export async function printedBy(page, button) {
   await page.evaluate(() => {
     window.printed = new Promise(resolve => {
-      const watch = ({ target }) =>
-        target.contentWindow?.addEventListener('beforeprint', () =>
-          resolve(
-            `<!doctype html>${target.contentDocument.documentElement.outerHTML}`,
+      document.addEventListener(
+        'load',
+        ({ target }) =>
+          target.contentWindow?.addEventListener('beforeprint', () =>
+            resolve(
+              `<!doctype html>${target.contentDocument.documentElement.outerHTML}`,
+            ),
           ),
-        );
-      document.addEventListener('load', watch, true);
+        true,
+      );
     });
   });
   await tap(page, button);
