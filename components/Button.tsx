@@ -5,6 +5,7 @@ import useTheme from '../styles/useTheme';
 import type { Colors, TextTone } from '../styles/colors';
 import type { Handler } from './handler';
 import Glyph, { type GlyphName } from './icons/Glyph';
+import memoControl from './memoControl';
 import Tappable from './Tappable';
 import ThemedText from './ThemedText';
 
@@ -42,7 +43,7 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
 });
 
-export default function Button({
+function Button({
   label,
   onPress,
   kind = 'primary',
@@ -77,3 +78,5 @@ export default function Button({
     </Tappable>
   );
 }
+
+export default memoControl(Button);

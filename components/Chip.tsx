@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { radius, space } from '../styles/theme';
 import { themedStyles } from '../styles/useTheme';
 import type { Handler } from './handler';
+import memoControl from './memoControl';
 import Tappable from './Tappable';
 import ThemedText from './ThemedText';
 
@@ -30,7 +31,7 @@ const useStyles = themedStyles(({ colors }) => ({
   chosen: { backgroundColor: colors.fill.blue, borderColor: colors.fill.blue },
 }));
 
-export default function Chip({
+function Chip({
   label,
   onPress,
   name = label,
@@ -55,3 +56,5 @@ export default function Chip({
     </Tappable>
   );
 }
+
+export default memoControl(Chip);

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import useTheme from '../styles/useTheme';
 import type { Handler } from './handler';
 import Glyph, { type GlyphName } from './icons/Glyph';
+import memoControl from './memoControl';
 import Tappable from './Tappable';
 
 type Props = {
@@ -16,7 +17,7 @@ type Props = {
 
 const styles = StyleSheet.create({ button: { alignItems: 'center' } });
 
-export default function GlyphButton({
+function GlyphButton({
   name,
   glyph,
   onPress,
@@ -37,3 +38,5 @@ export default function GlyphButton({
     </Tappable>
   );
 }
+
+export default memoControl(GlyphButton);

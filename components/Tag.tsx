@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { radius, space } from '../styles/theme';
 import useTheme, { themedStyles } from '../styles/useTheme';
 import type { Colors } from '../styles/colors';
@@ -18,7 +18,7 @@ const useStyles = themedStyles(({ colors }) => ({
   grey: { color: colors.text.secondary, backgroundColor: colors.page },
 }));
 
-export default function Tag({ label, tone = 'grey' }: Props): ReactNode {
+function Tag({ label, tone = 'grey' }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const toned =
@@ -31,3 +31,5 @@ export default function Tag({ label, tone = 'grey' }: Props): ReactNode {
     </ThemedText>
   );
 }
+
+export default memo(Tag);

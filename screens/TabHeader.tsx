@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Heading from '../components/Heading';
@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
   },
 });
 
-export default function TabHeader({ title }: Props): ReactNode {
+function TabHeader({ title }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top + space.m }]}>
@@ -28,3 +28,5 @@ export default function TabHeader({ title }: Props): ReactNode {
     </View>
   );
 }
+
+export default memo(TabHeader);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { Formats } from '../../utils/formats';
 import PickerField from './PickerField';
@@ -6,7 +6,7 @@ import PickerField from './PickerField';
 type Props = { name: string; label: string; hint?: string; formats: Formats };
 
 /** A clock time of the surrounding form. */
-export default function TimeField({ name, ...rest }: Props): ReactNode {
+function TimeField({ name, ...rest }: Props): ReactNode {
   const { field, fieldState } = useController({ name });
   return (
     <PickerField
@@ -18,3 +18,5 @@ export default function TimeField({ name, ...rest }: Props): ReactNode {
     />
   );
 }
+
+export default memo(TimeField);

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { GlyphName } from './glyphNames';
 
 export type { GlyphName };
@@ -7,8 +7,10 @@ export type { GlyphName };
 type Props = { name: GlyphName; color: string; size?: number };
 
 /** Decoration only: whatever holds it carries the name. */
-export default function Glyph({ name, color, size = 22 }: Props): ReactNode {
+function Glyph({ name, color, size = 22 }: Props): ReactNode {
   return (
     <MaterialCommunityIcons name={name} color={color} size={size} aria-hidden />
   );
 }
+
+export default memo(Glyph);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '../../styles/theme';
 import useTheme from '../../styles/useTheme';
@@ -14,11 +14,7 @@ const styles = StyleSheet.create({
   },
 });
 
-export default function GlyphCircle({
-  name,
-  color,
-  size = 40,
-}: Props): ReactNode {
+function GlyphCircle({ name, color, size = 40 }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <View
@@ -39,3 +35,5 @@ export default function GlyphCircle({
     </View>
   );
 }
+
+export default memo(GlyphCircle);

@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { memo, Fragment, type ReactNode } from 'react';
 import { useController, useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ReminderRow } from '../../core/data/meals/mealForms';
@@ -18,7 +18,7 @@ type Props = {
   meal: string;
 };
 
-export default function ReminderFields({ path, meal }: Props): ReactNode {
+function ReminderFields({ path, meal }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const prefix = path ? `${path}.` : '';
@@ -95,3 +95,5 @@ export default function ReminderFields({ path, meal }: Props): ReactNode {
     </>
   );
 }
+
+export default memo(ReminderFields);

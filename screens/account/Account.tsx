@@ -7,6 +7,7 @@ import GlyphCircle from '../../components/icons/GlyphCircle';
 import ListRow from '../../components/ListRow';
 import Page from '../../components/Page';
 import ThemedText from '../../components/ThemedText';
+import useBelowFold from '../../components/useBelowFold';
 import useFormats from '../../context/useFormats';
 import { useAppSelector, useRefresh } from '../../store/hooks';
 import { selectServer, selectUser } from '../../store/account/selectors';
@@ -35,6 +36,7 @@ export default function Account(): ReactNode {
   const { dateAt } = useFormats();
   const navigation = useAppNavigation();
   const refresh = useRefresh();
+  const belowFold = useBelowFold();
   const [changing, setChanging] = useState<'email' | 'password'>();
   // A new password signs the other devices out, so their list starts afresh.
   const [passwordChanges, setPasswordChanges] = useState(0);
@@ -74,18 +76,23 @@ export default function Account(): ReactNode {
           onPress={() => setChanging('password')}
         />
       </Card>
-      <Devices key={passwordChanges} />
-      <Card title={t('account.export.title')}>
-        <ThemedText>{t('account.export.intro')}</ThemedText>
-        <ExportButton />
-        <Button
-          kind="secondary"
-          glyph="tray-arrow-down"
-          label={t('account.import.open')}
-          onPress={() => navigation.navigate('Import')}
-        />
-      </Card>
-      <LeaveCard />
+      {belowFold && (
+        <>
+          {' '}
+          <Devices key={passwordChanges} />
+          <Card title={t('account.export.title')}>
+            <ThemedText>{t('account.export.intro')}</ThemedText>
+            <ExportButton />
+            <Button
+              kind="secondary"
+              glyph="tray-arrow-down"
+              label={t('account.import.open')}
+              onPress={() => navigation.navigate('Import')}
+            />
+          </Card>
+          <LeaveCard />
+        </>
+      )}
       {changing === 'email' && (
         <ChangeEmail email={user.email} onClose={close} />
       )}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
@@ -14,9 +14,9 @@ export type MealFieldsProps = {
   index: number;
   hourly: boolean;
   /** Missing for a schedule's only meal. */
-  onRemove?: () => void;
+  onRemove?: (index: number) => void;
   /** Missing where every meal has the same reminders. */
-  onRemindAll?: () => void;
+  onRemindAll?: (index: number) => void;
 };
 
 const USUAL_MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
 });
 
 /** One meal of the surrounding schedule form. */
-export default function MealFields({
+function MealFields({
   index,
   hourly,
   onRemove,
@@ -60,16 +60,18 @@ export default function MealFields({
         <Button
           kind="link"
           label={t('meals.editor.remindAll')}
-          onPress={onRemindAll}
+          onPress={() => onRemindAll(index)}
         />
       )}
       {onRemove && (
         <Button
           kind="dangerLink"
           label={t('meals.editor.removeMeal', { place })}
-          onPress={onRemove}
+          onPress={() => onRemove(index)}
         />
       )}
     </View>
   );
 }
+
+export default memo(MealFields);

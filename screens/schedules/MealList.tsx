@@ -1,17 +1,14 @@
-import type { ReactNode } from 'react';
-import {
-  useFieldArray,
-  useFormContext,
-  useFormState,
-  useWatch,
-} from 'react-hook-form';
+import { memo, type ReactNode } from 'react';
+import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import Field from '../../components/forms/Field';
 import ReminderStyles from '../../components/meals/ReminderStyles';
+import useBelowFold from '../../components/useBelowFold';
 import {
   minutesOfOffset,
   nextMealRow,
@@ -31,28 +28,37 @@ import { themedStyles } from '../../styles/useTheme';
 import MealRow from './MealRow';
 
 const GAPS_IN_MINUTES = [120, 180, 240, 300];
+const ROWS_IN_SIGHT = 5;
 
 const useStyles = themedStyles(({ surfaces }) => ({
   foot: { ...surfaces.hairline, ...layout.inset, paddingTop: space.m },
 }));
 
 /** The meals of the surrounding schedule form. */
-export default function MealList(): ReactNode {
+function MealList(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { control } = useFormContext<ScheduleForm>();
-  const { errors } = useFormState({ control });
-  const { fields, append, remove, replace } = useFieldArray({
-    control,
+  const { errors } = useFormState<ScheduleForm>();
+  const { fields, append, remove, replace } = useFieldArray<
+    ScheduleForm,
+    'meals'
+  >({
     name: 'meals',
   });
-  const [type, watched] = useWatch({ control, name: ['type', 'meals'] });
+  const [type, watched] = useWatch<ScheduleForm, ['type', 'meals']>({
+    name: ['type', 'meals'],
+  });
   // What is watched follows an added or removed row one render later.
   const meals: Meal[] = watched.length === fields.length ? watched : fields;
   const several = meals.length > 1;
   const alike = remindAlike(meals);
   const remindAllAs = (model: Reminding): void =>
     replace(meals.map(meal => ({ ...meal, ...remindingOf(model) })));
+  const remindAllLike = useLatestCallback((index: number) => {
+    if (meals[index]) remindAllAs(meals[index]);
+  });
+  const removeAt = useLatestCallback((index: number) => remove(index));
+  const drawn = useBelowFold() ? meals : meals.slice(0, ROWS_IN_SIGHT);
   return (
     <Card
       flush
@@ -93,7 +99,7 @@ export default function MealList(): ReactNode {
           </Field>
         </View>
       )}
-      {meals.map((meal, index) => (
+      {drawn.map((meal, index) => (
         <MealRow
           key={fields[index]?.id}
           meal={meal}
@@ -101,8 +107,8 @@ export default function MealList(): ReactNode {
           hourly={type === 'hourly'}
           startsOpen={!several || fields[index]?.label === ''}
           wrong={Boolean(errors.meals?.[index])}
-          onRemove={several ? () => remove(index) : undefined}
-          onRemindAll={alike ? undefined : () => remindAllAs(meal)}
+          onRemove={several ? removeAt : undefined}
+          onRemindAll={alike ? undefined : remindAllLike}
         />
       ))}
       {several && (
@@ -118,3 +124,5 @@ export default function MealList(): ReactNode {
     </Card>
   );
 }
+
+export default memo(MealList);

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import equal from 'fast-deep-equal';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Glyph from '../../components/icons/Glyph';
@@ -28,12 +29,7 @@ const useStyles = themedStyles(() => ({
 }));
 
 /** A meal in two lines, which open onto its fields. */
-export default function MealRow({
-  meal,
-  startsOpen,
-  wrong,
-  ...fields
-}: Props): ReactNode {
+function MealRow({ meal, startsOpen, wrong, ...fields }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, surfaces } = useTheme();
@@ -71,3 +67,6 @@ export default function MealRow({
     </View>
   );
 }
+
+// The form copies every meal at each change.
+export default memo(MealRow, equal);

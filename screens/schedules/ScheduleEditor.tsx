@@ -7,6 +7,7 @@ import useSavingForm from '../../components/forms/useSavingForm';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import { showFailure } from '../../components/toast';
+import useBelowFold from '../../components/useBelowFold';
 import {
   NEW_SCHEDULE,
   scheduleFormOf,
@@ -67,6 +68,7 @@ export default function ScheduleEditor({
   const { control, formState } = form;
   useDiscardGuard(formState.isDirty, finished);
   const enabled = useWatch({ control, name: 'enabled' });
+  const belowFold = useBelowFold();
   const { errors } = formState;
   const fault =
     form.problem ??
@@ -104,9 +106,9 @@ export default function ScheduleEditor({
       <FormProvider {...form}>
         <ScheduleFields isNew={!opened} />
         <MealList />
-        <ScheduleSwitches />
+        {belowFold && <ScheduleSwitches />}
       </FormProvider>
-      {opened && (
+      {belowFold && opened && (
         <>
           <Button
             kind="link"

@@ -1,38 +1,20 @@
-import type { ReactNode } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { memo, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
-import Field from '../../components/forms/Field';
 import TextField from '../../components/forms/TextField';
 import SuggestedNames from '../../components/meals/SuggestedNames';
 import DateCalendar from './DateCalendar';
 import WeekdayPicker from './WeekdayPicker';
-import Segments from '../../components/Segments';
+import ScheduleType from './ScheduleType';
 import type { ScheduleForm } from '../../core/data/meals/mealForms';
-import { scheduleSchema } from '../../core/models/meals';
 
 const USUAL_NAMES = ['workWeek', 'weekend', 'holiday'] as const;
-const PROMPT = 'firstMealReminder.enabled';
 
 /** The name, type and days of the surrounding form's schedule. */
-export default function ScheduleFields({
-  isNew,
-}: {
-  isNew: boolean;
-}): ReactNode {
+function ScheduleFields({ isNew }: { isNew: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { control, formState, getFieldState, setValue } =
-    useFormContext<ScheduleForm>();
-  const { field: type } = useController({ control, name: 'type' });
-  const changeType = (chosen: ScheduleForm['type']): void => {
-    type.onChange(chosen);
-    if (!isNew || getFieldState(PROMPT).isTouched) return;
-    const opened = formState.defaultValues;
-    // Nothing else would remind of a day that has not been started.
-    if (chosen === 'hourly') setValue(PROMPT, true);
-    else if (opened?.type === 'hourly') setValue(PROMPT, false);
-    else setValue(PROMPT, Boolean(opened?.firstMealReminder?.enabled));
-  };
+  const type = useWatch<ScheduleForm, 'type'>({ name: 'type' });
   return (
     <Card>
       <TextField name="name" label={t('meals.editor.name')} />
@@ -40,21 +22,10 @@ export default function ScheduleFields({
         field="name"
         names={USUAL_NAMES.map(name => t(`meals.scheduleNames.${name}`))}
       />
-      <Field
-        label={t('meals.editor.type')}
-        hint={t(`meals.types.${type.value}.hint`)}
-      >
-        <Segments
-          name={t('meals.editor.type')}
-          options={scheduleSchema.shape.type.options.map(value => ({
-            value,
-            label: t(`meals.types.${value}.label`),
-          }))}
-          value={type.value}
-          onChange={changeType}
-        />
-      </Field>
-      {type.value === 'date' ? <DateCalendar /> : <WeekdayPicker />}
+      <ScheduleType isNew={isNew} />
+      {type === 'date' ? <DateCalendar /> : <WeekdayPicker />}
     </Card>
   );
 }
+
+export default memo(ScheduleFields);

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import equal from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Toggle from '../../components/forms/Toggle';
@@ -26,10 +27,7 @@ const LOOKS = {
   hourly: { glyph: 'timer-outline', fill: 'purple' },
 } as const;
 
-export default function ScheduleRow({
-  schedule,
-  templates,
-}: WholeSchedule): ReactNode {
+function ScheduleRow({ schedule, templates }: WholeSchedule): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
@@ -81,3 +79,6 @@ export default function ScheduleRow({
     />
   );
 }
+
+// A change to one schedule works out the meals of all anew.
+export default memo(ScheduleRow, equal);

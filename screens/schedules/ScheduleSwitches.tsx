@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { memo, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Card from '../../components/Card';
@@ -7,15 +7,15 @@ import TimeField from '../../components/forms/TimeField';
 import ToggleLine from '../../components/forms/ToggleLine';
 import useFormats from '../../context/useFormats';
 import type { ScheduleForm } from '../../core/data/meals/mealForms';
+import { PROMPT } from './ScheduleType';
 
 /** Whether the surrounding form's schedule is on, and its first-meal reminder. */
-export default function ScheduleSwitches(): ReactNode {
+function ScheduleSwitches(): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { control } = useFormContext<ScheduleForm>();
-  const type = useWatch({ control, name: 'type' });
-  const enabled = useController({ control, name: 'enabled' });
-  const prompt = useController({ control, name: 'firstMealReminder.enabled' });
+  const type = useWatch<ScheduleForm, 'type'>({ name: 'type' });
+  const enabled = useController<ScheduleForm, 'enabled'>({ name: 'enabled' });
+  const prompt = useController<ScheduleForm, typeof PROMPT>({ name: PROMPT });
   return (
     <Card>
       <View>
@@ -49,3 +49,5 @@ export default function ScheduleSwitches(): ReactNode {
     </Card>
   );
 }
+
+export default memo(ScheduleSwitches);

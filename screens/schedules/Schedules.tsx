@@ -7,6 +7,7 @@ import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import ThemedText from '../../components/ThemedText';
+import useBelowFold from '../../components/useBelowFold';
 import { byText } from '../../core/data/lists';
 import { overlapsAmong, surplusesAmong } from '../../core/data/meals/schedules';
 import type { WholeSchedule } from '../../core/data/meals/wholeSchedules';
@@ -24,6 +25,8 @@ import Starters from './Starters';
 import useNewSchedule from './useNewSchedule';
 import WeekCard from './WeekCard';
 
+const ROWS_IN_SIGHT = 3;
+
 const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: '100%' } });
 
 /** Repeating ones by name, then dates in order. A switch never moves a row. */
@@ -40,6 +43,10 @@ export default function Schedules(): ReactNode {
   const emptied = useAppSelector(selectEmptiedSchedules);
   const today = useAppSelector(selectToday);
   const { openHoliday } = useNewSchedule();
+  const belowFold = useBelowFold();
+  const rows = [...wholes]
+    .sort(listOrder)
+    .slice(0, belowFold ? undefined : ROWS_IN_SIGHT);
   const newButtons = (
     <View style={layout.tiles}>
       <View style={styles.action}>
@@ -100,14 +107,16 @@ export default function Schedules(): ReactNode {
           {newButtons}
           <WeekCard schedules={schedules} today={today} />
           <Card flush>
-            {[...wholes].sort(listOrder).map(whole => (
+            {rows.map(whole => (
               <ScheduleRow key={whole.schedule.id} {...whole} />
             ))}
           </Card>
           <ThemedText variant="muted">{t('meals.schedules.swipe')}</ThemedText>
-          <Card title={t('meals.starters.title')}>
-            <Starters />
-          </Card>
+          {belowFold && (
+            <Card title={t('meals.starters.title')}>
+              <Starters />
+            </Card>
+          )}
         </>
       )}
     </Page>

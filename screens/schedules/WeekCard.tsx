@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Card from '../../components/Card';
@@ -30,7 +30,7 @@ const useStyles = themedStyles(({ surfaces }) => ({
   },
 }));
 
-export default function WeekCard({ schedules, today }: Props): ReactNode {
+function WeekCard({ schedules, today }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const formats = useFormats();
@@ -63,3 +63,5 @@ export default function WeekCard({ schedules, today }: Props): ReactNode {
     </Card>
   );
 }
+
+export default memo(WeekCard);

@@ -4,33 +4,53 @@ import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import Page from '../../components/Page';
 import ThemedText from '../../components/ThemedText';
+import useBelowFold from '../../components/useBelowFold';
 import { readAppVersion } from '../../store/account/commands';
 import { useAppDispatch, useAppSelector, useRefresh } from '../../store/hooks';
 import { selectUser } from '../../store/account/selectors';
-import { editSettings } from '../../store/settings/commands';
-import { selectSettings } from '../../store/settings/selectors';
+import { selectWaterEnabled } from '../../store/water/selectors';
 import useTheme from '../../styles/useTheme';
 import ConfirmEmailCard from '../account/ConfirmEmailCard';
 import LeaveCard from '../account/LeaveCard';
 import useAppNavigation from '../useAppNavigation';
-import WaterRemindersRow from '../water/WaterRemindersRow';
 import WaterSettings from '../water/WaterSettings';
-import WeighInReminderRow from '../weighIns/WeighInReminderRow';
-import ChoiceRow from './ChoiceRow';
 import DeviceCard from './DeviceCard';
 import PremiumCard from './PremiumCard';
-import SnoozeRow from './SnoozeRow';
+import RemindersCard from './RemindersCard';
 import UnitRow from './UnitRow';
 
-const SOUNDS = ['default', 'chime', 'silent'] as const;
-
-export default function Settings(): ReactNode {
+function LastCards(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  return (
+    <>
+      <DeviceCard />
+      <PremiumCard />
+      <Card flush>
+        <ListRow
+          chevron
+          glyph="message-text-outline"
+          color={colors.fill.orange}
+          title={t('settings.feedback.open')}
+          onPress={() => navigation.navigate('Feedback')}
+        />
+      </Card>
+      <LeaveCard />
+      <ThemedText variant="footnote">
+        {t('settings.version', { version: dispatch(readAppVersion()) })}
+      </ThemedText>
+    </>
+  );
+}
+
+export default function Settings(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const email = useAppSelector(selectUser)?.email ?? '';
-  const { waterEnabled, reminderSound } = useAppSelector(selectSettings);
+  const waterEnabled = useAppSelector(selectWaterEnabled);
+  const belowFold = useBelowFold();
   return (
     <Page refresh={useRefresh()}>
       <Card flush>
@@ -49,46 +69,8 @@ export default function Settings(): ReactNode {
         {waterEnabled && <UnitRow setting="volumeUnit" />}
       </Card>
       <WaterSettings />
-      <Card flush title={t('settings.reminders')}>
-        <ListRow
-          chevron
-          glyph="bell-check-outline"
-          color={colors.fill.green}
-          title={t('reminding.open')}
-          onPress={() => navigation.navigate('ReminderCheck')}
-        />
-        <ChoiceRow
-          glyph="bell"
-          color={colors.fill.orange}
-          title={t('settings.sound')}
-          options={SOUNDS.map(value => ({
-            value,
-            label: t(`settings.sounds.${value}`),
-          }))}
-          value={reminderSound}
-          onChange={sound =>
-            dispatch(editSettings(() => ({ reminderSound: sound })))
-          }
-        />
-        <SnoozeRow />
-        {waterEnabled && <WaterRemindersRow />}
-        <WeighInReminderRow />
-      </Card>
-      <DeviceCard />
-      <PremiumCard />
-      <Card flush>
-        <ListRow
-          chevron
-          glyph="message-text-outline"
-          color={colors.fill.orange}
-          title={t('settings.feedback.open')}
-          onPress={() => navigation.navigate('Feedback')}
-        />
-      </Card>
-      <LeaveCard />
-      <ThemedText variant="footnote">
-        {t('settings.version', { version: dispatch(readAppVersion()) })}
-      </ThemedText>
+      <RemindersCard />
+      {belowFold && <LastCards />}
     </Page>
   );
 }

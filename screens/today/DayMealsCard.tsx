@@ -80,12 +80,7 @@ export default function DayMealsCard({
         </ListRow>
       ))}
       {meals.map(meal => (
-        <MealListRow
-          key={meal.id}
-          date={date}
-          meal={meal}
-          onEdit={() => onOpen({ kind: 'meal', date, meal })}
-        />
+        <MealListRow key={meal.id} date={date} meal={meal} onOpen={onOpen} />
       ))}
       {!earlier && <RestOfDay date={date} />}
     </Card>

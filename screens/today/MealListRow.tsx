@@ -1,4 +1,5 @@
-import { useId, type ReactNode } from 'react';
+import equal from 'fast-deep-equal';
+import { memo, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import useFormats from '../../context/useFormats';
@@ -17,6 +18,7 @@ import Tappable from '../../components/Tappable';
 import Tag from '../../components/Tag';
 import ThemedText from '../../components/ThemedText';
 import { hapticSaved } from '../../utils/haptics';
+import type { OpenSheet } from './DaySheet';
 
 const LOOKS = {
   upcoming: { glyph: 'silverware-fork-knife', fill: 'blue', tone: 'blue' },
@@ -26,7 +28,11 @@ const LOOKS = {
   earlier: { glyph: 'history', fill: 'grey', tone: 'grey' },
 } as const;
 
-type Props = { date: string; meal: ShownMeal; onEdit: () => void };
+type Props = {
+  date: string;
+  meal: ShownMeal;
+  onOpen: (sheet: OpenSheet) => void;
+};
 
 // Tighter than a ListRow, so that six meals leave room for water.
 const useStyles = themedStyles(({ surfaces }) => ({
@@ -41,7 +47,7 @@ const useStyles = themedStyles(({ surfaces }) => ({
   time: { fontWeight: '600' },
 }));
 
-export default function MealListRow({ date, meal, onEdit }: Props): ReactNode {
+function MealListRow({ date, meal, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -102,7 +108,7 @@ export default function MealListRow({ date, meal, onEdit }: Props): ReactNode {
         aria-label={t('meals.row.changeTime', { facts: facts.join(', ') })}
         accessibilityHint={hint}
         aria-describedby={hint ? hintId : undefined}
-        onPress={onEdit}
+        onPress={() => onOpen({ kind: 'meal', date, meal })}
         style={styles.main}
       >
         <GlyphCircle name={glyph} color={colors.fill[fill]} />
@@ -129,3 +135,6 @@ export default function MealListRow({ date, meal, onEdit }: Props): ReactNode {
     </View>
   );
 }
+
+// A change to one meal works out all of its day anew.
+export default memo(MealListRow, equal);

@@ -1,29 +1,26 @@
-import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
-import {
-  useNavigation,
-  useRoute,
-  type RouteProp,
-} from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useState } from 'react';
 import { selectToday } from '../../store/device/selectors';
 import { useAppSelector } from '../../store/hooks';
 import type { TabRoutes } from '../routes';
 
-/** The route's day, if it is an earlier one. Midnight and an answered reminder return to today. */
+/**
+ * The day that was stepped to or that the route asks for, if it is an earlier one. Midnight and an
+ * answered reminder return to today. A step leaves the route alone, which would draw the navigators again.
+ */
 export default function useShownDate(): [string, (date?: string) => void] {
-  const navigation =
-    useNavigation<BottomTabNavigationProp<TabRoutes, 'Today'>>();
-  const asked = useRoute<RouteProp<TabRoutes, 'Today'>>().params?.date;
+  const { params } = useRoute<RouteProp<TabRoutes, 'Today'>>();
   const today = useAppSelector(selectToday);
   const answers = useAppSelector(({ reminders }) => reminders.answers);
-  const seen = useRef({ today, answers });
-  useEffect(() => {
-    if (seen.current.today !== today || seen.current.answers !== answers)
-      navigation.setParams({ date: undefined });
-    seen.current = { today, answers };
-  }, [navigation, today, answers]);
-  return [
-    asked && asked < today ? asked : today,
-    date => navigation.setParams({ date }),
-  ];
+  const [shown, setShown] = useState({
+    params,
+    today,
+    answers,
+    date: params?.date,
+  });
+  const show = (date?: string): void =>
+    setShown({ params, today, answers, date });
+  if (shown.params !== params) show(params?.date);
+  else if (shown.today !== today || shown.answers !== answers) show();
+  return [shown.date && shown.date < today ? shown.date : today, show];
 }

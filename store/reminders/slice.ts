@@ -1,5 +1,6 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReminderCaveat } from '../../clients/reminders/reminders';
+import { sameContent } from '../../core/data/sync/stampedItem';
 import type {
   AppNotification,
   Permission,
@@ -42,7 +43,13 @@ const remindersSlice = createSlice({
   initialState,
   reducers: {
     refilled(state, { payload }: PayloadAction<Partial<Report>>) {
-      Object.assign(state, { problem: undefined, ...payload });
+      const [before, report] = [
+        original(state),
+        { problem: undefined, ...payload },
+      ];
+      // Most refills change nothing, and then no screen is drawn again.
+      if (!sameContent(before, { ...before, ...report }))
+        Object.assign(state, report);
     },
     permissionAsked(state) {
       state.asked = true;
