@@ -56,6 +56,8 @@ export const SERVER_LIMITS = {
   tokenIdleMs: 90 * DAY_MS,
   /** How stale a token's last use may get, so that a poll is not a write. */
   tokenTouchMs: HOUR_MS,
+  /** How long a call waits for that use to be written down, as behind a compaction. */
+  tokenTouchWaitMs: 100,
   resetCodeMs: 15 * MINUTE_MS,
   resetCodeTries: 5,
   emailCodeMs: DAY_MS,

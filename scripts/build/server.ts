@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { build } from 'esbuild';
 import { dependencies } from '../../package.json';
 
@@ -6,8 +7,12 @@ export const PROGRAM = 'dist/server/main.js';
 /** Bundles the `meal-reminder` program. Only native modules stay outside, as `dependencies`. */
 export async function buildServer(outfile = PROGRAM): Promise<void> {
   await build({
-    entryPoints: ['server/cli/main.ts'],
-    outfile,
+    entryPoints: {
+      [path.basename(outfile, '.js')]: 'server/cli/main.ts',
+      // Each of SQLite's threads loads only this.
+      sqliteWorker: 'server/db/sqliteWorker.js',
+    },
+    outdir: path.dirname(outfile),
     bundle: true,
     platform: 'node',
     target: 'node20',

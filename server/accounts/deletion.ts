@@ -5,10 +5,8 @@ import type { Db } from '../db/tables';
 
 const RECORDS_PER_SLICE = 100;
 const BYTES_PER_SLICE = 500_000;
-/** A request takes several turns of the event loop, and should not meet a slice in each. */
+/** Writes of other processes, which ask for the lock again and again, get their turn in this time. */
 const PAUSE_MS = 4;
-/** Fewer than would fill SQLite's log, which the request thread would then have to empty. */
-const SLICES_PER_FLUSH = 35;
 
 /** Deletes a few of the oldest records, and tells whether there were any. */
 async function deleteSlice(db: Db, userId: string): Promise<boolean> {
@@ -42,14 +40,11 @@ export async function eraseRecords(
   { db, engine }: Database,
   userId: string,
 ): Promise<void> {
-  let flushes = true;
-  for (let slice = 0; await deleteSlice(db, userId); slice += 1) {
-    // While a backup reads the log, each try would wait in vain.
-    if (flushes && slice % SLICES_PER_FLUSH === 1)
-      flushes = await engine.flushLog();
+  while (await deleteSlice(db, userId)) {
+    await engine.keepLogShort(db);
     await pause(PAUSE_MS);
   }
-  await engine.flushLog();
+  await engine.flushLog(db);
 }
 
 /** Erases the records of every deleted account that a crash or a full disk left behind. */

@@ -32,11 +32,8 @@ function ignoreRefusal(error: unknown): void {
   if (!(error instanceof Refusal)) throw error;
 }
 
-/** A read does not wait longer for its use to be written down, as behind a compaction. */
-const TOUCH_WAIT_MS = 1000;
-
 const inPassing = (write: Promise<unknown>) =>
-  waitAtMost(TOUCH_WAIT_MS, write.catch(ignoreRefusal));
+  waitAtMost(SERVER_LIMITS.tokenTouchWaitMs, write.catch(ignoreRefusal));
 
 /** It is kept with the user too, since tokens end. */
 async function noteUse(db: Db, id: string, lastUsedAt: number): Promise<void> {
@@ -97,9 +94,9 @@ export function createAuthenticator(
 
   const lookUp = grouped<string, ValidToken | undefined>(
     async hashes => {
-      const rows = await findTokens(db, {
-        hashes: JSON.stringify(hashes.map(hash => [hash])),
-      });
+      const { rows } = await db.executeQuery(
+        findTokens({ hashes: JSON.stringify(hashes.map(hash => [hash])) }),
+      );
       const byHash = new Map(rows.map(row => [row.hash, row]));
       return hashes.map(hash => byHash.get(hash));
     },
@@ -146,10 +143,12 @@ export function createAuthenticator(
     if (!found) throw await refusalFor(hash);
     const idleMs = now() - found.lastUsedAt;
     if (idleMs >= SERVER_LIMITS.tokenIdleMs) throw new Refusal('unauthorized');
-    if (idleMs >= SERVER_LIMITS.tokenTouchMs) await inPassing(touch(found));
+    const notes: Promise<void>[] = [];
+    if (idleMs >= SERVER_LIMITS.tokenTouchMs) notes.push(touch(found));
     const unseenMs = now() - found.deviceSeenAt;
     if (deviceSecret && unseenMs >= SERVER_LIMITS.tokenTouchMs)
-      await inPassing(noteDevice(found, deviceSecret));
+      notes.push(noteDevice(found, deviceSecret));
+    if (notes.length > 0) await inPassing(Promise.all(notes));
     return found;
   };
 }

@@ -40,7 +40,7 @@ export async function restoreCommand(
 ): Promise<void> {
   const restored = await restore(database, file, options);
   // The restore stands either way, and the server's upkeep tries again.
-  await database.engine.flushLog().catch(() => undefined);
+  await database.engine.flushLog(database.db).catch(() => undefined);
   const { keptDeleted } = restored;
   const leftOut = keptDeleted
     ? `, without ${counted(keptDeleted, 'account')} deleted since`

@@ -1,20 +1,19 @@
-import type { RawBuilder } from 'kysely';
+import type { CompiledQuery, RawBuilder } from 'kysely';
 import type { Db } from './tables';
 
 /**
  * Builds a query's SQL once, for the calls that every request makes. `build` gets a placeholder
- * for each name, and the function that comes back takes the values.
+ * for each name, and the function that comes back puts the values in their places.
  */
 export function compileOnce<Row, Name extends string>(
   db: Db,
   names: Name[],
   build: (slots: Record<Name, unknown>) => RawBuilder<Row>,
-): (on: Db, values: Record<Name, string | number>) => Promise<Row[]> {
+): (values: Record<Name, string | number>) => CompiledQuery<Row> {
   const slots = Object.fromEntries(names.map(name => [name, name]));
   const query = build(slots as Record<Name, unknown>).compile(db);
-  return async (on, values) => {
-    const parameters = query.parameters.map(name => values[name as Name]);
-    const { rows } = await on.executeQuery<Row>({ ...query, parameters });
-    return rows;
-  };
+  return values => ({
+    ...query,
+    parameters: query.parameters.map(name => values[name as Name]),
+  });
 }

@@ -29,3 +29,19 @@ test('a run that throws fails its own group, and the next one runs', async () =>
   await expect(submit('first')).rejects.toThrow('away');
   await expect(submit('second')).resolves.toBe('fine');
 });
+
+test.each([
+  [16, [16]],
+  [64, [32, 32]],
+])(
+  '%d jobs that arrive together run in groups of %j',
+  async (length, expected) => {
+    const sizes = [];
+    const submit = grouped<void, void>(async jobs => {
+      sizes.push(jobs.length);
+      return jobs;
+    });
+    await Promise.all(Array.from({ length }, () => submit()));
+    expect(sizes).toEqual(expected);
+  },
+);

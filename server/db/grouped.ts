@@ -12,6 +12,9 @@ type Grouping<Job> = {
   weigh?: (job: Job) => number;
 };
 
+/** A group of this many is worth a query or a commit of its own. */
+const LEAST_SPLIT = 16;
+
 /**
  * Gathers the jobs that arrive together, so that they share one query or one commit. A job never
  * joins a group that has started. `run` gives a result, or an Error, for each job in order.
@@ -23,14 +26,19 @@ export function grouped<Job, Result>(
   const waiting: Waiter<Job, Result>[] = [];
   let running = 0;
   let scheduled = false;
+  let lastSize = 0;
 
+  // Left alone, busy callers bunch into one group, and this thread and the database work by turns.
+  // With half of them in a group, the others' requests are read and answered meanwhile.
   function nextGroup() {
+    const half = Math.max(LEAST_SPLIT, (waiting.length + lastSize) / 2);
     let weight = 0;
     const end = waiting.findIndex(({ job }, index) => {
       weight += weigh(job);
-      return index > 0 && weight > maxWeight;
+      return index >= half || (index > 0 && weight > maxWeight);
     });
-    return waiting.splice(0, end < 0 ? waiting.length : end);
+    lastSize = end < 0 ? waiting.length : end;
+    return waiting.splice(0, lastSize);
   }
 
   async function serve(group: Waiter<Job, Result>[]) {

@@ -73,11 +73,19 @@ export function postgresEngine(url: string, timeoutMs?: number): Engine {
     kind: 'postgres',
     dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }),
     elementsOf: json => sql`jsonb_array_elements(${json})`,
+    forSending: text => text,
     findText: sql`strpos`,
     rowLock: sql`for no key update`,
     keyType: sql`text collate "C"`,
+    async runAll(trx, queries) {
+      const all = [];
+      for (const query of queries)
+        all.push((await trx.executeQuery(query)).rows);
+      return all;
+    },
     tune: async () => undefined,
     // Dead rows are autovacuum's to remove.
+    keepLogShort: async () => undefined,
     flushLog: async () => true,
     hasRoomToCompact: async () => true,
     compact: async () => true,

@@ -47,10 +47,10 @@ export async function scrubIfDue(
   if (!due) return;
   await finishDeletions(database);
   const compacted =
-    (await engine.flushLog()) &&
+    (await engine.flushLog(db)) &&
     (await engine.hasRoomToCompact()) &&
     (await takeTodaysTurn(db, now)) &&
-    (await engine.compact());
+    (await engine.compact(db));
   if (!compacted) return;
   await db
     .deleteFrom('meta')

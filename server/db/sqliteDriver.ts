@@ -1,111 +1,113 @@
-import { setTimeout as pause } from 'node:timers/promises';
-import type Sqlite from 'better-sqlite3';
-import {
+import { Mutex } from 'async-mutex';
+import type {
   CompiledQuery,
-  SqliteDriver,
-  type DatabaseConnection,
-  type Driver,
-  type SqliteDatabase,
+  DatabaseConnection,
+  Driver,
+  QueryResult,
 } from 'kysely';
-import { MINUTE_MS } from '../../core/data/time/calendar';
-import { outage, statementCache } from './engine';
+import { outage, type Engine } from './engine';
+import type { SqliteThread, Statement } from './sqliteThread';
 
-const OUTAGE_CODES = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM)/;
+/** A query that stands for several of a transaction. Its rows are their results. */
+type Several = CompiledQuery & { queries: CompiledQuery[]; isLast?: boolean };
 
-/** Long enough to outlast a compaction or a restore. */
-const LOCK_WAIT_MS = 5 * MINUTE_MS;
-const LONGEST_PAUSE_MS = 50;
+/** `begin` waits to go with the first statement. */
+type Transaction = { of: DatabaseConnection; begin?: Statement };
 
-const codeOf = (error: unknown): string =>
-  (error as { code?: string }).code ?? '';
+const ONLY_READS = /^\s*select\b/;
+const COMMIT = { sql: 'commit' };
+
+/** Kysely passes a compiled query to the driver as it is. */
+export const runInOneStep: Engine['runAll'] = async (trx, queries, isLast) => {
+  const several = { ...queries[0], queries, isLast } as Several;
+  const { rows } = await trx.executeQuery<QueryResult<unknown>>(several);
+  return rows.map(result => result.rows);
+};
 
 /**
- * Tries `work` again while another connection has the lock that it needs. SQLite's own way to wait
- * would stop the event loop.
+ * Transactions and writes take turns on the writer. A select outside a transaction goes to the
+ * reader, so it waits for no commit and no lock.
  */
-export async function whenUnlocked<Result>(
-  work: () => Result | Promise<Result>,
-): Promise<Result> {
-  const deadline = performance.now() + LOCK_WAIT_MS;
-  for (let tries = 1; ; tries += 1) {
-    try {
-      return await work();
-    } catch (error) {
-      const code = codeOf(error);
-      if (!code.startsWith('SQLITE_BUSY') || performance.now() > deadline)
-        throw OUTAGE_CODES.test(code) ? outage(error) : error;
+export function driverFor(writer: SqliteThread, reader: SqliteThread): Driver {
+  const turns = new Mutex();
+  let open: Transaction | undefined;
+
+  async function runInTransaction(statements: Statement[]) {
+    if (open?.begin) {
+      const { begin } = open;
+      open.begin = undefined;
+      return (await writer.run([begin, ...statements])).slice(1);
     }
-    await pause(Math.min(tries, LONGEST_PAUSE_MS));
-  }
-}
-
-/** Kysely prepares a statement each time it runs. This prepares it once. */
-function withKeptStatements(file: Sqlite.Database): SqliteDatabase {
-  const kept = statementCache(text => file.prepare(text));
-  return {
-    close: () => file.close(),
-    prepare: text => kept(text) ?? file.prepare(text),
-  };
-}
-
-/** Shares the one connection. A write that waits for the lock lets go of it, so that reads go on. */
-export function driverFor(file: Sqlite.Database): Driver {
-  const shared = new SqliteDriver({ database: withKeptStatements(file) });
-  /** The shared connection, by the borrower whose transaction holds it. */
-  const held = new Map<DatabaseConnection, DatabaseConnection>();
-
-  async function runAlone<Row>(query: CompiledQuery) {
-    const connection = await shared.acquireConnection();
-    try {
-      return await connection.executeQuery<Row>(query);
-    } finally {
-      await shared.releaseConnection();
-    }
+    // A full disk or the thread's death has rolled it back, and the rest must not run without it.
+    if (!writer.inTransaction())
+      throw outage(new Error('The transaction was lost.'));
+    return writer.run(statements);
   }
 
-  async function release(borrower: DatabaseConnection) {
-    if (held.delete(borrower)) await shared.releaseConnection();
+  function endTurn() {
+    open = undefined;
+    turns.release();
+  }
+
+  async function commitWith(statements: Statement[]) {
+    const results = await runInTransaction([...statements, COMMIT]);
+    endTurn();
+    return results.slice(0, -1);
+  }
+
+  async function runSeveral({ queries, isLast }: Several) {
+    return { rows: await (isLast ? commitWith : runInTransaction)(queries) };
+  }
+
+  function runOne(from: DatabaseConnection, query: CompiledQuery) {
+    if (from === open?.of) return runInTransaction([query]);
+    if (ONLY_READS.test(query.sql)) return reader.run([query]);
+    return turns.runExclusive(() => writer.run([query]));
   }
 
   return {
-    init: () => shared.init(),
-    destroy: () => shared.destroy(),
-    releaseConnection: release,
+    init: async () => undefined,
 
     async acquireConnection() {
-      const borrower: DatabaseConnection = {
-        executeQuery: <Row>(query: CompiledQuery) =>
-          whenUnlocked(
-            () =>
-              held.get(borrower)?.executeQuery<Row>(query) ??
-              runAlone<Row>(query),
-          ),
+      const connection: DatabaseConnection = {
+        async executeQuery<Row>(query: CompiledQuery | Several) {
+          const result =
+            'queries' in query
+              ? await runSeveral(query)
+              : (await runOne(connection, query))[0];
+          return result as QueryResult<Row>;
+        },
         streamQuery() {
           throw new Error('Read rows in pages, not as a stream.');
         },
       };
-      return borrower;
+      return connection;
+    },
+
+    async releaseConnection(connection) {
+      if (connection === open?.of) endTurn();
     },
 
     // A plain `begin` takes the write lock late, and then fails at once if another process wrote.
-    beginTransaction: (borrower, { accessMode }) =>
-      whenUnlocked(async () => {
-        const text = accessMode === 'read only' ? 'begin' : 'begin immediate';
-        const connection = await shared.acquireConnection();
-        held.set(borrower, connection);
-        await connection
-          .executeQuery(CompiledQuery.raw(text))
-          .catch(async error => {
-            await release(borrower);
-            throw error;
-          });
-      }),
+    async beginTransaction(connection, { accessMode }) {
+      const sql = accessMode === 'read only' ? 'begin' : 'begin immediate';
+      await turns.acquire();
+      open = { of: connection, begin: { sql } };
+    },
 
-    commitTransaction: borrower => shared.commitTransaction(borrower),
+    async commitTransaction(connection) {
+      if (connection === open?.of) await commitWith([]);
+    },
 
-    // SQLite rolls back by itself when the disk is full.
-    async rollbackTransaction(borrower) {
-      if (held.has(borrower) && file.inTransaction) file.exec('rollback');
+    async rollbackTransaction(connection) {
+      if (connection === open?.of && writer.inTransaction())
+        await writer.run([{ sql: 'rollback' }]);
+    },
+
+    // The last connection to close moves the log into the file.
+    async destroy() {
+      await reader.close();
+      await writer.close();
     },
   };
 }

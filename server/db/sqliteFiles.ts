@@ -1,65 +1,54 @@
-import { once } from 'node:events';
 import { access, constants, stat, statfs } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { Worker } from 'node:worker_threads';
+import { setTimeout as pause } from 'node:timers/promises';
+import { sql } from 'kysely';
 import type { FileCare } from './engine';
-import { grouped } from './grouped';
+import type { Db } from './tables';
 
 /** The least free space on the disk. */
 export const FREE_BYTES = { toWrite: 8_000_000, whileCompacting: 250_000_000 };
 
-/** For every connection that writes. In WAL mode this build's default would not sync each commit. */
-export const FILE_SETTINGS = `
-  pragma synchronous = full; pragma fullfsync = on; pragma secure_delete = on; pragma cache_size = -4000;`;
+/** A read of a request is over well within this. A backup's is not. */
+const READERS_WAIT_MS = 2000;
+const RETRY_MS = 20;
 
-/**
- * Runs its statements, then moves the log into the file and empties it, also after a failure, which
- * would otherwise leave the disk full. The passive checkpoint does the copying while writers go on.
- * The truncating one stops them, so it waits only briefly for readers.
- *
- * It is text so that it runs alike from source and from the bundle.
- */
-const THREAD = `
-  const { parentPort, workerData } = require('node:worker_threads');
-  const Sqlite = require(workerData.library);
-  const file = new Sqlite(workerData.filePath, { fileMustExist: true, timeout: 60000 });
-  const nap = () => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 20);
-  let emptied = false;
-  try {
-    file.exec(workerData.statements);
-  } finally {
-    file.pragma('busy_timeout = 10');
-    const deadline = Date.now() + 2000;
-    do {
-      const [{ busy, log, checkpointed }] = file.pragma('wal_checkpoint(passive)');
-      emptied = !busy && log === checkpointed && !file.pragma('wal_checkpoint(truncate)')[0].busy;
-    } while (!emptied && Date.now() < deadline && nap());
-    file.close();
+/** Moves the log into the file, and tells whether no reader stood in the way. */
+async function checkpoint(db: Db, mode: 'passive' | 'truncate') {
+  const { rows } = await sql<{
+    busy: number;
+    log: number;
+    checkpointed: number;
+  }>`pragma wal_checkpoint(${sql.raw(mode)})`.execute(db);
+  return rows.every(row => !row.busy && row.log === row.checkpointed);
+}
+
+/** The passive step does the copying while other processes' writes go on. */
+async function flushLog(db: Db): Promise<boolean> {
+  let deadline: number | undefined;
+  while (!(
+    (await checkpoint(db, 'passive')) && (await checkpoint(db, 'truncate'))
+  )) {
+    deadline ??= performance.now() + READERS_WAIT_MS;
+    if (performance.now() > deadline) return false;
+    await pause(RETRY_MS);
   }
-  parentPort.postMessage(emptied);`;
+  return true;
+}
 
-/**
- * Writers stay locked out while the log is copied, or the request thread's syncs would queue behind
- * it. The last write changes nothing: the first sync after so much is slow, and falls to this thread.
- */
-const COMPACTION = `
-  pragma temp_store = file; pragma wal_autocheckpoint = 0; vacuum;
-  pragma busy_timeout = 1000; pragma wal_checkpoint(truncate); pragma user_version = 0;`;
-
-/** Tells whether the log was emptied. */
-async function runInThread(filePath: string, work = ''): Promise<boolean> {
-  const thread = new Worker(THREAD, {
-    eval: true,
-    execArgv: [],
-    workerData: {
-      library: require.resolve('better-sqlite3'),
-      filePath,
-      statements: FILE_SETTINGS + work,
-    },
-  });
-  const [emptied] = (await once(thread, 'message')) as [boolean];
-  return emptied;
+async function compact(db: Db): Promise<boolean> {
+  // It builds a copy of the whole file, which is too large for memory.
+  await sql`pragma temp_store = file`.execute(db);
+  try {
+    await sql`vacuum`.execute(db);
+  } catch (error) {
+    // What it wrote to the log would keep the disk full.
+    await flushLog(db);
+    throw error;
+  } finally {
+    await sql`pragma temp_store = memory`.execute(db);
+  }
+  return flushLog(db);
 }
 
 async function freeBytes(folder: string): Promise<number> {
@@ -85,13 +74,10 @@ async function temporaryFolder(): Promise<string> {
 
 export function sqliteFiles(filePath: string): FileCare {
   const dataDir = path.dirname(filePath);
-  // Deletions that arrive together share one thread.
-  const flushLog = grouped<void, boolean>(async callers => {
-    const emptied = await runInThread(filePath);
-    return callers.map(() => emptied);
-  });
   return {
     flushLog,
+    compact,
+    keepLogShort: db => checkpoint(db, 'passive'),
 
     acceptsWrites: async () => (await freeBytes(dataDir)) >= FREE_BYTES.toWrite,
 
@@ -102,7 +88,5 @@ export function sqliteFiles(filePath: string): FileCare {
       const free = await Promise.all(folders.map(freeBytes));
       return Math.min(...free) >= 2 * size + FREE_BYTES.whileCompacting;
     },
-
-    compact: () => runInThread(filePath, COMPACTION),
   };
 }

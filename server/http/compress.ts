@@ -10,7 +10,7 @@ const brotli = promisify(zlib.brotliCompress);
 const gzip = promisify(zlib.gzip);
 
 /** The low levels already make records seven times smaller. */
-const ENCODERS: Record<string, (text: string) => Promise<Buffer>> = {
+const ENCODERS: Record<string, (text: string | Buffer) => Promise<Buffer>> = {
   br: text =>
     brotli(text, {
       chunkSize,
@@ -24,7 +24,7 @@ const ENCODERS: Record<string, (text: string) => Promise<Buffer>> = {
 /** Compresses off the event loop, if the caller takes it. */
 export async function compressFor(
   reply: FastifyReply,
-  text: string,
+  text: string | Buffer,
 ): Promise<Buffer | string> {
   const accepted = reply.request.headers['accept-encoding'] ?? '';
   const encoding = negotiate(accepted, Object.keys(ENCODERS));

@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { SyncQuery } from '../../core/models/calls';
 import LIMITS from '../../core/models/limits';
 import { RECORD_TYPES, rulesOf } from '../../core/models/records';
@@ -8,7 +8,7 @@ import type { Database } from '../db/database';
 import { SERVER_LIMITS } from '../limits';
 
 /** `items` is the inside of a JSON array. `last` is the stamp up to which it is complete. */
-export type Page = { items: string; last: number; more: boolean };
+export type Page = { items: string | Uint8Array; last: number; more: boolean };
 
 type PageQuery = Omit<SyncQuery, 'since'> & { after: number };
 type Extent = { count: number; bytes: number | null; last: number | null };
@@ -34,7 +34,8 @@ function recentOnly({ engine }: Database): Filter {
   )`;
 }
 
-function pageQueries({ db }: Database, filter: Filter) {
+function pageQueries({ db, engine }: Database, filter: Filter) {
+  const items = sql`string_agg('{"type":"' || type || '","record":' || body || '}', ',')`;
   return {
     measure: compileOnce(
       db,
@@ -51,10 +52,10 @@ function pageQueries({ db }: Database, filter: Filter) {
       db,
       ['userId', 'from', 'after', 'last'],
       ({ userId, from, after, last }) => sql<{
-        items: string | null;
+        items: Page['items'] | null;
         newest: number;
       }>`
-        select string_agg('{"type":"' || type || '","record":' || body || '}', ',') as items,
+        select ${engine.forSending(items)} as items,
           (select "lastStamp" from users where id = ${userId}) as newest
         from (
           select type, body from records
@@ -72,6 +73,8 @@ export function createReader(
   const { db } = database;
   const ofAll = pageQueries(database, () => sql``);
   const ofRecent = pageQueries(database, recentOnly(database));
+  const onlyRow = async <Row>(query: CompiledQuery<Row>) =>
+    (await db.executeQuery(query)).rows[0];
 
   return async (
     { userId, lastStamp },
@@ -81,7 +84,7 @@ export function createReader(
     const range = { userId, from, after };
 
     async function lastThatFits(most: number): Promise<number> {
-      const [extent] = await measure(db, { ...range, limit: most });
+      const extent = await onlyRow(measure({ ...range, limit: most }));
       const count = extent?.count ?? 0;
       if (count > 1 && (extent?.bytes ?? 0) > SERVER_LIMITS.pageBytes)
         return lastThatFits(Math.ceil(count / 2));
@@ -92,7 +95,7 @@ export function createReader(
 
     const last = await lastThatFits(limit);
     if (last === after) return { items: '', last, more: false };
-    const [page] = await read(db, { ...range, last });
+    const page = await onlyRow(read({ ...range, last }));
     return { items: page?.items ?? '', last, more: (page?.newest ?? 0) > last };
   };
 }

@@ -117,12 +117,9 @@ export function createWriter(
   const queries = writeQueries(database);
 
   async function store(trx: Db, jobs: WriteJob[]) {
-    const users = await queries.lockUsers(
+    const { users, found } = await queries.lockAndFind(
       trx,
       jobs.map(({ userId }) => userId),
-    );
-    const found = await queries.findRecords(
-      trx,
       jobs.flatMap(({ userId, writes }) =>
         writes.map(({ type, record }): RecordKey => [userId, type, record.id]),
       ),
@@ -145,9 +142,11 @@ export function createWriter(
       );
     }
     if (records.added.size + records.replaced.size > 0) {
-      await queries.addRecords(trx, [...records.added.values()]);
-      await queries.replaceRecords(trx, [...records.replaced.values()]);
-      await queries.saveUsage(trx, users);
+      await queries.save(trx, {
+        added: [...records.added.values()],
+        replaced: [...records.replaced.values()],
+        users,
+      });
     }
     return results;
   }

@@ -103,7 +103,10 @@ export default async function api(
       });
       reply.code(call.status);
       if (!call.reply) return undefined;
-      const json = typeof answer === 'string' ? answer : JSON.stringify(answer);
+      const json =
+        typeof answer === 'string' || Buffer.isBuffer(answer)
+          ? answer
+          : JSON.stringify(answer);
       reply.type('application/json; charset=utf-8');
       if (json.length < WORTH_COMPRESSING_BYTES) return json;
       const payload = await compressFor(reply, json);

@@ -32,11 +32,13 @@ export type CallInput<Name extends CallName> = {
   language: () => Language;
 };
 
+export type Json = string | Buffer;
+
 /** A handler answers with its reply, or with the reply's JSON. */
 export type Handlers<Names extends CallName = CallName> = {
   [Name in Names]: (
     input: CallInput<Name>,
   ) => Promise<
-    CallReply<Name> extends undefined ? void : CallReply<Name> | string
+    CallReply<Name> extends undefined ? void : CallReply<Name> | Json
   >;
 };

@@ -8,13 +8,18 @@ import { createTurns } from '../http/turns';
 import { createReader, type Page } from '../records/reader';
 import { createWriter, type WriteResult } from '../records/writer';
 import { checkBatch, checkPut } from './checks';
-import type { Handlers, Services } from './handlers';
+import type { Handlers, Json, Services } from './handlers';
 
 function resultJson(outcome: WriteResult, sent: unknown): string {
   if (outcome instanceof Refusal) return JSON.stringify(replyTo(outcome));
   return equal(outcome.record, sent)
     ? '{"status":200}'
     : `{"status":200,"record":${outcome.json}}`;
+}
+
+function around(items: Page['items'], start: string, end: string): Json {
+  if (typeof items === 'string') return start + items + end;
+  return Buffer.concat([Buffer.from(start), items, Buffer.from(end)]);
 }
 
 export function recordRoutes(
@@ -63,7 +68,11 @@ export function recordRoutes(
       const cursor = last === after ? since : toStamp(last);
       const generation = JSON.stringify(session.generation);
       const account = JSON.stringify(standingOf(session, now()));
-      return `{"records":[${items}],"cursor":"${cursor}","more":${more},"now":"${toStamp(now())}","generation":${generation},"account":${account}}`;
+      return around(
+        items,
+        '{"records":[',
+        `],"cursor":"${cursor}","more":${more},"now":"${toStamp(now())}","generation":${generation},"account":${account}}`,
+      );
     },
   };
 }

@@ -8,7 +8,7 @@ import { SQLITE_FILE } from '../../server/db/sqlite';
 import { FREE_BYTES } from '../../server/db/sqliteFiles';
 import { createServerProcess } from '../support/serverProcess';
 import { PASSWORD } from '../support/testServer';
-import { START, afterTest, drink, serve, times } from './harness';
+import { START, afterTest, drink, replaceLimit, serve, times } from './harness';
 
 jest.setTimeout(120_000);
 afterEach(() => jest.restoreAllMocks());
@@ -92,6 +92,7 @@ test('while another connection has the write lock, writes wait and reads are ans
   expect((await server.call('GET', '/health')).status).toBe(200);
   // By now the token's last use is to be written down too.
   server.clock.ms += DAY_MS;
+  replaceLimit('tokenTouchWaitMs', 10);
   expect(await server.call('GET', '/sync', { token })).toMatchObject({
     status: 200,
     body: { records: [] },

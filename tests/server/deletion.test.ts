@@ -143,12 +143,13 @@ test('a deletion that takes too long is answered, and then goes on to the end', 
   );
   replaceLimit('deletionWaitMs', 1);
   const held = [];
-  const flushLog = jest.spyOn(server.engine, 'flushLog').mockImplementationOnce(
+  jest.spyOn(server.engine, 'keepLogShort').mockImplementationOnce(
     () =>
       new Promise(resolve => {
         held.push(resolve);
       }),
   );
+  const flushLog = jest.spyOn(server.engine, 'flushLog');
   expect((await deleteAccount(server, token)).status).toBe(204);
   expect((await server.call('GET', '/sync', { token })).body.error.code).toBe(
     'account_deleted',
@@ -156,8 +157,8 @@ test('a deletion that takes too long is answered, and then goes on to the end', 
   await until(() => held.length > 0);
   expect((await server.dump()).records).not.toEqual([]);
   held[0](true);
-  await until(() => flushLog.mock.calls.length === 2);
-  await flushLog.mock.results[1].value;
+  await until(() => flushLog.mock.calls.length === 1);
+  await flushLog.mock.results[0].value;
   expect((await server.dump()).records).toEqual([]);
 });
 

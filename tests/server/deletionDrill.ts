@@ -1,4 +1,4 @@
-// Another user's slowest write while an account is made, deleted and compacted away, on a large SQLite file.
+// Another user's slowest calls during a sign-up, deletions, a compaction and a restore, on a large SQLite file.
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -67,7 +67,16 @@ async function measure(dataDir: string) {
       const record = drink();
       return call('PUT', `/records/drinkLog/${record.id}`, record, token);
     };
-    const during = async (event: () => Promise<unknown>) => {
+    // Before a restore's commit it gets 200, and after it 401.
+    const poll = () =>
+      fetch(`${server.url}/sync?since=2100-01-01T00:00:00.000Z`, {
+        headers: { authorization: `Bearer ${token}` },
+      }).then(reply => {
+        if (![200, 401].includes(reply.status))
+          throw new Error(`GET /sync: ${reply.status}`);
+        return reply.text();
+      });
+    const during = async (event: () => Promise<unknown>, writes = true) => {
       const start = performance.now();
       let end = 0;
       async function slowest(request: () => Promise<unknown>) {
@@ -80,14 +89,15 @@ async function measure(dataDir: string) {
         }
         return Math.round(most);
       }
-      const [writeMs, healthMs] = await Promise.all([
-        slowest(write),
+      const [writeMs, pollMs, healthMs] = await Promise.all([
+        writes ? slowest(write) : undefined,
+        slowest(poll),
         slowest(() => call('GET', '/health')),
         event().finally(() => {
           end = performance.now();
         }),
       ]);
-      return { writeMs, healthMs, tookMs: Math.round(end - start) };
+      return { writeMs, pollMs, healthMs, tookMs: Math.round(end - start) };
     };
 
     await during(() => pause(1000));
@@ -108,7 +118,22 @@ async function measure(dataDir: string) {
     const compaction = await during(async () => {
       while (statSync(filePath).size >= size) await pause(100);
     });
-    return [...rows, { event: 'Compaction', ...compaction }];
+
+    async function operate(...args: string[]) {
+      const { code, stderr } = await server.command(...args);
+      if (code !== 0) throw new Error(stderr);
+    }
+    const backup = path.join(dataDir, 'backup.gz');
+    await operate('backup', backup);
+    const restore = await during(
+      () => operate('restore', backup, '--replace'),
+      false,
+    );
+    return [
+      ...rows,
+      { event: 'Compaction', ...compaction },
+      { event: 'Restore', ...restore },
+    ];
   } finally {
     await server.dispose();
   }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { setTimeout as pause } from 'node:timers/promises';
+import { PROGRAM, buildServer } from '../../scripts/build/server';
 import { SERVER_LIMITS } from '../../server/limits';
 import { createApiDriver } from '../support/apiDriver';
 import { createServerProcess } from '../support/serverProcess';
@@ -13,7 +14,7 @@ import {
   type OpenCall,
 } from './floods';
 
-const MEMORY_CAP_MB = 256;
+const MEMORY_CAP_MB = 200;
 const TEN_YEARS_OF_RECORDS = 36_500;
 const LONGEST_FLOOD_MS = SERVER_LIMITS.silenceMs + 15_000;
 
@@ -23,11 +24,12 @@ function peakMb(pid: number) {
   return Math.round((Number(/VmHWM:\s+(\d+)/.exec(status)[1]) * 1024) / 1e6);
 }
 
-/** One account floods a server of the drill's own, while another uses it. Past the cap it is killed. */
+/** One account floods the bundled program, while another uses it. Past the cap it is killed. */
 export async function floodDrill(settings: Record<string, string>) {
-  const server = createServerProcess({
-    ...settings,
-    NODE_OPTIONS: '--max-old-space-size=128',
+  await buildServer();
+  const server = createServerProcess(settings, {
+    cwd: '.',
+    program: [PROGRAM],
   });
   let calls: OpenCall[] = [];
   try {

@@ -35,6 +35,8 @@ export function replaceLimit(name, value) {
 /** A server that closes with the test, on a clock that the test moves. */
 export async function serve(env = {}, options = {}) {
   const clock = { ms: START };
+  // Tests read what a call has noted, however slow the disk is.
+  replaceLimit('tokenTouchWaitMs', 10_000);
   const server = await startTestServer({
     env,
     now: () => clock.ms,

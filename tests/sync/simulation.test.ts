@@ -59,9 +59,12 @@ const FAULTS = {
       ];
       return {
         ...real,
-        addRecords: (trx, rows) => real.addRecords(trx, rows.map(byUpdatedAt)),
-        replaceRecords: (trx, rows) =>
-          real.replaceRecords(trx, rows.map(byUpdatedAt)),
+        save: (trx, { added, replaced, users }) =>
+          real.save(trx, {
+            added: added.map(byUpdatedAt),
+            replaced: replaced.map(byUpdatedAt),
+            users,
+          }),
       };
     });
   },

@@ -1,8 +1,12 @@
 /** The stamp of what nobody edited, such as a default. It loses to every edit. */
 export const NEVER = '1970-01-01T00:00:00.000Z';
 
+let last = { ms: 0, stamp: NEVER };
+
+/** It remembers the last, since every record of a batch is checked against the same instant. */
 export function toStamp(ms: number): string {
-  return new Date(ms).toISOString();
+  if (ms !== last.ms) last = { ms, stamp: new Date(ms).toISOString() };
+  return last.stamp;
 }
 
 export function laterStamp(a: string, b: string): string {
