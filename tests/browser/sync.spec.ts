@@ -1,4 +1,11 @@
-import { cloudBadge, openTab, signIn, tap, typeInto } from './support/app';
+import {
+  cloudBadge,
+  LATER_PARTS,
+  openTab,
+  signIn,
+  tap,
+  typeInto,
+} from './support/app';
 import audit from './support/audit';
 import { expect, test } from './support/fixtures';
 
@@ -6,7 +13,9 @@ test.use({ locale: 'en-GB' });
 
 async function openSecondTab(page) {
   const second = await page.context().newPage();
+  const parts = second.waitForResponse(LATER_PARTS);
   await second.goto('/');
+  await (await parts).finished();
   await expect(cloudBadge(second)).toBeVisible();
   return second;
 }
