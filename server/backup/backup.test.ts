@@ -10,16 +10,22 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { drink, weighIn } from '../../tests/contract/samples';
+import databaseV2 from '../../tests/fixtures/database-v2.json';
 import { createApiDriver } from '../../tests/support/apiDriver';
 import { POSTGRES_URL } from '../../tests/support/testDatabase';
-import { startTestServer } from '../../tests/support/testServer';
+import { PASSWORD, startTestServer } from '../../tests/support/testServer';
 import { openDatabase } from '../db/database';
 import { readSettings } from '../settings';
 import { backUp } from './backup';
-import { BACKUP_TABLES, ROWS_AT_ONCE } from './format';
+import { BACKUP_TABLES, HEADER, ROWS_AT_ONCE } from './format';
 import { restore } from './restore';
 
-const FIXTURE = path.join(__dirname, '../../tests/fixtures/backup-v1.jsonl');
+/** What each version of the format was, unzipped. They never change. */
+const fixture = (version: number) =>
+  readFileSync(
+    path.join(__dirname, `../../tests/fixtures/backup-v${version}.jsonl`),
+    'utf8',
+  );
 const REPLACE = { replace: true };
 
 let folder: string;
@@ -152,7 +158,7 @@ test('a restore ends tokens, changes the generation and keeps the deleted delete
 
 test('a backup from the first release restores', async () => {
   const { api, operator } = await serving();
-  writeFileSync(file, gzipSync(readFileSync(FIXTURE)));
+  writeFileSync(file, gzipSync(fixture(1)));
   await restore(operator, file);
   const account = await api.signIn({
     email: 'sam@example.com',
@@ -164,8 +170,45 @@ test('a backup from the first release restores', async () => {
   expect(await api.feedback(account)).toMatchObject([{ message: 'Recipes' }]);
 });
 
-const edited = (from, to) => () =>
-  gzipSync(readFileSync(FIXTURE, 'utf8').replace(from, to));
+test.each(Array.from({ length: HEADER.version }, (_, index) => index + 1))(
+  'a backup of version %d restores every row that it holds',
+  async version => {
+    const { operator, db } = await serving();
+    writeFileSync(file, gzipSync(fixture(version)));
+    await restore(operator, file);
+    const [header, ...lines] = fixture(version)
+      .trim()
+      .split('\n')
+      .map(line => JSON.parse(line));
+    expect(header.version).toBe(version);
+    for (const table of BACKUP_TABLES) {
+      const rows = lines.filter(([name]) => name === table);
+      const stored = await db.selectFrom(table).selectAll().execute();
+      expect(stored).toHaveLength(rows.length);
+      expect(stored).toEqual(
+        expect.arrayContaining(
+          rows.map(([, row]) => expect.objectContaining(row)),
+        ),
+      );
+    }
+  },
+);
+
+test('a backup of version 2 serves its account as the database of that version did', async () => {
+  const { api, operator } = await serving();
+  writeFileSync(file, gzipSync(fixture(2)));
+  await restore(operator, file);
+  const account = await api.signIn({
+    email: 'sam@example.com',
+    password: PASSWORD,
+  });
+  expect(await api.ok('sync', account)).toMatchObject({
+    records: databaseV2.records,
+    account: { emailConfirmed: true, isPremium: true },
+  });
+});
+
+const edited = (from, to) => () => gzipSync(fixture(1).replace(from, to));
 
 test("the first release's tombstones no longer count after a restore", async () => {
   const { db, operator } = await serving();

@@ -3,14 +3,16 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import pg from 'pg';
+import { isFamiliarDevice } from '../../server/accounts/familiarDevices';
 import { DATABASE_VERSION } from '../../server/db/migrations';
 import { SQLITE_FILE } from '../../server/db/sqlite';
 import { POSTGRES_URL, makeTestDatabase } from '../support/testDatabase';
-import { afterTest, drink, serve, times } from './harness';
+import { PASSWORD } from '../support/testServer';
+import { NEW_PASSWORD, afterTest, drink, serve, times } from './harness';
 
 const KIND = POSTGRES_URL ? 'postgres' : 'sqlite';
 
-/** Dumps of a database as each earlier version left it. They never change. */
+/** Dumps of a database as each version left it. They never change. */
 const fixture = name =>
   readFileSync(path.join(__dirname, '../fixtures', name), 'utf8');
 
@@ -29,7 +31,7 @@ async function databaseFrom(dump) {
   return env;
 }
 
-test.each(times(DATABASE_VERSION - 1, index => index + 1))(
+test.each(times(DATABASE_VERSION, index => index + 1))(
   'a database of version %d opens with all that it held',
   async version => {
     const {
@@ -58,6 +60,59 @@ test.each(times(DATABASE_VERSION - 1, index => index + 1))(
     expect((await get(`/sync?since=${page.cursor}`)).records).toEqual([added]);
   },
 );
+
+describe('a database of version 2', () => {
+  const { deviceSecret, [KIND]: secrets } = JSON.parse(
+    fixture('database-v2.json'),
+  );
+  const dump = fixture(`database-v2.${KIND}.sql`);
+  const open = async () => serve(await databaseFrom(dump));
+
+  test('keeps the rows of every table', async () => {
+    const tables = await (await open()).dump();
+    const owners = [
+      ...dump.matchAll(/^INSERT INTO (?:public\.)?"?(?!kysely)(\w\w+)"? /gm),
+    ].map(([, table]) => table);
+    expect(new Set(owners).size).toBe(12);
+    owners.forEach(table =>
+      expect([table, tables[table].length]).toEqual([
+        table,
+        owners.filter(name => name === table).length,
+      ]),
+    );
+  });
+
+  test('keeps a confirmed email, a familiar device and an ended token', async () => {
+    const server = await open();
+    const { token, endedToken } = secrets;
+    const { user } = (await server.call('GET', '/account', { token })).body;
+    expect(user.emailConfirmed).toBe(true);
+    expect(await isFamiliarDevice(server.db, user.id, deviceSecret)).toBe(true);
+    const heard = async () =>
+      (await server.call('GET', '/account', { token: endedToken })).body.error
+        .code;
+    expect(await heard()).toBe('unauthorized');
+    await server.call('DELETE', '/account', {
+      token,
+      body: { password: PASSWORD },
+    });
+    expect(await heard()).toBe('account_deleted');
+  });
+
+  test('takes the codes that it had mailed', async () => {
+    const server = await open();
+    const confirmed = await server.call('POST', '/account/email/confirm', {
+      token: secrets.unconfirmedToken,
+      body: { code: secrets.emailCode },
+    });
+    expect(confirmed.body.user.emailConfirmed).toBe(true);
+    const email = 'dana@example.com';
+    await server.call('POST', '/auth/reset/confirm', {
+      body: { email, code: secrets.resetCode, password: NEW_PASSWORD },
+    });
+    expect((await server.signIn(email, NEW_PASSWORD)).status).toBe(200);
+  });
+});
 
 test('the hashes of sign-in addresses that version 1 kept are dropped', async () => {
   const expiresAt = Number.MAX_SAFE_INTEGER;
