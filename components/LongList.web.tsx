@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { TOAST_ROOM } from '../styles/theme';
 import type { LongListProps } from './LongList';
+import useBelowFold from './useBelowFold';
 
 type Item = { key: string };
 type RowProps = { item: Item; renderItem: LongListProps<Item>['renderItem'] };
@@ -115,15 +116,18 @@ export default function LongList({
   renderItem,
   header,
 }: LongListProps<Item>): ReactNode {
+  const belowFold = useBelowFold();
   return (
     <div data-testid="log" style={SCROLLER}>
       <div style={COLUMN}>{header}</div>
-      <Stretch
-        {...{ items, renderItem }}
-        from={0}
-        to={items.length}
-        span={WIDEST_SPAN}
-      />
+      {belowFold && (
+        <Stretch
+          {...{ items, renderItem }}
+          from={0}
+          to={items.length}
+          span={WIDEST_SPAN}
+        />
+      )}
     </div>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import SummaryCards from '../../components/SummaryCards';
+import useBelowFold from '../../components/useBelowFold';
 import useFormats from '../../context/useFormats';
 import { dayNumber } from '../../core/data/time/calendar';
 import type { Reading } from '../../core/data/weighIns/trend';
@@ -26,6 +27,7 @@ export default function TrendCards({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
+  const belowFold = useBelowFold();
   const today = useAppSelector(selectToday);
   const series = seriesFor(readings);
   const { points, weeklyRateKg } = series;
@@ -60,7 +62,7 @@ export default function TrendCards({
         ]}
       />
       <ChartCard points={points} onEdit={onEdit} />
-      <GoalCard series={series} onEdit={onEditGoal} />
+      {belowFold && <GoalCard series={series} onEdit={onEditGoal} />}
     </>
   );
 }

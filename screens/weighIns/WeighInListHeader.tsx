@@ -5,6 +5,7 @@ import Glyph from '../../components/icons/Glyph';
 import LeadCard from '../../components/LeadCard';
 import Tappable from '../../components/Tappable';
 import ThemedText from '../../components/ThemedText';
+import useBelowFold from '../../components/useBelowFold';
 import useFormats from '../../context/useFormats';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
@@ -48,6 +49,7 @@ export default function WeighInListHeader({
   const styles = useStyles();
   const { colors } = useTheme();
   const formats = useFormats();
+  const belowFold = useBelowFold();
   const today = useAppSelector(selectToday);
   const readings = useAppSelector(selectReadings);
   const awaitsHistory = useAppSelector(selectAwaitsHistory);
@@ -96,8 +98,12 @@ export default function WeighInListHeader({
       />
       <HistoryNotice meanwhile={t('weighIns.lead.meanwhile')} />
       {!awaitsHistory && progress}
-      <BmiCard latestKg={latest.weightKg} onEditHeight={onEditHeight} />
-      <HistoryHeading />
+      {belowFold && (
+        <>
+          <BmiCard latestKg={latest.weightKg} onEditHeight={onEditHeight} />
+          <HistoryHeading />
+        </>
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ask } from '../../components/ask';
@@ -18,7 +18,7 @@ import {
 } from '../../core/data/weighIns/weighInForm';
 import errorText from '../../utils/errorText';
 import type { WeighIn } from '../../core/models/weighIn';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { selectRecord } from '../../store/records/selectors';
 import { selectReadings } from '../../store/weighIns/selectors';
@@ -43,16 +43,19 @@ export default function WeighInSheet({ date, onClose }: Props): ReactNode {
   const formats = useFormats();
   const notation = useWeightNotation();
   const today = useAppSelector(selectToday);
-  const readings = useAppSelector(selectReadings);
+  // The log is read when it is needed, so that a save does not draw the form again as it closes.
+  const { getState } = useAppStore();
   const loggedOn = (id: string): WeighIn | undefined =>
-    dispatch((_, getState) =>
-      selectRecord(getState(), { type: 'weighIn', id }),
-    );
+    selectRecord(getState(), { type: 'weighIn', id });
   const [editing] = useState(() => (date ? loggedOn(date) : undefined));
+  const schema = useMemo(
+    () => weighInFormSchema(notation, today, editing),
+    [notation, today, editing],
+  );
   const vouchedKg = useRef<number>(undefined);
 
   const isMeant = async (reading: NotedReading): Promise<boolean> => {
-    const near = slipAgainst(readings, reading, editing);
+    const near = slipAgainst(selectReadings(getState()), reading, editing);
     if (!near || reading.weightKg === vouchedKg.current) return true;
     const meant = await ask({
       title: t('weighIns.slip.title', {
@@ -90,9 +93,12 @@ export default function WeighInSheet({ date, onClose }: Props): ReactNode {
   };
 
   const form = useSavingForm({
-    schema: weighInFormSchema(notation, today, editing),
+    schema,
     initial: {
-      weightKg: weightText((editing ?? readings.at(-1))?.weightKg, notation),
+      weightKg: weightText(
+        (editing ?? selectReadings(getState()).at(-1))?.weightKg,
+        notation,
+      ),
       date: editing?.date ?? today,
       note: editing?.note ?? '',
     },
