@@ -6,6 +6,7 @@ import { createElement } from 'react';
 import App from './App';
 import './boot/backgroundAnswers';
 import './boot/backgroundRefill';
+import './boot/iconFont';
 import store from './boot/deviceStore';
 
 // Made here, so that storage is being read before React starts.
