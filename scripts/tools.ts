@@ -15,10 +15,11 @@ export function startExpo(
   });
 }
 
-export function runExpo(args: string[]): void {
+export function runExpo(args: string[], cwd?: string): void {
   const { status } = spawnSync(process.execPath, [EXPO_CLI, ...args], {
     stdio: 'inherit',
     env: EXPO_ENV,
+    cwd,
   });
   if (status !== 0) throw new Error(`"expo ${args.join(' ')}" failed.`);
 }

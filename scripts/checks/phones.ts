@@ -7,6 +7,7 @@ import {
   mkdtempSync,
   readFileSync,
   rmSync,
+  statSync,
   symlinkSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -37,7 +38,10 @@ function checkBundles(folder: string): void {
       ...['--platform', platform, '--output-dir', output],
       ...(plain ? ['--no-bytecode'] : []),
     ]);
-    assert.match(filesUnder(output).join('\n'), /\.(hbc|js)$/m);
+    const bundle = filesUnder(output).find(file => /\.(hbc|js)$/.test(file));
+    assert(bundle, `No bundle was made for ${platform}.`);
+    const megabytes = (statSync(bundle).size / 1e6).toFixed(2);
+    console.log(`The ${platform} bundle has ${megabytes} MB.`);
   });
 }
 
