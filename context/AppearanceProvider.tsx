@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import i18next from 'i18next';
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { useAppSelector } from '../store/hooks';
@@ -19,10 +19,15 @@ export default function AppearanceProvider({ children }: Props): ReactNode {
     // Until there is a language, the stored theme may not have been read.
     if (language) applyAppearance({ chosen, scheme, language });
   }, [chosen, scheme, language]);
-  if (!language) return null;
+  // A copy that keeps to one language, so that a part of the app can be given the next one later.
+  const words = useMemo(
+    () => language && i18next.cloneInstance({ lng: language }),
+    [language],
+  );
+  if (!words) return null;
   return (
     <SchemeContext value={scheme}>
-      <I18nextProvider i18n={i18next}>{children}</I18nextProvider>
+      <I18nextProvider i18n={words}>{children}</I18nextProvider>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
     </SchemeContext>
   );
