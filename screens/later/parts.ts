@@ -3,6 +3,7 @@
 export { default as Water } from '../water/Water';
 export { default as MovingRing } from '../../components/water/MovingRing';
 export { default as WeighIns } from '../weighIns/WeighIns';
+export { default as Swipeable } from 'react-native-gesture-handler/ReanimatedSwipeable';
 export { default as Schedules } from '../schedules/Schedules';
 export { default as Settings } from '../settings/Settings';
 export { default as Progress } from '../progress/Progress';

@@ -54,11 +54,13 @@ const dateGiven = (_: RootState, date: string): string => date;
 export const selectDrinksOn = createSelector(
   [
     (state: RootState, date: string) =>
-      selectShard(state, shardOf({ type: 'drinkLog', id: date })),
+      liveIn(
+        selectShard(state, shardOf({ type: 'drinkLog', id: date })),
+        'drinkLog',
+      ),
     dateGiven,
   ],
-  (entries, date) =>
-    newestFirst(liveIn(entries, 'drinkLog').filter(log => log.date === date)),
+  (logs, date) => newestFirst(logs.filter(log => log.date === date)),
 );
 
 export const selectProgressOn = createSelector(
