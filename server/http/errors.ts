@@ -36,8 +36,6 @@ export function sendError(
   if (retryAfterMs) reply.header('retry-after', Math.ceil(retryAfterMs / 1000));
   // If the connection closed on a sender in mid-body, it would see a lost network and send again.
   if (status === 413) reply.removeHeader('connection');
-  // A refused reply may have been compressed already.
-  reply.removeHeader('content-encoding');
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   reply.code(status).send(body);
 }

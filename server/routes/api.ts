@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { MINUTE_MS } from '../../core/data/time/calendar';
@@ -5,7 +7,6 @@ import { CALLS, type Call, type CallName } from '../../core/models/calls';
 import { tooMany } from '../accounts/guards';
 import { createAuthenticator, type ValidToken } from '../accounts/tokens';
 import { addressOf } from '../http/address';
-import { WORTH_COMPRESSING_BYTES, compressFor } from '../http/compress';
 import { parseJson } from '../http/json';
 import { createShares, type Place } from '../http/shares';
 import { SERVER_LIMITS } from '../limits';
@@ -31,6 +32,18 @@ const API_HEADERS = {
   'cache-control': 'no-store',
   'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
   'x-content-type-options': 'nosniff',
+};
+
+const chunkSize = 256 * 1024;
+
+/** The low levels already make records seven times smaller. */
+const COMPRESSION: FastifyCompressOptions = {
+  encodings: ['br', 'gzip'],
+  threshold: 2048,
+  zlibOptions: { chunkSize, level: 2 },
+  brotliOptions: { chunkSize, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+  // A compressed body would get past the limits, which go by its declared length.
+  globalDecompression: false,
 };
 
 function allHandlers(services: Services, app: FastifyInstance): Handlers {
@@ -65,6 +78,7 @@ export default async function api(
     reply.headers(API_HEADERS);
     done();
   });
+  await app.register(compress, COMPRESSION);
   if (services.settings.rateLimits) {
     await app.register(rateLimit, {
       max: SERVER_LIMITS.requestsPerMinute,
@@ -108,10 +122,8 @@ export default async function api(
           ? answer
           : JSON.stringify(answer);
       reply.type('application/json; charset=utf-8');
-      if (json.length < WORTH_COMPRESSING_BYTES) return json;
-      const payload = await compressFor(reply, json);
-      request.place?.holdReply(Buffer.byteLength(payload));
-      return payload;
+      request.place?.holdReply(Buffer.byteLength(json));
+      return json;
     }
     app.route({
       method: call.method,

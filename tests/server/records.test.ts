@@ -1,4 +1,4 @@
-import { brotliDecompressSync, gunzipSync } from 'node:zlib';
+import { brotliDecompressSync, gunzipSync, gzipSync } from 'node:zlib';
 import { shiftDate } from '../../core/data/time/calendar';
 import { SERVER_LIMITS } from '../../server/limits';
 import { PASSWORD } from '../support/testServer';
@@ -219,3 +219,14 @@ test.each([
     expect(JSON.parse(`${decode(reply.rawPayload)}`)).toEqual(await sync());
   },
 );
+
+test('a compressed body is not unpacked', async () => {
+  const { server, token, sync } = await signedIn();
+  const reply = await server.call('POST', '/records', {
+    token,
+    body: gzipSync(JSON.stringify({ records: [drink()] })),
+    headers: { 'content-encoding': 'gzip' },
+  });
+  expect(reply.body.error.key).toBe('notJson');
+  expect((await sync()).records).toEqual([]);
+});
