@@ -1,5 +1,5 @@
 // These need the compressed files, which `npm run build` adds and `npm run build:web` does not.
-import { LATER_PARTS, openTab, tap, typeInto } from './support/app';
+import { LATER_PARTS, openTab, signIn, tap, typeInto } from './support/app';
 import audit from './support/audit';
 import { expect, test } from './support/fixtures';
 
@@ -36,4 +36,32 @@ test('Today works on 650 KB, and a screen that has not arrived says so and can b
   await page.unroute(LATER_PARTS);
   await tap(page, 'Try again');
   await expect(page.getByLabel('Weight unit', { exact: true })).toBeVisible();
+});
+
+test('the animation and gesture libraries and the file readers come after the launch', async ({
+  page,
+  api,
+}) => {
+  const scripts = [];
+  page.on('response', response => {
+    if (response.url().endsWith('.js')) scripts.push(response);
+  });
+  await signIn(page, await api.signUp());
+  const code = async (later: boolean) => {
+    const chosen = scripts.filter(
+      script => LATER_PARTS.test(script.url()) === later,
+    );
+    return (await Promise.all(chosen.map(script => script.text()))).join();
+  };
+  const [atLaunch, afterIt] = [await code(false), await code(true)];
+  // A text from each of Reanimated, gesture-handler, and the readers of Apple Health, workbooks and CSV.
+  const marks = [
+    '[Reanimated]',
+    '[react-native-gesture-handler]',
+    'HKQuantityTypeIdentifier',
+    'sharedStrings',
+    'BAD_DELIMITERS',
+  ];
+  expect(marks.filter(mark => atLaunch.includes(mark))).toEqual([]);
+  expect(marks.filter(mark => afterIt.includes(mark))).toEqual(marks);
 });
