@@ -52,7 +52,9 @@ test('ten years are imported, and importing them twice changes nothing', async (
   await tap(page, 'Import 3650 weigh-ins');
   await expect(page.getByText('3650 weigh-ins added.')).toBeVisible(SLOW);
   await tap(page, 'Done');
-  await expect(page.getByText('163.5 lb').first()).toBeVisible();
+  await expect(
+    page.getByText('163.5 lb').filter({ visible: true }).first(),
+  ).toBeVisible();
   await expect
     .poll(async () => (await logOf(api, account)).length, SLOW)
     .toBe(3650);

@@ -61,7 +61,9 @@ test('the app and its chart open offline once visited', async ({
   await devtools.send('Network.clearBrowserCache');
   await page.reload();
   await showChart(page);
-  await expect(page.getByText('181.7 lb').first()).toBeVisible();
+  await expect(
+    page.getByText('181.7 lb').filter({ visible: true }).first(),
+  ).toBeVisible();
   const fontStates = () =>
     page.evaluate(() => [...document.fonts].map(font => font.status));
   await expect.poll(fontStates).toEqual(['loaded']);
