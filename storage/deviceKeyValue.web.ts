@@ -12,6 +12,8 @@ type Table<Mode extends IDBTransactionMode> = IDBPObjectStore<
   Mode
 >;
 
+const MANY_KEYS = 40;
+
 let opening: Promise<Database> | undefined;
 /** The connection that the lock's holder began with. If it is lost, the rest of that work fails. */
 let inUse: Promise<Database> | undefined;
@@ -74,11 +76,26 @@ async function change(pairs: [key: string, value?: string][]): Promise<void> {
   otherTabs.postMessage(pairs.map(([key]) => key));
 }
 
+/** A request costs far more than a short value, so many keys that lie together are read as one range. */
+async function readFrom(
+  table: Table<'readonly'>,
+  keys: string[],
+): Promise<(string | null)[]> {
+  if (keys.length >= MANY_KEYS) {
+    const sorted = [...keys].sort();
+    const range = IDBKeyRange.bound(sorted[0], sorted.at(-1));
+    const found = await table.getAllKeys(range);
+    if (found.length <= 2 * keys.length) {
+      const values = await table.getAll(range);
+      const byKey = new Map(found.map((key, index) => [key, values[index]]));
+      return keys.map(key => byKey.get(key) ?? null);
+    }
+  }
+  return Promise.all(keys.map(async key => (await table.get(key)) ?? null));
+}
+
 const deviceKeyValue: KeyValue = {
-  read: keys =>
-    transact('readonly', table =>
-      Promise.all(keys.map(async key => (await table.get(key)) ?? null)),
-    ),
+  read: keys => transact('readonly', table => readFrom(table, keys)),
   write: change,
   remove: keys => change(keys.map(key => [key])),
   keys: () => transact('readonly', async table => table.getAllKeys()),

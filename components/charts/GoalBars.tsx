@@ -16,6 +16,7 @@ type Props = {
   onChoose: (index: number) => void;
   /** What a screen reader says in place of the picture. */
   summary: string;
+  held?: boolean;
 };
 
 const styles = StyleSheet.create({
@@ -29,6 +30,7 @@ export default function GoalBars({
   chosen,
   onChoose,
   summary,
+  held,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -69,7 +71,7 @@ export default function GoalBars({
   );
   return (
     <View accessible role="img" aria-label={summary} style={styles.chart}>
-      <Plot ticks={ticks} sceneOf={sceneOf} height={170} />
+      <Plot ticks={ticks} sceneOf={sceneOf} height={170} held={held} />
       <Legend
         items={[
           {

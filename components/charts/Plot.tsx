@@ -20,6 +20,8 @@ type Props = {
   /** Lays the chart out once the plot is measured. Memoise it and `ticks`. */
   sceneOf: (frame: Frame) => Scene;
   height?: number;
+  /** Holds the drawing back. A browser's first one keeps all else waiting for a second or more. */
+  held?: boolean;
 };
 
 /** Room above the top grid line and below the bottom one. */
@@ -49,6 +51,7 @@ export default function Plot({
   ticks,
   sceneOf,
   height = 200,
+  held,
 }: Props): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
@@ -75,7 +78,7 @@ export default function Plot({
           style={layout.fill}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
-          {laidOut && (
+          {laidOut && !held && (
             <View style={StyleSheet.absoluteFill}>
               <Drawing shapes={laidOut.shapes} width={width} height={height} />
             </View>

@@ -15,6 +15,10 @@ function hasWebGl(): boolean {
 export default async function loadSkiaWeb(): Promise<{
   default: ComponentType<DrawingProps>;
 }> {
+  // The check is slow, so the screen around the chart is painted first.
+  await new Promise(resolve => {
+    requestAnimationFrame(() => setTimeout(resolve));
+  });
   if (!hasWebGl()) throw NO_WEBGL;
   // LoadSkiaWeb remembers a failure for good, so it starts only once the file has arrived.
   const response = await fetch(WASM);

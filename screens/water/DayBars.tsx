@@ -15,6 +15,7 @@ import type { DayProgress } from '../../core/data/water/waterGoal';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/device/selectors';
 import { showWaterDay } from '../../store/water/commands';
+import { selectAwaitsStoredTotals } from '../../store/water/selectors';
 import { layout } from '../../styles/theme';
 import useAppNavigation from '../useAppNavigation';
 
@@ -39,6 +40,7 @@ export default function DayBars({
   const navigation = useAppNavigation();
   const formats = useFormats();
   const today = useAppSelector(selectToday);
+  const awaitsStreaks = useAppSelector(selectAwaitsStoredTotals);
   const bars = useMemo(() => {
     const labelOf = (date: string, index: number): string | undefined => {
       if (days.length === WEEK) return formats.shortWeekday(weekdayOf(date));
@@ -69,6 +71,7 @@ export default function DayBars({
           chosen={index}
           onChoose={chooseBar}
           summary={summary}
+          held={awaitsStreaks}
         />
       </View>
       {day && (

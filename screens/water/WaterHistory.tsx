@@ -7,7 +7,10 @@ import type { DrinkShare } from '../../core/data/water/waterHistory';
 import { useAppSelector, useDays } from '../../store/hooks';
 import { exportDrinks } from '../../store/importing/drinks';
 import selectRangeSummary from '../../store/water/rangeSummary';
-import { selectEarlierDay } from '../../store/water/selectors';
+import {
+  selectAwaitsStoredTotals,
+  selectEarlierDay,
+} from '../../store/water/selectors';
 import { layout } from '../../styles/theme';
 import FileButtons from '../importing/FileButtons';
 import PeriodLead from '../periods/PeriodLead';
@@ -30,8 +33,12 @@ export default function WaterHistory(): ReactNode {
   const { span, chosen, range, label } = period;
 
   const loaded = useDays('drinkLog', range.from, range.to);
+  const awaitsStreaks = useAppSelector(selectAwaitsStoredTotals);
   // What is not in view yet is read once the rest has been drawn.
-  const drawn = useDeferredValue(loaded ? chosen : undefined, '');
+  const drawn = useDeferredValue(
+    loaded && !awaitsStreaks ? chosen : undefined,
+    '',
+  );
   const summary = useAppSelector(state => selectRangeSummary(state, range));
   // The list starts below the screen's edge, so it can follow the rest.
   const shares = useDeferredValue(summary.shares, NO_SHARES);

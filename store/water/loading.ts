@@ -50,33 +50,29 @@ export function hasLoggedBefore(instant: number): Command<Promise<boolean>> {
 
 function summariseAll(): Command {
   return async (dispatch, getState, { clock }) => {
-    const [storage, account] = [
-      dispatch(openStorage()),
-      selectAccountKey(getState()),
-    ];
-    // Each reading of storage lets the screen draw.
-    for (const names of inSlices(
-      await dispatch(listShards('drinkLog')),
-      SUMMARIES_PER_SLICE,
-    )) {
-      const stored = await storage.summaries(names);
-      if (selectAccountKey(getState()) !== account) return;
-      const summaries: Record<string, DrinkSummary> = {};
-      names.forEach((name, index) => {
+    const storage = dispatch(openStorage());
+    const account = selectAccountKey(getState());
+    const isOpen = (): boolean => selectAccountKey(getState()) === account;
+    const names = await dispatch(listShards('drinkLog'));
+    const summaries: Record<string, DrinkSummary> = {};
+    for (const slice of inSlices(names, SUMMARIES_PER_SLICE)) {
+      const stored = await storage.summaries(slice);
+      slice.forEach((name, index) => {
         const { data } = summarySchema.safeParse(stored[index]);
         if (data) summaries[name] = data;
       });
-      dispatch(summariesRead(summaries));
-      for (const slice of inSlices(
-        names.filter(name => !(name in getState().water.summaries)),
-        SHARDS_PER_SLICE,
-      )) {
-        await storage.summarise(slice);
-        dispatch(scanReached(slice.at(-1)));
-        await clock.yieldToScreen();
-      }
-      dispatch(scanReached(names.at(-1)));
     }
+    if (!isOpen()) return;
+    dispatch(summariesRead(summaries));
+
+    const lacking = names.filter(name => !(name in getState().water.summaries));
+    for (const slice of inSlices(lacking, SHARDS_PER_SLICE)) {
+      dispatch(scanReached(names[names.indexOf(slice[0] ?? '') - 1]));
+      await storage.summarise(slice);
+      await clock.yieldToScreen();
+      if (!isOpen()) return;
+    }
+    dispatch(drinksScanned('done'));
   };
 }
 
@@ -84,13 +80,12 @@ function summariseAll(): Command {
 export function loadDayTotals(): Command {
   return async (dispatch, getState) => {
     if (getState().water.scan !== 'due') return;
-    dispatch(drinksScanned('running'));
+    dispatch(drinksScanned('reading'));
     try {
       await dispatch(summariseAll());
     } catch (error) {
       dispatch(drinksScanned('due'));
       throw error;
     }
-    if (getState().water.scan === 'running') dispatch(drinksScanned('done'));
   };
 }

@@ -119,6 +119,9 @@ const metDaysIn = weakMapMemoize(
     metDaysOf(summary.totals, settings),
 );
 
+export const selectAwaitsStoredTotals = ({ water }: RootState): boolean =>
+  water.scan === 'due' || water.scan === 'reading';
+
 /** Each is undefined until it is known. The scan goes newest first, so the current one comes early. */
 export const selectStreaks = createSelector(
   [
@@ -133,7 +136,7 @@ export const selectStreaks = createSelector(
     today,
     awaitsHistory,
   ): Partial<Streaks> => {
-    if (awaitsHistory) return {};
+    if (awaitsHistory || (scan !== 'done' && !reached)) return {};
     const streaks = streaksOf(
       Object.values(summaries).flatMap(summary => metDaysIn(summary, settings)),
       today,

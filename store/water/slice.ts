@@ -35,9 +35,9 @@ export type DrinkSummary = z.infer<typeof summarySchema>;
 
 type WaterState = {
   summaries: Record<string, DrinkSummary>;
-  /** Once done, every stored shard has a summary. */
-  scan: 'due' | 'running' | 'done';
-  /** While it runs: this shard and all newer ones have a summary. */
+  /** It reads the stored summaries, and then counts the shards that lack one. */
+  scan: 'due' | 'reading' | 'counting' | 'done';
+  /** While it counts: this shard and all newer ones have a summary. */
   reached?: string;
   /** An earlier day on the Water tab. The choice lapses with the day on which it was made. */
   picked?: { date: string; on: string };
@@ -79,7 +79,8 @@ export default function water(
 ): WaterState {
   if (!state || accountClosed.match(action)) return initialState;
   if (drinksScanned.match(action)) return { ...state, scan: action.payload };
-  if (scanReached.match(action)) return { ...state, reached: action.payload };
+  if (scanReached.match(action))
+    return { ...state, scan: 'counting', reached: action.payload };
   // Those in the state already follow every write, so they are at least as new.
   if (summariesRead.match(action))
     return { ...state, summaries: { ...action.payload, ...state.summaries } };

@@ -140,6 +140,34 @@ test('Today logs the last drink in one tap, and only History loads Skia', async 
   expect(skia).not.toEqual([]);
 });
 
+test('a new device shows years of streak without reading the drinks again', async ({
+  page,
+  api,
+}) => {
+  const drinks = datesFrom('2024-01-01', '2025-12-31').map(date =>
+    drinkOn(date, 2000),
+  );
+  await openWater(page, await signUp(api, 'ml', drinks));
+  await syncNow(page);
+  await page.reload();
+  await openTab(page, 'Water');
+  const read = await page.evaluateHandle(() => {
+    const keys = [];
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function noting(key) {
+      keys.push(key);
+      return get.call(this, key);
+    };
+    return keys;
+  });
+  await tap(page, 'History');
+  await expectText(page, '731 days');
+  await expect(page.locator('canvas')).toBeVisible();
+  expect(
+    (await read.jsonValue()).filter(key => /drinkLog.2024/.test(key)),
+  ).toEqual([]);
+});
+
 (['no-preference', 'reduce'] as const).forEach(reducedMotion => {
   test(`the ring's motion under ${reducedMotion}`, async ({ page, api }) => {
     await page.emulateMedia({ reducedMotion });
