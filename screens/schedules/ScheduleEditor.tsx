@@ -65,6 +65,8 @@ export default function ScheduleEditor({
       }
     },
   });
+  // The fields watch their own state, and a new `form` would draw them again.
+  const [formAsOpened] = useState(form);
   const { control, formState } = form;
   useDiscardGuard(formState.isDirty, finished);
   const enabled = useWatch({ control, name: 'enabled' });
@@ -103,7 +105,7 @@ export default function ScheduleEditor({
       {prefilled?.enabled === false && !enabled && (
         <Notice message={t('meals.editor.startsOff')} />
       )}
-      <FormProvider {...form}>
+      <FormProvider {...formAsOpened}>
         <ScheduleFields isNew={!opened} />
         <MealList />
         {belowFold && <ScheduleSwitches />}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Tappable from '../../components/Tappable';
@@ -22,7 +22,7 @@ const useStyles = themedStyles(({ colors }) => ({
 }));
 
 /** Ready-made schedules, for a card. Each opens in the editor, where it can be saved as it is. */
-export default function Starters(): ReactNode {
+function Starters(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const formats = useFormats();
@@ -59,3 +59,5 @@ export default function Starters(): ReactNode {
     </View>
   );
 }
+
+export default memo(Starters);

@@ -6,7 +6,8 @@ import {
   usualMeals,
   type Starter,
 } from '../../core/data/meals/starters';
-import { useAppSelector } from '../../store/hooks';
+import type { WholeSchedule } from '../../core/data/meals/wholeSchedules';
+import { useAppStore } from '../../store/hooks';
 import { selectWholeSchedules } from '../../store/meals/selectors';
 import useAppNavigation from '../useAppNavigation';
 
@@ -19,13 +20,14 @@ type Openers = {
 export default function useNewSchedule(): Openers {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const wholes = useAppSelector(selectWholeSchedules);
+  const store = useAppStore();
+  const wholes = (): WholeSchedule[] => selectWholeSchedules(store.getState());
   const formOf = (starter: Starter): ScheduleForm =>
     starterForm(starter, t(`meals.starters.names.${starter}`), meal =>
       t(`meals.mealNames.${meal}`),
     );
   const open = (form: ScheduleForm): void => {
-    const others = wholes.map(({ schedule }) => schedule);
+    const others = wholes().map(({ schedule }) => schedule);
     navigation.navigate('ScheduleEditor', {
       prefilled: fittedBeside(others, form),
     });
@@ -38,7 +40,7 @@ export default function useNewSchedule(): Openers {
         ...plain,
         name: t('meals.scheduleNames.holiday'),
         type: 'date',
-        meals: usualMeals(wholes) ?? plain.meals,
+        meals: usualMeals(wholes()) ?? plain.meals,
       });
     },
   };
