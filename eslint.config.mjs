@@ -71,6 +71,20 @@ const FIXED_COLOR = {
   message: 'Colours belong in styles/colors.ts.',
 };
 
+/** Prettier keeps a stray space as `{' '}`, which a browser and the tests pass over. */
+const LOOSE_SPACE = {
+  selector: [
+    'JSXText[value=/^ +$/]',
+    'JSXExpressionContainer > Literal[value=/^ +$/]',
+  ]
+    .map(
+      space =>
+        `:matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > ${space}`,
+    )
+    .join(', '),
+  message: 'A phone takes no text outside a Text, not even a space.',
+};
+
 const banned = group => ({
   'no-restricted-imports': ['error', { patterns: [{ regex: group }] }],
 });
@@ -178,6 +192,7 @@ export default [
         ...NOT_IN_HERMES,
         ...WORDING,
         FIXED_COLOR,
+        LOOSE_SPACE,
       ],
       'no-restricted-imports': [
         'error',

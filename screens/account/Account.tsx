@@ -78,7 +78,6 @@ export default function Account(): ReactNode {
       </Card>
       {belowFold && (
         <>
-          {' '}
           <Devices key={passwordChanges} />
           <Card title={t('account.export.title')}>
             <ThemedText>{t('account.export.intro')}</ThemedText>
