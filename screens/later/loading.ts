@@ -8,6 +8,20 @@ export type PartName = keyof AllParts;
 const AFTER_LAUNCH_MS = 500;
 const BETWEEN_PARTS_MS = 60;
 
+/* eslint-disable no-restricted-syntax -- names of parts, not words */
+/** The tabs are one tap away. The other parts follow by the alphabet, as a module lists them. */
+const FIRST_PARTS: PartName[] = [
+  'Water',
+  'MovingRing',
+  'WeighIns',
+  'Swipeable',
+  'Schedules',
+  'Settings',
+  'Progress',
+  'ScheduleEditor',
+];
+/* eslint-enable no-restricted-syntax */
+
 const loaded: Partial<AllParts> = {};
 const listeners = new Set<() => void>();
 
@@ -45,7 +59,8 @@ export function usePreloading(): void {
         import('./parts'),
         pause(AFTER_LAUNCH_MS),
       ]);
-      for (const name of Object.keys(parts) as PartName[]) {
+      const all = Object.keys(parts) as PartName[];
+      for (const name of new Set([...FIRST_PARTS, ...all])) {
         await pause(BETWEEN_PARTS_MS);
         await loadPart(name);
       }

@@ -1,5 +1,5 @@
-// What a launch does not need, in the order in which it is preloaded. A browser gets it as one
-// bundle, since Expo loads at launch whatever two later bundles share.
+// What a launch does not need. A browser gets it as one bundle, since Expo loads at launch whatever
+// two later bundles share.
 export { default as Water } from '../water/Water';
 export { default as MovingRing } from '../../components/water/MovingRing';
 export { default as WeighIns } from '../weighIns/WeighIns';
