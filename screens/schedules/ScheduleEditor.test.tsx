@@ -202,3 +202,22 @@ test("a new schedule's first-meal reminder follows its type until it is touched"
   await tap('Hour-based', 'radio');
   expect(prompt()).not.toBeChecked();
 });
+
+test("a row's heading follows each change, also after a refused save", async () => {
+  await openSchedules([WORK]);
+  await tap(/^Work, Weekly/);
+  await tapMeal(1);
+  const rename = async name => {
+    await typeInto('Meal 1 label', name);
+    expect(screen.getByLabelText(RegExp(`^Meal 1, ${name},`))).toBeVisible();
+  };
+  await rename('Brunch');
+  await typeInto('Meal 1 label', '');
+  await tap('Save');
+  await rename('Soup');
+  await rename('Salad');
+  await tap('Add another meal');
+  await rename('Rice');
+  await tap('Remove Meal 4');
+  await rename('Stew');
+});
