@@ -1,6 +1,6 @@
 import { TIMEOUT_MS } from '../../clients/api/request';
 import type { Clock } from '../../clients/clock/clock';
-import { ServerUnreachable } from '../../core/models/errors';
+import { ServerRefusal, ServerUnreachable } from '../../core/models/errors';
 import LIMITS from '../../core/models/limits';
 
 /** A request sized for this long still arrives if the link loses half its speed. */
@@ -34,8 +34,11 @@ export class Pace {
       this.size = Math.min(this.most, Math.max(this.size, Math.ceil(fits)));
       return reply;
     } catch (error) {
-      if (error instanceof ServerUnreachable && tookMs() > AIM_MS)
-        this.size = Math.ceil(asked / SHRINK);
+      const timedOut = error instanceof ServerUnreachable && tookMs() > AIM_MS;
+      // A server that has no room left keeps a reserve for small requests.
+      const noRoom =
+        error instanceof ServerRefusal && error.fault.key === 'busy';
+      if (timedOut || noRoom) this.size = Math.ceil(asked / SHRINK);
       throw error;
     }
   }
