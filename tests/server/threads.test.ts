@@ -19,10 +19,10 @@ async function serveWithThreads() {
     /** The thread that is next sent this text ends without answering. */
     dieAt(text) {
       sent.mockImplementation(function send(this: Worker, message) {
-        if (!JSON.stringify(message).includes(text))
-          return postMessage.call(this, message);
-        sent.mockImplementation(postMessage);
-        return this.terminate();
+        if (JSON.stringify(message).includes(text)) {
+          sent.mockImplementation(postMessage);
+          this.terminate().catch(() => undefined);
+        } else postMessage.call(this, message);
       });
     },
   };
