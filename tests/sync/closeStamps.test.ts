@@ -21,3 +21,15 @@ test.each([
   const entry = receive(mine, { type: 'weighIn', record: theirs });
   expect(entry.lost).toMatchObject({ weightKg: 90 });
 });
+
+test('a weigh-in that arrived beneath an unsent one was not seen by the next edit', () => {
+  const arrived = { type: 'weighIn', record: logged(90, 0).record };
+  const theirs = receive(readyToSend(logged(90, 0), AT), arrived);
+  const hiding = receive(logged(91, 5000), arrived);
+  const deleted = edited(hiding, null, 6000).after;
+  const again = { weightKg: 92, note: '', createdAt: stamp(7000) };
+  const { record } = edited(deleted, again, 7000).after;
+  expect(receive(theirs, { type: 'weighIn', record }).lost).toMatchObject({
+    weightKg: 90,
+  });
+});

@@ -78,8 +78,11 @@ function knowledgeOf(
     .map(field => valueName(field, stored?.fields.get(field)?.stamp));
   return {
     replaced: replacedIn(entry?.record, { replaced }),
+    // An unsent edit may hide a version that has arrived since, which the person never saw.
     basedOn:
-      known.length === edited.length ? baseOf(entry)?.updatedAt : undefined,
+      known.length === edited.length && !entry?.unsent
+        ? entry?.record.updatedAt
+        : undefined,
     own: patch.deleted ? [] : [...own, ...edited],
   };
 }
